@@ -1,0 +1,8 @@
+import 'react-native-get-random-values';
+import { createElement } from 'react';
+import { AppRegistry } from 'react-native';
+import { name } from './app.json';
+import { App } from './src/App';
+import { device } from './src/utils/device';
+
+AppRegistry.registerComponent(name, () => () => createElement(App, { device }));

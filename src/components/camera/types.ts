@@ -1,0 +1,22 @@
+import type { Ref } from 'react';
+
+export type CameraAccess = 'asking' | 'granted' | 'denied' | 'unavailable';
+
+/** Asks on first use, and notices a permission granted in the system's settings. */
+export type UseCameraAccess = () => CameraAccess;
+
+export interface CameraHandle {
+  /** Resolves to the address of a temporary upright JPEG that fits `PHOTO_LONG_EDGE`. */
+  takePhoto(): Promise<string>;
+}
+
+/** The viewfinder fills its parent. Mount it only once access is granted. */
+export interface CameraProps {
+  /** The camera runs only while this is true and the app is in front. */
+  active: boolean;
+  torch: boolean;
+  /** Called for every frame that holds barcodes or QR codes, with their raw text. */
+  onCodes?: (codes: string[]) => void;
+  onError: () => void;
+  ref?: Ref<CameraHandle>;
+}

@@ -1,0 +1,72 @@
+/** Everything the store needs from the outside world. Tests fake this and nothing else. */
+export interface Device {
+  storage: KeyValueStorage;
+  secrets: Secrets;
+  photos: Photos;
+  signals: Signals;
+  clock: Clock;
+  fetch: Fetch;
+  newId(): string;
+  /** Without a trailing slash. Null in a release that was built without an HTTPS address. */
+  apiUrl: string | null;
+  /** The phone's language as a BCP 47 tag. */
+  locale: string;
+  appVersion: string;
+}
+
+/** Each call is one transaction: it happens whole or rejects. */
+export interface KeyValueStorage {
+  getAllKeys(): Promise<string[]>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+}
+
+/** The token is stored with its owner, so that it is never paired with another user's queue. */
+export interface Credentials {
+  owner: string;
+  token: string;
+}
+
+export interface Secrets {
+  read(): Promise<Credentials | null>;
+  write(credentials: Credentials): Promise<void>;
+  clear(): Promise<void>;
+}
+
+/** Photos by owner and id, both safe as file names. Paths are never stored: iOS moves them. */
+export interface Photos {
+  /** Moves a fresh capture to where the system will not purge it. */
+  keep(owner: string, id: string, capturedUri: string): Promise<void>;
+  /** An address that `Image` can show, or null if the photo is gone. */
+  locate(owner: string, id: string): Promise<string | null>;
+  /** A multipart body with the JPEG in the part `file`, or null if the photo is gone. */
+  asForm(owner: string, id: string): Promise<FormData | null>;
+  list(owner: string): Promise<string[]>;
+  /** Succeeds if the photo is already gone. */
+  remove(owner: string, id: string): Promise<void>;
+}
+
+export type Unsubscribe = () => void;
+
+export interface Signals {
+  /** Reports the present state soon after subscribing, then every change. */
+  onConnectivity(listener: (online: boolean) => void): Unsubscribe;
+  onForeground(listener: () => void): Unsubscribe;
+}
+
+export interface Clock {
+  /** Wall time in milliseconds. It can jump, so it dates things and never orders them. */
+  now(): number;
+  after(milliseconds: number, run: () => void): Unsubscribe;
+}
+
+export type Fetch = (
+  url: string,
+  request: {
+    method: string;
+    headers: Record<string, string>;
+    body?: string | FormData;
+    signal: AbortSignal;
+  },
+) => Promise<{ status: number; text(): Promise<string> }>;
