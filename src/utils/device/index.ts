@@ -1,0 +1,23 @@
+import { v4 as uuid } from 'uuid';
+import { apiUrl, appVersion } from './build';
+import { clock } from './clock';
+import { locale } from './locale';
+import { photos } from './photos';
+import { secrets } from './secrets';
+import { signals } from './signals';
+import { storage } from './storage';
+import type { Device } from './types';
+
+export const device: Device = {
+  storage,
+  secrets,
+  photos,
+  signals,
+  clock,
+  // A browser's fetch throws when it is called as a method of another object.
+  fetch: (url, request) => fetch(url, request),
+  newId: () => uuid(),
+  apiUrl,
+  locale,
+  appVersion,
+};
