@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#12389E</color>
+</resources>
