@@ -1,0 +1,148 @@
+/** Euros as a whole number of cents, so that no sum is ever rounded. */
+export type Cents = number;
+
+export const ROLES = ['courier', 'operator'] as const;
+export const SHIPMENT_TYPES = ['standard', 'return', 'exchange'] as const;
+export const OUTCOMES = ['delivered', 'failed', 'returned_to_warehouse'] as const;
+export const SHIPMENT_STATUSES = [
+  'created',
+  'in_warehouse',
+  'assigned',
+  'out_for_delivery',
+  ...OUTCOMES,
+] as const;
+export const FAILURE_REASONS = [
+  'not_at_home',
+  'unreachable',
+  'wrong_address',
+  'refused',
+  'cannot_pay',
+  'postponed',
+  'other',
+] as const;
+export const EXPENSE_CATEGORIES = ['fuel', 'parking', 'toll', 'other'] as const;
+export const DAY_STATES = ['open', 'settling', 'closed'] as const;
+export const SETTLEMENT_STATES = ['draft', 'submitted', 'confirmed'] as const;
+
+export type Role = (typeof ROLES)[number];
+export type ShipmentType = (typeof SHIPMENT_TYPES)[number];
+export type Outcome = (typeof OUTCOMES)[number];
+export type ShipmentStatus = (typeof SHIPMENT_STATUSES)[number];
+export type FailureReason = (typeof FAILURE_REASONS)[number];
+export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
+
+export interface User {
+  id: string;
+  companyId: string;
+  role: Role;
+  displayName: string;
+  phone: string;
+}
+
+export interface Shipment {
+  id: string;
+  trackingNumber: string;
+  companyId: string;
+  courierId?: string | null;
+  recipientName: string;
+  recipientPhone: string;
+  address: string;
+  city: string;
+  neighborhood?: string | null;
+  lat?: number | null;
+  lng?: number | null;
+  codAmount: Cents;
+  codCollected?: Cents | null;
+  type: ShipmentType;
+  handOverNote?: string | null;
+  takeBackNote?: string | null;
+  contentsNote?: string | null;
+  senderName?: string | null;
+  status: ShipmentStatus;
+  /** Redeliveries so far: 0 on the first attempt. */
+  attemptCount: number;
+  updatedAt: string;
+}
+
+export interface DayOpening {
+  id: string;
+  date: string;
+  openedAt: string;
+}
+
+export interface WorkDay extends DayOpening {
+  courierId: string;
+  closedAt?: string | null;
+  state: (typeof DAY_STATES)[number];
+}
+
+export interface DeliveryEvent {
+  id: string;
+  workDayId: string;
+  shipmentId: string;
+  courierId: string;
+  outcome: Outcome;
+  reason?: FailureReason | null;
+  note?: string | null;
+  photoUrl?: string | null;
+  codCollected?: Cents | null;
+  exchangeTakenBack?: boolean | null;
+  occurredAt: string;
+  syncedAt?: string | null;
+}
+
+export interface Expense {
+  id: string;
+  workDayId: string;
+  category: ExpenseCategory;
+  amount: Cents;
+  note?: string | null;
+  receiptUrl?: string | null;
+}
+
+export interface Payout {
+  id: string;
+  workDayId: string;
+  amount: Cents;
+  description: string;
+}
+
+export interface Totals {
+  takings: Cents;
+  expensesTotal: Cents;
+  payoutsTotal: Cents;
+  cashToHandOver: Cents;
+}
+
+export interface ShipmentCash {
+  shipmentId: string;
+  amount: Cents;
+}
+
+export interface SettlementRequest extends Totals {
+  id: string;
+  workDayId: string;
+  unacceptedCash: ShipmentCash[];
+}
+
+export interface Settlement extends SettlementRequest {
+  submittedAt?: string | null;
+  state: (typeof SETTLEMENT_STATES)[number];
+}
+
+/** The courier's day as the platform last told it. */
+export interface Records {
+  shipments: Shipment[];
+  workDay: WorkDay | null;
+  events: DeliveryEvent[];
+  expenses: Expense[];
+  settlement: Settlement | null;
+  /** Null until they have loaded for this day. */
+  payouts: Payout[] | null;
+  fetchedAt: string;
+  /** Ids of the actions that had ended before these records were asked for. */
+  absorbed: string[];
+}
+
+export const isUnresolved = ({ status }: Pick<Shipment, 'status'>) =>
+  status === 'assigned' || status === 'out_for_delivery';
