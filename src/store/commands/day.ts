@@ -1,0 +1,43 @@
+import { DAY } from '../../utils/domain/action';
+import { sameTotals } from '../../utils/domain/cash';
+import type { ShipmentCash, Totals } from '../../utils/domain/model';
+import { sumOf } from '../../utils/domain/money';
+import { isoTime, localDate } from '../../utils/domain/time';
+import { selectTotals, selectUnaccepted } from '../selectors/cash';
+import { selectPendingCount } from '../selectors/outbox';
+import { enqueue } from './enqueue';
+
+/** Also corrects a refused opening. That keeps the day's id, which the work behind it names. */
+export const startShift = () =>
+  enqueue(DAY, ({ day, id, now, correcting }) => {
+    if (!correcting && day.workDay && day.workDay.state !== 'closed') return 'dayAlreadyOpen';
+    return {
+      kind: 'openDay',
+      payload: { id: correcting?.payload.id ?? id, date: localDate(now), openedAt: isoTime(now) },
+    };
+  });
+
+/** The figures that the courier saw and agreed to. */
+export interface Review {
+  totals: Totals;
+  unaccepted: ShipmentCash[];
+}
+
+export const submitSettlement = (review: Review) =>
+  enqueue('settlement', ({ state, day, id }) => {
+    if (day.workDay?.state !== 'open') return 'dayNotOpen';
+    if (selectPendingCount(state) > 0) return 'queueNotEmpty';
+
+    const totals = selectTotals(state);
+    const unacceptedCash = selectUnaccepted(state);
+    const isAsReviewed =
+      totals !== null &&
+      sameTotals(totals, review.totals) &&
+      sumOf(unacceptedCash) === sumOf(review.unaccepted);
+    if (!isAsReviewed) return 'totalsChanged';
+
+    return {
+      kind: 'settle',
+      payload: { id, workDayId: day.workDay.id, ...totals, unacceptedCash },
+    };
+  });

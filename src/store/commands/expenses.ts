@@ -1,0 +1,38 @@
+import { expenseSubject } from '../../utils/domain/action';
+import type { ExpenseReport } from '../../utils/domain/expense';
+import type { Thunk } from '../makeStore';
+import { enqueue } from './enqueue';
+
+/** `unchanged` is resolved when saving: the receipt may have been uploaded while the form was open. */
+export type Receipt = 'unchanged' | 'none' | { photoId: string };
+
+/** A form takes its id when it opens, so saving it twice never makes two expenses. */
+export const newExpenseId =
+  (): Thunk<string> =>
+  (_dispatch, _getState, { device }) =>
+    device.newId();
+
+/** Adds an expense, edits it, or corrects a refused one. */
+export const saveExpense = (id: string, report: ExpenseReport, receipt: Receipt) =>
+  enqueue(expenseSubject(id), ({ day, correcting }) => {
+    if (day.workDay?.state !== 'open') return 'dayNotOpen';
+
+    const existing = day.expenses.get(id);
+    const kept = receipt === 'unchanged' ? existing : undefined;
+    return {
+      kind: existing && correcting?.kind !== 'addExpense' ? 'editExpense' : 'addExpense',
+      payload: { ...report, id, workDayId: day.workDay.id, receiptUrl: kept?.receiptUrl },
+      photoId: typeof receipt === 'object' ? receipt.photoId : kept?.photoId,
+    };
+  });
+
+export const deleteExpense = (id: string) =>
+  enqueue(expenseSubject(id), ({ day, correcting }) => {
+    if (day.workDay?.state !== 'open') return 'dayNotOpen';
+
+    const expense =
+      correcting?.kind === 'deleteExpense' ? correcting.payload : day.expenses.get(id);
+    if (!expense) return 'ignored';
+    const { workDayId, category, amount } = expense;
+    return { kind: 'deleteExpense', payload: { id, workDayId, category, amount } };
+  });

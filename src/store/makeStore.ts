@@ -1,0 +1,37 @@
+import {
+  combineSlices,
+  configureStore,
+  type ThunkAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type { Device } from '../utils/device/types';
+import { languageFor } from '../utils/i18n/language';
+import { createServices, type Services } from './services';
+import { disk } from './slices/disk';
+import { outbox } from './slices/outbox';
+import { records } from './slices/records';
+import { session } from './slices/session';
+import { settings } from './slices/settings';
+import { sync } from './slices/sync';
+
+const reducer = combineSlices(session, settings, records, outbox, sync, disk);
+
+export const makeStore = (device: Device) =>
+  configureStore({
+    reducer,
+    preloadedState: { settings: { language: languageFor(device.locale) } },
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument: createServices(device) },
+        // Both walk the whole route on every dispatch. Schemas and Immer already check the same.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+    // Batching would wait on timers that are not the device's.
+    enhancers: (defaults) => defaults({ autoBatch: false }),
+    devTools: false,
+  });
+
+export type State = ReturnType<typeof reducer>;
+export type Store = ReturnType<typeof makeStore>;
+export type Thunk<Result = void> = ThunkAction<Result, State, Services, UnknownAction>;

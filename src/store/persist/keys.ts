@@ -1,0 +1,15 @@
+import type { User } from '../../utils/domain/model';
+
+const safe = (id: string) => id.replace(/[^a-z\d-]/gi, (unit) => `_${unit.charCodeAt(0)}_`);
+
+/** Names one user of one company, in a form that is safe in a key and as a folder's name. */
+export const ownerOf = ({ companyId, id }: User) => `${safe(companyId)}.${safe(id)}`;
+
+export const keys = {
+  account: 'account',
+  settings: 'settings',
+  actions: (owner: string) => `${owner}/actions/`,
+  action: (owner: string, seq: number) => keys.actions(owner) + seq,
+  records: (owner: string) => `${owner}/records`,
+  page: (owner: string, index: number) => `${keys.records(owner)}/${index}`,
+};

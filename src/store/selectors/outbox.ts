@@ -1,0 +1,48 @@
+import { isDropped, isQueued, needsCorrection, subjectOf } from '../../utils/domain/action';
+import { obsoleteActions } from '../../utils/domain/obsolete';
+import type { State } from '../makeStore';
+import { createSelector } from './createSelector';
+
+export const selectStoredActions = createSelector([(state: State) => state.outbox.bySeq], (bySeq) =>
+  Object.values(bySeq),
+);
+
+/** Still on disk, though the records have made them unnecessary. */
+export const selectObsolete = createSelector(
+  [(state: State) => state.records, selectStoredActions],
+  (records, actions) => new Set(records ? obsoleteActions(records, actions) : []),
+);
+
+export const selectActions = createSelector(
+  [selectStoredActions, selectObsolete],
+  (actions, obsolete) => actions.filter((action) => !obsolete.has(action)),
+);
+
+export const selectQueue = createSelector([selectActions], (actions) => actions.filter(isQueued));
+
+export const selectDropped = createSelector([selectActions], (actions) =>
+  actions.filter(isDropped),
+);
+
+export const selectPendingCount = (state: State) => selectQueue(state).length;
+
+export const selectFlaggedCount = (state: State) =>
+  selectQueue(state).filter((action) => action.state === 'flagged').length;
+
+/** The refused action on this subject, whose place the next save takes. */
+export const selectRefused = (state: State, subject: string) =>
+  selectQueue(state).find((action) => needsCorrection(action) && subjectOf(action) === subject);
+
+const selectQueuedSubjects = createSelector([selectQueue], (queue) => {
+  const states = new Map<string, 'waiting' | 'flagged'>();
+  for (const action of queue) {
+    const subject = subjectOf(action);
+    if (!states.has(subject))
+      states.set(subject, action.state === 'flagged' ? 'flagged' : 'waiting');
+  }
+  return states;
+});
+
+/** Undefined once the platform has all that was done to this subject. */
+export const selectUnsent = (state: State, subject: string) =>
+  selectQueuedSubjects(state).get(subject);
