@@ -1,0 +1,56 @@
+import { Hono } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+import type { ContentfulStatusCode } from 'hono/utils/http-status';
+import { errorBody } from '../src/utils/api/schemas';
+import { DEMO_COMPANY } from './demo/companies';
+import { apiRoutes } from './http/api';
+import { faults, type ArmedFault } from './http/faults';
+import { labelsPage } from './http/labels';
+import { officeRoutes } from './http/office';
+import { MAX_PHOTO_BYTES } from './platform/photos';
+import { notFound, Refusal, tooLarge } from './platform/refusal';
+import type { Platform } from './platform/state';
+
+const MAX_BODY_BYTES = 1024 * 1024;
+const MULTIPART_OVERHEAD = 16 * 1024;
+
+const limit = (maxSize: number, words: string) =>
+  bodyLimit({
+    maxSize,
+    onError: () => {
+      throw tooLarge(words);
+    },
+  });
+
+/** The stand-in as a function from request to response. */
+export function createApp(platform: Platform) {
+  const armed: ArmedFault[] = [];
+  const limitPhoto = limit(MAX_PHOTO_BYTES + MULTIPART_OVERHEAD, '10 MB');
+  const limitBody = limit(MAX_BODY_BYTES, '1 MB');
+
+  return new Hono()
+    .use('/api/*', (c, next) => {
+      // Without this a phone's HTTP cache would keep recipients' data, and could serve it stale.
+      c.header('Cache-Control', 'no-store');
+      return (c.req.path === '/api/media' ? limitPhoto : limitBody)(c, next);
+    })
+    .route('/api/office', officeRoutes(platform, armed))
+    .use('/api/*', faults(platform, armed))
+    .route('/api', apiRoutes(platform))
+    .all('/api/*', () => {
+      throw notFound('route');
+    })
+    .get('/labels', (c) =>
+      c.html(
+        labelsPage(
+          [...platform.shipments.values()].filter((one) => one.companyId === DEMO_COMPANY),
+        ),
+      ),
+    )
+    .onError((error, c) => {
+      if (!(error instanceof Refusal)) console.error(error);
+      const { status, code, message, shipment } =
+        error instanceof Refusal ? error : new Refusal(500, 'unavailable', 'The stand-in failed.');
+      return c.json(errorBody.encode({ code, message, shipment }), status as ContentfulStatusCode);
+    });
+}

@@ -1,0 +1,83 @@
+import { Hono } from 'hono';
+import * as z from 'zod';
+import * as wire from '../../src/utils/api/schemas';
+import { OUTCOMES } from '../../src/utils/domain/model';
+import { DEMO_COMPANY, demoPlatform } from '../demo/companies';
+import * as office from '../platform/office';
+import { notFound } from '../platform/refusal';
+import { findShipment } from '../platform/shipments';
+import type { Platform } from '../platform/state';
+import { sendPhoto } from './api';
+import { armedFault, type ArmedFault } from './faults';
+import { checked, parseJson } from './input';
+
+const reset = z.object({
+  routeSize: z.int().min(0).max(5000).optional(),
+  seed: z.int().optional(),
+});
+const forCourier = z.object({ courier: z.string().default('courier@example.com') });
+const assignment = forCourier.extend({ trackingNumber: z.string() });
+const reassignment = assignment.extend({ courier: z.string().default('courier2@example.com') });
+const payout = forCourier.extend({
+  amount: wire.payout.shape.amount,
+  description: z.string().default('Isplata'),
+});
+const change = z.object({
+  trackingNumber: z.string(),
+  codAmount: wire.shipment.shape.codAmount.optional(),
+  status: z.enum(OUTCOMES).optional(),
+});
+const arrivals = z.object({
+  workDays: z.array(wire.workDay),
+  events: z.array(wire.deliveryEvent),
+  expenses: z.array(wire.expense),
+  settlements: z.array(wire.settlement),
+  photos: z.array(z.string()),
+});
+
+export type Arrivals = z.input<typeof arrivals>;
+
+/** Plays the office for tests and demos. The real platform has none of these routes. */
+export function officeRoutes(platform: Platform, armed: ArmedFault[]) {
+  const routes = new Hono();
+  const account = (email: string) => office.courierAccount(platform, email);
+
+  function command<S extends z.ZodType>(path: string, schema: S, run: (body: z.output<S>) => void) {
+    routes.post(path, async (c) => {
+      run(checked(schema, parseJson((await c.req.text()) || '{}')));
+      return c.body(null, 204);
+    });
+  }
+
+  function assign({ trackingNumber, courier }: z.output<typeof assignment>) {
+    const holder = account(courier);
+    office.assign(platform, findShipment(platform, holder.user.companyId, trackingNumber), holder);
+  }
+
+  command('/reset', reset, (options) => {
+    Object.assign(platform, demoPlatform(platform, options));
+    armed.length = 0;
+  });
+  command('/assign', assignment, assign);
+  command('/reassign', reassignment, assign);
+  command('/change', change, ({ trackingNumber, ...changes }) =>
+    office.change(platform, findShipment(platform, DEMO_COMPANY, trackingNumber), changes),
+  );
+  command('/payouts', payout, ({ courier, amount, description }) =>
+    office.addPayout(platform, account(courier), amount, description),
+  );
+  command('/confirm', forCourier, ({ courier }) =>
+    office.confirmSettlement(platform, account(courier)),
+  );
+  command('/expire-tokens', z.object({}), () => office.expireTokens(platform));
+  command('/faults', armedFault, (fault) => armed.push(fault));
+  command('/faults/clear', z.object({}), () => armed.splice(0));
+
+  routes.get('/arrivals', (c) => c.json(arrivals.encode(office.arrivals(platform))));
+  routes.get('/media/:id', (c) => {
+    const photo = platform.photos.get(c.req.param('id'));
+    if (!photo) throw notFound('photo');
+    return sendPhoto(c, photo);
+  });
+  return routes;
+}

@@ -1,0 +1,37 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { getRequestListener } from '@hono/node-server';
+import { serveStatic } from '@hono/node-server/serve-static';
+import { createApp } from './app';
+import { demoPlatform } from './demo/companies';
+
+interface Options {
+  /** 0 takes any free port. */
+  port?: number;
+  host?: string;
+  /** A folder to serve at `/`. */
+  site?: string;
+}
+
+/** Starts the stand-in with the demo companies, on loopback unless told otherwise. */
+export async function listen({ port = 0, host = '127.0.0.1', site }: Options = {}) {
+  const platform = demoPlatform({ now: () => Date.now(), newId: randomUUID });
+  const app = createApp(platform);
+  if (site) app.use(serveStatic({ root: site }));
+
+  const server = createServer(getRequestListener(app.fetch, { overrideGlobalObjects: false }));
+  await once(server.listen(port, host), 'listening');
+  const name = host.includes(':') ? `[${host}]` : host;
+  return {
+    platform,
+    url: `http://${name}:${(server.address() as AddressInfo).port}`,
+    async close() {
+      server.close().closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}
+
+export type StandIn = Awaited<ReturnType<typeof listen>>;

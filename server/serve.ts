@@ -1,0 +1,27 @@
+import { DEMO_COMPANY, DEMO_PASSWORD } from './demo/companies';
+import { listen } from './listen';
+
+const DEFAULT_PORT = 4000;
+
+/** Runs the stand-in from the command line, on `PORT` and `HOST`, and says how to use it. */
+export async function serve(site?: string) {
+  const port = Number(process.env.PORT || DEFAULT_PORT);
+  try {
+    const { url } = await listen({ port, host: process.env.HOST || undefined, site });
+    console.log(`
+${site ? `  App     ${url}/\n` : ''}  API     ${url}/api
+  Labels  ${url}/labels
+
+  Company code "${DEMO_COMPANY}", password "${DEMO_PASSWORD}". All people and numbers are made up.
+    courier@example.com   12 shipments and a payout
+    courier2@example.com  another courier
+    operator@example.com  a warehouse operator
+    disabled@example.com  a disabled account
+`);
+  } catch (error) {
+    console.error(
+      `Cannot listen on port ${process.env.PORT || port}. Set PORT to a free one.\n${error}`,
+    );
+    process.exitCode = 1;
+  }
+}
