@@ -38,6 +38,8 @@ export function createApi({ apiUrl, fetch, clock }: Device, token?: string): Api
         method: endpoint.method.toUpperCase(),
         headers: {
           Accept: 'application/json',
+          // Both phones' HTTP stacks would otherwise keep recipients' data in a cache of their own.
+          'Cache-Control': 'no-store',
           ...(token && { Authorization: `Bearer ${token}` }),
           ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
           ...(endpoint.body && { 'Content-Type': 'application/json' }),

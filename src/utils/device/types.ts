@@ -14,7 +14,7 @@ export interface Device {
   appVersion: string;
 }
 
-/** Each call is one transaction: it happens whole or rejects. */
+/** `setMany` happens whole or rejects. A long `removeMany` may stop part of the way, in order. */
 export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;
