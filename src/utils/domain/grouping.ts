@@ -21,13 +21,14 @@ function sortBy<T>(items: T[], keyOf: (item: T) => string): T[] {
 
 /** Keeps a name typed with care, and tidies one in capitals, lower case or Cyrillic. */
 function tidy(spelling: string): string {
-  const name = spelling.trim().normalize('NFC');
+  const name = spelling.trim().replace(/\s+/g, ' ').normalize('NFC');
   const latin = toLowerLatin(name);
   if (latin === name.toLowerCase() && /^\P{Ll}.*\p{Ll}/u.test(name)) return name;
-  return latin.replace(/(?:^|[\s-])\p{L}|\s[ivx]+$/gu, (start) => start.toUpperCase());
+  return latin.replace(/ [ivx]+$|(?:^|[ -])(?!na )\p{L}/gu, (start) => start.toUpperCase());
 }
 
-const diacritics = (name: string) => name.replace(/[^čćđšž]/gi, '').length;
+/** Diacritics and spaces are what hurried typing drops. */
+const fullness = (name: string) => name.replace(/[^čćđšž ]/gi, '').length;
 
 /** Groups by a place however it is spelled, under its fullest spelling. The nameless come last. */
 function groupByPlace(shipments: readonly Shipment[], placeOf: (shipment: Shipment) => string) {
@@ -37,9 +38,9 @@ function groupByPlace(shipments: readonly Shipment[], placeOf: (shipment: Shipme
   for (const shipment of shipments) {
     const spelling = placeOf(shipment);
     if (!bySpelling.has(spelling)) {
-      const [key, name] = [fold(spelling), tidy(spelling)];
+      const [key, name] = [fold(spelling).replace(/ /g, ''), tidy(spelling)];
       const group = groups.get(key) ?? { name: key && name, shipments: [] };
-      if (diacritics(name) > diacritics(group.name)) group.name = name;
+      if (key && fullness(name) > fullness(group.name)) group.name = name;
       groups.set(key, group);
       bySpelling.set(spelling, group.shipments);
     }

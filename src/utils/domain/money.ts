@@ -1,20 +1,31 @@
 import type { Cents } from './model.ts';
+import { toLowerLatin } from './script.ts';
 
 export const MAX_AMOUNT: Cents = 9_999_999;
 
 export type MoneyProblem =
   'blank' | 'negative' | 'ambiguous' | 'tooPrecise' | 'tooLarge' | 'notANumber';
 
-const CURRENCY = /^(?:€|eur)|(?:€|e|eur[ao]?|euros)$/g;
-const PLAIN = /^(\d*)(?:[.,] ?(\d*|-))?$/;
+const CURRENCY = /^(?:€|eur)|(?:€|e|e[uv]r[ao]?\.?|euros)$/g;
+const PLAIN = /^(\d*)(?: ?[.,] ?(\d*|-))?$/;
 const GROUPED = /^([1-9]\d{0,2}([., '])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*|-))?$/;
 const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
+/** Undoes what keyboards and pasting add: invisible marks, long dashes and curly apostrophes. */
+const tidy = (text: string) =>
+  toLowerLatin(text.normalize('NFKC'))
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[−–—]/g, '-')
+    .replace(/’/g, "'")
+    .trim();
+
 /** Reads an amount as people type it. Keypads offer a comma or a point, so both are decimal marks. */
 export function parseMoney(text: string): { cents: Cents } | { problem: MoneyProblem } {
-  const typed = text.normalize('NFKC').trim().toLowerCase().replace(CURRENCY, '').trim();
+  // A long press on 2 types ², which must not become a digit.
+  if (/\p{No}/u.test(text)) return { problem: 'notANumber' };
+  const typed = tidy(text).replace(CURRENCY, '').trim();
   if (typed === '') return { problem: 'blank' };
-  if (/^[-−–]/.test(typed)) return { problem: 'negative' };
+  if (typed.startsWith('-')) return { problem: 'negative' };
   if (THOUSANDS_OR_DECIMALS.test(typed)) return { problem: 'ambiguous' };
 
   const plain = PLAIN.exec(typed);
