@@ -1,26 +1,18 @@
 import { Hono } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import { errorBody } from '../src/utils/api/schemas';
 import { DEMO_COMPANY } from './demo/companies';
 import { apiRoutes } from './http/api';
 import { faults, type ArmedFault } from './http/faults';
 import { labelsPage } from './http/labels';
+import { limit } from './http/limit';
 import { officeRoutes } from './http/office';
 import { MAX_PHOTO_BYTES } from './platform/photos';
-import { notFound, Refusal, tooLarge } from './platform/refusal';
+import { notFound, Refusal } from './platform/refusal';
 import type { Platform } from './platform/state';
 
 const MAX_BODY_BYTES = 1024 * 1024;
 const MULTIPART_OVERHEAD = 16 * 1024;
-
-const limit = (maxSize: number, words: string) =>
-  bodyLimit({
-    maxSize,
-    onError: () => {
-      throw tooLarge(words);
-    },
-  });
 
 /** The stand-in as a function from request to response. */
 export function createApp(platform: Platform) {

@@ -21,7 +21,10 @@ export async function listen({ port = 0, host = '127.0.0.1', site }: Options = {
   const app = createApp(platform);
   if (site) app.use(serveStatic({ root: site }));
 
-  const server = createServer(getRequestListener(app.fetch, { overrideGlobalObjects: false }));
+  const server = createServer(
+    // The clean-up hangs up on a client that is still sending, which then never reads its 413.
+    getRequestListener(app.fetch, { overrideGlobalObjects: false, autoCleanupIncoming: false }),
+  );
   await once(server.listen(port, host), 'listening');
   const name = host.includes(':') ? `[${host}]` : host;
   return {

@@ -1,0 +1,67 @@
+import { AT, JPEG, must, signedIn, type Client } from './client';
+
+// Valid request bodies for the first demo courier, whose day is named `day`.
+
+export const opening = (id = 'day') => ({ id, date: '2027-01-06', openedAt: AT });
+
+export const delivery = (fields: object = {}) => ({
+  id: 'event',
+  workDayId: 'day',
+  shipmentId: 'shipment-1',
+  courierId: 'courier',
+  outcome: 'delivered',
+  codCollected: '20.00',
+  occurredAt: AT,
+  ...fields,
+});
+
+export const failure = (photoUrl?: string, fields: object = {}) =>
+  delivery({ outcome: 'failed', reason: 'refused', codCollected: null, photoUrl, ...fields });
+
+export const expense = (fields: object = {}) => ({
+  id: 'fuel',
+  workDayId: 'day',
+  category: 'fuel',
+  amount: '5.00',
+  ...fields,
+});
+
+/** Right for a day with nothing but the demo payout. */
+export const settlement = (fields: object = {}) => ({
+  id: 'settlement',
+  workDayId: 'day',
+  takings: '0.00',
+  expensesTotal: '0.00',
+  payoutsTotal: '10.00',
+  cashToHandOver: '0.00',
+  unacceptedCash: [],
+  ...fields,
+});
+
+export function photo(bytes: Uint8Array<ArrayBuffer> = JPEG, part = 'file') {
+  const form = new FormData();
+  form.append(part, new Blob([bytes], { type: 'image/jpeg' }), 'photo.jpg');
+  return form;
+}
+
+export const upload = async (user: Client) =>
+  (await must(user<{ url: string }>('POST /media', photo()))).url;
+
+export const mediaRoute = (url: string) => `GET ${url.slice(url.indexOf('/media/'))}`;
+
+/** Each write, with a body that succeeds on a day just opened. */
+export const WRITES: [route: string, body: unknown][] = [
+  ['POST /workdays/open', opening()],
+  ['POST /delivery-events', delivery()],
+  ['POST /expenses', expense()],
+  ['PUT /expenses/fuel', expense({ amount: '6.00' })],
+  ['DELETE /expenses/fuel', undefined],
+  ['POST /settlements', settlement()],
+  ['POST /media', photo()],
+];
+
+export async function onShift(name = 'courier', day = 'day') {
+  const courier = await signedIn(name);
+  await must(courier('POST /workdays/open', opening(day)));
+  return courier;
+}

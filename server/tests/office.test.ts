@@ -1,0 +1,120 @@
+import { toSVG } from 'bwip-js/node';
+import { updateShipment } from '../platform/state';
+import { aShipment } from '../../e2e/support/aShipment';
+import { delivery, onShift, upload } from './bodies';
+import {
+  anyone,
+  arrivals,
+  invalid,
+  must,
+  office,
+  refusal,
+  signedIn,
+  standIn,
+  useStandIn,
+} from './client';
+
+useStandIn();
+
+async function routeOf(name: string) {
+  const courier = await signedIn(name);
+  return must(courier<Record<string, unknown>[]>('GET /shipments?scope=today'));
+}
+
+test('the stand-in listens on loopback', () => {
+  expect(standIn().url).toMatch(/^http:\/\/127\.0\.0\.1:\d+$/);
+});
+
+test('the demo route has twelve stops in several cities, and one of each special kind', async () => {
+  const route = await routeOf('courier');
+  const values = (field: string) => route.map((shipment) => shipment[field]);
+  expect(route).toHaveLength(12);
+  expect([...new Set(values('city'))]).toEqual(['Podgorica', 'Nikšić', 'Bar', 'Budva', 'Cetinje']);
+  expect(values('type').filter((type) => type !== 'standard')).toEqual(['exchange', 'return']);
+  expect(values('attemptCount').filter(Boolean)).toEqual([1]);
+  expect(values('codAmount').slice(0, 2)).toEqual(['20.00', '35.50']);
+});
+
+describe('reset', () => {
+  test('forgets what arrived, and every token', async () => {
+    const courier = await onShift();
+    await must(courier('POST /delivery-events', delivery({ photoUrl: await upload(courier) })));
+    await office('reset');
+    expect(await arrivals()).toEqual({
+      workDays: [],
+      events: [],
+      expenses: [],
+      settlements: [],
+      photos: [],
+    });
+    expect(await courier('GET /workdays/current')).toEqual(refusal(401, 'unauthorised'));
+  });
+
+  test.each([0, 3, 1500])('makes a route of %i distinct numbers', async (routeSize) => {
+    await office('reset', { routeSize });
+    const numbers = (await routeOf('courier')).map(({ trackingNumber }) => trackingNumber);
+    expect(new Set(numbers).size).toBe(routeSize);
+  });
+
+  test('makes the same route from the same seed', async () => {
+    const phones = [];
+    for (const seed of [7, 7, 8]) {
+      await office('reset', { routeSize: 20, seed });
+      phones.push((await routeOf('courier')).map(({ recipientPhone }) => recipientPhone));
+    }
+    expect(phones[1]).toEqual(phones[0]);
+    expect(phones[2]).not.toEqual(phones[0]);
+  });
+});
+
+test('a reassigned shipment joins the route of the courier named', async () => {
+  await office('reassign', { trackingNumber: 'RB100000021ME', courier: 'courier@example.com' });
+  expect(await routeOf('courier')).toHaveLength(13);
+  expect(await routeOf('courier2')).toMatchObject([{ trackingNumber: 'RB100000022ME' }]);
+});
+
+test('a delivered shipment cannot be assigned again', async () => {
+  const marko = { trackingNumber: 'RB100000001ME' };
+  await office('change', { ...marko, status: 'delivered' });
+  expect(await anyone('POST /office/assign', marko)).toEqual(
+    refusal(409, 'finalised', { shipment: expect.objectContaining(marko) }),
+  );
+});
+
+const NOT_FOUND = refusal(404, 'not_found');
+
+test.each([
+  ['POST /office/assign', { trackingNumber: 'NONE' }, NOT_FOUND],
+  ['POST /office/assign', { trackingNumber: 'RB100000091ME' }, NOT_FOUND],
+  ['POST /office/payouts', { amount: '1.00', courier: 'operator@example.com' }, NOT_FOUND],
+  ['POST /office/confirm', {}, NOT_FOUND],
+  ['GET /office/media/none', undefined, NOT_FOUND],
+  ['POST /office/assign', {}, invalid('trackingNumber')],
+  ['POST /office/payouts', { amount: 10 }, invalid('amount')],
+  ['POST /office/reset', { routeSize: 5001 }, invalid('routeSize')],
+  ['POST /office/faults', { reply: 'smoke' }, invalid('reply')],
+])('%s refuses %j', async (route, body, answer) => {
+  expect(await anyone(route, body)).toEqual(answer);
+});
+
+describe('the labels page', () => {
+  const page = async () => (await fetch(`${standIn().url}/labels`)).text();
+
+  test("has a label with two codes for each of the demo company's shipments", async () => {
+    const html = await page();
+    expect(html.match(/<article/g)).toHaveLength(16);
+    expect(html.match(/<svg/g)).toHaveLength(32);
+    expect(html).not.toContain('RB100000091ME');
+
+    const label = html.split('<article')[2];
+    for (const text of ['RB100000002ME', 'Ana Đurović', '069 000 202', '35,50 €']) {
+      expect(label).toContain(text);
+    }
+    expect(label).toContain(toSVG({ bcid: 'qrcode', text: 'RB100000002ME' }));
+  });
+
+  test('shows markup in a name as text', async () => {
+    updateShipment(standIn().platform, aShipment({ recipientName: '<i>Sin & sin</i>' }));
+    expect(await page()).toContain('&lt;i&gt;Sin &amp; sin&lt;/i&gt;');
+  });
+});
