@@ -8,7 +8,7 @@ import {
   settlement,
   upload,
   WRITES,
-} from './bodies';
+} from '../../e2e/support/wire/bodies';
 import {
   anyone,
   arrivals,
@@ -22,7 +22,7 @@ import {
   standIn,
   useStandIn,
   type Client,
-} from './client';
+} from '../../e2e/support/wire/client';
 import { openApiDocument } from '../openapi';
 
 useStandIn();

@@ -1,4 +1,12 @@
-import { delivery, expense, failure, onShift, opening, settlement, upload } from './bodies';
+import {
+  delivery,
+  expense,
+  failure,
+  onShift,
+  opening,
+  settlement,
+  upload,
+} from '../../e2e/support/wire/bodies';
 import {
   arrivals,
   AT,
@@ -10,7 +18,7 @@ import {
   standIn,
   useStandIn,
   type Client,
-} from './client';
+} from '../../e2e/support/wire/client';
 
 useStandIn();
 

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { delivery, expense, onShift } from './bodies';
+import { delivery, expense, onShift } from '../../e2e/support/wire/bodies';
 import {
   anyone,
   arrivals,
@@ -9,7 +9,7 @@ import {
   refusal,
   useStandIn,
   type Client,
-} from './client';
+} from '../../e2e/support/wire/client';
 
 jest.mock('node:timers/promises', () => ({ setTimeout: jest.fn() }));
 

@@ -1,8 +1,16 @@
 import { once } from 'node:events';
 import { Agent, request, type IncomingMessage } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { expense, onShift, photo } from './bodies';
-import { arrivals, bearer, JPEG, refusal, standIn, useStandIn, type Headers } from './client';
+import { expense, onShift, photo } from '../../e2e/support/wire/bodies';
+import {
+  arrivals,
+  bearer,
+  JPEG,
+  refusal,
+  standIn,
+  useStandIn,
+  type Headers,
+} from '../../e2e/support/wire/client';
 
 useStandIn();
 

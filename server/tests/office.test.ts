@@ -1,7 +1,7 @@
 import { toSVG } from 'bwip-js/node';
 import { updateShipment } from '../platform/state';
 import { aShipment } from '../../e2e/support/aShipment';
-import { delivery, onShift, upload } from './bodies';
+import { delivery, onShift, upload } from '../../e2e/support/wire/bodies';
 import {
   anyone,
   arrivals,
@@ -12,7 +12,7 @@ import {
   signedIn,
   standIn,
   useStandIn,
-} from './client';
+} from '../../e2e/support/wire/client';
 
 useStandIn();
 

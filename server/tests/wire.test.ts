@@ -11,7 +11,7 @@ import {
   settlement,
   upload,
   WRITES,
-} from './bodies';
+} from '../../e2e/support/wire/bodies';
 import {
   anyone,
   arrivals,
@@ -25,7 +25,7 @@ import {
   standIn,
   useStandIn,
   type Client,
-} from './client';
+} from '../../e2e/support/wire/client';
 
 useStandIn();
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { Arrivals } from '../http/office';
-import { listen, type StandIn } from '../listen';
+import type { Arrivals } from '../../../server/http/office';
+import { listen, type StandIn } from '../../../server/listen';
 
 export const AT = '2027-01-06T07:00:00.000Z';
 export const JPEG = new Uint8Array([0xff, 0xd8, 0xff, 1, 2, 3]);
