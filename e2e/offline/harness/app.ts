@@ -1,0 +1,111 @@
+import { credentials, standIn } from '../../support/wire/client';
+import { startShift, submitSettlement, type Review } from '../../../src/store/commands/day';
+import { saveExpense, type Receipt } from '../../../src/store/commands/expenses';
+import { launch } from '../../../src/store/commands/launch';
+import { recordOutcome } from '../../../src/store/commands/outcomes';
+import { discardAction, syncNow } from '../../../src/store/commands/pending';
+import { keepPhoto } from '../../../src/store/commands/photos';
+import { signIn } from '../../../src/store/commands/session';
+import { makeStore, type Store, type Thunk } from '../../../src/store/makeStore';
+import { selectTakings, selectTotals, selectUnaccepted } from '../../../src/store/selectors/cash';
+import { selectDay } from '../../../src/store/selectors/day';
+import { selectQueue } from '../../../src/store/selectors/outbox';
+import { selectStop } from '../../../src/store/selectors/route';
+import type { OutcomeReport } from '../../../src/utils/domain/outcome';
+import { WatchedPhone } from './watchedPhone';
+
+function present<T>(value: T | null | undefined, what: string): T {
+  if (value == null) throw new Error(`There is no ${what}`);
+  return value;
+}
+
+/** The real store, used as the screens use it. Each step resolves once sync has come to rest. */
+export class App {
+  readonly phone = new WatchedPhone(`${standIn().url}/api`);
+  private store: Store = makeStore(this.phone.device());
+  private stopListening?: () => void;
+
+  static async signedIn() {
+    const app = new App();
+    await app.relaunch();
+    await app.signIn('courier');
+    return app;
+  }
+
+  static async onShift() {
+    const app = await App.signedIn();
+    await app.run(startShift());
+    return app;
+  }
+
+  /** Kills the app, if it runs, and starts it again on the same disk. */
+  async relaunch() {
+    this.phone.kill();
+    this.stopListening?.();
+    this.store = makeStore(this.phone.device());
+    this.stopListening = await this.run(launch());
+  }
+
+  async run<Result>(command: Thunk<Result>): Promise<Awaited<Result>> {
+    const result = await this.store.dispatch(command);
+    await this.phone.rest();
+    return result;
+  }
+
+  signIn = (name: string) => this.run(signIn(credentials(name)));
+  /** Retry and pull to refresh are the same command. */
+  retry = () => this.run(syncNow());
+  wait = (seconds: number) => this.phone.clock.advance(seconds * 1000, () => this.phone.rest());
+  goOffline = () => this.phone.setAirplaneMode(true);
+
+  async goOnline() {
+    this.phone.setAirplaneMode(false);
+    await this.phone.rest();
+  }
+
+  takePhoto = async (content: string) => present(await this.run(keepPhoto(content)), 'photo');
+
+  /** Stops go by their number in the demo data, where 1 has 20.00 to collect and 2 has 35.50. */
+  deliver(number: number, report: Partial<OutcomeReport> = {}, photoId?: string) {
+    const parcel = present(this.stop(number), `stop ${number}`);
+    const due = { outcome: 'delivered', codCollected: parcel.codAmount } as const;
+    const exchangeTakenBack = parcel.type === 'exchange' || undefined;
+    const input = { shipmentId: parcel.id, parcel, photoId };
+    return this.run(recordOutcome({ ...input, report: { ...due, exchangeTakenBack, ...report } }));
+  }
+
+  async fail(number: number, photo = 'door') {
+    const report = { outcome: 'failed', reason: 'not_at_home', codCollected: undefined } as const;
+    return this.deliver(number, report, await this.takePhoto(photo));
+  }
+
+  spend = (id: string, amount: number, receipt: Receipt = 'unchanged') =>
+    this.run(saveExpense(id, { category: 'fuel', amount }, receipt));
+
+  discardFirst = () => this.run(discardAction(present(this.queue[0], 'queued action').id));
+
+  review = (): Review => ({ totals: present(this.totals, 'total'), unaccepted: this.unaccepted });
+  settle = (review = this.review()) => this.run(submitSettlement(review));
+
+  stop = (number: number) => selectStop(this.state, `shipment-${number}`);
+  attemptsAt = (route: string) => this.phone.attempts.filter((one) => one.route === route);
+
+  get state() {
+    return this.store.getState();
+  }
+  get day() {
+    return selectDay(this.state);
+  }
+  get queue() {
+    return selectQueue(this.state);
+  }
+  get takings() {
+    return selectTakings(this.state);
+  }
+  get totals() {
+    return selectTotals(this.state);
+  }
+  get unaccepted() {
+    return selectUnaccepted(this.state);
+  }
+}

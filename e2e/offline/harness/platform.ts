@@ -1,0 +1,18 @@
+import { arrivals, office } from '../../support/wire/client';
+
+export { arrivals, office, standIn, useStandIn } from '../../support/wire/client';
+
+export const SEND_EVENT = 'POST /delivery-events';
+export const UPLOAD = 'POST /media';
+export const ALWAYS = 1000;
+
+/** The demo shipment with this number, as the office names it. */
+export const parcel = (number: number) => ({ trackingNumber: `RB${100_000_000 + number}ME` });
+
+/** The stand-in answers the next requests on this path with this status. */
+export const refuse = (path: string, status: number, times = 1) =>
+  office('faults', { path, status, times });
+
+/** The numbers of the stops whose events have arrived, in their order of arrival. */
+export const stopsReported = async () =>
+  (await arrivals()).events.map(({ shipmentId }) => Number(shipmentId.replace('shipment-', '')));
