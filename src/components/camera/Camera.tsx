@@ -23,12 +23,12 @@ const ignore = () => {};
 export function Camera({ active, ...props }: CameraProps) {
   const device = useCameraDevice('back');
   // Unmounted, not paused: on Android a second camera unbinds a paused one for good.
-  return active && device ? <Viewfinder device={device} {...props} /> : null;
+  return active && device ? <LiveCamera device={device} {...props} /> : null;
 }
 
-type ViewfinderProps = Omit<CameraProps, 'active'> & { device: CameraDevice };
+type LiveCameraProps = Omit<CameraProps, 'active'> & { device: CameraDevice };
 
-function Viewfinder({ device, torch, onCodes, onError, ref }: ViewfinderProps) {
+function LiveCamera({ device, torch, onCodes, onError, ref }: LiveCameraProps) {
   const camera = useRef<CameraRef>(null);
   const inFront = useSyncExternalStore(subscribeToAppState, isInFront);
   const [running, setRunning] = useState(false);

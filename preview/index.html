@@ -1,0 +1,35 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, interactive-widget=resizes-content"
+    />
+    <meta name="theme-color" content="#12389E" />
+    <title>Uručeno</title>
+    <link rel="icon" href="../assets/icon.svg" />
+    <style>
+      html,
+      body,
+      main {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        background: #0e1526;
+      }
+      main {
+        display: flex;
+        max-width: 430px;
+        margin: auto;
+        overflow: clip;
+        background: #12389e;
+      }
+    </style>
+  </head>
+  <body>
+    <main id="root"></main>
+    <script type="module" src="./main.ts"></script>
+  </body>
+</html>

@@ -1,0 +1,25 @@
+// What the app imports as `react-native`: react-native-web, plus the parts that it leaves out.
+import { Linking as WebLinking } from 'react-native-web';
+
+export * from 'react-native-web';
+
+const backHandlers: (() => boolean)[] = [];
+
+// Escape plays Android's back button: the handler added last is asked first.
+document.addEventListener(
+  'keydown',
+  ({ key }) => key === 'Escape' && [...backHandlers].reverse().some((handle) => handle()),
+  true,
+);
+
+export const BackHandler = {
+  exitApp() {},
+  addEventListener(_: string, handler: () => boolean) {
+    backHandlers.push(handler);
+    return { remove: () => void backHandlers.splice(backHandlers.indexOf(handler), 1) };
+  },
+};
+
+export const Linking: object = Object.assign(WebLinking, {
+  openSettings: () => Promise.reject(new Error("A page cannot open the browser's settings")),
+});

@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { color, radius, space, tones, type Tone } from './theme';
+
+export interface Mark {
+  icon: IconName;
+  label: string;
+  tone: Tone;
+}
+
+/** Each mark is an icon and a word, so that none depends on colour. */
+export function Chips({ marks }: { marks: Mark[] }) {
+  return (
+    <View style={styles.chips}>
+      {marks.map(({ icon, label, tone }) => (
+        <View key={label} style={[styles.chip, { backgroundColor: color[tones[tone].ground] }]}>
+          <Icon name={icon} size={16} color={tones[tone].ink} />
+          <Text variant="label" color={tones[tone].ink}>
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  chip: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: radius.sm,
+  },
+});

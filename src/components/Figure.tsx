@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+import { Text } from './Text';
+import type { Color } from './theme';
+
+interface Props {
+  label: string;
+  value: string;
+  size?: 'display' | 'figure';
+  color?: Color;
+}
+
+/** A number that matters, under its name. */
+export function Figure({ label, value, size = 'figure', color = 'ink' }: Props) {
+  return (
+    <View accessible role="group" aria-label={`${label}: ${value}`}>
+      <Text variant="label" color={color === 'onBrand' ? 'onBrandMuted' : 'muted'}>
+        {label}
+      </Text>
+      <Text variant={size} color={color}>
+        {value}
+      </Text>
+    </View>
+  );
+}

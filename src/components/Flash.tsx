@@ -1,0 +1,31 @@
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import FlashMessage, { showMessage } from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { color, type } from './theme';
+
+const DURATION_MS = { success: 1800, danger: 5000 };
+
+/** A passing word at the top of the screen. Whatever must not be missed also has a lasting place. */
+export function flash(tone: keyof typeof DURATION_MS, message: string) {
+  showMessage({ message, backgroundColor: color[tone], duration: DURATION_MS[tone] });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function FlashHost() {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={styles.host}>
+      <FlashMessage
+        position="top"
+        statusBarHeight={top}
+        titleStyle={type.button.style}
+        titleProps={{ maxFontSizeMultiplier: type.button.maxScale }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Taps go through to the bar beneath, so a message never makes the courier wait.
+  host: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,73 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { color, radius, space, tones } from './theme';
+
+const ICONS = {
+  brand: 'information',
+  success: 'check-circle',
+  warning: 'alert-circle',
+  danger: 'alert',
+} as const;
+
+interface Props {
+  tone: keyof typeof ICONS;
+  title?: string;
+  children: string;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+  /** Among padded content. Otherwise it is a strip from edge to edge. */
+  inset?: boolean;
+}
+
+export function Notice({ tone, title, children, icon = ICONS[tone], action, inset }: Props) {
+  const { ink, ground } = tones[tone];
+  return (
+    <View
+      style={[
+        styles.notice,
+        inset ? styles.inset : styles.strip,
+        { backgroundColor: color[ground] },
+      ]}
+    >
+      <View style={styles.message}>
+        <Icon name={icon} size={20} color={ink} />
+        <View accessible role="alert" aria-live="polite" style={styles.words}>
+          {title && (
+            <Text variant="strong" color={ink}>
+              {title}
+            </Text>
+          )}
+          <Text variant="small" color={ink}>
+            {children}
+          </Text>
+        </View>
+      </View>
+      {action && (
+        <Tappable {...action} style={styles.action}>
+          <Text variant="label" color={ink} style={styles.link}>
+            {action.label}
+          </Text>
+        </Tappable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  strip: { paddingHorizontal: space.lg, borderBottomWidth: 1, borderColor: color.surface },
+  inset: { paddingHorizontal: space.md, borderRadius: radius.md },
+  message: {
+    flexGrow: 1,
+    flexBasis: '66%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.sm,
+  },
+  words: { flex: 1 },
+  action: { marginLeft: 'auto', alignItems: 'flex-end' },
+  link: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { useMessages } from '../utils/i18n';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { color, radius, space, tones } from './theme';
+
+interface Props {
+  pending: number;
+  flagged: boolean;
+  onPress: () => void;
+}
+
+/** It sits inside the top bar, so the list never moves under the thumb when it comes and goes. */
+export function SyncBanner({ pending, flagged, onPress }: Props) {
+  const t = useMessages();
+  if (pending === 0) return null;
+
+  const { ink, ground } = tones[flagged ? 'danger' : 'signal'];
+  const count = t.pending.count(pending);
+  return (
+    <Tappable label={flagged ? `${count}, ${t.shipment.flagged}` : count} onPress={onPress}>
+      <View style={[styles.pill, { backgroundColor: color[ground] }]}>
+        <Icon name={flagged ? 'alert' : 'cloud-upload-outline'} size={18} color={ink} />
+        <Text variant="bar" color={ink}>
+          {count}
+        </Text>
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.round,
+  },
+});

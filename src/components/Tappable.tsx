@@ -1,0 +1,31 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { TOUCH_TARGET } from './theme';
+
+interface Props extends Omit<PressableProps, 'style' | 'aria-label'> {
+  /** What a screen reader says. Required, so that no control goes without. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: large enough for a thumb, named, and visibly pressed. */
+export function Tappable({ label, role = 'button', style, ...props }: Props) {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
+  pressed: { opacity: 0.65 },
+});

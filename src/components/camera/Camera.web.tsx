@@ -1,0 +1,73 @@
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import { fitPhoto, PHOTO_QUALITY } from '../../utils/domain/photo';
+import { readCodes } from './readCodes.web';
+import type { CameraProps } from './types';
+
+const SCAN_EVERY_MS = 80;
+const BACK_CAMERA = { facingMode: 'environment', width: { ideal: 1920 } };
+const FILL = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' } as const;
+
+export function Camera({ active, ...props }: CameraProps) {
+  return active ? <Video {...props} /> : null;
+}
+
+function Video({ torch, onCodes, onError, ref }: Omit<CameraProps, 'active'>) {
+  const video = useRef<HTMLVideoElement>(null);
+  const [stream, setStream] = useState<MediaStream>();
+  const fail = useEffectEvent(onError);
+  const report = useEffectEvent((codes: string[]) => codes.length > 0 && onCodes?.(codes));
+  const isScanning = Boolean(onCodes && stream);
+
+  useImperativeHandle(ref, () => ({ takePhoto: () => takePhoto(video.current) }), []);
+
+  useEffect(() => {
+    const opening = navigator.mediaDevices.getUserMedia({ video: BACK_CAMERA });
+    opening.then(setStream, () => fail());
+    return () => {
+      opening.then(
+        (opened) => opened.getTracks().forEach((track) => track.stop()),
+        () => undefined,
+      );
+    };
+  }, []);
+
+  useEffect(() => {
+    if (video.current && stream) video.current.srcObject = stream;
+  }, [stream]);
+
+  useEffect(() => {
+    // Most computers have no torch, and refuse.
+    const advanced = [{ torch } as MediaTrackConstraintSet];
+    stream
+      ?.getVideoTracks()[0]
+      ?.applyConstraints({ advanced })
+      .catch(() => undefined);
+  }, [stream, torch]);
+
+  useEffect(() => {
+    if (!isScanning) return;
+    let live = true;
+    async function scan() {
+      // A frame that cannot be read yet is followed by the next.
+      const codes = video.current ? await readCodes(video.current).catch(() => []) : [];
+      if (!live) return;
+      report(codes);
+      setTimeout(scan, SCAN_EVERY_MS);
+    }
+    void scan();
+    return () => void (live = false);
+  }, [isScanning]);
+
+  return <video ref={video} aria-hidden autoPlay muted playsInline style={FILL} />;
+}
+
+async function takePhoto(video: HTMLVideoElement | null): Promise<string> {
+  if (!video) throw new Error('The camera is closed');
+  if (video.videoWidth === 0)
+    await new Promise((resolve) => video.requestVideoFrameCallback(resolve));
+  const { width, height } = fitPhoto({ width: video.videoWidth, height: video.videoHeight });
+  const canvas = new OffscreenCanvas(width, height);
+  canvas.getContext('2d')?.drawImage(video, 0, 0, width, height);
+  const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: PHOTO_QUALITY / 100 });
+  return URL.createObjectURL(jpeg);
+}

@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from '../Icon';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { color, radius, space } from '../theme';
+import { FormItem, type FormItemProps } from './FormItem';
+
+interface Props<T> extends FormItemProps {
+  label: string;
+  options: { value: T; label: string; icon?: IconName }[];
+  value: T | null;
+  onChange: (value: T) => void;
+}
+
+/** Every option is in sight and one tap away, two to a line where they fit. */
+export function Choice<T extends string>({ options, value, onChange, ...item }: Props<T>) {
+  return (
+    <FormItem {...item}>
+      <View role="radiogroup" aria-label={item.label} style={styles.options}>
+        {options.map((option) => {
+          const chosen = option.value === value;
+          const ink = chosen ? 'onBrand' : 'ink';
+          return (
+            <Tappable
+              key={option.value}
+              role="radio"
+              aria-checked={chosen}
+              label={option.label}
+              onPress={() => onChange(option.value)}
+              style={[styles.option, chosen && styles.chosen]}
+            >
+              <Icon
+                name={chosen ? 'check-circle' : (option.icon ?? 'circle-outline')}
+                size={20}
+                color={ink}
+              />
+              <Text variant="label" color={ink}>
+                {option.label}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </View>
+    </FormItem>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  option: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '45%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.md,
+    backgroundColor: color.ground,
+  },
+  chosen: { backgroundColor: color.brand },
+});

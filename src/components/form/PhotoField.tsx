@@ -1,0 +1,45 @@
+import { Image, StyleSheet, View } from 'react-native';
+import { useMessages } from '../../utils/i18n';
+import { Button } from '../Button';
+import { Chips } from '../Chips';
+import { Row } from '../layout/Row';
+import { color, radius, space } from '../theme';
+import { FormItem, type FormItemProps } from './FormItem';
+
+interface Props extends FormItemProps {
+  label: string;
+  required?: boolean;
+  attached: boolean;
+  /** Null for a photo that only the platform has by now. */
+  uri: string | null;
+  onTake: () => void;
+  onRemove: () => void;
+}
+
+export function PhotoField({ label, required, attached, uri, onTake, onRemove, ...item }: Props) {
+  const t = useMessages();
+  return (
+    <FormItem label={required ? label : t.form.optional(label)} {...item}>
+      {attached ? (
+        <View style={styles.attached}>
+          {uri ? (
+            <Image accessible alt={t.camera.attached} source={{ uri }} style={styles.photo} />
+          ) : (
+            <Chips marks={[{ icon: 'image-check', tone: 'success', label: t.camera.attached }]} />
+          )}
+          <Row>
+            <Button kind="secondary" icon="camera" label={t.camera.retake} onPress={onTake} />
+            <Button kind="secondary" label={t.camera.remove} onPress={onRemove} />
+          </Row>
+        </View>
+      ) : (
+        <Button kind="secondary" icon="camera" label={t.camera.take} onPress={onTake} />
+      )}
+    </FormItem>
+  );
+}
+
+const styles = StyleSheet.create({
+  attached: { gap: space.sm },
+  photo: { height: 120, borderRadius: radius.md, backgroundColor: color.ground },
+});

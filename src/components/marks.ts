@@ -1,0 +1,31 @@
+import type { ExpenseCategory, ShipmentStatus } from '../utils/domain/model';
+import type { Messages } from '../utils/i18n';
+import type { Mark } from './Chips';
+import type { IconName } from './Icon';
+
+const STATUS_LOOKS: Record<ShipmentStatus, Omit<Mark, 'label'>> = {
+  created: { icon: 'file-outline', tone: 'neutral' },
+  in_warehouse: { icon: 'warehouse', tone: 'neutral' },
+  assigned: { icon: 'account-arrow-left-outline', tone: 'neutral' },
+  out_for_delivery: { icon: 'truck-outline', tone: 'brand' },
+  delivered: { icon: 'check-circle', tone: 'success' },
+  failed: { icon: 'close-circle', tone: 'danger' },
+  returned_to_warehouse: { icon: 'warehouse', tone: 'warning' },
+};
+
+export const statusMark = (t: Messages, status: ShipmentStatus): Mark => ({
+  ...STATUS_LOOKS[status],
+  label: t.status[status],
+});
+
+export const unsentMark = (t: Messages, unsent: 'waiting' | 'flagged'): Mark =>
+  unsent === 'waiting'
+    ? { icon: 'cloud-upload-outline', tone: 'warning', label: t.shipment.waiting }
+    : { icon: 'alert', tone: 'danger', label: t.shipment.flagged };
+
+export const CATEGORY_ICONS: Record<ExpenseCategory, IconName> = {
+  fuel: 'gas-station',
+  parking: 'parking',
+  toll: 'boom-gate',
+  other: 'dots-horizontal',
+};

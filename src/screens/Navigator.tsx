@@ -1,0 +1,45 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { Role } from '../utils/domain/model';
+import { Cash } from './courier/Cash';
+import { ExpenseForm } from './courier/expenses/ExpenseForm';
+import { Expenses } from './courier/expenses/Expenses';
+import { Home } from './courier/Home';
+import { Scan } from './courier/scan/Scan';
+import { Settlement } from './courier/settlement/Settlement';
+import { FoundShipment } from './courier/shipment/FoundShipment';
+import { ShipmentCard } from './courier/shipment/ShipmentCard';
+import { CouriersOnly } from './CouriersOnly';
+import { PendingActions } from './pending/PendingActions';
+import { SyncAlerts } from './pending/SyncAlerts';
+import { Settings } from './Settings';
+import type { Routes } from './shared/navigation';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+/** A role's navigator holds only its own screens, so no other can be reached. */
+export function Navigator({ role }: { role: Role }) {
+  return (
+    <NavigationContainer documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle: 'light' }}>
+        {role === 'courier' ? (
+          <>
+            <Stack.Screen name="Home" component={Home} />
+            <Stack.Screen name="Scan" component={Scan} />
+            <Stack.Screen name="Shipment" component={ShipmentCard} />
+            <Stack.Screen name="FoundShipment" component={FoundShipment} />
+            <Stack.Screen name="Cash" component={Cash} />
+            <Stack.Screen name="Expenses" component={Expenses} />
+            <Stack.Screen name="Expense" component={ExpenseForm} />
+            <Stack.Screen name="Settlement" component={Settlement} />
+            <Stack.Screen name="Pending" component={PendingActions} />
+          </>
+        ) : (
+          <Stack.Screen name="Home" component={CouriersOnly} />
+        )}
+        <Stack.Screen name="Settings" component={Settings} />
+      </Stack.Navigator>
+      <SyncAlerts />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../components/Button';
+import { Choice } from '../components/form/Choice';
+import { Confirm } from '../components/layout/Confirm';
+import { Screen } from '../components/layout/Screen';
+import { ScrollArea } from '../components/layout/ScrollArea';
+import { Notice } from '../components/Notice';
+import { Text } from '../components/Text';
+import { signOut } from '../store/commands/session';
+import { chooseLanguage } from '../store/commands/settings';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { selectPendingCount } from '../store/selectors/outbox';
+import { useMessages } from '../utils/i18n';
+import type { Language } from '../utils/i18n/language';
+import { useDevice } from './shared/device';
+import type { ScreenProps } from './shared/navigation';
+import { StorageNotices } from './shared/notices';
+
+// Each in its own language, so that it can be found from the other.
+const LANGUAGES: { value: Language; label: string }[] = [
+  { value: 'cnr', label: 'Crnogorski' },
+  { value: 'en', label: 'English' },
+];
+
+export function Settings({ navigation }: ScreenProps<'Settings'>) {
+  const t = useMessages();
+  const dispatch = useAppDispatch();
+  const { appVersion } = useDevice();
+  const account = useAppSelector((state) => state.session.account);
+  const language = useAppSelector((state) => state.settings.language);
+  const pending = useAppSelector(selectPendingCount);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  async function leave() {
+    await dispatch(signOut());
+    setIsConfirming(false);
+  }
+
+  return (
+    <Screen
+      title={t.settings.title}
+      onBack={navigation.goBack}
+      footer={
+        <Button
+          kind="destructive"
+          icon="logout"
+          label={t.settings.signOut}
+          onPress={() => setIsConfirming(true)}
+        />
+      }
+      overlay={
+        isConfirming && (
+          <Confirm
+            destructive
+            title={t.settings.signOutTitle}
+            confirmLabel={t.settings.signOut}
+            onConfirm={leave}
+            onCancel={() => setIsConfirming(false)}
+          >
+            {pending > 0 && (
+              <Notice inset tone="danger">
+                {t.settings.signOutWarning(pending)}
+              </Notice>
+            )}
+            <Text>{t.settings.signOutBody}</Text>
+          </Confirm>
+        )
+      }
+    >
+      <ScrollArea top={<StorageNotices />}>
+        <View>
+          <Text variant="title">{account?.user.displayName}</Text>
+          <Text color="muted">{account?.email}</Text>
+        </View>
+        <Choice
+          label={t.settings.language}
+          options={LANGUAGES}
+          value={language}
+          onChange={(chosen) => dispatch(chooseLanguage(chosen))}
+        />
+        <Text variant="small" color="muted">
+          {t.settings.version(appVersion)}
+        </Text>
+      </ScrollArea>
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
+import { useProblems } from '../../../components/form/useProblems';
+import { newExpenseId, type Receipt } from '../../../store/commands/expenses';
+import { useAppStore } from '../../../store/hooks';
+import { selectDay } from '../../../store/selectors/day';
+import { selectRefused } from '../../../store/selectors/outbox';
+import { expenseSubject, needsNewPhoto } from '../../../utils/domain/action';
+import { readExpenseDraft, type ExpenseDraft } from '../../../utils/domain/expense';
+import { useMessages } from '../../../utils/i18n';
+import { usePhoto } from '../../shared/usePhoto';
+
+/** The form's draft and what is wrong with it, for a new expense or for the one with this id. */
+export function useExpenseForm(existingId: string | undefined) {
+  const t = useMessages();
+  const store = useAppStore();
+  const [opened] = useState(() => {
+    const id = existingId ?? store.dispatch(newExpenseId());
+    const expense = selectDay(store.getState()).expenses.get(id);
+    const refused = selectRefused(store.getState(), expenseSubject(id));
+    const isReceiptLost = refused !== undefined && needsNewPhoto(refused);
+    const draft: ExpenseDraft = {
+      category: expense?.category ?? null,
+      amount: expense ? t.amount(expense.amount) : '',
+      note: expense?.note ?? '',
+    };
+    const receipt = isReceiptLost ? undefined : expense;
+    return {
+      id,
+      draft,
+      refusal: refused?.lastError,
+      photoId: receipt?.photoId,
+      isUploaded: Boolean(receipt?.receiptUrl),
+    };
+  });
+  const [draft, setDraft] = useState(opened.draft);
+  const [keepsUploaded, setKeepsUploaded] = useState(opened.isUploaded);
+  const photo = usePhoto(opened.photoId);
+
+  const read = readExpenseDraft(draft);
+  const found = 'problems' in read ? read.problems : {};
+  const problems = useProblems({
+    category: found.category && t.expenses.categoryMissing,
+    amount: found.amount && t.moneyProblem[found.amount],
+    note: found.note && t.form.noteTooLong,
+  });
+
+  const attached = photo.id !== null || keepsUploaded;
+  const newPhotoId = photo.id === opened.photoId ? null : photo.id;
+  const receipt: Receipt = newPhotoId ? { photoId: newPhotoId } : attached ? 'unchanged' : 'none';
+  const hadReceipt = opened.isUploaded || opened.photoId !== undefined;
+
+  return {
+    id: opened.id,
+    refusal: opened.refusal,
+    draft,
+    problems,
+    receipt,
+    camera: photo.camera,
+    /** Undefined while anything is wrong. */
+    report: 'report' in read ? read.report : undefined,
+    isTouched: !shallowEqual(draft, opened.draft) || newPhotoId !== null || attached !== hadReceipt,
+    change: (changes: Partial<ExpenseDraft>) => setDraft((before) => ({ ...before, ...changes })),
+    photoField: {
+      ...photo.field,
+      attached,
+      onRemove() {
+        photo.field.onRemove();
+        setKeepsUploaded(false);
+      },
+    },
+  };
+}

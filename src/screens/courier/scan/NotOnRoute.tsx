@@ -1,0 +1,68 @@
+import { useEffect, useRef, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { ScrollArea } from '../../../components/layout/ScrollArea';
+import { Text } from '../../../components/Text';
+import { color, space } from '../../../components/theme';
+import { lookUpShipment } from '../../../store/commands/lookup';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { useMessages } from '../../../utils/i18n';
+import { useAppNavigation } from '../../shared/navigation';
+import { RecordNotices } from '../../shared/notices';
+
+/** The code is only ever text: a link in a QR code is never opened. */
+export function NotOnRoute({ number }: { number: string }) {
+  const t = useMessages();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const isOnline = useAppSelector(({ sync }) => sync.online || !sync.stale);
+  const [lookup, setLookup] = useState<'idle' | 'asking' | 'unknown' | 'unreachable'>('idle');
+  const isShown = useRef(true);
+
+  useEffect(() => {
+    isShown.current = true;
+    AccessibilityInfo.announceForAccessibility(t.scan.notOnRoute);
+    return () => void (isShown.current = false);
+  }, [t]);
+
+  async function lookUp() {
+    setLookup('asking');
+    const found = await dispatch(lookUpShipment(number));
+    if (typeof found === 'string') return setLookup(found);
+    setLookup('idle');
+    // A slow answer must not pull the courier away from the next parcel.
+    if (isShown.current) navigation.navigate('FoundShipment', { shipment: found });
+  }
+
+  return (
+    <View style={styles.panel}>
+      <ScrollArea top={<RecordNotices />}>
+        <View role="alert">
+          <Text variant="title" color="danger">
+            {t.scan.notOnRoute}
+          </Text>
+          <Text numberOfLines={2}>{number}</Text>
+        </View>
+        {(lookup === 'unknown' || lookup === 'unreachable') && (
+          <Text role="alert" variant="strong">
+            {t.scan[lookup]}
+          </Text>
+        )}
+        {!isOnline && <Text color="muted">{t.scan.connectToLookUp}</Text>}
+        {isOnline && lookup !== 'unknown' && (
+          <Button
+            kind="secondary"
+            icon="cloud-search-outline"
+            label={t.scan.lookUp}
+            busy={lookup === 'asking'}
+            onPress={lookUp}
+          />
+        )}
+      </ScrollArea>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { maxHeight: '75%', borderTopWidth: space.xs, borderColor: color.danger },
+});

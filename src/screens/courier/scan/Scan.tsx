@@ -1,0 +1,94 @@
+import { useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Viewfinder } from '../../../components/camera/Viewfinder';
+import { Screen } from '../../../components/layout/Screen';
+import { useKeyboardShown } from '../../../components/layout/useKeyboardShown';
+import { Text } from '../../../components/Text';
+import { color, radius, space } from '../../../components/theme';
+import { useAppStore } from '../../../store/hooks';
+import { selectStopIdByNumber } from '../../../store/selectors/route';
+import { normaliseTrackingNumber } from '../../../utils/domain/tracking';
+import { useMessages } from '../../../utils/i18n';
+import { useDevice } from '../../shared/device';
+import { useIsInFront, type ScreenProps } from '../../shared/navigation';
+import { NotOnRoute } from './NotOnRoute';
+import { NumberEntry } from './NumberEntry';
+
+/** How long an unknown code stays on screen after it was last seen, before another may replace it. */
+const HOLD_MS = 1500;
+
+export function Scan({ navigation }: ScreenProps<'Scan'>) {
+  const t = useMessages();
+  const store = useAppStore();
+  const { clock } = useDevice();
+  const isInFront = useIsInFront();
+  const isTyping = useKeyboardShown();
+  const [unknown, setUnknown] = useState<string | null>(null);
+  const lastSeen = useRef(-Infinity);
+  const hasOpened = useRef(false);
+
+  /** Opens the card of the first code that is on the route, once however many frames show it. */
+  function openKnown(codes: string[]): boolean {
+    if (hasOpened.current) return true;
+    const id = codes.map((code) => selectStopIdByNumber(store.getState(), code)).find(Boolean);
+    if (id) {
+      hasOpened.current = true;
+      navigation.replace('Shipment', { id });
+    }
+    return hasOpened.current;
+  }
+
+  function read(codes: string[]) {
+    if (openKnown(codes)) return;
+    const numbers = codes.map(normaliseTrackingNumber).filter(Boolean);
+    const isStillInView = unknown !== null && numbers.includes(unknown);
+    if (!isStillInView && Math.abs(clock.now() - lastSeen.current) < HOLD_MS) return;
+    lastSeen.current = clock.now();
+    if (!isStillInView) setUnknown(numbers[0] ?? null);
+  }
+
+  function find(number: string) {
+    Keyboard.dismiss();
+    if (!openKnown([number])) setUnknown(number);
+  }
+
+  return (
+    <Screen title={t.scan.title} onBack={navigation.goBack} footer={<NumberEntry onFind={find} />}>
+      <Viewfinder active={isInFront} advice={t.scan.typeInstead} onCodes={read}>
+        <View style={styles.aim}>
+          <View style={styles.frame} />
+          <Text variant="bar" color="onBrand" centered style={styles.hint}>
+            {t.scan.aim}
+          </Text>
+        </View>
+      </Viewfinder>
+      {unknown && !isTyping && <NotOnRoute key={unknown} number={unknown} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  aim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+    padding: space.xl,
+  },
+  frame: {
+    width: '100%',
+    height: 180,
+    flexShrink: 1,
+    borderWidth: 3,
+    borderColor: color.signal,
+    borderRadius: radius.lg,
+  },
+  hint: {
+    flexShrink: 0,
+    overflow: 'hidden',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+    backgroundColor: color.night,
+  },
+});

@@ -1,0 +1,48 @@
+import { Button } from '../../../components/Button';
+import { Screen } from '../../../components/layout/Screen';
+import { ScrollArea } from '../../../components/layout/ScrollArea';
+import { useAppSelector } from '../../../store/hooks';
+import { selectDay } from '../../../store/selectors/day';
+import { useMessages } from '../../../utils/i18n';
+import { useAppNavigation } from '../../shared/navigation';
+import { RecordNotices } from '../../shared/notices';
+import { usePullToRefresh } from '../../shared/usePullToRefresh';
+import { UnacceptedCash } from '../UnacceptedCash';
+import { SettlementState } from './SettlementState';
+import { Sum } from './Sum';
+
+/** The settlement as it was submitted, and how far the office has come with it. */
+export function Submitted() {
+  const t = useMessages();
+  const navigation = useAppNavigation();
+  const refreshControl = usePullToRefresh();
+  const { settlement, payouts } = useAppSelector(selectDay);
+
+  return (
+    <Screen
+      title={t.settlement.title}
+      onBack={navigation.goBack}
+      footer={<Button label={t.common.done} onPress={() => navigation.popToTop()} />}
+    >
+      <ScrollArea
+        refreshControl={refreshControl}
+        top={
+          settlement && (
+            <>
+              <SettlementState />
+              <RecordNotices />
+              <Sum
+                takings={settlement.takings}
+                expensesTotal={settlement.expensesTotal}
+                totals={settlement}
+                payouts={payouts}
+                unaccepted={settlement.unacceptedCash}
+              />
+              <UnacceptedCash />
+            </>
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import { useAppSelector } from '../../store/hooks';
+import type { Shipment } from '../../utils/domain/model';
+
+export type Routes = {
+  Home: undefined;
+  Scan: undefined;
+  Shipment: { id: string };
+  FoundShipment: { shipment: Shipment };
+  Cash: undefined;
+  Expenses: undefined;
+  Expense: { id?: string };
+  Settlement: undefined;
+  Pending: undefined;
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export const useAppNavigation = () => useNavigation<NativeStackNavigationProp<Routes>>();
+
+/** Neither under another screen nor under sign-in. */
+export function useIsInFront(): boolean {
+  const isSignedIn = useAppSelector((state) => state.session.ended === null);
+  return useIsFocused() && isSignedIn;
+}

@@ -1,0 +1,47 @@
+import { Notice } from '../../components/Notice';
+import { syncNow } from '../../store/commands/pending';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { unreadableSeen } from '../../store/slices/disk';
+import { useMessages } from '../../utils/i18n';
+import { useToday } from './device';
+
+export function StorageNotices() {
+  const t = useMessages();
+  const dispatch = useAppDispatch();
+  const { writeFailed, unreadable } = useAppSelector((state) => state.disk);
+  return (
+    <>
+      {writeFailed && <Notice tone="danger">{t.trouble.diskFull}</Notice>}
+      {unreadable > 0 && (
+        <Notice
+          tone="danger"
+          action={{ label: t.common.ok, onPress: () => dispatch(unreadableSeen()) }}
+        >
+          {t.trouble.unreadable(unreadable)}
+        </Notice>
+      )}
+    </>
+  );
+}
+
+/** For every screen that shows the platform's records: why they may not be the whole truth. */
+export function RecordNotices() {
+  const t = useMessages();
+  const dispatch = useAppDispatch();
+  const today = useToday();
+  const staleSince = useAppSelector(({ sync, records }) => sync.stale && records?.fetchedAt);
+  return (
+    <>
+      <StorageNotices />
+      {staleSince && (
+        <Notice
+          tone="warning"
+          icon="cloud-off-outline"
+          action={{ label: t.common.retry, onPress: () => dispatch(syncNow()) }}
+        >
+          {t.trouble.stale(t.time(staleSince, today))}
+        </Notice>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import { groupRoute } from '../../utils/domain/grouping';
+import { isUnresolved, type Outcome, type Shipment } from '../../utils/domain/model';
+import { searchShipments } from '../../utils/domain/search';
+import type { State } from '../makeStore';
+import { createSelector } from './createSelector';
+import { selectDay } from './day';
+
+export type StatusFilter = 'all' | 'unresolved' | Outcome;
+
+export interface RouteSection {
+  key: string;
+  city: string;
+  stopCount: number;
+  data: ({ stopId: string } | { neighborhood: string | null; key: string })[];
+}
+
+const LISTED_BY = [
+  'id',
+  'city',
+  'neighborhood',
+  'address',
+  'recipientName',
+  'recipientPhone',
+  'trackingNumber',
+] as const;
+
+const listedAlike = (a: Shipment[], b: Shipment[]) =>
+  a.length === b.length &&
+  a.every(
+    (one, index) => one === b[index] || LISTED_BY.every((key) => one[key] === b[index]?.[key]),
+  );
+
+/** Changes only with what grouping and search read, so an outcome regroups nothing. */
+const selectListed = createSelector(
+  [selectDay],
+  (day) => [...day.shipments.values(), ...day.withdrawn.values()],
+  { memoizeOptions: { resultEqualityCheck: listedAlike } },
+);
+
+const selectCities = createSelector([selectListed], groupRoute);
+
+const idsOf = (shipments: Shipment[]) => new Set(shipments.map(({ id }) => id));
+
+const selectFound = createSelector(
+  [selectListed, (_: State, query: string) => query],
+  (listed, query) => (query.trim() ? idsOf(searchShipments(listed, query)) : null),
+);
+
+const filterOf = (shipment: Shipment) => (isUnresolved(shipment) ? 'unresolved' : shipment.status);
+
+const selectPassing = createSelector(
+  [selectDay, (_: State, _query: string, filter: StatusFilter) => filter],
+  ({ shipments }, filter) =>
+    filter === 'all'
+      ? null
+      : idsOf([...shipments.values()].filter((one) => filterOf(one) === filter)),
+);
+
+export const selectRouteSections = createSelector(
+  [selectCities, selectFound, selectPassing],
+  (cities, found, passing): RouteSection[] =>
+    cities.flatMap(({ name: city, neighborhoods }) => {
+      const section: RouteSection = { key: `city:${city}`, city, stopCount: 0, data: [] };
+      for (const { name, shipments } of neighborhoods) {
+        const shown = shipments.filter(
+          ({ id }) => (found?.has(id) ?? true) && (passing?.has(id) ?? true),
+        );
+        if (shown.length === 0) continue;
+        if (name || neighborhoods.length > 1)
+          section.data.push({ neighborhood: name, key: `area:${name}` });
+        section.data.push(...shown.map(({ id }) => ({ stopId: id })));
+        section.stopCount += shown.length;
+      }
+      return section.stopCount > 0 ? section : [];
+    }),
+);
+
+export const selectStatusCounts = createSelector([selectDay], ({ shipments }) => {
+  const counts: Partial<Record<string, number>> = { all: shipments.size };
+  for (const shipment of shipments.values()) {
+    const filter = filterOf(shipment);
+    counts[filter] = (counts[filter] ?? 0) + 1;
+  }
+  return counts as Partial<Record<StatusFilter, number>>;
+});

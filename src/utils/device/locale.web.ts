@@ -1,0 +1,3 @@
+import type * as native from './locale';
+
+export const locale: typeof native.locale = navigator.language;

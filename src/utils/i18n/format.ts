@@ -1,0 +1,14 @@
+import moment from 'moment';
+import type { Cents } from '../domain/model';
+import { formatAmount } from '../domain/money';
+
+// Not Intl: its output differs from phone to phone, and few know Montenegrin.
+export const formats = (marks: { decimal: string; thousands: string }) => ({
+  money: (cents: Cents) => `${formatAmount(cents, marks)}\u00a0€`,
+  /** For a field that the courier goes on to edit. */
+  amount: (cents: Cents) => formatAmount(cents, { decimal: marks.decimal }),
+  date: (iso: string) => moment(iso).format('DD.MM.YYYY'),
+  /** The time alone on the day `today`, and with its date on any other. */
+  time: (iso: string, today: string) =>
+    moment(iso).format(moment(iso).isSame(today, 'day') ? 'HH:mm' : 'DD.MM.YYYY HH:mm'),
+});
