@@ -5,30 +5,33 @@ const shipsModules = [
   'react-native',
   'react-redux',
   'react-error-boundary',
+  'make-plural',
   'immer',
   'uuid',
 ];
 
-const shared = {
-  transformIgnorePatterns: [`node_modules/(?!${shipsModules.join('|')})`],
-};
-
-const onPhone = ['<rootDir>/src/utils/device/', '\\.test\\.tsx$'];
+const onNode = { transformIgnorePatterns: [`node_modules/(?!${shipsModules.join('|')})`] };
+const onPhone = { ...onNode, preset: '@react-native/jest-preset' };
 
 module.exports = {
   testTimeout: 60_000,
   projects: [
     {
-      ...shared,
-      displayName: 'phone',
-      preset: '@react-native/jest-preset',
-      testMatch: ['<rootDir>/{src,e2e}/**/*.test.tsx', '<rootDir>/src/utils/device/**/*.test.ts'],
+      ...onPhone,
+      displayName: 'screens',
+      testMatch: ['<rootDir>/e2e/screens/*.test.tsx'],
+      setupFilesAfterEnv: ['<rootDir>/e2e/screens/support/setup.ts'],
     },
     {
-      ...shared,
+      ...onPhone,
+      displayName: 'device',
+      testMatch: ['<rootDir>/src/{components,utils/device}/**/*.test.{ts,tsx}'],
+    },
+    {
+      ...onNode,
       displayName: 'node',
       testMatch: ['<rootDir>/{src,server,e2e}/**/*.test.ts'],
-      testPathIgnorePatterns: onPhone,
+      testPathIgnorePatterns: ['<rootDir>/src/utils/device/'],
     },
   ],
 };

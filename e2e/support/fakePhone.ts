@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { version } from '../../package.json';
 import { clock } from '../../src/utils/device/clock';
 import type { Credentials, Device } from '../../src/utils/device/types';
 
@@ -53,7 +54,7 @@ export class FakePhone {
     return {
       apiUrl: this.apiUrl,
       locale: this.locale,
-      appVersion: '0.1.0',
+      appVersion: version,
       clock: this.clock,
       newId: randomUUID,
       fetch: (url, request) =>

@@ -27,11 +27,11 @@ export function Entry({ title, amount, detail, marks = [], receded, onPress, chi
   const content = (
     <>
       <View style={styles.headline}>
-        <Text variant={receded ? 'body' : 'heading'} color={ink} style={styles.title}>
+        <Text variant={receded ? 'body' : 'heading'} color={ink}>
           {title}
         </Text>
         {amount && (
-          <Text variant={receded ? 'body' : 'heading'} color={ink}>
+          <Text variant={receded ? 'body' : 'heading'} color={ink} style={styles.amount}>
             {amount}
           </Text>
         )}
@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
   receded: { backgroundColor: color.ground },
   words: { gap: space.xs },
   headline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
-  title: { flexGrow: 1, flexBasis: '58%' },
+  amount: { marginLeft: 'auto' },
 });

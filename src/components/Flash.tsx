@@ -1,15 +1,18 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import FlashMessage, { showMessage } from 'react-native-flash-message';
+import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { color, type } from './theme';
+import { color, space, TOUCH_TARGET, type } from './theme';
 
 const DURATION_MS = { success: 1800, danger: 5000 };
+const BAR_HEIGHT = TOUCH_TARGET + space.sm;
 
 /** A passing word at the top of the screen. Whatever must not be missed also has a lasting place. */
 export function flash(tone: keyof typeof DURATION_MS, message: string) {
   showMessage({ message, backgroundColor: color[tone], duration: DURATION_MS[tone] });
   AccessibilityInfo.announceForAccessibility(message);
 }
+
+export const clearFlash = () => hideMessage();
 
 export function FlashHost() {
   const { top } = useSafeAreaInsets();
@@ -18,6 +21,7 @@ export function FlashHost() {
       <FlashMessage
         position="top"
         statusBarHeight={top}
+        style={{ minHeight: top + BAR_HEIGHT }}
         titleStyle={type.button.style}
         titleProps={{ maxFontSizeMultiplier: type.button.maxScale }}
       />

@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
   inset: { paddingHorizontal: space.md, borderRadius: radius.md },
   message: {
     flexGrow: 1,
-    flexBasis: '66%',
+    flexBasis: '72%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -4,7 +4,7 @@ import { color, space } from './theme';
 
 export function SectionHeading({ children }: { children: string }) {
   return (
-    <Text role="heading" variant="label" color="muted" style={styles.heading}>
+    <Text role="heading" variant="label" color="brand" style={styles.heading}>
       {children}
     </Text>
   );
@@ -14,6 +14,6 @@ const styles = StyleSheet.create({
   heading: {
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
-    backgroundColor: color.ground,
+    backgroundColor: color.brandSoft,
   },
 });

@@ -1,5 +1,7 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, type NavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Keyboard } from 'react-native';
+import { clearFlash } from '../components/Flash';
 import type { Role } from '../utils/domain/model';
 import { Cash } from './courier/Cash';
 import { ExpenseForm } from './courier/expenses/ExpenseForm';
@@ -17,10 +19,16 @@ import type { Routes } from './shared/navigation';
 
 const Stack = createNativeStackNavigator<Routes>();
 
+function tidyUp(state: NavigationState | undefined) {
+  Keyboard.dismiss();
+  // Word of the last stop should not sit on top of the next one.
+  if (state && state.index > 0) clearFlash();
+}
+
 /** A role's navigator holds only its own screens, so no other can be reached. */
 export function Navigator({ role }: { role: Role }) {
   return (
-    <NavigationContainer documentTitle={{ enabled: false }}>
+    <NavigationContainer documentTitle={{ enabled: false }} onStateChange={tidyUp}>
       <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle: 'light' }}>
         {role === 'courier' ? (
           <>

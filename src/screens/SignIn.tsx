@@ -5,7 +5,9 @@ import { Button } from '../components/Button';
 import { Field } from '../components/form/Field';
 import type { InputHandle } from '../components/form/Input';
 import { useProblems } from '../components/form/useProblems';
+import { Icon } from '../components/Icon';
 import { IconButton } from '../components/IconButton';
+import { Band } from '../components/layout/Band';
 import { Screen } from '../components/layout/Screen';
 import { ScrollArea } from '../components/layout/ScrollArea';
 import { useBackButton } from '../components/layout/useBackButton';
@@ -65,13 +67,25 @@ export function SignIn() {
       title={displayName}
       footer={<Button label={t.signIn.title} busy={busy} onPress={submit} />}
     >
-      <ScrollArea top={<StorageNotices />}>
-        {ended ? (
+      <ScrollArea
+        top={
+          <>
+            {!ended && (
+              <Band>
+                <Icon name="package-variant-closed-check" size={64} color="signal" />
+                <Text variant="heading" color="onBrand">
+                  {t.signIn.lead}
+                </Text>
+              </Band>
+            )}
+            <StorageNotices />
+          </>
+        }
+      >
+        {ended && (
           <Notice inset tone="warning">
             {t.signIn[ended]}
           </Notice>
-        ) : (
-          <Text variant="heading">{t.signIn.lead}</Text>
         )}
         <Field
           {...field('companyCode')}

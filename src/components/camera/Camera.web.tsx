@@ -4,6 +4,7 @@ import { readCodes } from './readCodes.web';
 import type { CameraProps } from './types';
 
 const SCAN_EVERY_MS = 80;
+const WARM_UP_S = 0.3;
 const BACK_CAMERA = { facingMode: 'environment', width: { ideal: 1920 } };
 const FILL = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' } as const;
 
@@ -63,7 +64,8 @@ function Video({ torch, onCodes, onError, ref }: Omit<CameraProps, 'active'>) {
 
 async function takePhoto(video: HTMLVideoElement | null): Promise<string> {
   if (!video) throw new Error('The camera is closed');
-  if (video.videoWidth === 0)
+  // The first frames of a camera that has only just started are black.
+  while (video.currentTime < WARM_UP_S)
     await new Promise((resolve) => video.requestVideoFrameCallback(resolve));
   const { width, height } = fitPhoto({ width: video.videoWidth, height: video.videoHeight });
   const canvas = new OffscreenCanvas(width, height);

@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
   option: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '45%',
+    minWidth: '48%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-start',

@@ -6,24 +6,36 @@ import { Row } from '../layout/Row';
 import { color, radius, space } from '../theme';
 import { FormItem, type FormItemProps } from './FormItem';
 
-interface Props extends FormItemProps {
+interface Props extends Pick<FormItemProps, 'error' | 'attention'> {
   label: string;
   required?: boolean;
   attached: boolean;
+  /** Just taken, so it is scrolled into view. */
+  isFresh: boolean;
   /** Null for a photo that only the platform has by now. */
   uri: string | null;
   onTake: () => void;
   onRemove: () => void;
 }
 
-export function PhotoField({ label, required, attached, uri, onTake, onRemove, ...item }: Props) {
+export function PhotoField(props: Props) {
+  const { label, required, attached, isFresh, uri, onTake, onRemove, error, attention } = props;
   const t = useMessages();
   return (
-    <FormItem label={required ? label : t.form.optional(label)} {...item}>
+    <FormItem
+      label={required ? label : t.form.optional(label)}
+      error={error}
+      attention={attention || isFresh}
+    >
       {attached ? (
         <View style={styles.attached}>
           {uri ? (
-            <Image accessible alt={t.camera.attached} source={{ uri }} style={styles.photo} />
+            <Image
+              accessible
+              aria-label={t.camera.attached}
+              source={{ uri }}
+              style={styles.photo}
+            />
           ) : (
             <Chips marks={[{ icon: 'image-check', tone: 'success', label: t.camera.attached }]} />
           )}

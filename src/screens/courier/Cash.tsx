@@ -1,7 +1,6 @@
 import { SectionList } from 'react-native';
 import { Figure } from '../../components/Figure';
-import { Band } from '../../components/layout/Band';
-import { Row } from '../../components/layout/Row';
+import { Band, BandRow } from '../../components/layout/Band';
 import { Screen } from '../../components/layout/Screen';
 import { Placeholder } from '../../components/Placeholder';
 import { SectionHeading } from '../../components/SectionHeading';
@@ -45,10 +44,10 @@ export function Cash({ navigation }: ScreenProps<'Cash'>) {
         ListHeaderComponent={
           <>
             <Band>
-              <Row>
+              <BandRow>
                 <Figure color="onBrand" label={t.cash.collected} value={t.money(takings)} />
                 <Figure color="onBrand" label={t.cash.outstanding} value={t.money(outstanding)} />
-              </Row>
+              </BandRow>
             </Band>
             <RecordNotices />
             <UnacceptedCash />

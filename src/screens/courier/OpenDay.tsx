@@ -4,7 +4,6 @@ import { Figure } from '../../components/Figure';
 import { Band } from '../../components/layout/Band';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollArea } from '../../components/layout/ScrollArea';
-import { Notice } from '../../components/Notice';
 import { Placeholder } from '../../components/Placeholder';
 import { SaveError } from '../../components/form/SaveError';
 import { space } from '../../components/theme';
@@ -67,14 +66,21 @@ export function OpenDay() {
               <Freshness />
             </Band>
             <RecordNotices />
-            {isSettling && <Notice tone="warning">{t.openDay.connectFirst}</Notice>}
             <SettlementState linked />
-            <UnacceptedCash />
+            {!isSettling && <UnacceptedCash />}
           </>
         }
       >
-        {count === 0 && (
+        {isSettling ? (
+          <Placeholder icon="cloud-upload-outline" title={t.openDay.connectFirst} />
+        ) : count === 0 ? (
           <Placeholder icon="package-variant" title={t.route.emptyTitle} body={t.route.emptyBody} />
+        ) : (
+          <Placeholder
+            icon="truck-outline"
+            title={t.openDay.readyTitle}
+            body={t.openDay.readyBody}
+          />
         )}
       </ScrollArea>
     </Screen>

@@ -36,6 +36,7 @@ export function usePhoto(initialId: string | undefined) {
     ),
     field: {
       attached: id !== null,
+      isFresh: id !== null && id !== initialId,
       uri: located?.id === id ? located.uri : null,
       onTake: () => setIsTaking(true),
       onRemove: () => setId(null),

@@ -59,7 +59,7 @@ export const cnr: Messages = {
     keepEditing: 'Nastavi unos',
   },
   moneyProblem: {
-    blank: 'Unesite iznos. Ako ga nema, upišite 0.',
+    blank: 'Unesite iznos.',
     negative: 'Iznos ne može biti negativan.',
     ambiguous: 'Hiljade ili decimale? Upišite kao 1234 ili 1,23.',
     tooPrecise: 'Upišite najviše dvije decimale.',
@@ -82,7 +82,7 @@ export const cnr: Messages = {
   },
   signIn: {
     title: 'Prijavi se',
-    lead: 'Koristite nalog koji ste dobili od firme.',
+    lead: 'Prijavite se nalogom koji ste dobili od firme.',
     companyCode: 'Šifra firme',
     email: 'E-pošta',
     password: 'Lozinka',
@@ -102,10 +102,12 @@ export const cnr: Messages = {
     couriersOnlyBody: 'Prijavljeni ste kao radnik u magacinu.',
   },
   openDay: {
-    title: 'Otvaranje dana',
+    title: 'Novi dan',
     assigned: 'Dodijeljene pošiljke',
     codTotal: 'Ukupna otkupnina',
     start: 'Započni smjenu',
+    readyTitle: 'Sve je spremno',
+    readyBody: 'Početkom smjene preuzimate sve ove pošiljke odjednom.',
     connectFirst: 'Povežite se da pošaljete razduženje. Tek tada može početi nova smjena.',
   },
   route: {
@@ -249,9 +251,9 @@ export const cnr: Messages = {
   pending: {
     title: 'Na čekanju',
     count: (n) => `${n} na čekanju`,
-    emptyTitle: 'Sve je poslato',
+    emptyTitle: 'Ništa ne čeka slanje',
     sendNow: 'Pošalji sada',
-    dropped: 'Nije poslato kancelariji',
+    dropped: 'Odbijeno ili odbačeno',
     discarded: 'Ovo ste odbacili ili zamijenili.',
     inLine: 'Čeka svoj red.',
     keepsTrying: 'Aplikacija i dalje pokušava.',
@@ -264,7 +266,7 @@ export const cnr: Messages = {
     needsYou: 'Jedna radnja nije poslata. Otvorite listu na čekanju.',
   },
   fault: {
-    offline: 'Nema veze. Biće poslato čim je bude.',
+    offline: 'Nema interneta. Biće poslato čim se povežete.',
     noAnswer: 'Server nije odgovorio.',
     timeout: 'Server nije odgovorio na vrijeme.',
     serverError: 'Server ima problem.',

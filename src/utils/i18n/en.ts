@@ -56,7 +56,7 @@ export const en = {
     keepEditing: 'Keep editing',
   },
   moneyProblem: {
-    blank: 'Enter an amount. Type 0 for none.',
+    blank: 'Enter an amount.',
     negative: 'An amount cannot be negative.',
     ambiguous: 'Thousands or decimals? Type it as 1234 or 1.23.',
     tooPrecise: 'Use two decimals at most.',
@@ -79,7 +79,7 @@ export const en = {
   },
   signIn: {
     title: 'Sign in',
-    lead: 'Use the account that your company gave you.',
+    lead: 'Sign in with the account that your company gave you.',
     companyCode: 'Company code',
     email: 'Email',
     password: 'Password',
@@ -103,6 +103,8 @@ export const en = {
     assigned: 'Assigned shipments',
     codTotal: 'COD total',
     start: 'Start shift',
+    readyTitle: 'Ready when you are',
+    readyBody: 'Starting the shift takes over all of these shipments at once.',
     connectFirst: 'Connect to send your settlement. Then a new shift can start.',
   },
   route: {
@@ -245,9 +247,9 @@ export const en = {
   pending: {
     title: 'Pending actions',
     count: (n: number) => `${n} pending`,
-    emptyTitle: 'Everything is sent',
+    emptyTitle: 'Nothing is waiting to be sent',
     sendNow: 'Send now',
-    dropped: 'Not sent to the office',
+    dropped: 'Rejected or discarded',
     discarded: 'You discarded or replaced this.',
     inLine: 'Waiting its turn.',
     keepsTrying: 'The app keeps trying.',

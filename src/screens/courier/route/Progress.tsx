@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Figure } from '../../../components/Figure';
-import { Band } from '../../../components/layout/Band';
-import { color, radius, space } from '../../../components/theme';
+import { Band, BandRow } from '../../../components/layout/Band';
+import { color, radius } from '../../../components/theme';
 import { useAppSelector } from '../../../store/hooks';
 import { selectTakings } from '../../../store/selectors/cash';
 import { selectStatusCounts } from '../../../store/selectors/routeList';
@@ -15,30 +15,27 @@ export function Progress() {
   const finished = all - unresolved;
   return (
     <Band>
-      <View style={styles.figures}>
+      <BandRow>
         <Figure color="onBrand" label={t.route.finished} value={t.route.progress(finished, all)} />
         <Figure color="onBrand" label={t.cash.collected} value={t.money(takings)} />
-      </View>
-      <View style={styles.track}>
-        <View style={[styles.done, { flex: finished }]} />
-        <View style={{ flex: unresolved }} />
-      </View>
-      <Freshness />
+      </BandRow>
+      <BandRow>
+        <View style={styles.track}>
+          <View style={[styles.done, { flex: finished }]} />
+          <View style={{ flex: unresolved }} />
+        </View>
+        <Freshness />
+      </BandRow>
     </Band>
   );
 }
 
 const styles = StyleSheet.create({
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: space.sm,
-  },
   track: {
     flexDirection: 'row',
     height: 8,
-    marginBottom: space.xs,
+    flexGrow: 1,
+    minWidth: '40%',
     overflow: 'hidden',
     borderRadius: radius.round,
     backgroundColor: color.brandDeep,

@@ -1,0 +1,15 @@
+import { join } from 'node:path';
+import { buildPreview } from '../../../preview/build';
+import { photographLabel } from './chromium';
+
+/** Marko Petrović's parcel, which is the one in front of the camera. */
+export const LABEL_IN_VIEW = 'RB100000001ME';
+
+export const cameraPictureIn = (site: string) => join(site, 'camera.mjpeg');
+
+/** Builds the preview, and puts the camera's picture beside it. */
+export async function buildStage(): Promise<string> {
+  const site = await buildPreview();
+  await photographLabel(LABEL_IN_VIEW, cameraPictureIn(site));
+  return site;
+}

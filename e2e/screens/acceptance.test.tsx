@@ -1,0 +1,166 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { hardware } from '../support/native/camera';
+import {
+  addExpense,
+  back,
+  control,
+  deliver,
+  hears,
+  open,
+  rowNames,
+  scrollThroughList,
+  sees,
+  seesNo,
+  showToCamera,
+  signIn,
+  startDay,
+  takePhoto,
+  tap,
+  type,
+  waitUntilSent,
+} from './support/courier';
+import { launchApp, office, setAirplaneMode, standIn } from './support/world';
+
+test('acceptance check 1: Start shift puts 12 shipments out for delivery, by city and neighbourhood', async () => {
+  await launchApp();
+  await signIn();
+  await hears('Assigned shipments: 12');
+  await hears('COD total: 308.89 €');
+  await tap('Start shift');
+  await scrollThroughList();
+
+  await waitFor(() => expect(rowNames()).toHaveLength(12));
+  expect(screen.getAllByRole('heading').map((heading) => heading.children.join(''))).toEqual([
+    'Route',
+    ...['Bar', 'Topolica'],
+    ...['Budva', 'Podkošljun', 'Rozino'],
+    'Cetinje',
+    ...['Nikšić', 'Kličevo', 'Other addresses'],
+    ...['Podgorica', 'Blok V', 'Centar', 'City Kvart', 'Zabjelo'],
+  ]);
+  await waitUntilSent();
+  const onPlatform = [...standIn.platform.shipments.values()].filter(
+    (one) => one.courierId === 'courier',
+  );
+  expect(onPlatform.map(({ status }) => status)).toEqual(Array(12).fill('out_for_delivery'));
+});
+
+test('acceptance check 2: part of a phone number leaves only the shipments that match', async () => {
+  await startDay();
+  await type('Search', '067 123');
+  await waitFor(() => expect(rowNames()).toEqual(['Marko Petrović']));
+});
+
+test('acceptance check 3: a scanned label opens its card, and an unknown code is not on the route', async () => {
+  await startDay();
+  await tap('Scan');
+  await showToCamera(['XX999']);
+  await sees('Not on your route');
+
+  await showToCamera(['RB100000002ME']);
+  await sees('Ana Đurović');
+  await hears('To collect: 35.50 €');
+});
+
+test('acceptance check 4: with the camera denied, a typed number finds the shipment', async () => {
+  hardware.permission = 'denied';
+  await startDay();
+  await tap('Scan');
+  await sees('The camera is turned off for this app.');
+  jest.mocked(Linking.openSettings).mockResolvedValue();
+  await tap('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+
+  await type('Enter number', ' rb 100-000-002 me ');
+  await tap('Find');
+  await hears('To collect: 35.50 €');
+});
+
+test('acceptance check 5: Failed is not saved until it has a reason and a photo', async () => {
+  await startDay();
+  await open('Marko Petrović');
+  await tap('Failed');
+  await tap('Save');
+  await sees('Choose a reason.');
+  await sees('Take a photo to show that you were there.');
+
+  await tap('Not at home', 'radio');
+  await tap('Save');
+  await seesNo('Choose a reason.');
+  await sees('Take a photo to show that you were there.');
+  expect((await office.arrivals()).events).toEqual([]);
+
+  await takePhoto();
+  await tap('Save');
+  await control(/^Marko Petrović.*Failed$/);
+  const { events, photos } = await office.arrivals();
+  expect(photos).toHaveLength(1);
+  expect(events).toMatchObject([{ outcome: 'failed', reason: 'not_at_home', photoUrl: photos[0] }]);
+});
+
+test('acceptance check 6: three deliveries in airplane mode are pending, then arrive once each', async () => {
+  await startDay();
+  await setAirplaneMode(true);
+  for (const recipient of ['Marko Petrović', 'Ana Đurović', 'Jelena Vuković'])
+    await deliver(recipient);
+  await sees('3 pending');
+  expect((await office.arrivals()).events).toEqual([]);
+
+  await setAirplaneMode(false);
+  await waitUntilSent();
+  const { events } = await office.arrivals();
+  expect(events.map(({ shipmentId }) => shipmentId)).toEqual([
+    'shipment-1',
+    'shipment-2',
+    'shipment-3',
+  ]);
+});
+
+test('acceptance check 7: 20.00 and 35.50, less 5.00 and 10.00, leave 40.50 to hand over', async () => {
+  await startDay();
+  await deliver('Marko Petrović');
+  await deliver('Ana Đurović');
+  await tap('Expenses');
+  await addExpense('Fuel', '5');
+  await back();
+  await waitUntilSent();
+
+  await tap('Settlement');
+  await hears('Takings: 55.50 €');
+  await hears('Expenses: −5.00 €');
+  await hears('Payouts: −10.00 €');
+  await hears('Cash to hand over: 40.50 €');
+  await tap('Submit settlement');
+  await tap('Submit');
+  await sees('Day closed. Waiting for the office to confirm.');
+  expect((await office.arrivals()).settlements).toMatchObject([{ cashToHandOver: '40.50' }]);
+});
+
+test('acceptance check 8: one queued action blocks the settlement, with a message', async () => {
+  await startDay();
+  await setAirplaneMode(true);
+  await deliver('Marko Petrović');
+  await tap('Settlement');
+  await tap('Submit settlement');
+
+  await sees('Send 1 action first. The settlement is blocked until then.');
+  expect(await control('Submit settlement')).toBeDisabled();
+  expect(screen.queryByText('Submit and close the day?')).toBeNull();
+});
+
+test('acceptance check 9: an exchange is not delivered until the take-back is confirmed', async () => {
+  await startDay();
+  await open('Nikola Radović');
+  await sees('Patike, broj 43');
+  await sees('Patike, broj 42, u kutiji');
+  await tap('Delivered');
+  await tap('Save');
+  await sees('Take the item back and confirm it here.');
+  expect((await office.arrivals()).events).toEqual([]);
+
+  await tap(/^I took the item back/, 'checkbox');
+  await tap('Save');
+  await control(/^Nikola Radović.*Delivered, Exchange$/);
+  expect((await office.arrivals()).events).toMatchObject([{ exchangeTakenBack: true }]);
+});

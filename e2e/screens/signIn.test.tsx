@@ -1,0 +1,144 @@
+import { screen } from '@testing-library/react-native';
+import { version } from '../../package.json';
+import {
+  back,
+  control,
+  deliver,
+  field,
+  hears,
+  open,
+  pressAndroidBack,
+  sees,
+  signIn,
+  signOut,
+  startDay,
+  takePhoto,
+  tap,
+  type,
+  waitUntilSent,
+} from './support/courier';
+import { launchApp, office, phone, setAirplaneMode } from './support/world';
+
+test.each([
+  ['courier@example.com', 'wrong', 'Wrong company code, email or password.'],
+  ['disabled@example.com', 'demo', 'This account is disabled. Ask your office.'],
+  ['', 'demo', 'Enter your email.'],
+])('signing in as "%s" with "%s" says: %s', async (email, password, message) => {
+  await launchApp();
+  await signIn(email, password);
+  await sees(message);
+  expect(await field('Password')).toHaveDisplayValue(password);
+});
+
+test('the first sign-in needs a connection', async () => {
+  await setAirplaneMode(true);
+  await launchApp();
+  await signIn();
+  await sees('Connect to sign in');
+});
+
+test('spaces and capitals in the company code and the email do not matter', async () => {
+  await launchApp();
+  await type('Company code', ' DEMO ');
+  await type('Email', 'Courier@Example.com ');
+  await type('Password', 'demo');
+  await tap('Sign in');
+  await hears('Assigned shipments: 12');
+});
+
+test('an operator is told that the app is for couriers, and sees no route', async () => {
+  await launchApp();
+  await signIn('operator@example.com');
+  await sees('This version is for couriers');
+  expect(screen.getAllByRole('button')).toEqual([await control('Settings')]);
+});
+
+test('a stored session opens offline on the cached route, and says that it may be old', async () => {
+  await startDay();
+  await setAirplaneMode(true);
+  await launchApp();
+  await hears('Finished: 0 of 12');
+  for (const place of ['Cash', 'Expenses', 'Settlement', /^Amra Hodžić/]) {
+    await tap(place);
+    await sees(/^May be out of date\. Last updated /);
+    await back();
+  }
+});
+
+describe('when the session expires under an open form', () => {
+  beforeEach(async () => {
+    await startDay();
+    await setAirplaneMode(true);
+    await deliver('Marko Petrović');
+    await open('Ana Đurović');
+    await tap('Failed');
+    await takePhoto();
+    await type(/^Note/, 'Zvono ne radi');
+    await office.do('expire-tokens');
+    await setAirplaneMode(false);
+    await sees(/^Your session has expired/);
+  });
+
+  test('sign-in covers it, and the same user finds it intact and the queue sent', async () => {
+    expect(screen.queryByLabelText(/^Note/)).toBeNull();
+    await pressAndroidBack();
+    await signIn();
+
+    expect(await field(/^Note/)).toHaveDisplayValue('Zvono ne radi');
+    await tap('Unreachable', 'radio');
+    await tap('Save');
+    await control(/^Ana Đurović.*Failed$/);
+    expect((await office.arrivals()).events).toMatchObject([
+      { codCollected: '20.00' },
+      { note: 'Zvono ne radi', photoUrl: expect.any(String) },
+    ]);
+  });
+
+  test('another user starts clean, and sends none of it', async () => {
+    await signIn('courier2@example.com');
+    await hears('Assigned shipments: 2');
+    expect(screen.queryByText(/pending|Ana Đurović/, { includeHiddenElements: true })).toBeNull();
+    expect((await office.arrivals()).events).toEqual([]);
+  });
+});
+
+test('signing out warns of unsent work, and that work is sent on return', async () => {
+  await startDay();
+  await setAirplaneMode(true);
+  await deliver('Marko Petrović');
+  await tap('Settings');
+  await tap('Sign out');
+  await sees(/^1 action not sent yet/);
+  await tap('Cancel');
+  await back();
+  await signOut();
+  await field('Company code');
+  expect(phone.credentials).toBeNull();
+
+  await setAirplaneMode(false);
+  await signIn();
+  await hears('Collected: 20.00 €');
+  await waitUntilSent();
+  expect((await office.arrivals()).events).toHaveLength(1);
+});
+
+test('a Serbian phone starts in Montenegrin, and a chosen language outlasts a restart', async () => {
+  phone.locale = 'sr-Cyrl-RS';
+  await launchApp();
+  await type('Šifra firme', 'demo');
+  await type('E-pošta', 'courier@example.com');
+  await type('Lozinka', 'demo');
+  await tap('Prijavi se');
+  await hears('Ukupna otkupnina: 308,89 €');
+  await tap('Podešavanja');
+  await tap('English', 'radio');
+  await sees(`Version ${version}`);
+
+  await launchApp();
+  await hears('COD total: 308.89 €');
+});
+
+test('a release built without an HTTPS address says so instead of signing in', async () => {
+  await launchApp({ ...phone.device(), apiUrl: null });
+  await sees('This app has no server address');
+});
