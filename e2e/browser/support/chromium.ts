@@ -22,7 +22,11 @@ export function launchOptions(cameraPicture?: string): LaunchOptions {
 }
 
 /** Photographs a label of the stand-in's labels page. One JPEG is a valid `.mjpeg` video. */
-export async function photographLabel(trackingNumber: string, path: string) {
+export async function photographLabel(
+  trackingNumber: string,
+  path: string,
+  hidden?: 'bars' | 'qr',
+) {
   const [standIn, browser] = await Promise.all([listen(), chromium.launch(launchOptions())]);
   try {
     const page = await browser.newPage({
@@ -31,7 +35,7 @@ export async function photographLabel(trackingNumber: string, path: string) {
     });
     await page.goto(`${standIn.url}/labels`);
     await page.addStyleTag({
-      content: `h1, body > p, article:not(#${trackingNumber}) { display: none }
+      content: `h1, body > p, article:not(#${trackingNumber}) { display: none } .${hidden} { visibility: hidden }
         html, body { background: #b98d5a } article { position: fixed; inset: 340px 170px auto; background: #fff }`,
     });
     await page.screenshot({ path, type: 'jpeg', quality: 90 });

@@ -11,7 +11,7 @@ export interface Handset {
   options?: BrowserContextOptions;
 }
 
-export async function openHandset(browser: Browser, url: string, handset: Handset = {}) {
+export async function openHandset(browser: Browser, handset: Handset = {}) {
   const { language = 'en', width = 390, height = 844, textScale = 1, options } = handset;
   const context = await browser.newContext({
     viewport: { width, height },
@@ -23,7 +23,6 @@ export async function openHandset(browser: Browser, url: string, handset: Handse
   const page = await context.newPage();
   const devtools = await context.newCDPSession(page);
   await devtools.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
-  await page.goto(url);
   return new Courier(page, { en, cnr }[language]);
 }
 

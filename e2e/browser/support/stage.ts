@@ -10,6 +10,6 @@ export const cameraPictureIn = (site: string) => join(site, 'camera.mjpeg');
 /** Builds the preview, and puts the camera's picture beside it. */
 export async function buildStage(): Promise<string> {
   const site = await buildPreview();
-  await photographLabel(LABEL_IN_VIEW, cameraPictureIn(site));
+  await photographLabel(LABEL_IN_VIEW, cameraPictureIn(site), 'qr');
   return site;
 }

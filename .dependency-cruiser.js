@@ -1,0 +1,43 @@
+const TEST = '\\.test\\.tsx?$';
+const OURS = '^(src|server|preview|e2e|scripts|bench)/';
+
+/** Code under `from` may import, of our own code, only what `allowed` matches. */
+const only = (name, from, allowed) => ({
+  name,
+  severity: 'error',
+  from: { path: from, pathNot: TEST },
+  to: { path: OURS, pathNot: allowed },
+});
+
+module.exports = {
+  forbidden: [
+    only('app', '^src/App', '^src/'),
+    only('screens', '^src/screens/', '^src/(screens|components|store|utils)/'),
+    only('store', '^src/store/', '^src/(store|utils)/'),
+    only('components', '^src/components/', '^src/(components|utils)/'),
+    only('utils', '^src/utils/', '^src/utils/'),
+    only('domain', '^src/utils/domain/', '^src/utils/domain/'),
+    only('server', '^server/', '^(server/|src/utils/(domain/|api/(schemas|endpoints|json)\\.ts))'),
+    {
+      name: 'domain-is-pure',
+      severity: 'error',
+      from: { path: '^src/utils/domain/', pathNot: TEST },
+      to: { pathNot: '^(src/|node_modules/(libphonenumber-js|moment)/)' },
+    },
+    {
+      name: 'twins-only-at-the-device-edge',
+      severity: 'error',
+      from: { path: '\\.web\\.tsx?$', pathNot: '^src/(utils/device|components/camera)/' },
+      to: {},
+    },
+    { name: 'no-cycles', severity: 'error', from: {}, to: { circular: true } },
+  ],
+  options: {
+    doNotFollow: { path: 'node_modules' },
+    tsPreCompilationDeps: true,
+    enhancedResolveOptions: {
+      exportsFields: ['exports'],
+      conditionNames: ['import', 'require', 'default'],
+    },
+  },
+};

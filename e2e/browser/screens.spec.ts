@@ -1,0 +1,51 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import type { Handset } from './support/courier';
+import { expect, test } from './support/test';
+import { tour } from './support/tour';
+
+const HANDSETS: Record<string, Handset> = {
+  'in English at 390×844': {},
+  'in Montenegrin at 320×568 with 200% text': {
+    language: 'cnr',
+    width: 320,
+    height: 568,
+    textScale: 2,
+  },
+};
+
+async function seriousViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+/** Controls too small for a thumb, and text that runs off the side of the screen. */
+const misfits = (page: Page) =>
+  page.evaluate(() => {
+    const reachable = (selector: string) =>
+      [...document.querySelectorAll<HTMLElement>(selector)].filter(
+        (element) => element.checkVisibility() && !element.closest('[inert], [aria-hidden=true]'),
+      );
+    const small = reachable(
+      'button, input, textarea, [role=radio], [role=checkbox], [role=switch]',
+    ).filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 48);
+    const cut = reachable('[dir=auto]:not([role=radio] *)').filter(
+      (text) => text.getBoundingClientRect().right > innerWidth + 1,
+    );
+    return [...small, ...cut].map((element) => element.ariaLabel ?? element.textContent);
+  });
+
+for (const [name, handset] of Object.entries(HANDSETS)) {
+  test.describe(name, () => {
+    test.use({ handset });
+
+    test('every screen is accessible and fits', async ({ courier, office }) => {
+      await tour(courier, office, async (screen) => {
+        expect.soft(await seriousViolations(courier.page), screen).toEqual([]);
+        expect.soft(await misfits(courier.page), screen).toEqual([]);
+      });
+    });
+  });
+}

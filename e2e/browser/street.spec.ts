@@ -1,0 +1,78 @@
+import { expect, test } from './support/test';
+
+test.use({ handset: { width: 320, height: 568 } });
+
+test('a delivery far down a long route takes three taps, and the route stays where it was', async ({
+  courier,
+  office,
+}) => {
+  await office.do('reset', { routeSize: 90 });
+  await courier.signIn();
+  await courier.startShift();
+  await courier.page.mouse.move(160, 400);
+  const row = courier.control(/^Ivana Kovačević/);
+  await expect(async () => {
+    await courier.page.mouse.wheel(0, 300);
+    await expect(row).toBeAttached({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+  await row.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await row.hover();
+  const before = await row.boundingBox();
+
+  await row.click();
+  await courier.tap('Delivered');
+  await courier.tap('Save 48.90 €');
+  await expect(row).toHaveAccessibleName(/Delivered$/);
+  expect((await row.boundingBox())?.y).toBe(before?.y);
+});
+
+test('when the keyboard takes half the screen, the field and Save stay in sight', async ({
+  courier,
+}) => {
+  await courier.signIn();
+  await courier.startShift();
+  await courier.open('Ana Đurović');
+  await courier.tap('Delivered');
+  const note = courier.field('Note (optional)');
+  await note.click();
+  await courier.page.setViewportSize({ width: 320, height: 310 });
+  await expect(note).toBeInViewport({ ratio: 1 });
+  await expect(courier.control(/^Save/)).toBeInViewport({ ratio: 1 });
+});
+
+test('a refused Save scrolls to the field at fault', async ({ courier }) => {
+  await courier.signIn();
+  await courier.startShift();
+  await courier.open('Ana Đurović');
+  await courier.tap('Failed');
+  await courier.tap('Other', 'radio');
+  await courier.takePhoto();
+  await courier.save();
+  await expect(courier.text('Say what happened.')).toBeInViewport({ ratio: 1 });
+});
+
+test('a double tap on an outcome opens its sheet and saves nothing', async ({
+  courier,
+  office,
+}) => {
+  await courier.signIn();
+  await courier.startShift();
+  await courier.open('Ana Đurović');
+  await courier.control('Delivered').dblclick();
+  await courier.field('Amount collected').click();
+  expect((await office.arrivals()).events).toEqual([]);
+});
+
+test("a recipient's text stays text, in the app and on the labels page", async ({
+  courier,
+  standIn,
+}) => {
+  const name = '<img src=x onerror=alert(1)> & Co';
+  const shipment = standIn.platform.shipments.get('shipment-9');
+  Object.assign(shipment ?? {}, { recipientName: name });
+  await courier.signIn();
+  await courier.startShift();
+  await expect(courier.text(name)).toBeVisible();
+  await courier.page.goto(`${standIn.url}/labels`);
+  await expect(courier.text(name)).toBeVisible();
+});
