@@ -1,5 +1,12 @@
 import type { Api } from '../../utils/api/client';
-import { DAY, isPassing, isQueued, subjectOf, type Action } from '../../utils/domain/action';
+import {
+  awaitsOpening,
+  DAY,
+  isPassing,
+  isQueued,
+  subjectOf,
+  type Action,
+} from '../../utils/domain/action';
 import { backoffMs, SLOW_RETRY_MS } from '../../utils/domain/retry';
 import type { Thunk } from '../makeStore';
 import { selectQueue } from '../selectors/outbox';
@@ -44,6 +51,10 @@ export const startLoop =
         let action = getState().outbox.bySeq[seq];
         if (!live || held.has(DAY)) return;
         if (!action || !isQueued(action) || held.has(subjectOf(action))) continue;
+        if (awaitsOpening(action, selectQueue(getState()))) {
+          held.add(subjectOf(action));
+          continue;
+        }
 
         const isDue =
           action.state === 'waiting'
@@ -56,6 +67,8 @@ export const startLoop =
           action = sent;
           if (action.state === 'waiting') backoff.start(backoffMs(action));
           if (callsForRefresh(action)) nextRefresh.skip();
+          // This walk may have passed over a correction that awaited the opening.
+          if (action.kind === 'openDay' && !isQueued(action)) woken = true;
           // A row of timeouts must not keep a refresh waiting for minutes.
           if (isQueued(action)) await refreshIfDue();
         }

@@ -71,6 +71,11 @@ export const needsNewPhoto = ({ lastError }: Action) =>
 /** Everything else depends on the day's opening, so it cannot be given up. */
 export const canDiscard = ({ state, kind }: Action) => state === 'flagged' && kind !== 'openDay';
 
+/** A correction keeps its place in the order, which can be ahead of the opening of its new day. */
+export const awaitsOpening = (action: Action, queue: readonly Action[]) =>
+  action.kind !== 'openDay' &&
+  queue.some(({ kind, payload }) => kind === 'openDay' && payload.id === action.payload.workDayId);
+
 export const DAY = 'day';
 export const shipmentSubject = (id: string) => `shipment:${id}`;
 export const expenseSubject = (id: string) => `expense:${id}`;
