@@ -5,7 +5,7 @@ import type { Thunk } from '../makeStore';
 import { keys, ownerOf } from '../persist/keys';
 import { storeAccount } from '../persist/preferences';
 import { recordKeys } from '../persist/records';
-import { loadWorkspace } from '../persist/workspace';
+import { closeWorkspace, loadWorkspace } from '../persist/workspace';
 import { selectObsolete } from '../selectors/outbox';
 import { selectOwner } from '../selectors/session';
 import { sessionEnded, signedIn, signedOut, workspaceOpened } from '../slices/session';
@@ -33,10 +33,19 @@ const cacheKeys =
   async (_, getState, { device }) => {
     const owner = selectOwner(getState());
     if (!owner) return [];
+    // Deleting may stop half way, and these actions would count again without the records.
     return [
-      ...recordKeys(owner, await device.storage.getAllKeys()),
       ...[...selectObsolete(getState())].map(({ seq }) => keys.action(owner, seq)),
+      ...recordKeys(owner, await device.storage.getAllKeys()),
     ];
+  };
+
+/** Deletes the present user's stray photos. Any that resist go at that user's return. */
+const deleteStrayPhotos =
+  (): Thunk<Promise<void>> =>
+  async (_, getState, { device }) => {
+    const owner = selectOwner(getState());
+    if (owner) await closeWorkspace(device, owner).catch(() => undefined);
   };
 
 /** Resolves to what went wrong, or to null once signed in. */
@@ -62,6 +71,7 @@ export const signIn =
 
       dispatch(disconnect());
       if (workspace) {
+        await dispatch(deleteStrayPhotos());
         dispatch(signedOut());
         dispatch(workspaceOpened(workspace));
       }
@@ -86,6 +96,7 @@ export const signOut =
             dispatch(sessionEnded('expired'));
             throw error;
           }
+          await dispatch(deleteStrayPhotos());
           dispatch(signedOut());
         }),
       ),

@@ -19,13 +19,24 @@ export async function loadWorkspace(device: Device, owner: string): Promise<Work
     loadActions(device, owner, allKeys),
     loadRecords(device, owner, allKeys),
   ]);
-  // An unreadable action may be the only one that names a photo.
-  if (outbox.unreadable === 0) await sweepPhotos(device, owner, outbox.actions);
+  await sweepPhotos(device, owner, outbox);
   return { ...outbox, records: cache.records, unreadable: outbox.unreadable + cache.unreadable };
 }
 
-/** Deletes what a kill left behind. No form is open yet, so only the queue can need a photo. */
-async function sweepPhotos({ photos }: Device, owner: string, actions: Action[]) {
+/** For a user who leaves the phone, and whose open form can no longer release its photo. */
+export async function closeWorkspace(device: Device, owner: string): Promise<void> {
+  const outbox = await loadActions(device, owner, await device.storage.getAllKeys());
+  await sweepPhotos(device, owner, outbox);
+}
+
+/** Deletes what a kill left behind. No form is open, so only the queue can need a photo. */
+async function sweepPhotos(
+  { photos }: Device,
+  owner: string,
+  { actions, unreadable }: Pick<Workspace, 'actions' | 'unreadable'>,
+) {
+  // An unreadable action may be the only one that names a photo.
+  if (unreadable > 0) return;
   const needed = new Set(actions.filter(isQueued).map(({ photoId }) => photoId));
   const onDisk = await photos.list(owner).catch(() => []);
   const strays = onDisk.filter((id) => !needed.has(id));
