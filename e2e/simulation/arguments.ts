@@ -1,0 +1,31 @@
+import { parseArgs } from 'node:util';
+
+export const USAGE = 'Usage: npm run simulate -- [--seeds N] [--from S] [--jobs J]';
+
+const LARGEST = 2 ** 30;
+const MOST_JOBS = 64;
+
+function wholeNumber(name: string, text: string, least: number, most: number) {
+  const value = /^\d+$/.test(text) ? Number(text) : NaN;
+  if (value >= least && value <= most) return value;
+  throw new Error(`--${name} takes a whole number from ${least} to ${most}, not "${text}".`);
+}
+
+/** Throws an error whose message is meant for the user. */
+export function readArguments(args: string[]) {
+  const { values } = parseArgs({
+    args,
+    options: {
+      seeds: { type: 'string', default: '500' },
+      from: { type: 'string', default: '1' },
+      jobs: { type: 'string', default: '2' },
+    },
+  });
+  return {
+    seeds: wholeNumber('seeds', values.seeds, 1, LARGEST),
+    from: wholeNumber('from', values.from, 0, LARGEST),
+    jobs: wholeNumber('jobs', values.jobs, 1, MOST_JOBS),
+  };
+}
+
+export type Arguments = ReturnType<typeof readArguments>;

@@ -1,0 +1,63 @@
+import { fork } from 'node:child_process';
+import { join } from 'node:path';
+import { readArguments, USAGE, type Arguments } from './arguments';
+import type { Run } from './simulate';
+
+const TRACES_SHOWN = 3;
+const TRACE_TAIL = 40;
+
+/** Feeds seeds to a process of its own, until none is left. */
+function employWorker(nextSeed: () => number | undefined, onRun: (run: Run) => void) {
+  return new Promise<void>((resolve, reject) => {
+    const worker = fork(join(__dirname, 'worker.ts'));
+    let seed: number | undefined;
+    function feed() {
+      seed = nextSeed();
+      if (seed === undefined) worker.disconnect();
+      else worker.send(seed);
+    }
+    worker.on('message', (run: Run) => {
+      onRun(run);
+      feed();
+    });
+    worker.on('exit', () =>
+      seed === undefined ? resolve() : reject(new Error(`Seed ${seed} ended its process.`)),
+    );
+    feed();
+  });
+}
+
+function report({ seed, failure, trace }: Run, lines: number) {
+  if (lines > 0) console.log(['', ...trace.slice(-lines)].join('\n'));
+  console.log(`Seed ${seed} failed: ${failure}`);
+  if (lines > 0) console.log(`To replay it: npm run simulate -- --seeds 1 --from ${seed}`);
+}
+
+async function main({ seeds, from, jobs }: Arguments) {
+  let [started, actions, kills, failures] = [0, 0, 0, 0];
+  const nextSeed = () => (started < seeds ? from + started++ : undefined);
+  function onRun(run: Run) {
+    actions += run.actions;
+    kills += run.kills;
+    if (run.failure === undefined) return;
+    failures += 1;
+    report(run, seeds === 1 ? Infinity : failures <= TRACES_SHOWN ? TRACE_TAIL : 0);
+  }
+
+  await Promise.all(
+    Array.from({ length: Math.min(jobs, seeds) }, () => employWorker(nextSeed, onRun)),
+  );
+  console.log(`${seeds} seeds, ${actions} actions, ${kills} kills, ${failures} failures`);
+  process.exitCode = failures > 0 ? 1 : 0;
+}
+
+function argumentsOrExit() {
+  try {
+    return readArguments(process.argv.slice(2));
+  } catch (error) {
+    console.error(`${error instanceof Error ? error.message : error}\n${USAGE}`);
+    return process.exit(2);
+  }
+}
+
+void main(argumentsOrExit());

@@ -1,0 +1,78 @@
+import { signOut } from '../../../src/store/commands/session';
+import { needsCorrection } from '../../../src/utils/domain/action';
+import { describe, isGivenUp } from '../ledger/entry';
+import type { Ledger } from '../ledger/ledger';
+import { insist } from '../ledger/violation';
+import { MINUTE, SECOND } from '../world/world';
+import { openDay, reviewAndSettle } from './forms';
+import { withApp, type Hands, type Stage } from './hands';
+import { attend } from './work';
+
+const PATIENCE = 20 * MINUTE;
+/** The longest that an upload may hang, the longest pause, and time to send a long queue. */
+const DRAIN_TIME = 5 * MINUTE;
+
+/** Once faults stop, every courier can hand in all that they hold. */
+export async function finish(stage: Stage) {
+  const { world, faults, ledgers, phone } = stage;
+  faults.stop();
+
+  // Whoever holds the phone goes first, so that nothing is put right by a fresh sign-in.
+  const holder = phone.app?.store.getState().session.account?.user.id;
+  const isHolder = ({ courier }: Ledger) => Number(courier === holder);
+  for (const ledger of [...ledgers].sort((a, b) => isHolder(b) - isHolder(a))) {
+    const deadline = world.now + PATIENCE;
+    let done = false;
+    while (!done) {
+      insist(world.now < deadline, () => `${ledger.courier} cannot settle, though faults stopped`);
+      await withApp(stage, async (hands) => (done = await stepTowardsClose(hands, ledger)));
+      await world.sleep(SECOND);
+    }
+    for (const entry of ledger.entries) {
+      insist(entry.applied || isGivenUp(entry), () => `${describe(entry)} never arrived`);
+    }
+    await checkPhotosAreGone(stage, ledger);
+  }
+}
+
+/** A photo that a fault kept from being deleted has until the next launch. */
+async function checkPhotosAreGone(stage: Stage, { courier }: Ledger) {
+  const left = () => [...stage.disk.photos.values()].filter(({ owner }) => owner.endsWith(courier));
+  if (left().length === 0) return;
+  stage.phone.app?.process.kill('for the night');
+  await withApp(stage, (hands) => hands.wait(SECOND));
+  insist(left().length === 0, () => `${left()[0]?.capture} outlasted its day and a restart`);
+}
+
+async function stepTowardsClose(hands: Hands, ledger: Ledger): Promise<boolean> {
+  if (!(await hands.reachRoute(ledger.courier))) return false;
+  if (hands.screen.user !== ledger.courier) {
+    await hands.tapAndWait(signOut());
+    return false;
+  }
+  await letQueueDrain(hands);
+
+  const { queue, day, needsSignIn } = hands.screen;
+  if (needsSignIn) return false;
+  const refused = queue.find(needsCorrection);
+  if (refused) await attend(hands, refused);
+  else if (day?.state === 'open') await reviewAndSettle(hands);
+  // Cash that came too late for its own day travels with the next.
+  else if (ledger.cashHeld().size > 0) await openDay(hands);
+  else return true;
+  return false;
+}
+
+/** It takes no tap, whatever NetInfo last said. */
+async function letQueueDrain(hands: Hands) {
+  const { world } = hands.stage;
+  const deadline = world.now + DRAIN_TIME;
+  for (;;) {
+    const { queue, needsSignIn } = hands.screen;
+    const [first] = queue;
+    const opening = queue.find(({ kind }) => kind === 'openDay');
+    if (!first || needsSignIn || [first, opening ?? first].some(needsCorrection)) return;
+    insist(world.now < deadline, () => `${first.kind} ${first.id} is not sent without a tap`);
+    await hands.wait(2 * SECOND);
+  }
+}

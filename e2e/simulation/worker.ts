@@ -1,0 +1,6 @@
+import { simulate } from './simulate';
+
+process.on('message', async (seed: number) => {
+  const run = await simulate(seed);
+  process.send?.(run.failure === undefined ? { ...run, trace: [] } : run);
+});

@@ -1,0 +1,100 @@
+import { launch } from '../../../src/store/commands/launch';
+import { makeStore, type Store } from '../../../src/store/makeStore';
+import type { Device } from '../../../src/utils/device/types';
+import type { Disk } from './disk';
+import type { Faults } from './faults';
+import { API_URL, type Network } from './network';
+import { Process } from './process';
+import { HOUR, MINUTE, SECOND, type World } from './world';
+
+export interface App {
+  process: Process;
+  store: Store;
+}
+
+/** Runs the real store on a simulated device. */
+export class Phone {
+  app: App | null = null;
+  kills = 0;
+
+  private clockError = 0;
+  private believesOnline = true;
+  private readonly connectivityListeners = new Set<(online: boolean) => void>();
+  private readonly foregroundListeners = new Set<() => void>();
+
+  constructor(
+    private readonly world: World,
+    private readonly faults: Faults,
+    private readonly disk: Disk,
+    private readonly network: Network,
+  ) {
+    world.every(5 * SECOND, MINUTE, () => this.senseNetwork());
+    world.every(20 * SECOND, 2 * MINUTE, () => this.jumpClock());
+  }
+
+  /** The running app, started first if need be. */
+  open(): App {
+    if (this.app) return this.app;
+    const process = new Process(this.world, this.faults, () => {
+      this.app = null;
+      this.kills += 1;
+      this.connectivityListeners.clear();
+      this.foregroundListeners.clear();
+      this.disk.excusePhotos();
+    });
+    this.world.note('the app starts');
+    this.app = { process, store: makeStore(this.device(process)) };
+    this.app.store.dispatch(launch());
+    return this.app;
+  }
+
+  returnToForeground() {
+    this.foregroundListeners.forEach((listener) => listener());
+  }
+
+  private senseNetwork() {
+    if (this.faults.stopped) return;
+    const online = (this.faults.weather !== 'noSignal') !== this.faults.strikes('lyingNetInfo');
+    if (online === this.believesOnline) return;
+    this.believesOnline = online;
+    this.world.note(`NetInfo says ${online ? 'online' : 'offline'}`);
+    this.connectivityListeners.forEach((listener) => listener(online));
+  }
+
+  /** Up to a day either way, so it crosses midnight in any time zone. */
+  private jumpClock() {
+    if (!this.faults.strikes('clockJump')) return;
+    const hours = this.world.random.between(-24, 24);
+    this.clockError += hours * HOUR;
+    this.world.note(`the phone's clock jumps by ${hours} h`);
+  }
+
+  private device(process: Process): Device {
+    const { world } = this;
+    return {
+      ...this.disk.mount(process),
+      fetch: this.network.connect(process),
+      apiUrl: API_URL,
+      locale: 'en-GB',
+      appVersion: '0.0.0',
+      newId: world.newId,
+      clock: {
+        now: () => world.now + this.clockError,
+        after: (delay, run) => process.resume(delay, 'during a wait', run),
+      },
+      signals: {
+        onConnectivity: (listener) => {
+          this.connectivityListeners.add(listener);
+          process.resume(world.random.between(1, 100), 'at launch', () =>
+            listener(this.believesOnline),
+          );
+          return () => this.connectivityListeners.delete(listener);
+        },
+        onForeground: (listener) => {
+          this.foregroundListeners.add(listener);
+          return () => this.foregroundListeners.delete(listener);
+        },
+      },
+    };
+  }
+}

@@ -1,0 +1,65 @@
+import { setImmediate as promisesSettled } from 'node:timers/promises';
+import { createRandom, type Random } from './random';
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+
+const EPOCH = Date.UTC(2026, 2, 2, 7);
+
+interface Event {
+  at: number;
+  run(): unknown;
+}
+
+/** Virtual time. Events run one at a time, and nothing happens between them. */
+export class World {
+  readonly random: Random;
+  readonly trace: string[] = [];
+  now = EPOCH;
+
+  /** The next one is last. */
+  private events: Event[] = [];
+  private lastId = 0;
+
+  constructor(seed: number) {
+    this.random = createRandom(seed);
+  }
+
+  readonly newId = () => `id${++this.lastId}`;
+
+  note(text: string) {
+    this.trace.push(`${((this.now - EPOCH) / SECOND).toFixed(3).padStart(10)}  ${text}`);
+  }
+
+  /** Returns a function that cancels the event. */
+  after(delay: number, run: Event['run']) {
+    const event = { at: this.now + delay, run };
+    const place = this.events.findIndex(({ at }) => at <= event.at);
+    this.events.splice(place < 0 ? this.events.length : place, 0, event);
+    return () => {
+      this.events = this.events.filter((other) => other !== event);
+    };
+  }
+
+  /** Calls `run` again and again, at random intervals. */
+  every(shortest: number, longest: number, run: () => void) {
+    this.after(this.random.between(shortest, longest), () => {
+      run();
+      this.every(shortest, longest, run);
+    });
+  }
+
+  sleep(delay: number) {
+    return new Promise<void>((wake) => this.after(delay, wake));
+  }
+
+  /** Runs the next event, and then all code that was waiting for it, up to its next wait. */
+  async step() {
+    const event = this.events.pop();
+    if (!event) throw new Error('Nothing is left to happen');
+    this.now = event.at;
+    await event.run();
+    await promisesSettled();
+  }
+}
