@@ -26,6 +26,12 @@
         overflow: clip;
         background: #12389e;
       }
+      main > p {
+        margin: auto;
+        padding: 24px;
+        color: #fff;
+        font: 18px system-ui;
+      }
     </style>
   </head>
   <body>

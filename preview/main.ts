@@ -8,6 +8,14 @@ const icons = new FontFace('MaterialDesignIcons', `url(${iconFont})`);
 document.fonts.add(icons);
 void icons.load();
 
-createRoot(document.getElementById('root') as HTMLElement).render(createElement(App, { device }));
+const root = createRoot(document.getElementById('root') as HTMLElement);
+root.render(createElement(App, { device }));
 
-void navigator.serviceWorker.register('/offline.js');
+// A phone runs one copy of an app. Two tabs would number their actions alike, so the newest wins.
+const tabs = new BroadcastChannel('uruceno');
+tabs.postMessage('opened');
+tabs.onmessage = () =>
+  root.render(createElement('p', null, 'Uručeno is open in another tab. Reload to use it here.'));
+
+// Absent on a plain HTTP address other than this computer's own.
+void navigator.serviceWorker?.register('/offline.js');

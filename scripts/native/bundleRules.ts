@@ -1,6 +1,6 @@
 import { API_URL, type Release } from './release';
 
-const MAX_BYTECODE = 4_500_000;
+export const MAX_BYTECODE = 4_500_000;
 const DEMO_ACCOUNT = '@example.com';
 
 const NOT_FOR_PHONES = [

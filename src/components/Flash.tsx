@@ -3,7 +3,7 @@ import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-messa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, space, TOUCH_TARGET, type } from './theme';
 
-const DURATION_MS = { success: 1800, danger: 5000 };
+const DURATION_MS = { success: 1800, warning: 5000, danger: 5000 };
 const BAR_HEIGHT = TOUCH_TARGET + space.sm;
 
 /** A passing word at the top of the screen. Whatever must not be missed also has a lasting place. */

@@ -33,7 +33,7 @@ export const refresh = () => tap(/^Refresh/);
 export const back = () => tap('Back');
 
 const backListeners = jest.spyOn(BackHandler, 'addEventListener');
-const backHandlers: (() => boolean | null | undefined)[] = [];
+const backHandlers: Parameters<typeof BackHandler.addEventListener>[1][] = [];
 backListeners.mockImplementation((_, handler) => {
   backHandlers.push(handler);
   return { remove: () => void backHandlers.splice(backHandlers.indexOf(handler), 1) };
@@ -41,7 +41,12 @@ backListeners.mockImplementation((_, handler) => {
 
 /** Android asks the handler that was added last first. */
 export const pressAndroidBack = () =>
-  act(() => void [...backHandlers].reverse().some((handle) => handle()));
+  act(
+    () =>
+      void [...backHandlers]
+        .reverse()
+        .some((handle) => handle({ type: 'hardwareBackPress', timeStamp: 0 })),
+  );
 
 export async function signIn(email = 'courier@example.com', password = 'demo') {
   await type('Company code', 'demo');

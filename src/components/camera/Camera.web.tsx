@@ -5,7 +5,7 @@ import type { CameraProps } from './types';
 
 const SCAN_EVERY_MS = 80;
 const WARM_UP_S = 0.3;
-const BACK_CAMERA = { facingMode: 'environment', width: { ideal: 1920 } };
+const IDEAL_WIDTH = { scanning: 1280, photo: 1920 };
 const FILL = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' } as const;
 
 export function Camera({ active, ...props }: CameraProps) {
@@ -17,12 +17,15 @@ function Video({ torch, onCodes, onError, ref }: Omit<CameraProps, 'active'>) {
   const [stream, setStream] = useState<MediaStream>();
   const fail = useEffectEvent(onError);
   const report = useEffectEvent((codes: string[]) => codes.length > 0 && onCodes?.(codes));
+  const width = onCodes ? IDEAL_WIDTH.scanning : IDEAL_WIDTH.photo;
   const isScanning = Boolean(onCodes && stream);
 
   useImperativeHandle(ref, () => ({ takePhoto: () => takePhoto(video.current) }), []);
 
   useEffect(() => {
-    const opening = navigator.mediaDevices.getUserMedia({ video: BACK_CAMERA });
+    const opening = navigator.mediaDevices.getUserMedia({
+      video: { facingMode: 'environment', width },
+    });
     opening.then(setStream, () => fail());
     return () => {
       opening.then(
@@ -30,7 +33,7 @@ function Video({ torch, onCodes, onError, ref }: Omit<CameraProps, 'active'>) {
         () => undefined,
       );
     };
-  }, []);
+  }, [width]);
 
   useEffect(() => {
     if (video.current && stream) video.current.srcObject = stream;

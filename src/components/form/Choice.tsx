@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { textScale } from '../../utils/device/textScale';
 import { Icon, type IconName } from '../Icon';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -12,8 +13,10 @@ interface Props<T> extends FormItemProps {
   onChange: (value: T) => void;
 }
 
-/** Every option is in sight and one tap away, two to a line where they fit. */
+/** Every option is in sight and one tap away, two to a line unless text is large. */
 export function Choice<T extends string>({ options, value, onChange, ...item }: Props<T>) {
+  const isTextLarge = useWindowDimensions().fontScale * textScale > 1.2;
+  const flexBasis = isTextLarge ? '100%' : '45%';
   return (
     <FormItem {...item}>
       <View role="radiogroup" aria-label={item.label} style={styles.options}>
@@ -27,7 +30,7 @@ export function Choice<T extends string>({ options, value, onChange, ...item }: 
               aria-checked={chosen}
               label={option.label}
               onPress={() => onChange(option.value)}
-              style={[styles.option, chosen && styles.chosen]}
+              style={[styles.option, { flexBasis }, chosen && styles.chosen]}
             >
               <Icon
                 name={chosen ? 'check-circle' : (option.icon ?? 'circle-outline')}
@@ -49,8 +52,6 @@ const styles = StyleSheet.create({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   option: {
     flexGrow: 1,
-    flexShrink: 1,
-    minWidth: '48%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-start',

@@ -15,7 +15,7 @@ function alertFor(t: Messages, action: Action): string {
     : t.settlement.refused;
 }
 
-/** Tells of trouble as it happens, on whichever screen the courier is. */
+/** Tells of trouble and of the office's changes as they happen, on whichever screen the courier is. */
 export function SyncAlerts() {
   const t = useMessages();
   const store = useAppStore();
@@ -25,6 +25,9 @@ export function SyncAlerts() {
     return store.subscribe(() => {
       const [was, now] = [before, store.getState()];
       before = now;
+      const { routeChange } = now.sync;
+      const hasChanges = routeChange.added.length + routeChange.removed.length > 0;
+      if (hasChanges && routeChange !== was.sync.routeChange) flash('warning', t.route.changed);
       if (now.outbox === was.outbox) return;
       const news = selectActions(now).find((action) => {
         const earlier = was.outbox.bySeq[action.seq];

@@ -37,7 +37,7 @@ export const openStorage =
 /** Opens storage and keeps sync in step with the phone, until the returned function is called. */
 export const launch =
   (): Thunk<Unsubscribe> =>
-  (dispatch, getState, { device: { signals } }) => {
+  (dispatch, getState, { device: { signals }, inTurn }) => {
     void dispatch(openStorage());
     const subscriptions = [
       signals.onForeground(() => dispatch(syncNow())),
@@ -50,5 +50,7 @@ export const launch =
     return () => {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       dispatch(disconnect());
+      // An opening or a sign-in that is still under way would start a loop that nothing stops.
+      void inTurn(async () => dispatch(disconnect()));
     };
   };

@@ -1,5 +1,6 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { RouteChange } from '../../utils/domain/routeChange';
+import { recordsStored } from './records';
 import { signedOut, workspaceOpened } from './session';
 
 interface SyncState {
@@ -47,10 +48,14 @@ export const sync = createSlice({
     },
   },
   extraReducers: (on) =>
-    on.addMatcher(isAnyOf(workspaceOpened, signedOut), ({ online }) => ({
-      ...initialState,
-      online,
-    })),
+    on
+      .addCase(recordsStored, (state, { payload }) => {
+        if (payload.workDay?.state === 'closed') state.routeChange = initialState.routeChange;
+      })
+      .addMatcher(isAnyOf(workspaceOpened, signedOut), ({ online }) => ({
+        ...initialState,
+        online,
+      })),
 });
 
 export const {

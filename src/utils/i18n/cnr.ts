@@ -128,6 +128,7 @@ export const cnr: Messages = {
     noMatch: 'Nema takve pošiljke',
     showAll: 'Prikaži sve',
     oldDay: (date) => `Ovaj dan je otvoren od ${date}. Razdužite ga da biste počeli novi.`,
+    changed: 'Kancelarija je izmijenila vašu rutu.',
     added: (names) => `Kancelarija je dodala: ${names}.`,
     removed: (names) => `Kancelarija je uklonila: ${names}.`,
     allDone: 'Sve pošiljke su završene. Razdužite se kada se vratite.',

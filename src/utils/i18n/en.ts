@@ -125,6 +125,7 @@ export const en = {
     noMatch: 'No shipment matches',
     showAll: 'Show all',
     oldDay: (date: string) => `This day has been open since ${date}. Settle it to start a new one.`,
+    changed: 'The office changed your route.',
     added: (names: string) => `Added by the office: ${names}.`,
     removed: (names: string) => `Removed by the office: ${names}.`,
     allDone: 'Every stop is finished. Settle the day when you are back.',

@@ -19,10 +19,13 @@ export function useExpenseForm(existingId: string | undefined) {
     const expense = selectDay(store.getState()).expenses.get(id);
     const refused = selectRefused(store.getState(), expenseSubject(id));
     const isReceiptLost = refused !== undefined && needsNewPhoto(refused);
+    // A refused expense that was deleted since is no longer in the day.
+    const entered =
+      expense ?? (refused && 'category' in refused.payload ? refused.payload : undefined);
     const draft: ExpenseDraft = {
-      category: expense?.category ?? null,
-      amount: expense ? t.amount(expense.amount) : '',
-      note: expense?.note ?? '',
+      category: entered?.category ?? null,
+      amount: entered ? t.amount(entered.amount) : '',
+      note: entered?.note ?? '',
     };
     const receipt = isReceiptLost ? undefined : expense;
     return {
