@@ -141,6 +141,13 @@ test('Returned to warehouse needs nothing more, and carries no cash', async () =
   expect(event?.codCollected).toBeUndefined();
 });
 
+test("a return's sheet repeats what to take back", async () => {
+  await open('Milica Šćepanović');
+  await tap('Delivered');
+  await control('Save');
+  await sees('Mikser sa kablom');
+});
+
 test('the reason "Other" needs a note', async () => {
   await open('Ana Đurović');
   await tap('Failed');

@@ -16,11 +16,12 @@ import { takesCash, takesItemBack, type Parcel } from '../../../utils/domain/out
 import { useMessages } from '../../../utils/i18n';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';
 import { useSave } from '../../shared/useSave';
+import { Instructions } from '../shipment/Instructions';
 import { useOutcomeForm } from './useOutcomeForm';
 
 interface Props {
   shipmentId: string;
-  parcel: Parcel & Pick<Shipment, 'takeBackNote'>;
+  parcel: Parcel & Pick<Shipment, 'handOverNote' | 'takeBackNote'>;
   outcome: Outcome;
   onClose: (saved: boolean) => void;
 }
@@ -61,6 +62,8 @@ export function OutcomeSheet({ shipmentId, parcel, outcome, onClose }: Props) {
       }
     >
       <Text variant="heading">{parcel.recipientName}</Text>
+      {/* On a small phone the card's own blocks may have been below the fold. */}
+      {outcome === 'delivered' && parcel.type === 'return' && <Instructions shipment={parcel} />}
       {hasCash && (
         <MoneyField
           {...problems.of('amount')}

@@ -9,7 +9,7 @@ import { useMessages } from '../../../utils/i18n';
 export function Instructions({
   shipment: { type, handOverNote, takeBackNote },
 }: {
-  shipment: Shipment;
+  shipment: Pick<Shipment, 'type' | 'handOverNote' | 'takeBackNote'>;
 }) {
   const { shipment: words } = useMessages();
   const unstated = {
