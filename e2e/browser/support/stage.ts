@@ -3,7 +3,7 @@ import { buildPreview } from '../../../preview/build';
 import { photographLabel } from './chromium';
 
 /** Marko Petrović's parcel, which is the one in front of the camera. */
-export const LABEL_IN_VIEW = 'RB100000001ME';
+const LABEL_IN_VIEW = 'RB100000001ME';
 
 export const cameraPictureIn = (site: string) => join(site, 'camera.mjpeg');
 

@@ -6,7 +6,7 @@ export type CameraAccess = 'asking' | 'granted' | 'denied' | 'unavailable';
 export type UseCameraAccess = () => CameraAccess;
 
 export interface CameraHandle {
-  /** Resolves to the address of a temporary upright JPEG that fits `PHOTO_LONG_EDGE`. */
+  /** Resolves to the address of a temporary upright JPEG sized by `fitPhoto`. */
   takePhoto(): Promise<string>;
 }
 

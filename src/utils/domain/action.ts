@@ -2,9 +2,9 @@ import type { DayOpening, DeliveryEvent, Expense, SettlementRequest, Shipment } 
 import type { Parcel } from './outcome.ts';
 
 /** Faults that may clear by themselves, so the action is sent again unchanged. */
-export const PASSING_FAULTS = ['offline', 'noAnswer', 'timeout', 'serverError', 'garbled'] as const;
+const PASSING_FAULTS = ['offline', 'noAnswer', 'timeout', 'serverError', 'garbled'] as const;
 /** The same request would be refused again, so the courier has to correct it. */
-export const REFUSALS = [
+const REFUSALS = [
   'invalid',
   'notAllowed',
   'notFound',
@@ -13,7 +13,7 @@ export const REFUSALS = [
   'photoRefused',
 ] as const;
 /** The platform's state has moved on, and wins. */
-export const CONFLICTS = ['reassigned', 'finalised', 'totalsChanged'] as const;
+const CONFLICTS = ['reassigned', 'finalised', 'totalsChanged'] as const;
 export const FAULTS = [...PASSING_FAULTS, ...REFUSALS, ...CONFLICTS] as const;
 
 export type Fault = (typeof FAULTS)[number];

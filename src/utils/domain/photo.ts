@@ -1,4 +1,4 @@
-export const PHOTO_LONG_EDGE = 1600;
+const PHOTO_LONG_EDGE = 1600;
 export const PHOTO_QUALITY = 80;
 
 interface Size {

@@ -1,6 +1,6 @@
 import { isPassing, type Action, type Fault, type Progress } from './action.ts';
 
-export const MAX_ATTEMPTS = 5;
+const MAX_ATTEMPTS = 5;
 /** The pause between tries while offline, and for a flagged action. */
 export const SLOW_RETRY_MS = 32_000;
 
