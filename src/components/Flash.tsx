@@ -1,4 +1,4 @@
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View, type Animated } from 'react-native';
 import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, space, TOUCH_TARGET, type } from './theme';
@@ -14,12 +14,18 @@ export function flash(tone: keyof typeof DURATION_MS, message: string) {
 
 export const clearFlash = () => hideMessage();
 
+/** The default also fades, and half-faded text over the bar's own title cannot be read. */
+const slide = (shown: Animated.Value) => ({
+  transform: [{ translateY: shown.interpolate({ inputRange: [0, 1], outputRange: [-160, 0] }) }],
+});
+
 export function FlashHost() {
   const { top } = useSafeAreaInsets();
   return (
     <View style={styles.host}>
       <FlashMessage
         position="top"
+        transitionConfig={slide}
         statusBarHeight={top}
         style={{ minHeight: top + BAR_HEIGHT }}
         titleStyle={type.button.style}

@@ -115,7 +115,7 @@ async function trouble({ courier, courier: { t }, office, look }: Tour) {
   await look('pending-discard', t.pending.discardTitle);
   await courier.tap(t.common.cancel);
   await courier.tap(t.pending.correct);
-  await office.do('expire-tokens');
+  await office.do('faults', { path: '/delivery-events', status: 401 });
   await courier.save();
   await look('session-expired', t.signIn.expired);
   await courier.signIn();

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { hardware } from '../../support/native/camera';
-import { launchApp } from './world';
+import { launchApp, phone } from './world';
 
 // What a courier does, by the English names of the controls.
 
@@ -67,8 +67,8 @@ export async function startDay() {
   await signIn();
   await tap('Start shift');
   await field('Search');
-  await waitUntilSent();
-  await waitFor(async () => expect(await control(/^Refresh/)).not.toBeBusy());
+  // The opening's key goes once the refresh that follows it has been stored.
+  await waitFor(() => expect([...phone.storage.keys()].join()).not.toContain('/actions/'));
 }
 
 /** By search, since the list draws only its first rows without a real layout. */
