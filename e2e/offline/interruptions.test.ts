@@ -8,7 +8,7 @@ import {
   refuse,
   useStandIn,
 } from './harness/platform';
-import { selectStopIdByNumber } from '../../src/store/selectors/route';
+import { selectStopIdByNumber } from '../../src/store/selectors/routeList';
 import { jpeg } from '../support/fakePhone';
 import { aShipment } from '../support/aShipment';
 import { App } from './harness/app';

@@ -142,7 +142,7 @@ test('a day is closed, confirmed, and followed by one with a redelivery', async 
   await waitFor(async () => expect(await control('Submit settlement')).toBeEnabled());
   await settle();
   await sees('Day closed. Waiting for the office to confirm.');
-  await tap('Done');
+  await back();
 
   await office.do('confirm');
   await office.do('assign', { trackingNumber: 'RB100000001ME' });
@@ -162,7 +162,7 @@ test('a settlement made offline locks the day until the office has it', async ()
   await hears('Owed to you: 10.00 €');
   await settle();
   await sees('Not yet received by the office');
-  await tap('Done');
+  await back();
   expect(await control('Start shift')).toBeDisabled();
 
   await setAirplaneMode(false);

@@ -3,12 +3,16 @@ import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-messa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, space, TOUCH_TARGET, type } from './theme';
 
-const DURATION_MS = { success: 1800, warning: 5000, danger: 5000 };
+const KINDS = {
+  success: { backgroundColor: color.success, duration: 1800 },
+  news: { backgroundColor: color.ink, duration: 5000 },
+  danger: { backgroundColor: color.danger, duration: 5000 },
+};
 const BAR_HEIGHT = TOUCH_TARGET + space.sm;
 
 /** A passing word at the top of the screen. Whatever must not be missed also has a lasting place. */
-export function flash(tone: keyof typeof DURATION_MS, message: string) {
-  showMessage({ message, backgroundColor: color[tone], duration: DURATION_MS[tone] });
+export function flash(kind: keyof typeof KINDS, message: string) {
+  showMessage({ message, ...KINDS[kind] });
   AccessibilityInfo.announceForAccessibility(message);
 }
 

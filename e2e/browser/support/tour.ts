@@ -156,7 +156,7 @@ async function evening({ courier, courier: { t }, office, look }: Tour) {
   await look('settlement-confirm', t.settlement.confirmTitle);
   await courier.tap(t.settlement.confirm);
   await look('settlement-queued', t.settlement.draft);
-  await courier.tap(t.common.done);
+  await courier.back();
   await look('open-day-settling', t.openDay.connectFirst);
   await courier.setOffline(false);
   await look('open-day-closed', t.settlement.submitted);

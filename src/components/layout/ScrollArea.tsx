@@ -21,12 +21,13 @@ export function ScrollArea({ children, top, refreshControl }: Props) {
 
   const reveal = useCallback((part: ViewHandle | null) => {
     kept.current = part;
-    if (!content.current) return;
+    if (!content.current || viewport.current.height === 0) return;
     part?.measureLayout(content.current, (_x, y, _width, height) => {
       const showingBottom = y + height + space.sm - viewport.current.height;
       const showingTop = y - space.sm;
       const offset = Math.min(Math.max(viewport.current.offset, showingBottom), showingTop);
-      if (offset !== viewport.current.offset) scroll.current?.scrollTo({ y: Math.max(0, offset) });
+      if (offset !== viewport.current.offset)
+        scroll.current?.scrollTo({ y: Math.max(0, offset), animated: false });
     });
   }, []);
 

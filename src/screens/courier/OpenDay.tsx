@@ -6,6 +6,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollArea } from '../../components/layout/ScrollArea';
 import { Placeholder } from '../../components/Placeholder';
 import { SaveError } from '../../components/form/SaveError';
+import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { startShift } from '../../store/commands/day';
 import { useAppSelector } from '../../store/hooks';
@@ -28,6 +29,13 @@ export function OpenDay() {
   const codTotal = useAppSelector(selectOutstanding);
   const isSettling = useAppSelector((state) => selectDay(state).workDay?.state === 'settling');
 
+  const outlook =
+    count === 0 ? (
+      <Placeholder icon="package-variant" title={t.route.emptyTitle} body={t.route.emptyBody} />
+    ) : (
+      <Placeholder icon="truck-outline" title={t.openDay.readyTitle} body={t.openDay.readyBody} />
+    );
+
   return (
     <Screen
       title={t.openDay.title}
@@ -35,6 +43,7 @@ export function OpenDay() {
       footer={
         <>
           <SaveError message={saveError} />
+          {isSettling && <Text variant="bar">{t.openDay.connectFirst}</Text>}
           <Button
             icon="play"
             label={t.openDay.start}
@@ -71,17 +80,7 @@ export function OpenDay() {
           </>
         }
       >
-        {isSettling ? (
-          <Placeholder icon="cloud-upload-outline" title={t.openDay.connectFirst} />
-        ) : count === 0 ? (
-          <Placeholder icon="package-variant" title={t.route.emptyTitle} body={t.route.emptyBody} />
-        ) : (
-          <Placeholder
-            icon="truck-outline"
-            title={t.openDay.readyTitle}
-            body={t.openDay.readyBody}
-          />
-        )}
+        {!isSettling && outlook}
       </ScrollArea>
     </Screen>
   );

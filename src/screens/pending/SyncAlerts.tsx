@@ -27,7 +27,7 @@ export function SyncAlerts() {
       before = now;
       const { routeChange } = now.sync;
       const hasChanges = routeChange.added.length + routeChange.removed.length > 0;
-      if (hasChanges && routeChange !== was.sync.routeChange) flash('warning', t.route.changed);
+      if (hasChanges && routeChange !== was.sync.routeChange) flash('news', t.route.changed);
       if (now.outbox === was.outbox) return;
       const news = selectActions(now).find((action) => {
         const earlier = was.outbox.bySeq[action.seq];

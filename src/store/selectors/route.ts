@@ -1,6 +1,5 @@
 import { shipmentSubject } from '../../utils/domain/action';
 import type { Shipment } from '../../utils/domain/model';
-import { normaliseTrackingNumber } from '../../utils/domain/tracking';
 import type { State } from '../makeStore';
 import { createSelector } from './createSelector';
 import { selectDay } from './day';
@@ -35,13 +34,4 @@ export function selectStop(state: State, id: string): Stop | undefined {
       withdrawn: !shipments.has(id),
     }
   );
-}
-
-export function selectStopIdByNumber(state: State, raw: string): string | undefined {
-  const { shipments, withdrawn } = selectDay(state);
-  const wanted = normaliseTrackingNumber(raw);
-  return [...shipments.values(), ...withdrawn.values()].find(
-    ({ trackingNumber }) =>
-      trackingNumber === wanted || normaliseTrackingNumber(trackingNumber) === wanted,
-  )?.id;
 }

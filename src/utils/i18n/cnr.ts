@@ -15,7 +15,6 @@ export const cnr: Messages = {
     close: 'Zatvori',
     cancel: 'Odustani',
     save: 'Sačuvaj',
-    done: 'Gotovo',
     ok: 'U redu',
     view: 'Pogledaj',
     retry: 'Ponovi',

@@ -13,7 +13,6 @@ export const en = {
     close: 'Close',
     cancel: 'Cancel',
     save: 'Save',
-    done: 'Done',
     ok: 'OK',
     view: 'View',
     retry: 'Retry',

@@ -6,7 +6,7 @@ import { useKeyboardShown } from '../../../components/layout/useKeyboardShown';
 import { Text } from '../../../components/Text';
 import { color, radius, space } from '../../../components/theme';
 import { useAppStore } from '../../../store/hooks';
-import { selectStopIdByNumber } from '../../../store/selectors/route';
+import { selectStopIdByNumber } from '../../../store/selectors/routeList';
 import { normaliseTrackingNumber } from '../../../utils/domain/tracking';
 import { useMessages } from '../../../utils/i18n';
 import { useDevice } from '../../shared/device';

@@ -1,4 +1,3 @@
-import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollArea } from '../../../components/layout/ScrollArea';
 import { useAppSelector } from '../../../store/hooks';
@@ -11,7 +10,10 @@ import { UnacceptedCash } from '../UnacceptedCash';
 import { SettlementState } from './SettlementState';
 import { Sum } from './Sum';
 
-/** The settlement as it was submitted, and how far the office has come with it. */
+/**
+ * The settlement as it was submitted, and how far the office has come with it. It has no button at
+ * the bottom: a double tap there would go on to Start shift.
+ */
 export function Submitted() {
   const t = useMessages();
   const navigation = useAppNavigation();
@@ -19,11 +21,7 @@ export function Submitted() {
   const { settlement, payouts } = useAppSelector(selectDay);
 
   return (
-    <Screen
-      title={t.settlement.title}
-      onBack={navigation.goBack}
-      footer={<Button label={t.common.done} onPress={() => navigation.popToTop()} />}
-    >
+    <Screen title={t.settlement.title} onBack={navigation.goBack}>
       <ScrollArea
         refreshControl={refreshControl}
         top={
