@@ -1,3 +1,4 @@
+import type { Locator } from '@playwright/test';
 import { expect, test } from './support/test';
 
 test.use({ handset: { width: 320, height: 568 } });
@@ -51,16 +52,37 @@ test('a refused Save scrolls to the field at fault', async ({ courier }) => {
   await expect(courier.text('Say what happened.')).toBeInViewport({ ratio: 1 });
 });
 
-test('a double tap on an outcome opens its sheet and saves nothing', async ({
+/** Timed inside the page, so that a slow machine cannot stretch the gap past the app's own timer. */
+const doubleTap = (control: Locator) =>
+  control.evaluate(async (element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    const tap = () =>
+      (document.elementFromPoint(x + width / 2, y + height / 2) as HTMLElement).click();
+    tap();
+    await new Promise((resolve) => setTimeout(resolve, 300));
+    tap();
+  });
+
+test('a double tap never reaches the Save that its first half reveals', async ({
   courier,
   office,
 }) => {
   await courier.signIn();
   await courier.startShift();
   await courier.open('Ana Đurović');
-  await courier.control('Delivered').dblclick();
-  await courier.field('Amount collected').click();
-  expect((await office.arrivals()).events).toEqual([]);
+  await doubleTap(courier.control('Delivered'));
+  await courier.tap('Close');
+  await courier.back();
+
+  await courier.tap('Expenses');
+  await courier.tap('Add expense');
+  await courier.tap('Fuel', 'radio');
+  await courier.field('Amount').fill('3');
+  await courier.back();
+  await courier.control('Keep editing').click({ trial: true });
+  await doubleTap(courier.control('Keep editing'));
+  await courier.field('Amount').click();
+  expect(await office.arrivals()).toMatchObject({ events: [], expenses: [] });
 });
 
 test("a recipient's text stays text, in the app and on the labels page", async ({

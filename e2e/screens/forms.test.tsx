@@ -122,6 +122,15 @@ describe('the outcome sheet', () => {
     expect(await sentEvents()).toMatchObject([{ note: 'Treći sprat' }]);
   });
 
+  test('cash that was taken is kept when the office cancels the amount due meanwhile', async () => {
+    await office.do('change', { trackingNumber: 'RB100000002ME', codAmount: '0.00' });
+    await act(() => phone.returnToForeground());
+    await sees('Due: 0.00 €');
+    await type('Note', 'Naplaćeno prije izmjene');
+    await tap('Save 35.50 €');
+    expect(await sentEvents()).toMatchObject([{ codCollected: '35.50' }]);
+  });
+
   test('it stays open when the office takes the parcel away, and the cash is kept', async () => {
     await office.do('reassign', { trackingNumber: 'RB100000002ME' });
     await act(() => phone.returnToForeground());

@@ -120,6 +120,14 @@ describe('scanning', () => {
     await hears('Outstanding: 308.89 €');
   });
 
+  test('looking up a parcel that was assigned a moment ago opens its own card', async () => {
+    await office.do('assign', { trackingNumber: 'RB100000031ME' });
+    await showToCamera(['RB100000031ME']);
+    await tap('Look it up');
+    await hears('To collect: 18.00 €');
+    await control('Delivered');
+  });
+
   test("another company's number is unknown, and offline there is no lookup", async () => {
     await showToCamera(['RB100000091ME']);
     await tap('Look it up');

@@ -1,137 +1,19 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import * as marks from '../../src/screens/courier/stopMarks';
 import {
-  addExpense,
   back,
-  control,
   deliver,
-  field,
   hears,
   open,
   refresh,
   sees,
   seesNo,
   settle,
-  signIn,
   startDay,
-  takePhoto,
   tap,
-  type,
   waitUntilSent,
 } from './support/courier';
 import { launchApp, office, phone, setAirplaneMode } from './support/world';
-
-const openPending = () => tap(/^\d+ pending, Needs attention$/);
-
-/** Backoffs pass at once. Timeouts and the slow retry are left alone. */
-function skipBackoffs() {
-  const { now, after } = phone.clock;
-  const backoffs = [2000, 4000, 8000, 16_000];
-  phone.clock = { now, after: (ms, run) => after(backoffs.includes(ms) ? 0 : ms, run) };
-}
-
-test('the banner opens the pending list, which gives each reason', async () => {
-  await startDay();
-  await setAirplaneMode(true);
-  await deliver('Marko Petrović');
-  await tap('1 pending');
-  await hears(
-    'Delivered: Marko Petrović, 20.00 €, No connection. It will be sent when you have one.',
-  );
-});
-
-test('an action flagged for a passing fault offers Retry', async () => {
-  skipBackoffs();
-  await startDay();
-  await office.do('faults', { path: '/delivery-events', status: 503, times: 5 });
-  await deliver('Marko Petrović');
-  await openPending();
-  await sees('The server has a problem. The app keeps trying.');
-  await tap('Retry');
-  await sees('Nothing is waiting to be sent');
-  expect((await office.arrivals()).events).toHaveLength(1);
-});
-
-test('a refused outcome is corrected in its form, filled in', async () => {
-  await startDay();
-  await office.do('faults', { path: '/delivery-events', status: 422 });
-  await open('Marko Petrović');
-  await tap('Delivered');
-  await type(/^Note/, 'Primila supruga');
-  await tap(/^Save/);
-  await openPending();
-  await tap('Correct');
-  expect(await field(/^Note/)).toHaveDisplayValue('Primila supruga');
-  await type('Amount collected', '19');
-  await tap('Save 19.00 €');
-  await sees('Nothing is waiting to be sent');
-  expect((await office.arrivals()).events).toMatchObject([{ codCollected: '19.00' }]);
-});
-
-test('a refused expense is corrected in its form', async () => {
-  await startDay();
-  await office.do('faults', { path: '/expenses', status: 422 });
-  await tap('Expenses');
-  await addExpense('Fuel', '500');
-  await back();
-  await openPending();
-  await tap('Correct');
-  expect(await field('Amount')).toHaveDisplayValue('500.00');
-  await type('Amount', '50');
-  await tap('Save');
-  await sees('Nothing is waiting to be sent');
-  expect((await office.arrivals()).expenses).toMatchObject([{ amount: '50.00' }]);
-});
-
-test('a refused opening cannot be discarded, and is sent again', async () => {
-  await office.do('faults', { path: '/workdays/open', status: 422 });
-  await launchApp();
-  await signIn();
-  await tap('Start shift');
-  await openPending();
-  await control('Send again');
-  expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
-  await tap('Send again');
-  await sees('Nothing is waiting to be sent');
-});
-
-test('a photo that has gone missing must be taken again', async () => {
-  await startDay();
-  await setAirplaneMode(true);
-  await open('Marko Petrović');
-  await tap('Failed');
-  await tap('Refused', 'radio');
-  await takePhoto();
-  await tap('Save');
-  await sees('1 pending');
-  phone.photos.clear();
-  await setAirplaneMode(false);
-  await openPending();
-  await sees('The photo is no longer on this phone. Take it again.');
-  await tap('Correct');
-  await tap('Save');
-  await sees('Take a photo to show that you were there.');
-  await takePhoto();
-  await tap('Save');
-  await sees('Nothing is waiting to be sent');
-  expect((await office.arrivals()).events).toMatchObject([{ reason: 'refused' }]);
-});
-
-test('a discarded delivery unblocks the settlement and keeps its cash in it', async () => {
-  await startDay();
-  await office.do('faults', { path: '/delivery-events', status: 404 });
-  await deliver('Marko Petrović');
-  await openPending();
-  await tap('Discard');
-  await sees('The 20.00 € that you collected stays in your settlement.');
-  await tap('Discard');
-  await sees('You discarded or replaced this.');
-  await back();
-  await tap('Settlement');
-  await hears('Cash to hand over: 0.00 €');
-  await hears('Total in hand: 10.00 €');
-  expect(await control('Submit settlement')).toBeEnabled();
-});
 
 test('cash for a parcel reassigned meanwhile stays visible and travels with the settlement', async () => {
   await startDay();

@@ -1,5 +1,6 @@
 import { NavigationContainer, type NavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { clearFlash } from '../components/Flash';
 import type { Role } from '../utils/domain/model';
@@ -19,14 +20,18 @@ import type { Routes } from './shared/navigation';
 
 const Stack = createNativeStackNavigator<Routes>();
 
-function tidyUp(state: NavigationState | undefined) {
-  Keyboard.dismiss();
-  // Word of the last stop should not sit on top of the next one.
-  if (state && state.index > 0) clearFlash();
-}
-
 /** A role's navigator holds only its own screens, so no other can be reached. */
 export function Navigator({ role }: { role: Role }) {
+  const depth = useRef(0);
+
+  function tidyUp(state: NavigationState | undefined) {
+    Keyboard.dismiss();
+    const index = state?.index ?? 0;
+    // Word of the last stop should not sit on top of the next one.
+    if (index > depth.current) clearFlash();
+    depth.current = index;
+  }
+
   return (
     <NavigationContainer documentTitle={{ enabled: false }} onStateChange={tidyUp}>
       <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle: 'light' }}>

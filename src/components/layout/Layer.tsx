@@ -1,8 +1,12 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { TapShield } from './TapShield';
 
 /** Fills its parent. While covered it keeps its state, but is out of reach of every kind of input. */
 export function Layer({ covered, children }: { covered: boolean; children: ReactNode }) {
+  const [wasCovered, setWasCovered] = useState(covered);
+  if (covered && !wasCovered) setWasCovered(true);
+
   useEffect(() => {
     if (covered) Keyboard.dismiss();
   }, [covered]);
@@ -12,6 +16,7 @@ export function Layer({ covered, children }: { covered: boolean; children: React
   return (
     <View collapsable={false} style={styles.layer} {...hidden}>
       {children}
+      {wasCovered && !covered && <TapShield />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { Text } from '../Text';
 import { color, radius, space } from '../theme';
 import { Footer } from './Footer';
 import { ScrollArea } from './ScrollArea';
+import { TapShield } from './TapShield';
 
 const SLIDE_MS = 180;
 
@@ -23,7 +24,6 @@ interface Props {
 export function Sheet({ title, onClose, children, footer }: Props) {
   const t = useMessages();
   const { top } = useSafeAreaInsets();
-  const [hasArrived, setHasArrived] = useState(false);
 
   return (
     <>
@@ -40,7 +40,6 @@ export function Sheet({ title, onClose, children, footer }: Props) {
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
         }
         onBackButtonPress={onClose}
-        onModalShow={() => setHasArrived(true)}
         style={[styles.modal, { paddingTop: top + space.sm }]}
       >
         <View role="dialog" aria-modal aria-label={title} style={styles.sheet}>
@@ -54,8 +53,7 @@ export function Sheet({ title, onClose, children, footer }: Props) {
           <Footer>{footer}</Footer>
         </View>
       </Modal>
-      {/* The second half of a double tap must not land on the sheet's own button. */}
-      {!hasArrived && <View collapsable={false} style={styles.shield} />}
+      <TapShield />
     </>
   );
 }
@@ -63,7 +61,6 @@ export function Sheet({ title, onClose, children, footer }: Props) {
 const styles = StyleSheet.create({
   modal: { margin: 0, justifyContent: 'flex-end' },
   backdrop: { flex: 1, backgroundColor: color.night },
-  shield: { position: 'absolute', inset: 0, zIndex: 3 },
   sheet: {
     flexShrink: 1,
     backgroundColor: color.surface,

@@ -1,4 +1,4 @@
-import { expenseSubject } from '../../utils/domain/action';
+import { expenseIn, expenseSubject } from '../../utils/domain/action';
 import type { ExpenseReport } from '../../utils/domain/expense';
 import type { Thunk } from '../makeStore';
 import { enqueue } from './enqueue';
@@ -30,8 +30,7 @@ export const deleteExpense = (id: string) =>
   enqueue(expenseSubject(id), ({ day, correcting }) => {
     if (day.workDay?.state !== 'open') return 'dayNotOpen';
 
-    const expense =
-      correcting?.kind === 'deleteExpense' ? correcting.payload : day.expenses.get(id);
+    const expense = day.expenses.get(id) ?? expenseIn(correcting);
     if (!expense) return 'ignored';
     const { workDayId, category, amount } = expense;
     return { kind: 'deleteExpense', payload: { id, workDayId, category, amount } };

@@ -56,6 +56,9 @@ export type Action = Intent &
 
 export type OutcomeAction = Extract<Action, { kind: 'recordOutcome' }>;
 
+export const expenseIn = (action: Action | undefined): Expense | undefined =>
+  action && 'category' in action.payload ? action.payload : undefined;
+
 export const isQueued = ({ state }: Action) => state === 'waiting' || state === 'flagged';
 
 export const isDropped = ({ state }: Action) => state === 'rejected' || state === 'discarded';

@@ -5,14 +5,14 @@ const prepaid: Parcel = { ...cod, codAmount: 0 };
 const exchange: Parcel = { ...prepaid, type: 'exchange' };
 const failure = { outcome: 'failed', reason: 'not_at_home', photoId: 'photo' } as const;
 
-const untouched: OutcomeDraft = {
+const untouched = (parcel: Parcel): OutcomeDraft => ({
   outcome: 'delivered',
   reason: null,
-  amount: '35,50',
+  amount: parcel.codAmount > 0 ? '35,50' : null,
   takenBack: false,
   note: '',
   photoId: null,
-};
+});
 
 type Case = [name: string, parcel: Parcel, typed: Partial<OutcomeDraft>, expected: object];
 
@@ -38,7 +38,7 @@ test.each<Case>([
     { outcome: 'returned_to_warehouse' },
   ],
 ])('accepts %s', (_, parcel, typed, report) => {
-  expect(readOutcomeDraft({ ...untouched, ...typed }, parcel)).toEqual({
+  expect(readOutcomeDraft({ ...untouched(parcel), ...typed }, parcel)).toEqual({
     report: { outcome: 'delivered', ...report },
   });
 });
@@ -46,6 +46,13 @@ test.each<Case>([
 test.each<Case>([
   ['a cent less, unexplained', cod, { amount: '35,49' }, { note: 'explainAmount' }],
   ['more, with a blank note', cod, { amount: '40', note: ' \n' }, { note: 'explainAmount' }],
+  [
+    'cash taken before the office cancelled it',
+    prepaid,
+    { amount: '5' },
+    { note: 'explainAmount' },
+  ],
+  ['no amount, after the office added one', cod, { amount: null }, { codCollected: 'blank' }],
   ['a blank amount', cod, { amount: '' }, { codCollected: 'blank' }],
   ['an ambiguous amount', cod, { amount: '1.234' }, { codCollected: 'ambiguous' }],
   ['an exchange not taken back', exchange, {}, { exchangeTakenBack: 'required' }],
@@ -55,7 +62,7 @@ test.each<Case>([
   ['a note of 501 characters', cod, { note: 'š'.repeat(501) }, { note: 'tooLong' }],
   ['a huge note', cod, { note: 'a'.repeat(500_000) }, { note: 'tooLong' }],
 ])('refuses %s', (_, parcel, typed, problems) => {
-  expect(readOutcomeDraft({ ...untouched, ...typed }, parcel)).toEqual({ problems });
+  expect(readOutcomeDraft({ ...untouched(parcel), ...typed }, parcel)).toEqual({ problems });
 });
 
 test('only a delivery carries cash', () => {

@@ -50,14 +50,16 @@ export function checkOutcome(
 export interface OutcomeDraft {
   outcome: Outcome;
   reason: FailureReason | null;
-  amount: string;
+  /** Null if nothing was due when the sheet opened. */
+  amount: string | null;
   takenBack: boolean;
   note: string;
   photoId: string | null;
 }
 
-export const takesCash = (outcome: Outcome, parcel: Parcel) =>
-  outcome === 'delivered' && parcel.codAmount > 0;
+/** Cash that the courier took stays in the draft, also if the office has since cancelled it. */
+export const takesCash = ({ outcome, amount }: OutcomeDraft, parcel: Parcel) =>
+  outcome === 'delivered' && (amount !== null || parcel.codAmount > 0);
 
 export const takesItemBack = (outcome: Outcome, parcel: Parcel) =>
   outcome === 'delivered' && parcel.type === 'exchange';
@@ -67,7 +69,7 @@ export function readOutcomeDraft(
   parcel: Parcel,
 ): { report: OutcomeReport } | { problems: OutcomeProblems } {
   const { outcome } = draft;
-  const amount = takesCash(outcome, parcel) ? parseMoney(draft.amount) : { cents: undefined };
+  const amount = takesCash(draft, parcel) ? parseMoney(draft.amount ?? '') : { cents: undefined };
   const report: OutcomeReport = {
     outcome,
     reason: (outcome === 'failed' && draft.reason) || undefined,

@@ -146,6 +146,8 @@ export const en = {
     changedByOffice: 'Changed by office',
     withdrawn: 'This shipment is no longer yours. Ask the office what to do with it.',
     overruled: "Your outcome was not accepted. The status shown is the office's.",
+    cashHeld: (money: string) =>
+      `You already hold ${money} for this shipment. Do not collect it again.`,
     readOnly: 'Not on your route. You can only view this shipment.',
     waiting: 'Not sent yet',
     flagged: 'Needs attention',
@@ -173,6 +175,7 @@ export const en = {
     notOnRoute: 'Not on your route',
     lookUp: 'Look it up',
     connectToLookUp: 'Connect to look it up.',
+    yours: 'The office has assigned it to you. Updating your route…',
     unknown: 'Your company has no shipment with this number.',
     unreachable: 'The server did not answer. Try again.',
   },

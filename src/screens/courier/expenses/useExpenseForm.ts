@@ -5,7 +5,7 @@ import { newExpenseId, type Receipt } from '../../../store/commands/expenses';
 import { useAppStore } from '../../../store/hooks';
 import { selectDay } from '../../../store/selectors/day';
 import { selectRefused } from '../../../store/selectors/outbox';
-import { expenseSubject, needsNewPhoto } from '../../../utils/domain/action';
+import { expenseIn, expenseSubject, needsNewPhoto } from '../../../utils/domain/action';
 import { readExpenseDraft, type ExpenseDraft } from '../../../utils/domain/expense';
 import { useMessages } from '../../../utils/i18n';
 import { usePhoto } from '../../shared/usePhoto';
@@ -20,8 +20,7 @@ export function useExpenseForm(existingId: string | undefined) {
     const refused = selectRefused(store.getState(), expenseSubject(id));
     const isReceiptLost = refused !== undefined && needsNewPhoto(refused);
     // A refused expense that was deleted since is no longer in the day.
-    const entered =
-      expense ?? (refused && 'category' in refused.payload ? refused.payload : undefined);
+    const entered = expense ?? expenseIn(refused);
     const draft: ExpenseDraft = {
       category: entered?.category ?? null,
       amount: entered ? t.amount(entered.amount) : '',

@@ -46,8 +46,8 @@ export function OutcomeSheet({ shipmentId, parcel, outcome, onClose }: Props) {
   if (guard.isAsking) return <ConfirmLeave {...guard.question} />;
   if (photo.camera) return photo.camera;
 
-  const hasCash = takesCash(outcome, parcel);
-  const amount = parseMoney(draft.amount);
+  const hasCash = takesCash(draft, parcel);
+  const amount = parseMoney(draft.amount ?? '');
   const saveLabel =
     hasCash && 'cents' in amount ? t.outcome.saveAmount(t.money(amount.cents)) : t.common.save;
   return (
@@ -69,7 +69,7 @@ export function OutcomeSheet({ shipmentId, parcel, outcome, onClose }: Props) {
           {...problems.of('amount')}
           label={t.outcome.amount}
           hint={t.outcome.due(t.money(parcel.codAmount))}
-          value={draft.amount}
+          value={draft.amount ?? ''}
           onChangeText={(text) => change({ amount: text })}
         />
       )}

@@ -15,10 +15,11 @@ export function useOutcomeForm(shipmentId: string, parcel: Parcel, outcome: Outc
   const refused = useAppSelector((state) => selectRefused(state, shipmentSubject(shipmentId)));
   const [initial] = useState((): OutcomeDraft => {
     const earlier = refused?.kind === 'recordOutcome' ? refused.payload : undefined;
+    const cents = earlier?.outcome === 'delivered' ? (earlier.codCollected ?? 0) : parcel.codAmount;
     return {
       outcome,
       reason: earlier?.reason ?? null,
-      amount: t.amount(earlier?.codCollected ?? parcel.codAmount),
+      amount: cents > 0 ? t.amount(cents) : null,
       takenBack: earlier?.exchangeTakenBack ?? false,
       note: earlier?.note ?? '',
       photoId: (refused && !needsNewPhoto(refused) && refused.photoId) || null,

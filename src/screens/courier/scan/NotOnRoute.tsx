@@ -4,7 +4,7 @@ import { Button } from '../../../components/Button';
 import { ScrollArea } from '../../../components/layout/ScrollArea';
 import { Text } from '../../../components/Text';
 import { color, space } from '../../../components/theme';
-import { lookUpShipment } from '../../../store/commands/lookup';
+import { lookUpShipment, type Lookup } from '../../../store/commands/lookup';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { useMessages } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/navigation';
@@ -16,7 +16,7 @@ export function NotOnRoute({ number }: { number: string }) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const isOnline = useAppSelector(({ sync }) => sync.online || !sync.stale);
-  const [lookup, setLookup] = useState<'idle' | 'asking' | 'unknown' | 'unreachable'>('idle');
+  const [lookup, setLookup] = useState<'idle' | 'asking' | Extract<Lookup, string>>('idle');
   const isShown = useRef(true);
 
   useEffect(() => {
@@ -43,7 +43,7 @@ export function NotOnRoute({ number }: { number: string }) {
           </Text>
           <Text numberOfLines={2}>{number}</Text>
         </View>
-        {(lookup === 'unknown' || lookup === 'unreachable') && (
+        {lookup !== 'idle' && lookup !== 'asking' && (
           <Text role="alert" variant="strong">
             {t.scan[lookup]}
           </Text>

@@ -1,11 +1,11 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Viewfinder } from '../../../components/camera/Viewfinder';
 import { Screen } from '../../../components/layout/Screen';
 import { useKeyboardShown } from '../../../components/layout/useKeyboardShown';
 import { Text } from '../../../components/Text';
 import { color, radius, space } from '../../../components/theme';
-import { useAppStore } from '../../../store/hooks';
+import { useAppSelector, useAppStore } from '../../../store/hooks';
 import { selectStopIdByNumber } from '../../../store/selectors/routeList';
 import { normaliseTrackingNumber } from '../../../utils/domain/tracking';
 import { useMessages } from '../../../utils/i18n';
@@ -37,6 +37,15 @@ export function Scan({ navigation }: ScreenProps<'Scan'>) {
     }
     return hasOpened.current;
   }
+
+  // A refresh can bring the parcel in the courier's hand onto the route.
+  const hasArrived = useAppSelector((state) =>
+    Boolean(unknown && selectStopIdByNumber(state, unknown)),
+  );
+  const openArrived = useEffectEvent(() => unknown && openKnown([unknown]));
+  useEffect(() => {
+    if (hasArrived && isInFront) openArrived();
+  }, [hasArrived, isInFront]);
 
   function read(codes: string[]) {
     if (openKnown(codes)) return;

@@ -4,6 +4,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { ScrollArea } from '../../../components/layout/ScrollArea';
 import { Notice } from '../../../components/Notice';
 import { useAppSelector } from '../../../store/hooks';
+import { selectUnaccepted } from '../../../store/selectors/cash';
 import { selectIsDayOpen } from '../../../store/selectors/day';
 import { selectRefused } from '../../../store/selectors/outbox';
 import { selectStop, type Stop } from '../../../store/selectors/route';
@@ -30,6 +31,9 @@ export function ShipmentCard({ navigation, route: { params } }: ScreenProps<'Shi
   const isDayOpen = useAppSelector(selectIsDayOpen);
   const refusal = useAppSelector(
     (state) => selectRefused(state, shipmentSubject(params.id))?.lastError,
+  );
+  const held = useAppSelector(
+    (state) => selectUnaccepted(state).find(({ shipmentId }) => shipmentId === params.id)?.amount,
   );
   const [outcome, setOutcome] = useState<Outcome | null>(null);
   if (!stop) return null;
@@ -66,6 +70,11 @@ export function ShipmentCard({ navigation, route: { params } }: ScreenProps<'Shi
                 action={{ label: t.common.view, onPress: () => navigation.navigate('Pending') }}
               >
                 {t.fault[refusal]}
+              </Notice>
+            )}
+            {held !== undefined && (
+              <Notice tone="warning" icon="hand-coin">
+                {t.shipment.cashHeld(t.money(held))}
               </Notice>
             )}
             <RecordNotices />
