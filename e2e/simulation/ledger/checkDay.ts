@@ -7,6 +7,7 @@ import { insist, insistEqual } from './violation';
 /** The day on screen against the ledger: its state, its stops and every amount. */
 export function checkDay(ledger: Ledger, screen: Screen, platform: Platform) {
   followSettlements(ledger, screen);
+  checkDate(ledger, screen);
   checkStops(ledger, screen);
   checkCash(ledger, screen);
   checkExpenses(ledger, screen);
@@ -23,6 +24,14 @@ function followSettlements(ledger: Ledger, { day }: Screen) {
       if (!closing.settled) ledger.settle(closing);
     }
   }
+}
+
+/** A day keeps the date on which it was opened, however often midnight passes. */
+function checkDate({ datesShown }: Ledger, { day }: Screen) {
+  if (!day) return;
+  const first = datesShown.get(day.id) ?? day.date;
+  datesShown.set(day.id, first);
+  insist(day.date === first, () => `day ${day.id} changed its date`);
 }
 
 /** A conflict or a discard hands the shipment back to the office's word. Nothing else does. */

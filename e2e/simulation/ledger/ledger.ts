@@ -16,6 +16,8 @@ export class Ledger {
   readonly entries: Entry[] = [];
   /** The save under way. If the app is killed it stays in doubt until the courier looks again. */
   saving: { deed: Deed; dayId: string; inDoubt: boolean } | null = null;
+  /** By day, the date that the screen first gave it. */
+  readonly datesShown = new Map<string, string>();
   /** By day, the payouts that the screen has shown so far. */
   readonly payoutsShown = new Map<string, number>();
 

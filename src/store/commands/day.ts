@@ -7,14 +7,12 @@ import { selectTotals, selectUnaccepted } from '../selectors/cash';
 import { selectPendingCount } from '../selectors/outbox';
 import { enqueue } from './enqueue';
 
-/** Also corrects a refused opening. That keeps the day's id, which the work behind it names. */
+/** Also sends a refused opening again, with the id that the work behind it names and its date. */
 export const startShift = () =>
   enqueue(DAY, ({ day, id, now, correcting }) => {
-    if (!correcting && day.workDay && day.workDay.state !== 'closed') return 'dayAlreadyOpen';
-    return {
-      kind: 'openDay',
-      payload: { id: correcting?.payload.id ?? id, date: localDate(now), openedAt: isoTime(now) },
-    };
+    if (correcting?.kind === 'openDay') return { kind: 'openDay', payload: correcting.payload };
+    if (day.workDay && day.workDay.state !== 'closed') return 'dayAlreadyOpen';
+    return { kind: 'openDay', payload: { id, date: localDate(now), openedAt: isoTime(now) } };
   });
 
 /** The figures that the courier saw and agreed to. */
