@@ -4,5 +4,9 @@ declare module '*?url' {
 }
 
 declare module 'react-native-web' {
+  import type { ComponentType } from 'react';
+
   export const Linking: object;
+  export const FlatList: ComponentType<Record<string, unknown>>;
+  export const SectionList: ComponentType<Record<string, unknown>>;
 }

@@ -1,7 +1,15 @@
 // What the app imports as `react-native`: react-native-web, plus the parts that it leaves out.
-import { Linking as WebLinking } from 'react-native-web';
+import { createElement, type ComponentType } from 'react';
+import * as web from 'react-native-web';
+import { ListCell } from './ListCell';
 
 export * from 'react-native-web';
+
+const withCells = (List: ComponentType<Record<string, unknown>>) => (props: object) =>
+  createElement(List, { CellRendererComponent: ListCell, ...props });
+
+export const FlatList = withCells(web.FlatList);
+export const SectionList = withCells(web.SectionList);
 
 const backHandlers: (() => boolean)[] = [];
 
@@ -20,6 +28,6 @@ export const BackHandler = {
   },
 };
 
-export const Linking: object = Object.assign(WebLinking, {
+export const Linking: object = Object.assign(web.Linking, {
   openSettings: () => Promise.reject(new Error("A page cannot open the browser's settings")),
 });

@@ -27,6 +27,20 @@ test('a delivery far down a long route takes three taps, and the route stays whe
   expect((await row.boundingBox())?.y).toBe(before?.y);
 });
 
+test('scrolling a long route draws only the rows near the screen', async ({ courier, office }) => {
+  const { page } = courier;
+  await office.do('reset', { routeSize: 150 });
+  await courier.signIn();
+  await courier.startShift();
+  await page.mouse.move(160, 400);
+  for (let step = 0; step < 15; step++) {
+    await page.mouse.wheel(0, 500);
+    // The list draws in batches, so only waiting shows where it stops.
+    await page.waitForTimeout(400);
+    expect(await courier.control(/, Out for delivery/).count()).toBeLessThan(45);
+  }
+});
+
 test('when the keyboard takes half the screen, the field and Save stay in sight', async ({
   courier,
 }) => {
