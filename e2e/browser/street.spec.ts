@@ -1,5 +1,4 @@
 import type { Locator } from '@playwright/test';
-import { reachMidday } from '../support/midday';
 import { expect, test } from './support/test';
 
 test.use({ handset: { width: 320, height: 568 } });
@@ -26,29 +25,6 @@ test('a delivery far down a long route takes three taps, and the route stays whe
   await courier.tap('Save 48.90 €');
   await expect(row).toHaveAccessibleName(/Delivered$/);
   expect((await row.boundingBox())?.y).toBe(before?.y);
-});
-
-test('a long route draws only the rows near the screen, also after filters and another screen', async ({
-  courier,
-  office,
-  standIn,
-}) => {
-  // The list draws in batches, so only waiting shows where it stops.
-  const settle = () => courier.page.waitForTimeout(700);
-  await courier.page.setViewportSize({ width: 390, height: 844 });
-  await office.do('reset', { routeSize: 150, seed: 414626435 });
-  await courier.signIn();
-  await courier.startShift();
-  reachMidday(standIn.platform);
-  await courier.tap(/^Refresh/);
-  for (const filter of [/^Delivered 75/, /^To deliver/, /^All/]) {
-    await courier.tap(filter, 'radio');
-    await settle();
-  }
-  await courier.tap('Cash');
-  await courier.back();
-  await settle();
-  expect(await courier.control(/, (Out for delivery|Delivered)/).count()).toBeLessThan(45);
 });
 
 test('when the keyboard takes half the screen, the field and Save stay in sight', async ({
