@@ -12,6 +12,7 @@ import {
   scrollThroughList,
   sees,
   seesNo,
+  settle,
   showToCamera,
   signIn,
   startDay,
@@ -131,8 +132,7 @@ test('acceptance check 7: 20.00 and 35.50, less 5.00 and 10.00, leave 40.50 to h
   await hears('Expenses: −5.00 €');
   await hears('Payouts: −10.00 €');
   await hears('Cash to hand over: 40.50 €');
-  await tap('Submit settlement');
-  await tap('Submit');
+  await settle();
   await sees('Day closed. Waiting for the office to confirm.');
   expect((await office.arrivals()).settlements).toMatchObject([{ cashToHandOver: '40.50' }]);
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { Arrivals } from '../../../server/http/office';
 import { listen, type StandIn } from '../../../server/listen';
+import { officeAt } from '../office';
 
 export const AT = '2027-01-06T07:00:00.000Z';
 export const JPEG = new Uint8Array([0xff, 0xd8, 0xff, 1, 2, 3]);
@@ -59,10 +59,9 @@ export async function bearer(name: string): Promise<Headers> {
 
 export const signedIn = async (name: string) => client(await bearer(name));
 
-export const office = (command: string, body?: object) =>
-  must(anyone(`POST /office/${command}`, body));
+export const office = (command: string, body?: object) => officeAt(running.url).do(command, body);
 
-export const arrivals = () => must(anyone<Arrivals>('GET /office/arrivals'));
+export const arrivals = () => officeAt(running.url).arrivals();
 
 /** Gives the file a stand-in of its own, with fresh demo data for each test. */
 export function useStandIn() {

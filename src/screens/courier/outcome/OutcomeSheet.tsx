@@ -35,10 +35,8 @@ export function OutcomeSheet({ shipmentId, parcel, outcome, onClose }: Props) {
   async function submit() {
     const { report } = form;
     if (!report) return problems.show();
-    if (
-      !(await save(recordOutcome({ shipmentId, parcel, report, photoId: photo.id ?? undefined })))
-    )
-      return;
+    const photoId = photo.id ?? undefined;
+    if (!(await save(recordOutcome({ shipmentId, parcel, report, photoId })))) return;
     flash('success', t.outcome.saved(parcel.recipientName));
     guard.finish();
   }

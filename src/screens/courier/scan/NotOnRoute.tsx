@@ -15,6 +15,7 @@ export function NotOnRoute({ number }: { number: string }) {
   const t = useMessages();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  // A refresh that got through outweighs what the phone believes.
   const isOnline = useAppSelector(({ sync }) => sync.online || !sync.stale);
   const [lookup, setLookup] = useState<'idle' | 'asking' | Extract<Lookup, string>>('idle');
   const isShown = useRef(true);
