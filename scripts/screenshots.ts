@@ -27,8 +27,8 @@ async function main(folder: string | undefined) {
 
   for (const [name, handset] of Object.entries(handsets)) {
     const standIn = await listen({ site });
-    const courier = await openHandset(browser, handset);
-    await courier.page.goto(standIn.url);
+    const courier = await openHandset(browser, standIn.url, handset);
+    await courier.launch();
     await tour(courier, officeAt(standIn.url), async (screen) => {
       if (!folder && !IN_README.includes(screen)) return;
       await courier.page.waitForTimeout(folder ? SHEET_OPEN_MS : FLASH_GONE_MS);

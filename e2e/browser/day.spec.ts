@@ -84,8 +84,8 @@ test('a QR code opens its card too', async ({ standIn }, testInfo) => {
   const picture = testInfo.outputPath('qr.mjpeg');
   await photographLabel('RB100000002ME', picture, 'bars');
   const browser = await chromium.launch(launchOptions(picture));
-  const courier = await openHandset(browser);
-  await courier.page.goto(standIn.url);
+  const courier = await openHandset(browser, standIn.url);
+  await courier.launch();
   await courier.signIn();
   await courier.startShift();
   await courier.tap('Scan');

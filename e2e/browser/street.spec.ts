@@ -95,15 +95,15 @@ test("a recipient's text stays text, in the app and on the labels page", async (
   await courier.signIn();
   await courier.startShift();
   await expect(courier.text(name)).toBeVisible();
-  await courier.page.goto(`${standIn.url}/labels`);
+  await courier.page.goto(`${courier.relay.url}/labels`);
   await expect(courier.text(name)).toBeVisible();
 });
 
-test('a second tab takes over, so that two never write one queue', async ({ courier, standIn }) => {
+test('a second tab takes over, so that two never write one queue', async ({ courier }) => {
   await courier.signIn();
   await courier.startShift();
   const second = await courier.page.context().newPage();
-  await second.goto(standIn.url);
+  await second.goto(courier.relay.url);
   await expect(second.getByRole('heading', { name: 'Route' })).toBeVisible();
   await expect(courier.text('open in another tab')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { expect, type Browser, type BrowserContextOptions, type Page } from '@playwright/test';
 import { cnr } from '../../../src/utils/i18n/cnr';
 import { en, type Messages } from '../../../src/utils/i18n/en';
+import { openRelay, type Relay } from './relay';
 
 export interface Handset {
   language?: 'en' | 'cnr';
@@ -11,7 +12,7 @@ export interface Handset {
   options?: BrowserContextOptions;
 }
 
-export async function openHandset(browser: Browser, handset: Handset = {}) {
+export async function openHandset(browser: Browser, standInUrl: string, handset: Handset = {}) {
   const { language = 'en', width = 390, height = 844, textScale = 1, options } = handset;
   const context = await browser.newContext({
     viewport: { width, height },
@@ -23,7 +24,9 @@ export async function openHandset(browser: Browser, handset: Handset = {}) {
   const page = await context.newPage();
   const devtools = await context.newCDPSession(page);
   await devtools.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
-  return new Courier(page, { en, cnr }[language]);
+  const relay = await openRelay(standInUrl);
+  context.on('close', relay.close);
+  return new Courier(page, { en, cnr }[language], relay);
 }
 
 /** Works the app as a courier does: by what the controls are called. */
@@ -31,7 +34,12 @@ export class Courier {
   constructor(
     readonly page: Page,
     readonly t: Messages,
+    readonly relay: Relay,
   ) {}
+
+  launch() {
+    return this.page.goto(this.relay.url);
+  }
 
   control(name: string | RegExp, role: 'button' | 'radio' | 'checkbox' | 'textbox' = 'button') {
     return this.page.getByRole(role, { name, exact: true });
@@ -114,6 +122,7 @@ export class Courier {
   }
 
   async setOffline(offline: boolean) {
+    this.relay.setCut(offline);
     await this.page.context().setOffline(offline);
   }
 }

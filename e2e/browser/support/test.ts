@@ -29,13 +29,13 @@ export const test = base.extend<Fixtures>({
   office: ({ standIn }, use) => use(officeAt(standIn.url)),
 
   async courier({ browser, standIn, handset }, use) {
-    const courier = await openHandset(browser, handset);
+    const courier = await openHandset(browser, standIn.url, handset);
     const complaints: string[] = [];
     courier.page.on('pageerror', (error) => complaints.push(error.message));
     courier.page.context().on('request', (request) => {
-      if (new URL(request.url()).origin !== standIn.url) complaints.push(request.url());
+      if (new URL(request.url()).origin !== courier.relay.url) complaints.push(request.url());
     });
-    await courier.page.goto(standIn.url);
+    await courier.launch();
     await use(courier);
     expect(complaints).toEqual([]);
     await courier.page.context().close();
