@@ -61,7 +61,6 @@ export class Phone {
     this.connectivityListeners.forEach((listener) => listener(online));
   }
 
-  /** Up to a day either way, so it crosses midnight in any time zone. */
   private jumpClock() {
     if (!this.faults.strikes('clockJump')) return;
     const hours = this.world.random.between(-24, 24);

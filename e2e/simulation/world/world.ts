@@ -5,7 +5,8 @@ export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 
-const EPOCH = Date.UTC(2026, 2, 2, 7);
+/** In the phone's own time zone, so that a seed plays alike in all of them. */
+const MIDNIGHT = new Date(2026, 1, 3).getTime();
 
 interface Event {
   at: number;
@@ -16,20 +17,25 @@ interface Event {
 export class World {
   readonly random: Random;
   readonly trace: string[] = [];
-  now = EPOCH;
+  now: number;
 
+  private readonly start: number;
   /** The next one is last. */
   private events: Event[] = [];
   private lastId = 0;
 
   constructor(seed: number) {
     this.random = createRandom(seed);
+    const isLate = this.random.chance(0.3);
+    const untilMidnight = isLate ? this.random.between(0, 5 * MINUTE) : 16 * HOUR;
+    this.now = this.start = MIDNIGHT - untilMidnight;
+    this.after(untilMidnight, () => this.note('midnight passes'));
   }
 
   readonly newId = () => `id${++this.lastId}`;
 
   note(text: string) {
-    this.trace.push(`${((this.now - EPOCH) / SECOND).toFixed(3).padStart(10)}  ${text}`);
+    this.trace.push(`${((this.now - this.start) / SECOND).toFixed(3).padStart(10)}  ${text}`);
   }
 
   /** Returns a function that cancels the event. */
