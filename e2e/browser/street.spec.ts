@@ -1,4 +1,5 @@
 import type { Locator } from '@playwright/test';
+import { reachMidday } from '../support/midday';
 import { expect, test } from './support/test';
 
 test.use({ handset: { width: 320, height: 568 } });
@@ -25,6 +26,38 @@ test('a delivery far down a long route takes three taps, and the route stays whe
   await courier.tap('Save 48.90 €');
   await expect(row).toHaveAccessibleName(/Delivered$/);
   expect((await row.boundingBox())?.y).toBe(before?.y);
+});
+
+test.describe('on a tall phone', () => {
+  test.use({ handset: {} });
+
+  test('searching and filtering a long route draw only the rows near the screen', async ({
+    courier,
+    office,
+    standIn,
+  }) => {
+    async function expectFewRows() {
+      // The list draws in batches, and nothing tells that the last one is over.
+      await courier.page.waitForTimeout(900);
+      expect(await courier.control(/, (Out for delivery|Delivered)/).count()).toBeLessThan(60);
+    }
+
+    await office.do('reset', { routeSize: 150, seed: 3 });
+    await courier.signIn();
+    await courier.startShift();
+    reachMidday(standIn.platform);
+    await courier.tap(/^Refresh/);
+    for (const query of ['jovan', '0670']) {
+      await courier.field('Search').fill(query);
+      await expectFewRows();
+      await courier.clearSearch();
+      await expectFewRows();
+      for (const filter of [/^Delivered/, /^To deliver/, /^All/]) {
+        await courier.tap(filter, 'radio');
+        await expectFewRows();
+      }
+    }
+  });
 });
 
 test('when the keyboard takes half the screen, the field and Save stay in sight', async ({

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { unclosedDay } from '../server/platform/days';
-import { courierAccount } from '../server/platform/office';
-import { recordOutcome, todaysShipments } from '../server/platform/shipments';
-import type { Platform } from '../server/platform/state';
+import { unclosedDay } from '../../server/platform/days';
+import { courierAccount } from '../../server/platform/office';
+import { recordOutcome, todaysShipments } from '../../server/platform/shipments';
+import type { Platform } from '../../server/platform/state';
 
 /** Delivers every other shipment of the demo courier's open day, on the platform itself. */
 export function reachMidday(platform: Platform) {
