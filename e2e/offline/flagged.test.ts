@@ -158,3 +158,27 @@ describe('on an open day', () => {
     expect([...app.phone.storage.keys()].filter((key) => key.includes('/actions/'))).toEqual([]);
   });
 });
+
+test("a new shift's replaced edit stays listed, though the day before is closed", async () => {
+  app = await App.onShift();
+  await refuse('/expenses', 503, 2);
+  await app.spend('fuel', 500);
+  await (await App.signedIn()).settle();
+  await app.retry();
+
+  app.goOffline();
+  expect(await app.run(startShift())).toBe('saved');
+  await app.spend('fuel', 600);
+  await refuse('/workdays/open', 503, 2);
+  await app.goOnline();
+  expect(app.queue[0]).toMatchObject({ kind: 'addExpense', lastError: 'dayClosed' });
+  await app.spend('fuel', 700);
+  await app.retry();
+  expect(selectDropped(app.state)).toMatchObject([{ payload: { amount: 600 } }]);
+
+  await app.retry();
+  expect((await arrivals()).expenses).toMatchObject([{ amount: '7.00' }]);
+  expect(selectDropped(app.state)).toMatchObject([{ payload: { amount: 600 } }]);
+  expect(await app.settle()).toBe('saved');
+  expect(selectDropped(app.state)).toEqual([]);
+});

@@ -1,4 +1,4 @@
-import { isDropped, isQueued, type Action } from './action.ts';
+import { awaitsOpening, isDropped, isQueued, type Action } from './action.ts';
 import { collectedIn, unacceptedCash } from './cash.ts';
 import type { Records } from './model.ts';
 
@@ -23,8 +23,13 @@ export function obsoleteActions(records: Records, actions: readonly Action[]): A
     const { shipmentId, codCollected } = action.payload;
     return unacceptedCash(new Map([[shipmentId, codCollected ?? 0]]), collected).length > 0;
   };
+  // The closed day may be the one before a shift that the records do not show yet.
+  const openings = actions.filter((action) => action.kind === 'openDay' && !isInRecords(action));
   const isClosedOut = (action: Action) =>
-    records.workDay?.state === 'closed' && absorbed.has(action.id) && !holdsCash(action);
+    records.workDay?.state === 'closed' &&
+    absorbed.has(action.id) &&
+    !awaitsOpening(action, openings) &&
+    !holdsCash(action);
 
   return actions.filter(
     (action) =>
