@@ -1,0 +1,66 @@
+import { findPlace } from './places';
+
+const MUNICIPALITIES = `Andrijevica, Bar, Berane, Bijelo Polje, Budva, Cetinje, Danilovgrad, Gusinje,
+  Herceg Novi, Kolašin, Kotor, Mojkovac, Nikšić, Petnjica, Plav, Pljevlja, Plužine, Podgorica, Rožaje,
+  Šavnik, Tivat, Tuzi, Ulcinj, Zeta, Žabljak`;
+const TOWNS = `Grahovo, Sutomore, Stari Bar, Šušanj, Virpazar, Čanj, Petrovac, Bečići, Sveti Stefan,
+  Rafailovići, Pržno, Igalo, Bijela, Zelenika, Meljine, Đenovići, Baošići, Kumbor, Kamenari, Risan,
+  Dobrota, Prčanj, Perast, Radanovići, Radovići, Donja Lastva, Spuž, Rijeka Crnojevića, Golubovci`;
+
+test.each(`${MUNICIPALITIES}, ${TOWNS}`.split(/,\s+/))('%s is a place of its own', (name) => {
+  expect(findPlace(name)).toBe(name);
+});
+
+test.each([
+  ['NIKSIC', 'Nikšić'],
+  ['Никшић ', 'Nikšić'],
+  ['djenovici', 'Đenovići'],
+  ['Ðenovići', 'Đenovići'],
+  ['  bijelo   polje ', 'Bijelo Polje'],
+  ['Herceg-Novi', 'Herceg Novi'],
+  ['Hercegnovi', 'Herceg Novi'],
+  ['H. Novi', 'Herceg Novi'],
+  ['Petrovac na Moru', 'Petrovac'],
+  ['81000 Podgorica', 'Podgorica'],
+  ['Podgorica 81 000', 'Podgorica'],
+  ['ME-85310 Budva', 'Budva'],
+  ['Kotor, Crna Gora', 'Kotor'],
+  ['Tivat, Montenegro', 'Tivat'],
+  ['Opština Bar', 'Bar'],
+  ['Podgorica - Zabjelo', 'Podgorica'],
+  ['Centar, Podgorica', 'Podgorica'],
+  ['Sutomore, Bar', 'Sutomore'],
+  ['Herceg Novi (Igalo)', 'Igalo'],
+  ['stari bar', 'Stari Bar'],
+])('%j is read as %s', (typed, place) => {
+  expect(findPlace(typed)).toBe(place);
+});
+
+test.each([
+  '',
+  '  ',
+  '81000',
+  'Crna Gora',
+  'Njeguši',
+  'Zabjelo',
+  'Beograd',
+  'Bari',
+  'Kotor Varoš',
+  'Petrovac na Mlavi',
+  'Cetinjski put',
+  'Barska 5',
+  'Bar 5',
+  'Bulevar Svetog Petra Cetinjskog',
+  'Podgorica, Budva',
+  'Igalo, Bar',
+  'Igalo Bijela',
+  'Budva - Zabjelo',
+  'Podgorca',
+  'constructor',
+])('%j is not a place', (typed) => {
+  expect(findPlace(typed)).toBeNull();
+});
+
+test('a pasted page of text is not a place', () => {
+  expect(findPlace('Bar '.repeat(100_000))).toBeNull();
+});
