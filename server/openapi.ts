@@ -3,6 +3,7 @@ import { version } from '../package.json';
 import { endpoints, type Endpoint, type Operation } from '../src/utils/api/endpoints';
 import { errorBody } from '../src/utils/api/schemas';
 import { OPERATIONS, OVERVIEW, SHARED_ERRORS, WRITE_ERRORS } from './contractText';
+import { rolesFor } from './roles';
 
 const JPEG = { type: 'string', format: 'binary', contentMediaType: 'image/jpeg' };
 const UPLOAD = {
@@ -26,6 +27,11 @@ const pathParameters = (path: string) =>
     schema: { type: 'string' },
   }));
 
+const audience = (endpoint: Endpoint) =>
+  `**For ${rolesFor(endpoint)
+    .map((role) => `${role}s`)
+    .join(' and ')}.**`;
+
 export function openApiDocument() {
   const schemas = {};
 
@@ -48,14 +54,16 @@ export function openApiDocument() {
       ]),
     );
 
-  function operation(operationId: Operation, { method, path, query, body, answer }: Endpoint) {
-    const { errors, ...words } = OPERATIONS[operationId];
+  function operation(operationId: Operation, endpoint: Endpoint) {
+    const { method, path, query, body, answer } = endpoint;
+    const { errors, summary, description } = OPERATIONS[operationId];
     const isSignIn = operationId === 'signIn';
     const isWrite = method !== 'get' && !isSignIn;
     const content = operationId === 'uploadPhoto' ? UPLOAD : body && json(body);
     return {
       operationId,
-      ...words,
+      summary,
+      description: isSignIn ? description : `${audience(endpoint)} ${description}`,
       ...(isSignIn && { security: [] }),
       parameters: [
         ...pathParameters(path),
@@ -84,8 +92,7 @@ export function openApiDocument() {
     get: {
       operationId: 'readPhoto',
       summary: 'Read a photo',
-      description:
-        'Where an uploaded `url` points. The app never calls it, so a platform may use any address that only the uploader and the office of the same company can open.',
+      description: `${audience(endpoints.uploadPhoto)} Where an uploaded \`url\` points. The app never calls it, so a platform may use any address that only the uploader and the office of the same company can open.`,
       parameters: pathParameters('/media/{id}'),
       responses: {
         200: { description: 'The bytes as uploaded.', content: { 'image/jpeg': { schema: JPEG } } },

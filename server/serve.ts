@@ -13,10 +13,11 @@ ${site ? `  App     ${url}/\n` : ''}  API     ${url}/api
   Labels  ${url}/labels
 
   Company code "${DEMO_COMPANY}", password "${DEMO_PASSWORD}". All people and numbers are made up.
-    courier@example.com   12 shipments and a payout
-    courier2@example.com  another courier
-    operator@example.com  a warehouse operator
-    disabled@example.com  a disabled account
+    courier@example.com    12 shipments and a payout
+    courier2@example.com   another courier
+    operator@example.com   a warehouse operator, with two batches to check
+    operator2@example.com  another operator
+    disabled@example.com   a disabled account
 `);
   } catch (error) {
     console.error(

@@ -7,13 +7,16 @@ import {
 } from '../../src/utils/api/endpoints';
 import { encodeJson } from '../../src/utils/api/json';
 import type { User } from '../../src/utils/domain/model';
-import { authenticate, requireCourier, signIn } from '../platform/auth';
+import { authenticate, requireRole, signIn } from '../platform/auth';
+import { closeBatch, openBatches } from '../platform/batches';
 import { currentDay, openDay, ownDay, settle } from '../platform/days';
 import { deleteExpense, saveExpense } from '../platform/expenses';
 import { ownPhoto, storePhoto } from '../platform/photos';
 import { invalid } from '../platform/refusal';
 import { findShipment, recordOutcome, todaysShipments } from '../platform/shipments';
 import type { Photo, Platform } from '../platform/state';
+import { createShipment, receive } from '../platform/warehouse';
+import { rolesFor } from '../roles';
 import { checked, parseJson } from './input';
 
 interface Call<E extends Endpoint> {
@@ -53,7 +56,7 @@ export function apiRoutes(platform: Platform) {
       const firstAnswer = platform.answers.get(scope);
       if (firstAnswer) return sendJson(c, firstAnswer);
 
-      requireCourier(user);
+      requireRole(user, rolesFor(endpoint));
       if (endpoint.query) checked(endpoint.query, c.req.query());
       const body = (endpoint.body && checked(endpoint.body, parseJson(text))) as BodyOf<E>;
       if (isWrite && !key) throw invalid('Idempotency-Key', 'Every write needs this header');
@@ -90,9 +93,15 @@ export function apiRoutes(platform: Platform) {
   serve(endpoints.uploadPhoto, ({ user, file, url }) =>
     storePhoto(platform, user, new URL('media', url).href, file),
   );
+  serve(endpoints.receive, ({ user, body }) => receive(platform, user, body.trackingNumber));
+  serve(endpoints.createShipment, ({ user, body }) => createShipment(platform, user, body));
+  serve(endpoints.listBatches, ({ user }) => openBatches(platform, user.companyId));
+  serve(endpoints.closeBatch, ({ user, body, param }) =>
+    closeBatch(platform, user, param('id'), body),
+  );
   api.get('/media/:id', (c) => {
     const user = authenticate(platform, c.req.header('Authorization'));
-    requireCourier(user);
+    requireRole(user, rolesFor(endpoints.uploadPhoto));
     return sendPhoto(c, ownPhoto(platform, user, c.req.param('id')));
   });
   return api;

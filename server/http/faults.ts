@@ -2,10 +2,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { HttpBindings } from '@hono/node-server';
 import type { Context, MiddlewareHandler } from 'hono';
 import * as z from 'zod';
-import { endpoints } from '../../src/utils/api/endpoints';
+import { endpoints, type Endpoint } from '../../src/utils/api/endpoints';
+import type { Shipment } from '../../src/utils/domain/model';
 import { authenticate } from '../platform/auth';
 import { Refusal } from '../platform/refusal';
-import { companyShipment } from '../platform/shipments';
+import { companyShipment, findShipment } from '../platform/shipments';
 import type { Platform } from '../platform/state';
 import { checked, parseJson } from './input';
 
@@ -30,19 +31,36 @@ const FORCED_CODES: Record<number, string> = {
   401: 'unauthorised',
   403: 'account_disabled',
   404: 'not_found',
-  409: 'totals_changed',
   413: 'too_large',
   422: 'invalid',
 };
 
+/** The conflict that the route could really answer with, and its shipment where it carries one. */
+async function forcedConflict(platform: Platform, c: Context, message: string) {
+  const { recordOutcome, receive, createShipment, listBatches } = endpoints;
+  const posts = ({ path }: Endpoint) => c.req.method === 'POST' && c.req.path === `/api${path}`;
+  const user = () => authenticate(platform, c.req.header('Authorization'));
+  const body = async () => parseJson(await c.req.text());
+  const conflict = (code: string, shipment?: Shipment) => new Refusal(409, code, message, shipment);
+
+  if (posts(recordOutcome)) {
+    const courier = user();
+    const { shipmentId } = checked(recordOutcome.body, await body());
+    return conflict('reassigned', companyShipment(platform, courier, shipmentId));
+  }
+  if (posts(receive)) {
+    const { companyId } = user();
+    const { trackingNumber } = checked(receive.body, await body());
+    return conflict('not_receivable', findShipment(platform, companyId, trackingNumber));
+  }
+  if (posts(createShipment)) return conflict('duplicate');
+  return conflict(c.req.path.startsWith(`/api${listBatches.path}`) ? 'conflict' : 'totals_changed');
+}
+
 async function forcedRefusal(platform: Platform, c: Context, forced: number) {
   const message = `Forced ${forced}.`;
-  if (forced !== 409 || !c.req.path.endsWith(endpoints.recordOutcome.path)) {
-    return new Refusal(forced, FORCED_CODES[forced] ?? 'unavailable', message);
-  }
-  const user = authenticate(platform, c.req.header('Authorization'));
-  const { shipmentId } = checked(endpoints.recordOutcome.body, parseJson(await c.req.text()));
-  return new Refusal(409, 'reassigned', message, companyShipment(platform, user, shipmentId));
+  if (forced === 409) return forcedConflict(platform, c, message);
+  return new Refusal(forced, FORCED_CODES[forced] ?? 'unavailable', message);
 }
 
 /** Delays and spoils requests, as their headers ask or as the office has armed. */

@@ -13,6 +13,7 @@ import { checked, parseJson } from './input';
 
 const reset = z.object({
   routeSize: z.int().min(0).max(5000).optional(),
+  inboundSize: z.int().min(0).max(10_000).optional(),
   seed: z.int().optional(),
 });
 const forCourier = z.object({ courier: z.string().default('courier@example.com') });
@@ -27,12 +28,15 @@ const change = z.object({
   codAmount: wire.shipment.shape.codAmount.optional(),
   status: z.enum(OUTCOMES).optional(),
 });
+const batch = wire.intakeBatch.pick({ id: true, expectedTrackingNumbers: true });
 const arrivals = z.object({
   workDays: z.array(wire.workDay),
   events: z.array(wire.deliveryEvent),
   expenses: z.array(wire.expense),
   settlements: z.array(wire.settlement),
   photos: z.array(z.string()),
+  shipments: z.array(wire.shipment),
+  batches: z.array(wire.intakeBatch),
 });
 
 export type Arrivals = z.input<typeof arrivals>;
@@ -68,6 +72,9 @@ export function officeRoutes(platform: Platform, armed: ArmedFault[]) {
   );
   command('/confirm', forCourier, ({ courier }) =>
     office.confirmSettlement(platform, account(courier)),
+  );
+  command('/batches', batch, ({ id, expectedTrackingNumbers }) =>
+    office.openBatch(platform, DEMO_COMPANY, id, expectedTrackingNumbers),
   );
   command('/expire-tokens', z.object({}), () => office.expireTokens(platform));
   command('/faults', armedFault, (fault) => armed.push(fault));

@@ -1,5 +1,5 @@
 import type { BodyOf, endpoints } from '../../src/utils/api/endpoints';
-import type { User } from '../../src/utils/domain/model';
+import type { Role, User } from '../../src/utils/domain/model';
 import { Refusal } from './refusal';
 import type { Account, Platform } from './state';
 
@@ -30,6 +30,7 @@ export function authenticate(platform: Platform, authorization = ''): User {
   return enabled(account);
 }
 
-export function requireCourier({ role }: User): void {
-  if (role !== 'courier') throw new Refusal(403, 'forbidden', 'This route is for couriers.');
+export function requireRole({ role }: User, allowed: readonly Role[]): void {
+  if (!allowed.includes(role))
+    throw new Refusal(403, 'forbidden', `This route is not for ${role}s.`);
 }

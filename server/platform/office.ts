@@ -1,7 +1,8 @@
 import type { Cents, Outcome, Shipment } from '../../src/utils/domain/model';
 import { currentDay, unclosedDay } from './days';
-import { notFound, Refusal } from './refusal';
-import { updateShipment, type Account, type Platform } from './state';
+import { readNumbers } from './numbers';
+import { invalid, notFound, Refusal } from './refusal';
+import { inCompany, updateShipment, type Account, type Platform } from './state';
 
 // What the company's office would do in the platform's own interface.
 
@@ -16,11 +17,13 @@ export function assign(platform: Platform, shipment: Shipment, { user }: Account
   if (shipment.status === 'delivered') {
     throw new Refusal(409, 'finalised', 'The shipment is already delivered.', shipment);
   }
+  const hasFailed =
+    platform.failedBeforeReceipt.delete(shipment.id) || shipment.status === 'failed';
   return updateShipment(platform, {
     ...shipment,
     courierId: user.id,
     status: unclosedDay(platform, user) ? 'out_for_delivery' : 'assigned',
-    attemptCount: shipment.attemptCount + Number(shipment.status === 'failed'),
+    attemptCount: shipment.attemptCount + Number(hasFailed),
   });
 }
 
@@ -53,15 +56,33 @@ export function confirmSettlement(platform: Platform, { user }: Account): void {
   settlement.state = 'confirmed';
 }
 
+export function openBatch(platform: Platform, companyId: string, id: string, expected: string[]) {
+  const key = inCompany(companyId, id);
+  if (platform.batches.has(key)) throw invalid('id', 'Already names a batch');
+  platform.batches.set(key, {
+    companyId,
+    batch: {
+      id,
+      expectedTrackingNumbers: readNumbers('expectedTrackingNumbers', expected),
+      scannedTrackingNumbers: [],
+      state: 'open',
+      note: null,
+    },
+    notes: new Set(),
+  });
+}
+
 export function expireTokens(platform: Platform): void {
   platform.tokens.clear();
 }
 
-/** All that the phones have sent. */
-export const arrivals = ({ days, events, photos }: Platform) => ({
+/** All that the phones have sent, and every batch, whether they have closed it or not. */
+export const arrivals = ({ days, events, photos, shipments, handled, batches }: Platform) => ({
   workDays: days.map(({ workDay }) => workDay),
   events: [...events.values()],
   expenses: days.flatMap(({ expenses }) => [...expenses.values()]),
   settlements: days.flatMap(({ settlement }) => settlement ?? []),
   photos: [...photos.values()].map(({ url }) => url),
+  shipments: [...handled].flatMap((id) => shipments.get(id) ?? []),
+  batches: [...batches.values()].map(({ batch }) => batch),
 });

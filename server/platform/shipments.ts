@@ -10,7 +10,7 @@ import { normaliseTrackingNumber } from '../../src/utils/domain/tracking';
 import { ownDay, stillOpen, unclosedDay } from './days';
 import { requireOwnPhoto } from './photos';
 import { invalid, notFound, Refusal } from './refusal';
-import { timestamp, updateShipment, type Platform } from './state';
+import { shipmentNumbered, timestamp, updateShipment, type Platform } from './state';
 
 /** What is still to deliver, and what was finished during the open day. */
 export function todaysShipments(platform: Platform, courier: User): Shipment[] {
@@ -22,10 +22,7 @@ export function todaysShipments(platform: Platform, courier: User): Shipment[] {
 }
 
 export function findShipment(platform: Platform, companyId: string, raw: string): Shipment {
-  const wanted = normaliseTrackingNumber(raw);
-  const found = [...platform.shipments.values()].find(
-    (shipment) => shipment.companyId === companyId && shipment.trackingNumber === wanted,
-  );
+  const found = shipmentNumbered(platform, companyId, normaliseTrackingNumber(raw));
   if (!found) throw notFound('shipment');
   return found;
 }

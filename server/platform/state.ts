@@ -2,6 +2,7 @@ import type {
   Cents,
   DeliveryEvent,
   Expense,
+  IntakeBatch,
   Payout,
   Settlement,
   Shipment,
@@ -28,6 +29,13 @@ export interface DayBook {
   settlement: Settlement | null;
 }
 
+export interface BatchBook {
+  companyId: string;
+  batch: IntakeBatch;
+  /** Kept apart, since a note may itself have several lines. */
+  notes: Set<string>;
+}
+
 export interface Photo {
   ownerId: string;
   url: string;
@@ -38,6 +46,16 @@ export interface Data {
   accounts: Account[];
   tokens: Map<string, Account>;
   shipments: Map<string, Shipment>;
+  /** By company and tracking number. `updateShipment` keeps it. */
+  shipmentIds: Map<string, string>;
+  /** By company, the serial of the last number that the platform issued. */
+  lastSerials: Map<string, number>;
+  /** The shipments that an operator created or received. */
+  handled: Set<string>;
+  /** The shipments whose failed attempt no longer shows in their status. */
+  failedBeforeReceipt: Set<string>;
+  /** By company and id. */
+  batches: Map<string, BatchBook>;
   /** By shipment, the amounts that were due before the office changed them. */
   formerAmounts: Map<string, Cents[]>;
   /** Oldest first. */
@@ -62,6 +80,11 @@ export const emptyData = (): Data => ({
   accounts: [],
   tokens: new Map(),
   shipments: new Map(),
+  shipmentIds: new Map(),
+  lastSerials: new Map(),
+  handled: new Set(),
+  failedBeforeReceipt: new Set(),
+  batches: new Map(),
   formerAmounts: new Map(),
   days: [],
   daysByName: new Map(),
@@ -72,8 +95,15 @@ export const emptyData = (): Data => ({
 
 export const timestamp = (platform: Sources) => new Date(platform.now()).toISOString();
 
+/** The key of a name that is unique only within its company. */
+export const inCompany = (companyId: string, name: string) => `${companyId}/${name}`;
+
+export const shipmentNumbered = (platform: Data, companyId: string, normalised: string) =>
+  platform.shipments.get(platform.shipmentIds.get(inCompany(companyId, normalised)) ?? '');
+
 export function updateShipment(platform: Platform, shipment: Shipment): Shipment {
   const updated = { ...shipment, updatedAt: timestamp(platform) };
   platform.shipments.set(shipment.id, updated);
+  platform.shipmentIds.set(inCompany(shipment.companyId, shipment.trackingNumber), shipment.id);
   return updated;
 }

@@ -46,6 +46,10 @@ describe('reset', () => {
       expenses: [],
       settlements: [],
       photos: [],
+      shipments: [],
+      batches: ['PG-1001', 'NK-1002', 'BA-2001'].map((id) =>
+        expect.objectContaining({ id, state: 'open' }),
+      ),
     });
     expect(await courier('GET /workdays/current')).toEqual(refusal(401, 'unauthorised'));
   });

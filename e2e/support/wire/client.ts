@@ -40,7 +40,7 @@ export const client =
 export const anyone = client();
 
 export const credentials = (name: string) => ({
-  companyCode: name === 'other' ? 'other' : 'demo',
+  companyCode: name.startsWith('other') ? 'other' : 'demo',
   email: `${name}@example.com`,
   password: 'demo',
 });

@@ -64,6 +64,30 @@ export const endpoints = {
     answer: schemas.settlement,
   },
   uploadPhoto: { method: 'post', path: '/media', answer: z.object({ url: z.string().min(1) }) },
+  receive: {
+    method: 'post',
+    path: '/warehouse/receive',
+    body: schemas.scan,
+    answer: schemas.shipment,
+  },
+  createShipment: {
+    method: 'post',
+    path: '/shipments',
+    body: schemas.newShipment,
+    answer: schemas.shipment,
+  },
+  listBatches: {
+    method: 'get',
+    path: '/intake-batches',
+    query: z.object({ state: z.literal('open') }),
+    answer: z.array(schemas.intakeBatch),
+  },
+  closeBatch: {
+    method: 'post',
+    path: '/intake-batches/{id}/close',
+    body: schemas.batchClosing,
+    answer: schemas.intakeBatch,
+  },
 } as const satisfies Record<string, Endpoint>;
 
 export type Operation = keyof typeof endpoints;

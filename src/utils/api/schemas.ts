@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {
+  BATCH_STATES,
   DAY_STATES,
   EXPENSE_CATEGORIES,
   FAILURE_REASONS,
@@ -76,6 +77,41 @@ export const shipment = z
     updatedAt: time,
   })
   .meta({ id: 'Shipment' });
+
+const trackingNumber = z
+  .string()
+  .describe('Any format, up to 100 characters. Case, spaces and hyphens never matter.');
+
+export const scan = z.object({ trackingNumber }).meta({ id: 'Scan' });
+
+export const newShipment = z
+  .object({
+    id,
+    trackingNumber: trackingNumber.nullish(),
+    ...shipment.pick({
+      recipientName: true,
+      recipientPhone: true,
+      address: true,
+      city: true,
+      senderName: true,
+    }).shape,
+    codAmount: typedAmount,
+  })
+  .meta({ id: 'NewShipment' });
+
+export const batchClosing = z
+  .object({ scannedTrackingNumbers: z.array(trackingNumber), note })
+  .meta({ id: 'BatchClosing' });
+
+export const intakeBatch = z
+  .object({
+    id: id.describe('Shown to the operator as the name of the batch.'),
+    expectedTrackingNumbers: z.array(z.string()),
+    scannedTrackingNumbers: z.array(z.string()),
+    state: z.enum(BATCH_STATES),
+    note: text,
+  })
+  .meta({ id: 'IntakeBatch' });
 
 export const dayOpening = z
   .object({ id, date: z.iso.date().describe("The phone's local date."), openedAt: time })
@@ -159,6 +195,8 @@ export const errorBody = z
   .object({
     code: z.string(),
     message: z.string().describe('For developers. The app words its own.'),
-    shipment: shipment.nullish().describe('With `reassigned` and `finalised`: its present state.'),
+    shipment: shipment
+      .nullish()
+      .describe('With `reassigned`, `finalised` and `not_receivable`: its present state.'),
   })
   .meta({ id: 'Error' });
