@@ -5,6 +5,12 @@ import { offline } from './offline';
 
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
 
+// tesseract.js is given only its language's folder, and asks for the file by its own name.
+const assetFileNames = ({ names }: { names: string[] }) =>
+  names[0]?.endsWith('.traineddata.gz')
+    ? 'assets/[name][extname]'
+    : 'assets/[name]-[hash][extname]';
+
 /** Builds the production preview into a folder that lasts as long as this process. */
 export async function buildPreview(): Promise<string> {
   const { build } = await import('vite');
@@ -24,8 +30,12 @@ export async function buildPreview(): Promise<string> {
     },
     build: {
       outDir,
-      // React Native libraries ship JSX in .js files, and import what only phones have.
-      rolldownOptions: { moduleTypes: { '.js': 'jsx' }, shimMissingExports: true },
+      rolldownOptions: {
+        // React Native libraries ship JSX in .js files, and import what only phones have.
+        moduleTypes: { '.js': 'jsx' },
+        shimMissingExports: true,
+        output: { assetFileNames },
+      },
     },
   });
   return outDir;

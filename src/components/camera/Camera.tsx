@@ -1,22 +1,19 @@
 import { useEffect, useImperativeHandle, useRef, useState, useSyncExternalStore } from 'react';
-import { AppState, StyleSheet } from 'react-native';
+import { AppState, Platform, StyleSheet } from 'react-native';
 import {
   Camera as NativeCamera,
   CommonResolutions,
   useCameraDevice,
   usePhotoOutput,
   type CameraDevice,
+  type CameraOutput,
   type CameraRef,
 } from 'react-native-vision-camera';
-import {
-  useBarcodeScannerOutput,
-  type TargetBarcodeFormat,
-} from 'react-native-vision-camera-barcode-scanner';
+import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
+import { BARCODE_FORMATS, takeCodes } from '../../utils/device/barcodes';
+import { nearestCentreFirst, type Size } from '../../utils/domain/aim';
 import { takePhoto } from './takePhoto';
 import type { CameraProps } from './types';
-
-// A new array would rebuild the scanner on every render.
-const BARCODE_FORMATS: TargetBarcodeFormat[] = ['all-formats'];
 
 const ignore = () => {};
 
@@ -41,10 +38,13 @@ function LiveCamera({ device, torch, onCodes, onError, ref }: LiveCameraProps) {
 
   const scannerOutput = useBarcodeScannerOutput({
     barcodeFormats: BARCODE_FORMATS,
+    // iOS does not tell the size of its "preview" frames. Android's "full" is the whole sensor.
+    outputResolution: Platform.OS === 'ios' ? 'full' : 'preview',
     onBarcodeScanned(barcodes) {
-      const codes = barcodes.flatMap(({ rawValue }) => rawValue || []);
-      barcodes.forEach((barcode) => barcode.dispose());
-      if (codes.length > 0) onCodes?.(codes);
+      const codes = takeCodes(barcodes);
+      if (codes.length === 0) return;
+      const frame = frameOf(scannerOutput);
+      if (frame) onCodes?.(nearestCentreFirst(codes, frame));
     },
     // It reports a single frame that could not be read, and the next is on its way.
     onError: ignore,
@@ -63,6 +63,8 @@ function LiveCamera({ device, torch, onCodes, onError, ref }: LiveCameraProps) {
       device={device}
       outputs={onCodes ? [photoOutput, scannerOutput] : [photoOutput]}
       isActive={inFront}
+      // The scanner does not say how a frame was turned, so it keeps to the app's portrait.
+      orientationSource={onCodes ? 'interface' : 'device'}
       // Android's default surface ignores the clipping and movement of a sheet around it.
       implementationMode="compatible"
       onStarted={() => setRunning(true)}
@@ -70,6 +72,13 @@ function LiveCamera({ device, torch, onCodes, onError, ref }: LiveCameraProps) {
       onError={() => onError()}
     />
   );
+}
+
+/** The size of the picture in which the scanner places codes. Unknown once it is detached. */
+function frameOf({ currentResolution: sensor }: CameraOutput): Size | undefined {
+  // ML Kit measures in the sensor's landscape frame on iOS, and in the upright one on Android.
+  if (!sensor || Platform.OS === 'ios') return sensor;
+  return { width: sensor.height, height: sensor.width };
 }
 
 const isInFront = () => AppState.currentState === 'active';

@@ -1,12 +1,17 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import { readCodes } from '../../utils/device/readCodes.web';
 import { fitPhoto, PHOTO_QUALITY } from '../../utils/domain/photo';
-import { readCodes } from './readCodes.web';
 import type { CameraProps } from './types';
 
 const SCAN_EVERY_MS = 80;
 const WARM_UP_S = 0.3;
 const IDEAL_WIDTH = { scanning: 1280, photo: 1920 };
 const FILL = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' } as const;
+
+const sizeOf = (video: HTMLVideoElement) => ({
+  width: video.videoWidth,
+  height: video.videoHeight,
+});
 
 export function Camera({ active, ...props }: CameraProps) {
   return active ? <Video {...props} /> : null;
@@ -52,8 +57,9 @@ function Video({ torch, onCodes, onError, ref }: Omit<CameraProps, 'active'>) {
     if (!isScanning) return;
     let live = true;
     async function scan() {
+      const frame = video.current;
       // A frame that cannot be read yet is followed by the next.
-      const codes = video.current ? await readCodes(video.current).catch(() => []) : [];
+      const codes = frame ? await readCodes(frame, sizeOf(frame)).catch(() => []) : [];
       if (!live) return;
       report(codes);
       setTimeout(scan, SCAN_EVERY_MS);
@@ -70,7 +76,7 @@ async function takePhoto(video: HTMLVideoElement | null): Promise<string> {
   // The first frames of a camera that has only just started are black.
   while (video.currentTime < WARM_UP_S)
     await new Promise((resolve) => video.requestVideoFrameCallback(resolve));
-  const { width, height } = fitPhoto({ width: video.videoWidth, height: video.videoHeight });
+  const { width, height } = fitPhoto(sizeOf(video));
   const canvas = new OffscreenCanvas(width, height);
   canvas.getContext('2d')?.drawImage(video, 0, 0, width, height);
   const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: PHOTO_QUALITY / 100 });

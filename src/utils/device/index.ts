@@ -3,19 +3,23 @@ import { apiUrl, appVersion } from './build';
 import { clock } from './clock';
 import { locale } from './locale';
 import { photos } from './photos';
+import { recognition } from './recognition';
 import { secrets } from './secrets';
 import { signals } from './signals';
 import { storage } from './storage';
 import type { Device } from './types';
+import { vibrate } from './vibrate';
 
 export const device: Device = {
   storage,
   secrets,
   photos,
+  recognition,
   signals,
   clock,
   // A browser's fetch throws when it is called as a method of another object.
   fetch: (url, request) => fetch(url, request),
+  vibrate,
   newId: () => uuid(),
   apiUrl,
   locale,

@@ -1,5 +1,6 @@
 import { BarcodeDetector, prepareZXingModule } from 'barcode-detector/ponyfill';
 import wasmUrl from 'zxing-wasm/reader/zxing_reader.wasm?url';
+import { nearestCentreFirst, type Size } from '../domain/aim';
 
 // From our own origin and at once: the library would ask a CDN, and only at the first scan,
 // when the connection may be gone.
@@ -9,7 +10,11 @@ prepareZXingModule({ overrides: { locateFile: () => wasmUrl }, fireImmediately: 
 
 const detector = new BarcodeDetector();
 
-export async function readCodes(video: HTMLVideoElement): Promise<string[]> {
-  const barcodes = await detector.detect(video);
-  return barcodes.map(({ rawValue }) => rawValue);
+export async function readCodes(
+  picture: HTMLVideoElement | ImageBitmap,
+  size: Size,
+): Promise<string[]> {
+  const barcodes = await detector.detect(picture);
+  const codes = barcodes.map(({ rawValue, boundingBox }) => ({ text: rawValue, box: boundingBox }));
+  return nearestCentreFirst(codes, size);
 }
