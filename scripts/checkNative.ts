@@ -4,11 +4,12 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { autolinkingProblems } from './native/autolinking';
 import { bundleProblems, megabytes } from './native/bundleRules';
+import { mlKitProblems } from './native/mlKit';
 import { PLATFORMS } from './native/project';
 import { buildRelease } from './native/release';
 import { versionProblems } from './native/versions';
 
-const problems = [...versionProblems(), ...autolinkingProblems()];
+const problems = [...versionProblems(), ...mlKitProblems(), ...autolinkingProblems()];
 
 const folder = mkdtempSync(join(tmpdir(), 'uruceno-native-'));
 try {

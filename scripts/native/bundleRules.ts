@@ -7,6 +7,7 @@ const NOT_FOR_PHONES = [
   /^(preview|server|e2e)\//,
   /^src\/.*\.web\.\w+$/,
   /node_modules\/react-native-web\//,
+  /tesseract/,
 ];
 
 export const megabytes = (bytes: number) => `${(bytes / 1_000_000).toFixed(2)} MB`;
