@@ -2,15 +2,50 @@
  * The native objects beneath vision-camera and its scanner, after their Android sources, served
  * in place of react-native-nitro-modules. The libraries' own hooks and views run for real.
  */
-import { View } from 'react-native';
-import type { PermissionStatus, Size, TorchMode } from 'react-native-vision-camera';
+import { fileURLToPath } from 'node:url';
+import { Platform, View } from 'react-native';
+import type {
+  CameraOrientation,
+  OrientationSource,
+  PermissionStatus,
+  Size,
+  TorchMode,
+} from 'react-native-vision-camera';
 import type {
   Barcode,
   BarcodeScannerOutputOptions,
 } from 'react-native-vision-camera-barcode-scanner';
 import { ImageMemory } from './image';
 
-type Output = { scanner?: BarcodeScannerOutputOptions };
+interface Output {
+  scanner?: BarcodeScannerOutputOptions;
+  currentResolution?: Size;
+  outputOrientation?: CameraOrientation;
+}
+
+/** A code that is not text has none. Its place is in fractions of the upright picture. */
+interface PlacedCode {
+  text: string | undefined;
+  x: number;
+  y: number;
+}
+
+const STREAM = { width: 1280, height: 720 };
+const STORED_PHOTO = { width: 1200, height: 1600 };
+
+function barcodeAt(rawValue: string | undefined, x: number, y: number) {
+  const boundingBox = { left: x - 20, right: x + 20, top: y - 20, bottom: y + 20 };
+  return hardware.memory.hold({ rawValue, boundingBox }) as Barcode;
+}
+
+/** iOS measures in the sensor's frame, which it shrinks for a preview. Android turns it first. */
+function barcodeInStream({ text, x, y }: PlacedCode, { scanner, outputOrientation }: Output) {
+  const isIos = Platform.OS === 'ios';
+  const scale = isIos && scanner?.outputResolution !== 'full' ? 0.5 : 1;
+  return isIos || outputOrientation === 'left'
+    ? barcodeAt(text, y * STREAM.width * scale, (1 - x) * STREAM.height * scale)
+    : barcodeAt(text, x * STREAM.height, y * STREAM.width);
+}
 
 class Hardware {
   present = true;
@@ -22,7 +57,10 @@ class Hardware {
   answer: PermissionStatus = 'authorized';
   prompts = 0;
   torch: TorchMode = 'off';
+  held: 'up' | 'left' = 'up';
   scannersMade = 0;
+  /** The codes on each stored photo, by its path. */
+  pictures = new Map<string, PlacedCode[]>();
   memory = new ImageMemory();
   /** CameraX binds the camera to one session at a time. */
   bound: Session | null = null;
@@ -31,11 +69,14 @@ class Hardware {
     return this.bound?.started ?? false;
   }
 
-  /** Shows the camera one frame. A code that is not text has no raw value. */
-  show(codes: (string | undefined)[]) {
+  /** Shows the camera one frame. Codes without a place lie in a row from the centre outwards. */
+  show(codes: (PlacedCode | string | undefined)[]) {
     if (!this.running) return;
-    for (const { scanner } of this.bound?.outputs ?? []) {
-      scanner?.onBarcodeScanned(codes.map((rawValue) => this.memory.hold({ rawValue }) as Barcode));
+    const placed = codes.map((code, index) =>
+      typeof code === 'object' ? code : { text: code, x: 0.5, y: 0.5 + index / codes.length / 2 },
+    );
+    for (const output of this.bound?.outputs ?? []) {
+      output.scanner?.onBarcodeScanned(placed.map((code) => barcodeInStream(code, output)));
     }
   }
 }
@@ -60,6 +101,7 @@ class Session {
     if (hardware.broken) throw new Error('Camera is disabled');
     hardware.bound = this;
     this.outputs = connection.outputs.map(({ output }) => output);
+    this.outputs.forEach((output) => (output.currentResolution = STREAM));
     return [{ setTorchMode }];
   }
 
@@ -123,11 +165,30 @@ const hybridObjects: Record<string, object> = {
       addOnCameraDevicesChangedListener: () => subscription,
     }),
     createCameraSession: async () => new Session(),
-    createOrientationManager: () => ({ startOrientationUpdates() {}, stopOrientationUpdates() {} }),
+    createOrientationManager: (source: OrientationSource) => ({
+      currentOrientation: source === 'device' ? hardware.held : 'up',
+      startOrientationUpdates() {},
+      stopOrientationUpdates() {},
+    }),
     createPreviewOutput: () => ({}),
     createPhotoOutput,
   },
+  ImageUtils: { thumbHashToBase64String() {}, thumbhashFromBase64String() {} },
+  ImageFactory: {
+    async loadFromFileAsync(uri: string) {
+      const codes = hardware.pictures.get(fileURLToPath(uri));
+      if (!codes) throw new Error('Failed to load Image from file!');
+      return hardware.memory.hold({ ...STORED_PHOTO, codes });
+    },
+  },
   BarcodeScannerFactory: {
+    createBarcodeScanner: () =>
+      hardware.memory.hold({
+        async scanCodesInImageAsync({ codes, width, height }: Size & { codes: PlacedCode[] }) {
+          if (hardware.broken) throw new Error('Failed to scan');
+          return codes.map(({ text, x, y }) => barcodeAt(text, x * width, y * height));
+        },
+      }),
     createBarcodeScannerOutput(scanner: BarcodeScannerOutputOptions): Output {
       hardware.scannersMade += 1;
       return { scanner };

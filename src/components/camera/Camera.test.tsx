@@ -1,5 +1,6 @@
 import { act, render } from '@testing-library/react-native';
 import { createRef } from 'react';
+import { Platform } from 'react-native';
 import { fakeAppState } from '../../../e2e/support/native/appState';
 import { hardware, resetHardware } from '../../../e2e/support/native/camera';
 import { Camera } from './Camera';
@@ -26,6 +27,7 @@ async function takePhoto() {
 
 beforeEach(() => {
   resetHardware();
+  jest.replaceProperty(Platform, 'OS', 'ios');
   setAppState('active');
   onError.mockClear();
 });
@@ -77,6 +79,32 @@ describe('scanning', () => {
     hardware.show([']C1ME1001', undefined, 'ME1002']);
     expect(onCodes.mock.calls).toEqual([[[']C1ME1001', 'ME1002']]]);
     expect(hardware.memory.undisposed.size).toBe(0);
+  });
+
+  test.each([
+    ['android', 'up'],
+    ['android', 'left'],
+    ['ios', 'up'],
+    ['ios', 'left'],
+  ] as const)('on %s held %s, the code nearest the centre comes first', async (os, held) => {
+    jest.replaceProperty(Platform, 'OS', os);
+    hardware.held = held;
+    const onCodes = jest.fn();
+    await render(camera({ onCodes }));
+    hardware.show([
+      { text: 'FAR', x: 0.1, y: 0.9 },
+      { text: 'ASIDE', x: 0.85, y: 0.3 },
+      { text: 'AIMED', x: 0.5, y: 0.45 },
+    ]);
+    expect(onCodes).toHaveBeenCalledWith(['AIMED', 'ASIDE', 'FAR']);
+  });
+
+  test('codes are still reported when the size of the frame is unknown', async () => {
+    const onCodes = jest.fn();
+    await render(camera({ onCodes }));
+    hardware.bound?.outputs.forEach((output) => delete output.currentResolution);
+    hardware.show(['ME1001', 'ME1002']);
+    expect(onCodes).toHaveBeenCalledWith(['ME1001', 'ME1002']);
   });
 
   test('a new listener gets the codes without a new scanner being built', async () => {

@@ -44,7 +44,7 @@ function LiveCamera({ device, torch, onCodes, onError, ref }: LiveCameraProps) {
       const codes = takeCodes(barcodes);
       if (codes.length === 0) return;
       const frame = frameOf(scannerOutput);
-      if (frame) onCodes?.(nearestCentreFirst(codes, frame));
+      onCodes?.(frame ? nearestCentreFirst(codes, frame) : codes.map(({ text }) => text));
     },
     // It reports a single frame that could not be read, and the next is on its way.
     onError: ignore,
@@ -74,7 +74,7 @@ function LiveCamera({ device, torch, onCodes, onError, ref }: LiveCameraProps) {
   );
 }
 
-/** The size of the picture in which the scanner places codes. Unknown once it is detached. */
+/** The size of the picture in which the scanner places codes, if the camera tells it. */
 function frameOf({ currentResolution: sensor }: CameraOutput): Size | undefined {
   // ML Kit measures in the sensor's landscape frame on iOS, and in the upright one on Android.
   if (!sensor || Platform.OS === 'ios') return sensor;
