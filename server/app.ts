@@ -1,12 +1,11 @@
 import { Hono } from 'hono';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import { errorBody } from '../src/utils/api/schemas';
-import { DEMO_COMPANY } from './demo/companies';
 import { apiRoutes } from './http/api';
 import { faults, type ArmedFault } from './http/faults';
-import { labelsPage } from './http/labels';
 import { limit } from './http/limit';
 import { officeRoutes } from './http/office';
+import { labelsPage } from './labels/page';
 import { MAX_PHOTO_BYTES } from './platform/photos';
 import { notFound, Refusal } from './platform/refusal';
 import type { Platform } from './platform/state';
@@ -32,13 +31,7 @@ export function createApp(platform: Platform) {
     .all('/api/*', () => {
       throw notFound('route');
     })
-    .get('/labels', (c) =>
-      c.html(
-        labelsPage(
-          [...platform.shipments.values()].filter((one) => one.companyId === DEMO_COMPANY),
-        ),
-      ),
-    )
+    .get('/labels', (c) => c.html(labelsPage(platform, c.req.query('page'))))
     .onError((error, c) => {
       if (!(error instanceof Refusal)) console.error(error);
       const { status, code, message, shipment } =

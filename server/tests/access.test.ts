@@ -7,6 +7,7 @@ import {
   opening,
   settlement,
   upload,
+  WAREHOUSE_WRITES,
   WRITES,
 } from '../../e2e/support/wire/bodies';
 import {
@@ -59,13 +60,29 @@ describe('signing in', () => {
   });
 });
 
-const ROUTES: [route: string, body: unknown][] = [
-  ['GET /shipments?scope=today', undefined],
-  ['GET /shipments/RB100000001ME', undefined],
-  ['GET /workdays/current', undefined],
-  ['GET /payouts?workDayId=day', undefined],
-  ['GET /media/{id}', undefined],
-  ...WRITES,
+type Route = [route: string, body: unknown];
+
+const only = (allowed: string, refused: string, routes: Route[]) =>
+  routes.map(([route, body]) => ({ route, body, allowed: [allowed], refused: [refused] }));
+
+const ROUTES = [
+  {
+    route: 'GET /shipments/RB100000001ME',
+    body: undefined,
+    allowed: ['courier', 'operator'],
+    refused: [],
+  },
+  ...only('courier', 'operator', [
+    ['GET /shipments?scope=today', undefined],
+    ['GET /workdays/current', undefined],
+    ['GET /payouts?workDayId=day', undefined],
+    ['GET /media/{id}', undefined],
+    ...WRITES,
+  ]),
+  ...only('operator', 'courier', [
+    ['GET /intake-batches?state=open', undefined],
+    ...WAREHOUSE_WRITES,
+  ]),
 ];
 
 test('every route of the contract but sign-in is checked here', () => {
@@ -73,29 +90,32 @@ test('every route of the contract but sign-in is checked here', () => {
   expect(ROUTES).toHaveLength(operations.length - 1);
 });
 
-describe.each(ROUTES)('%s', (route, body) => {
+describe.each(ROUTES)('$route', ({ route, body, allowed, refused }) => {
   const callAs = (user: Client) =>
     user(route.includes('{id}') ? mediaRoute(photoUrl) : route, body);
 
-  const expired = async () => {
-    await office('expire-tokens');
-    return courier;
+  const after = (change: () => unknown) => async () => {
+    const user = await signedIn(allowed[0] ?? '');
+    await change();
+    return user;
   };
-  const disabled = async () => {
-    standIn().platform.accounts.forEach((account) => (account.disabled = true));
-    return courier;
-  };
+  const expired = after(() => office('expire-tokens'));
+  const disabled = after(() =>
+    standIn().platform.accounts.forEach((account) => (account.disabled = true)),
+  );
 
-  test('serves its own courier', async () => {
-    expect((await callAs(courier)).status).toBe(200);
+  test.each(allowed)('serves the %s', async (name) => {
+    expect((await callAs(await signedIn(name))).status).toBe(200);
   });
 
-  test.each([
+  type Case = [who: string, caller: () => Promise<Client>, status: number, code: string];
+
+  test.each<Case>([
     ['no token', async () => anyone, 401, 'unauthorised'],
     ['an unknown token', async () => client({ Authorization: 'Bearer x' }), 401, 'unauthorised'],
     ['an expired token', expired, 401, 'unauthorised'],
     ['an account disabled since sign-in', disabled, 403, 'account_disabled'],
-    ['an operator', () => signedIn('operator'), 403, 'forbidden'],
+    ...refused.map((name): Case => [`the ${name}`, () => signedIn(name), 403, 'forbidden']),
   ])('refuses %s', async (_, caller, status, code) => {
     const before = await arrivals();
     expect(await callAs(await caller())).toEqual(refusal(status, code));

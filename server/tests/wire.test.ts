@@ -10,6 +10,7 @@ import {
   photo,
   settlement,
   upload,
+  WAREHOUSE_WRITES,
   WRITES,
 } from '../../e2e/support/wire/bodies';
 import {
@@ -86,20 +87,26 @@ test('an uploaded photo is served back byte for byte', async () => {
 describe('idempotency', () => {
   const key = { 'Idempotency-Key': 'key' };
 
-  describe.each(WRITES)('of %s', (route, body) => {
+  describe.each([
+    ...WRITES.map(([route, body]) => ({ name: 'courier', route, body })),
+    ...WAREHOUSE_WRITES.map(([route, body]) => ({ name: 'operator', route, body })),
+  ])('of $route', ({ name, route, body }) => {
+    let user: Client;
+    beforeEach(async () => void (user = await signedIn(name)));
+
     test('needs a key', async () => {
-      expect(await courier(route, body, { 'Idempotency-Key': '' })).toEqual(
+      expect(await user(route, body, { 'Idempotency-Key': '' })).toEqual(
         invalid('Idempotency-Key'),
       );
     });
 
     test('repeats the first answer before any other rule, also in a later session', async () => {
-      const first = await must(courier(route, body, key));
+      const first = await must(user(route, body, key));
       const arrived = await arrivals();
       await office('expire-tokens');
-      expect(await courier(route, body, key)).toEqual(refusal(401, 'unauthorised'));
+      expect(await user(route, body, key)).toEqual(refusal(401, 'unauthorised'));
 
-      const later = await signedIn('courier');
+      const later = await signedIn(name);
       expect(await must(later(route, 'not even JSON', key))).toEqual(first);
       expect(await arrivals()).toEqual(arrived);
     });

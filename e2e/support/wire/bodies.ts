@@ -1,6 +1,6 @@
 import { AT, JPEG, must, signedIn, type Client } from './client';
 
-// Valid request bodies for the first demo courier, whose day is named `day`.
+// Valid request bodies for the demo data. The first courier's day is named `day`.
 
 export const opening = (id = 'day') => ({ id, date: '2027-01-06', openedAt: AT });
 
@@ -49,7 +49,7 @@ export const upload = async (user: Client) =>
 
 export const mediaRoute = (url: string) => `GET ${url.slice(url.indexOf('/media/'))}`;
 
-/** Each write, with a body that succeeds on a day just opened. */
+/** Each of a courier's writes, with a body that succeeds on a day just opened. */
 export const WRITES: [route: string, body: unknown][] = [
   ['POST /workdays/open', opening()],
   ['POST /delivery-events', delivery()],
@@ -58,6 +58,23 @@ export const WRITES: [route: string, body: unknown][] = [
   ['DELETE /expenses/fuel', undefined],
   ['POST /settlements', settlement()],
   ['POST /media', photo()],
+];
+
+export const newShipment = (fields: object = {}) => ({
+  id: 'parcel',
+  recipientName: 'Milena Vujošević',
+  recipientPhone: '+38269005151',
+  address: 'Vasa Raičkovića 18',
+  city: 'Podgorica',
+  codAmount: '42.90',
+  ...fields,
+});
+
+/** Each of an operator's writes, with a body that succeeds on the demo data. */
+export const WAREHOUSE_WRITES: [route: string, body: unknown][] = [
+  ['POST /warehouse/receive', { trackingNumber: 'RB100000041ME' }],
+  ['POST /shipments', newShipment()],
+  ['POST /intake-batches/PG-1001/close', { scannedTrackingNumbers: ['RB100000041ME'] }],
 ];
 
 export async function onShift(name = 'courier', day = 'day') {
