@@ -35,18 +35,21 @@ function senderLines(senderName?: string | null) {
   return [name, address, withPostcode(city), formatPhone(phone)];
 }
 
-/** An A6 label, in the order in which the region's carriers print theirs. */
+/**
+ * An A6 label, in the order in which a regional carrier prints its own. Text recognition reads a
+ * QR code as stray letters, so it stands beside nothing that the form needs.
+ */
 export function label(parcel: DemoParcel) {
   const { trackingNumber, recipientName, address, city, recipientPhone, contentsNote } = parcel;
   const cod = formatAmount(parcel.codAmount, { decimal: ',', thousands: '.' });
   return html`<article id="${trackingNumber}" lang="cnr">
-    <header><b>Demo Dostava</b> Industrijska zona bb, Danilovgrad</header>
-    <div class="sender">
-      <div>
-        <p class="caption">Pošiljalac:</p>
-        ${lines(senderLines(parcel.senderName))}
-      </div>
+    <header>
+      <p><b>Demo Dostava</b><br />Industrijska zona bb, Danilovgrad</p>
       <div class="qr">${qrCode(trackingNumber)}</div>
+    </header>
+    <div>
+      <p class="caption">Pošiljalac:</p>
+      ${lines(senderLines(parcel.senderName))}
     </div>
     <div class="code">
       <div class="bars">${barcode(trackingNumber)}</div>

@@ -10,7 +10,7 @@ const PAGE_SIZE = 48;
 const STYLE = html`<style>
   body {
     font:
-      16px/1.3 Arial,
+      16px/1.25 Arial,
       'Liberation Sans',
       sans-serif;
     margin: 24px;
@@ -39,16 +39,13 @@ const STYLE = html`<style>
     break-inside: avoid;
   }
   article > * {
-    padding: 10px 20px;
+    padding: 8px 20px;
   }
   article > * + * {
     border-top: 1px solid;
   }
   article p {
     margin: 0;
-  }
-  header {
-    font-size: 13px;
   }
   h2 {
     margin: 6px 0 0;
@@ -59,20 +56,21 @@ const STYLE = html`<style>
   svg {
     display: block;
   }
-  .sender {
+  header {
+    font-size: 14px;
     display: flex;
     justify-content: space-between;
     align-items: center;
     gap: 24px;
   }
   .qr {
-    flex: 0 0 88px;
+    flex: 0 0 76px;
   }
   .code {
-    padding: 14px 32px 8px;
+    padding: 10px 32px 4px;
   }
   .bars svg {
-    max-height: 80px;
+    max-height: 84px;
     margin: auto;
   }
   .caption {
