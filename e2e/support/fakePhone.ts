@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { version } from '../../package.json';
 import { clock } from '../../src/utils/device/clock';
 import type { Credentials, Device } from '../../src/utils/device/types';
+import type { TextLine } from '../../src/utils/domain/label';
 
 /** The smallest thing that the stand-in takes for a JPEG, with the text after it as its content. */
 export const jpeg = (content: string) =>
@@ -13,6 +14,9 @@ export class FakePhone {
   credentials: Credentials | null = null;
   /** By `owner/id`. A photo's content is the address that it was captured under. */
   photos = new Map<string, string>();
+  /** What recognition finds in any photo. */
+  label: { lines: TextLine[]; codes: string[] } = { lines: [], codes: [] };
+  vibrations: (readonly number[])[] = [];
   hasSignal = true;
   diskFull = false;
   diskUnreadable = false;
@@ -57,6 +61,11 @@ export class FakePhone {
       appVersion: version,
       clock: this.clock,
       newId: randomUUID,
+      vibrate: (pattern) => void this.vibrations.push(pattern),
+      recognition: {
+        readText: async () => this.label.lines,
+        readCodes: async () => this.label.codes,
+      },
       fetch: (url, request) =>
         this.hasSignal
           ? fetch(url, request)

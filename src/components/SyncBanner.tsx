@@ -19,7 +19,7 @@ export function SyncBanner({ pending, flagged, onPress }: Props) {
   const { ink, ground } = tones[flagged ? 'danger' : 'signal'];
   const count = t.pending.count(pending);
   return (
-    <Tappable label={flagged ? `${count}, ${t.shipment.flagged}` : count} onPress={onPress}>
+    <Tappable label={flagged ? `${count}, ${t.pending.flagged}` : count} onPress={onPress}>
       <View style={[styles.pill, { backgroundColor: color[ground] }]}>
         <Icon name={flagged ? 'alert' : 'cloud-upload-outline'} size={18} color={ink} />
         <Text variant="bar" color={ink}>

@@ -20,8 +20,8 @@ export const statusMark = (t: Messages, status: ShipmentStatus): Mark => ({
 
 export const unsentMark = (t: Messages, unsent: 'waiting' | 'flagged'): Mark =>
   unsent === 'waiting'
-    ? { icon: 'cloud-upload-outline', tone: 'warning', label: t.shipment.waiting }
-    : { icon: 'alert', tone: 'danger', label: t.shipment.flagged };
+    ? { icon: 'cloud-upload-outline', tone: 'warning', label: t.pending.waiting }
+    : { icon: 'alert', tone: 'danger', label: t.pending.flagged };
 
 export const CATEGORY_ICONS: Record<ExpenseCategory, IconName> = {
   fuel: 'gas-station',

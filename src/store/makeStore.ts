@@ -8,13 +8,14 @@ import type { Device } from '../utils/device/types';
 import { languageFor } from '../utils/i18n/language';
 import { createServices, type Services } from './services';
 import { disk } from './slices/disk';
+import { intake } from './slices/intake';
 import { outbox } from './slices/outbox';
 import { records } from './slices/records';
 import { session } from './slices/session';
 import { settings } from './slices/settings';
 import { sync } from './slices/sync';
 
-const reducer = combineSlices(session, settings, records, outbox, sync, disk);
+const reducer = combineSlices(session, settings, records, outbox, intake, sync, disk);
 
 export const makeStore = (device: Device) =>
   configureStore({

@@ -174,7 +174,7 @@ async function leaving({ courier, courier: { t }, look }: Tour) {
   await courier.back();
   await courier.page.context().clearPermissions();
   await courier.tap(t.scan.title);
-  await look('scan-denied', t.scan.typeInstead);
+  await look('scan-denied', t.camera.typeInstead);
   await courier.back();
   await courier.tap(t.settings.title);
   await look('settings', t.settings.language);

@@ -15,7 +15,7 @@ export interface CameraProps {
   /** The camera runs only while this is true and the app is in front. */
   active: boolean;
   torch: boolean;
-  /** Called for every frame that holds barcodes or QR codes, with their raw text. */
+  /** Called for every frame that holds barcodes or QR codes, with their raw text, the one nearest the centre first. */
   onCodes?: (codes: string[]) => void;
   onError: () => void;
   ref?: Ref<CameraHandle>;

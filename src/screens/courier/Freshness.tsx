@@ -17,7 +17,7 @@ export function Freshness() {
   const refreshing = useAppSelector((state) => state.sync.refreshing);
   if (!fetchedAt) return null;
 
-  const updated = t.route.updated(t.time(fetchedAt, today));
+  const updated = t.common.updated(t.time(fetchedAt, today));
   return (
     <Tappable
       label={`${t.common.refresh}. ${updated}`}

@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import type { SaveProblem, SaveResult } from '../../store/commands/enqueue';
+import type { Command, SaveProblem } from '../../store/commands/enqueue';
 import { useAppDispatch } from '../../store/hooks';
-import type { Thunk } from '../../store/makeStore';
 import { useMessages } from '../../utils/i18n';
 
 /** Runs a command, resolves to whether its action is on disk, and words the reason if it is not. */
@@ -10,7 +9,7 @@ export function useSave() {
   const dispatch = useAppDispatch();
   const [problem, setProblem] = useState<SaveProblem | null>(null);
 
-  async function save(command: Thunk<Promise<SaveResult>>): Promise<boolean> {
+  async function save(command: Command): Promise<boolean> {
     const result = await dispatch(command);
     if (result !== 'ignored') setProblem(result === 'saved' ? null : result);
     return result === 'saved';

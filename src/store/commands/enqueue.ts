@@ -15,10 +15,34 @@ export type SaveProblem =
   | 'dayAlreadyOpen'
   | 'alreadyRecorded'
   | 'queueNotEmpty'
-  | 'totalsChanged';
+  | 'totalsChanged'
+  | 'alreadyScanned'
+  | 'numberTooLong'
+  | 'numberTaken'
+  | 'batchClosed';
 
 /** `ignored` is the second of two taps: the first one reports for both. */
 export type SaveResult = 'saved' | 'ignored' | SaveProblem;
+
+export type Command = Thunk<Promise<SaveResult>>;
+
+/** A form takes its subject's id when it opens, so that saving it twice never makes two. */
+export const newSubjectId =
+  (): Thunk<string> =>
+  (_dispatch, _getState, { device }) =>
+    device.newId();
+
+/** Runs a command when no other write is under way, unless the phone has changed hands by then. */
+export const inUsersTurn =
+  (command: (owner: string, user: User) => Command): Command =>
+  (dispatch, getState, { inTurn }) => {
+    const user = selectUser(getState());
+    return inTurn(async () =>
+      user && selectOwner(getState()) === ownerOf(user)
+        ? dispatch(command(ownerOf(user), user))
+        : 'ignored',
+    );
+  };
 
 interface Moment {
   state: State;
@@ -31,42 +55,43 @@ interface Moment {
   correcting: Action | undefined;
 }
 
+type Decide = (moment: Moment) => Intent | SaveResult;
+
 /**
  * The one way that work enters the outbox. It resolves to `saved` only once the action is on disk.
  * `decide` runs when no other write is under way, so what it checks still holds when it is stored.
  */
 export const enqueue =
-  (subject: string, decide: (moment: Moment) => Intent | SaveResult): Thunk<Promise<SaveResult>> =>
-  async (dispatch, getState, services) => {
-    const { device, locks, inTurn } = services;
-    const user = selectUser(getState());
-    if (!user || locks.has(subject)) return 'ignored';
+  (subject: string, decide: Decide): Command =>
+  async (dispatch, _getState, services) => {
+    const { locks } = services;
+    if (locks.has(subject)) return 'ignored';
 
     locks.add(subject);
-    const result = await inTurn(async (): Promise<SaveResult> => {
-      const state = getState();
-      if (selectOwner(state) !== ownerOf(user)) return 'ignored';
-
-      const [id, now] = [device.newId(), device.clock.now()];
-      const correcting = selectRefused(state, subject);
-      const intent = decide({ state, day: selectDay(state), user, id, now, correcting });
-      if (typeof intent === 'string') return intent;
-
-      const action: Action = {
-        ...intent,
-        id,
-        seq: correcting?.seq ?? state.outbox.lastSeq + 1,
-        createdAt: isoTime(now),
-        state: 'waiting',
-        attempts: 0,
-      };
-      // Changes held behind a corrected action were never sent, and would undo the correction.
-      const superseded = selectQueue(state)
-        .filter((held) => held.seq > action.seq && subjectOf(held) === subject)
-        .map((held): Action => ({ ...held, state: 'discarded' }));
-      return (await dispatch(commit(ownerOf(user), [action, ...superseded]))) ? 'saved' : 'storage';
-    }).finally(() => locks.delete(subject));
-
+    const result = await dispatch(store(subject, decide)).finally(() => locks.delete(subject));
     if (result === 'saved') services.loop?.wake();
     return result;
   };
+
+const store = (subject: string, decide: Decide) =>
+  inUsersTurn((owner, user) => async (dispatch, getState, { device }) => {
+    const state = getState();
+    const [id, now] = [device.newId(), device.clock.now()];
+    const correcting = selectRefused(state, subject);
+    const intent = decide({ state, day: selectDay(state), user, id, now, correcting });
+    if (typeof intent === 'string') return intent;
+
+    const action: Action = {
+      ...intent,
+      id,
+      seq: correcting?.seq ?? state.outbox.lastSeq + 1,
+      createdAt: isoTime(now),
+      state: 'waiting',
+      attempts: 0,
+    };
+    // Changes held behind a corrected action were never sent, and would undo the correction.
+    const superseded = selectQueue(state)
+      .filter((held) => held.seq > action.seq && subjectOf(held) === subject)
+      .map((held): Action => ({ ...held, state: 'discarded' }));
+    return (await dispatch(commit(owner, [action, ...superseded]))) ? 'saved' : 'storage';
+  });

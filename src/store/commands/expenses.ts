@@ -1,16 +1,9 @@
 import { expenseIn, expenseSubject } from '../../utils/domain/action';
 import type { ExpenseReport } from '../../utils/domain/expense';
-import type { Thunk } from '../makeStore';
 import { enqueue } from './enqueue';
 
 /** `unchanged` is resolved when saving: the receipt may have been uploaded while the form was open. */
 export type Receipt = 'unchanged' | 'none' | { photoId: string };
-
-/** A form takes its id when it opens, so saving it twice never makes two expenses. */
-export const newExpenseId =
-  (): Thunk<string> =>
-  (_dispatch, _getState, { device }) =>
-    device.newId();
 
 /** Adds an expense, edits it, or corrects a refused one. */
 export const saveExpense = (id: string, report: ExpenseReport, receipt: Receipt) =>

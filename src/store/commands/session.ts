@@ -2,11 +2,14 @@ import { createApi } from '../../utils/api/client';
 import { endpoints } from '../../utils/api/endpoints';
 import type { Failure } from '../../utils/api/failure';
 import type { Thunk } from '../makeStore';
+import { intakeKeys } from '../persist/intake';
 import { keys, ownerOf } from '../persist/keys';
 import { storeAccount } from '../persist/preferences';
 import { recordKeys } from '../persist/records';
 import { closeWorkspace, loadWorkspace } from '../persist/workspace';
+import { selectSentIntake } from '../selectors/intake';
 import { selectObsolete } from '../selectors/outbox';
+import { selectAcceptedRows } from '../selectors/runningList';
 import { selectOwner } from '../selectors/session';
 import { sessionEnded, signedIn, signedOut, workspaceOpened } from '../slices/session';
 import { connect, disconnect } from '../sync/connection';
@@ -27,15 +30,17 @@ function signInProblem(failure: Failure): SignInProblem {
   return failure.type === 'passing' && failure.fault !== 'serverError' ? 'offline' : 'unavailable';
 }
 
-/** The keys of the present user's cached route, and of the actions that only it made obsolete. */
+/** The keys of what the present user has stored and the platform has too. */
 const cacheKeys =
   (): Thunk<Promise<string[]>> =>
   async (_, getState, { device }) => {
     const owner = selectOwner(getState());
     if (!owner) return [];
-    // Deleting may stop half way, and these actions would count again without the records.
+    const sent = [...selectObsolete(getState()), ...selectAcceptedRows(getState())];
+    // Deleting may stop half way, and each of these would count again without what follows it.
     return [
-      ...[...selectObsolete(getState())].map(({ seq }) => keys.action(owner, seq)),
+      ...intakeKeys(owner, selectSentIntake(getState())),
+      ...sent.map(({ seq }) => keys.action(owner, seq)),
       ...recordKeys(owner, await device.storage.getAllKeys()),
     ];
   };
@@ -81,7 +86,7 @@ export const signIn =
     }).catch(() => 'storage' as const);
   };
 
-/** Removes the token and the cached route. Unsent work stays for this user's return. */
+/** Removes the token and the cache. Unsent work stays for this user's return. */
 export const signOut =
   (): Thunk<Promise<boolean>> =>
   (dispatch, _getState, { device, inTurn }) =>

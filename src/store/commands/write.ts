@@ -1,13 +1,17 @@
 import type { Action } from '../../utils/domain/action';
+import type { IntakeWork } from '../../utils/domain/intake';
 import type { Thunk } from '../makeStore';
 import { deleteActions, storeActions } from '../persist/actions';
+import { intakeKeys } from '../persist/intake';
+import { selectSentIntake } from '../selectors/intake';
 import { selectObsolete, selectQueue } from '../selectors/outbox';
 import { writeFailed } from '../slices/disk';
+import { intakeDeleted } from '../slices/intake';
 import { actionsDeleted, actionsStored } from '../slices/outbox';
 
-// These change the outbox on disk and only then in the state. Call them inside `inTurn`.
+// These change the disk and only then the state. Call them inside `inTurn`.
 
-/** Resolves to whether the write happened, and tells the courier if it did not. */
+/** Resolves to whether the write happened, and tells the user if it did not. */
 export const reported =
   (write: () => Promise<void>): Thunk<Promise<boolean>> =>
   async (dispatch) => {
@@ -32,15 +36,31 @@ export const commit =
     return true;
   };
 
-export const deleteObsolete =
-  (owner: string): Thunk<Promise<boolean>> =>
-  async (dispatch, getState, { device }) => {
-    const obsolete = [...selectObsolete(getState())];
-    if (obsolete.length === 0) return true;
-    const deleted = await dispatch(reported(() => deleteActions(device, owner, obsolete)));
-    if (deleted) dispatch(actionsDeleted(obsolete));
+export const forgetActions =
+  (owner: string, actions: Action[]): Thunk<Promise<boolean>> =>
+  async (dispatch, _getState, { device }) => {
+    if (actions.length === 0) return true;
+    const deleted = await dispatch(reported(() => deleteActions(device, owner, actions)));
+    if (deleted) dispatch(actionsDeleted(actions));
     return deleted;
   };
+
+export const forgetIntake =
+  (owner: string, work: IntakeWork): Thunk<Promise<boolean>> =>
+  async (dispatch, _getState, { device }) => {
+    const doomed = intakeKeys(owner, work);
+    if (doomed.length === 0) return true;
+    const deleted = await dispatch(reported(() => device.storage.removeMany(doomed)));
+    if (deleted) dispatch(intakeDeleted(work));
+    return deleted;
+  };
+
+/** A batch's scans go before its closing, which is the only proof that they were sent. */
+export const deleteObsolete =
+  (owner: string): Thunk<Promise<boolean>> =>
+  async (dispatch, getState) =>
+    (await dispatch(forgetIntake(owner, selectSentIntake(getState())))) &&
+    dispatch(forgetActions(owner, [...selectObsolete(getState())]));
 
 /** A photo that resists deletion is swept up at the next launch. */
 export const deleteUnusedPhoto =

@@ -3,7 +3,7 @@ import * as wire from '../../utils/api/schemas';
 import { ACTION_STATES, FAULTS } from '../../utils/domain/action';
 import { LANGUAGES } from '../../utils/i18n/language';
 
-/** Every later release must open this format: change it only with a new number and a migration. */
+/** Every later release must open this format. More than an addition needs a new number and a migration. */
 export const FORMAT = 1;
 
 const stored = <S extends z.ZodType>(data: S) => z.object({ format: z.literal(FORMAT), data });
@@ -44,6 +44,12 @@ export const storedAction = stored(
       payload: wire.expense,
     }),
     action.extend({ kind: z.literal('settle'), payload: wire.settlementRequest }),
+    action.extend({ kind: z.literal('receive'), payload: wire.scan }),
+    action.extend({ kind: z.literal('createShipment'), payload: wire.newShipment }),
+    action.extend({
+      kind: z.literal('closeBatch'),
+      payload: wire.batchClosing.extend({ id: z.string() }),
+    }),
   ]),
 );
 
@@ -57,5 +63,15 @@ export const storedRecords = stored(
 );
 
 export const storedPage = stored(
-  z.object({ shipments: z.array(wire.shipment), events: z.array(wire.deliveryEvent) }),
+  z.object({
+    shipments: z.array(wire.shipment),
+    events: z.array(wire.deliveryEvent),
+    batch: wire.intakeBatch.optional(),
+  }),
+);
+
+export const storedBatch = stored(wire.intakeBatch);
+
+export const storedBatchScan = stored(
+  z.object({ batchId: z.string(), trackingNumber: z.string(), order: z.int() }),
 );

@@ -1,3 +1,4 @@
+import type { BatchScan } from '../../utils/domain/intake';
 import type { User } from '../../utils/domain/model';
 
 const safe = (id: string) => id.replace(/[^a-z\d-]/gi, (unit) => `_${unit.charCodeAt(0)}_`);
@@ -12,4 +13,9 @@ export const keys = {
   action: (owner: string, seq: number) => keys.actions(owner) + seq,
   records: (owner: string) => `${owner}/records`,
   page: (owner: string, index: number) => `${keys.records(owner)}/${index}`,
+  begunBatches: (owner: string) => `${owner}/intake/batches/`,
+  begunBatch: (owner: string, id: string) => keys.begunBatches(owner) + safe(id),
+  batchScans: (owner: string) => `${owner}/intake/scans/`,
+  batchScan: (owner: string, { batchId, trackingNumber }: BatchScan) =>
+    `${keys.batchScans(owner)}${safe(batchId)}/${safe(trackingNumber)}`,
 };

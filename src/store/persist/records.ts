@@ -4,7 +4,7 @@ import { storedPage, storedRecords } from './format';
 import { keys } from './keys';
 import { pack, setAside, unpack } from './values';
 
-/** Android cannot read back a value near 2 MB, so the long lists are stored in pages. */
+/** Android cannot read back a value near 2 MB, so long lists are stored in pages, with one batch each. */
 const PAGE_SIZE = 200;
 
 export const recordKeys = (owner: string, allKeys: string[]) =>
@@ -14,12 +14,13 @@ function assemble(owner: string, values: Record<string, string | null>): Records
   const head = unpack(storedRecords, values[keys.records(owner)]);
   if (!head) return null;
   const { pageCount, ...rest } = head;
-  const records: Records = { ...rest, shipments: [], events: [] };
+  const records: Records = { ...rest, shipments: [], events: [], batches: [] };
   for (let index = 0; index < pageCount; index++) {
     const page = unpack(storedPage, values[keys.page(owner, index)]);
     if (!page) return null;
     records.shipments.push(...page.shipments);
     records.events.push(...page.events);
+    if (page.batch) records.batches.push(page.batch);
   }
   return records;
 }
@@ -33,8 +34,8 @@ export async function loadRecords(device: Device, owner: string, allKeys: string
   return { records, unreadable: Number(unreadable) };
 }
 
-const pageCountOf = ({ shipments, events }: Records) =>
-  Math.ceil(Math.max(shipments.length, events.length) / PAGE_SIZE);
+const pageCountOf = ({ shipments, events, batches }: Records) =>
+  Math.max(Math.ceil(Math.max(shipments.length, events.length) / PAGE_SIZE), batches.length);
 
 /** One transaction, which also blanks the pages that only the previous records filled. */
 export function storeRecords(
@@ -43,7 +44,7 @@ export function storeRecords(
   records: Records,
   previous: Records | null,
 ) {
-  const { shipments, events, ...head } = records;
+  const { shipments, events, batches, ...head } = records;
   const pageCount = pageCountOf(records);
   const entries = { [keys.records(owner)]: pack(storedRecords, { ...head, pageCount }) };
   for (let index = 0; index < Math.max(pageCount, pageCountOf(previous ?? records)); index++) {
@@ -51,6 +52,7 @@ export function storeRecords(
     entries[keys.page(owner, index)] = pack(storedPage, {
       shipments: shipments.slice(...range),
       events: events.slice(...range),
+      batch: batches[index],
     });
   }
   return storage.setMany(entries);

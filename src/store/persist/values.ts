@@ -22,3 +22,16 @@ export async function setAside(device: Device, values: Record<string, string | n
   );
   await device.storage.removeMany(found.map(({ key }) => key));
 }
+
+/** Reads values of one kind, and sets aside those that are damaged. */
+export async function loadEach<T>(device: Device, schema: Envelope<T>, keys: string[]) {
+  const values: T[] = [];
+  const damaged: Record<string, string | null> = {};
+  for (const [key, text] of Object.entries(await device.storage.getMany(keys))) {
+    const value = unpack(schema, text);
+    if (value) values.push(value);
+    else damaged[key] = text;
+  }
+  await setAside(device, damaged);
+  return { values, unreadable: keys.length - values.length };
+}

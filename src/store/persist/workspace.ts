@@ -1,7 +1,9 @@
 import type { Device } from '../../utils/device/types';
 import { isQueued, type Action } from '../../utils/domain/action';
+import type { IntakeWork } from '../../utils/domain/intake';
 import type { Records } from '../../utils/domain/model';
 import { loadActions } from './actions';
+import { loadIntake } from './intake';
 import { loadRecords } from './records';
 
 /** All that the phone holds for one user. */
@@ -9,18 +11,25 @@ export interface Workspace {
   records: Records | null;
   actions: Action[];
   lastSeq: number;
+  intake: IntakeWork;
   unreadable: number;
 }
 
 /** Rejects if storage does not answer: starting empty would let new work overwrite old. */
 export async function loadWorkspace(device: Device, owner: string): Promise<Workspace> {
   const allKeys = await device.storage.getAllKeys();
-  const [outbox, cache] = await Promise.all([
+  const [outbox, cache, intake] = await Promise.all([
     loadActions(device, owner, allKeys),
     loadRecords(device, owner, allKeys),
+    loadIntake(device, owner, allKeys),
   ]);
   await sweepPhotos(device, owner, outbox);
-  return { ...outbox, records: cache.records, unreadable: outbox.unreadable + cache.unreadable };
+  return {
+    ...outbox,
+    records: cache.records,
+    intake: intake.work,
+    unreadable: outbox.unreadable + cache.unreadable + intake.unreadable,
+  };
 }
 
 /** For a user who leaves the phone, and whose open form can no longer release its photo. */

@@ -1,4 +1,10 @@
-import { isDropped, isQueued, needsCorrection, subjectOf } from '../../utils/domain/action';
+import {
+  isDropped,
+  isQueued,
+  isRejectedScan,
+  needsCorrection,
+  subjectOf,
+} from '../../utils/domain/action';
 import { obsoleteActions } from '../../utils/domain/obsolete';
 import type { State } from '../makeStore';
 import { createSelector } from './createSelector';
@@ -20,8 +26,9 @@ export const selectActions = createSelector(
 
 export const selectQueue = createSelector([selectActions], (actions) => actions.filter(isQueued));
 
+/** Without the scans that the platform rejected, which are flagged on the running list. */
 export const selectDropped = createSelector([selectActions], (actions) =>
-  actions.filter(isDropped),
+  actions.filter((action) => isDropped(action) && !isRejectedScan(action)),
 );
 
 export const selectPendingCount = (state: State) => selectQueue(state).length;

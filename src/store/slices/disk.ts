@@ -1,4 +1,5 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { intakeStored } from './intake';
 import { actionsStored } from './outbox';
 import { recordsStored } from './records';
 import { signedOut, workspaceOpened } from './session';
@@ -37,7 +38,7 @@ export const disk = createSlice({
         state.unreadable = payload.unreadable;
       })
       .addCase(signedOut, ({ phase }) => ({ ...initialState, phase }))
-      .addMatcher(isAnyOf(actionsStored, recordsStored), (state) => {
+      .addMatcher(isAnyOf(actionsStored, intakeStored, recordsStored), (state) => {
         state.writeFailed = false;
       }),
 });

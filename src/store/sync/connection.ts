@@ -5,12 +5,12 @@ import { selectUser } from '../selectors/session';
 import { sessionEnded, type SessionEnd } from '../slices/session';
 import { startLoop } from './loop';
 
-/** Starts syncing for the signed-in courier. The token lives only here and in the Keychain. */
+/** Starts syncing for the signed-in user. The token lives only here and in the Keychain. */
 export const connect =
   (token: string): Thunk =>
   (dispatch, getState, services) => {
     const user = selectUser(getState());
-    if (user?.role !== 'courier') return;
+    if (!user) return;
 
     const call = createApi(services.device, token);
     const api: Api = async (endpoint, input) => {

@@ -5,6 +5,7 @@ import {
   isPassing,
   isQueued,
   subjectOf,
+  subjectsHeldBy,
   type Action,
 } from '../../utils/domain/action';
 import { backoffMs, SLOW_RETRY_MS } from '../../utils/domain/retry';
@@ -18,9 +19,12 @@ import { send } from './send';
 
 const REFRESH_EVERY_MS = 5 * 60_000;
 
-/** Its answer changes more than the action says: the day's payouts, or the office's shipments. */
+/** Its answer changes more than the action says: payouts, the office's shipments, open batches. */
 const callsForRefresh = ({ kind, state }: Action) =>
-  state === 'rejected' || (state === 'acknowledged' && (kind === 'openDay' || kind === 'settle'));
+  state === 'rejected'
+    ? kind !== 'receive'
+    : state === 'acknowledged' &&
+      (kind === 'openDay' || kind === 'settle' || kind === 'closeBatch');
 
 /** Sends and refreshes take turns in one loop, so no refresh is overtaken by a send or by another. */
 export const startLoop =
@@ -42,7 +46,7 @@ export const startLoop =
       if (live) nextRefresh.start(fresh ? REFRESH_EVERY_MS : SLOW_RETRY_MS);
     }
 
-    /** One walk down the queue. A waiting action stops it; a flagged one holds only its subject. */
+    /** One walk down the queue. A waiting action stops it; a flagged one holds only what depends on it. */
     async function sendWhatIsDue() {
       const retryFlagged = flaggedRetry.isOver();
       const held = new Set<string>();
@@ -73,7 +77,7 @@ export const startLoop =
           if (isQueued(action)) await refreshIfDue();
         }
         if (action.state === 'waiting') return;
-        if (action.state === 'flagged') held.add(subjectOf(action));
+        if (action.state === 'flagged') subjectsHeldBy(action).forEach((one) => held.add(one));
       }
     }
 

@@ -1,5 +1,5 @@
 import { endpoints } from '../../utils/api/endpoints';
-import { isQueued } from '../../utils/domain/action';
+import { isParcelAction, isQueued } from '../../utils/domain/action';
 import type { Records } from '../../utils/domain/model';
 import { routeChange } from '../../utils/domain/routeChange';
 import { isoTime } from '../../utils/domain/time';
@@ -8,18 +8,32 @@ import type { Thunk } from '../makeStore';
 import { storeRecords } from '../persist/records';
 import { selectDay } from '../selectors/day';
 import { selectStoredActions } from '../selectors/outbox';
+import { selectUser } from '../selectors/session';
 import type { Link } from '../services';
 import { recordsStored } from '../slices/records';
 import { refreshEnded, routeChanged } from '../slices/sync';
+
+type Reading = Omit<Records, 'fetchedAt' | 'absorbed'>;
+
+const NOTHING: Reading = {
+  shipments: [],
+  workDay: null,
+  events: [],
+  expenses: [],
+  settlement: null,
+  payouts: [],
+  batches: [],
+};
 
 /** Renews the records, and resolves to whether all of them are fresh. A failure keeps the old. */
 export const refresh =
   (link: Link): Thunk<Promise<boolean>> =>
   async (dispatch, getState, { device }) => {
     const absorbed = selectStoredActions(getState())
-      .filter((action) => !isQueued(action))
+      .filter((action) => !isQueued(action) && !isParcelAction(action))
       .map(({ id }) => id);
-    const read = await readDay(link);
+    const isCourier = selectUser(getState())?.role === 'courier';
+    const read = await (isCourier ? readDay(link) : readBatches(link));
 
     let fresh = false;
     if (read) {
@@ -34,7 +48,7 @@ export const refresh =
     return fresh;
   };
 
-async function readDay({ api, isLive }: Link) {
+async function readDay({ api, isLive }: Link): Promise<Reading | null> {
   // The day comes first, so the shipments are never older than the events that finished them.
   const day = await api(endpoints.currentDay);
   if (!day.ok || !isLive()) return null;
@@ -46,7 +60,17 @@ async function readDay({ api, isLive }: Link) {
       : { ok: true, data: [] },
   ]);
   if (!shipments.ok) return null;
-  return { ...day.data, shipments: shipments.data, payouts: payouts.ok ? payouts.data : null };
+  return {
+    ...NOTHING,
+    ...day.data,
+    shipments: shipments.data,
+    payouts: payouts.ok ? payouts.data : null,
+  };
+}
+
+async function readBatches({ api }: Link): Promise<Reading | null> {
+  const batches = await api(endpoints.listBatches, { query: { state: 'open' } });
+  return batches.ok ? { ...NOTHING, batches: batches.data } : null;
 }
 
 const adopt =

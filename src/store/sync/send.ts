@@ -21,13 +21,17 @@ export const send =
     }
     const reply = await request(link, action);
     if (!reply.ok) return dispatch(failed(link, action, reply.failure));
+    const officeCopy = isShipment(reply.data) ? reply.data : undefined;
     // This also overrides a discard made meanwhile: the platform has the action.
-    return dispatch(update(link, action, () => ({ state: 'acknowledged', lastError: undefined })));
+    return dispatch(
+      update(link, action, () => ({ state: 'acknowledged', lastError: undefined, officeCopy })),
+    );
   };
 
-function request({ api }: Link, action: Action): Promise<Reply<unknown>> {
+const isShipment = (answer: object): answer is Shipment => 'trackingNumber' in answer;
+
+function request({ api }: Link, action: Action): Promise<Reply<object>> {
   const { id: idempotencyKey, photoUrl } = action;
-  const params = { id: action.payload.id };
   switch (action.kind) {
     case 'openDay':
       return api(endpoints.openDay, { idempotencyKey, body: action.payload });
@@ -39,12 +43,20 @@ function request({ api }: Link, action: Action): Promise<Reply<unknown>> {
     case 'addExpense':
     case 'editExpense': {
       const body = { ...action.payload, receiptUrl: photoUrl ?? action.payload.receiptUrl };
-      return api(endpoints[action.kind], { idempotencyKey, params, body });
+      return api(endpoints[action.kind], { idempotencyKey, params: { id: body.id }, body });
     }
     case 'deleteExpense':
-      return api(endpoints.deleteExpense, { idempotencyKey, params });
+      return api(endpoints.deleteExpense, { idempotencyKey, params: { id: action.payload.id } });
     case 'settle':
       return api(endpoints.settle, { idempotencyKey, body: action.payload });
+    case 'receive':
+      return api(endpoints.receive, { idempotencyKey, body: action.payload });
+    case 'createShipment':
+      return api(endpoints.createShipment, { idempotencyKey, body: action.payload });
+    case 'closeBatch': {
+      const { id, ...body } = action.payload;
+      return api(endpoints.closeBatch, { idempotencyKey, params: { id }, body });
+    }
   }
 }
 
@@ -86,7 +98,7 @@ const met = (link: Link, action: Action, fault: Fault, shipment?: Shipment) =>
     return isNews ? progress : null;
   });
 
-/** Stores a change to the action as it is by now: the courier may have discarded it meanwhile. */
+/** Stores a change to the action as it is by now: the user may have discarded it meanwhile. */
 const update =
   (
     link: Link,

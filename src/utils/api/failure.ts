@@ -13,6 +13,8 @@ const CONFLICT_BY_CODE = new Map<string | undefined, Fault>([
   ['finalised', 'finalised'],
   ['totals_changed', 'totalsChanged'],
   ['day_closed', 'dayClosed'],
+  ['not_receivable', 'notReceivable'],
+  ['duplicate', 'duplicate'],
 ]);
 
 /** What an answer other than a success means for the request. */

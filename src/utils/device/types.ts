@@ -1,11 +1,16 @@
-/** Everything the store needs from the outside world. Tests fake this and nothing else. */
+import type { TextLine } from '../domain/label';
+
+/** Everything the app needs from the outside world. Tests fake this and nothing else. */
 export interface Device {
   storage: KeyValueStorage;
   secrets: Secrets;
   photos: Photos;
+  recognition: Recognition;
   signals: Signals;
   clock: Clock;
   fetch: Fetch;
+  /** Milliseconds of vibration and of rest in turn, starting with vibration. */
+  vibrate(pattern: readonly number[]): void;
   newId(): string;
   /** Without a trailing slash. Null in a release that was built without an HTTPS address. */
   apiUrl: string | null;
@@ -45,6 +50,14 @@ export interface Photos {
   list(owner: string): Promise<string[]>;
   /** Succeeds if the photo is already gone. */
   remove(owner: string, id: string): Promise<void>;
+}
+
+/** Reads a photo on the device, from an address that `Photos.locate` gave. */
+export interface Recognition {
+  /** In the photo's pixels and in no particular order. Latin script only. */
+  readText(uri: string): Promise<TextLine[]>;
+  /** The raw text of its barcodes and QR codes, the one nearest the centre first. */
+  readCodes(uri: string): Promise<string[]>;
 }
 
 export type Unsubscribe = () => void;

@@ -1,9 +1,17 @@
-import type { DayOpening, DeliveryEvent, Expense, SettlementRequest, Shipment } from './model.ts';
+import type {
+  BatchClosing,
+  DayOpening,
+  DeliveryEvent,
+  Expense,
+  NewShipment,
+  SettlementRequest,
+  Shipment,
+} from './model.ts';
 import type { Parcel } from './outcome.ts';
 
 /** Faults that may clear by themselves, so the action is sent again unchanged. */
 const PASSING_FAULTS = ['offline', 'noAnswer', 'timeout', 'serverError', 'garbled'] as const;
-/** The same request would be refused again, so the courier has to correct it. */
+/** The same request would be refused again, so the user has to correct it. */
 const REFUSALS = [
   'invalid',
   'notAllowed',
@@ -11,9 +19,10 @@ const REFUSALS = [
   'dayClosed',
   'photoMissing',
   'photoRefused',
+  'duplicate',
 ] as const;
 /** The platform's state has moved on, and wins. */
-const CONFLICTS = ['reassigned', 'finalised', 'totalsChanged'] as const;
+const CONFLICTS = ['reassigned', 'finalised', 'totalsChanged', 'notReceivable'] as const;
 export const FAULTS = [...PASSING_FAULTS, ...REFUSALS, ...CONFLICTS] as const;
 
 export type Fault = (typeof FAULTS)[number];
@@ -26,12 +35,15 @@ export const ACTION_STATES = [
   'discarded',
 ] as const;
 
-/** What the courier did. It never changes once stored, since it may already have been sent. */
+/** What the user did. It never changes once stored, since it may already have been sent. */
 export type Intent = { photoId?: string } & (
   | { kind: 'openDay'; payload: DayOpening }
   | { kind: 'recordOutcome'; payload: DeliveryEvent; parcel: Parcel }
   | { kind: 'addExpense' | 'editExpense' | 'deleteExpense'; payload: Expense }
   | { kind: 'settle'; payload: SettlementRequest }
+  | { kind: 'receive'; payload: { trackingNumber: string } }
+  | { kind: 'createShipment'; payload: NewShipment }
+  | { kind: 'closeBatch'; payload: BatchClosing & { id: string } }
 );
 
 /** How far sending has come. */
@@ -41,7 +53,7 @@ export interface Progress {
   lastError?: Fault;
   /** Known once the photo is uploaded. */
   photoUrl?: string;
-  /** The shipment that the platform returned with a conflict. */
+  /** The shipment that the platform returned with a conflict, a receipt or a creation. */
   officeCopy?: Shipment;
 }
 
@@ -56,12 +68,23 @@ export type Action = Intent &
 
 export type OutcomeAction = Extract<Action, { kind: 'recordOutcome' }>;
 
+export type ClosingAction = Extract<Action, { kind: 'closeBatch' }>;
+
+export type ParcelAction = Extract<Action, { kind: 'receive' | 'createShipment' }>;
+
+/** No records ever hold these, so they stay on the phone as the operator's running list. */
+export const isParcelAction = (action: Action): action is ParcelAction =>
+  action.kind === 'receive' || action.kind === 'createShipment';
+
 export const expenseIn = (action: Action | undefined): Expense | undefined =>
   action && 'category' in action.payload ? action.payload : undefined;
 
 export const isQueued = ({ state }: Action) => state === 'waiting' || state === 'flagged';
 
 export const isDropped = ({ state }: Action) => state === 'rejected' || state === 'discarded';
+
+export const isRejectedScan = ({ kind, state }: Action) =>
+  kind === 'receive' && state === 'rejected';
 
 export const isPassing = (fault: Fault | undefined) => PASSING_FAULTS.some((one) => one === fault);
 
@@ -75,13 +98,15 @@ export const needsNewPhoto = ({ lastError }: Action) =>
 export const canDiscard = ({ state, kind }: Action) => state === 'flagged' && kind !== 'openDay';
 
 /** A correction keeps its place in the order, which can be ahead of the opening of its new day. */
-export const awaitsOpening = (action: Action, queue: readonly Action[]) =>
-  action.kind !== 'openDay' &&
-  queue.some(({ kind, payload }) => kind === 'openDay' && payload.id === action.payload.workDayId);
+export const awaitsOpening = ({ payload: work }: Action, queue: readonly Action[]) =>
+  'workDayId' in work &&
+  queue.some(({ kind, payload }) => kind === 'openDay' && payload.id === work.workDayId);
 
 export const DAY = 'day';
 export const shipmentSubject = (id: string) => `shipment:${id}`;
 export const expenseSubject = (id: string) => `expense:${id}`;
+export const scanSubject = (trackingNumber: string) => `scan:${trackingNumber}`;
+export const batchSubject = (id: string) => `batch:${id}`;
 
 /** Actions on one subject never overtake each other. */
 export function subjectOf(intent: Intent): string {
@@ -92,7 +117,19 @@ export function subjectOf(intent: Intent): string {
       return shipmentSubject(intent.payload.shipmentId);
     case 'settle':
       return `settlement:${intent.payload.workDayId}`;
+    case 'receive':
+      return scanSubject(intent.payload.trackingNumber);
+    case 'createShipment':
+      return shipmentSubject(intent.payload.id);
+    case 'closeBatch':
+      return batchSubject(intent.payload.id);
     default:
       return expenseSubject(intent.payload.id);
   }
+}
+
+/** What waits behind a flagged action. A scan that overtook its creation would be unknown. */
+export function subjectsHeldBy(intent: Intent): string[] {
+  const created = intent.kind === 'createShipment' && intent.payload.trackingNumber;
+  return created ? [subjectOf(intent), scanSubject(created)] : [subjectOf(intent)];
 }

@@ -23,6 +23,7 @@ export const FAILURE_REASONS = [
 export const EXPENSE_CATEGORIES = ['fuel', 'parking', 'toll', 'other'] as const;
 export const DAY_STATES = ['open', 'settling', 'closed'] as const;
 export const SETTLEMENT_STATES = ['draft', 'submitted', 'confirmed'] as const;
+export const BATCH_STATES = ['open', 'closed'] as const;
 
 export type Role = (typeof ROLES)[number];
 export type ShipmentType = (typeof SHIPMENT_TYPES)[number];
@@ -62,6 +63,29 @@ export interface Shipment {
   /** Redeliveries so far: 0 on the first attempt. */
   attemptCount: number;
   updatedAt: string;
+}
+
+/** What an operator enters about a parcel. Without a number, the platform issues one. */
+export interface ShipmentDetails extends Pick<
+  Shipment,
+  'recipientName' | 'recipientPhone' | 'address' | 'city' | 'codAmount' | 'senderName'
+> {
+  trackingNumber?: string | null;
+}
+
+export interface NewShipment extends ShipmentDetails {
+  id: string;
+}
+
+export interface BatchClosing {
+  scannedTrackingNumbers: string[];
+  note?: string | null;
+}
+
+export interface IntakeBatch extends BatchClosing {
+  id: string;
+  expectedTrackingNumbers: string[];
+  state: (typeof BATCH_STATES)[number];
 }
 
 export interface DayOpening {
@@ -130,7 +154,7 @@ export interface Settlement extends SettlementRequest {
   state: (typeof SETTLEMENT_STATES)[number];
 }
 
-/** The courier's day as the platform last told it. */
+/** What the platform last told this user: a courier's day, or an operator's open batches. */
 export interface Records {
   shipments: Shipment[];
   workDay: WorkDay | null;
@@ -139,6 +163,7 @@ export interface Records {
   settlement: Settlement | null;
   /** Null until they have loaded for this day. */
   payouts: Payout[] | null;
+  batches: IntakeBatch[];
   fetchedAt: string;
   /** Ids of the actions that had ended before these records were asked for. */
   absorbed: string[];

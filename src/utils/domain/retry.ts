@@ -17,9 +17,13 @@ export function afterFault(action: Action, fault: Fault): Progress {
   if (isPassing(fault)) {
     return { state: attempts < MAX_ATTEMPTS ? 'waiting' : 'flagged', attempts, lastError: fault };
   }
+  return { state: isFinal(action, fault) ? 'rejected' : 'flagged', attempts, lastError: fault };
+}
+
+/** Whether a refusal is the platform's last word, so that there is nothing to correct. */
+function isFinal({ kind }: Action, fault: Fault): boolean {
+  const isTakenOver = fault === 'reassigned' || fault === 'finalised';
+  if (kind === 'receive') return isTakenOver || fault === 'notFound' || fault === 'notReceivable';
   // A refused settlement reopens the day for another review.
-  const rejected =
-    action.kind === 'settle' ||
-    (action.kind === 'recordOutcome' && (fault === 'reassigned' || fault === 'finalised'));
-  return { state: rejected ? 'rejected' : 'flagged', attempts, lastError: fault };
+  return kind === 'settle' || (kind === 'recordOutcome' && isTakenOver);
 }

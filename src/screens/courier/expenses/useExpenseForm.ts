@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useProblems } from '../../../components/form/useProblems';
-import { newExpenseId, type Receipt } from '../../../store/commands/expenses';
+import { newSubjectId } from '../../../store/commands/enqueue';
+import type { Receipt } from '../../../store/commands/expenses';
 import { useAppStore } from '../../../store/hooks';
 import { selectDay } from '../../../store/selectors/day';
 import { selectRefused } from '../../../store/selectors/outbox';
@@ -15,7 +16,7 @@ export function useExpenseForm(existingId: string | undefined) {
   const t = useMessages();
   const store = useAppStore();
   const [opened] = useState(() => {
-    const id = existingId ?? store.dispatch(newExpenseId());
+    const id = existingId ?? store.dispatch(newSubjectId());
     const expense = selectDay(store.getState()).expenses.get(id);
     const refused = selectRefused(store.getState(), expenseSubject(id));
     const isReceiptLost = refused !== undefined && needsNewPhoto(refused);

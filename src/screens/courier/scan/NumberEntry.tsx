@@ -11,13 +11,13 @@ export function NumberEntry({ onFind }: { onFind: (number: string) => void }) {
   const t = useMessages();
   const [text, setText] = useState('');
   const number = normaliseTrackingNumber(text);
-  const problems = useProblems({ number: number ? undefined : t.scan.numberMissing });
+  const problems = useProblems({ number: number ? undefined : t.form.numberMissing });
   const submit = () => (number ? onFind(number) : problems.show());
 
   return (
     <Field
       {...problems.of('number')}
-      label={t.scan.enterNumber}
+      label={t.form.enterNumber}
       variant="button"
       value={text}
       onChangeText={setText}

@@ -63,11 +63,11 @@ export function Scan({ navigation }: ScreenProps<'Scan'>) {
 
   return (
     <Screen title={t.scan.title} onBack={navigation.goBack} footer={<NumberEntry onFind={find} />}>
-      <Viewfinder active={isInFront} advice={t.scan.typeInstead} onCodes={read}>
+      <Viewfinder active={isInFront} advice={t.camera.typeInstead} onCodes={read}>
         <View style={styles.aim}>
           <View style={styles.frame} />
           <Text variant="bar" color="onBrand" centered style={styles.hint}>
-            {t.scan.aim}
+            {t.camera.aim}
           </Text>
         </View>
       </Viewfinder>

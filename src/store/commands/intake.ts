@@ -1,0 +1,56 @@
+import { batchSubject } from '../../utils/domain/action';
+import { isLocked } from '../../utils/domain/intake';
+import { NUMBER_LIMIT } from '../../utils/domain/tracking';
+import type { State } from '../makeStore';
+import { storeIntake } from '../persist/intake';
+import { selectIntake, selectScanned, selectScans } from '../selectors/intake';
+import { intakeStored } from '../slices/intake';
+import { enqueue, inUsersTurn } from './enqueue';
+import { forgetIntake, reported } from './write';
+
+function unlockedBatch(state: State, batchId: string) {
+  const intake = selectIntake(state, batchId);
+  return intake && !isLocked(intake) ? intake.batch : undefined;
+}
+
+/** Takes a normalised number. */
+export const countScan = (batchId: string, trackingNumber: string) =>
+  inUsersTurn((owner) => async (dispatch, getState, { device }) => {
+    const state = getState();
+    const batch = unlockedBatch(state, batchId);
+    if (!batch) return 'batchClosed';
+    if (trackingNumber.length > NUMBER_LIMIT) return 'numberTooLong';
+    if (selectScanned(state, batchId).has(trackingNumber)) return 'alreadyScanned';
+
+    const { begun, scans } = state.intake;
+    const work = {
+      begun: begun.some(({ id }) => id === batchId) ? [] : [batch],
+      scans: [{ batchId, trackingNumber, order: (scans.at(-1)?.order ?? 0) + 1 }],
+    };
+    if (!(await dispatch(reported(() => storeIntake(device, owner, work))))) return 'storage';
+    dispatch(intakeStored(work));
+    return 'saved';
+  });
+
+export const removeScan = (batchId: string, trackingNumber: string) =>
+  inUsersTurn((owner) => async (dispatch, getState) => {
+    const batch = unlockedBatch(getState(), batchId);
+    if (!batch) return 'batchClosed';
+
+    const all = selectScans(getState(), batchId);
+    const scans = all.filter((scan) => scan.trackingNumber === trackingNumber);
+    if (scans.length === 0) return 'ignored';
+    const begun = all.length === 1 ? [batch] : [];
+    return (await dispatch(forgetIntake(owner, { begun, scans }))) ? 'saved' : 'storage';
+  });
+
+/** Also corrects a refused closing. The scans stay on the phone until the platform has them. */
+export const closeBatch = (batchId: string, note: string) =>
+  enqueue(batchSubject(batchId), ({ state }) => {
+    if (!unlockedBatch(state, batchId)) return 'batchClosed';
+    const scannedTrackingNumbers = selectScans(state, batchId).map((scan) => scan.trackingNumber);
+    return {
+      kind: 'closeBatch',
+      payload: { id: batchId, scannedTrackingNumbers, note: note.trim() || undefined },
+    };
+  });

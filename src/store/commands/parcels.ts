@@ -1,0 +1,43 @@
+import { scanSubject, shipmentSubject, subjectOf, type Action } from '../../utils/domain/action';
+import type { ShipmentDetails } from '../../utils/domain/model';
+import { isRepeat, provesShipment } from '../../utils/domain/runningList';
+import { NUMBER_LIMIT } from '../../utils/domain/tracking';
+import type { State } from '../makeStore';
+import { selectActions } from '../selectors/outbox';
+import { selectClearable, selectRow } from '../selectors/runningList';
+import { enqueue, inUsersTurn } from './enqueue';
+import { forgetActions } from './write';
+
+/** Takes a normalised number. Also sends a refused scan again. */
+export const receive = (trackingNumber: string) =>
+  enqueue(scanSubject(trackingNumber), ({ state, now, correcting }) => {
+    if (trackingNumber.length > NUMBER_LIMIT) return 'numberTooLong';
+    if (!correcting && isRepeat(selectRow(state, trackingNumber), now)) return 'alreadyScanned';
+    return { kind: 'receive', payload: { trackingNumber } };
+  });
+
+/** Whether this phone knows of a shipment with this number, other than the one with this id. */
+export function isNumberTaken(state: State, trackingNumber: string, id: string): boolean {
+  const row = selectRow(state, trackingNumber);
+  return provesShipment(row) && !(row?.kind === 'createShipment' && row.payload.id === id);
+}
+
+/** Also corrects a refused creation. */
+export const createShipment = (id: string, details: ShipmentDetails) =>
+  enqueue(shipmentSubject(id), ({ state, correcting }) => {
+    const isSaved = selectActions(state).some(
+      (action) => subjectOf(action) === shipmentSubject(id),
+    );
+    if (isSaved && !correcting) return 'ignored';
+    const { trackingNumber } = details;
+    if (trackingNumber && isNumberTaken(state, trackingNumber, id)) return 'numberTaken';
+    return { kind: 'createShipment', payload: { ...details, id } };
+  });
+
+/** Removes only what was answered when the operator was asked, so no flag goes unseen. */
+export const clearList = (answered: readonly Action[]) =>
+  inUsersTurn((owner) => async (dispatch, getState) => {
+    const agreed = new Set(answered);
+    const doomed = selectClearable(getState()).filter((action) => agreed.has(action));
+    return (await dispatch(forgetActions(owner, doomed))) ? 'saved' : 'storage';
+  });

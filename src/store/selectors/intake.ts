@@ -1,0 +1,74 @@
+import { shallowEqual } from 'react-redux';
+import {
+  countIntake,
+  listIntakes,
+  numberSet,
+  sentBatchIds,
+  type IntakeWork,
+} from '../../utils/domain/intake';
+import type { State } from '../makeStore';
+import { createSelector } from './createSelector';
+import { selectStoredActions } from './outbox';
+
+const KEEP_IF_EQUAL = { memoizeOptions: { resultEqualityCheck: shallowEqual } };
+
+const selectOpen = (state: State) => state.records?.batches ?? null;
+const selectBegun = (state: State) => state.intake.begun;
+const selectAllScans = (state: State) => state.intake.scans;
+
+const selectClosings = createSelector(
+  [selectStoredActions],
+  (actions) => actions.filter((action) => action.kind === 'closeBatch'),
+  KEEP_IF_EQUAL,
+);
+
+const selectSentIds = createSelector([selectClosings, selectAllScans], sentBatchIds, KEEP_IF_EQUAL);
+
+/** Counting that the platform has in full, and that the phone can therefore delete. */
+export function selectSentIntake(state: State): IntakeWork {
+  const ids = selectSentIds(state);
+  return {
+    begun: selectBegun(state).filter(({ id }) => ids.includes(id)),
+    scans: selectAllScans(state).filter(({ batchId }) => ids.includes(batchId)),
+  };
+}
+
+export const selectIntakes = createSelector(
+  [selectOpen, selectBegun, selectClosings, selectSentIds],
+  (open, begun, closings, sentIds) =>
+    listIntakes(open, begun, closings).filter(({ batch }) => !sentIds.includes(batch.id)),
+);
+
+export const selectIntake = (state: State, batchId: string) =>
+  selectIntakes(state).find(({ batch }) => batch.id === batchId);
+
+const selectBatch = (state: State, batchId: string) => selectIntake(state, batchId)?.batch;
+
+/** This phone's scans of one batch, oldest first. */
+export const selectScans = createSelector(
+  [selectAllScans, (_: State, batchId: string) => batchId],
+  (scans, batchId) => scans.filter((scan) => scan.batchId === batchId),
+);
+
+export const selectExpected = createSelector([selectBatch], (batch) =>
+  numberSet(batch?.expectedTrackingNumbers ?? []),
+);
+
+/** What the platform already holds for an open batch cannot be removed from here. */
+export const selectScannedElsewhere = createSelector([selectBatch], (batch) =>
+  numberSet(batch?.scannedTrackingNumbers ?? []),
+);
+
+/** Newest first. */
+export const selectScanned = createSelector(
+  [selectScans, selectScannedElsewhere],
+  (scans, elsewhere) =>
+    new Set([...scans.map(({ trackingNumber }) => trackingNumber).reverse(), ...elsewhere]),
+);
+
+export const selectIntakeCount = createSelector([selectExpected, selectScanned], countIntake);
+
+/** Numbers that the office has announced, in any open batch. */
+export const selectAnnounced = createSelector([selectOpen], (open) =>
+  numberSet(open?.flatMap((batch) => batch.expectedTrackingNumbers) ?? []),
+);

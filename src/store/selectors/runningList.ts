@@ -1,0 +1,28 @@
+import { isParcelAction, isQueued } from '../../utils/domain/action';
+import { acceptedRows, countRows, runningList } from '../../utils/domain/runningList';
+import type { State } from '../makeStore';
+import { createSelector } from './createSelector';
+import { selectActions } from './outbox';
+
+const selectRowsByKey = createSelector([selectActions], runningList);
+
+export const selectRow = (state: State, number: string) => selectRowsByKey(state).get(number);
+
+export const selectRows = createSelector([selectRowsByKey], (rows) => [...rows.values()]);
+
+export const selectRowCounts = createSelector([selectRows], countRows);
+
+/** Created on this phone, and not scanned in on it since. */
+export const selectCreatedRows = createSelector([selectRows], (rows) =>
+  rows.filter(({ kind }) => kind === 'createShipment'),
+);
+
+export const selectAcceptedRows = (state: State) => acceptedRows(selectActions(state));
+
+/** What clearing the list removes. An accepted closing is not among it: the records absorb that. */
+export const selectClearable = (state: State) =>
+  selectActions(state).filter((action) =>
+    action.kind === 'closeBatch'
+      ? action.state === 'discarded'
+      : isParcelAction(action) && !isQueued(action),
+  );

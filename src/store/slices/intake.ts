@@ -1,0 +1,29 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { IntakeWork } from '../../utils/domain/intake';
+import { signedOut, workspaceOpened } from './session';
+
+const initialState: IntakeWork = { begun: [], scans: [] };
+
+/** A mirror of what is on disk, like the outbox. */
+export const intake = createSlice({
+  name: 'intake',
+  initialState,
+  reducers: {
+    intakeStored(state, { payload }: PayloadAction<IntakeWork>) {
+      state.begun.push(...payload.begun);
+      state.scans.push(...payload.scans);
+    },
+    intakeDeleted(state, { payload }: PayloadAction<IntakeWork>) {
+      const ids = new Set(payload.begun.map(({ id }) => id));
+      const orders = new Set(payload.scans.map(({ order }) => order));
+      state.begun = state.begun.filter(({ id }) => !ids.has(id));
+      state.scans = state.scans.filter(({ order }) => !orders.has(order));
+    },
+  },
+  extraReducers: (on) =>
+    on
+      .addCase(workspaceOpened, (_, { payload }) => payload.intake)
+      .addCase(signedOut, () => initialState),
+});
+
+export const { intakeStored, intakeDeleted } = intake.actions;

@@ -1,0 +1,12 @@
+import type { Messages } from '../en';
+import { formats } from '../format';
+import { courier } from './courier';
+import { shared } from './shared';
+import { warehouse } from './warehouse';
+
+export const cnr: Messages = {
+  ...formats({ decimal: ',', thousands: '.' }),
+  ...shared,
+  ...courier,
+  ...warehouse,
+};
