@@ -11,13 +11,17 @@ export type Standing = Action['state'] | 'refused';
 export const standingOf = (action: Action): Standing =>
   needsCorrection(action) ? 'refused' : action.state;
 
+export const readSession = (state: State) => ({
+  storage: state.disk.phase,
+  user: selectUser(state)?.id,
+  needsSignIn: !state.session.account || state.session.ended !== null,
+});
+
 /** What the screens would show. The courier and the checks know the app through this alone. */
 export function readScreen(state: State) {
   const { workDay, shipments } = selectDay(state);
   return {
-    storage: state.disk.phase,
-    user: selectUser(state)?.id,
-    needsSignIn: !state.session.account || state.session.ended !== null,
+    ...readSession(state),
     /** Until then the screens show neither the route nor any cash. */
     loaded: state.records !== null,
     day: workDay,

@@ -4,7 +4,7 @@ import { describe, isGivenUp, type Deed } from './entry';
 import type { Ledger } from './ledger';
 import { insist } from './violation';
 
-const DEED_OF: Record<Action['kind'], Deed['kind']> = {
+const DEED_OF: Partial<Record<Action['kind'], Deed['kind']>> = {
   openDay: 'opening',
   recordOutcome: 'outcome',
   addExpense: 'expense',
@@ -25,7 +25,7 @@ export function enterNewActions(ledger: Ledger, screen: Screen, note: (text: str
     if (ledger.find(action.id)) continue;
     const { saving } = ledger;
     insist(
-      saving?.deed.kind === DEED_OF[action.kind],
+      saving && saving.deed.kind === DEED_OF[action.kind],
       () => `${ledger.courier} is shown ${action.kind} ${action.id}, which no tap of theirs made`,
     );
     const dayId = dayOf(action, saving.dayId);

@@ -4,12 +4,15 @@ import { checkArrival } from './checkArrival';
 import { describe, isPending, topicOf, type Entry } from './entry';
 import type { Ledger } from './ledger';
 import { insist } from './violation';
+import { checkRole, Payloads } from './wireRules';
 
 const isUpload = ({ path }: Write) => path === '/media';
 
 /** Checks every write as it leaves the phone, and again when the platform applies it. */
 export class WireAudit implements Wiretap {
-  private readonly payloads = new Map<string, string>();
+  readonly requested = checkRole;
+
+  private readonly payloads = new Payloads();
   private readonly uploaded = new Set<string>();
   private arrivals = 0;
 
@@ -19,21 +22,14 @@ export class WireAudit implements Wiretap {
   ) {}
 
   sent(write: Write) {
-    const { key, method, path, content, sender } = write;
-    const payload = `${method} ${path} ${content}`;
-    const earlier = this.payloads.get(key);
-    insist(
-      earlier === undefined || earlier === payload,
-      () => `key ${key} carried two payloads:\n  ${earlier}\n  ${payload}`,
-    );
-    this.payloads.set(key, payload);
-
+    const { sender } = write;
+    const isFirst = this.payloads.enter(write);
     const { ledger, entry } = this.identify(write);
     insist(
       ledger.courier === sender,
       () => `${ledger.courier}'s ${describe(entry)} was sent with ${sender}'s token`,
     );
-    if (!isUpload(write) && earlier === undefined) checkOrder(ledger, entry);
+    if (!isUpload(write) && isFirst) checkOrder(ledger, entry);
   }
 
   applied(write: Write) {

@@ -45,7 +45,7 @@ async function checkPhotosAreGone(stage: Stage, { courier }: Ledger) {
 }
 
 async function stepTowardsClose(hands: Hands, ledger: Ledger): Promise<boolean> {
-  if (!(await hands.reachRoute(ledger.courier))) return false;
+  if (!(await hands.reachHome(ledger.courier))) return false;
   if (hands.screen.user !== ledger.courier) {
     await hands.tapAndWait(signOut());
     return false;

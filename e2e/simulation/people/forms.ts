@@ -1,5 +1,6 @@
 import { startShift, submitSettlement } from '../../../src/store/commands/day';
-import { deleteExpense, newExpenseId, saveExpense } from '../../../src/store/commands/expenses';
+import { newSubjectId } from '../../../src/store/commands/enqueue';
+import { deleteExpense, saveExpense } from '../../../src/store/commands/expenses';
 import { recordOutcome } from '../../../src/store/commands/outcomes';
 import { discardAction, syncNow } from '../../../src/store/commands/pending';
 import { needsNewPhoto, type Action } from '../../../src/utils/domain/action';
@@ -38,7 +39,7 @@ export async function fillOutcome(hands: Hands, shipmentId: string, parcel: Parc
 
 export async function fillExpense(hands: Hands, existingId?: string, mayKeepReceipt = true) {
   const { random } = hands;
-  const expenseId = existingId ?? hands.tap(newExpenseId());
+  const expenseId = existingId ?? hands.tap(newSubjectId());
   const keeps = existingId !== undefined && mayKeepReceipt && random.chance(0.6);
   const photo = !keeps && random.chance(0.35) ? await hands.takePhoto() : null;
   await hands.linger();
@@ -93,6 +94,8 @@ export function correct(hands: Hands, action: Action) {
       return openDay(hands);
     case 'settle':
       return reviewAndSettle(hands);
+    default:
+      throw new Error(`A courier has no form for ${action.kind}`);
   }
 }
 

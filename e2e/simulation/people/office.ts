@@ -3,9 +3,9 @@ import type { Platform } from '../../../server/platform/state';
 import type { Shipment } from '../../../src/utils/domain/model';
 import type { Faults } from '../world/faults';
 import { SECOND, type World } from '../world/world';
+import { emailOf } from './gestures';
 
 export const COURIERS = ['courier', 'courier2'] as const;
-export const emailOf = (courier: string) => `${courier}@example.com`;
 
 const SHORT_ROUTE = 3;
 

@@ -21,7 +21,7 @@ export async function work(stage: Stage) {
   let movesLeft = world.random.between(15, 55);
   while (movesLeft > 0 && world.now < giveUpAt) {
     await withApp(stage, async (hands) => {
-      if (!(await hands.reachRoute())) return;
+      if (!(await hands.reachHome())) return;
       movesLeft -= 1;
       await makeMove(hands);
     });
@@ -85,7 +85,7 @@ async function handOver(hands: Hands) {
   if (hands.screen.needsSignIn) return;
   hands.note('signs out');
   await hands.tapAndWait(signOut());
-  await hands.reachRoute();
+  await hands.reachHome();
 }
 
 /** Retry, Correct or Discard, as far as the pending list offers them. */

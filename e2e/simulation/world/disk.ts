@@ -15,11 +15,11 @@ export interface PhotoFile {
 
 /** All that outlasts a kill: storage, the Keychain and the photo folders. */
 export class Disk {
+  readonly values = new Map<string, string>();
   readonly photos = new Map<string, PhotoFile>();
   /** Captures whose files vanished through no fault of the app. */
   readonly lostPhotos = new Set<string>();
 
-  private readonly values = new Map<string, string>();
   private credentials: Credentials | null = null;
 
   constructor(

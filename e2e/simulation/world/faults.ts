@@ -84,7 +84,7 @@ export class Faults {
     return !this.stopped && this.world.random.chance(ODDS[fault] * (this.strength.get(fault) ?? 0));
   }
 
-  /** The worst moment for replies to stop is just as a settlement leaves. */
+  /** The worst moment for replies to stop is just as a settlement or a closing leaves. */
   temptFate() {
     if (!this.strikes('repliesStop')) return;
     this.weather = 'oneWay';

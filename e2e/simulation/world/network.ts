@@ -22,10 +22,12 @@ export interface Write {
 }
 
 export interface Wiretap {
+  /** Any request that carries a token, reads included. */
+  requested(sender: string, route: string): void;
   sent(write: Write): void;
   /** The platform applied it, and not as a repeat. */
   applied(write: Write): void;
-  refused(write: Write): void;
+  refused(write: Write, status: number): void;
 }
 
 interface Answer {
@@ -110,9 +112,15 @@ export class Network {
         };
         sent.signal.addEventListener('abort', () => reject(new Error('Aborted')));
         // In an event of its own, where the app cannot catch a failed check as a network error.
-        if (write) world.after(0, () => this.wiretap.sent(write));
+        world.after(0, () => this.overhear(`${sent.method} ${path}`, sent, write));
         journeys[fate]();
       });
+  }
+
+  private overhear(route: string, { headers }: Sent, write?: Write) {
+    const sender = this.tokenOwners.get(headers.Authorization ?? '');
+    if (sender) this.wiretap.requested(sender, route);
+    if (write) this.wiretap.sent(write);
   }
 
   private asWrite(path: string, { method, headers, body }: Sent): Write | undefined {
@@ -135,7 +143,7 @@ export class Network {
     const answer = (write && this.refusalOf(write)) ?? (await this.askStandIn(url, sent));
     if (!write || answer.status === 401) return answer;
 
-    if (answer.status !== 200) this.wiretap.refused(write);
+    if (answer.status !== 200) this.wiretap.refused(write, answer.status);
     else if (!this.appliedKeys.has(write.key)) {
       this.appliedKeys.add(write.key);
       this.wiretap.applied(write);

@@ -32,6 +32,11 @@ export class Phone {
     world.every(20 * SECOND, 2 * MINUTE, () => this.jumpClock());
   }
 
+  /** What its clock shows. */
+  get time() {
+    return this.world.now + this.clockError;
+  }
+
   /** The running app, started first if need be. */
   open(): App {
     if (this.app) return this.app;
@@ -77,8 +82,10 @@ export class Phone {
       locale: 'en-GB',
       appVersion: '0.0.0',
       newId: world.newId,
+      recognition: { readText: async () => [], readCodes: async () => [] },
+      vibrate: () => undefined,
       clock: {
-        now: () => world.now + this.clockError,
+        now: () => this.time,
         after: (delay, run) => process.resume(delay, 'during a wait', run),
       },
       signals: {

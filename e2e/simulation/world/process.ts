@@ -1,7 +1,7 @@
 import type { Fault, Faults } from './faults';
 import type { World } from './world';
 
-/** Unwinds whatever the courier was doing in the app when it died. */
+/** Unwinds whatever the user was doing in the app when it died. */
 export class Killed extends Error {}
 
 /** One life of the app. Once it is killed, nothing that it was waiting for ever resumes it. */
