@@ -19,6 +19,12 @@ module.exports = {
     only('domain', '^src/utils/domain/', '^src/utils/domain/'),
     only('server', '^server/', '^(server/|src/utils/(domain/|api/(schemas|endpoints|json)\\.ts))'),
     {
+      name: 'roles-never-meet',
+      severity: 'error',
+      from: { path: '^src/screens/(courier|warehouse)/' },
+      to: { path: '^src/screens/(courier|warehouse)/', pathNot: '^src/screens/$1/' },
+    },
+    {
       name: 'domain-is-pure',
       severity: 'error',
       from: { path: '^src/utils/domain/', pathNot: TEST },

@@ -15,10 +15,13 @@ interface Props {
   onPress?: () => void;
   /** Controls of its own, for an entry that is not tapped as a whole. */
   children?: ReactNode;
+  /** The same for a single icon, at the right. */
+  tool?: ReactNode;
 }
 
 /** A row of any list: what it is on the left, its money on the right. */
-export function Entry({ title, amount, detail, marks = [], receded, onPress, children }: Props) {
+export function Entry(props: Props) {
+  const { title, amount, detail, marks = [], receded, onPress, children, tool } = props;
   const ink = receded ? 'muted' : 'ink';
   const label = [title, amount, detail, ...marks.map((mark) => mark.label)]
     .filter(Boolean)
@@ -47,8 +50,11 @@ export function Entry({ title, amount, detail, marks = [], receded, onPress, chi
     </Tappable>
   ) : (
     <View style={style}>
-      <View accessible role="group" aria-label={label} style={styles.words}>
-        {content}
+      <View style={styles.line}>
+        <View accessible role="group" aria-label={label} style={styles.words}>
+          {content}
+        </View>
+        {tool}
       </View>
       {children}
     </View>
@@ -65,7 +71,8 @@ const styles = StyleSheet.create({
     borderColor: color.line,
   },
   receded: { backgroundColor: color.ground },
-  words: { gap: space.xs },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1, gap: space.xs },
   headline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
   amount: { marginLeft: 'auto' },
 });

@@ -5,7 +5,8 @@ import { Text } from './Text';
 import { color, radius, space } from './theme';
 
 interface Props {
-  icon: IconName | 'spinner';
+  /** Left out where the screen has little room. */
+  icon?: IconName | 'spinner';
   title: string;
   body?: string;
   /** What to do next. */
@@ -16,13 +17,15 @@ interface Props {
 export function Placeholder({ icon, title, body, children }: Props) {
   return (
     <View style={styles.placeholder}>
-      <View style={styles.badge}>
-        {icon === 'spinner' ? (
-          <ActivityIndicator aria-hidden size="large" color={color.brand} />
-        ) : (
-          <Icon name={icon} size={36} color="brand" />
-        )}
-      </View>
+      {icon && (
+        <View style={styles.badge}>
+          {icon === 'spinner' ? (
+            <ActivityIndicator aria-hidden size="large" color={color.brand} />
+          ) : (
+            <Icon name={icon} size={36} color="brand" />
+          )}
+        </View>
+      )}
       <Text variant="heading" centered>
         {title}
       </Text>

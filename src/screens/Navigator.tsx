@@ -12,11 +12,15 @@ import { Scan } from './courier/scan/Scan';
 import { Settlement } from './courier/settlement/Settlement';
 import { FoundShipment } from './courier/shipment/FoundShipment';
 import { ShipmentCard } from './courier/shipment/ShipmentCard';
-import { CouriersOnly } from './CouriersOnly';
 import { PendingActions } from './pending/PendingActions';
 import { SyncAlerts } from './pending/SyncAlerts';
 import { Settings } from './Settings';
 import type { Routes } from './shared/navigation';
+import { CreateShipment } from './warehouse/create/CreateShipment';
+import { WarehouseHome } from './warehouse/Home';
+import { Batch } from './warehouse/intake/Batch';
+import { Batches } from './warehouse/intake/Batches';
+import { Receive } from './warehouse/receive/Receive';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -45,11 +49,17 @@ export function Navigator({ role }: { role: Role }) {
             <Stack.Screen name="Expenses" component={Expenses} />
             <Stack.Screen name="Expense" component={ExpenseForm} />
             <Stack.Screen name="Settlement" component={Settlement} />
-            <Stack.Screen name="Pending" component={PendingActions} />
           </>
         ) : (
-          <Stack.Screen name="Home" component={CouriersOnly} />
+          <>
+            <Stack.Screen name="Home" component={WarehouseHome} />
+            <Stack.Screen name="Receive" component={Receive} />
+            <Stack.Screen name="CreateShipment" component={CreateShipment} />
+            <Stack.Screen name="Batches" component={Batches} />
+            <Stack.Screen name="Batch" component={Batch} />
+          </>
         )}
+        <Stack.Screen name="Pending" component={PendingActions} />
         <Stack.Screen name="Settings" component={Settings} />
       </Stack.Navigator>
       <SyncAlerts />

@@ -1,29 +1,42 @@
 import { openSystemSettings } from '../../utils/device/links';
-import { useMessages } from '../../utils/i18n';
+import { useMessages, type Messages } from '../../utils/i18n';
 import { Button } from '../Button';
 import { flash } from '../Flash';
 import { ScrollArea } from '../layout/ScrollArea';
+import { Notice } from '../Notice';
 import { Placeholder } from '../Placeholder';
+import type { CameraTrouble } from './types';
 
 interface Props {
-  reason: 'denied' | 'unavailable';
+  reason: CameraTrouble;
   advice?: string;
+}
+
+function remedyFor(t: Messages, reason: CameraTrouble) {
+  async function onPress() {
+    if (!(await openSystemSettings())) flash('danger', t.camera.allowByHand);
+  }
+  return reason === 'denied' ? { label: t.camera.openSettings, onPress } : undefined;
 }
 
 export function NoCamera({ reason, advice }: Props) {
   const t = useMessages();
-
-  async function openSettings() {
-    if (!(await openSystemSettings())) flash('danger', t.camera.allowByHand);
-  }
-
+  const remedy = remedyFor(t, reason);
   return (
     <ScrollArea>
       <Placeholder icon="camera-off" title={t.camera[reason]} body={advice}>
-        {reason === 'denied' && (
-          <Button kind="secondary" label={t.camera.openSettings} onPress={openSettings} />
-        )}
+        {remedy && <Button kind="secondary" {...remedy} />}
       </Placeholder>
     </ScrollArea>
+  );
+}
+
+/** The same as a strip, for a screen that goes on working without the camera. */
+export function NoCameraNotice({ reason, advice }: Required<Props>) {
+  const t = useMessages();
+  return (
+    <Notice tone="warning" icon="camera-off" action={remedyFor(t, reason)}>
+      {`${t.camera[reason]} ${advice}`}
+    </Notice>
   );
 }

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMessages } from '../../utils/i18n';
 import { flash } from '../Flash';
@@ -7,18 +7,22 @@ import { Screen } from '../layout/Screen';
 import { useBackButton } from '../layout/useBackButton';
 import { Tappable } from '../Tappable';
 import { color, radius, space } from '../theme';
+import { AimHint } from './AimHint';
 import type { CameraHandle } from './types';
-import { Viewfinder } from './Viewfinder';
+import { Viewfinder, type ViewfinderProps } from './Viewfinder';
 
-interface Props {
-  active: boolean;
+interface Props extends Pick<ViewfinderProps, 'active' | 'onTrouble'> {
+  title?: string;
+  hint?: string;
+  footer?: ReactNode;
   onCaptured: (uri: string) => Promise<void>;
   onCancel: () => void;
 }
 
 /** Covers the form that opened it, which stays mounted, so that a photo never costs the draft. */
-export function PhotoCapture({ active, onCaptured, onCancel }: Props) {
+export function PhotoCapture(props: Props) {
   const t = useMessages();
+  const { title = t.camera.photo, hint, footer, onCaptured, onCancel, ...viewfinder } = props;
   const camera = useRef<CameraHandle>(null);
   const [busy, setBusy] = useState(false);
   useBackButton(onCancel);
@@ -32,9 +36,14 @@ export function PhotoCapture({ active, onCaptured, onCancel }: Props) {
   }
 
   return (
-    <View aria-modal role="dialog" aria-label={t.camera.photo} style={styles.cover}>
-      <Screen title={t.camera.photo} onBack={onCancel}>
-        <Viewfinder ref={camera} active={active}>
+    <View aria-modal role="dialog" aria-label={title} style={styles.cover}>
+      <Screen title={title} onBack={onCancel} footer={footer}>
+        <Viewfinder ref={camera} {...viewfinder}>
+          {hint && (
+            <View style={styles.hint}>
+              <AimHint>{hint}</AimHint>
+            </View>
+          )}
           <Tappable label={t.camera.take} disabled={busy} onPress={shoot} style={styles.shutter}>
             <Icon name={busy ? 'timer-sand' : 'camera'} size={32} color="brand" />
           </Tappable>
@@ -46,6 +55,8 @@ export function PhotoCapture({ active, onCaptured, onCancel }: Props) {
 
 const styles = StyleSheet.create({
   cover: { position: 'absolute', inset: 0, zIndex: 4 },
+  // Clear of the torch.
+  hint: { marginTop: space.lg, marginHorizontal: 68 },
   shutter: {
     position: 'absolute',
     bottom: space.xl,

@@ -1,29 +1,34 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMessages } from '../../utils/i18n';
 import { IconButton } from '../IconButton';
 import { color, radius, space } from '../theme';
 import { Camera } from './Camera';
 import { NoCamera } from './NoCamera';
-import type { CameraProps } from './types';
+import type { CameraProps, CameraTrouble } from './types';
 import { useCameraAccess } from './useCameraAccess';
 
-interface Props extends Pick<CameraProps, 'active' | 'onCodes' | 'ref'> {
-  /** What else the courier can do when there is no camera. */
+export interface ViewfinderProps extends Pick<CameraProps, 'active' | 'onCodes' | 'ref'> {
+  /** What else the user can do when there is no camera. */
   advice?: string;
+  /** For a screen that says in its own way why there is none. Null once there is one. */
+  onTrouble?: (reason: CameraTrouble | null) => void;
   /** Drawn over the picture. */
   children: ReactNode;
 }
 
 /** The camera with its torch, or the reason why there is none. */
-export function Viewfinder({ advice, children, ...camera }: Props) {
+export function Viewfinder({ advice, onTrouble, children, ...camera }: ViewfinderProps) {
   const t = useMessages();
   const access = useCameraAccess();
   const [torch, setTorch] = useState(false);
   const [broken, setBroken] = useState(false);
+  const withheld = access === 'denied' || access === 'unavailable' ? access : null;
+  const trouble = withheld ?? (broken ? 'unavailable' : null);
+  const report = useEffectEvent(() => onTrouble?.(trouble));
+  useEffect(() => report(), [trouble]);
 
-  if (access === 'denied') return <NoCamera reason="denied" advice={advice} />;
-  if (access === 'unavailable' || broken) return <NoCamera reason="unavailable" advice={advice} />;
+  if (trouble) return !onTrouble && <NoCamera reason={trouble} advice={advice} />;
   return (
     <View style={styles.viewfinder}>
       {access === 'granted' && (

@@ -1,6 +1,8 @@
 import type { Ref } from 'react';
 
-export type CameraAccess = 'asking' | 'granted' | 'denied' | 'unavailable';
+export type CameraTrouble = 'denied' | 'unavailable';
+
+export type CameraAccess = 'asking' | 'granted' | CameraTrouble;
 
 /** Asks on first use, and notices a permission granted in the system's settings. */
 export type UseCameraAccess = () => CameraAccess;

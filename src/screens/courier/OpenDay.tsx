@@ -13,11 +13,11 @@ import { useAppSelector } from '../../store/hooks';
 import { selectOutstanding, selectUnresolved } from '../../store/selectors/cash';
 import { selectDay } from '../../store/selectors/day';
 import { useMessages } from '../../utils/i18n';
+import { Freshness } from '../shared/Freshness';
 import { HomeTools } from '../shared/HomeTools';
 import { RecordNotices } from '../shared/notices';
 import { usePullToRefresh } from '../shared/usePullToRefresh';
 import { useSave } from '../shared/useSave';
-import { Freshness } from './Freshness';
 import { SettlementState } from './settlement/SettlementState';
 import { UnacceptedCash } from './UnacceptedCash';
 

@@ -20,6 +20,8 @@ interface Props {
   onDiscard: (action: Action) => void;
 }
 
+const WITHOUT_FORM: Action['kind'][] = ['openDay', 'deleteExpense', 'receive'];
+
 function reasonFor(t: Messages, { state, lastError }: Action, online: boolean): string {
   if (state === 'discarded') return t.pending.discarded;
   if (!lastError) return online ? t.pending.inLine : t.fault.offline;
@@ -32,7 +34,7 @@ export function ActionRow({ action, onCorrect, onDiscard }: Props) {
   const dispatch = useAppDispatch();
   const online = useAppSelector((state) => state.sync.online);
   const { title, cents } = describeAction(t, action);
-  const hasForm = action.kind !== 'openDay' && action.kind !== 'deleteExpense';
+  const hasForm = !WITHOUT_FORM.includes(action.kind);
 
   return (
     <Entry

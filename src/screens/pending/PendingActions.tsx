@@ -9,6 +9,7 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
 import { startShift } from '../../store/commands/day';
 import { deleteExpense } from '../../store/commands/expenses';
+import { receive } from '../../store/commands/parcels';
 import { discardAction, syncNow } from '../../store/commands/pending';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectDay } from '../../store/selectors/day';
@@ -33,10 +34,22 @@ export function PendingActions({ navigation }: ScreenProps<'Pending'>) {
   const [discarding, setDiscarding] = useState<Action | null>(null);
 
   function correct(action: Action) {
-    if (action.kind === 'recordOutcome') setCorrecting(action);
-    else if (action.kind === 'openDay') void save(startShift());
-    else if (action.kind === 'deleteExpense') void save(deleteExpense(action.payload.id));
-    else navigation.navigate('Expense', { id: action.payload.id });
+    switch (action.kind) {
+      case 'openDay':
+        return void save(startShift());
+      case 'deleteExpense':
+        return void save(deleteExpense(action.payload.id));
+      case 'receive':
+        return void save(receive(action.payload.trackingNumber));
+      case 'recordOutcome':
+        return setCorrecting(action);
+      case 'createShipment':
+        return navigation.navigate('CreateShipment', { id: action.payload.id });
+      case 'closeBatch':
+        return navigation.navigate('Batch', { id: action.payload.id });
+      default:
+        return navigation.navigate('Expense', { id: action.payload.id });
+    }
   }
 
   async function discard({ id }: Action) {

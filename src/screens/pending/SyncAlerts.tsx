@@ -1,12 +1,9 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { flash } from '../../components/Flash';
-import { useAppStore } from '../../store/hooks';
-import type { State } from '../../store/makeStore';
-import { selectActions } from '../../store/selectors/outbox';
-import type { Action } from '../../utils/domain/action';
+import { useAppSelector } from '../../store/hooks';
+import { isRejectedScan, type Action } from '../../utils/domain/action';
 import { useMessages, type Messages } from '../../utils/i18n';
-
-const isTrouble = ({ state }: Action) => state === 'rejected' || state === 'flagged';
+import { useTrouble } from '../shared/useTrouble';
 
 function alertFor(t: Messages, action: Action): string {
   if (action.state === 'flagged') return t.pending.needsYou;
@@ -15,27 +12,17 @@ function alertFor(t: Messages, action: Action): string {
     : t.settlement.refused;
 }
 
-/** Tells of trouble and of the office's changes as they happen, on whichever screen the courier is. */
+/** Tells of trouble and of the office's changes as they happen, on whichever screen the user is. */
 export function SyncAlerts() {
   const t = useMessages();
-  const store = useAppStore();
+  const routeChange = useAppSelector((state) => state.sync.routeChange);
+  const announceChange = useEffectEvent(() => flash('news', t.route.changed));
 
   useEffect(() => {
-    let before: State = store.getState();
-    return store.subscribe(() => {
-      const [was, now] = [before, store.getState()];
-      before = now;
-      const { routeChange } = now.sync;
-      const hasChanges = routeChange.added.length + routeChange.removed.length > 0;
-      if (hasChanges && routeChange !== was.sync.routeChange) flash('news', t.route.changed);
-      if (now.outbox === was.outbox) return;
-      const news = selectActions(now).find((action) => {
-        const earlier = was.outbox.bySeq[action.seq];
-        return isTrouble(action) && earlier?.id === action.id && earlier.state !== action.state;
-      });
-      if (news) flash('danger', alertFor(t, news));
-    });
-  }, [store, t]);
+    if (routeChange.added.length + routeChange.removed.length > 0) announceChange();
+  }, [routeChange]);
 
+  // Receive has its own, louder word for a rejected scan.
+  useTrouble((action) => isRejectedScan(action) || flash('danger', alertFor(t, action)));
   return null;
 }

@@ -2,7 +2,7 @@ import type { Action } from '../../utils/domain/action';
 import type { Cents } from '../../utils/domain/model';
 import type { Messages } from '../../utils/i18n';
 
-/** What the courier did, in their words. */
+/** What the user did, in their words. */
 export function describeAction(
   t: Messages,
   action: Action,
@@ -17,6 +17,12 @@ export function describeAction(
       };
     case 'settle':
       return { title: t.settlement.title, cents: action.payload.cashToHandOver };
+    case 'receive':
+      return { title: `${t.receive.title}: ${action.payload.trackingNumber}` };
+    case 'createShipment':
+      return { title: `${t.create.title}: ${action.payload.recipientName}` };
+    case 'closeBatch':
+      return { title: `${t.intake.close}: ${action.payload.id}` };
     default: {
       const { add, edit } = t.expenses;
       const verb = { addExpense: add, editExpense: edit, deleteExpense: t.expenses.delete }[

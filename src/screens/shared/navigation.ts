@@ -15,6 +15,11 @@ export type Routes = {
   Expenses: undefined;
   Expense: { id?: string };
   Settlement: undefined;
+  Receive: undefined;
+  /** With the number that was scanned, or the id of a refused shipment to correct. */
+  CreateShipment: { trackingNumber?: string; id?: string };
+  Batches: undefined;
+  Batch: { id: string };
   Pending: undefined;
   Settings: undefined;
 };

@@ -1,4 +1,3 @@
-import { shallowEqual } from 'react-redux';
 import {
   countIntake,
   listIntakes,
@@ -7,10 +6,8 @@ import {
   type IntakeWork,
 } from '../../utils/domain/intake';
 import type { State } from '../makeStore';
-import { createSelector } from './createSelector';
+import { createSelector, KEEP_IF_EQUAL } from './createSelector';
 import { selectStoredActions } from './outbox';
-
-const KEEP_IF_EQUAL = { memoizeOptions: { resultEqualityCheck: shallowEqual } };
 
 const selectOpen = (state: State) => state.records?.batches ?? null;
 const selectBegun = (state: State) => state.intake.begun;
@@ -67,6 +64,18 @@ export const selectScanned = createSelector(
 );
 
 export const selectIntakeCount = createSelector([selectExpected, selectScanned], countIntake);
+
+/** For every batch at once, since the selectors above remember only one. */
+export const selectProgress = createSelector([selectIntakes, selectAllScans], (intakes, scans) =>
+  intakes.map((intake) => {
+    const { id, expectedTrackingNumbers, scannedTrackingNumbers } = intake.batch;
+    const own = scans.filter(({ batchId }) => batchId === id).map((scan) => scan.trackingNumber);
+    const scanned = numberSet([...own, ...scannedTrackingNumbers]).size;
+    return { intake, scanned, expected: numberSet(expectedTrackingNumbers).size };
+  }),
+);
+
+export type BatchProgress = ReturnType<typeof selectProgress>[number];
 
 /** Numbers that the office has announced, in any open batch. */
 export const selectAnnounced = createSelector([selectOpen], (open) =>

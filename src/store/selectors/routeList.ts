@@ -57,14 +57,23 @@ const selectFound = createSelector(
   (listed, query) => (query.trim() ? idsOf(searchShipments(listed, query)) : null),
 );
 
-const filterOf = (shipment: Shipment) => (isUnresolved(shipment) ? 'unresolved' : shipment.status);
+const selectOutcomes = createSelector(
+  [selectDay],
+  ({ events }) => new Map([...events.values()].map((event) => [event.shipmentId, event.outcome])),
+);
+
+/** A parcel that the warehouse has since received stays under what the courier recorded. */
+function filterOf(shipment: Shipment, outcomes: Map<string, Outcome>) {
+  if (isUnresolved(shipment)) return 'unresolved';
+  return (shipment.status === 'in_warehouse' && outcomes.get(shipment.id)) || shipment.status;
+}
 
 const selectPassing = createSelector(
-  [selectDay, (_: State, _query: string, filter: StatusFilter) => filter],
-  ({ shipments }, filter) =>
+  [selectDay, selectOutcomes, (_: State, _query: string, filter: StatusFilter) => filter],
+  ({ shipments }, outcomes, filter) =>
     filter === 'all'
       ? null
-      : idsOf([...shipments.values()].filter((one) => filterOf(one) === filter)),
+      : idsOf([...shipments.values()].filter((one) => filterOf(one, outcomes) === filter)),
 );
 
 export const selectRouteSections = createSelector(
@@ -86,11 +95,14 @@ export const selectRouteSections = createSelector(
     }),
 );
 
-export const selectStatusCounts = createSelector([selectDay], ({ shipments }) => {
-  const counts: Partial<Record<string, number>> = { all: shipments.size };
-  for (const shipment of shipments.values()) {
-    const filter = filterOf(shipment);
-    counts[filter] = (counts[filter] ?? 0) + 1;
-  }
-  return counts as Partial<Record<StatusFilter, number>>;
-});
+export const selectStatusCounts = createSelector(
+  [selectDay, selectOutcomes],
+  ({ shipments }, outcomes) => {
+    const counts: Partial<Record<string, number>> = { all: shipments.size };
+    for (const shipment of shipments.values()) {
+      const filter = filterOf(shipment, outcomes);
+      counts[filter] = (counts[filter] ?? 0) + 1;
+    }
+    return counts as Partial<Record<StatusFilter, number>>;
+  },
+);

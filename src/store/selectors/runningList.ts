@@ -1,5 +1,5 @@
 import { isParcelAction, isQueued } from '../../utils/domain/action';
-import { acceptedRows, countRows, runningList } from '../../utils/domain/runningList';
+import { acceptedRows, groupRows, runningList } from '../../utils/domain/runningList';
 import type { State } from '../makeStore';
 import { createSelector } from './createSelector';
 import { selectActions } from './outbox';
@@ -10,7 +10,7 @@ export const selectRow = (state: State, number: string) => selectRowsByKey(state
 
 export const selectRows = createSelector([selectRowsByKey], (rows) => [...rows.values()]);
 
-export const selectRowCounts = createSelector([selectRows], countRows);
+export const selectRowGroups = createSelector([selectRows], groupRows);
 
 /** Created on this phone, and not scanned in on it since. */
 export const selectCreatedRows = createSelector([selectRows], (rows) =>

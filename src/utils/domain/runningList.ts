@@ -14,11 +14,9 @@ const REPEAT_WITHIN_MS = 10 * 60_000;
 /** `stuck` could not be sent, and `refused` is in a state that cannot be received. */
 export type RowState = 'pending' | 'received' | 'created' | 'unknown' | 'refused' | 'stuck';
 
-export interface RowCounts {
-  received: number;
-  pending: number;
-  flagged: number;
-}
+export const ROW_GROUPS = ['all', 'received', 'pending', 'flagged'] as const;
+
+export type RowGroup = (typeof ROW_GROUPS)[number];
 
 /** Undefined until the platform has issued a number for a shipment created without one. */
 export const numberOf = ({ payload, officeCopy }: ParcelAction) =>
@@ -44,14 +42,14 @@ export function stateOf({ kind, state, lastError }: ParcelAction): RowState {
   return state === 'acknowledged' ? 'received' : 'pending';
 }
 
-export function countRows(rows: readonly ParcelAction[]): RowCounts {
-  const counts = { received: 0, pending: 0, flagged: 0 };
-  for (const row of rows) {
+export function groupRows(all: ParcelAction[]) {
+  const groups: Record<RowGroup, ParcelAction[]> = { all, received: [], pending: [], flagged: [] };
+  for (const row of all) {
     const state = stateOf(row);
-    if (state === 'received' || state === 'pending') counts[state] += 1;
-    else if (state !== 'created') counts.flagged += 1;
+    if (state === 'received' || state === 'pending') groups[state].push(row);
+    else if (state !== 'created') groups.flagged.push(row);
   }
-  return counts;
+  return groups;
 }
 
 /** A scan that the platform turned down is asked again: its courier may have synced since. */

@@ -6,7 +6,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectTakings } from '../../../store/selectors/cash';
 import { selectStatusCounts } from '../../../store/selectors/routeList';
 import { useMessages } from '../../../utils/i18n';
-import { Freshness } from '../Freshness';
+import { Freshness } from '../../shared/Freshness';
 
 export function Progress() {
   const t = useMessages();

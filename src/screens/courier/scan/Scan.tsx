@@ -1,9 +1,10 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { AimHint } from '../../../components/camera/AimHint';
 import { Viewfinder } from '../../../components/camera/Viewfinder';
+import { NumberEntry } from '../../../components/form/NumberEntry';
 import { Screen } from '../../../components/layout/Screen';
 import { useKeyboardShown } from '../../../components/layout/useKeyboardShown';
-import { Text } from '../../../components/Text';
 import { color, radius, space } from '../../../components/theme';
 import { useAppSelector, useAppStore } from '../../../store/hooks';
 import { selectStopIdByNumber } from '../../../store/selectors/routeList';
@@ -12,7 +13,6 @@ import { useMessages } from '../../../utils/i18n';
 import { useDevice } from '../../shared/device';
 import { useIsInFront, type ScreenProps } from '../../shared/navigation';
 import { NotOnRoute } from './NotOnRoute';
-import { NumberEntry } from './NumberEntry';
 
 /** How long an unknown code stays on screen after it was last seen, before another may replace it. */
 const HOLD_MS = 1500;
@@ -24,6 +24,7 @@ export function Scan({ navigation }: ScreenProps<'Scan'>) {
   const isInFront = useIsInFront();
   const isTyping = useKeyboardShown();
   const [unknown, setUnknown] = useState<string | null>(null);
+  const [typed, setTyped] = useState('');
   const lastSeen = useRef(-Infinity);
   const hasOpened = useRef(false);
 
@@ -62,13 +63,23 @@ export function Scan({ navigation }: ScreenProps<'Scan'>) {
   }
 
   return (
-    <Screen title={t.scan.title} onBack={navigation.goBack} footer={<NumberEntry onFind={find} />}>
+    <Screen
+      title={t.scan.title}
+      onBack={navigation.goBack}
+      footer={
+        <NumberEntry
+          action={t.scan.find}
+          enterKeyHint="search"
+          text={typed}
+          onChangeText={setTyped}
+          onEnter={find}
+        />
+      }
+    >
       <Viewfinder active={isInFront} advice={t.camera.typeInstead} onCodes={read}>
         <View style={styles.aim}>
           <View style={styles.frame} />
-          <Text variant="bar" color="onBrand" centered style={styles.hint}>
-            {t.camera.aim}
-          </Text>
+          <AimHint>{t.camera.aim}</AimHint>
         </View>
       </Viewfinder>
       {unknown && !isTyping && <NotOnRoute key={unknown} number={unknown} />}
@@ -91,13 +102,5 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderColor: color.signal,
     borderRadius: radius.lg,
-  },
-  hint: {
-    flexShrink: 0,
-    overflow: 'hidden',
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.md,
-    backgroundColor: color.night,
   },
 });

@@ -6,7 +6,7 @@ import { space } from '../../components/theme';
 import { syncNow } from '../../store/commands/pending';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useMessages } from '../../utils/i18n';
-import { useToday } from '../shared/device';
+import { useToday } from './device';
 
 /** How old the list is. Tapping it refreshes, for those who cannot pull. */
 export function Freshness() {

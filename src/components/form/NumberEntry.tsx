@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { normaliseTrackingNumber } from '../../utils/domain/tracking';
+import { useMessages } from '../../utils/i18n';
+import { Button } from '../Button';
+import { radius } from '../theme';
+import { Field } from './Field';
+import type { InputProps } from './Input';
+
+/** For every field that takes a tracking number. */
+export const NUMBER_INPUT = {
+  autoCapitalize: 'characters',
+  autoCorrect: false,
+  autoComplete: 'off',
+} as const;
+
+interface Props extends Pick<InputProps, 'enterKeyHint' | 'submitBehavior'> {
+  action: string;
+  text: string;
+  onChangeText: (text: string) => void;
+  /** Gets the number normalised. */
+  onEnter: (number: string) => void;
+}
+
+export function NumberEntry({ action, text, onChangeText, onEnter, ...input }: Props) {
+  const t = useMessages();
+  const [wasEmpty, setWasEmpty] = useState(false);
+  const number = normaliseTrackingNumber(text);
+
+  function submit() {
+    setWasEmpty(!number);
+    if (number) onEnter(number);
+  }
+
+  return (
+    <Field
+      {...NUMBER_INPUT}
+      {...input}
+      label={t.form.enterNumber}
+      error={wasEmpty && !number ? t.form.numberMissing : undefined}
+      attention={wasEmpty}
+      variant="button"
+      value={text}
+      onChangeText={onChangeText}
+      onSubmitEditing={submit}
+      after={<Button label={action} onPress={submit} style={styles.action} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ action: { minWidth: 80, borderRadius: radius.sm } });

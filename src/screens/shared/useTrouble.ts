@@ -1,0 +1,26 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useAppStore } from '../../store/hooks';
+import { selectActions } from '../../store/selectors/outbox';
+import type { Action } from '../../utils/domain/action';
+
+const isTrouble = ({ state }: Action) => state === 'rejected' || state === 'flagged';
+
+/** Calls back at the moment when an action is rejected or flagged. */
+export function useTrouble(onTrouble: (action: Action) => void) {
+  const store = useAppStore();
+  const report = useEffectEvent(onTrouble);
+
+  useEffect(() => {
+    let before = store.getState().outbox;
+    return store.subscribe(() => {
+      const [was, now] = [before, store.getState()];
+      before = now.outbox;
+      if (now.outbox === was) return;
+      const news = selectActions(now).find((action) => {
+        const earlier = isTrouble(action) && was.bySeq[action.seq];
+        return earlier && earlier.id === action.id && earlier.state !== action.state;
+      });
+      if (news) report(news);
+    });
+  }, [store]);
+}

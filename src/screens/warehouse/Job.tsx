@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import { Chips, type Mark } from '../../components/Chips';
+import { Icon, type IconName } from '../../components/Icon';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { color, radius, space } from '../../components/theme';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  detail: string;
+  mark?: Mark;
+  isMain?: boolean;
+  onPress: () => void;
+}
+
+/** One of an operator's three jobs, large enough for a gloved thumb. */
+export function Job({ icon, title, detail, mark, isMain, onPress }: Props) {
+  return (
+    <Tappable
+      label={[title, detail, mark?.label].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={[styles.job, isMain && styles.main]}
+    >
+      <Icon name={icon} size={40} color={isMain ? 'ink' : 'brand'} />
+      <View style={styles.words}>
+        <Text variant={isMain ? 'figure' : 'title'}>{title}</Text>
+        <Text color={isMain ? 'ink' : 'muted'}>{detail}</Text>
+        {mark && <Chips marks={[mark]} />}
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  job: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    minHeight: 104,
+    padding: space.lg,
+    borderRadius: radius.md,
+    backgroundColor: color.surface,
+  },
+  main: { minHeight: 160, backgroundColor: color.signal },
+  words: { flex: 1, gap: space.xs },
+});

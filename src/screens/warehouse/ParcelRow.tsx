@@ -1,0 +1,57 @@
+import { memo } from 'react';
+import { Button } from '../../components/Button';
+import type { Mark } from '../../components/Chips';
+import { Entry } from '../../components/Entry';
+import { statusMark, unsentMark } from '../../components/marks';
+import type { ParcelAction } from '../../utils/domain/action';
+import { numberOf, stateOf } from '../../utils/domain/runningList';
+import { useMessages, type Messages } from '../../utils/i18n';
+import { useAppNavigation } from '../shared/navigation';
+
+function marksOf(t: Messages, row: ParcelAction): Mark[] {
+  const { counts, unknown, refused } = t.receive;
+  const status = row.officeCopy ? [statusMark(t, row.officeCopy.status)] : [];
+  switch (stateOf(row)) {
+    case 'pending':
+      return [{ ...unsentMark(t, 'waiting'), label: counts.pending }];
+    case 'received':
+      return [{ icon: 'check-circle', tone: 'success', label: counts.received }];
+    case 'created':
+      return row.officeCopy ? status : [statusMark(t, 'created'), unsentMark(t, 'waiting')];
+    case 'unknown':
+      return [{ icon: 'help-circle', tone: 'danger', label: unknown }];
+    case 'refused':
+      return [{ icon: 'cancel', tone: 'danger', label: refused }, ...status];
+    case 'stuck':
+      return [unsentMark(t, 'flagged')];
+  }
+}
+
+const ParcelRow = memo(function ParcelRow({ row }: { row: ParcelAction }) {
+  const t = useMessages();
+  const navigation = useAppNavigation();
+  const state = stateOf(row);
+  const trackingNumber = numberOf(row);
+  const parcel = row.officeCopy ?? (row.kind === 'createShipment' ? row.payload : undefined);
+
+  return (
+    <Entry
+      title={trackingNumber ?? t.receive.numberPending}
+      amount={parcel?.codAmount ? t.money(parcel.codAmount) : undefined}
+      detail={parcel && `${parcel.recipientName}, ${parcel.city}`}
+      marks={marksOf(t, row)}
+      onPress={state === 'stuck' ? () => navigation.navigate('Pending') : undefined}
+    >
+      {state === 'unknown' && (
+        <Button
+          kind="secondary"
+          icon="plus"
+          label={t.create.title}
+          onPress={() => navigation.navigate('CreateShipment', { trackingNumber })}
+        />
+      )}
+    </Entry>
+  );
+});
+
+export const renderParcel = ({ item }: { item: ParcelAction }) => <ParcelRow row={item} />;

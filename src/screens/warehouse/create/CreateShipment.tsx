@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { Button } from '../../../components/Button';
+import { NoCameraNotice } from '../../../components/camera/NoCamera';
+import { PhotoCapture } from '../../../components/camera/PhotoCapture';
+import type { CameraTrouble } from '../../../components/camera/types';
+import { flash } from '../../../components/Flash';
+import { ConfirmLeave } from '../../../components/form/ConfirmLeave';
+import { SaveError } from '../../../components/form/SaveError';
+import { Screen } from '../../../components/layout/Screen';
+import { ScrollArea } from '../../../components/layout/ScrollArea';
+import { Notice } from '../../../components/Notice';
+import { createShipment } from '../../../store/commands/parcels';
+import { lineShowing } from '../../../utils/domain/lineShowing';
+import type { ShipmentDraft } from '../../../utils/domain/shipmentForm';
+import { useMessages } from '../../../utils/i18n';
+import { useIsInFront, type ScreenProps } from '../../shared/navigation';
+import { useKeptPhoto } from '../../shared/useKeptPhoto';
+import { useLeaveGuard } from '../../shared/useLeaveGuard';
+import { useSave } from '../../shared/useSave';
+import { LabelPhoto } from './LabelPhoto';
+import { ReadingNotice } from './ReadingNotice';
+import { ShipmentFields } from './ShipmentFields';
+import { hasFields, useLabelReading } from './useLabelReading';
+import { useShipmentForm } from './useShipmentForm';
+
+export function CreateShipment({ navigation, route: { params } }: ScreenProps<'CreateShipment'>) {
+  const t = useMessages();
+  const isInFront = useIsInFront();
+  const photo = useKeptPhoto();
+  const reading = useLabelReading(photo.uri);
+  const form = useShipmentForm(params, reading);
+  const { save, saveError } = useSave();
+  const guard = useLeaveGuard(form.isTouched, () => navigation.goBack());
+  // A new shipment starts at the camera, from which Back leaves the screen and not to the form.
+  const [camera, setCamera] = useState<'first' | 'again' | null>(params.id ? null : 'first');
+  const [trouble, setTrouble] = useState<CameraTrouble | null>(null);
+  const [focused, setFocused] = useState<keyof ShipmentDraft>('recipientName');
+  const openCamera = () => setCamera('again');
+  const closeCamera = () => setCamera(null);
+
+  async function submit() {
+    if (!form.details) return form.problems.show();
+    if (!(await save(createShipment(form.id, form.details)))) return;
+    flash('success', t.create.saved(form.details.recipientName));
+    guard.finish();
+  }
+
+  const capture = camera && (
+    <PhotoCapture
+      title={t.create.photograph}
+      hint={t.create.aim}
+      footer={<Button kind="secondary" label={t.create.byHand} onPress={closeCamera} />}
+      active={isInFront}
+      onCaptured={(uri) => photo.keep(uri).then(closeCamera)}
+      onCancel={camera === 'first' ? guard.requestLeave : closeCamera}
+      onTrouble={(reason) => {
+        setTrouble(reason);
+        if (reason) closeCamera();
+      }}
+    />
+  );
+
+  return (
+    <Screen
+      title={t.create.title}
+      onBack={guard.requestLeave}
+      overlay={guard.isAsking ? <ConfirmLeave {...guard.question} /> : capture}
+      footer={
+        <>
+          <SaveError message={saveError} />
+          <Button label={t.common.save} onPress={submit} />
+        </>
+      }
+    >
+      {photo.uri && (
+        <LabelPhoto
+          uri={photo.uri}
+          line={reading ? lineShowing(reading.lines, form.draft[focused]) : undefined}
+          onRetake={openCamera}
+        />
+      )}
+      <ScrollArea
+        top={
+          <>
+            {form.refusal && <Notice tone="danger">{t.fault[form.refusal]}</Notice>}
+            {trouble && <NoCameraNotice reason={trouble} advice={t.create.typeInstead} />}
+            {photo.uri && <ReadingNotice reading={reading} />}
+          </>
+        }
+      >
+        {!photo.uri && trouble !== 'unavailable' && (
+          <Button kind="secondary" icon="camera" label={t.create.photograph} onPress={openCamera} />
+        )}
+        <ShipmentFields form={form} isFromLabel={hasFields(reading)} onFocus={setFocused} />
+      </ScrollArea>
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
+import { useProblems } from '../../../components/form/useProblems';
+import { newSubjectId } from '../../../store/commands/enqueue';
+import { useAppStore } from '../../../store/hooks';
+import { selectRefused } from '../../../store/selectors/outbox';
+import { shipmentSubject } from '../../../utils/domain/action';
+import type { ShipmentDetails } from '../../../utils/domain/model';
+import { formatPhone } from '../../../utils/domain/phone';
+import {
+  EMPTY_DRAFT,
+  readShipmentDraft,
+  type ShipmentDraft,
+  type ShipmentProblems,
+} from '../../../utils/domain/shipmentForm';
+import { useMessages, type Messages } from '../../../utils/i18n';
+import type { Routes } from '../../shared/navigation';
+import type { LabelReading } from './useLabelReading';
+
+/** The fields that are known, as the operator would have typed them. */
+function asTyped(t: Messages, details: Partial<ShipmentDetails>): Partial<ShipmentDraft> {
+  const { recipientPhone, codAmount } = details;
+  const texts = {
+    ...details,
+    recipientPhone: recipientPhone && formatPhone(recipientPhone),
+    codAmount: codAmount === undefined ? undefined : t.amount(codAmount),
+  };
+  return Object.fromEntries(
+    Object.entries(texts).filter(([name, text]) => name in EMPTY_DRAFT && text),
+  );
+}
+
+function wordProblems(t: Messages, found: ShipmentProblems) {
+  const wordings = {
+    invalid: t.create.badPhone,
+    unknown: t.create.unknownCity,
+    tooLong: t.create.lineTooLong,
+  };
+  const word = (name: keyof typeof t.create.missing) => {
+    const problem = found[name];
+    return problem === 'required' ? t.create.missing[name] : problem && wordings[problem];
+  };
+  return {
+    recipientName: word('recipientName'),
+    recipientPhone: word('recipientPhone'),
+    address: word('address'),
+    city: word('city'),
+    codAmount: found.codAmount && t.moneyProblem[found.codAmount],
+    senderName: found.senderName && t.create.lineTooLong,
+    trackingNumber: found.trackingNumber && t.create.numberTooLong,
+  };
+}
+
+/** The draft of a new shipment, or of the refused one with this id, and what is wrong with it. */
+export function useShipmentForm(params: Routes['CreateShipment'], reading: LabelReading | null) {
+  const t = useMessages();
+  const store = useAppStore();
+  const [opened] = useState(() => {
+    const id = params.id ?? store.dispatch(newSubjectId());
+    const refused = selectRefused(store.getState(), shipmentSubject(id));
+    const entered = refused?.kind === 'createShipment' ? refused.payload : {};
+    return { id, refusal: refused?.lastError, draft: { ...EMPTY_DRAFT, ...asTyped(t, entered) } };
+  });
+  // The number that was scanned counts as typed, since the photo may show another code.
+  const [given] = useState(() => asTyped(t, { trackingNumber: params.trackingNumber }));
+  const [typed, setTyped] = useState(given);
+
+  const read = asTyped(t, { ...reading?.fields, trackingNumber: reading?.trackingNumber });
+  // What the operator typed outranks the label, also when the reading ends later.
+  const draft = { ...opened.draft, ...read, ...typed };
+  const checked = readShipmentDraft(draft);
+  const problems = useProblems(wordProblems(t, 'problems' in checked ? checked.problems : {}));
+
+  return {
+    id: opened.id,
+    refusal: opened.refusal,
+    draft,
+    problems,
+    /** Undefined while anything is wrong. */
+    details: 'details' in checked ? checked.details : undefined,
+    isTouched: !shallowEqual(draft, { ...opened.draft, ...given }),
+    change: (name: keyof ShipmentDraft, text: string) =>
+      setTyped((before) => ({ ...before, [name]: text })),
+  };
+}
+
+export type ShipmentForm = ReturnType<typeof useShipmentForm>;

@@ -1,0 +1,54 @@
+import { memo, useState } from 'react';
+import { FlatList } from 'react-native';
+import { CountTabs } from '../../../components/CountTabs';
+import { Placeholder } from '../../../components/Placeholder';
+import { useAppSelector } from '../../../store/hooks';
+import { selectRowGroups } from '../../../store/selectors/runningList';
+import { ROW_GROUPS, type RowGroup } from '../../../utils/domain/runningList';
+import { useMessages } from '../../../utils/i18n';
+import { LIST_PROPS } from '../../shared/lists';
+import { StorageNotices } from '../../shared/notices';
+import { usePullToRefresh } from '../../shared/usePullToRefresh';
+import { renderParcel } from '../ParcelRow';
+import { CameraNotice } from '../scanner/CameraNotice';
+import type { Scanning } from '../scanner/useScanner';
+
+export const RunningList = memo(function RunningList({ trouble }: Pick<Scanning, 'trouble'>) {
+  const t = useMessages();
+  const groups = useAppSelector(selectRowGroups);
+  const refreshControl = usePullToRefresh();
+  const [shown, setShown] = useState<RowGroup>('all');
+
+  return (
+    <FlatList
+      {...LIST_PROPS}
+      data={groups[shown]}
+      renderItem={renderParcel}
+      refreshControl={refreshControl}
+      ListHeaderComponent={
+        <>
+          <CountTabs
+            label={t.receive.list}
+            tabs={ROW_GROUPS.map((name) => ({
+              name,
+              label: t.receive.counts[name],
+              count: groups[name].length,
+              isAlarming: name === 'flagged',
+            }))}
+            value={shown}
+            onChange={setShown}
+          />
+          <StorageNotices />
+          <CameraNotice trouble={trouble} />
+        </>
+      }
+      ListEmptyComponent={
+        groups.all.length === 0 ? (
+          <Placeholder title={t.receive.emptyTitle} body={t.receive.emptyBody} />
+        ) : (
+          <Placeholder title={t.receive.noneOfThese} />
+        )
+      }
+    />
+  );
+});

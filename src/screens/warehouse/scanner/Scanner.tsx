@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Viewfinder } from '../../../components/camera/Viewfinder';
+import { useKeyboardShown } from '../../../components/layout/useKeyboardShown';
+import { color } from '../../../components/theme';
+import { useIsInFront } from '../../shared/navigation';
+import type { Scanning } from './useScanner';
+import { VerdictBar } from './VerdictBar';
+
+/** What the bars, the counts and the number field take. The camera shares the rest with the list. */
+const FIXED_HEIGHT = 340;
+
+interface Props {
+  scanning: Scanning;
+  /** A sheet is open, so nothing may be counted behind it. */
+  isPaused: boolean;
+  /** What to do about the verdict. */
+  children?: ReactNode;
+}
+
+/** The camera and its verdict. It never scrolls away, since Android detaches what does. */
+export function Scanner({ scanning, isPaused, children }: Props) {
+  const { verdict, trouble, onCodes, onTrouble } = scanning;
+  const isInFront = useIsInFront();
+  const isTyping = useKeyboardShown();
+  const height = Math.max(96, (useWindowDimensions().height - FIXED_HEIGHT) * 0.45);
+  const isShown = !trouble && !isTyping;
+
+  return (
+    <>
+      <View style={isShown ? { height } : styles.hidden}>
+        <Viewfinder
+          active={isShown && isInFront && !isPaused}
+          onCodes={onCodes}
+          onTrouble={onTrouble}
+        >
+          <View style={styles.centreLine} />
+        </Viewfinder>
+      </View>
+      {(isShown || verdict) && <VerdictBar verdict={verdict}>{children}</VerdictBar>}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+  centreLine: {
+    position: 'absolute',
+    top: '50%',
+    left: '22%',
+    right: '22%',
+    height: 3,
+    backgroundColor: color.signal,
+  },
+});

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { color, space } from '../../../components/theme';
+import { useMessages } from '../../../utils/i18n';
+import type { Verdict } from './useScanner';
+
+/** Solid colours, to be told apart from the corner of an eye. */
+const LOOKS = {
+  waiting: { icon: 'barcode-scan', ink: 'onBrand', ground: 'ink' },
+  accepted: { icon: 'check-circle', ink: 'onBrand', ground: 'success' },
+  repeated: { icon: 'repeat', ink: 'ink', ground: 'signal' },
+  alarm: { icon: 'alert', ink: 'onBrand', ground: 'danger' },
+} as const;
+
+interface Props {
+  verdict: Verdict | null;
+  children?: ReactNode;
+}
+
+export function VerdictBar({ verdict, children }: Props) {
+  const t = useMessages();
+  const { icon, ink, ground } = LOOKS[verdict?.kind ?? 'waiting'];
+  const title = verdict?.title ?? t.camera.aim;
+  return (
+    <View style={[styles.bar, { backgroundColor: color[ground] }]}>
+      <Icon name={icon} size={28} color={ink} />
+      <View
+        accessible
+        role="status"
+        aria-label={verdict ? `${title}, ${verdict.number}` : title}
+        style={styles.words}
+      >
+        <Text variant={verdict ? 'button' : 'bar'} color={ink}>
+          {title}
+        </Text>
+        {verdict && (
+          <Text variant="bar" color={ink} numberOfLines={1}>
+            {verdict.number}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 60,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+  },
+  words: { flex: 1 },
+});
