@@ -1,0 +1,132 @@
+import { inRows, leastBy, median, slice } from './geometry.ts';
+import { endsAsFirm, isPerson } from './names.ts';
+import { endsWithHouseNumber, toParts } from './parts.ts';
+import type { Segment } from './segments.ts';
+import { isContactTopic } from './vocabulary.ts';
+
+const TALLEST_BLOCK_IN_ROWS = 8;
+const TABLE_CELL =
+  /(?:€|EUR) ?\d[\d.,]*|\d[\d.,/-]*(?: ?(?:€|(?:eur|kg|g|kom|rsd|din|km|usd)\b))?(?= |$)|\S+/gi;
+
+/** How much the text looks like one whole line of an address. */
+function wholeness(text: string): number {
+  const [part, ...others] = toParts(text).filter(({ kind }) => kind !== 'postcode');
+  if (!part) return -1;
+  if (others.length > 0)
+    return part.kind === 'street' && others.length === 1 && others[0]?.value && text.includes(',')
+      ? 2.5
+      : -1;
+  if (part.kind === 'phone') return part.value && part.text === text ? 3 : -1;
+  if (part.kind === 'place')
+    return part.value ? (/^\d/.test(text) ? 3.2 : 3) - Number(/\d{5}.*\d{5}/.test(text)) * 4 : 0;
+  const penalty = Number(/^(?:\p{Ll}+|BB|BR\.?|STAN|\d+) |^d\.?o\.?o/u.test(text)) * 1.5;
+  if (part.kind === 'street') {
+    const runsOn = /(?:\d[a-z]?|bb) (?!stan|sprat|ulaz)(?:\p{L}{2}|\d)/iu.test(text);
+    return (endsWithHouseNumber(text) && /\p{L}{3}/u.test(text) && !runsOn ? 2.5 : 0) - penalty;
+  }
+  const count = text.split(' ').length;
+  if (endsAsFirm(text) && count > 1) return 2.5 - penalty;
+  return (isPerson(text) && count === 2 ? 2 : count === 1 ? 0.5 : 1.2) - penalty;
+}
+
+/** The cut that leaves two whole lines; the length expected of the right one settles a tie. */
+function halves(text: string, expectedLength: number): [string, string] | undefined {
+  const cuts = [...text.matchAll(/ /g)].map(({ index }) => {
+    const pair: [string, string] = [text.slice(0, index), text.slice(index + 1)];
+    const misfit = Math.min(1.5, 0.15 * Math.abs(pair[1].length - expectedLength));
+    return { pair, misfit, merit: wholeness(pair[0]) + wholeness(pair[1]) };
+  });
+  const best = leastBy(cuts, ({ merit, misfit }) => misfit - merit);
+  return best && best.merit > wholeness(text) ? best.pair : undefined;
+}
+
+/** Parts a row that the engine read across two parties' columns. */
+function splitRow(row: Segment[], start: number, boundary: number, letterWidth: number): Segment[] {
+  const [first, last] = [row[0], row.at(-1)];
+  if (!first || !last) return row;
+  const toLeft = (segment: Segment) => ({
+    ...segment,
+    right: Math.min(segment.right, boundary - segment.height),
+  });
+  const toRight = (segment: Segment) => ({
+    ...segment,
+    left: boundary,
+    right: Math.max(segment.right, boundary + segment.height),
+    line: { ...segment.line },
+  });
+  const spans = last.line.left < (start + boundary) / 2 && last.right > boundary + letterWidth;
+  if (!spans) return row;
+  if (first !== last && first.line === last.line)
+    return [...row.slice(0, -1).map(toLeft), toRight(last)];
+
+  const pair =
+    !last.caption || isContactTopic(last.topic)
+      ? halves(last.text, (last.right - boundary) / letterWidth)
+      : undefined;
+  if (!pair) return row;
+  return [
+    ...row.slice(0, -1),
+    toLeft({ ...last, text: pair[0] }),
+    toRight({ ...last, text: pair[1], caption: '', topic: undefined, party: undefined }),
+  ];
+}
+
+/** Parts a row of figures under a row of captions, if there is exactly one for each. */
+function splitFigures(row: Segment[], header: Segment[]): Segment[] {
+  const [only] = row;
+  const isHeader =
+    header.length > 1 &&
+    header.every(({ text }) => !text) &&
+    header.some(({ topic }) => topic && !isContactTopic(topic));
+  if (!isHeader || !only || row.length > 1 || only.caption) return row;
+  const phone = toParts(only.text).find(({ kind, value }) => kind === 'phone' && value)?.text ?? '';
+  // Masked, a phone stays in one piece, and so does a run of words.
+  const masked = only.text
+    .replace(phone, '#'.repeat(phone.length))
+    .replace(/(\p{L}{4}) (?=\p{L}{4})/gu, '$1_');
+  const cells = [...masked.matchAll(TABLE_CELL)];
+  if (cells.length !== header.length) return row;
+  return cells.map(({ 0: { length }, index }) => ({
+    ...only,
+    ...slice(only, index, index + length),
+    line: { ...only.line },
+    text: only.text.slice(index, index + length),
+  }));
+}
+
+/** Some engines return side-by-side columns as one line. Returns the rows with those parted again. */
+export function separateColumns(segments: Segment[]): Segment[][] {
+  const widthPerHeight = median(
+    segments.map(({ line }) => (line.right - line.left) / line.text.length / line.height),
+  );
+  const rows = inRows(segments);
+  let columns:
+    { start: number; boundary: number; letterWidth: number; lastRow: number } | undefined;
+
+  return rows.map((row, index) => {
+    const [first, second] = row.filter(({ party }) => party);
+    if (first && second && first.party !== second.party) {
+      const letterWidth =
+        Math.min(widthPerHeight, 0.55) * median(segments.map(({ height }) => height));
+      const length = second.caption.length * 1.15 + second.text.length;
+      const boundary =
+        first.line === second.line
+          ? Math.max(second.left, second.right - length * letterWidth)
+          : second.left;
+      columns = {
+        start: first.left,
+        boundary,
+        letterWidth,
+        lastRow: index + TALLEST_BLOCK_IN_ROWS,
+      };
+      return row.map((segment) => {
+        if (segment === second) return { ...second, left: boundary };
+        return segment === first ? { ...first, right: Math.min(first.right, boundary) } : segment;
+      });
+    }
+    if (first && !first.topic) columns = undefined;
+    const parted = splitFigures(row, rows[index - 1] ?? []);
+    if (parted !== row || !columns || index > columns.lastRow) return parted;
+    return splitRow(row, columns.start, columns.boundary, columns.letterWidth);
+  });
+}

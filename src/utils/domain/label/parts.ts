@@ -1,0 +1,137 @@
+import { normalisePhone } from '../phone.ts';
+import { findPlace, PLACES } from '../places.ts';
+import { fold } from '../script.ts';
+import { endsAsFirm, isPerson, isWording } from './names.ts';
+import { isWithin, keyOf } from './repair.ts';
+
+export interface Part {
+  kind: 'words' | 'street' | 'place' | 'postcode' | 'phone';
+  text: string;
+  /** A phone as E.164 or a place's own name. Missing where the text is one but cannot be read. */
+  value?: string;
+}
+
+const SEPARATOR = /[;·•]|,(?!\d\d\b(?!\.))| [-–—:*«»=/] /;
+const DATE = /\b\d\d?[./]\d\d?[./] ?20\d\d\.?/g;
+const QUANTITY = /\d[.,]\d\d\b|\d ?(?:€|eur\b|kg\b|kom\b)|€/i;
+const COUNTRY = /(?:^| )\(?(?:crna gora|montenegro|mne|srbija|serbia)\)?$|^(?:me|cg)$/i;
+const POSTCODE = /(?:^| )(?:ME-?)?(\d{5}|8\d \d{3})(?= |$)/;
+const STREET_WORD =
+  /^(?:ul|ulica|bul|bulevar|trg|obala|naselje|setaliste|blok|lamela|zgrada|ulaz|stan|sprat|br|kvart|selo)\b|\b(?:put|ulica|bb|b b|sprat|kvart|brigade|street)\b/;
+const HOUSE_NUMBER = /(?:^|[ .])(?:\d{1,4} ?[a-z]?(?:[/-]\w{1,4})*|b\.? ?b\.?)$/i;
+const LONGEST_PLACE_IN_WORDS = 5;
+
+export const endsWithHouseNumber = (text: string) => HOUSE_NUMBER.test(text);
+
+export const hasStreetWord = (text: string) => STREET_WORD.test(fold(text));
+
+/** Without a caption, only a leading 0 or country code tells a phone from a reference. */
+function findPhone(text: string, isExpected: boolean) {
+  const starts = isExpected
+    ? /(^|[^\p{L}\d])(?=\(?[+\d])/gu
+    : /(^|[^\p{L}\d#/-])(?=\(?(?:\+|0|382))/gu;
+  for (const { 0: before, index } of text.matchAll(starts)) {
+    const start = index + before.length;
+    const run = /^\(?\+?[\d ()./-]{8,24}/.exec(text.slice(start))?.[0] ?? '';
+    for (const group of [...run.matchAll(/\d+/g)].reverse()) {
+      const end = start + group.index + group[0].length;
+      const digits = text.slice(start, end).replace(/\D/g, '');
+      const isCutShort = /^(?:\d|\p{L}|[-.]\d)/u.test(text.slice(end));
+      const value = digits.length >= 8 && !isCutShort && normalisePhone(text.slice(start, end));
+      if (value && digits.endsWith(value.slice(-6))) return { start, end, value };
+    }
+  }
+  return undefined;
+}
+
+/** A long name survives one slip; the place's own postcode vouches for a short one, or for two. */
+function findDamagedPlace(text: string, postcode?: string): string | undefined {
+  const key = keyOf(text);
+  const matches = PLACES.filter((place) => {
+    const slips =
+      Number(key.length >= 7) + Number(postcode !== undefined && place.postcode === postcode);
+    return isWithin(slips, key, keyOf(place.name));
+  });
+  // Petrović is one slip from Petrovac, and Radović from Radovići.
+  const isSurname = postcode === undefined && /i[cć]$/i.test(text) && key !== keyOf('Nikšić');
+  return matches.length === 1 && !isSurname ? matches[0]?.name : undefined;
+}
+
+function plainPart(text: string): Part[] {
+  if (/^(?:\d{1,3}[a-z]?(?:\/\w+)?|b\.?b\.?)$/i.test(text)) return [{ kind: 'street', text }];
+  if (QUANTITY.test(text) || /\d{5}/.test(text) || !(isWording(text) || /^br\b/i.test(text)))
+    return [];
+  const isStreet =
+    hasStreetWord(text) || endsWithHouseNumber(text) || /^\d+\. ?\p{L}|\p{L} \d+\b/u.test(text);
+  if (!isStreet || endsAsFirm(text)) return [{ kind: 'words', text }];
+
+  const [, name = '', street = ''] = /^(\S+ \S+) (.*\p{L}{3}.* \S+)$/u.exec(text) ?? [];
+  return isPerson(name) && !hasStreetWord(name) && !/^(?:br|put|ulica)\b/.test(street)
+    ? [
+        { kind: 'words', text: name },
+        { kind: 'street', text: street },
+      ]
+    : [{ kind: 'street', text }];
+}
+
+/** A place ends a longer text only after a house number or a person: "Hotel Budva" is a name. */
+function withoutPostcode(text: string): Part[] {
+  const words = text.split(' ');
+  for (let at = Math.max(0, words.length - LONGEST_PLACE_IN_WORDS); at < words.length; at++) {
+    const [before, tail] = [words.slice(0, at).join(' '), words.slice(at).join(' ')];
+    if (at > 0 && !endsWithHouseNumber(before) && !endsAsFirm(before) && !isPerson(before))
+      continue;
+    const value = findPlace(tail) ?? findDamagedPlace(tail);
+    if (value) return [...plainPart(before), { kind: 'place', text: tail, value }];
+  }
+  return plainPart(text);
+}
+
+function chunkParts(chunk: string): Part[] {
+  const text = chunk
+    .replace(/^[\s.:)/-]+|[\s:(/-]+$/g, '')
+    .replace(COUNTRY, '')
+    .replace(/^[gB](?=\d{4} )/, '8');
+  const match = POSTCODE.exec(text);
+  if (!match) return text ? withoutPostcode(text) : [];
+
+  const postcode = match[1]?.replace(' ', '');
+  const before = text.slice(0, match.index);
+  const after = text.slice(match.index + match[0].length).replace(/^[ -]+/, '');
+  const placeIn = (name: string): Part => ({
+    kind: 'place',
+    text: name,
+    value: findPlace(name) ?? findDamagedPlace(name, postcode),
+  });
+  const head =
+    placeIn(before).value && !placeIn(after).value ? [placeIn(before)] : withoutPostcode(before);
+  if (!after || head.at(-1)?.kind === 'place')
+    return [...head, { kind: 'postcode', text: match[0] }, ...withoutPostcode(after)];
+
+  const words = after.split(' ');
+  for (let count = Math.min(words.length, LONGEST_PLACE_IN_WORDS); count > 0; count--) {
+    const place = placeIn(words.slice(0, count).join(' '));
+    const rest = withoutPostcode(words.slice(count).join(' '));
+    if (place.value && rest[0]?.kind !== 'words') return [...head, place, ...rest];
+  }
+  return [...head, placeIn(after)];
+}
+
+/** Sorts a line's text into the kinds of thing that an address holds, dropping the rest. */
+export function toParts(line: string, expectsPhone = false): Part[] {
+  const text = line.replace(DATE, ',');
+  const phone = findPhone(text, expectsPhone);
+  if (phone) {
+    const { start, end, value } = phone;
+    return [
+      ...toParts(text.slice(0, start)),
+      { kind: 'phone', text: text.slice(start, end), value },
+      ...toParts(text.slice(end)),
+    ];
+  }
+  if (expectsPhone || /^(?:\+|0\d\d[ /-])[\d /-]{5,}$/.test(text)) return [{ kind: 'phone', text }];
+  return text
+    .replace(/, ?(?=d\.?o\.?o)/i, ' ')
+    .split(SEPARATOR)
+    .flatMap(chunkParts);
+}

@@ -1,0 +1,73 @@
+import { fold, toLowerLatin } from '../script.ts';
+
+const CYRILLIC_WORD = /[\u0400-\u045f]+/g;
+/** What the edge of the paper, a rule or a QR code leaves at the ends of a line. */
+const LEADING_SPECKS = /^(?:[^\p{L}\d\s+€(]+(?:\s+|(?=\p{L}))|[a-zIO]\s+(?=\p{Lu}))+/u;
+const TRAILING_SPECKS = /(?:\s+(?:[^\p{L}\d\s€$£:/–—-]+|\S*[[\]=]\S*))+$/u;
+/** Digits with the letters that pass for them, standing apart from other letters. */
+const NUMBER = /(^|[^\p{L}\d])([\dOoIl][\dOoIl.,/-]*)(?=$|[^\p{L}\d]|EUR|[a-c]\b)/gu;
+
+function transliterate(word: string): string {
+  const latin = toLowerLatin(word);
+  if (word === word.toUpperCase()) return latin.toUpperCase();
+  return word === word.toLowerCase() ? latin : latin.charAt(0).toUpperCase() + latin.slice(1);
+}
+
+const asDigits = (text: string) => text.replace(/o/gi, '0').replace(/[Il]/g, '1');
+
+function asLetters(word: string): string {
+  if (!/^[01]?\p{L}+(?:[01]\p{L}+)*[01]?$/u.test(word) || word.replace(/\d/g, '').length < 3)
+    return word;
+  if (/^\d?b+$|^stan\d$/i.test(word)) return word;
+  const isCapitals = word === word.toUpperCase();
+  return word.replace(/[01]/g, (digit, index: number) => {
+    const isCapital = isCapitals || index === 0;
+    if (digit === '0') return isCapital ? 'O' : 'o';
+    return isCapital ? 'I' : /^[cć]$/.test(word.slice(index + 1)) ? 'i' : 'l';
+  });
+}
+
+/** Undoes the usual slips of text recognition: O for 0, l for 1 or I, and the reverse. */
+export const repair = (text: string): string =>
+  text
+    .normalize('NFC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\t/g, '   ')
+    .replace(/\s/g, ' ')
+    .trim()
+    .replace(CYRILLIC_WORD, transliterate)
+    .replace(/Ð/g, 'Đ')
+    .replace(LEADING_SPECKS, '')
+    .replace(TRAILING_SPECKS, '')
+    .replace(/\b(d)[.,] ?[o0]{1,2}[.,] ?[o0]{1,2}\b/gi, (_, d: string) =>
+      d === 'd' ? 'd.o.o' : 'D.O.O',
+    )
+    .replace(NUMBER, (all, before: string, number: string) =>
+      /\d/.test(number) ? before + asDigits(number) : all,
+    )
+    .replace(/(\d) ([OIl]{3})(?!\p{L})/gu, (all, digit: string, group: string) =>
+      group === 'III' ? all : `${digit} ${asDigits(group)}`,
+    )
+    .replace(/[\p{L}\d]+/gu, asLetters)
+    .replace(/(^|[ :-])l(?=[bdgklmrsvz]\p{Ll})/gu, '$1I');
+
+/** One spelling for the letters that text recognition confuses. */
+export const keyOf = (text: string): string =>
+  fold(text).replace(/ /g, '').replace(/[l1]/g, 'i').replace(/0/g, 'o').replace(/rn/g, 'm');
+
+/** Whether at most this many letters were changed, lost or added. */
+export function isWithin(slips: number, a: string, b: string): boolean {
+  if (a === b) return true;
+  if (slips === 0 || Math.abs(a.length - b.length) > slips) return false;
+  const [restOfA, restOfB] = [a.slice(1), b.slice(1)];
+  if (a[0] === b[0]) return isWithin(slips, restOfA, restOfB);
+  return (
+    isWithin(slips - 1, restOfA, restOfB) ||
+    isWithin(slips - 1, restOfA, b) ||
+    isWithin(slips - 1, a, restOfB)
+  );
+}
+
+/** A Latin engine returns Петровић as "[lerpoBuh": capitals inside words, and -uh for -ић. */
+export const looksGarbled = (text: string): boolean =>
+  /\p{Ll}\p{Lu}|\p{Lu}{2}\p{Ll}|[[\]]|\p{L}{3}u[hk]\b|[OE]B[UMNW][HKR]\b/u.test(text);
