@@ -25,10 +25,10 @@ export class App {
   private store: Store = makeStore(this.phone.device());
   private stopListening?: () => void;
 
-  static async signedIn() {
+  static async signedIn(name = 'courier') {
     const app = new App();
     await app.relaunch();
-    await app.signIn('courier');
+    await app.signIn(name);
     return app;
   }
 

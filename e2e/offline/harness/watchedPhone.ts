@@ -21,10 +21,16 @@ export class WatchedPhone extends FakePhone {
   override clock = new VirtualClock();
   attempts: Attempt[] = [];
   bytesWritten = 0;
+  /** Deleting fails on reaching such a key, with the keys before it gone. */
+  undeletable?: RegExp;
 
   private stalls = new Map<string, { leg: Leg; released: Promise<void> }>();
   private inFlight = new Set<Promise<unknown>>();
   private run = 0;
+
+  get largestValue() {
+    return Math.max(...[...this.storage.values()].map((text) => Buffer.byteLength(text)));
+  }
 
   /** The next request on this route hangs, until it times out or the returned function is called. */
   stall(route: string, leg: Leg = 'request') {
@@ -63,6 +69,11 @@ export class WatchedPhone extends FakePhone {
         setMany: (entries) => {
           this.bytesWritten += Buffer.byteLength(Object.entries(entries).flat().join(''));
           return device.storage.setMany(entries);
+        },
+        removeMany: async (keys) => {
+          const stop = keys.findIndex((key) => this.undeletable?.test(key));
+          await device.storage.removeMany(stop < 0 ? keys : keys.slice(0, stop));
+          if (stop >= 0) throw new Error('disk I/O error');
         },
       },
     };

@@ -1,11 +1,11 @@
-import { subjectOf, type Action, type Intent } from '../../utils/domain/action';
+import { isOverruled, keepsPlace, type Action, type Intent } from '../../utils/domain/action';
 import type { Day } from '../../utils/domain/day';
 import type { User } from '../../utils/domain/model';
 import { isoTime } from '../../utils/domain/time';
 import type { State, Thunk } from '../makeStore';
 import { ownerOf } from '../persist/keys';
 import { selectDay } from '../selectors/day';
-import { selectQueue, selectRefused } from '../selectors/outbox';
+import { selectActions, selectRefused } from '../selectors/outbox';
 import { selectOwner, selectUser } from '../selectors/session';
 import { commit } from './write';
 
@@ -84,14 +84,13 @@ const store = (subject: string, decide: Decide) =>
     const action: Action = {
       ...intent,
       id,
-      seq: correcting?.seq ?? state.outbox.lastSeq + 1,
+      seq: correcting && keepsPlace(correcting) ? correcting.seq : state.outbox.lastSeq + 1,
       createdAt: isoTime(now),
       state: 'waiting',
       attempts: 0,
     };
-    // Changes held behind a corrected action were never sent, and would undo the correction.
-    const superseded = selectQueue(state)
-      .filter((held) => held.seq > action.seq && subjectOf(held) === subject)
-      .map((held): Action => ({ ...held, state: 'discarded' }));
+    const superseded = selectActions(state)
+      .filter((other) => correcting && isOverruled(other, correcting, action))
+      .map((other): Action => ({ ...other, state: 'discarded' }));
     return (await dispatch(commit(owner, [action, ...superseded]))) ? 'saved' : 'storage';
   });

@@ -40,8 +40,10 @@ export const removeScan = (batchId: string, trackingNumber: string) =>
     const all = selectScans(getState(), batchId);
     const scans = all.filter((scan) => scan.trackingNumber === trackingNumber);
     if (scans.length === 0) return 'ignored';
-    const begun = all.length === 1 ? [batch] : [];
-    return (await dispatch(forgetIntake(owner, { begun, scans }))) ? 'saved' : 'storage';
+    if (!(await dispatch(forgetIntake(owner, { begun: [], scans })))) return 'storage';
+    // Deleted on its own, since the scan is gone from the disk even if this fails.
+    if (all.length === 1) await dispatch(forgetIntake(owner, { begun: [batch], scans: [] }));
+    return 'saved';
   });
 
 /** Also corrects a refused closing. The scans stay on the phone until the platform has them. */

@@ -133,3 +133,15 @@ export function subjectsHeldBy(intent: Intent): string[] {
   const created = intent.kind === 'createShipment' && intent.payload.trackingNumber;
   return created ? [subjectOf(intent), scanSubject(created)] : [subjectOf(intent)];
 }
+
+/** A scan goes to the end instead, or it could overtake a creation of its number made since. */
+export const keepsPlace = (refused: Action) => refused.kind !== 'receive';
+
+/** Whether correcting `refused` makes the other action void. */
+export function isOverruled(other: Action, refused: Action, correction: Action): boolean {
+  if (other.seq < refused.seq || other.seq === correction.seq) return false;
+  // Changes held behind a corrected action were never sent, and would undo the correction.
+  if (subjectOf(other) === subjectOf(correction)) return isQueued(other);
+  // The row would go on saying that the newly created number is unknown.
+  return isRejectedScan(other) && subjectsHeldBy(correction).includes(subjectOf(other));
+}
