@@ -1,11 +1,22 @@
 import { playCouriers } from './couriers';
 import type { Result } from './play';
+import { playOperators } from './warehouse/operators';
 
 export interface Run extends Result {
   seed: number;
 }
 
-/** Plays one seed, with every step checked. */
+/** Plays one seed, on the road and then in the warehouse, with every step checked. */
 export async function simulate(seed: number): Promise<Run> {
-  return { seed, ...(await playCouriers(seed)) };
+  const road = await playCouriers(seed);
+  if (road.failure !== undefined) return { seed, ...road };
+  const warehouse = await playOperators(seed);
+  return {
+    seed,
+    actions: road.actions + warehouse.actions,
+    kills: road.kills + warehouse.kills,
+    // Each run has a world of its own, so the first says nothing about a failure in the second.
+    trace: warehouse.failure === undefined ? [...road.trace, ...warehouse.trace] : warehouse.trace,
+    failure: warehouse.failure,
+  };
 }

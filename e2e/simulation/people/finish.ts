@@ -4,13 +4,12 @@ import { describe, isGivenUp } from '../ledger/entry';
 import type { Ledger } from '../ledger/ledger';
 import { insist } from '../ledger/violation';
 import { MINUTE, SECOND } from '../world/world';
+import { letQueueDrain } from './drain';
 import { openDay, reviewAndSettle } from './forms';
 import { withApp, type Hands, type Stage } from './hands';
 import { attend } from './work';
 
 const PATIENCE = 20 * MINUTE;
-/** The longest that an upload may hang, the longest pause, and time to send a long queue. */
-const DRAIN_TIME = 5 * MINUTE;
 
 /** Once faults stop, every courier can hand in all that they hold. */
 export async function finish(stage: Stage) {
@@ -61,18 +60,4 @@ async function stepTowardsClose(hands: Hands, ledger: Ledger): Promise<boolean> 
   else if (ledger.cashHeld().size > 0) await openDay(hands);
   else return true;
   return false;
-}
-
-/** It takes no tap, whatever NetInfo last said. */
-async function letQueueDrain(hands: Hands) {
-  const { world } = hands.stage;
-  const deadline = world.now + DRAIN_TIME;
-  for (;;) {
-    const { queue, needsSignIn } = hands.screen;
-    const [first] = queue;
-    const opening = queue.find(({ kind }) => kind === 'openDay');
-    if (!first || needsSignIn || [first, opening ?? first].some(needsCorrection)) return;
-    insist(world.now < deadline, () => `${first.kind} ${first.id} is not sent without a tap`);
-    await hands.wait(2 * SECOND);
-  }
 }

@@ -53,7 +53,7 @@ export class Gestures<Stage extends Post> {
     return true;
   }
 
-  private get session() {
+  get session() {
     return readSession(this.app.store.getState());
   }
 

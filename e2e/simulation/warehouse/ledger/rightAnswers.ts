@@ -1,0 +1,43 @@
+import type { SaveResult } from '../../../../src/store/commands/enqueue';
+import { MINUTE } from '../../world/world';
+import type { Deed, Order } from './entry';
+import type { Ledger } from './ledger';
+
+const REPEAT_WINDOW = 10 * MINUTE;
+
+/** What the app may answer if it decides on this deed now, and its disk works. */
+export function rightAnswers(ledger: Ledger, deed: Deed, time: number): SaveResult[] {
+  if (deed.kind === 'scan') return answersToScan(ledger, deed, time);
+  if (deed.kind === 'creation') return answersToCreation(ledger, deed);
+
+  const { batchId } = deed;
+  if (!ledger.batchesShown.includes(batchId) || ledger.isLocked(batchId)) return ['batchClosed'];
+  if (deed.kind === 'closing') return ['saved'];
+  const isCounted = ledger.counted(batchId).has(deed.number);
+  if (deed.kind === 'count') return [isCounted ? 'alreadyScanned' : 'saved'];
+  return [isCounted ? 'saved' : 'ignored'];
+}
+
+function answersToScan(ledger: Ledger, scan: Order & { kind: 'scan' }, time: number): SaveResult[] {
+  const row = ledger.rows().get(scan.number);
+  if (row?.kind !== 'scan' || row.standing === 'rejected' || ledger.refusedOn(scan)) {
+    return ['saved'];
+  }
+  return row.times.map((then) =>
+    Math.abs(time - then) < REPEAT_WINDOW ? 'alreadyScanned' : 'saved',
+  );
+}
+
+function answersToCreation(
+  ledger: Ledger,
+  { number, shipmentId }: Order & { kind: 'creation' },
+): SaveResult[] {
+  const row = ledger.rows().get(number ?? '');
+  if (!row) return ['saved'];
+  if (row.kind === 'creation') return [row.shipmentId === shipmentId ? 'saved' : 'numberTaken'];
+  if (row.standing === 'acknowledged') return ['numberTaken'];
+  // After lost replies, the phone may have heard a 404 although the platform also said 409.
+  return row.standing === 'rejected' && row.refusals.has(409)
+    ? ['numberTaken', 'saved']
+    : ['saved'];
+}

@@ -1,0 +1,58 @@
+import { demoPlatform } from '../../../server/demo/companies';
+import { play, type Result } from '../play';
+import { Disk } from '../world/disk';
+import { Faults } from '../world/faults';
+import { Network } from '../world/network';
+import { Phone } from '../world/phone';
+import { World } from '../world/world';
+import { Ledger } from './ledger/ledger';
+import { ScreenAudit } from './ledger/screenAudit';
+import { Stock } from './ledger/stock';
+import { WireAudit } from './ledger/wireAudit';
+import { checkPlatform, finish } from './people/finish';
+import type { Station } from './people/hands';
+import { staffOffice } from './people/office';
+import { work } from './people/work';
+
+const OPERATORS = ['operator', 'operator2'] as const;
+/** Who signs in on each phone. Now and then a courier borrows one. */
+const ONE_PHONE: Station['users'][] = [[...OPERATORS, ...OPERATORS, 'courier']];
+const TWO_PHONES: Station['users'][] = OPERATORS.map((operator) => [operator]);
+
+/** Beyond any seed of the command line, so that both runs of a seed meet different faults. */
+const SEED_OFFSET = 2 ** 31;
+
+/** Two operators work on the same parcels and batches under faults, and then in calm. */
+export async function playOperators(seed: number): Promise<Result> {
+  const world = new World(seed + SEED_OFFSET);
+  const faults = new Faults(world);
+  const platform = demoPlatform({ now: () => world.now, newId: world.newId }, { routeSize: 1 });
+  const stock = new Stock(platform);
+  const ledgers = OPERATORS.map((operator) => new Ledger(operator));
+  const network = new Network(world, faults, platform, new WireAudit(ledgers, stock));
+  staffOffice(world, faults, platform, stock);
+
+  const crews = world.random.chance(0.5) ? ONE_PHONE : TWO_PHONES;
+  const stations = crews.map((users): Station => {
+    const disk = new Disk(world, faults);
+    const phone = new Phone(world, faults, disk, network);
+    const own = ledgers.filter(({ operator }) => users.includes(operator));
+    const audit = new ScreenAudit(world, phone, own, stock);
+    return { world, faults, phone, users, disk, audit, stock, ledgers: own };
+  });
+
+  async function story() {
+    const moves = Math.ceil(world.random.between(20, 50) / stations.length);
+    await Promise.all(stations.map((station) => work(station, moves)));
+    faults.stop();
+    await Promise.all(stations.map(finish));
+    checkPlatform(ledgers, stock);
+  }
+  const failure = await play(world, story, () => stations.forEach(({ audit }) => audit.check()));
+  return {
+    actions: ledgers.flatMap(({ entries }) => entries).length,
+    kills: stations.reduce((kills, { phone }) => kills + phone.kills, 0),
+    trace: world.trace,
+    failure,
+  };
+}

@@ -1,0 +1,74 @@
+import { syncNow } from '../../../../src/store/commands/pending';
+import { needsCorrection } from '../../../../src/utils/domain/action';
+import { insist } from '../../ledger/violation';
+import { letQueueDrain } from '../../people/drain';
+import { MINUTE, SECOND } from '../../world/world';
+import { describe } from '../ledger/entry';
+import type { Ledger } from '../ledger/ledger';
+import type { Stock } from '../ledger/stock';
+import { withApp, type Hands, type Station } from './hands';
+import { attend, clear, close, handOver } from './tasks';
+
+const PATIENCE = 20 * MINUTE;
+
+/** Once faults stop, every operator can hand in all that they hold. */
+export async function finish(station: Station) {
+  const { world, ledgers, phone } = station;
+  // Whoever holds the phone goes first, so that nothing is put right by a fresh sign-in.
+  const holder = phone.app?.store.getState().session.account?.user.id;
+  const isHolder = ({ operator }: Ledger) => Number(operator === holder);
+  for (const ledger of [...ledgers].sort((a, b) => isHolder(b) - isHolder(a))) {
+    const deadline = world.now + PATIENCE;
+    let done = false;
+    while (!done) {
+      insist(world.now < deadline, () => `${ledger.operator} cannot finish, though faults stopped`);
+      await withApp(station, async (hands) => (done = await stepTowardsEnd(hands, ledger)));
+      await world.sleep(SECOND);
+    }
+  }
+}
+
+async function stepTowardsEnd(hands: Hands, ledger: Ledger): Promise<boolean> {
+  if (!(await hands.reachHome(ledger.operator))) return false;
+  if (hands.session.user !== ledger.operator) {
+    await handOver(hands);
+    return false;
+  }
+  await letQueueDrain(hands);
+
+  const { queue, batches, clearable, needsSignIn } = hands.screen;
+  if (needsSignIn) return false;
+  const refused = queue.find(needsCorrection);
+  const begun = batches.find((batch) => batch.scanned.length > 0 || batch.isClosedElsewhere);
+  if (refused) await attend(hands, refused);
+  else if (begun) await close(hands, begun.id);
+  else if (clearable.length > 0) await clear(hands);
+  else return isDiskTidy(hands, ledger);
+  return false;
+}
+
+/** A refresh sweeps up what a fault kept from being deleted. */
+async function isDiskTidy(hands: Hands, { operator, sentBatches }: Ledger) {
+  const isLeftOver = ([key, text]: [string, string]) =>
+    key.includes(`.${operator}/`) &&
+    !key.startsWith('unreadable/') &&
+    [...sentBatches].some((batchId) => (key + text).includes(batchId));
+  const [key] = [...hands.stage.disk.values].find(isLeftOver) ?? [];
+  if (!key) return true;
+  hands.note(`refreshes, with ${key} left on disk`);
+  hands.tap(syncNow());
+  await hands.wait(5 * SECOND);
+  return false;
+}
+
+export function checkPlatform(ledgers: readonly Ledger[], stock: Stock) {
+  stock.check();
+  for (const ledger of ledgers) {
+    const [batchId] = ledger.begunBatches();
+    insist(!batchId, () => `${ledger.operator}'s scans for ${batchId} never arrived`);
+    for (const entry of ledger.entries) {
+      const isGivenUp = ['rejected', 'discarded', 'replaced'].includes(entry.standing);
+      insist(entry.applied || isGivenUp, () => `${describe(entry)} never arrived`);
+    }
+  }
+}

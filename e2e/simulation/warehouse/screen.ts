@@ -1,0 +1,36 @@
+import type { State } from '../../../src/store/makeStore';
+import { selectIntakeCount, selectProgress } from '../../../src/store/selectors/intake';
+import { selectActions, selectQueue } from '../../../src/store/selectors/outbox';
+import {
+  selectClearable,
+  selectRowGroups,
+  selectRows,
+} from '../../../src/store/selectors/runningList';
+import { isLocked } from '../../../src/utils/domain/intake';
+import { numberOf, stateOf } from '../../../src/utils/domain/runningList';
+import { readSession } from '../screen';
+
+/** What an operator's screens would show. */
+export const readScreen = (state: State) => ({
+  ...readSession(state),
+  actions: selectActions(state),
+  queue: selectQueue(state),
+  rows: selectRows(state).map((row) => ({
+    id: row.id,
+    number: numberOf(row),
+    state: stateOf(row),
+  })),
+  rowGroups: selectRowGroups(state),
+  clearable: selectClearable(state),
+  batches: selectProgress(state).map(({ intake, ...progress }) => ({
+    progress,
+    id: intake.batch.id,
+    isLocked: isLocked(intake),
+    isClosedElsewhere: intake.isClosedElsewhere,
+    ...selectIntakeCount(state, intake.batch.id),
+  })),
+});
+
+export type Screen = ReturnType<typeof readScreen>;
+
+export type BatchView = Screen['batches'][number];
