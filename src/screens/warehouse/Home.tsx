@@ -21,9 +21,10 @@ export function WarehouseHome({ navigation }: ScreenProps<'Home'>) {
         {...LIST_PROPS}
         data={created}
         renderItem={renderParcel}
+        ListHeaderComponentStyle={LIST_PROPS.contentContainerStyle}
         ListHeaderComponent={
           <>
-            <Band>
+            <Band fills>
               <ReceiveJob onPress={() => navigation.navigate('Receive')} />
               <Job
                 icon="text-recognition"

@@ -22,7 +22,7 @@ export function Job({ icon, title, detail, mark, isMain, onPress }: Props) {
       onPress={onPress}
       style={[styles.job, isMain && styles.main]}
     >
-      <Icon name={icon} size={40} color={isMain ? 'ink' : 'brand'} />
+      <Icon name={icon} size={48} color={isMain ? 'ink' : 'brand'} />
       <View style={styles.words}>
         <Text variant={isMain ? 'figure' : 'title'}>{title}</Text>
         <Text color={isMain ? 'ink' : 'muted'}>{detail}</Text>
@@ -34,14 +34,15 @@ export function Job({ icon, title, detail, mark, isMain, onPress }: Props) {
 
 const styles = StyleSheet.create({
   job: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.lg,
-    minHeight: 104,
+    minHeight: 88,
     padding: space.lg,
     borderRadius: radius.md,
     backgroundColor: color.surface,
   },
-  main: { minHeight: 160, backgroundColor: color.signal },
+  main: { flexGrow: 2, minHeight: 112, backgroundColor: color.signal },
   words: { flex: 1, gap: space.xs },
 });

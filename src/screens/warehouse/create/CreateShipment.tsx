@@ -11,8 +11,9 @@ import { ScrollArea } from '../../../components/layout/ScrollArea';
 import { Notice } from '../../../components/Notice';
 import { createShipment } from '../../../store/commands/parcels';
 import { lineShowing } from '../../../utils/domain/lineShowing';
+import type { ShipmentDetails } from '../../../utils/domain/model';
 import type { ShipmentDraft } from '../../../utils/domain/shipmentForm';
-import { useMessages } from '../../../utils/i18n';
+import { useMessages, type Messages } from '../../../utils/i18n';
 import { useIsInFront, type ScreenProps } from '../../shared/navigation';
 import { useKeptPhoto } from '../../shared/useKeptPhoto';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';
@@ -22,6 +23,13 @@ import { ReadingNotice } from './ReadingNotice';
 import { ShipmentFields } from './ShipmentFields';
 import { hasFields, useLabelReading } from './useLabelReading';
 import { useShipmentForm } from './useShipmentForm';
+
+/** The amount lies below the fold, and a missed one would be a parcel delivered for free. */
+function saveLabel(t: Messages, details: ShipmentDetails | undefined): string {
+  if (!details) return t.common.save;
+  const { codAmount } = details;
+  return codAmount > 0 ? t.create.saveWithCod(t.money(codAmount)) : t.create.saveWithoutCod;
+}
 
 export function CreateShipment({ navigation, route: { params } }: ScreenProps<'CreateShipment'>) {
   const t = useMessages();
@@ -68,7 +76,7 @@ export function CreateShipment({ navigation, route: { params } }: ScreenProps<'C
       footer={
         <>
           <SaveError message={saveError} />
-          <Button label={t.common.save} onPress={submit} />
+          <Button label={saveLabel(t, form.details)} onPress={submit} />
         </>
       }
     >

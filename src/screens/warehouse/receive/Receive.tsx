@@ -53,8 +53,7 @@ export function Receive({ navigation }: ScreenProps<'Receive'>) {
     const row = verdict && selectRow(state, verdict.number);
     return row && stateOf(row);
   });
-  // The operator has answered the alarm by creating the shipment.
-  if (verdict?.title === t.receive.unknownCode && shownState === 'created') dismiss();
+  const isAnswered = verdict?.title === t.receive.unknownCode && shownState === 'created';
 
   return (
     <Screen
@@ -72,7 +71,11 @@ export function Receive({ navigation }: ScreenProps<'Receive'>) {
         isClearing && <ConfirmClear onCleared={dismiss} onClose={() => setIsClearing(false)} />
       }
     >
-      <Scanner scanning={scanning} isPaused={isClearing}>
+      <Scanner
+        scanning={scanning}
+        isPaused={isClearing}
+        prompt={isAnswered ? t.receive.scanCreated : undefined}
+      >
         {shownState === 'unknown' && (
           <Button
             kind="secondary"

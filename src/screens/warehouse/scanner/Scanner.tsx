@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Viewfinder } from '../../../components/camera/Viewfinder';
 import { useKeyboardShown } from '../../../components/layout/useKeyboardShown';
 import { color } from '../../../components/theme';
+import { useMessages } from '../../../utils/i18n';
 import { useIsInFront } from '../../shared/navigation';
 import type { Scanning } from './useScanner';
 import { VerdictBar } from './VerdictBar';
@@ -14,12 +15,15 @@ interface Props {
   scanning: Scanning;
   /** A sheet is open, so nothing may be counted behind it. */
   isPaused: boolean;
+  /** Takes the place of a verdict that has been dealt with. */
+  prompt?: string;
   /** What to do about the verdict. */
   children?: ReactNode;
 }
 
 /** The camera and its verdict. It never scrolls away, since Android detaches what does. */
-export function Scanner({ scanning, isPaused, children }: Props) {
+export function Scanner({ scanning, isPaused, prompt, children }: Props) {
+  const t = useMessages();
   const { verdict, trouble, onCodes, onTrouble } = scanning;
   const isInFront = useIsInFront();
   const isTyping = useKeyboardShown();
@@ -37,7 +41,9 @@ export function Scanner({ scanning, isPaused, children }: Props) {
           <View style={styles.centreLine} />
         </Viewfinder>
       </View>
-      {(isShown || verdict) && <VerdictBar verdict={verdict}>{children}</VerdictBar>}
+      {(isShown || verdict) && (
+        <VerdictBar verdict={prompt ?? verdict ?? t.camera.aim}>{children}</VerdictBar>
+      )}
     </>
   );
 }

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { color, space } from '../../../components/theme';
-import { useMessages } from '../../../utils/i18n';
 import type { Verdict } from './useScanner';
 
 /** Solid colours, to be told apart from the corner of an eye. */
@@ -15,29 +14,32 @@ const LOOKS = {
 } as const;
 
 interface Props {
-  verdict: Verdict | null;
+  /** Or, while there is none, what to do. */
+  verdict: Verdict | string;
   children?: ReactNode;
 }
 
 export function VerdictBar({ verdict, children }: Props) {
-  const t = useMessages();
-  const { icon, ink, ground } = LOOKS[verdict?.kind ?? 'waiting'];
-  const title = verdict?.title ?? t.camera.aim;
+  const { kind, title, number } =
+    typeof verdict === 'string'
+      ? ({ kind: 'waiting', title: verdict, number: '' } as const)
+      : verdict;
+  const { icon, ink, ground } = LOOKS[kind];
   return (
     <View style={[styles.bar, { backgroundColor: color[ground] }]}>
       <Icon name={icon} size={28} color={ink} />
       <View
         accessible
         role="status"
-        aria-label={verdict ? `${title}, ${verdict.number}` : title}
+        aria-label={number ? `${title}, ${number}` : title}
         style={styles.words}
       >
-        <Text variant={verdict ? 'button' : 'bar'} color={ink}>
+        <Text variant={number ? 'button' : 'bar'} color={ink}>
           {title}
         </Text>
-        {verdict && (
+        {!!number && (
           <Text variant="bar" color={ink} numberOfLines={1}>
-            {verdict.number}
+            {number}
           </Text>
         )}
       </View>

@@ -26,6 +26,7 @@ export const warehouse: typeof english = {
     refusedAs: (status) => `Nije primljeno: ${status}`,
     numberPending: 'Čeka se broj',
     create: 'Kreiraj',
+    scanCreated: 'Kreirana je. Skenirajte je ponovo za prijem.',
     emptyTitle: 'Još ništa nije skenirano',
     emptyBody: 'Pokazujte kameri jednu po jednu pošiljku. Radi i bez interneta.',
     noneOfThese: 'Na spisku nema takvih pošiljaka',
@@ -44,7 +45,7 @@ export const warehouse: typeof english = {
     reading: 'Čitanje adresnice…',
     read: 'Uporedite svako polje sa fotografijom.',
     unreadable:
-      'Ništa nije pročitano. Ćirilica, rukopis i mutne fotografije se ne mogu čitati. Snimite ponovo ili prepišite adresnicu.',
+      'Adresnica nije pročitana. Možda je mutna, pisana rukom ili ćirilicom. Snimite je ponovo ili je prepišite.',
     typeInstead: 'Prepišite podatke sa adresnice.',
     notRead: 'Nije pročitano',
     fields: {
@@ -68,6 +69,8 @@ export const warehouse: typeof english = {
     unknownCity: 'To nije grad u Crnoj Gori. Za selo ovdje upišite njegovu opštinu.',
     lineTooLong: `Upišite najviše ${LINE_LIMIT} znakova.`,
     numberTooLong: `Upišite najviše ${NUMBER_LIMIT} znakova.`,
+    saveWithCod: (money) => `Sačuvaj uz otkupninu ${money}`,
+    saveWithoutCod: 'Sačuvaj bez otkupnine',
     saved: (name) => `Kreirano: ${name}`,
   },
   intake: {

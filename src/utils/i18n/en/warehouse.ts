@@ -25,6 +25,7 @@ export const warehouse = {
     refusedAs: (status: string) => `Not received: ${status}`,
     numberPending: 'Number pending',
     create: 'Create',
+    scanCreated: 'Created. Scan it again to receive it.',
     emptyTitle: 'Nothing scanned yet',
     emptyBody: 'Show the camera one parcel after another. It also works without a connection.',
     noneOfThese: 'No such parcels on the list',
@@ -43,7 +44,7 @@ export const warehouse = {
     reading: 'Reading the label…',
     read: 'Check each field against the photo.',
     unreadable:
-      'Nothing could be read. Cyrillic, handwriting and blurred photos cannot be. Retake it, or type the label in.',
+      'The label could not be read. It may be blurred, handwritten or in Cyrillic. Retake the photo, or type it in.',
     typeInstead: 'Type the label in instead.',
     notRead: 'Not read',
     fields: {
@@ -67,6 +68,8 @@ export const warehouse = {
     unknownCity: 'Not a town in Montenegro. For a village, enter its municipality here.',
     lineTooLong: `Use ${LINE_LIMIT} characters at most.`,
     numberTooLong: `Use ${NUMBER_LIMIT} characters at most.`,
+    saveWithCod: (money: string) => `Save with ${money} COD`,
+    saveWithoutCod: 'Save without COD',
     saved: (name: string) => `Created: ${name}`,
   },
   intake: {
