@@ -2,13 +2,19 @@
 import { join } from 'node:path';
 import { chromium } from '@playwright/test';
 import { launchOptions } from '../e2e/browser/support/chromium';
-import { openHandset, type Handset } from '../e2e/browser/support/courier';
+import { Courier } from '../e2e/browser/support/courier';
+import { courierTour } from '../e2e/browser/support/courierTour';
+import { Operator } from '../e2e/browser/support/operator';
+import { operatorTour } from '../e2e/browser/support/operatorTour';
+import { openHandset, type Handset, type Person } from '../e2e/browser/support/person';
 import { buildStage, cameraPictureIn } from '../e2e/browser/support/stage';
-import { tour } from '../e2e/browser/support/tour';
 import { officeAt } from '../e2e/support/office';
 import { listen } from '../server/listen';
 
-const IN_README = ['route-offline', 'card-exchange', 'outcome-photo', 'settlement'];
+const IN_README = [
+  ...['route-offline', 'card-exchange', 'outcome-photo', 'settlement'],
+  ...['warehouse-offline', 'receive-unknown', 'create', 'batch'],
+];
 const FLASH_GONE_MS = 2500;
 const SHEET_OPEN_MS = 400;
 
@@ -26,16 +32,26 @@ async function main(folder: string | undefined) {
   const handsets = folder ? EVERY_HANDSET : { '': { options: { deviceScaleFactor: 2 } } };
 
   for (const [name, handset] of Object.entries(handsets)) {
+    const shoot =
+      ({ page }: Person) =>
+      async (screen: string) => {
+        if (!folder && !IN_README.includes(screen)) return;
+        await page.waitForTimeout(folder ? SHEET_OPEN_MS : FLASH_GONE_MS);
+        await page.screenshot({ path: join(folder ?? 'docs/screenshots', name, `${screen}.png`) });
+      };
     const standIn = await listen({ site });
-    const courier = await openHandset(browser, standIn.url, handset);
+    const office = officeAt(standIn.url);
+
+    const courier = await openHandset(Courier, browser, standIn.url, handset);
     await courier.launch();
-    await tour(courier, officeAt(standIn.url), async (screen) => {
-      if (!folder && !IN_README.includes(screen)) return;
-      await courier.page.waitForTimeout(folder ? SHEET_OPEN_MS : FLASH_GONE_MS);
-      await courier.page.screenshot({
-        path: join(folder ?? 'docs/screenshots', name, `${screen}.png`),
-      });
-    });
+    await courierTour(courier, office, shoot(courier));
+    await courier.page.context().close();
+
+    await office.do('reset');
+    const operator = await openHandset(Operator, browser, standIn.url, handset);
+    await operator.launch();
+    await operatorTour(operator, office, shoot(operator));
+    await operator.page.context().close();
     await standIn.close();
   }
   await browser.close();

@@ -1,6 +1,7 @@
 import { chromium } from '@playwright/test';
 import { launchOptions, photographLabel } from './support/chromium';
-import { openHandset } from './support/courier';
+import { Courier } from './support/courier';
+import { openHandset } from './support/person';
 import { expect, test } from './support/test';
 
 test('a whole day, from sign-in to a settlement of 40.50', async ({ courier, office, standIn }) => {
@@ -84,7 +85,7 @@ test('a QR code opens its card too', async ({ standIn }, testInfo) => {
   const picture = testInfo.outputPath('qr.mjpeg');
   await photographLabel('RB100000002ME', picture, 'bars');
   const browser = await chromium.launch(launchOptions(picture));
-  const courier = await openHandset(browser, standIn.url);
+  const courier = await openHandset(Courier, browser, standIn.url);
   await courier.launch();
   await courier.signIn();
   await courier.startShift();

@@ -1,8 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
-import type { Handset } from './support/courier';
+import type { Handset } from './support/person';
 import { expect, test } from './support/test';
-import { tour } from './support/tour';
+import { courierTour } from './support/courierTour';
+import { operatorTour } from './support/operatorTour';
 
 const HANDSETS: Record<string, Handset> = {
   'in English at 390×844': {},
@@ -37,15 +38,19 @@ const misfits = (page: Page) =>
     return [...small, ...cut].map((element) => element.ariaLabel ?? element.textContent);
   });
 
+const inspect = (page: Page) => async (screen: string) => {
+  expect.soft(await seriousViolations(page), screen).toEqual([]);
+  expect.soft(await misfits(page), screen).toEqual([]);
+};
+
 for (const [name, handset] of Object.entries(HANDSETS)) {
   test.describe(name, () => {
     test.use({ handset });
 
-    test('every screen is accessible and fits', async ({ courier, office }) => {
-      await tour(courier, office, async (screen) => {
-        expect.soft(await seriousViolations(courier.page), screen).toEqual([]);
-        expect.soft(await misfits(courier.page), screen).toEqual([]);
-      });
-    });
+    test("a courier's every screen is accessible and fits", ({ courier, office }) =>
+      courierTour(courier, office, inspect(courier.page)));
+
+    test("an operator's every screen is accessible and fits", ({ operator, office }) =>
+      operatorTour(operator, office, inspect(operator.page)));
   });
 }

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
 import { delimiter, join } from 'node:path';
-import { chromium, type LaunchOptions } from '@playwright/test';
+import { chromium, type Browser, type LaunchOptions } from '@playwright/test';
 import { listen } from '../../../server/listen';
 
 const onPath = (name: string) =>
@@ -21,24 +22,34 @@ export function launchOptions(cameraPicture?: string): LaunchOptions {
   };
 }
 
-/** Photographs a label of the stand-in's labels page. One JPEG is a valid `.mjpeg` video. */
-export async function photographLabel(
+/** A JPEG of one label of the stand-in's labels page, on a parcel. A wider view is from further away. */
+export async function labelPicture(
+  browser: Browser,
+  standInUrl: string,
   trackingNumber: string,
-  path: string,
-  hidden?: 'bars' | 'qr',
+  { viewWidth = 480, hidden }: { viewWidth?: number; hidden?: 'bars' | 'qr' } = {},
 ) {
+  const page = await browser.newPage({
+    viewport: { width: viewWidth, height: (viewWidth * 4) / 3 },
+    deviceScaleFactor: 2.5,
+  });
+  await page.goto(`${standInUrl}/labels`);
+  await page.addStyleTag({
+    content: `h1, body > p, article:not(#${trackingNumber}) { display: none } .${hidden} { visibility: hidden }
+      html, body { background: #b98d5a }
+      article { position: fixed; inset: 0; margin: auto; width: 380px; height: fit-content; background: #fff }`,
+  });
+  const picture = await page.screenshot({ type: 'jpeg', quality: 90 });
+  await page.close();
+  return picture;
+}
+
+/** Makes a picture for Chromium's own fake camera. One JPEG is a valid `.mjpeg` video. */
+export async function photographLabel(trackingNumber: string, path: string, hidden: 'bars' | 'qr') {
   const [standIn, browser] = await Promise.all([listen(), chromium.launch(launchOptions())]);
   try {
-    const page = await browser.newPage({
-      viewport: { width: 720, height: 960 },
-      deviceScaleFactor: 2.5,
-    });
-    await page.goto(`${standIn.url}/labels`);
-    await page.addStyleTag({
-      content: `h1, body > p, article:not(#${trackingNumber}) { display: none } .${hidden} { visibility: hidden }
-        html, body { background: #b98d5a } article { position: fixed; inset: 340px 170px auto; background: #fff }`,
-    });
-    await page.screenshot({ path, type: 'jpeg', quality: 90 });
+    const options = { viewWidth: 720, hidden };
+    await writeFile(path, await labelPicture(browser, standIn.url, trackingNumber, options));
   } finally {
     await Promise.all([standIn.close(), browser.close()]);
   }

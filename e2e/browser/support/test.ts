@@ -2,7 +2,9 @@ import { test as base, expect } from '@playwright/test';
 import { listen, type StandIn } from '../../../server/listen';
 import { officeAt, type Office } from '../../support/office';
 import { launchOptions } from './chromium';
-import { openHandset, type Courier, type Handset } from './courier';
+import { Courier } from './courier';
+import { Operator } from './operator';
+import { openHandset, type Handset, type Person } from './person';
 import { cameraPictureIn } from './stage';
 
 interface Fixtures {
@@ -10,9 +12,22 @@ interface Fixtures {
   office: Office;
   handset: Handset;
   courier: Courier;
+  operator: Operator;
 }
 
 const site = () => process.env.PREVIEW_SITE ?? '';
+
+async function watch<Role extends Person>(person: Role, use: (person: Role) => Promise<void>) {
+  const complaints: string[] = [];
+  person.page.on('pageerror', (error) => complaints.push(error.message));
+  person.page.context().on('request', (request) => {
+    if (new URL(request.url()).origin !== person.relay.url) complaints.push(request.url());
+  });
+  await person.launch();
+  await use(person);
+  expect(complaints).toEqual([]);
+  await person.page.context().close();
+}
 
 /** Each test has a stand-in and a phone of its own, and fails on any error or any other host. */
 export const test = base.extend<Fixtures>({
@@ -29,16 +44,11 @@ export const test = base.extend<Fixtures>({
   office: ({ standIn }, use) => use(officeAt(standIn.url)),
 
   async courier({ browser, standIn, handset }, use) {
-    const courier = await openHandset(browser, standIn.url, handset);
-    const complaints: string[] = [];
-    courier.page.on('pageerror', (error) => complaints.push(error.message));
-    courier.page.context().on('request', (request) => {
-      if (new URL(request.url()).origin !== courier.relay.url) complaints.push(request.url());
-    });
-    await courier.launch();
-    await use(courier);
-    expect(complaints).toEqual([]);
-    await courier.page.context().close();
+    await watch(await openHandset(Courier, browser, standIn.url, handset), use);
+  },
+
+  async operator({ browser, standIn, handset }, use) {
+    await watch(await openHandset(Operator, browser, standIn.url, handset), use);
   },
 });
 

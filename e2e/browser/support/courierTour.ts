@@ -1,24 +1,17 @@
 import { expect } from '@playwright/test';
 import type { Office } from '../../support/office';
 import type { Courier } from './courier';
+import { lookingWith, type Look, type Visit } from './look';
 
 interface Tour {
   courier: Courier;
   office: Office;
-  /** Called on each screen and state, once it shows this text. */
-  look(name: string, showing: string): Promise<void>;
+  look: Look;
 }
 
-/** One eventful day that passes every screen and state. */
-export async function tour(
-  courier: Courier,
-  office: Office,
-  visit: (name: string) => Promise<void>,
-) {
-  async function look(name: string, showing: string) {
-    await expect(courier.text(showing)).toBeVisible({ timeout: 15_000 });
-    await visit(name);
-  }
+/** One eventful day that passes every screen and state of a courier. */
+export async function courierTour(courier: Courier, office: Office, visit: Visit) {
+  const look = lookingWith(courier, visit);
   for (const part of [morning, doorsteps, scanning, trouble, evening, leaving]) {
     await part({ courier, office, look });
   }
@@ -180,8 +173,4 @@ async function leaving({ courier, courier: { t }, look }: Tour) {
   await look('settings', t.settings.language);
   await courier.tap(t.settings.signOut);
   await look('sign-out', t.settings.signOutWarning(1));
-  await courier.page.getByRole('dialog').getByRole('button', { name: t.settings.signOut }).click();
-  await courier.setOffline(false);
-  await courier.signIn('operator@example.com');
-  await look('operator', t.signIn.couriersOnlyTitle);
 }

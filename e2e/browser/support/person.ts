@@ -1,0 +1,102 @@
+import { expect, type Browser, type BrowserContextOptions, type Page } from '@playwright/test';
+import { cnr } from '../../../src/utils/i18n/cnr';
+import { en, type Messages } from '../../../src/utils/i18n/en';
+import { openRelay, type Relay } from './relay';
+
+export interface Handset {
+  language?: 'en' | 'cnr';
+  width?: number;
+  height?: number;
+  /** The browser's font size against its default. */
+  textScale?: number;
+  options?: BrowserContextOptions;
+}
+
+export type Holder<Role> = new (...args: ConstructorParameters<typeof Person>) => Role;
+
+export async function openHandset<Role extends Person>(
+  Holder: Holder<Role>,
+  browser: Browser,
+  standInUrl: string,
+  handset: Handset = {},
+) {
+  const { language = 'en', width = 390, height = 844, textScale = 1, options } = handset;
+  const context = await browser.newContext({
+    viewport: { width, height },
+    locale: language === 'en' ? 'en-GB' : 'sr-Latn-ME',
+    timezoneId: 'Europe/Podgorica',
+    permissions: ['camera'],
+    ...options,
+  });
+  const page = await context.newPage();
+  const devtools = await context.newCDPSession(page);
+  await devtools.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
+  const relay = await openRelay(standInUrl);
+  context.on('close', relay.close);
+  return new Holder(page, { en, cnr }[language], relay, standInUrl);
+}
+
+/** Works the app as people do: by what the controls are called. */
+export class Person {
+  constructor(
+    readonly page: Page,
+    readonly t: Messages,
+    readonly relay: Relay,
+    readonly standInUrl: string,
+  ) {}
+
+  async launch() {
+    await this.page.goto(this.relay.url);
+  }
+
+  control(name: string | RegExp, role: 'button' | 'radio' | 'checkbox' | 'textbox' = 'button') {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  tap(name: string | RegExp, role?: 'radio' | 'checkbox') {
+    return this.control(name, role).click();
+  }
+
+  field(label: string) {
+    return this.page
+      .getByLabel(label, { exact: true })
+      .and(this.page.locator('input:visible, textarea:visible'));
+  }
+
+  text(text: string | RegExp) {
+    return this.page.getByText(text).filter({ visible: true }).first();
+  }
+
+  figure(label: string, value: string) {
+    return this.page.getByRole('group', { name: `${label}: ${value}`, exact: true });
+  }
+
+  async signIn(email = 'courier@example.com', password = 'demo') {
+    const words = this.t.signIn;
+    await this.field(words.companyCode).fill('demo');
+    await this.field(words.email).fill(email);
+    await this.field(words.password).fill(password);
+    await this.tap(words.title);
+  }
+
+  waitUntilSent() {
+    return expect(this.banner()).toBeHidden({ timeout: 20_000 });
+  }
+
+  banner() {
+    return this.control(new RegExp(`^${this.t.pending.count(0).replace('0', '\\d+')}`));
+  }
+
+  save() {
+    return this.tap(new RegExp(`^${this.t.common.save}`));
+  }
+
+  back() {
+    return this.tap(this.t.common.back);
+  }
+
+  async setOffline(offline: boolean) {
+    this.relay.setCut(offline);
+    await this.page.context().setOffline(offline);
+  }
+}
