@@ -41,9 +41,18 @@ describe('signing in', () => {
     expect([app.day.shipments.size, app.state.sync.stale]).toEqual([12, true]);
   });
 
-  test('as an operator loads no route', async () => {
-    expect(await app.signIn('operator')).toBeNull();
-    expect(app.phone.attempts).toMatchObject([{ route: 'POST /auth/sign-in' }]);
+  test.each([
+    ['operator', ['GET /intake-batches'], { shipments: 0, batches: 2 }],
+    ['courier', ['GET /workdays/current', 'GET /shipments'], { shipments: 12, batches: 0 }],
+  ])("as the %s never asks for the other role's records", async (name, reads, held) => {
+    expect(await app.signIn(name)).toBeNull();
+    await app.retry();
+    await app.wait(600);
+    await app.relaunch();
+    const routes = new Set(app.phone.attempts.map(({ route }) => route));
+    expect([...routes]).toEqual(['POST /auth/sign-in', ...reads]);
+    const { shipments, batches } = app.state.records ?? {};
+    expect({ shipments: shipments?.length, batches: batches?.length }).toEqual(held);
   });
 });
 

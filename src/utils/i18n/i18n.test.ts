@@ -28,6 +28,14 @@ test.each([
   expect(cnr.settlement.stillUnresolved(count)).toBe(text);
 });
 
+test.each([
+  [21, '21 primljena', '21 sporna'],
+  [3, '3 primljene', '3 sporne'],
+  [12, '12 primljenih', '12 spornih'],
+])("Montenegrin counts %i of an operator's parcels with the right form", (count, ...texts) => {
+  expect([cnr.receive.received(count), cnr.receive.flagged(count)]).toEqual(texts);
+});
+
 test('money, dates and times are written as each language does', () => {
   const afternoon = new Date(2027, 0, 6, 14, 5).toISOString();
   expect(cnr.money(123450)).toBe('1.234,50\u00a0€');
