@@ -6,16 +6,22 @@ const STEADY_FRAMES = 3;
 const OUT_OF_VIEW_MS = 1500;
 /** Longer than a label's barcodes take turns being read, and shorter than a change of parcels. */
 const TURN_MS = 600;
+/** A code that is held up alone for this long is meant, whatever it was seen beside. */
+const INSISTING_MS = 2500;
 
 interface Sighting {
   frames: number;
   seenAt: number;
   isCounted: boolean;
-  /** It shared the view with a code that was counted. */
-  isBeside: boolean;
 }
 
-type IsKnown = (number: string) => boolean;
+/** The code that was counted last. */
+interface Parcel {
+  number: string;
+  seenAt: number;
+  /** The codes that have shared the view with it. */
+  beside: Set<string>;
+}
 
 /** Labels also carry QR codes with a link or a whole address. */
 export const looksLikeNumber = (code: string) =>
@@ -24,62 +30,65 @@ export const looksLikeNumber = (code: string) =>
 /** Two parcels' numbers mostly share a shape, and two codes on one label mostly do not. */
 const shapeOf = (number: string) => number.replace(/\p{L}/gu, 'A').replace(/\d/g, '0');
 
+/** How long the last parcel must be gone before an unknown code is more than its second barcode. */
+function waitAfter(last: Parcel, number: string): number {
+  if (looksLikeNumber(number) && !looksLikeNumber(last.number)) return 0;
+  const isAlike = shapeOf(number) === shapeOf(last.number);
+  if (last.beside.has(number)) return isAlike ? TURN_MS : INSISTING_MS;
+  return isAlike ? 0 : TURN_MS;
+}
+
 /**
  * Turns the camera's frames into parcels. The returned function takes one frame's numbers, the one
  * nearest the centre first, and returns a number only in the frame in which it counts.
  */
 export function watchFrames() {
   const inView = new Map<string, Sighting>();
-  let last = { number: '', seenAt: -Infinity };
+  let last: Parcel = { number: '', seenAt: -Infinity, beside: new Set() };
 
-  function note(numbers: string[], now: number) {
-    for (const [number, { seenAt }] of inView) {
-      if (Math.abs(now - seenAt) > OUT_OF_VIEW_MS) inView.delete(number);
+  return (numbers: string[], now: number, isKnown: (number: string) => boolean): string | null => {
+    // The clock may be set back.
+    const age = ({ seenAt }: { seenAt: number }) => Math.abs(now - seenAt);
+    const rank = (number: string) => (isKnown(number) ? 2 : Number(looksLikeNumber(number)));
+
+    for (const [number, sighting] of inView) {
+      if (age(sighting) > OUT_OF_VIEW_MS) inView.delete(number);
     }
     for (const number of new Set(numbers)) {
-      const before = inView.get(number) ?? { frames: 0, isCounted: false, isBeside: false };
-      inView.set(number, { ...before, frames: before.frames + 1, seenAt: now });
+      const { frames = 0, isCounted = false } = inView.get(number) ?? {};
+      inView.set(number, { frames: frames + 1, seenAt: now, isCounted });
     }
-  }
 
-  /** Whatever shares the view with the counted code starts again, so misreads never add up. */
-  function holdOthersBack(lead: string, now: number) {
-    last.seenAt = now;
-    for (const [number, sighting] of inView) {
-      if (number !== lead) Object.assign(sighting, { frames: 0, isBeside: true });
-    }
-  }
-
-  /** For a number that the phone does not know, which may be a label's second code. */
-  function isOwnParcel(number: string, { isBeside }: Sighting, now: number, isKnown: IsKnown) {
-    const isRecent = (time: number) => Math.abs(now - time) < TURN_MS;
-    const isAlike = shapeOf(number) === shapeOf(last.number);
-    const awaitsKnown = [...inView].some(
-      ([other, { isCounted, seenAt }]) => !isCounted && isRecent(seenAt) && isKnown(other),
-    );
-    if (awaitsKnown || (isBeside && !isAlike)) return false;
-    return (isAlike && !isBeside) || !isRecent(last.seenAt);
-  }
-
-  return (numbers: string[], now: number, isKnown: IsKnown): string | null => {
-    note(numbers, now);
-    const held = inView.get(last.number)?.isCounted ? last.number : null;
-    const lead =
-      numbers.find((number) => number === held || isKnown(number)) ??
-      numbers.find(looksLikeNumber) ??
-      numbers[0];
+    const best = Math.max(...numbers.map(rank));
+    const lead = numbers.find((number) => rank(number) === best);
     const sighting = lead === undefined ? undefined : inView.get(lead);
     if (lead === undefined || !sighting) return null;
 
-    if (held && numbers.includes(held)) holdOthersBack(lead, now);
-    if (sighting.isCounted || sighting.frames < STEADY_FRAMES) return null;
-    if (!isKnown(lead) && !isOwnParcel(lead, sighting, now, isKnown)) return null;
+    const stayWith = (parcel: Parcel) => {
+      parcel.seenAt = now;
+      for (const number of inView.keys()) parcel.beside.add(number);
+    };
+    if (numbers.includes(last.number) && inView.get(last.number)?.isCounted) stayWith(last);
 
-    // The parcel before has made way, so showing it again is a new scan.
-    if (held && !numbers.includes(held)) inView.delete(held);
-    sighting.isCounted = true;
-    last = { number: lead, seenAt: now };
-    holdOthersBack(lead, now);
-    return lead;
+    const awaitsBetter = [...inView].some(
+      ([number, other]) => !other.isCounted && age(other) < TURN_MS && rank(number) > best,
+    );
+    const counts =
+      !sighting.isCounted &&
+      sighting.frames >= STEADY_FRAMES &&
+      (isKnown(lead) || (!awaitsBetter && age(last) >= waitAfter(last, lead)));
+
+    if (counts) {
+      // The parcel before has made way, so showing it again is a new scan.
+      if (lead !== last.number && !last.beside.has(lead)) inView.delete(last.number);
+      sighting.isCounted = true;
+      last = { number: lead, seenAt: now, beside: new Set() };
+      stayWith(last);
+    }
+    if (sighting.isCounted) {
+      // Its rivals start again, so that misreads never add up.
+      for (const [number, other] of inView) if (rank(number) <= best) other.frames = 0;
+    }
+    return counts ? lead : null;
   };
 }
