@@ -3,25 +3,40 @@ import { Linking } from 'react-native';
 import { hardware } from '../support/native/camera';
 import {
   addExpense,
-  back,
-  control,
   deliver,
-  hears,
   open,
   rowNames,
   scrollThroughList,
-  sees,
-  seesNo,
   settle,
-  showToCamera,
-  signIn,
   startDay,
   takePhoto,
+} from './support/courier';
+import {
+  closeBatch,
+  formValues,
+  LABEL,
+  openBatch,
+  openCreate,
+  openReceive,
+  scan,
+  seesCounts,
+  shoot,
+  shows,
+  statusOf,
+} from './support/operator';
+import {
+  back,
+  control,
+  hears,
+  sees,
+  seesNo,
+  showToCamera,
+  signIn,
   tap,
   type,
   waitUntilSent,
-} from './support/courier';
-import { launchApp, office, setAirplaneMode, standIn } from './support/world';
+} from './support/user';
+import { launchApp, office, phone, setAirplaneMode, standIn } from './support/world';
 
 test('acceptance check 1: Start shift puts 12 shipments out for delivery, by city and neighbourhood', async () => {
   await launchApp();
@@ -163,4 +178,72 @@ test('acceptance check 9: an exchange is not delivered until the take-back is co
   await tap('Save');
   await control(/^Nikola Radović.*Delivered, Exchange$/);
   expect((await office.arrivals()).events).toMatchObject([{ exchangeTakenBack: true }]);
+});
+
+test('acceptance check 10: of 2 known codes and 1 unknown, 2 are in the warehouse and 1 is flagged', async () => {
+  await openReceive();
+  for (const code of ['RB100000041ME', 'RB100000046ME', 'RB100000051ME']) await scan(code);
+
+  await seesCounts('All 3', 'Received 2', 'Pending 0', 'Flagged 1');
+  await shows('Flagged 1', ['RB100000051ME, Unknown']);
+  await shows('Received 2', [
+    'RB100000046ME, 33.00 €, Ognjen Raičević, Pljevlja, Received',
+    'RB100000041ME, 24.90 €, Nađa Mugoša, Podgorica, Received',
+  ]);
+  expect(['RB100000041ME', 'RB100000046ME', 'RB100000051ME'].map(statusOf)).toEqual([
+    'in_warehouse',
+    'in_warehouse',
+    undefined,
+  ]);
+});
+
+test('acceptance check 11: a photographed label fills the form, and with its city edited is created', async () => {
+  phone.label = LABEL;
+  await openCreate();
+  await shoot();
+  await sees('Check each field against the photo.');
+  expect(formValues()).toEqual([
+    'Milena Vujošević',
+    '069 005 151',
+    'Vasa Raičkovića 18',
+    'Podgorica',
+    '42.90',
+    'Primjer Shop',
+    'RB100000051ME',
+  ]);
+
+  await type('City', 'Tuzi');
+  await tap('Save with 42.90 € COD');
+  await hears('RB100000051ME, 42.90 €, Milena Vujošević, Tuzi, Created');
+  expect((await office.arrivals()).shipments).toMatchObject([
+    {
+      trackingNumber: 'RB100000051ME',
+      status: 'created',
+      recipientName: 'Milena Vujošević',
+      recipientPhone: '+38269005151',
+      address: 'Vasa Raičkovića 18',
+      city: 'Tuzi',
+      codAmount: '42.90',
+      senderName: 'Primjer Shop',
+    },
+  ]);
+});
+
+test('acceptance check 12: 4 of the 5 expected and 1 other show 1 missing and 1 extra', async () => {
+  const scanned = [41, 42, 43, 44, 46].map((serial) => `RB1000000${serial}ME`);
+  await openBatch();
+  for (const code of scanned) await scan(code);
+
+  await seesCounts('Expected 5', 'Scanned 5', 'Missing 1', 'Extra 1');
+  await shows('Missing 1', ['RB100000045ME, Missing']);
+  await shows('Extra 1', ['RB100000046ME, Extra']);
+  await closeBatch('Jedna nije stigla');
+  await seesNo('Batch PG-1001');
+  await hears('Open batches: 1');
+  expect((await office.arrivals()).batches[0]).toMatchObject({
+    id: 'PG-1001',
+    state: 'closed',
+    scannedTrackingNumbers: scanned,
+    note: 'Jedna nije stigla',
+  });
 });

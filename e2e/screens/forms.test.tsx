@@ -1,20 +1,17 @@
 import { act, waitFor } from '@testing-library/react-native';
+import { addExpense, open, startDay, takePhoto } from './support/courier';
 import {
-  addExpense,
   back,
   control,
   field,
   hears,
-  open,
   pressAndroidBack,
   sees,
   seesNo,
-  startDay,
-  takePhoto,
   tap,
   type,
   waitUntilSent,
-} from './support/courier';
+} from './support/user';
 import { office, phone, setAirplaneMode } from './support/world';
 
 beforeEach(startDay);

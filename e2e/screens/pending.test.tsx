@@ -1,22 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import {
-  addExpense,
-  back,
-  control,
-  deliver,
-  field,
-  hears,
-  open,
-  sees,
-  signIn,
-  startDay,
-  takePhoto,
-  tap,
-  type,
-} from './support/courier';
+import { addExpense, deliver, open, startDay, takePhoto } from './support/courier';
+import { back, control, field, hears, openFlagged, sees, signIn, tap, type } from './support/user';
 import { launchApp, office, phone, setAirplaneMode } from './support/world';
-
-const openPending = () => tap(/^\d+ pending, Needs attention$/);
 
 /** Backoffs pass at once. Timeouts and the slow retry are left alone. */
 function skipBackoffs() {
@@ -40,7 +25,7 @@ test('an action flagged for a passing fault offers Retry', async () => {
   await startDay();
   await office.do('faults', { path: '/delivery-events', status: 503, times: 5 });
   await deliver('Marko Petrović');
-  await openPending();
+  await openFlagged();
   await sees('The server has a problem. The app keeps trying.');
   await tap('Retry');
   await sees('Nothing is waiting to be sent');
@@ -54,7 +39,7 @@ test('a refused outcome is corrected in its form, filled in', async () => {
   await tap('Delivered');
   await type(/^Note/, 'Primila supruga');
   await tap(/^Save/);
-  await openPending();
+  await openFlagged();
   await tap('Correct');
   expect(await field(/^Note/)).toHaveDisplayValue('Primila supruga');
   await type('Amount collected', '19');
@@ -72,7 +57,7 @@ test.each([
     await startDay();
     await office.do('faults', { path: '/delivery-events', status: 422 });
     await deliver(recipient);
-    await openPending();
+    await openFlagged();
     await office.do('change', { trackingNumber, codAmount });
     await tap('Send now');
     await tap('Correct');
@@ -93,7 +78,7 @@ test('an expense that was deleted before its refusal came can be deleted from it
   await back();
   await office.do('faults', { path: '/expenses', status: 422 });
   await setAirplaneMode(false);
-  await openPending();
+  await openFlagged();
   await tap('Correct');
   expect(await field('Amount')).toHaveDisplayValue('5.00');
   await tap('Delete expense');
@@ -108,7 +93,7 @@ test('a refused expense is corrected in its form', async () => {
   await tap('Expenses');
   await addExpense('Fuel', '500');
   await back();
-  await openPending();
+  await openFlagged();
   await tap('Correct');
   expect(await field('Amount')).toHaveDisplayValue('500.00');
   await type('Amount', '50');
@@ -122,7 +107,7 @@ test('a refused opening cannot be discarded, and is sent again', async () => {
   await launchApp();
   await signIn();
   await tap('Start shift');
-  await openPending();
+  await openFlagged();
   await control('Send again');
   expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
   await tap('Send again');
@@ -140,7 +125,7 @@ test('a photo that has gone missing must be taken again', async () => {
   await sees('1 pending');
   phone.photos.clear();
   await setAirplaneMode(false);
-  await openPending();
+  await openFlagged();
   await sees('The photo is no longer on this phone. Take it again.');
   await tap('Correct');
   await tap('Save');
@@ -155,7 +140,7 @@ test('a discarded delivery unblocks the settlement and keeps its cash in it', as
   await startDay();
   await office.do('faults', { path: '/delivery-events', status: 404 });
   await deliver('Marko Petrović');
-  await openPending();
+  await openFlagged();
   await tap('Discard');
   await sees('The 20.00 € that you collected stays in your settlement.');
   await tap('Discard');

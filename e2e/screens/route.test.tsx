@@ -5,25 +5,27 @@ import { FakePhone } from '../support/fakePhone';
 import { hardware } from '../support/native/camera';
 import {
   addExpense,
-  back,
-  control,
   deliver,
-  hears,
   open,
-  refresh,
   rowNames,
   scrollThroughList,
-  sees,
-  seesNo,
   settle,
-  showToCamera,
-  signIn,
   startDay,
   takePhoto,
+} from './support/courier';
+import {
+  back,
+  control,
+  hears,
+  refresh,
+  sees,
+  seesNo,
+  showToCamera,
+  signIn,
   tap,
   type,
   waitUntilSent,
-} from './support/courier';
+} from './support/user';
 import { launchApp, office, phone, setAirplaneMode } from './support/world';
 
 test('with nothing assigned the route says so, and a pull brings a late parcel and announces it', async () => {

@@ -1,23 +1,20 @@
 import { screen } from '@testing-library/react-native';
 import { version } from '../../package.json';
+import { deliver, open, startDay, takePhoto } from './support/courier';
 import {
   back,
   control,
-  deliver,
   field,
   hears,
-  open,
   pressAndroidBack,
   sees,
   signIn,
   signOut,
-  startDay,
-  takePhoto,
   tap,
   type,
   waitUntilSent,
-} from './support/courier';
-import { launchApp, office, phone, setAirplaneMode } from './support/world';
+} from './support/user';
+import { launchApp, office, phone, requests, setAirplaneMode } from './support/world';
 
 test.each([
   ['courier@example.com', 'wrong', 'Wrong company code, email or password.'],
@@ -46,11 +43,36 @@ test('spaces and capitals in the company code and the email do not matter', asyn
   await hears('Assigned shipments: 12');
 });
 
-test('an operator is told that the app is for couriers, and sees no route', async () => {
-  await launchApp();
-  await signIn('operator@example.com');
-  await sees('This version is for couriers');
-  expect(screen.getAllByRole('button')).toEqual([await control('Settings')]);
+describe('each role', () => {
+  const routesAsked = () => [...new Set(requests.map(({ route }) => route))].sort();
+  const drawn = (text: RegExp) => screen.queryAllByText(text, { includeHiddenElements: true });
+
+  test("an operator never sees or requests the route, also on a courier's phone", async () => {
+    await startDay();
+    await signOut();
+    await field('Company code');
+    requests.length = 0;
+    await signIn('operator@example.com');
+    await control(/^Receive, /);
+    await control(/^Create shipment, /);
+    await tap(/^Intake control, /);
+    await hears('Open batches: 2');
+    expect(drawn(/Route|Start shift|Cash|Expenses|Settlement|Amra Hodžić/)).toEqual([]);
+    expect(routesAsked()).toEqual(['GET /intake-batches', 'POST /auth/sign-in']);
+  });
+
+  test('a courier never sees or requests the warehouse', async () => {
+    await startDay();
+    await sees('Route');
+    expect(drawn(/Warehouse|Receive|Create shipment|Intake control/)).toEqual([]);
+    expect(routesAsked()).toEqual([
+      'GET /payouts',
+      'GET /shipments',
+      'GET /workdays/current',
+      'POST /auth/sign-in',
+      'POST /workdays/open',
+    ]);
+  });
 });
 
 test('a stored session opens offline on the cached route, and says that it may be old', async () => {

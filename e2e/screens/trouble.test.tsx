@@ -1,18 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import * as marks from '../../src/screens/courier/stopMarks';
-import {
-  back,
-  deliver,
-  hears,
-  open,
-  refresh,
-  sees,
-  seesNo,
-  settle,
-  startDay,
-  tap,
-  waitUntilSent,
-} from './support/courier';
+import { deliver, open, settle, startDay } from './support/courier';
+import { back, hears, refresh, sees, seesNo, tap, waitUntilSent } from './support/user';
 import { launchApp, office, phone, setAirplaneMode } from './support/world';
 
 test('cash for a parcel reassigned meanwhile stays visible and travels with the settlement', async () => {

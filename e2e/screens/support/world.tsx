@@ -1,6 +1,7 @@
 import { act, cleanup, render } from '@testing-library/react-native';
 import { listen, type StandIn } from '../../../server/listen';
 import { App } from '../../../src/App';
+import type { Fetch } from '../../../src/utils/device/types';
 import { FakePhone } from '../../support/fakePhone';
 import { fakeAppState } from '../../support/native/appState';
 import { resetHardware } from '../../support/native/camera';
@@ -9,6 +10,8 @@ import { officeAt, type Office } from '../../support/office';
 export let standIn: StandIn;
 export let office: Office;
 export let phone: FakePhone;
+/** What reached the stand-in and was answered, by routes such as `POST /shipments`. */
+export let requests: { route: string; body: unknown }[];
 
 const setAppState = fakeAppState();
 
@@ -18,6 +21,7 @@ beforeEach(async () => {
   standIn = await listen();
   office = officeAt(standIn.url);
   phone = new FakePhone(`${standIn.url}/api`);
+  requests = [];
 });
 
 afterEach(async () => {
@@ -25,10 +29,22 @@ afterEach(async () => {
   await standIn.close();
 });
 
+function logged(send: Fetch): Fetch {
+  const log = requests;
+  return async (url, request) => {
+    const response = await send(url, request);
+    log.push({
+      route: `${request.method} ${new URL(url).pathname.replace('/api', '')}`,
+      body: typeof request.body === 'string' ? JSON.parse(request.body) : request.body,
+    });
+    return response;
+  };
+}
+
 /** Starts the real app on the phone, closing it first if it was running. */
 export async function launchApp(device = phone.device()) {
   await cleanup();
-  await render(<App device={device} />);
+  await render(<App device={{ ...device, fetch: logged(device.fetch) }} />);
 }
 
 export const setAirplaneMode = (on: boolean) => act(() => phone.setAirplaneMode(on));
