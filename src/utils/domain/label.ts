@@ -1,11 +1,12 @@
 import { toBlocks } from './label/blocks.ts';
 import { findCod } from './label/cod.ts';
 import { separateColumns } from './label/columns.ts';
-import { linePitch, straighten, type TextLine } from './label/geometry.ts';
+import { linePitch, type TextLine } from './label/geometry.ts';
+import { tidyLines } from './label/lines.ts';
+import { raiseHeadings } from './label/margins.ts';
 import { pairCaptions } from './label/pairing.ts';
 import { findParties } from './label/parties.ts';
-import { repair } from './label/repair.ts';
-import { splitAtGaps, toSegments } from './label/segments.ts';
+import { toSegments } from './label/segments.ts';
 import type { Cents } from './model.ts';
 
 export type { TextLine };
@@ -21,38 +22,23 @@ export interface LabelFields {
   senderName?: string;
 }
 
-const LONGEST_LINE = 200;
-/** More than any label holds. It bounds the work on a photograph of something else. */
-const MOST_LINES = 150;
-
-/** In a fixed order, so that the order in which the engine returned them cannot matter. */
-const legible = (lines: readonly TextLine[]) =>
-  lines
-    .filter(
-      ({ text, x, y, width, height }) =>
-        text.length <= LONGEST_LINE && Number.isFinite(x + y + width + height),
-    )
-    .map((line) => ({ ...line, text: repair(line.text) }))
-    .filter(({ text }) => /[\p{L}\d]{2}|[\d€]/u.test(text))
-    .sort(
-      (a, b) =>
-        a.y - b.y ||
-        a.x - b.x ||
-        a.width - b.width ||
-        a.height - b.height ||
-        Number(a.text > b.text) - Number(a.text < b.text),
-    )
-    .slice(0, MOST_LINES);
+const MOST_SEGMENTS = 200;
 
 /** Reads a shipping label from its recognised lines. What is missing or in doubt is left out. */
 export function parseLabel(recognised: readonly TextLine[]): LabelFields {
-  const lines = straighten(legible(recognised)).flatMap(splitAtGaps).slice(0, MOST_LINES);
+  const lines = tidyLines(recognised);
   const pitch = linePitch(lines);
-  const segments = pairCaptions(separateColumns(lines.flatMap(toSegments)), pitch);
+  const segments = pairCaptions(
+    separateColumns(lines.flatMap(toSegments).slice(0, MOST_SEGMENTS)),
+    pitch,
+  );
   const isShopSlip = segments.some(
     ({ topic, caption }) => topic === 'total' || /narud|porud|order/i.test(caption),
   );
-  const { recipient, senderName } = findParties(toBlocks(segments, pitch), isShopSlip);
+  const { recipient, senderName } = findParties(
+    toBlocks(raiseHeadings(segments, pitch), pitch),
+    isShopSlip,
+  );
 
   const fields: LabelFields = {
     recipientName: recipient?.name,

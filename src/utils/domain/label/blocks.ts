@@ -1,27 +1,24 @@
-import { inRows, isBelow, leastBy, misalignment, overlap, sameRow, type Box } from './geometry.ts';
-import { isCarrier, isFirm, isPerson } from './names.ts';
-import { hasStreetWord, toParts, type Part } from './parts.ts';
+import { entriesOf, has, isLandline, isNoise, isSomeoneElse, type Entry } from './entries.ts';
+import { inRows, isBelow, leastBy, misalignment, overlap, sameRow } from './geometry.ts';
+import { isCarrier } from './names.ts';
 import type { Segment } from './segments.ts';
-import { findPlace } from '../places.ts';
-import { isContactTopic, type Party, type Topic } from './vocabulary.ts';
-
-export type Entry = Part & { topic?: Topic };
+import { isContactTopic, type Party } from './vocabulary.ts';
 
 /** The lines that describe one party. */
 export interface Block {
   party?: Party;
   segments: [Segment, ...Segment[]];
   entries: Entry[];
-  /** After another subject has come between, only a captioned field may still join. */
+  /** After another subject has come between, little may still join. */
   state: 'open' | 'interrupted' | 'closed';
 }
 
+/** How far down the next line of a block may be, in line steps. */
+const REACH = { adjacent: 1.65, afterBlankLine: 2.3, afterBarcode: 4 };
+
 const lastOf = ({ segments }: Block) => segments.at(-1) ?? segments[0];
 
-const has = ({ entries }: Block, kind: Part['kind']) =>
-  entries.some((entry) => entry.kind === kind);
-
-const boxesOf = (segment: Segment): Box[] =>
+const boxesOf = (segment: Segment) =>
   segment.captionBox ? [segment, segment.captionBox] : [segment];
 
 const sharesColumn = (block: Block, segment: Segment) =>
@@ -30,153 +27,127 @@ const sharesColumn = (block: Block, segment: Segment) =>
 const distance = (block: Block, segment: Segment) =>
   Math.min(...block.segments.map((member) => misalignment(segment, member)));
 
-function entriesOf({ text, topic }: Segment): Entry[] {
-  return toParts(text, topic === 'phone').map((part, index) => {
-    if (index > 0) return part;
-    if (topic === 'name' && (part.kind === 'street' || part.kind === 'place'))
-      return { kind: 'words', text: part.text, topic };
-    if (topic === 'city' && part.kind === 'words') return { kind: 'place', text: part.text, topic };
-    return { ...part, topic };
-  });
-}
-
-/** A second name, street or town begins someone else's details. */
-function isSomeoneElse(block: Block, entry: Entry, next?: Entry): boolean {
-  const place = block.entries.find(({ kind, value }) => kind === 'place' && value);
-  const isAddressed = has(block, 'place') && has(block, 'street');
-  if (entry.kind === 'street')
-    return isAddressed && !(hasStreetWord(entry.text) && /^(?:stan|sprat|ulaz)/i.test(entry.text));
-  if (entry.kind === 'place')
-    return Boolean(place && entry.value && !findPlace(`${place.value} ${entry.value}`));
-  if (entry.kind !== 'words' || !has(block, 'words') || entry.topic === 'address') return false;
-  if (place && findPlace(`${place.value} ${entry.text}`)) return false;
-  if (has(block, 'phone') && !has(block, 'street') && !has(block, 'place'))
-    return isFirm(entry.text) || isPerson(entry.text);
-  if (isAddressed || has(block, 'phone') || (place && block.entries[0] !== place)) return true;
-  return (
-    has(block, 'street') &&
-    (isPerson(entry.text) || isCarrier(entry.text) || next?.kind === 'phone')
-  );
-}
-
-/** How many of the block's own line steps may lie before the segment. */
-function reach(block: Block, segment: Segment, [entry]: Entry[]): number {
-  if (block.entries.length === 0) return 4;
-  // A landline that stands apart is more likely the carrier's.
+function reach({ party, entries }: Block, { caption }: Segment, entry?: Entry): number {
+  if (entries.length === 0) return REACH.afterBarcode;
+  // A phone that stands apart may be the carrier's, above all a landline.
   if (entry?.kind === 'phone')
-    return block.party && segment.caption && !/^\+382[^6]/.test(entry.value ?? '') ? 2.6 : 1.6;
-  if (!block.party) return segment.caption ? 2.6 : 1.7;
-  return segment.caption || !has(block, 'place') ? 3.5 : 1.7;
+    return party && caption && !isLandline(entry) ? REACH.afterBlankLine : REACH.adjacent;
+  if (caption) return party ? REACH.afterBarcode : REACH.afterBlankLine;
+  const isSecondName = entry?.kind === 'words' && has(entries, 'words');
+  return party && !isSecondName && !has(entries, 'place') ? REACH.afterBarcode : REACH.adjacent;
 }
 
-function accepts(block: Block, segment: Segment, entries: Entry[], pitch: number): boolean {
-  if (block.state === 'interrupted') {
-    const isForm = block.segments.some(({ topic }) => topic === 'address' || topic === 'city');
-    const isLandline = /^\+382[^6]/.test(entries[0]?.value ?? '');
-    if (!segment.caption || isLandline || (!isForm && has(block, 'street'))) return false;
-  }
+/** Only the street that is still missing, or the next field of a form. */
+function resumes(block: Block, { caption }: Segment, entry?: Entry): boolean {
+  if (!has(block.entries, 'street') && entry?.kind === 'street') return true;
+  const isForm = block.segments.some(({ topic }) => topic === 'address' || topic === 'city');
+  return caption !== '' && !isLandline(entry) && (isForm || !has(block.entries, 'street'));
+}
+
+function accepts(block: Block, segment: Segment, entry: Entry | undefined, pitch: number): boolean {
+  if (
+    block.state === 'closed' ||
+    (block.state === 'interrupted' && !resumes(block, segment, entry))
+  )
+    return false;
   const last = lastOf(block);
-  const step = Math.max(pitch, 1.3 * Math.min(last.height, segment.height * 1.5));
-  const top = segment.captionBox?.middle ?? segment.middle;
-  return block.state !== 'closed' && top - last.middle <= reach(block, segment, entries) * step;
+  const rows = inRows(block.segments).length;
+  const ownStep =
+    rows > 2 ? (last.middle - block.segments[0].middle) / (rows - 1) : 1.3 * last.height;
+  const gap = (segment.captionBox ?? segment).middle - last.middle;
+  return gap <= reach(block, segment, entry) * Math.max(pitch, ownStep);
 }
 
 function blockFor(
   segment: Segment,
-  entries: Entry[],
+  entry: Entry | undefined,
   blocks: Block[],
   pitch: number,
 ): Block | undefined {
   const sameLine = blocks.filter((block) => lastOf(block).line === segment.line).at(-1);
   if (sameLine) return sameLine;
-  const near = blocks.filter((block) => accepts(block, segment, entries, pitch));
+
+  const near = blocks.filter((block) => accepts(block, segment, entry, pitch)).reverse();
   const above = near.filter((block) => sharesColumn(block, segment));
   const beside = near.filter(
     (block) => lastOf(block).left < segment.left && sameRow(lastOf(block), segment),
   );
-  const waiting = near.filter(
-    (block) => block.party && block.entries.length === 0 && lastOf(block).left < segment.right,
+  const awaitsName = (block: Block) =>
+    block.party && block.entries.length === 0 && lastOf(block).left < segment.right;
+  const isDetail = entry?.kind !== 'words' || segment.caption !== '';
+  const inOrderOfClaim = [
+    above.filter(({ party }) => party),
+    beside.filter(awaitsName),
+    above.filter(({ entries }) => !isNoise(entries)),
+    isDetail ? beside.filter(({ party }) => party) : [],
+    above,
+    near.filter(awaitsName),
+    isDetail ? beside : [],
+  ];
+  return leastBy(inOrderOfClaim.find(({ length }) => length > 0) ?? [], (block) =>
+    distance(block, segment),
   );
-  const isDetail = entries[0]?.kind !== 'words' || segment.caption !== '';
-  const closest = (candidates: Block[]) =>
-    leastBy([...candidates].reverse(), (block) => distance(block, segment));
-  return (
-    closest(above.filter(({ party }) => party)) ??
-    closest(waiting.filter((block) => beside.includes(block))) ??
-    closest(above) ??
-    closest(waiting) ??
-    (isDetail ? closest(beside) : undefined)
-  );
-}
-
-/** A heading in the margin may be level with the middle of its block. Moves it up to the name. */
-function raised(heading: Segment, segments: Segment[], pitch: number): Segment {
-  if (!heading.party || heading.text) return heading;
-  const isNear = (other: Segment, steps: number) =>
-    Math.abs(other.middle - heading.middle) < steps * pitch;
-  const hasOwnColumn = segments.some(
-    (other) =>
-      isBelow(other, heading) && isNear(other, 1.6) && overlap(other, heading) && !other.party,
-  );
-  const beside = segments.filter((other) => other.left > heading.right && isNear(other, 2.7));
-  if (
-    hasOwnColumn ||
-    beside.some(({ party }) => party) ||
-    !beside.some((other) => isNear(other, 0.7))
-  )
-    return heading;
-  const names = beside.filter(
-    (other) => other.middle < heading.middle + pitch / 2 && entriesOf(other)[0]?.kind === 'words',
-  );
-  return { ...heading, middle: names.at(-1)?.middle ?? heading.middle };
 }
 
 /** Walks down the label, adding each segment to the block that it continues or starting a new one. */
 export function toBlocks(segments: Segment[], pitch: number): Block[] {
   const blocks: Block[] = [];
-  const start = (segment: Segment, party?: Party) => {
-    const block: Block = { party, segments: [segment], entries: [], state: 'open' };
-    blocks.push(block);
-    return block;
-  };
-  const endedBy = (segment: Segment) =>
+
+  const over = (segment: Segment) =>
     blocks.filter(
       (block) =>
         block.state !== 'closed' && isBelow(segment, lastOf(block)) && sharesColumn(block, segment),
     );
+  const straightOver = (segment: Segment) =>
+    over(segment).filter(
+      (block) => block.entries.length > 0 && distance(block, segment) < 2 * segment.height,
+    );
 
-  for (const row of inRows(segments.map((segment) => raised(segment, segments, pitch)))) {
-    for (const segment of row) {
-      const { party, topic } = segment;
-      if (topic && !isContactTopic(topic)) {
-        for (const block of endedBy(segment).filter(
-          (each) => distance(each, segment) < 2 * segment.height,
-        )) {
-          if (topic !== 'aside' && block.entries.length > 0) block.state = 'interrupted';
-          if (topic === 'aside' || block.party)
-            block.segments.push({ ...lastOf(block), middle: segment.middle });
-        }
-        continue;
-      }
-      const entries = entriesOf(segment);
-      if (party) for (const block of endedBy(segment)) block.state = 'closed';
-      else if (entries.length === 0) continue;
+  function start(segment: Segment, party: Party | undefined, ending: Block[]): Block {
+    for (const ended of ending) ended.state = 'closed';
+    const block: Block = { party, segments: [segment], entries: [], state: 'open' };
+    blocks.push(block);
+    return block;
+  }
 
-      let block = party
-        ? start(segment, party)
-        : (blockFor(segment, entries, blocks, pitch) ?? start(segment));
-      for (const [index, entry] of entries.entries()) {
-        if (
-          isSomeoneElse(block, entry, entries[index + 1]) &&
-          !(index > 0 && entry.kind === 'words' && entries[index - 1]?.kind === 'phone')
-        ) {
-          block.state = 'closed';
-          block = start(segment);
-        }
-        block.entries.push(entry);
-      }
-      if (lastOf(block) !== segment) block.segments.push(segment);
+  function interrupt(segment: Segment) {
+    // Further along a line, another subject is a neighbouring column.
+    if (segment.left > segment.line.left + 4 * segment.height) return;
+    for (const block of straightOver(segment)) {
+      if (segment.topic !== 'aside') block.state = 'interrupted';
+      if (segment.topic === 'aside' || block.party)
+        block.segments.push({ ...lastOf(block), middle: segment.middle });
     }
+  }
+
+  function add(segment: Segment, entries: Entry[]) {
+    let block = segment.party
+      ? start(segment, segment.party, over(segment))
+      : (blockFor(segment, entries[0], blocks, pitch) ??
+        start(segment, undefined, isNoise(entries) ? [] : straightOver(segment)));
+    if (lastOf(block) !== segment) block.segments.push(segment);
+
+    for (const [index, entry] of entries.entries()) {
+      const followsCarrier =
+        !block.party &&
+        entry.kind === 'words' &&
+        block.entries.some(({ kind, text }) => kind === 'words' && isCarrier(text));
+      if (followsCarrier || isSomeoneElse(block.entries, entry, entries[index + 1])) {
+        if (index === 0) block.segments.pop();
+        block = start(segment, undefined, [block]);
+      }
+      block.entries.push(entry);
+      block.state = 'open';
+    }
+  }
+
+  for (const segment of inRows(segments).flat()) {
+    if (segment.topic && !isContactTopic(segment.topic)) {
+      interrupt(segment);
+      continue;
+    }
+    const entries = entriesOf(segment);
+    if (segment.party || entries.length > 0) add(segment, entries);
   }
   return blocks;
 }

@@ -4,13 +4,23 @@ import { endsWithHouseNumber, toParts } from './parts.ts';
 import type { Segment } from './segments.ts';
 import { isContactTopic } from './vocabulary.ts';
 
+interface Columns {
+  start: number;
+  /** Where the second party's column begins. */
+  boundary: number;
+  letterWidth: number;
+  /** Whether a column of other facts follows. */
+  hasThird: boolean;
+  lastRow: number;
+}
+
 const TALLEST_BLOCK_IN_ROWS = 8;
 const TABLE_CELL =
   /(?:€|EUR) ?\d[\d.,]*|\d[\d.,/-]*(?: ?(?:€|(?:eur|kg|g|kom|rsd|din|km|usd)\b))?(?= |$)|\S+/gi;
 
 /** How much the text looks like one whole line of an address. */
 function wholeness(text: string): number {
-  const [part, ...others] = toParts(text).filter(({ kind }) => kind !== 'postcode');
+  const [part, ...others] = toParts(text).filter(({ kind }) => kind !== 'region');
   if (!part) return -1;
   if (others.length > 0)
     return part.kind === 'street' && others.length === 1 && others[0]?.value && text.includes(',')
@@ -41,7 +51,8 @@ function halves(text: string, expectedLength: number): [string, string] | undefi
 }
 
 /** Parts a row that the engine read across two parties' columns. */
-function splitRow(row: Segment[], start: number, boundary: number, letterWidth: number): Segment[] {
+function splitRow(row: Segment[], columns: Columns): Segment[] {
+  const { start, boundary, letterWidth, hasThird } = columns;
   const [first, last] = [row[0], row.at(-1)];
   if (!first || !last) return row;
   const toLeft = (segment: Segment) => ({
@@ -56,6 +67,10 @@ function splitRow(row: Segment[], start: number, boundary: number, letterWidth: 
   });
   const spans = last.line.left < (start + boundary) / 2 && last.right > boundary + letterWidth;
   if (!spans) return row;
+  const beforeFacts = row.slice(0, -1);
+  if (hasThird && first !== last && !isContactTopic(last.topic)) {
+    return [...splitRow(beforeFacts, { ...columns, hasThird: false }), last];
+  }
   if (first !== last && first.line === last.line)
     return [...row.slice(0, -1).map(toLeft), toRight(last)];
 
@@ -100,33 +115,39 @@ export function separateColumns(segments: Segment[]): Segment[][] {
     segments.map(({ line }) => (line.right - line.left) / line.text.length / line.height),
   );
   const rows = inRows(segments);
-  let columns:
-    { start: number; boundary: number; letterWidth: number; lastRow: number } | undefined;
+  let columns: Columns | undefined;
 
   return rows.map((row, index) => {
-    const [first, second] = row.filter(({ party }) => party);
-    if (first && second && first.party !== second.party) {
+    const [first] = row;
+    const headings = row.filter(({ party }) => party);
+    // A heading at the end of someone's line starts a second column lower down.
+    const [left, second] =
+      headings.length === 1 && first && !first.caption && headings[0]?.line === first.line
+        ? [first, headings[0]]
+        : headings;
+    if (left && second && left.party !== second.party && (left.party || !second.text)) {
       const letterWidth =
         Math.min(widthPerHeight, 0.55) * median(segments.map(({ height }) => height));
       const length = second.caption.length * 1.15 + second.text.length;
       const boundary =
-        first.line === second.line
+        left.line === second.line
           ? Math.max(second.left, second.right - length * letterWidth)
           : second.left;
       columns = {
-        start: first.left,
+        start: left.left,
         boundary,
         letterWidth,
+        hasThird: second !== row.at(-1) && !isContactTopic(row.at(-1)?.topic),
         lastRow: index + TALLEST_BLOCK_IN_ROWS,
       };
       return row.map((segment) => {
         if (segment === second) return { ...second, left: boundary };
-        return segment === first ? { ...first, right: Math.min(first.right, boundary) } : segment;
+        return segment === left ? { ...left, right: Math.min(left.right, boundary) } : segment;
       });
     }
-    if (first && !first.topic) columns = undefined;
+    if (left && !left.topic) columns = undefined;
     const parted = splitFigures(row, rows[index - 1] ?? []);
     if (parted !== row || !columns || index > columns.lastRow) return parted;
-    return splitRow(row, columns.start, columns.boundary, columns.letterWidth);
+    return splitRow(row, columns);
   });
 }

@@ -1,7 +1,8 @@
 import { findPlace } from '../places.ts';
-import type { Block, Entry } from './blocks.ts';
+import type { Block } from './blocks.ts';
+import { has, type Entry } from './entries.ts';
 import { isFirm, isPerson } from './names.ts';
-import { endsWithHouseNumber, hasStreetWord } from './parts.ts';
+import { endsWithHouseNumber, hasStreetWord, isFlatDetail } from './parts.ts';
 import { looksGarbled } from './repair.ts';
 
 export interface Contact {
@@ -12,89 +13,93 @@ export interface Contact {
 }
 
 const TITLE = /^(?:g|gdin|g-din|gđa|gđica|gdja|gospodin|gospođa|mr|mrs|ms)\.? (?=\S+ \S)/i;
+const STRAY_LETTERS = /(?: \p{Ll})+$/u;
+/** Two parties' columns, read as one line and not parted again. */
+const TWO_TOWNS = /\b8\d{4} \p{L}[\p{L} ]* 8\d{4}\b/u;
 
-const tidyName = (name: string) => name.replace(TITLE, '').replace(/(?: \p{Ll})+$/u, '');
+const isOneWord = ({ text }: Entry) => !text.includes(' ');
 
-function nameEntries({ entries, party }: Block): Entry[] {
-  const captioned = entries.filter(({ topic, kind }) => topic === 'name' && kind === 'words');
-  // A first name and a surname may each have a field.
-  if (captioned.length > 0)
-    return captioned.length === 2 &&
-      captioned.some(({ text }) => !text.includes(' ') && !isFirm(text))
-      ? captioned
-      : captioned.slice(0, 1);
+const isSurelyName = ({ text }: Entry) => isPerson(text) || isFirm(text);
 
-  const firstStreet = entries.findIndex(({ kind }) => kind === 'street');
-  const words = entries.filter(
-    ({ kind, topic }, index) =>
-      kind === 'words' && topic !== 'address' && (firstStreet <= 0 || index < firstStreet),
+/** A name in two fields, wrapped onto a second line, or written as "Petrović, Marko". */
+function areOneName(first: Entry, second: Entry, isBeforeStreet: boolean): boolean {
+  if (second.topic === 'name') return [first, second].some(isOneWord) && !isFirm(first.text);
+  if (!isOneWord(second)) return false;
+  if (second.continuesLine && isOneWord(first)) return isPerson(`${first.text} ${second.text}`);
+  return isBeforeStreet && /i[cć]$|^d\.?o\.?o/i.test(second.text);
+}
+
+/** "Market 24" looks like a street until the real one follows. */
+function numberedName([top, next]: Entry[]): Entry[] {
+  if (top?.kind !== 'street' || top.topic || hasStreetWord(top.text)) return [];
+  return isFirm(top.text) || (next?.kind === 'street' && !isFlatDetail(next.text)) ? [top] : [];
+}
+
+function nameOf({ entries, party }: Block): Entry[] {
+  const street = entries.findIndex(({ kind }) => kind === 'street');
+  const captioned = entries.filter(({ kind, topic }) => kind === 'words' && topic === 'name');
+  const words = (street > 0 ? entries.slice(0, street) : entries).filter(
+    ({ kind, topic }) => kind === 'words' && topic !== 'address',
   );
-  const [first, second] = words;
-  const isWrapped =
-    first &&
-    second &&
-    firstStreet > 0 &&
-    !second.text.includes(' ') &&
-    /i[cć]$|^d\.?o\.?o/i.test(second.text);
-  if (isWrapped) return [first, second];
-  const isLikely = ({ text }: Entry) => isPerson(text) || isFirm(text);
+  const [first, second] = captioned.length > 0 ? captioned : words;
+  if (!first) return numberedName(entries);
+  if (second && areOneName(first, second, street > 0)) return [first, second];
+  if (first.topic === 'name') return [first];
+  if (street === 0) return isSurelyName(first) ? [first] : numberedName(entries);
+  if (party) return [isOneWord(first) ? (words.find(isSurelyName) ?? first) : first];
   // Without a heading, a title or a logo may come before the name.
-  const name = party
-    ? first?.text.includes(' ')
-      ? first
-      : (words.find(isLikely) ?? first)
-    : (words.filter(isLikely).at(-1) ?? (firstStreet > 0 ? words.at(-1) : first));
-  if (name && (firstStreet !== 0 || isLikely(name))) return [name];
+  return [words.filter(isSurelyName).at(-1) ?? (street > 0 ? words.at(-1) : undefined) ?? first];
+}
 
-  // "Market 24" looks like a street until the real one follows.
-  const [top, next] = entries;
-  const isNumbered =
-    top?.kind === 'street' &&
-    !top.topic &&
-    !hasStreetWord(top.text) &&
-    (party === 'sender'
-      ? isFirm(top.text) || next?.kind === 'street'
-      : next?.kind === 'street' && !/^(?:stan|sprat|ulaz|lamela|zgrada)/i.test(next.text));
-  return isNumbered ? [top] : [];
+function addressLines(entries: Entry[], name: Entry[]): Entry[] {
+  const afterName = entries.slice(entries.findIndex((entry) => entry === name.at(-1)) + 1);
+  const candidates = has(afterName, 'street')
+    ? afterName
+    : entries.filter((entry) => !name.includes(entry));
+  return candidates.filter((entry, index) => {
+    if (entry.kind !== 'words') return entry.kind === 'street';
+    if (entry.topic === 'address') return true;
+    // Plain words count between the name and the town, but not where they may be the town.
+    return (
+      entry.topic !== 'name' &&
+      !isSurelyName(entry) &&
+      afterName.includes(entry) &&
+      has(candidates.slice(index), 'place')
+    );
+  });
 }
 
 function addressOf({ entries }: Block, name: Entry[]): string | undefined {
-  const afterName = entries.slice(entries.findIndex((entry) => entry === name.at(-1)) + 1);
-  const candidates = afterName.some(({ kind }) => kind === 'street')
-    ? afterName
-    : entries.filter((entry) => !name.includes(entry));
-  const isAddress = ({ kind, topic }: Entry) =>
-    kind === 'street' || (kind === 'words' && topic === 'address');
-  const lines = candidates.filter((entry, index) => {
-    if (entry.kind !== 'words' || isAddress(entry)) return isAddress(entry);
-    if (entry.topic === 'name' || isPerson(entry.text) || isFirm(entry.text)) return false;
-    // Plain words count between the name and the town, but not where they may be the town.
-    const isAfterName = name.length === 0 || afterName.includes(entry);
-    return isAfterName && candidates.slice(index).some(({ kind }) => kind === 'place');
-  });
-  return lines.reduce<string | undefined>((address, { text }) => {
-    if (!address) return text;
-    return (
-      address +
-      (endsWithHouseNumber(address) && !/^(?:stan|\d+\w?$)/i.test(text) ? ', ' : ' ') +
-      text
-    );
-  }, undefined);
+  const [first, ...others] = addressLines(entries, name);
+  if (!first) return undefined;
+  // In a form without colons, "Ulica" is the field's caption.
+  const isForm = !first.topic && entries.some(({ topic }) => topic === 'city');
+  return others.reduce(
+    (address, { text, topic, continuesLine }) => {
+      const isNumbered = endsWithHouseNumber(address);
+      if (isNumbered && !topic && !continuesLine && /^\d+$/.test(text)) return address;
+      return address + (continuesLine || (isNumbered && !/^stan/i.test(text)) ? ', ' : ' ') + text;
+    },
+    isForm ? first.text.replace(/^ulica /i, '') : first.text,
+  );
 }
 
 export function toContact(block: Block): Contact {
-  const { entries, segments } = block;
+  const { entries, segments, party } = block;
+  if (segments.some(({ text }) => TWO_TOWNS.test(text))) return {};
+
   const places = entries.flatMap(({ kind, value }) => (kind === 'place' && value) || []);
   const city = findPlace(places.join(' ')) ?? undefined;
   // Only the first: if that is unreadable, a later one may be someone else's.
   const phone = entries.find(({ kind }) => kind === 'phone')?.value;
-  const garbled = segments.filter(({ text }) => looksGarbled(text)).length;
-  if (garbled >= (city ? 3 : block.party === 'sender' && entries.length === 1 ? 2 : 1))
-    return { phone };
+  // A legible town shows the script to be Latin, and a brand such as "eKupi" only looks garbled.
+  const tolerated = city ? 2 : Number(party === 'sender');
+  if (entries.filter(({ text }) => looksGarbled(text)).length > tolerated) return { phone };
 
-  const name = nameEntries(block);
+  const name = nameOf(block);
+  const written = name.map(({ text }) => text).join(' ');
   return {
-    name: tidyName(name.map(({ text }) => text).join(' ')) || undefined,
+    name: written.replace(TITLE, '').replace(STRAY_LETTERS, '') || undefined,
     address: addressOf(block, name),
     city,
     phone,

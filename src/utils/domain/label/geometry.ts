@@ -77,9 +77,11 @@ export function linePitch(boxes: readonly Box[]): number {
 
 /** Most lines of a label share a left margin, so the slope that most pairs agree on is its tilt. */
 function tiltOf(lines: readonly TextLine[]): number {
+  // Neighbours are too close for their slope to be exact, but a short label has little else.
+  const gap = median(lines.map(({ height }) => height)) * (lines.length > 10 ? 2 : 0.6);
   const slopes = lines.flatMap((upper) =>
     lines
-      .filter(({ y }) => y - upper.y > 2 * upper.height)
+      .filter(({ y }) => y - upper.y > gap)
       .map(({ x, y }) => (upper.x - x) / (y - upper.y))
       .filter((slope) => Math.abs(slope) < STEEPEST_TILT),
   );
@@ -91,13 +93,21 @@ function tiltOf(lines: readonly TextLine[]): number {
     }
   }
   const agreed = leastBy([...votes.values()], ({ length }) => -length) ?? [];
-  return agreed.length >= Math.max(4, slopes.length / 3) ? median(agreed) : 0;
+  return agreed.length >= Math.max(3, slopes.length / 3) ? median(agreed) : 0;
 }
 
 /** Turns the label upright. A tilted line's box is taller than its type, the more so the longer it is. */
 export function straighten(lines: readonly TextLine[]): Line[] {
-  const tilt = tiltOf(lines);
-  return lines.map(({ text, x, y, width, height }) => {
+  const rough = tiltOf(lines);
+  // On a line that rises, the top of the box belongs to its right end.
+  const tilt =
+    rough < 0
+      ? tiltOf(lines.map((line) => ({ ...line, y: line.y - rough * line.width }))) || rough
+      : rough;
+  const rise = ({ width }: TextLine) => Math.abs(tilt) * width;
+  const enclosesRise = lines.filter((line) => rise(line) > line.height).length <= lines.length / 10;
+  return lines.map((line) => {
+    const { text, x, y, width, height } = line;
     const [centre, middle] = [x + width / 2, y + height / 2];
     const left = x + tilt * middle;
     return {
@@ -105,7 +115,7 @@ export function straighten(lines: readonly TextLine[]): Line[] {
       left,
       right: left + width,
       middle: middle - tilt * centre,
-      height: Math.max(height - Math.abs(tilt) * width, height / 2),
+      height: enclosesRise ? Math.max(height - rise(line), height / 4) : height,
     };
   });
 }

@@ -23,7 +23,8 @@ export function isWording(text: string): boolean {
   const words = fold(text).split(' ');
   return (
     /^[\p{L}\d .,&'’"„“”()/+-]+$/u.test(text) &&
-    words.some((word) => /^[a-z]{3,}\d{0,3}$/.test(word) && /[aeiouy]/.test(word)) &&
+    (/\w&\w/.test(text) ||
+      words.some((word) => /^[a-z]{3,}\d{0,3}$/.test(word) && /[aeiouy]/.test(word))) &&
     !words.some((word) => /([a-z])\1\1|[^aeiouyr\d]{6}|\d{5}|^[ilmnu]{4,}$/.test(word))
   );
 }

@@ -29,6 +29,18 @@ const withUnits = (row: Segment[]) =>
       : [...joined, next];
   }, []);
 
+/** A caption cut from a longer line has only an estimated position, unless it ends that line. */
+function isPlacedOver(value: Segment, caption: Segment, header: Segment[]): boolean {
+  const isCut = header.some((other) => other !== caption && other.line === caption.line);
+  if (!isCut || isContactTopic(caption.topic)) return true;
+  const isLastAndOnly = header.find((each) => each.caption) === header.at(-1);
+  return (
+    isLastAndOnly &&
+    value.left > caption.line.left + caption.height &&
+    Math.abs(value.right - caption.right) < 3 * caption.height
+  );
+}
+
 function valueBelow(caption: Segment, rows: Segment[][], pitch: number): Segment | undefined {
   const header = rows.find((row) => row.includes(caption)) ?? [];
   const isUnder = (other: Segment) =>
@@ -36,56 +48,66 @@ function valueBelow(caption: Segment, rows: Segment[][], pitch: number): Segment
     (overlap(other, caption) || misalignment(other, caption) < caption.height);
   const row = rows.find((each) => each.some(isUnder)) ?? [];
   const isTable = header.length === row.length && header.every(isLoneCaption);
-  // A caption cut from a longer line has only an estimated position.
-  const isCut = header.some((other) => other !== caption && other.line === caption.line);
-  if (isCut && !isTable && aboutMoney(caption)) return undefined;
   const value = isTable
     ? row[header.indexOf(caption)]
     : leastBy(row.filter(isUnder), (other) => misalignment(other, caption));
-  if (
-    !isValue(value) ||
-    value.middle - caption.middle > Math.max(2 * pitch, 1.5 * (value.height + caption.height))
-  )
-    return undefined;
+  if (!isValue(value) || !(isTable || isPlacedOver(value, caption, header))) return undefined;
+
+  const isNear =
+    value.middle - caption.middle <= Math.max(2 * pitch, 1.5 * (value.height + caption.height));
   // In "Patike  35,00" the amount is spoken for.
-  const endsAnotherRow =
-    row.indexOf(value) > 0 && header.indexOf(caption) === 0 && header.length === 1;
-  return endsAnotherRow && aboutMoney(caption) && row.some(({ text }) => /^\p{L}{4}/u.test(text))
-    ? undefined
-    : value;
+  const isPrice =
+    aboutMoney(caption) &&
+    header.length === 1 &&
+    value !== row[0] &&
+    row.some(({ text }) => /^\p{L}{4}/u.test(text));
+  return isNear && !isPrice ? value : undefined;
+}
+
+function valueBeside(caption: Segment, segments: Segment[]): Segment | undefined {
+  const toTheRight = segments.filter(
+    (other) => other.left > caption.left && sameRow(other, caption),
+  );
+  return leastBy(toTheRight, ({ left }) => left);
+}
+
+/** As in "35,50 € pouzećem". */
+function valueBefore(caption: Segment, segments: Segment[]): Segment | undefined {
+  const before = segments[segments.indexOf(caption) - 1];
+  return /^pouze.em$/i.test(caption.caption) && before?.line === caption.line ? before : undefined;
 }
 
 /** Gives each caption that stands alone the value to its right, or else the one beneath it. */
 export function pairCaptions(separated: Segment[][], pitch: number): Segment[] {
   const rows = separated.map(withUnits);
   const segments = rows.flat();
-  const captionOf = new Map<Segment, Segment>();
-  const isPaired = (caption: Segment) => [...captionOf.values()].includes(caption);
   const captions = segments.filter((segment) => isLoneCaption(segment) && segment.topic);
+  const valueOf = new Map<Segment, Segment>();
+  const isFree = (caption: Segment, value?: Segment): value is Segment =>
+    isValue(value) && suits(caption, value) && ![...valueOf.values()].includes(value);
 
   for (const caption of captions) {
-    const toTheRight = segments.filter(
-      (other) => other.left > caption.left && sameRow(other, caption),
-    );
-    const value = leastBy(toTheRight, ({ left }) => left);
-    if (isValue(value) && suits(caption, value) && !captionOf.has(value))
-      captionOf.set(value, caption);
+    const value = valueBeside(caption, segments);
+    if (isFree(caption, value)) valueOf.set(caption, value);
   }
   for (const caption of captions.filter(({ topic }) => topic !== 'unknown')) {
-    const value = valueBelow(caption, rows, pitch);
-    if (!value || !suits(caption, value) || captionOf.has(value)) continue;
-    if (!isPaired(caption)) captionOf.set(value, caption);
-    else if (aboutMoney(caption) && /[.,]\d\d\b(?!\.| ?kg)/.test(value.text)) {
-      // With an amount on either side, neither can be trusted.
-      for (const [other, owner] of captionOf) if (owner === caption) captionOf.delete(other);
-    }
+    const value = [valueBelow(caption, rows, pitch), valueBefore(caption, segments)].find((each) =>
+      isFree(caption, each),
+    );
+    if (!value) continue;
+    if (!valueOf.has(caption)) valueOf.set(caption, value);
+    // With an amount both beside and beneath, neither can be trusted.
+    else if (aboutMoney(caption) && /[.,]\d\d\b(?!\.| ?kg)/.test(value.text))
+      valueOf.delete(caption);
   }
 
+  const captionOf = new Map([...valueOf].map(([caption, value]) => [value, caption]));
   return segments.flatMap((segment) => {
     const owner = captionOf.get(segment);
-    if (!owner) return isPaired(segment) ? [] : segment;
+    if (!owner) return valueOf.has(segment) ? [] : segment;
     const { caption, party, topic } = owner;
-    const box = isContactTopic(topic) ? {} : { left: Math.min(owner.left, segment.left) };
-    return { ...segment, ...box, caption, party, topic, captionBox: owner };
+    // Another subject interrupts the block above its caption; a party's field joins the one above its value.
+    const left = isContactTopic(topic) ? segment.left : Math.min(owner.left, segment.left);
+    return { ...segment, left, caption, party, topic, captionBox: owner };
   });
 }

@@ -1,6 +1,7 @@
 import { fold } from '../script.ts';
 import type { Block } from './blocks.ts';
 import { toContact, type Contact } from './contact.ts';
+import { has } from './entries.ts';
 import { leastBy, median } from './geometry.ts';
 import { isCarrier, isFirm, isPerson } from './names.ts';
 import type { Party } from './vocabulary.ts';
@@ -10,7 +11,9 @@ interface Candidate {
   contact: Contact;
 }
 
-const CLEARLY_LARGER = 1.18;
+const SLIGHTLY_LARGER = 1.1;
+const LARGER = 1.18;
+const MUCH_LARGER = 1.35;
 
 const fullness = ({ contact }: Candidate) => Object.values(contact).filter(Boolean).length;
 
@@ -31,17 +34,84 @@ function captioned(party: Party, candidates: Candidate[]): Contact | undefined {
   return main && fields.map(({ contact }) => contact).reduce(merge, main.contact);
 }
 
-const typeSize = ({ block }: Candidate) => median(block.segments.map(({ height }) => height));
+/** By the lowest line, since the others may owe their height to accents and descenders. */
+const typeSize = ({ block }: Candidate) => Math.min(...block.segments.map(({ height }) => height));
 
-/** Without headings: larger type, else the one private person, else the later block, as on an envelope. */
+/** Without headings: larger type, else the later block, as on an envelope. Parcels mostly go from firms to people. */
 function likeliestRecipient(candidates: Candidate[]): Candidate | undefined {
   const largest = Math.max(...candidates.map(typeSize));
-  const prominent = candidates.filter((each) => typeSize(each) * CLEARLY_LARGER > largest);
-  const people = prominent.filter(({ contact }) => !isFirm(contact.name ?? ''));
-  const surely = people.filter(({ contact }) => isPerson(contact.name ?? ''));
-  return (
-    surely.length === 1 && people.length > 2 ? surely : people.length > 0 ? people : prominent
-  ).at(-1);
+  const within = (ratio: number) => candidates.filter((each) => typeSize(each) * ratio > largest);
+  const isPrivate = ({ contact }: Candidate) => !isFirm(contact.name ?? '');
+  const favourite = within(LARGER).at(-1);
+  if (!favourite) return undefined;
+  const isInDoubt =
+    largest > typeSize(favourite) * SLIGHTLY_LARGER ||
+    (!isPrivate(favourite) && within(MUCH_LARGER).some(isPrivate));
+  return isInDoubt ? undefined : favourite;
+}
+
+/** Sorting labels may give the town only once, in large type of its own or as the destination. */
+function routedTo(candidates: Candidate[]): string | undefined {
+  const usual = median(candidates.map(typeSize));
+  const towns = candidates.filter((each) => {
+    const {
+      party,
+      segments: [{ caption }],
+    } = each.block;
+    const standsOut = /odredi|destination/i.test(caption) || typeSize(each) > usual * MUCH_LARGER;
+    return !party && each.contact.city && fullness(each) === 1 && standsOut;
+  });
+  return towns.length === 1 ? towns[0]?.contact.city : undefined;
+}
+
+/** The buyer supplies what the delivery details lack, unless they name someone else. */
+function withBuyer(recipient?: Contact, buyer?: Contact): Contact | undefined {
+  if (!recipient || !buyer) return recipient ?? buyer;
+  if (recipient.name && fold(recipient.name) !== fold(buyer.name ?? '')) return recipient;
+  return merge(recipient, recipient.address ? { name: buyer.name, phone: buyer.phone } : buyer);
+}
+
+const isUnheaded = ({ block, contact }: Candidate) =>
+  !block.party && !isCarrier(contact.name ?? '');
+
+/** True of an address that cannot be read too, lest the sender's win by default. */
+const hasAddressShape = ({ block }: Candidate) =>
+  (['street', 'place', 'phone'] as const).filter((kind) => has(block.entries, kind)).length >= 2;
+
+function guessRecipient(candidates: Candidate[]): Candidate | undefined {
+  // An unreadable block under the recipient's heading must not be replaced by someone else's.
+  if (candidates.some(({ block }) => block.party === 'recipient' && block.entries.length > 0))
+    return undefined;
+  const addresses = candidates.filter(isUnheaded).filter(hasAddressShape);
+  const likeliest = likeliestRecipient(addresses);
+  const hasSender =
+    addresses.length > 1 || candidates.some(({ block }) => block.party === 'sender');
+  const isLetterhead =
+    !hasSender &&
+    candidates.length > 1 &&
+    likeliest === candidates[0] &&
+    isFirm(likeliest?.contact.name ?? '');
+  const { name, address, city } = likeliest?.contact ?? {};
+  return name && city && (address || addresses.length === 1) && !isLetterhead
+    ? likeliest
+    : undefined;
+}
+
+/** At the top of a carrier's label, a firm without a heading is the carrier; on a slip, it is the shop. */
+function guessSender(
+  candidates: Candidate[],
+  guessed: Candidate | undefined,
+  isShopSlip: boolean,
+): string | undefined {
+  const likely = candidates.filter((each, index) => {
+    const { name, city } = each.contact;
+    if (!name || each === guessed || !isUnheaded(each)) return false;
+    if (isShopSlip) return index === 0;
+    return (
+      (city ?? hasAddressShape(each)) && (guessed !== undefined || index > 0 || isPerson(name))
+    );
+  });
+  return likely.length === 1 ? likely[0]?.contact.name : undefined;
 }
 
 export function findParties(
@@ -49,47 +119,20 @@ export function findParties(
   isShopSlip: boolean,
 ): { recipient?: Contact; senderName?: string } {
   const candidates = blocks.map((block) => ({ block, contact: toContact(block) }));
-  const unheaded = candidates.filter(
-    ({ block, contact }) => !block.party && !isCarrier(contact.name ?? ''),
-  );
-  const addressed = unheaded.filter(
-    (each) => fullness(each) >= 3 && (each.contact.city || each.contact.phone),
-  );
   const sender = captioned('sender', candidates);
   const buyer = captioned('buyer', candidates);
-  const named = captioned('recipient', candidates);
-
-  const isBuyer = named && buyer && (!named.name || fold(named.name) === fold(buyer.name ?? ''));
-  const headed = isBuyer
-    ? merge(named, named.address ? { name: buyer.name, phone: buyer.phone } : buyer)
-    : (named ?? buyer);
-  // An unreadable block under the recipient's heading must not be replaced by someone else's.
-  const hasHeading = blocks.some(
-    ({ party, entries }) => party === 'recipient' && entries.length > 0,
-  );
-  const likeliest =
-    headed?.name || headed?.address || hasHeading ? undefined : likeliestRecipient(addressed);
-  const isLoneFirm =
-    !sender &&
-    addressed.length === 1 &&
-    isFirm(likeliest?.contact.name ?? '') &&
-    likeliest?.block === blocks[0] &&
-    blocks.length > 1;
-  const guessed = likeliest?.contact.city && !isLoneFirm ? likeliest : undefined;
+  const headed = withBuyer(captioned('recipient', candidates), buyer);
+  const guessed = headed?.name || headed?.address ? undefined : guessRecipient(candidates);
   const recipient = guessed ? merge(headed ?? {}, guessed.contact) : headed;
-  if (sender || !recipient) return { recipient, senderName: sender?.name };
+  if (!recipient) return { senderName: sender?.name };
 
-  // At the top of a carrier's label, a firm without a heading is the carrier; on a slip, it is the shop.
-  const others = unheaded.filter((each) => each !== guessed && each.contact.name);
-  const likelySenders = others.filter((each) => {
-    const { name = '', city } = each.contact;
-    const isAtTop = each.block === blocks[0];
-    if (isShopSlip || buyer) return isAtTop;
-    if (!city && !addressed.includes(each)) return false;
-    return guessed !== undefined || !isAtTop || isPerson(name);
-  });
+  const namesTown = blocks.some(
+    ({ party, entries }) => party === 'recipient' && has(entries, 'place'),
+  );
   return {
-    recipient,
-    senderName: likelySenders.length === 1 ? likelySenders[0]?.contact.name : undefined,
+    recipient: namesTown ? recipient : merge(recipient, { city: routedTo(candidates) }),
+    senderName: sender
+      ? sender.name
+      : guessSender(candidates, guessed, isShopSlip || buyer !== undefined),
   };
 }

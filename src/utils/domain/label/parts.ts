@@ -5,7 +5,8 @@ import { endsAsFirm, isPerson, isWording } from './names.ts';
 import { isWithin, keyOf } from './repair.ts';
 
 export interface Part {
-  kind: 'words' | 'street' | 'place' | 'postcode' | 'phone';
+  /** A region is a postcode or a country: part of the address, but of no field. */
+  kind: 'words' | 'street' | 'place' | 'region' | 'phone';
   text: string;
   /** A phone as E.164 or a place's own name. Missing where the text is one but cannot be read. */
   value?: string;
@@ -20,16 +21,19 @@ const STREET_WORD =
   /^(?:ul|ulica|bul|bulevar|trg|obala|naselje|setaliste|blok|lamela|zgrada|ulaz|stan|sprat|br|kvart|selo)\b|\b(?:put|ulica|bb|b b|sprat|kvart|brigade|street)\b/;
 const HOUSE_NUMBER = /(?:^|[ .])(?:\d{1,4} ?[a-z]?(?:[/-]\w{1,4})*|b\.? ?b\.?)$/i;
 const LONGEST_PLACE_IN_WORDS = 5;
+const LONGEST_PHONE = 17;
 
 export const endsWithHouseNumber = (text: string) => HOUSE_NUMBER.test(text);
 
 export const hasStreetWord = (text: string) => STREET_WORD.test(fold(text));
 
+export const isFlatDetail = (text: string) => /^(?:stan|sprat|ulaz|lamela|zgrada)\b/i.test(text);
+
 /** Without a caption, only a leading 0 or country code tells a phone from a reference. */
 function findPhone(text: string, isExpected: boolean) {
   const starts = isExpected
     ? /(^|[^\p{L}\d])(?=\(?[+\d])/gu
-    : /(^|[^\p{L}\d#/-])(?=\(?(?:\+|0|382))/gu;
+    : /(^|[^\p{L}\d#/-])(?=\(?(?:\+|00?[1-9]|382))/gu;
   for (const { 0: before, index } of text.matchAll(starts)) {
     const start = index + before.length;
     const run = /^\(?\+?[\d ()./-]{8,24}/.exec(text.slice(start))?.[0] ?? '';
@@ -37,7 +41,11 @@ function findPhone(text: string, isExpected: boolean) {
       const end = start + group.index + group[0].length;
       const digits = text.slice(start, end).replace(/\D/g, '');
       const isCutShort = /^(?:\d|\p{L}|[-.]\d)/u.test(text.slice(end));
-      const value = digits.length >= 8 && !isCutShort && normalisePhone(text.slice(start, end));
+      const value =
+        digits.length >= 8 &&
+        digits.length <= LONGEST_PHONE &&
+        !isCutShort &&
+        normalisePhone(text.slice(start, end));
       if (value && digits.endsWith(value.slice(-6))) return { start, end, value };
     }
   }
@@ -93,7 +101,12 @@ function chunkParts(chunk: string): Part[] {
     .replace(COUNTRY, '')
     .replace(/^[gB](?=\d{4} )/, '8');
   const match = POSTCODE.exec(text);
-  if (!match) return text ? withoutPostcode(text) : [];
+  if (!text) return COUNTRY.test(chunk.trim()) ? [{ kind: 'region', text: chunk }] : [];
+  if (!match) {
+    const parts = withoutPostcode(text);
+    // After plain words, the country is part of a firm's name.
+    return parts.at(-1)?.kind === 'words' && COUNTRY.test(chunk) ? plainPart(chunk.trim()) : parts;
+  }
 
   const postcode = match[1]?.replace(' ', '');
   const before = text.slice(0, match.index);
@@ -106,7 +119,7 @@ function chunkParts(chunk: string): Part[] {
   const head =
     placeIn(before).value && !placeIn(after).value ? [placeIn(before)] : withoutPostcode(before);
   if (!after || head.at(-1)?.kind === 'place')
-    return [...head, { kind: 'postcode', text: match[0] }, ...withoutPostcode(after)];
+    return [...head, { kind: 'region', text: match[0] }, ...withoutPostcode(after)];
 
   const words = after.split(' ');
   for (let count = Math.min(words.length, LONGEST_PLACE_IN_WORDS); count > 0; count--) {

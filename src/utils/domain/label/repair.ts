@@ -2,8 +2,8 @@ import { fold, toLowerLatin } from '../script.ts';
 
 const CYRILLIC_WORD = /[\u0400-\u045f]+/g;
 /** What the edge of the paper, a rule or a QR code leaves at the ends of a line. */
-const LEADING_SPECKS = /^(?:[^\p{L}\d\s+€(]+(?:\s+|(?=\p{L}))|[a-zIO]\s+(?=\p{Lu}))+/u;
-const TRAILING_SPECKS = /(?:\s+(?:[^\p{L}\d\s€$£:/–—-]+|\S*[[\]=]\S*))+$/u;
+const LEADING_SPECKS = /^[^\p{L}\d+€("„]+(?=[\p{L}+€(])|^[^\p{L}\d+€]+ |^[a-zIO] (?=\p{Lu})/u;
+const TRAILING_SPECKS = / (?:[^\p{L}\d€$£:/–—-]+|\[\S{1,2}\].*)$/u;
 /** Digits with the letters that pass for them, standing apart from other letters. */
 const NUMBER = /(^|[^\p{L}\d])([\dOoIl][\dOoIl.,/-]*)(?=$|[^\p{L}\d]|EUR|[a-c]\b)/gu;
 
@@ -49,7 +49,9 @@ export const repair = (text: string): string =>
       group === 'III' ? all : `${digit} ${asDigits(group)}`,
     )
     .replace(/[\p{L}\d]+/gu, asLetters)
-    .replace(/(^|[ :-])l(?=[bdgklmrsvz]\p{Ll})/gu, '$1I');
+    .replace(/(^|[ :-])l(?=[bdgklmrsvz]\p{Ll})/gu, '$1I')
+    .replace(/(^| )[Il]ija\b/, '$1Ilija')
+    .replace(/\bU[I1]\. (?=.\p{Ll})/u, 'Ul. ');
 
 /** One spelling for the letters that text recognition confuses. */
 export const keyOf = (text: string): string =>

@@ -1,5 +1,5 @@
 import { slice, type Box, type Line } from './geometry.ts';
-import { isPerson } from './names.ts';
+import { isFirm, isPerson } from './names.ts';
 import { keyOf } from './repair.ts';
 import {
   findDamagedPhrase,
@@ -23,10 +23,13 @@ type Caption = Phrase & { start: number; end: number };
 const LONGEST_PHRASE_IN_WORDS = 5;
 const COLON = /^\.? ?(?:\([^)]*\) ?)?[:;]/;
 /** What may close a caption: a unit in brackets, and punctuation. */
-const CAPTION_END = /^(?:['’]s)?\.? ?(?:\([^)\d]*\)|\))?[\s:;.=_>*]*(?:[-–—] (?=\S))?/;
+const CAPTION_END = /^\.? ?(?:\([^)\d]*\)|\)|(?:u )?(?:EUR|€)$)?[\s:;.=_>*]*(?:[-–—] (?=\S))?/;
 const NUMBERING = /^[^\p{L}\d]*(?:(?:\d{1,2}|[A-F])[.)]?\s+|\d{1,2}[.)])?$/u;
 /** Between two languages or two halves of one caption. */
 const JOINER = /^\.?\s*(?:[/(&-]|\s[|Iil]\s)\s*$/;
+/** After words or a phone, an amount or a weight belongs to a neighbouring column. */
+const QUANTITY_AT_THE_END =
+  /^((?:(?![.,]\d\d\b|€).){8,}? )(?:(?:€|EUR) ?[\d.,]+|\d[\d.,]*[.,]\d+ ?(?:€|EUR|kg))$/;
 const UP_TO_A_COLON = /^[\p{L} ./-]{1,30}:\s*/u;
 
 function phrasesIn(text: string): Caption[] {
@@ -53,7 +56,8 @@ function phrasesIn(text: string): Caption[] {
 }
 
 /** "Telefon primaoca" and "Primalac / Recipient" are one caption; "Masa Otkupnina" is two. */
-function joined(first: Caption, second: Caption, between: string): Caption | undefined {
+function joined(first: Caption, second: Caption, text: string): Caption | undefined {
+  const between = text.slice(first.end, second.start);
   const hasJoiner = JOINER.test(between);
   if (!hasJoiner && !/^\.? ?$/.test(between)) return undefined;
   if (first.party && second.party && first.party !== second.party) {
@@ -62,8 +66,24 @@ function joined(first: Caption, second: Caption, between: string): Caption | und
     );
     return hasJoiner && isOnePerson ? { ...first, party: 'recipient', end: second.end } : undefined;
   }
+  if ([first, second].every(({ topic }) => topic === 'cod' || topic === 'due')) {
+    return { ...first, topic: 'cod', end: second.end };
+  }
+  if (first.topic === 'cod' && between.includes('(')) return undefined;
+  // "Poštarina za naplatu: 3,50" is still the postage.
+  const hasValue = /^\W*(?:eur\W*)?\d/i.test(text.slice(second.end));
+  if (
+    first.topic === 'figure' &&
+    first.reach === 'anywhere' &&
+    second.topic &&
+    !isContactTopic(second.topic) &&
+    hasValue
+  ) {
+    return { ...first, end: second.end };
+  }
   const differ = first.topic && second.topic && first.topic !== second.topic;
   const isRepeat = first.topic === second.topic && isContactTopic(first.topic);
+
   const isQualified = first.reach === 'qualifier' || second.reach === 'qualifier';
   if (!hasJoiner && !isRepeat && (differ || !isQualified)) return undefined;
   const topic =
@@ -78,14 +98,14 @@ function joined(first: Caption, second: Caption, between: string): Caption | und
 function captionsIn(text: string): Caption[] {
   const candidates = phrasesIn(text).reduce<Caption[]>((all, next) => {
     const last = all.at(-1);
-    const both = last && joined(last, next, text.slice(last.end, next.start));
+    const both = last && joined(last, next, text);
     return both ? [...all.slice(0, -1), both] : [...all, next];
   }, []);
   const rest = candidates.reduceRight(
     (left, { start, end }) => left.slice(0, start) + left.slice(end),
     text,
   );
-  const isAllCaptions = NUMBERING.test(rest.replace(/\([^)]*\)|[^\p{L}\d]/gu, '') + ' ');
+  const isAllCaptions = !/[\p{L}\d]/u.test(rest.replace(/\([^)]*\)|^\d\d?[.)]|\d[.)] /g, ''));
 
   const captions: Caption[] = [];
   for (const candidate of candidates) {
@@ -103,6 +123,13 @@ function captionsIn(text: string): Caption[] {
     }[reach];
     if (!COLON.test(after) && (isInRemark || !(isInReach || isAllCaptions))) continue;
     if (previous && start < previous.end) continue;
+    // "Mob Shop" and "Info Sistemi d.o.o." are firms.
+    const mayBeFirm =
+      topic === 'phone' ||
+      topic === 'figure' ||
+      party === 'carrier' ||
+      (reach === 'alone' && previous);
+    if (mayBeFirm && !COLON.test(after) && !/\d/.test(after) && isFirm(text.slice(start))) continue;
     captions.push({
       ...candidate,
       start: isFirst ? 0 : start,
@@ -135,14 +162,16 @@ function withUnknownWords(text: string, captions: Caption[]): Caption[] {
 /** Cuts a line before each of its captions. */
 export function toSegments(line: Line): Segment[] {
   const { text } = line;
-  const captions = captionsIn(text);
-  const starts: (Meaning & { start: number; end: number })[] =
-    captions[0]?.start === 0 ? captions : [{ start: 0, end: 0 }, ...captions];
+  const captions: (Meaning & { start: number; end: number })[] = captionsIn(text);
+  const quantityAt =
+    captions.length === 0 ? QUANTITY_AT_THE_END.exec(text)?.[1]?.length : undefined;
+  if (quantityAt) captions.push({ start: quantityAt, end: quantityAt });
+  const starts = captions[0]?.start === 0 ? captions : [{ start: 0, end: 0 }, ...captions];
   return starts.map(({ party, topic, start, end }, index) => {
     const stop = starts[index + 1]?.start ?? text.length;
     const value = text
       .slice(end, stop)
-      .replace(/[\s|·•/]+$/, '')
+      .replace(/[\s|·•]+$|\s\/\s*$/, '')
       .trim();
     return {
       ...slice(line, start, stop),
@@ -154,10 +183,3 @@ export function toSegments(line: Line): Segment[] {
     };
   });
 }
-
-/** Where the engine kept a wide gap or a table's rule in the text, the line is several. */
-export const splitAtGaps = (line: Line): Line[] =>
-  [...line.text.matchAll(/[^\s|](?:[^\s|]|\s{1,2}(?=[^\s|]))*/g)].map(({ 0: text, index }) => ({
-    ...slice(line, index, index + text.length),
-    text: text.replace(/\s+/g, ' '),
-  }));

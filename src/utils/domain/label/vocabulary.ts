@@ -82,18 +82,19 @@ const TOPICS: Partial<Record<Topic, Partial<Record<Reach, string>>>> = {
     alone: 'firma, kompanija, company',
   },
   address: {
-    start: 'adresa, ulica i broj, ulica i kućni broj, kućni broj, address, street, street address',
+    start:
+      'adresa, ulica i broj, ulica i br, ulica i kućni broj, kućni broj, address, street, street address',
     alone: 'ulica, ul, naselje',
   },
   city: {
     anywhere: 'poštanski broj, pošt br, postal code, postcode, zip code',
-    start: `grad, mjesto, mesto, opština, odredište, city, town, destination, ptt, ptt broj, zip,
+    start: `grad, mjesto, mesto, opština, odredište, city, town, destination, ptt, ptt broj, zip, pošta i mjesto,
       ${combine('grad, mjesto', 'dostave, isporuke')}`,
     alone: 'pošta, pb, place',
   },
   phone: {
     anywhere:
-      'tel, telefon, mob, mobilni, mobitel, gsm, viber, phone, telephone, broj telefona, br tel, kontakt telefon, kontakt tel, phone number',
+      'tel, telefon, mob, mobilni, mobitel, gsm, viber, phone, telephone, broj telefona, br tel, br telefona, kontakt telefon, kontakt tel, phone number',
     start: 'kontakt broj, mobile',
     alone: 't, m, ph',
   },
@@ -103,17 +104,18 @@ const TOPICS: Partial<Record<Topic, Partial<Record<Reach, string>>>> = {
   },
   aside: {
     anywhere: 'email, fax, faks, pib',
-    start: 'država, zemlja, country, www, interfon',
+    start: 'država, zemlja, country, interfon',
     alone: 'mail, web, sprat, stan, ulaz',
   },
   cod: {
     anywhere: `otkup, otkupnina, otkupnine, otkupni iznos, otkupna vrijednost, otkupna cijena, pouzeće, pouzećem,
-      cod, cod amount, cod value, cash on delivery, ${combine('iznos, vrijednost', OF_COD)},
+      cod, cod amount, cod value, cash on delivery, collect on delivery, ${combine('iznos, vrijednost', OF_COD)},
       ${combine('plaćanje, plaća se, platiti, iznos, naplata, naplatiti, za naplatu, ukupno', 'pouzećem')}`,
   },
   due: {
     anywhere: `za naplatu, iznos za naplatu, ukupno za naplatu, naplatiti, naplatiti od primaoca, naplatiti od kupca,
-      platiti kuriru, amount to collect, to collect, total to collect`,
+      ${combine('platiti, naplata, naplatiti, za uplatu, za plaćanje', 'kuriru, pri dostavi, pri preuzimanju, prilikom preuzimanja')},
+      amount to collect, to collect, total to collect`,
     start: 'naplata, naplati, collect',
   },
   total: {
@@ -135,7 +137,7 @@ const TOPICS: Partial<Record<Topic, Partial<Record<Reach, string>>>> = {
   },
   remark: {
     anywhere:
-      'napomena, sadržaj, uslugu plaća, poštarinu plaća, dostavu plaća, troškove plaća, način plaćanja, potpis',
+      'www, napomena, sadržaj, uslugu plaća, poštarinu plaća, dostavu plaća, troškove plaća, način plaćanja, potpis',
     start: `plaća, plaćanje, plaćeno, opis, artikal, artikli, proizvod, usluga, hvala, pozvati, lomljivo, note, notes,
       contents, description, item, payment, payment method, paid, signature, thank you, fragile`,
   },

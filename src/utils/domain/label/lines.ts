@@ -1,0 +1,75 @@
+import { isBelow, slice, straighten, type Line, type TextLine } from './geometry.ts';
+import { toParts } from './parts.ts';
+import { repair } from './repair.ts';
+import { toSegments } from './segments.ts';
+
+const LONGEST_LINE = 200;
+/** More than any label holds. It bounds the work on a photograph of something else. */
+const MOST_LINES = 150;
+
+const SHORTEST_WRAPPED_LINE = 36;
+
+/** In a fixed order, so that the order in which the engine returned them cannot matter. */
+const legible = (lines: readonly TextLine[]) =>
+  lines
+    .filter(
+      ({ text, x, y, width, height }) =>
+        text.length <= LONGEST_LINE && Number.isFinite(x + y + width + height),
+    )
+    .map((line) => ({ ...line, text: repair(line.text) }))
+    .filter(({ text }) => /[\p{L}\d]{2}|[\d€]/u.test(text))
+    .sort(
+      (a, b) =>
+        a.y - b.y ||
+        a.x - b.x ||
+        a.width - b.width ||
+        a.height - b.height ||
+        Number(a.text > b.text) - Number(a.text < b.text),
+    )
+    .slice(0, MOST_LINES);
+
+/** Where the engine kept a wide gap or a table's rule in the text, the line is several. */
+const splitAtGaps = (line: Line): Line[] =>
+  [...line.text.matchAll(/[^\s|](?:[^\s|]|\s{1,2}(?=[^\s|]))*/g)].map(({ 0: text, index }) => ({
+    ...slice(line, index, index + text.length),
+    text: text.replace(/\s+/g, ' '),
+  }));
+
+/** A long list with commas that ends on neither a town nor a phone goes on in the next line. */
+function isUnfinished({ text }: Line): boolean {
+  if (
+    text.length < SHORTEST_WRAPPED_LINE ||
+    text.length > LONGEST_LINE ||
+    text.split(', ').length < 3
+  )
+    return false;
+  const last = toParts(text).at(-1);
+  return !last?.value || !text.replace(/[.,]$/, '').endsWith(last.text);
+}
+
+function joinWrapped(lines: Line[]): Line[] {
+  const joined: Line[] = [];
+  for (const line of lines) {
+    const upper = joined
+      .filter((each) => isBelow(line, each) && Math.abs(each.left - line.left) < line.height)
+      .at(-1);
+    const continues =
+      upper &&
+      line.middle - upper.middle < upper.height + line.height &&
+      isUnfinished(upper) &&
+      !toSegments(line)[0]?.caption;
+    if (continues)
+      Object.assign(upper, {
+        text: upper.text + (upper.text.endsWith('-') ? '' : ' ') + line.text,
+        middle: line.middle,
+      });
+    else joined.push({ ...line });
+  }
+  return joined;
+}
+
+/** Upright lines as they were meant, whatever the engine made of them. */
+export const tidyLines = (recognised: readonly TextLine[]): Line[] =>
+  joinWrapped(straighten(legible(recognised)))
+    .flatMap(splitAtGaps)
+    .slice(0, MOST_LINES);

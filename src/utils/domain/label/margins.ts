@@ -1,0 +1,39 @@
+import { entriesOf } from './entries.ts';
+import { isBelow, overlap } from './geometry.ts';
+import type { Segment } from './segments.ts';
+
+/** A heading read as one line with a street or a town is not at the top of its block. */
+function detached(segment: Segment): Segment[] {
+  const { party, topic, caption, left, height } = segment;
+  const kind = party && !topic ? entriesOf(segment)[0]?.kind : undefined;
+  if (kind !== 'street' && kind !== 'place') return [segment];
+  const edge = left + 0.4 * height * caption.length;
+  return [
+    { ...segment, text: '', right: edge },
+    { ...segment, caption: '', party: undefined, left: edge + height },
+  ];
+}
+
+function raised(heading: Segment, segments: Segment[], pitch: number): Segment {
+  if (!heading.party || heading.text) return heading;
+  const within = (steps: number) => (other: Segment) =>
+    Math.abs(other.middle - heading.middle) < steps * pitch;
+  const beneath = segments
+    .filter(within(1.6))
+    .filter((other) => isBelow(other, heading) && overlap(other, heading));
+  const beside = segments.filter(within(2.7)).filter(({ left }) => left > heading.right);
+  const isInMargin =
+    beneath.every(({ party }) => party) &&
+    beside.some(within(0.7)) &&
+    !beside.some(({ party }) => party);
+  const names = beside.filter(
+    (other) => other.middle < heading.middle + pitch / 2 && entriesOf(other)[0]?.kind === 'words',
+  );
+  return isInMargin ? { ...heading, middle: names.at(-1)?.middle ?? heading.middle } : heading;
+}
+
+/** A heading in the margin may be level with the middle of its block. Moves each up to the name. */
+export function raiseHeadings(segments: Segment[], pitch: number): Segment[] {
+  const apart = segments.flatMap(detached);
+  return apart.map((segment) => raised(segment, apart, pitch));
+}
