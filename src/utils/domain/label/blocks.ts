@@ -27,8 +27,9 @@ const sharesColumn = (block: Block, segment: Segment) =>
 const distance = (block: Block, segment: Segment) =>
   Math.min(...block.segments.map((member) => misalignment(segment, member)));
 
-function reach({ party, entries }: Block, { caption }: Segment, entry?: Entry): number {
+function reach({ party, entries, state }: Block, { caption }: Segment, entry?: Entry): number {
   if (entries.length === 0) return REACH.afterBarcode;
+  if (state === 'interrupted') return REACH.adjacent;
   // A phone that stands apart may be the carrier's, above all a landline.
   if (entry?.kind === 'phone')
     return party && caption && !isLandline(entry) ? REACH.afterBlankLine : REACH.adjacent;
@@ -38,10 +39,11 @@ function reach({ party, entries }: Block, { caption }: Segment, entry?: Entry): 
 }
 
 /** Only the street that is still missing, or the next field of a form. */
-function resumes(block: Block, { caption }: Segment, entry?: Entry): boolean {
+function resumes(block: Block, { caption, line, captionBox }: Segment, entry?: Entry): boolean {
   if (!has(block.entries, 'street') && entry?.kind === 'street') return true;
   const isForm = block.segments.some(({ topic }) => topic === 'address' || topic === 'city');
-  return caption !== '' && !isLandline(entry) && (isForm || !has(block.entries, 'street'));
+  const isField = caption !== '' && (captionBox !== undefined || line.text.startsWith(caption));
+  return isField && !isLandline(entry) && (isForm || !has(block.entries, 'street'));
 }
 
 function accepts(block: Block, segment: Segment, entry: Entry | undefined, pitch: number): boolean {
@@ -73,12 +75,19 @@ function blockFor(
     (block) => lastOf(block).left < segment.left && sameRow(lastOf(block), segment),
   );
   const awaitsName = (block: Block) =>
-    block.party && block.entries.length === 0 && lastOf(block).left < segment.right;
+    block.party &&
+    block.entries.length === 0 &&
+    !lastOf(block).headsColumn &&
+    lastOf(block).left < segment.right;
   const isDetail = entry?.kind !== 'words' || segment.caption !== '';
   const inOrderOfClaim = [
     above.filter(({ party }) => party),
     beside.filter(awaitsName),
-    above.filter(({ entries }) => !isNoise(entries)),
+    above.filter(
+      (block) =>
+        !isNoise(block.entries) ||
+        beside.some((other) => near.indexOf(other) > near.indexOf(block)),
+    ),
     isDetail ? beside.filter(({ party }) => party) : [],
     above,
     near.filter(awaitsName),

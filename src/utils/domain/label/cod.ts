@@ -17,7 +17,7 @@ const OTHER_UNIT = /[$£%]|\b(?:rsd|din\w*|km|bam|usd|gbp|chf|hrk|kn|mkd|den|lek
 const ON_DELIVERY =
   /pouzec|on delivery|\bcod\b|(?:pri|prilikom|po) (?:preuzimanj|dostav|isporu|urucenj)|gotovinom kuriru/;
 const PREPAID = /\bplaceno\b|\b(?:pre)?paid\b|kartic|\bcard\b|paypal|virman|unaprijed/;
-const OF_POSTAGE = /postarin|postage|dostav/;
+const OF_POSTAGE = /postarin|postage|dostav[au]\b/;
 const NO_COD =
   /\b(?:bez|nema|no) (?:otkup|pouzec|cod\b)|(?:otkup|pouzec|cod)\w* (?:ne|no|nema)\b|\bne naplac/;
 
@@ -63,7 +63,8 @@ export function findCod(segments: Segment[]): Cents | undefined {
     .map(({ caption, text }) => fold(`${caption} ${text}`));
 
   if (cod === 0) return 0;
-  if (statements.some((words) => NO_COD.test(words))) return undefined;
+  const lines = segments.map(({ line }) => fold(line.text));
+  if ([...statements, ...lines].some((words) => NO_COD.test(words))) return undefined;
   if (cod !== undefined) {
     // Beside a much larger total, "Pouzeće 1,50" is a fee on the bill.
     const isFee =
@@ -75,5 +76,7 @@ export function findCod(segments: Segment[]): Cents | undefined {
   const isPrepaid = statements.some((words) => PREPAID.test(words) && !OF_POSTAGE.test(words));
   if (isFilledIn || isPrepaid) return due === 0 ? 0 : undefined;
   if (about('due').length > 0) return due;
-  return statements.some((words) => ON_DELIVERY.test(words)) ? total : undefined;
+  return statements.some((words) => ON_DELIVERY.test(words) && !OF_POSTAGE.test(words))
+    ? total
+    : undefined;
 }

@@ -88,12 +88,14 @@ function splitRow(row: Segment[], columns: Columns): Segment[] {
 
 /** Parts a row of figures under a row of captions, if there is exactly one for each. */
 function splitFigures(row: Segment[], header: Segment[]): Segment[] {
-  const [only] = row;
+  const [first] = row;
   const isHeader =
     header.length > 1 &&
     header.every(({ text }) => !text) &&
     header.some(({ topic }) => topic && !isContactTopic(topic));
-  if (!isHeader || !only || row.length > 1 || only.caption) return row;
+  if (!isHeader || !first || row.some(({ line, caption }) => caption || line !== first.line))
+    return row;
+  const only = { ...first, ...first.line };
   const phone = toParts(only.text).find(({ kind, value }) => kind === 'phone' && value)?.text ?? '';
   // Masked, a phone stays in one piece, and so does a run of words.
   const masked = only.text

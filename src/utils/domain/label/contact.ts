@@ -61,7 +61,7 @@ function addressLines(entries: Entry[], name: Entry[]): Entry[] {
     if (entry.topic === 'address') return true;
     // Plain words count between the name and the town, but not where they may be the town.
     return (
-      entry.topic !== 'name' &&
+      !entry.topic &&
       !isSurelyName(entry) &&
       afterName.includes(entry) &&
       has(candidates.slice(index), 'place')

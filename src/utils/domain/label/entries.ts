@@ -39,7 +39,13 @@ export function isSomeoneElse(known: Entry[], entry: Entry, next?: Entry): boole
   if (entry.kind === 'street') return hasStreet && hasPlace && !isFlatDetail(entry.text);
   if (entry.kind === 'place')
     return Boolean(town && entry.value && !findPlace(`${town.value} ${entry.value}`));
-  if (entry.kind !== 'words' || entry.topic === 'address' || !has(known, 'words')) return false;
+  if (
+    entry.kind !== 'words' ||
+    entry.topic === 'address' ||
+    entry.topic === 'details' ||
+    !has(known, 'words')
+  )
+    return false;
 
   const isNeighbourhood = town && findPlace(`${town.value} ${entry.text}`);
   const isRemarkOnPhone = entry.continuesLine && known.at(-1)?.kind === 'phone';

@@ -1,5 +1,6 @@
 import { entriesOf } from './entries.ts';
 import { isBelow, overlap } from './geometry.ts';
+import { isPerson } from './names.ts';
 import type { Segment } from './segments.ts';
 
 /** A heading read as one line with a street or a town is not at the top of its block. */
@@ -22,6 +23,13 @@ function raised(heading: Segment, segments: Segment[], pitch: number): Segment {
     .filter(within(1.6))
     .filter((other) => isBelow(other, heading) && overlap(other, heading));
   const beside = segments.filter(within(2.7)).filter(({ left }) => left > heading.right);
+  if (
+    beneath.some(
+      (other) =>
+        !other.caption && other.left < heading.left + 2 * heading.height && isPerson(other.text),
+    )
+  )
+    return { ...heading, headsColumn: true };
   const isInMargin =
     beneath.every(({ party }) => party) &&
     beside.some(within(0.7)) &&

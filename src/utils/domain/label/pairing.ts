@@ -11,6 +11,13 @@ const isCurrency = ({ text }: Segment) => /^(?:€|eur|rsd|din|km|bam|usd|\$|kg)
 
 const aboutMoney = ({ topic }: Segment) => topic === 'cod' || topic === 'due' || topic === 'total';
 
+const namesPayer = (question: Segment, answer: Segment) =>
+  question.topic === 'remark' &&
+  isLoneCaption(question) &&
+  answer.party !== undefined &&
+  isLoneCaption(answer) &&
+  !answer.caption.includes(':');
+
 function suits(caption: Segment, { text }: Segment): boolean {
   if (caption.topic === 'figure') return /\d/.test(text) && toParts(text)[0]?.kind !== 'street';
   if (aboutMoney(caption)) return /^\W*(?:[a-z]{3} ?)?\d|^(?:ne|no|nema|bez)\b/i.test(text);
@@ -18,27 +25,28 @@ function suits(caption: Segment, { text }: Segment): boolean {
   return true;
 }
 
-/** A currency or unit set apart from its number belongs to it all the same. */
-const withUnits = (row: Segment[]) =>
+/** A unit set apart from its number, or the party in "Uslugu plaća:   Primalac". */
+function completes(last: Segment, next: Segment): boolean {
+  if (next.caption) return namesPayer(last, next);
+  return isCurrency(next) ? /\d$/.test(last.text) : isCurrency(last);
+}
+
+const rejoined = (row: Segment[]) =>
   row.reduce<Segment[]>((joined, next) => {
     const last = joined.at(-1);
-    const belong =
-      last && isValue(next) && (isCurrency(next) ? /\d$/.test(last.text) : isCurrency(last));
-    return belong
-      ? [...joined.slice(0, -1), { ...last, text: `${last.text} ${next.text}`, right: next.right }]
-      : [...joined, next];
+    if (!last || !completes(last, next)) return [...joined, next];
+    const text = `${last.text} ${next.caption}${next.text}`.trim();
+    return [...joined.slice(0, -1), { ...last, text, right: next.right }];
   }, []);
 
 /** A caption cut from a longer line has only an estimated position, unless it ends that line. */
 function isPlacedOver(value: Segment, caption: Segment, header: Segment[]): boolean {
   const isCut = header.some((other) => other !== caption && other.line === caption.line);
-  if (!isCut || isContactTopic(caption.topic)) return true;
+  if (!isCut) return true;
+  const isIndented = value.left > caption.line.left + caption.height;
+  if (isContactTopic(caption.topic)) return isIndented || caption === header[0];
   const isLastAndOnly = header.find((each) => each.caption) === header.at(-1);
-  return (
-    isLastAndOnly &&
-    value.left > caption.line.left + caption.height &&
-    Math.abs(value.right - caption.right) < 3 * caption.height
-  );
+  return isLastAndOnly && isIndented && Math.abs(value.right - caption.right) < 3 * caption.height;
 }
 
 function valueBelow(caption: Segment, rows: Segment[][], pitch: number): Segment | undefined {
@@ -79,7 +87,7 @@ function valueBefore(caption: Segment, segments: Segment[]): Segment | undefined
 
 /** Gives each caption that stands alone the value to its right, or else the one beneath it. */
 export function pairCaptions(separated: Segment[][], pitch: number): Segment[] {
-  const rows = separated.map(withUnits);
+  const rows = separated.map(rejoined);
   const segments = rows.flat();
   const captions = segments.filter((segment) => isLoneCaption(segment) && segment.topic);
   const valueOf = new Map<Segment, Segment>();

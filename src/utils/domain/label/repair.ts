@@ -1,6 +1,7 @@
 import { fold, toLowerLatin } from '../script.ts';
 
 const CYRILLIC_WORD = /[\u0400-\u045f]+/g;
+const SPACED_CAPITALS = /^(?:\p{Lu} ){4,}\p{Lu}(?!\p{L})/u;
 /** What the edge of the paper, a rule or a QR code leaves at the ends of a line. */
 const LEADING_SPECKS = /^[^\p{L}\d+€("„]+(?=[\p{L}+€(])|^[^\p{L}\d+€]+ |^[a-zIO] (?=\p{Lu})/u;
 const TRAILING_SPECKS = / (?:[^\p{L}\d€$£:/–—-]+|\[\S{1,2}\].*)$/u;
@@ -37,6 +38,7 @@ export const repair = (text: string): string =>
     .trim()
     .replace(CYRILLIC_WORD, transliterate)
     .replace(/Ð/g, 'Đ')
+    .replace(SPACED_CAPITALS, (word) => word.replace(/ /g, ''))
     .replace(LEADING_SPECKS, '')
     .replace(TRAILING_SPECKS, '')
     .replace(/\b(d)[.,] ?[o0]{1,2}[.,] ?[o0]{1,2}\b/gi, (_, d: string) =>

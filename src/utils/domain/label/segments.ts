@@ -16,6 +16,8 @@ export interface Segment extends Line, Meaning {
   line: Line;
   /** Where the caption is, if it stands apart from the text. */
   captionBox?: Box;
+  /** A heading with a name right beneath it, so that what stands beside it is someone else's. */
+  headsColumn?: boolean;
 }
 
 type Caption = Phrase & { start: number; end: number };
@@ -29,7 +31,7 @@ const NUMBERING = /^[^\p{L}\d]*(?:(?:\d{1,2}|[A-F])[.)]?\s+|\d{1,2}[.)])?$/u;
 const JOINER = /^\.?\s*(?:[/(&-]|\s[|Iil]\s)\s*$/;
 /** After words or a phone, an amount or a weight belongs to a neighbouring column. */
 const QUANTITY_AT_THE_END =
-  /^((?:(?![.,]\d\d\b|€).){8,}? )(?:(?:€|EUR) ?[\d.,]+|\d[\d.,]*[.,]\d+ ?(?:€|EUR|kg))$/;
+  /^((?:(?![.,]\d\d\b|€).){8,}? )(?:(?:€|EUR) ?[\d.,]+|\d[\d.,]*[.,](?:\d+ ?(?:€|EUR|kg)|\d\d))$/;
 const UP_TO_A_COLON = /^[\p{L} ./-]{1,30}:\s*/u;
 
 function phrasesIn(text: string): Caption[] {
@@ -112,14 +114,17 @@ function captionsIn(text: string): Caption[] {
     const { start, end, reach, topic, party } = candidate;
     const [before, after] = [text.slice(0, start), text.slice(end)];
     const previous = captions.at(-1);
-    const isFirst = NUMBERING.test(before);
+    const isFirst = NUMBERING.test(before) || /^(?:molimo|please) $/i.test(before);
     const isInRemark = previous?.topic === 'remark' && topic !== 'cod' && !(isAllCaptions && topic);
     const standsOut = /^[\p{Lu} ]+$/u.test(text.slice(start, end)) && /\p{Ll}/u.test(after);
     const isInReach = {
       anywhere: true,
       qualifier: true,
       start: isFirst || /[,|·•] *$/.test(before),
-      alone: isFirst && party !== undefined && (standsOut || isPerson(after.split(',')[0] ?? '')),
+      alone:
+        isFirst &&
+        party !== undefined &&
+        (standsOut || /^ 8\d{4} /.test(after) || isPerson(after.split(',')[0] ?? '')),
     }[reach];
     if (!COLON.test(after) && (isInRemark || !(isInReach || isAllCaptions))) continue;
     if (previous && start < previous.end) continue;

@@ -44,7 +44,7 @@ const OF_COD = 'otkupa, otkupnine, pouzeća, za otkup, za otkupninu, za pouzeće
 
 const PARTIES: Record<Party, Partial<Record<Reach, string>>> = {
   recipient: {
-    anywhere: `primalac, primaoc, primatelj, ship to, deliver to, send to, delivery to,
+    anywhere: `primalac, primaoc, primatelj, ship to, deliver to, send to, dostaviti na adresu, delivery to,
       ${combine('adresa, podaci', 'za dostavu, za isporuku, za slanje, dostave, isporuke')}`,
     qualifier:
       'primaoca, primaocu, primatelja, primatelju, recipient, recipients, receiver, consignee, addressee',
@@ -77,7 +77,7 @@ const PARTIES: Record<Party, Partial<Record<Reach, string>>> = {
 
 const TOPICS: Partial<Record<Topic, Partial<Record<Reach, string>>>> = {
   name: {
-    anywhere: 'ime i prezime, prezime i ime, ime prezime, kontakt osoba, full name',
+    anywhere: 'ime i prezime, prezime i ime, ime prezime, full name',
     start: 'ime, prezime, naziv, naziv firme, name, first name, last name, contact name, attn, n/r',
     alone: 'firma, kompanija, company',
   },
@@ -95,11 +95,13 @@ const TOPICS: Partial<Record<Topic, Partial<Record<Reach, string>>>> = {
   phone: {
     anywhere:
       'tel, telefon, mob, mobilni, mobitel, gsm, viber, phone, telephone, broj telefona, br tel, br telefona, kontakt telefon, kontakt tel, phone number',
-    start: 'kontakt broj, mobile',
+    start:
+      'kontakt broj, broj mobilnog, broj mobilnog telefona, broj za kontakt, telefon za kontakt, mobile',
     alone: 't, m, ph',
   },
   details: {
-    start: 'kontakt, contact, podaci, podaci o, ime i adresa, name and address',
+    start:
+      'kontakt, kontakt osoba, contact, contact person, podaci, podaci o, ime i adresa, name and address',
     alone: 'details',
   },
   aside: {
@@ -109,7 +111,7 @@ const TOPICS: Partial<Record<Topic, Partial<Record<Reach, string>>>> = {
   },
   cod: {
     anywhere: `otkup, otkupnina, otkupnine, otkupni iznos, otkupna vrijednost, otkupna cijena, pouzeće, pouzećem,
-      cod, cod amount, cod value, cash on delivery, collect on delivery, ${combine('iznos, vrijednost', OF_COD)},
+      pouzećem se plaća, cod, cod amount, cod value, cash on delivery, collect on delivery, ${combine('iznos, vrijednost', OF_COD)},
       ${combine('plaćanje, plaća se, platiti, iznos, naplata, naplatiti, za naplatu, ukupno', 'pouzećem')}`,
   },
   due: {

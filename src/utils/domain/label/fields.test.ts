@@ -1,0 +1,94 @@
+import { parseLabel } from '../label';
+
+// All people, firms and numbers are made up.
+const read = (...texts: string[]) =>
+  parseLabel(
+    texts.map((text, row) => ({ text, x: 0, y: 30 * row, width: 10 * text.length, height: 20 })),
+  );
+
+describe('the COD', () => {
+  test.each([
+    [['Otkupnina: 1.234,50 €'], 123450],
+    [['Otkupnina: 0,00'], 0],
+    [['C.O.D. EUR 19.99'], 1999],
+    [['Otkup 35 € Masa 2,00 kg'], 3500],
+    [['35,50 € pouzećem'], 3550],
+    [['Naknada za otkup: 1,00', 'Iznos otkupa: 35,50'], 3550],
+    [['Otkupnina: 35,50 € (4.160,00 RSD)'], 3550],
+    [['Ukupno: 35,50', 'Plaćanje: gotovinom pri dostavi'], 3550],
+  ])('of %j is %d cents', (texts, cents) => {
+    expect(read(...texts)).toStrictEqual({ codAmount: cents });
+  });
+
+  test.each([
+    ['a weight', ['Otkupnina:', '1,20 kg']],
+    ['postage', ['Poštarina za naplatu: 3,50 €']],
+    ['a declared value', ['Otkupnina:', 'Vrijednost: 35,50 €']],
+    ['a date', ['Otkupnina', '05.01.2027']],
+    ['another currency', ['Otkupnina: 4.200,00 RSD']],
+    ['a bank account', ['Otkup: 510-12345-67']],
+    ['an amount after a dash', ['Otkupnina: -', '3,50 €']],
+    ['a total without COD', ['Bez otkupnine', 'Za naplatu: 3,50']],
+    ['a total not said to be paid on delivery', ['Ukupno: 35,50 €']],
+    ['an amount without a caption', ['35,50 €']],
+    ['an amount that lost its comma', ['Otkupnina: 3550 €']],
+    ['an amount whose euro sign became a digit', ['Otkupnina: 35,506']],
+    ['one of two that disagree', ['Otkup: 35,50', 'COD: 36,50']],
+  ])('is never %s', (_, texts) => {
+    expect(read(...texts)).toStrictEqual({});
+  });
+});
+
+describe('the address', () => {
+  test.each([
+    [['4. jula bb', '81000 Podgorica'], '4. jula bb', 'Podgorica'],
+    [['Njegoševa br. 28 stan 1, NIKSIC'], 'Njegoševa br. 28 stan 1', 'Nikšić'],
+    [
+      ['Bulevar Svetog Petra', 'Cetinjskog 56', 'Podgorica'],
+      'Bulevar Svetog Petra Cetinjskog 56',
+      'Podgorica',
+    ],
+    [['Marka Miljanova 3', 'Zabjelo', 'Podgorica'], 'Marka Miljanova 3, Zabjelo', 'Podgorica'],
+    [['Jadranski put bb Herceg Novi'], 'Jadranski put bb', 'Herceg Novi'],
+    [['Dobrota bb', '85330 Kotor'], 'Dobrota bb', 'Kotor'],
+    [['Donji Štoj', 'Ulcinj'], 'Donji Štoj', 'Ulcinj'],
+    [['Obala 3', '85355 Sutomore, Bar'], 'Obala 3', 'Sutomore'],
+    [['Cetinjski put bb'], 'Cetinjski put bb', undefined],
+    [['Barska 5', '81000'], 'Barska 5', undefined],
+    [['Knez Mihailova 5', '11000 Beograd'], 'Knez Mihailova 5', undefined],
+  ])('%j is %j in %s', (texts, address, city) => {
+    expect(read('Primalac: Petrović Marko', ...texts)).toEqual({
+      recipientName: 'Petrović Marko',
+      address,
+      city,
+    });
+  });
+
+  test("never takes the sender's town", () => {
+    expect(
+      read('Primalac: Ana Ilić', 'Barska 5', 'Pošiljalac:', '85310 Budva').city,
+    ).toBeUndefined();
+  });
+});
+
+describe('the phone', () => {
+  const phoneAfterAddress = (...texts: string[]) =>
+    read('Primalac: Ana Ilić', 'Barska 5', '81000 Podgorica', ...texts).recipientPhone;
+
+  test('may be foreign', () => {
+    expect(phoneAfterAddress('+381 64 123 4567')).toBe('+381641234567');
+  });
+
+  test.each([
+    ["the sender's", ['Pošiljalac: Modni Kutak', 'Tel: 069 654 321']],
+    ["the sender's, by its own caption", ['Telefon pošiljaoca: 069 654 321']],
+    ["the carrier's", ['Monte Kurir d.o.o.', 'Tel: 069 654 321']],
+    ["a call centre's", ['Call centar: 020 111 222']],
+    ['one in the footer', ['Otkupnina: 35,50', 'Tel: 069 654 321']],
+    ['one in a remark', ['Napomena: zvati komšiju, tel. 069 654 321']],
+    ['a reference', ['Referenca', '067555444']],
+    ['one that lacks a digit', ['Tel: 067 123 45']],
+  ])('is never %s', (_, texts) => {
+    expect(phoneAfterAddress(...texts)).toBeUndefined();
+  });
+});
