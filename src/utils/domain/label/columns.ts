@@ -15,6 +15,7 @@ interface Columns {
 }
 
 const TALLEST_BLOCK_IN_ROWS = 8;
+const MOST_WORDS_IN_A_ROW = 20;
 const TABLE_CELL =
   /(?:€|EUR) ?\d[\d.,]*|\d[\d.,/-]*(?: ?(?:€|(?:eur|kg|g|kom|rsd|din|km|usd)\b))?(?= |$)|\S+/gi;
 
@@ -41,7 +42,9 @@ function wholeness(text: string): number {
 
 /** The cut that leaves two whole lines; the length expected of the right one settles a tie. */
 function halves(text: string, expectedLength: number): [string, string] | undefined {
-  const cuts = [...text.matchAll(/ /g)].map(({ index }) => {
+  const gaps = [...text.matchAll(/ /g)];
+  if (gaps.length >= MOST_WORDS_IN_A_ROW) return undefined;
+  const cuts = gaps.map(({ index }) => {
     const pair: [string, string] = [text.slice(0, index), text.slice(index + 1)];
     const misfit = Math.min(1.5, 0.15 * Math.abs(pair[1].length - expectedLength));
     return { pair, misfit, merit: wholeness(pair[0]) + wholeness(pair[1]) };

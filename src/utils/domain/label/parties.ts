@@ -37,6 +37,8 @@ function captioned(party: Party, candidates: Candidate[]): Contact | undefined {
 /** By the lowest line, since the others may owe their height to accents and descenders. */
 const typeSize = ({ block }: Candidate) => Math.min(...block.segments.map(({ height }) => height));
 
+const usualHeight = ({ block }: Candidate) => median(block.segments.map(({ height }) => height));
+
 /** Without headings: larger type, else the later block, as on an envelope. Parcels mostly go from firms to people. */
 function likeliestRecipient(candidates: Candidate[]): Candidate | undefined {
   const largest = Math.max(...candidates.map(typeSize));
@@ -44,7 +46,12 @@ function likeliestRecipient(candidates: Candidate[]): Candidate | undefined {
   const isPrivate = ({ contact }: Candidate) => !isFirm(contact.name ?? '');
   const favourite = within(LARGER).at(-1);
   if (!favourite) return undefined;
+  const last = candidates.at(-1) ?? favourite;
+  // One badly measured line must not overturn the usual order.
+  const isLargerThroughout =
+    favourite === last || usualHeight(favourite) > usualHeight(last) * SLIGHTLY_LARGER;
   const isInDoubt =
+    !isLargerThroughout ||
     largest > typeSize(favourite) * SLIGHTLY_LARGER ||
     (!isPrivate(favourite) && within(MUCH_LARGER).some(isPrivate));
   return isInDoubt ? undefined : favourite;
