@@ -10,6 +10,7 @@ import {
   shoot,
   shows,
   statusOf,
+  typeRecipient,
 } from './support/operator';
 import {
   back,
@@ -174,4 +175,23 @@ test("another operator sees and sends none of the first one's scans, which go on
   await tap('Receive, 1 received');
   await shows('All 1', [ROW_A]);
   expectScansSent(B, A);
+});
+
+test('a scan that the server refuses does not stay green', async () => {
+  await office.do('faults', { path: '/warehouse/receive', status: 422 });
+  await scan(A);
+  await hears(`Not received, ${A}`);
+  expect(phone.vibrations).toEqual([[80], [300, 120, 300, 120, 300]]);
+});
+
+test('Clear list warns of a created shipment whose number is only on the list', async () => {
+  await backToHome();
+  await tap(/^Create shipment, /);
+  await tap('Enter by hand');
+  await typeRecipient();
+  await tap(/^Save/);
+  await hears(/^UR000000001ME/);
+  await tap(/^Receive, /);
+  await tap('Clear list');
+  await sees(/^1 shipment that you created is not received yet/);
 });

@@ -19,7 +19,6 @@ export function installLens() {
     if (picture) context.drawImage(picture, 0, 0, canvas.width, canvas.height);
     else context.fillRect(0, 0, canvas.width, canvas.height);
   }
-  setInterval(draw, 100);
 
   globalThis.holdUp = async (base64) => {
     const bytes = Uint8Array.from(atob(base64 ?? ''), (letter) => letter.charCodeAt(0));
@@ -31,6 +30,8 @@ export function installLens() {
   const open = mediaDevices.getUserMedia.bind(mediaDevices);
   mediaDevices.getUserMedia = async () => {
     (await open({ video: true })).getTracks().forEach((track) => track.stop());
-    return canvas.captureStream();
+    const stream = canvas.captureStream();
+    const timer = setInterval(() => (stream.active ? draw() : clearInterval(timer)), 100);
+    return stream;
   };
 }

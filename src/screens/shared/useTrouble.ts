@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useAppStore } from '../../store/hooks';
-import { selectActions } from '../../store/selectors/outbox';
 import type { Action } from '../../utils/domain/action';
 
 const isTrouble = ({ state }: Action) => state === 'rejected' || state === 'flagged';
@@ -13,12 +12,11 @@ export function useTrouble(onTrouble: (action: Action) => void) {
   useEffect(() => {
     let before = store.getState().outbox;
     return store.subscribe(() => {
-      const [was, now] = [before, store.getState()];
-      before = now.outbox;
-      if (now.outbox === was) return;
-      const news = selectActions(now).find((action) => {
-        const earlier = isTrouble(action) && was.bySeq[action.seq];
-        return earlier && earlier.id === action.id && earlier.state !== action.state;
+      const [was, now] = [before, store.getState().outbox];
+      before = now;
+      const news = now.latest.find((action) => {
+        const earlier = was.bySeq[action.seq];
+        return isTrouble(action) && earlier?.id === action.id && earlier.state !== action.state;
       });
       if (news) report(news);
     });

@@ -4,12 +4,14 @@ import type { ShipmentCash, Totals } from '../../utils/domain/model';
 import { sumOf } from '../../utils/domain/money';
 import { isoTime, localDate } from '../../utils/domain/time';
 import { selectTotals, selectUnaccepted } from '../selectors/cash';
+import { selectDay } from '../selectors/day';
 import { selectPendingCount } from '../selectors/outbox';
 import { enqueue } from './enqueue';
 
 /** Also sends a refused opening again, with the id that the work behind it names and its date. */
 export const startShift = () =>
-  enqueue(DAY, ({ day, id, now, correcting }) => {
+  enqueue(DAY, ({ state, id, now, correcting }) => {
+    const day = selectDay(state);
     if (correcting?.kind === 'openDay') return { kind: 'openDay', payload: correcting.payload };
     if (day.workDay && day.workDay.state !== 'closed') return 'dayAlreadyOpen';
     return { kind: 'openDay', payload: { id, date: localDate(now), openedAt: isoTime(now) } };
@@ -22,7 +24,8 @@ export interface Review {
 }
 
 export const submitSettlement = (review: Review) =>
-  enqueue('settlement', ({ state, day, id }) => {
+  enqueue('settlement', ({ state, id }) => {
+    const day = selectDay(state);
     if (day.workDay?.state !== 'open') return 'dayNotOpen';
     if (selectPendingCount(state) > 0) return 'queueNotEmpty';
 

@@ -1,10 +1,8 @@
 import { isOverruled, keepsPlace, type Action, type Intent } from '../../utils/domain/action';
-import type { Day } from '../../utils/domain/day';
 import type { User } from '../../utils/domain/model';
 import { isoTime } from '../../utils/domain/time';
 import type { State, Thunk } from '../makeStore';
 import { ownerOf } from '../persist/keys';
-import { selectDay } from '../selectors/day';
 import { selectActions, selectRefused } from '../selectors/outbox';
 import { selectOwner, selectUser } from '../selectors/session';
 import { commit } from './write';
@@ -46,7 +44,6 @@ export const inUsersTurn =
 
 interface Moment {
   state: State;
-  day: Day;
   user: User;
   /** The new action's id. */
   id: string;
@@ -78,7 +75,7 @@ const store = (subject: string, decide: Decide) =>
     const state = getState();
     const [id, now] = [device.newId(), device.clock.now()];
     const correcting = selectRefused(state, subject);
-    const intent = decide({ state, day: selectDay(state), user, id, now, correcting });
+    const intent = decide({ state, user, id, now, correcting });
     if (typeof intent === 'string') return intent;
 
     const action: Action = {
@@ -89,8 +86,10 @@ const store = (subject: string, decide: Decide) =>
       state: 'waiting',
       attempts: 0,
     };
-    const superseded = selectActions(state)
-      .filter((other) => correcting && isOverruled(other, correcting, action))
-      .map((other): Action => ({ ...other, state: 'discarded' }));
+    const superseded = correcting
+      ? selectActions(state)
+          .filter((other) => isOverruled(other, correcting, action))
+          .map((other): Action => ({ ...other, state: 'discarded' }))
+      : [];
     return (await dispatch(commit(owner, [action, ...superseded]))) ? 'saved' : 'storage';
   });

@@ -1,5 +1,6 @@
 import { expenseIn, expenseSubject } from '../../utils/domain/action';
 import type { ExpenseReport } from '../../utils/domain/expense';
+import { selectDay } from '../selectors/day';
 import { enqueue } from './enqueue';
 
 /** `unchanged` is resolved when saving: the receipt may have been uploaded while the form was open. */
@@ -7,7 +8,8 @@ export type Receipt = 'unchanged' | 'none' | { photoId: string };
 
 /** Adds an expense, edits it, or corrects a refused one. */
 export const saveExpense = (id: string, report: ExpenseReport, receipt: Receipt) =>
-  enqueue(expenseSubject(id), ({ day, correcting }) => {
+  enqueue(expenseSubject(id), ({ state, correcting }) => {
+    const day = selectDay(state);
     if (day.workDay?.state !== 'open') return 'dayNotOpen';
 
     const existing = day.expenses.get(id);
@@ -20,7 +22,8 @@ export const saveExpense = (id: string, report: ExpenseReport, receipt: Receipt)
   });
 
 export const deleteExpense = (id: string) =>
-  enqueue(expenseSubject(id), ({ day, correcting }) => {
+  enqueue(expenseSubject(id), ({ state, correcting }) => {
+    const day = selectDay(state);
     if (day.workDay?.state !== 'open') return 'dayNotOpen';
 
     const expense = day.expenses.get(id) ?? expenseIn(correcting);

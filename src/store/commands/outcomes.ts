@@ -2,6 +2,7 @@ import { shipmentSubject } from '../../utils/domain/action';
 import { isUnresolved } from '../../utils/domain/model';
 import type { OutcomeReport, Parcel } from '../../utils/domain/outcome';
 import { isoTime } from '../../utils/domain/time';
+import { selectDay } from '../selectors/day';
 import { enqueue } from './enqueue';
 
 interface OutcomeInput {
@@ -16,7 +17,8 @@ interface OutcomeInput {
  * still recorded: the parcel has been handed over, and its cash must stay in the books.
  */
 export const recordOutcome = ({ shipmentId, parcel, report, photoId }: OutcomeInput) =>
-  enqueue(shipmentSubject(shipmentId), ({ day, user, id, now, correcting }) => {
+  enqueue(shipmentSubject(shipmentId), ({ state, user, id, now, correcting }) => {
+    const day = selectDay(state);
     if (day.workDay?.state !== 'open') return 'dayNotOpen';
 
     const shipment = day.shipments.get(shipmentId);

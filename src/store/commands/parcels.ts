@@ -1,6 +1,12 @@
-import { scanSubject, shipmentSubject, subjectOf, type Action } from '../../utils/domain/action';
+import {
+  isParcelAction,
+  scanSubject,
+  shipmentSubject,
+  subjectOf,
+  type Action,
+} from '../../utils/domain/action';
 import type { ShipmentDetails } from '../../utils/domain/model';
-import { isRepeat, provesShipment } from '../../utils/domain/runningList';
+import { isRepeat, numberOf, provesShipment } from '../../utils/domain/runningList';
 import { NUMBER_LIMIT } from '../../utils/domain/tracking';
 import type { State } from '../makeStore';
 import { selectActions } from '../selectors/outbox';
@@ -17,10 +23,14 @@ export const receive = (trackingNumber: string) =>
   });
 
 /** Whether this phone knows of a shipment with this number, other than the one with this id. */
-export function isNumberTaken(state: State, trackingNumber: string, id: string): boolean {
-  const row = selectRow(state, trackingNumber);
-  return provesShipment(row) && !(row?.kind === 'createShipment' && row.payload.id === id);
-}
+const isNumberTaken = (state: State, trackingNumber: string, id: string) =>
+  selectActions(state).some(
+    (action) =>
+      isParcelAction(action) &&
+      numberOf(action) === trackingNumber &&
+      provesShipment(action) &&
+      subjectOf(action) !== shipmentSubject(id),
+  );
 
 /** Also corrects a refused creation. */
 export const createShipment = (id: string, details: ShipmentDetails) =>

@@ -21,7 +21,8 @@ export const selectObsolete = createSelector(
 
 export const selectActions = createSelector(
   [selectStoredActions, selectObsolete],
-  (actions, obsolete) => actions.filter((action) => !obsolete.has(action)),
+  (actions, obsolete) =>
+    obsolete.size > 0 ? actions.filter((action) => !obsolete.has(action)) : actions,
 );
 
 export const selectQueue = createSelector([selectActions], (actions) => actions.filter(isQueued));
@@ -33,12 +34,15 @@ export const selectDropped = createSelector([selectActions], (actions) =>
 
 export const selectPendingCount = (state: State) => selectQueue(state).length;
 
-export const selectFlaggedCount = (state: State) =>
-  selectQueue(state).filter((action) => action.state === 'flagged').length;
+const selectFlagged = createSelector([selectQueue], (queue) =>
+  queue.filter(({ state }) => state === 'flagged'),
+);
+
+export const selectFlaggedCount = (state: State) => selectFlagged(state).length;
 
 /** The refused action on this subject, whose place the next save takes. */
 export const selectRefused = (state: State, subject: string) =>
-  selectQueue(state).find((action) => needsCorrection(action) && subjectOf(action) === subject);
+  selectFlagged(state).find((action) => needsCorrection(action) && subjectOf(action) === subject);
 
 const selectQueuedSubjects = createSelector([selectQueue], (queue) => {
   const states = new Map<string, 'waiting' | 'flagged'>();

@@ -7,15 +7,18 @@ interface OutboxState {
   /** Integer keys are listed in ascending order, which is the replay order. */
   bySeq: Record<number, Action>;
   lastSeq: number;
+  /** What the latest write stored, for watchers that should not search thousands for the news. */
+  latest: Action[];
 }
 
-const initialState: OutboxState = { bySeq: {}, lastSeq: 0 };
+const initialState: OutboxState = { bySeq: {}, lastSeq: 0, latest: [] };
 
 export const outbox = createSlice({
   name: 'outbox',
   initialState,
   reducers: {
     actionsStored(state, { payload }: PayloadAction<Action[]>) {
+      state.latest = payload;
       for (const action of payload) {
         state.bySeq[action.seq] = action;
         state.lastSeq = Math.max(state.lastSeq, action.seq);
@@ -30,6 +33,7 @@ export const outbox = createSlice({
       .addCase(workspaceOpened, (_, { payload: { actions, lastSeq } }) => ({
         bySeq: Object.fromEntries(actions.map((action) => [action.seq, action])),
         lastSeq,
+        latest: [],
       }))
       .addCase(signedOut, () => initialState),
 });

@@ -10,7 +10,7 @@ import {
 } from '../../utils/domain/action';
 import { backoffMs, SLOW_RETRY_MS } from '../../utils/domain/retry';
 import type { Thunk } from '../makeStore';
-import { selectQueue } from '../selectors/outbox';
+import { selectFlaggedCount, selectQueue } from '../selectors/outbox';
 import type { Link, SyncLoop } from '../services';
 import { refreshRequested } from '../slices/sync';
 import { createPause } from './pause';
@@ -89,7 +89,7 @@ export const startLoop =
         hurried = false;
         const retryWasDue = flaggedRetry.isOver();
         await sendWhatIsDue();
-        const anyFlagged = selectQueue(getState()).some(({ state }) => state === 'flagged');
+        const anyFlagged = selectFlaggedCount(getState()) > 0;
         if (live && anyFlagged && retryWasDue) flaggedRetry.start(SLOW_RETRY_MS);
         await refreshIfDue();
       }

@@ -1,9 +1,10 @@
-import { awaitsOpening, isDropped, isQueued, type Action } from './action.ts';
+import { awaitsOpening, isDropped, isParcelAction, isQueued, type Action } from './action.ts';
 import { collectedIn, unacceptedCash } from './cash.ts';
 import type { Records } from './model.ts';
 
 /** The actions that these records make unnecessary, and whose keys can therefore be deleted. */
-export function obsoleteActions(records: Records, actions: readonly Action[]): Action[] {
+export function obsoleteActions(records: Records, stored: readonly Action[]): Action[] {
+  const actions = stored.filter((action) => !isParcelAction(action));
   const absorbed = new Set(records.absorbed);
   const isInRecords = (action: Action) =>
     action.state === 'acknowledged' && absorbed.has(action.id);

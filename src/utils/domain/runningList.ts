@@ -59,9 +59,9 @@ export const isRepeat = (row: ParcelAction | undefined, now: number) =>
   !needsCorrection(row) &&
   Math.abs(now - Date.parse(row.createdAt)) < REPEAT_WITHIN_MS;
 
-/** Whether this row shows that its number belongs to a shipment. */
-export const provesShipment = (row: ParcelAction | undefined) =>
-  row !== undefined && (row.officeCopy !== undefined || row.kind === 'createShipment');
+/** Whether this action shows that its number belongs to a shipment. */
+export const provesShipment = ({ kind, state, officeCopy }: ParcelAction) =>
+  officeCopy !== undefined || (kind === 'createShipment' && state !== 'discarded');
 
 /** All that was done to the parcels whose latest action the platform accepted. */
 export function acceptedRows(actions: readonly Action[]): Action[] {

@@ -1,6 +1,6 @@
 import type { SaveResult } from '../../../../src/store/commands/enqueue';
 import { MINUTE } from '../../world/world';
-import type { Deed, Order } from './entry';
+import { numberOf, topicOf, type Deed, type Entry, type Order } from './entry';
 import type { Ledger } from './ledger';
 
 const REPEAT_WINDOW = 10 * MINUTE;
@@ -32,12 +32,15 @@ function answersToCreation(
   ledger: Ledger,
   { number, shipmentId }: Order & { kind: 'creation' },
 ): SaveResult[] {
-  const row = ledger.rows().get(number ?? '');
-  if (!row) return ['saved'];
-  if (row.kind === 'creation') return [row.shipmentId === shipmentId ? 'saved' : 'numberTaken'];
-  if (row.standing === 'acknowledged') return ['numberTaken'];
+  const others = ledger.entries
+    .filter((entry) => entry.kind !== 'closing')
+    .filter((entry) => !entry.isGone && number && numberOf(entry) === number)
+    .filter((entry) => topicOf(entry) !== shipmentId);
+  const isProof = ({ kind, standing }: Entry) =>
+    kind === 'creation' ? standing !== 'discarded' : standing === 'acknowledged';
+  if (others.some(isProof)) return ['numberTaken'];
   // After lost replies, the phone may have heard a 404 although the platform also said 409.
-  return row.standing === 'rejected' && row.refusals.has(409)
+  return others.some(({ kind, refusals }) => kind === 'scan' && refusals.has(409))
     ? ['numberTaken', 'saved']
     : ['saved'];
 }

@@ -5,8 +5,12 @@ import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { clearList } from '../../../store/commands/parcels';
 import { useAppStore } from '../../../store/hooks';
-import { selectClearable, selectRowGroups } from '../../../store/selectors/runningList';
-import { isRejectedScan } from '../../../utils/domain/action';
+import {
+  selectClearable,
+  selectCreatedRows,
+  selectRowGroups,
+} from '../../../store/selectors/runningList';
+import { isQueued, isRejectedScan } from '../../../utils/domain/action';
 import { useMessages } from '../../../utils/i18n';
 import { useSave } from '../../shared/useSave';
 
@@ -22,6 +26,7 @@ export function ConfirmClear({ onCleared, onClose }: Props) {
   const [asked] = useState(() => ({
     answered: selectClearable(store.getState()),
     flagged: selectRowGroups(store.getState()).flagged.filter(isRejectedScan).length,
+    created: selectCreatedRows(store.getState()).filter((row) => !isQueued(row)).length,
   }));
 
   async function clear() {
@@ -41,6 +46,11 @@ export function ConfirmClear({ onCleared, onClose }: Props) {
       {asked.flagged > 0 && (
         <Notice inset tone="danger">
           {t.receive.clearFlagged(asked.flagged)}
+        </Notice>
+      )}
+      {asked.created > 0 && (
+        <Notice inset tone="warning">
+          {t.receive.clearCreated(asked.created)}
         </Notice>
       )}
       <Text>{t.receive.clearBody}</Text>

@@ -7,7 +7,7 @@ import { useAppSelector, useAppStore } from '../../../store/hooks';
 import type { State } from '../../../store/makeStore';
 import { selectAnnounced } from '../../../store/selectors/intake';
 import { selectRow } from '../../../store/selectors/runningList';
-import type { ParcelAction } from '../../../utils/domain/action';
+import { isPassing, type ParcelAction } from '../../../utils/domain/action';
 import { stateOf } from '../../../utils/domain/runningList';
 import { useMessages, type Messages } from '../../../utils/i18n';
 import { useIsInFront, type ScreenProps } from '../../shared/navigation';
@@ -43,7 +43,7 @@ export function Receive({ navigation }: ScreenProps<'Receive'>) {
 
   // Only the platform can tell that a code is unknown, and its answer may come parcels later.
   useTrouble((action) => {
-    if (!isInFront || action.kind !== 'receive' || action.state !== 'rejected') return;
+    if (!isInFront || action.kind !== 'receive' || isPassing(action.lastError)) return;
     const number = action.payload.trackingNumber;
     if (selectRow(store.getState(), number) !== action) return;
     announce({ kind: 'alarm', title: refusalOf(t, action), number });

@@ -35,6 +35,8 @@ export const warehouse: typeof english = {
     clearBody: 'Pošiljke ostaju kakve jesu. Što još nije poslato ostaje na spisku.',
     clearFlagged: (n) =>
       `Sa spiska se uklanja i ono što nije primljeno: ${count(n, 'sporna pošiljka', 'sporne pošiljke', 'spornih pošiljaka')}.`,
+    clearCreated: (n) =>
+      `${count(n, 'kreirana pošiljka još nije primljena', 'kreirane pošiljke još nijesu primljene', 'kreiranih pošiljaka još nije primljeno')}. Zapišite svaki broj kojeg nema na paketu.`,
   },
   create: {
     title: 'Nova pošiljka',

@@ -34,6 +34,8 @@ export const warehouse = {
     clearBody: 'The shipments stay as they are. Whatever is not sent yet stays on the list.',
     clearFlagged: (n: number) =>
       `${count(n, 'flagged parcel was', 'flagged parcels were')} not received, and will leave the list too.`,
+    clearCreated: (n: number) =>
+      `${count(n, 'shipment that you created is', 'shipments that you created are')} not received yet. Note any number that is not on its parcel.`,
   },
   create: {
     title: 'Create shipment',
