@@ -22,7 +22,7 @@ export const readScreen = (state: State) => ({
   })),
   rowGroups: selectRowGroups(state),
   clearable: selectClearable(state),
-  batches: selectProgress(state).map(({ intake, ...progress }) => ({
+  batches: selectProgress(state).map(({ intake, count: progress }) => ({
     progress,
     id: intake.batch.id,
     isLocked: isLocked(intake),

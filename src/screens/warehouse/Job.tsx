@@ -43,6 +43,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     backgroundColor: color.surface,
   },
-  main: { flexGrow: 2, minHeight: 112, backgroundColor: color.signal },
+  main: { minHeight: 128, backgroundColor: color.signal },
   words: { flex: 1, gap: space.xs },
 });

@@ -70,8 +70,8 @@ export const selectProgress = createSelector([selectIntakes, selectAllScans], (i
   intakes.map((intake) => {
     const { id, expectedTrackingNumbers, scannedTrackingNumbers } = intake.batch;
     const own = scans.filter(({ batchId }) => batchId === id).map((scan) => scan.trackingNumber);
-    const scanned = numberSet([...own, ...scannedTrackingNumbers]).size;
-    return { intake, scanned, expected: numberSet(expectedTrackingNumbers).size };
+    const scanned = new Set([...own, ...numberSet(scannedTrackingNumbers)]);
+    return { intake, count: countIntake(numberSet(expectedTrackingNumbers), scanned) };
   }),
 );
 

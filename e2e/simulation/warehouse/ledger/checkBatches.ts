@@ -73,7 +73,7 @@ function checkBatch(ledger: Ledger, batch: BatchView, stock: Stock) {
   );
   insistEqual(
     `the progress of ${id}`,
-    [batch.progress.scanned, batch.progress.expected],
-    [counted.length, book.expected.length],
+    Object.values(batch.progress).map(sorted),
+    [book.expected, counted, missing, extra].map(sorted),
   );
 }

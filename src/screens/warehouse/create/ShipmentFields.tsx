@@ -50,7 +50,7 @@ export function ShipmentFields({ form: { draft, problems, change }, isFromLabel,
       <Field {...field('recipientPhone')} inputMode="tel" autoComplete="off" />
       <Field {...field('address')} {...WORDS} />
       <Field {...field('city')} {...WORDS} />
-      <MoneyField {...field('codAmount')} placeholder={t.create.noCod} />
+      <MoneyField {...field('codAmount')} />
       <Field {...field('senderName')} {...WORDS} />
       <Field {...field('trackingNumber')} {...NUMBER_INPUT} placeholder={t.create.noNumber} />
     </>

@@ -78,14 +78,17 @@ function marksOf(t: Messages, { closing, isClosedElsewhere }: Intake): Mark[] {
     : [];
 }
 
-function BatchRow({ intake, scanned, expected }: BatchProgress) {
+function BatchRow({ intake, count }: BatchProgress) {
   const t = useMessages();
   const navigation = useAppNavigation();
   const { id } = intake.batch;
+  const progress = t.intake.progress(count.scanned.length, count.expected.length);
+  const gaps = t.intake.gaps(count.missing.length, count.extra.length);
   return (
     <Entry
       title={t.intake.batch(id)}
-      detail={t.intake.progress(scanned, expected)}
+      // With an extra parcel, five scanned of five expected would read as complete.
+      detail={count.extra.length > 0 ? `${progress}: ${gaps}` : progress}
       marks={marksOf(t, intake)}
       receded={isLocked(intake)}
       onPress={() => navigation.navigate('Batch', { id })}

@@ -32,7 +32,7 @@ export function CloseSheet({ batchId, note, onChangeNote, onClosed, onCancel }: 
   async function close() {
     if (isNoteTooLong(note)) return problems.show();
     if (!(await save(closeBatch(batchId, note)))) return;
-    flash('success', t.intake.closedWith(count.missing.length, count.extra.length));
+    flash('success', t.intake.closedWith(t.intake.gaps(count.missing.length, count.extra.length)));
     onClosed();
   }
 

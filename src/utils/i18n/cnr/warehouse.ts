@@ -59,7 +59,6 @@ export const warehouse: typeof english = {
       senderName: 'Pošiljalac',
       trackingNumber: 'Broj pošiljke',
     },
-    noCod: 'Nema',
     noNumber: 'Dodjeljuje se ako je prazno',
     missing: {
       recipientName: 'Unesite ime primaoca.',
@@ -99,7 +98,8 @@ export const warehouse: typeof english = {
     close: 'Zatvori turu',
     closeBody: 'Poslije toga se skeniranja ne mogu mijenjati.',
     closed: 'Zatvorena',
-    closedWith: (missing, extra) => `Tura je zatvorena: nedostaje ${missing}, višak ${extra}`,
+    gaps: (missing, extra) => `nedostaje ${missing}, višak ${extra}`,
+    closedWith: (gaps) => `Tura je zatvorena: ${gaps}`,
     closedHere: 'Zatvorena je na ovom telefonu. Kancelarija je još nema.',
     closedElsewhere: 'Zatvorena bez vaših skeniranja',
     closedElsewhereBody:

@@ -58,7 +58,6 @@ export const warehouse = {
       senderName: 'Sender',
       trackingNumber: 'Tracking number',
     },
-    noCod: 'None',
     noNumber: 'Issued for you if empty',
     missing: {
       recipientName: "Enter the recipient's name.",
@@ -98,8 +97,8 @@ export const warehouse = {
     close: 'Close batch',
     closeBody: 'Its scans cannot be changed afterwards.',
     closed: 'Closed',
-    closedWith: (missing: number, extra: number) =>
-      `Batch closed: ${missing} missing, ${extra} extra`,
+    gaps: (missing: number, extra: number) => `${missing} missing, ${extra} extra`,
+    closedWith: (gaps: string) => `Batch closed: ${gaps}`,
     closedHere: 'Closed on this phone. The office does not have it yet.',
     closedElsewhere: 'Closed without your scans',
     closedElsewhereBody:
