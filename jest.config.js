@@ -2,6 +2,7 @@ const shipsModules = [
   '@react-native',
   '@react-navigation',
   '@reduxjs',
+  '@sayem314',
   'react-native',
   'react-redux',
   'react-error-boundary',

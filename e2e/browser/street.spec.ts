@@ -1,5 +1,5 @@
-import type { Locator } from '@playwright/test';
 import { reachMidday } from '../support/midday';
+import { doubleTap } from './support/doubleTap';
 import { expect, test } from './support/test';
 
 test.use({ handset: { width: 320, height: 568 } });
@@ -84,17 +84,6 @@ test('a refused Save scrolls to the field at fault', async ({ courier }) => {
   await courier.save();
   await expect(courier.text('Say what happened.')).toBeInViewport({ ratio: 1 });
 });
-
-/** Timed inside the page, so that a slow machine cannot stretch the gap past the app's own timer. */
-const doubleTap = (control: Locator) =>
-  control.evaluate(async (element) => {
-    const { x, y, width, height } = element.getBoundingClientRect();
-    const tap = () =>
-      (document.elementFromPoint(x + width / 2, y + height / 2) as HTMLElement).click();
-    tap();
-    await new Promise((resolve) => setTimeout(resolve, 300));
-    tap();
-  });
 
 test('a double tap never reaches the Save that its first half reveals', async ({
   courier,

@@ -1,3 +1,4 @@
+import { doubleTap } from './support/doubleTap';
 import { expect, test } from './support/test';
 
 const OCR_MS = { timeout: 90_000 };
@@ -76,6 +77,12 @@ test('a morning in the warehouse, from real barcodes and a real picture of a lab
     await expect(operator.count('Missing', 1)).toBeVisible();
     await expect(operator.count('Extra', 1)).toBeVisible();
     await expect(operator.row('RB100000045ME, Missing')).toBeVisible();
+
+    await operator.enter('XX1');
+    await operator.count('Extra', 2).click();
+    await doubleTap(operator.control('Remove XX1'));
+    await expect(operator.row('XX1, Extra')).toBeHidden();
+    await expect(operator.row('RB100000046ME, Extra')).toBeVisible();
 
     await operator.tap('Close batch');
     await operator.field('Note (optional)').fill('Jedna kutija nije stigla');

@@ -29,7 +29,7 @@ test("an operator's morning in Montenegrin", async () => {
   await seesCounts('Sve 2', 'Primljeno 1', 'Čeka 0', 'Sporno 1');
 
   await tap('Nova pošiljka');
-  await sees('Neka adresnica ispuni kadar, uspravno');
+  await sees('Držite adresnicu uspravno, preko cijelog kadra');
   await cameraRuns();
   await tap('Fotografiši');
   await sees('Uporedite svako polje sa fotografijom.');

@@ -1,4 +1,8 @@
-import { NavigationContainer, type NavigationState } from '@react-navigation/native';
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+  type NavigationState,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useRef } from 'react';
 import { Keyboard } from 'react-native';
@@ -26,6 +30,7 @@ const Stack = createNativeStackNavigator<Routes>();
 
 /** A role's navigator holds only its own screens, so no other can be reached. */
 export function Navigator({ role }: { role: Role }) {
+  const container = useNavigationContainerRef<Routes>();
   const depth = useRef(0);
 
   function tidyUp(state: NavigationState | undefined) {
@@ -37,7 +42,7 @@ export function Navigator({ role }: { role: Role }) {
   }
 
   return (
-    <NavigationContainer documentTitle={{ enabled: false }} onStateChange={tidyUp}>
+    <NavigationContainer ref={container} documentTitle={{ enabled: false }} onStateChange={tidyUp}>
       <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle: 'light' }}>
         {role === 'courier' ? (
           <>
@@ -62,7 +67,7 @@ export function Navigator({ role }: { role: Role }) {
         <Stack.Screen name="Pending" component={PendingActions} />
         <Stack.Screen name="Settings" component={Settings} />
       </Stack.Navigator>
-      <SyncAlerts />
+      <SyncAlerts isReceiving={() => container.getCurrentRoute()?.name === 'Receive'} />
     </NavigationContainer>
   );
 }

@@ -10,7 +10,9 @@ import { Text } from '../components/Text';
 import { signOut } from '../store/commands/session';
 import { chooseLanguage } from '../store/commands/settings';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { selectUnclosedCount } from '../store/selectors/intake';
 import { selectPendingCount } from '../store/selectors/outbox';
+import { selectSentCreations } from '../store/selectors/runningList';
 import { useMessages } from '../utils/i18n';
 import type { Language } from '../utils/i18n/language';
 import { useDevice } from './shared/device';
@@ -29,7 +31,6 @@ export function Settings({ navigation }: ScreenProps<'Settings'>) {
   const { appVersion } = useDevice();
   const account = useAppSelector((state) => state.session.account);
   const language = useAppSelector((state) => state.settings.language);
-  const pending = useAppSelector(selectPendingCount);
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function leave() {
@@ -58,11 +59,7 @@ export function Settings({ navigation }: ScreenProps<'Settings'>) {
             onConfirm={leave}
             onCancel={() => setIsConfirming(false)}
           >
-            {pending > 0 && (
-              <Notice inset tone="danger">
-                {t.settings.signOutWarning(pending)}
-              </Notice>
-            )}
+            <WorkLeftBehind />
             <Text>{t.settings.signOutBody}</Text>
           </Confirm>
         )
@@ -84,5 +81,31 @@ export function Settings({ navigation }: ScreenProps<'Settings'>) {
         </Text>
       </ScrollArea>
     </Screen>
+  );
+}
+
+function WorkLeftBehind() {
+  const t = useMessages();
+  const pending = useAppSelector(selectPendingCount);
+  const unclosed = useAppSelector(selectUnclosedCount);
+  const created = useAppSelector(selectSentCreations);
+  return (
+    <>
+      {pending > 0 && (
+        <Notice inset tone="danger">
+          {t.settings.signOutWarning(pending)}
+        </Notice>
+      )}
+      {unclosed > 0 && (
+        <Notice inset tone="danger">
+          {t.intake.unclosed(unclosed)}
+        </Notice>
+      )}
+      {created > 0 && (
+        <Notice inset tone="warning">
+          {t.receive.clearCreated(created)}
+        </Notice>
+      )}
+    </>
   );
 }

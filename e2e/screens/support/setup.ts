@@ -7,6 +7,10 @@ jest.mock(
   () => jest.requireActual('../../support/native/camera').nitroModules,
 );
 jest.mock(
+  '@sayem314/react-native-keep-awake/NativeKCKeepAwake',
+  () => jest.requireActual('../../support/native/camera').keepAwake,
+);
+jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );

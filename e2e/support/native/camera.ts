@@ -59,6 +59,7 @@ class Hardware {
   torch: TorchMode = 'off';
   held: 'up' | 'left' = 'up';
   scannersMade = 0;
+  keepsScreenOn = false;
   /** The codes on each stored photo, by its path. */
   pictures = new Map<string, PlacedCode[]>();
   memory = new ImageMemory();
@@ -194,6 +195,11 @@ const hybridObjects: Record<string, object> = {
       return { scanner };
     },
   },
+};
+
+export const keepAwake = {
+  activate: () => (hardware.keepsScreenOn = true),
+  deactivate: () => (hardware.keepsScreenOn = false),
 };
 
 export const nitroModules = {

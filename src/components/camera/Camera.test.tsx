@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
 import { fakeAppState } from '../../../e2e/support/native/appState';
@@ -9,6 +9,11 @@ import type { CameraHandle, CameraProps } from './types';
 jest.mock(
   'react-native-nitro-modules',
   () => jest.requireActual('../../../e2e/support/native/camera').nitroModules,
+);
+
+jest.mock(
+  '@sayem314/react-native-keep-awake/NativeKCKeepAwake',
+  () => jest.requireActual('../../../e2e/support/native/camera').keepAwake,
 );
 
 const setAppState = fakeAppState();
@@ -33,6 +38,13 @@ beforeEach(() => {
 });
 
 describe('running', () => {
+  test('the screen stays on for as long as the camera runs', async () => {
+    const { rerender } = await render(camera());
+    expect(hardware.keepsScreenOn).toBe(true);
+    await rerender(camera({ active: false }));
+    expect(hardware.keepsScreenOn).toBe(false);
+  });
+
   test('the camera stops when its screen is not in front', async () => {
     const { rerender } = await render(camera());
     expect(hardware.running).toBe(true);
@@ -98,6 +110,24 @@ describe('scanning', () => {
     ]);
     expect(onCodes).toHaveBeenCalledWith(['AIMED', 'ASIDE', 'FAR']);
   });
+
+  test.each(['ios', 'android'] as const)(
+    'on %s a parcel beyond the edge of the view makes way for the one that is shown',
+    async (os) => {
+      jest.replaceProperty(Platform, 'OS', os);
+      const onCodes = jest.fn();
+      await render(camera({ onCodes }));
+      if (!screen.root) throw new Error('No camera is on screen');
+      await fireEvent(screen.root, 'layout', {
+        nativeEvent: { layout: { width: 390, height: 200 } },
+      });
+      const onTheTable = { text: 'RB41ME', x: 0.5, y: 0.85 };
+      const reference = { text: '81000017', x: 0.5, y: 0.1 };
+      hardware.show([onTheTable, reference, { text: 'RB42ME', x: 0.9, y: 0.55 }]);
+      hardware.show([onTheTable]);
+      expect(onCodes.mock.calls).toEqual([[['RB42ME', '81000017']], [['RB41ME']]]);
+    },
+  );
 
   test('codes are still reported when the size of the frame is unknown', async () => {
     const onCodes = jest.fn();

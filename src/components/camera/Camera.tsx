@@ -1,3 +1,4 @@
+import { useKeepAwake } from '@sayem314/react-native-keep-awake';
 import { useEffect, useImperativeHandle, useRef, useState, useSyncExternalStore } from 'react';
 import { AppState, Platform, StyleSheet } from 'react-native';
 import {
@@ -6,12 +7,11 @@ import {
   useCameraDevice,
   usePhotoOutput,
   type CameraDevice,
-  type CameraOutput,
   type CameraRef,
 } from 'react-native-vision-camera';
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 import { BARCODE_FORMATS, takeCodes } from '../../utils/device/barcodes';
-import { nearestCentreFirst, type Size } from '../../utils/domain/aim';
+import { aimedAt, type SeenCode, type Size } from '../../utils/domain/aim';
 import { takePhoto } from './takePhoto';
 import type { CameraProps } from './types';
 
@@ -29,6 +29,9 @@ function LiveCamera({ device, torch, onCodes, onError, ref }: LiveCameraProps) {
   const camera = useRef<CameraRef>(null);
   const inFront = useSyncExternalStore(subscribeToAppState, isInFront);
   const [running, setRunning] = useState(false);
+  const view = useRef<Size>(undefined);
+  // Scanning takes no tap, so the phone would lock in the middle of a pile.
+  useKeepAwake();
 
   const photoOutput = usePhotoOutput({
     targetResolution: CommonResolutions.FHD_4_3,
@@ -43,8 +46,7 @@ function LiveCamera({ device, torch, onCodes, onError, ref }: LiveCameraProps) {
     onBarcodeScanned(barcodes) {
       const codes = takeCodes(barcodes);
       if (codes.length === 0) return;
-      const frame = frameOf(scannerOutput);
-      onCodes?.(frame ? nearestCentreFirst(codes, frame) : codes.map(({ text }) => text));
+      onCodes?.(aimed(codes, scannerOutput.currentResolution, view.current));
     },
     // It reports a single frame that could not be read, and the next is on its way.
     onError: ignore,
@@ -60,6 +62,7 @@ function LiveCamera({ device, torch, onCodes, onError, ref }: LiveCameraProps) {
     <NativeCamera
       ref={camera}
       style={StyleSheet.absoluteFill}
+      onLayout={({ nativeEvent }) => (view.current = nativeEvent.layout)}
       device={device}
       outputs={onCodes ? [photoOutput, scannerOutput] : [photoOutput]}
       isActive={inFront}
@@ -74,11 +77,14 @@ function LiveCamera({ device, torch, onCodes, onError, ref }: LiveCameraProps) {
   );
 }
 
-/** The size of the picture in which the scanner places codes, if the camera tells it. */
-function frameOf({ currentResolution: sensor }: CameraOutput): Size | undefined {
+const turned = ({ width, height }: Size): Size => ({ width: height, height: width });
+
+function aimed(codes: SeenCode[], sensor: Size | undefined, view: Size | undefined): string[] {
+  if (!sensor) return codes.map(({ text }) => text);
   // ML Kit measures in the sensor's landscape frame on iOS, and in the upright one on Android.
-  if (!sensor || Platform.OS === 'ios') return sensor;
-  return { width: sensor.height, height: sensor.width };
+  return Platform.OS === 'ios'
+    ? aimedAt(codes, sensor, view && turned(view))
+    : aimedAt(codes, turned(sensor), view);
 }
 
 const isInFront = () => AppState.currentState === 'active';

@@ -59,7 +59,9 @@ function Video({ torch, onCodes, onError, ref }: Omit<CameraProps, 'active'>) {
     async function scan() {
       const frame = video.current;
       // A frame that cannot be read yet is followed by the next.
-      const codes = frame ? await readCodes(frame, sizeOf(frame)).catch(() => []) : [];
+      const codes = frame
+        ? await readCodes(frame, sizeOf(frame), frame.getBoundingClientRect()).catch(() => [])
+        : [];
       if (!live) return;
       report(codes);
       setTimeout(scan, SCAN_EVERY_MS);

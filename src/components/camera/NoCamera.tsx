@@ -32,10 +32,15 @@ export function NoCamera({ reason, advice }: Props) {
 }
 
 /** The same as a strip, for a screen that goes on working without the camera. */
-export function NoCameraNotice({ reason, advice }: Required<Props>) {
+export function NoCameraNotice({
+  reason,
+  advice,
+  onRetry,
+}: Required<Props> & { onRetry: () => void }) {
   const t = useMessages();
+  const action = remedyFor(t, reason) ?? { label: t.common.retry, onPress: onRetry };
   return (
-    <Notice tone="warning" icon="camera-off" action={remedyFor(t, reason)}>
+    <Notice tone="warning" icon="camera-off" action={action}>
       {`${t.camera[reason]} ${advice}`}
     </Notice>
   );

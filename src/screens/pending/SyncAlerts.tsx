@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
 import { flash } from '../../components/Flash';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useAppStore } from '../../store/hooks';
 import { isRejectedScan, type Action } from '../../utils/domain/action';
 import { useMessages, type Messages } from '../../utils/i18n';
+import { scanRefusal } from '../shared/scanRefusal';
 import { useTrouble } from '../shared/useTrouble';
 
 function alertFor(t: Messages, action: Action): string {
@@ -13,8 +14,9 @@ function alertFor(t: Messages, action: Action): string {
 }
 
 /** Tells of trouble and of the office's changes as they happen, on whichever screen the user is. */
-export function SyncAlerts() {
+export function SyncAlerts({ isReceiving }: { isReceiving: () => boolean }) {
   const t = useMessages();
+  const store = useAppStore();
   const routeChange = useAppSelector((state) => state.sync.routeChange);
   const announceChange = useEffectEvent(() => flash('news', t.route.changed));
 
@@ -22,7 +24,11 @@ export function SyncAlerts() {
     if (routeChange.added.length + routeChange.removed.length > 0) announceChange();
   }, [routeChange]);
 
-  // Receive has its own, louder word for a rejected scan.
-  useTrouble((action) => isRejectedScan(action) || flash('danger', alertFor(t, action)));
+  useTrouble((action) => {
+    if (!isRejectedScan(action)) return flash('danger', alertFor(t, action));
+    const refusal = scanRefusal(t, store.getState(), action);
+    // Receive has its own, louder word for it.
+    if (refusal && !isReceiving()) flash('danger', `${refusal.title}, ${refusal.number}`);
+  });
   return null;
 }

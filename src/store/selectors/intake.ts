@@ -39,6 +39,13 @@ export const selectIntakes = createSelector(
 export const selectIntake = (state: State, batchId: string) =>
   selectIntakes(state).find(({ batch }) => batch.id === batchId);
 
+/** Batches with scans that only this phone has, and that no closing carries yet. */
+export const selectUnclosedCount = (state: State) =>
+  selectIntakes(state).filter(
+    ({ batch, closing }) =>
+      !closing && selectAllScans(state).some(({ batchId }) => batchId === batch.id),
+  ).length;
+
 const selectBatch = (state: State, batchId: string) => selectIntake(state, batchId)?.batch;
 
 /** This phone's scans of one batch, oldest first. */

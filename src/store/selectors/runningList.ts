@@ -17,6 +17,10 @@ export const selectCreatedRows = createSelector([selectRows], (rows) =>
   rows.filter(({ kind }) => kind === 'createShipment'),
 );
 
+/** Their issued numbers may be nowhere else in the warehouse, and go when the list does. */
+export const selectSentCreations = (state: State) =>
+  selectCreatedRows(state).filter((row) => !isQueued(row)).length;
+
 export const selectAcceptedRows = (state: State) => acceptedRows(selectActions(state));
 
 /** What clearing the list removes. An accepted closing is not among it: the records absorb that. */

@@ -1,6 +1,6 @@
 import { BarcodeDetector, prepareZXingModule } from 'barcode-detector/ponyfill';
 import wasmUrl from 'zxing-wasm/reader/zxing_reader.wasm?url';
-import { nearestCentreFirst, type Size } from '../domain/aim';
+import { aimedAt, type Size } from '../domain/aim';
 
 // From our own origin and at once: the library would ask a CDN, and only at the first scan,
 // when the connection may be gone.
@@ -13,8 +13,9 @@ const detector = new BarcodeDetector();
 export async function readCodes(
   picture: HTMLVideoElement | ImageBitmap,
   size: Size,
+  view?: Size,
 ): Promise<string[]> {
   const barcodes = await detector.detect(picture);
   const codes = barcodes.map(({ rawValue, boundingBox }) => ({ text: rawValue, box: boundingBox }));
-  return nearestCentreFirst(codes, size);
+  return aimedAt(codes, size, view);
 }

@@ -1,7 +1,7 @@
 import TextRecognition from '@react-native-ml-kit/text-recognition';
 import { Images } from 'react-native-nitro-image';
 import { createBarcodeScanner } from 'react-native-vision-camera-barcode-scanner';
-import { nearestCentreFirst } from '../domain/aim';
+import { aimedAt } from '../domain/aim';
 import { BARCODE_FORMATS, takeCodes } from './barcodes';
 import type { Recognition } from './types';
 
@@ -29,7 +29,7 @@ export const recognition: Recognition = {
       held.push(image);
       const scanner = createBarcodeScanner({ barcodeFormats: BARCODE_FORMATS });
       held.push(scanner);
-      return nearestCentreFirst(takeCodes(await scanner.scanCodesInImageAsync(image)), image);
+      return aimedAt(takeCodes(await scanner.scanCodesInImageAsync(image)), image);
     } finally {
       held.forEach((object) => object.dispose());
     }

@@ -1,3 +1,5 @@
+import { shapeOf } from './tracking.ts';
+
 export interface Size {
   width: number;
   height: number;
@@ -9,9 +11,21 @@ export interface SeenCode {
   box: { left: number; right: number; top: number; bottom: number };
 }
 
-/** The codes' text, starting with the one that the camera is aimed at. */
-export function nearestCentreFirst(codes: SeenCode[], { width, height }: Size): string[] {
-  const offset = ({ box }: SeenCode) =>
-    Math.hypot(box.left + box.right - width, box.top + box.bottom - height);
-  return [...codes].sort((a, b) => offset(a) - offset(b)).map(({ text }) => text);
+/**
+ * The codes' text, starting with the one nearest the centre. A view crops the frame: another
+ * parcel's number beyond its edges is left out, while the rest of the same label still counts.
+ */
+export function aimedAt(codes: SeenCode[], frame: Size, view = frame): string[] {
+  const scale = Math.min(frame.width / view.width, frame.height / view.height);
+  const placed = codes.map(({ text, box }) => {
+    const across = Math.abs(box.left + box.right - frame.width);
+    const down = Math.abs(box.top + box.bottom - frame.height);
+    const isShown = across <= view.width * scale && down <= view.height * scale;
+    return { text, isShown, offset: Math.hypot(across, down) };
+  });
+  const shownShapes = placed.filter(({ isShown }) => isShown).map(({ text }) => shapeOf(text));
+  return placed
+    .filter(({ text, isShown }) => isShown || !shownShapes.includes(shapeOf(text)))
+    .sort((a, b) => a.offset - b.offset)
+    .map(({ text }) => text);
 }

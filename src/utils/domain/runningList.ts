@@ -12,7 +12,7 @@ import { normaliseTrackingNumber } from './tracking.ts';
 const REPEAT_WITHIN_MS = 10 * 60_000;
 
 /** `stuck` could not be sent, and `refused` is in a state that cannot be received. */
-export type RowState = 'pending' | 'received' | 'created' | 'unknown' | 'refused' | 'stuck';
+type RowState = 'pending' | 'received' | 'created' | 'unknown' | 'refused' | 'stuck';
 
 export const ROW_GROUPS = ['all', 'received', 'pending', 'flagged'] as const;
 
@@ -22,7 +22,7 @@ export type RowGroup = (typeof ROW_GROUPS)[number];
 export const numberOf = ({ payload, officeCopy }: ParcelAction) =>
   payload.trackingNumber ?? (officeCopy && normaliseTrackingNumber(officeCopy.trackingNumber));
 
-export const rowKeyOf = (action: ParcelAction) => numberOf(action) ?? action.id;
+const rowKeyOf = (action: ParcelAction) => numberOf(action) ?? action.id;
 
 /** One row for each parcel, which is the latest action on it. The newest row comes first. */
 export function runningList(actions: readonly Action[]): Map<string, ParcelAction> {

@@ -1,4 +1,4 @@
-import { NUMBER_LIMIT } from './tracking.ts';
+import { looksLikeNumber, shapeOf } from './tracking.ts';
 
 /** A misread lasts a frame, and seldom two. */
 const STEADY_FRAMES = 3;
@@ -22,13 +22,6 @@ interface Parcel {
   /** The codes that have shared the view with it. */
   beside: Set<string>;
 }
-
-/** Labels also carry QR codes with a link or a whole address. */
-export const looksLikeNumber = (code: string) =>
-  code.length <= NUMBER_LIMIT && !/^(HTTPS?:|WWW\.)/.test(code);
-
-/** Two parcels' numbers mostly share a shape, and two codes on one label mostly do not. */
-const shapeOf = (number: string) => number.replace(/\p{L}/gu, 'A').replace(/\d/g, '0');
 
 /** How long the last parcel must be gone before an unknown code is more than its second barcode. */
 function waitAfter(last: Parcel, number: string): number {

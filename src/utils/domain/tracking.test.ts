@@ -1,4 +1,4 @@
-import { normaliseTrackingNumber } from './tracking.ts';
+import { looksLikeNumber, normaliseTrackingNumber } from './tracking.ts';
 
 test.each([
   ' rb 123 456 785 me ',
@@ -29,4 +29,15 @@ test('a link is only text, and is not searched for a number', () => {
 
 test('a huge paste is not cut down to a number that may exist', () => {
   expect(normaliseTrackingNumber('1 '.repeat(200_000))).toHaveLength(200_000);
+});
+
+test.each([
+  ['RB100000041ME', true],
+  ['123/2027', true],
+  ['https://shop.example/n/123', false],
+  ['shop.me/n/123', false],
+  ['tel:+38267123456', false],
+  ['Marko Marković;067123456;Njegoševa 12;Podgorica', false],
+])('whether %s looks like a tracking number is %s', (code, expected) => {
+  expect(looksLikeNumber(normaliseTrackingNumber(code))).toBe(expected);
 });

@@ -14,3 +14,10 @@ export function normaliseTrackingNumber(raw: string): string {
     .replace(NOISE, '')
     .replace(SYMBOLOGY_PREFIX, '');
 }
+
+/** Labels also carry QR codes with a link, a phone or a whole address. Takes a normalised code. */
+export const looksLikeNumber = (code: string) =>
+  code.length <= NUMBER_LIMIT && !/[:;,@?]|^WWW\.|\.[A-Z]{2,}\//.test(code);
+
+/** Two parcels' numbers mostly share a shape, and two codes on one label mostly do not. */
+export const shapeOf = (code: string) => code.replace(/\p{L}/gu, 'A').replace(/\d/g, '0');

@@ -12,7 +12,6 @@ import { Notice } from '../../../components/Notice';
 import { createShipment } from '../../../store/commands/parcels';
 import { lineShowing } from '../../../utils/domain/lineShowing';
 import type { ShipmentDetails } from '../../../utils/domain/model';
-import type { ShipmentDraft } from '../../../utils/domain/shipmentForm';
 import { useMessages, type Messages } from '../../../utils/i18n';
 import { useIsInFront, type ScreenProps } from '../../shared/navigation';
 import { useKeptPhoto } from '../../shared/useKeptPhoto';
@@ -42,7 +41,8 @@ export function CreateShipment({ navigation, route: { params } }: ScreenProps<'C
   // A new shipment starts at the camera, from which Back leaves the screen and not to the form.
   const [camera, setCamera] = useState<'first' | 'again' | null>(params.id ? null : 'first');
   const [trouble, setTrouble] = useState<CameraTrouble | null>(null);
-  const [focused, setFocused] = useState<keyof ShipmentDraft>('recipientName');
+  // Taken on focus, since each letter typed would match another line and move the photo.
+  const [checking, setChecking] = useState('');
   const openCamera = () => setCamera('again');
   const closeCamera = () => setCamera(null);
 
@@ -83,7 +83,10 @@ export function CreateShipment({ navigation, route: { params } }: ScreenProps<'C
       {photo.uri && (
         <LabelPhoto
           uri={photo.uri}
-          line={reading ? lineShowing(reading.lines, form.draft[focused]) : undefined}
+          line={lineShowing(
+            reading?.lines ?? [],
+            checking || (reading?.fields.recipientName ?? ''),
+          )}
           onRetake={openCamera}
         />
       )}
@@ -91,7 +94,9 @@ export function CreateShipment({ navigation, route: { params } }: ScreenProps<'C
         top={
           <>
             {form.refusal && <Notice tone="danger">{t.fault[form.refusal]}</Notice>}
-            {trouble && <NoCameraNotice reason={trouble} advice={t.create.typeInstead} />}
+            {trouble && (
+              <NoCameraNotice reason={trouble} advice={t.create.typeInstead} onRetry={openCamera} />
+            )}
             {photo.uri && <ReadingNotice reading={reading} />}
           </>
         }
@@ -99,7 +104,11 @@ export function CreateShipment({ navigation, route: { params } }: ScreenProps<'C
         {!photo.uri && trouble !== 'unavailable' && (
           <Button kind="secondary" icon="camera" label={t.create.photograph} onPress={openCamera} />
         )}
-        <ShipmentFields form={form} isFromLabel={hasFields(reading)} onFocus={setFocused} />
+        <ShipmentFields
+          form={form}
+          isFromLabel={hasFields(reading)}
+          onFocus={(name) => setChecking(form.draft[name] || checking)}
+        />
       </ScrollArea>
     </Screen>
   );

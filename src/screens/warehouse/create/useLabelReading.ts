@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { Recognition } from '../../../utils/device/types';
 import { parseLabel, type LabelFields, type TextLine } from '../../../utils/domain/label';
-import { looksLikeNumber } from '../../../utils/domain/sightings';
-import { normaliseTrackingNumber } from '../../../utils/domain/tracking';
+import { looksLikeNumber, normaliseTrackingNumber } from '../../../utils/domain/tracking';
 import { useDevice } from '../../shared/device';
 
 export interface LabelReading {

@@ -59,11 +59,15 @@ export function useShipmentForm(params: Routes['CreateShipment'], reading: Label
     const id = params.id ?? store.dispatch(newSubjectId());
     const refused = selectRefused(store.getState(), shipmentSubject(id));
     const entered = refused?.kind === 'createShipment' ? refused.payload : {};
-    return { id, refusal: refused?.lastError, draft: { ...EMPTY_DRAFT, ...asTyped(t, entered) } };
+    return {
+      id,
+      refusal: refused?.lastError,
+      draft: { ...EMPTY_DRAFT, ...asTyped(t, entered) },
+      // What was scanned or checked before counts as typed. A refused number is open to a new photo.
+      given: asTyped(t, { ...entered, trackingNumber: params.trackingNumber }),
+    };
   });
-  // The number that was scanned counts as typed, since the photo may show another code.
-  const [given] = useState(() => asTyped(t, { trackingNumber: params.trackingNumber }));
-  const [typed, setTyped] = useState(given);
+  const [typed, setTyped] = useState(opened.given);
 
   const read = asTyped(t, { ...reading?.fields, trackingNumber: reading?.trackingNumber });
   // What the operator typed outranks the label, also when the reading ends later.
@@ -78,7 +82,7 @@ export function useShipmentForm(params: Routes['CreateShipment'], reading: Label
     problems,
     /** Undefined while anything is wrong. */
     details: 'details' in checked ? checked.details : undefined,
-    isTouched: !shallowEqual(draft, { ...opened.draft, ...given }),
+    isTouched: !shallowEqual(draft, { ...opened.draft, ...opened.given }),
     change: (name: keyof ShipmentDraft, text: string) =>
       setTyped((before) => ({ ...before, [name]: text })),
   };

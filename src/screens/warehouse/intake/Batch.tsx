@@ -78,7 +78,12 @@ export function Batch({ navigation, route: { params } }: ScreenProps<'Batch'>) {
     >
       {isOpen && <Scanner scanning={scanning} isPaused={Boolean(overlay)} />}
       {intake ? (
-        <BatchList intake={intake} trouble={scanning.trouble} onRemoved={scanning.dismiss} />
+        <BatchList
+          intake={intake}
+          trouble={scanning.trouble}
+          onTrouble={scanning.onTrouble}
+          onRemoved={scanning.dismiss}
+        />
       ) : (
         <ScrollArea>
           <Placeholder icon="lock" title={t.saveProblem.batchClosed} />

@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import { FlatList } from 'react-native';
 import { CountTabs } from '../../../components/CountTabs';
 import { flash } from '../../../components/Flash';
+import { TapShield } from '../../../components/layout/TapShield';
 import { Notice } from '../../../components/Notice';
 import { Placeholder } from '../../../components/Placeholder';
 import { removeScan } from '../../../store/commands/intake';
@@ -16,25 +17,27 @@ import {
 import { useMessages } from '../../../utils/i18n';
 import { LIST_PROPS } from '../../shared/lists';
 import { RecordNotices } from '../../shared/notices';
-import { CameraNotice } from '../scanner/CameraNotice';
-import type { Scanning } from '../scanner/useScanner';
+import { CameraNotice, type CameraState } from '../scanner/CameraNotice';
 import { NumberRow } from './NumberRow';
 
-interface Props extends Pick<Scanning, 'trouble'> {
+interface Props extends CameraState {
   intake: Intake;
   onRemoved: () => void;
 }
 
 /** The four counts, and the numbers behind the chosen one. */
-export function BatchList({ intake, trouble, onRemoved }: Props) {
+export function BatchList({ intake, onRemoved, ...camera }: Props) {
   const t = useMessages();
   const dispatch = useAppDispatch();
   const batchId = intake.batch.id;
   const count = useAppSelector((state) => selectIntakeCount(state, batchId));
   const [shown, setShown] = useState<IntakeCount>('missing');
 
+  const [removals, setRemovals] = useState(0);
+
   const remove = useCallback(
     async (number: string) => {
+      setRemovals((before) => before + 1);
       if ((await dispatch(removeScan(batchId, number))) !== 'saved') return;
       flash('news', t.intake.removed(number));
       onRemoved();
@@ -43,37 +46,41 @@ export function BatchList({ intake, trouble, onRemoved }: Props) {
   );
 
   return (
-    <FlatList
-      {...LIST_PROPS}
-      data={count[shown]}
-      keyExtractor={(number) => number}
-      renderItem={({ item }) => (
-        <NumberRow
-          batchId={batchId}
-          number={item}
-          onRemove={isLocked(intake) ? undefined : remove}
-        />
-      )}
-      ListHeaderComponent={
-        <>
-          <CountTabs
-            label={t.intake.numbers}
-            tabs={INTAKE_COUNTS.map((name) => ({
-              name,
-              label: t.intake.counts[name],
-              count: count[name].length,
-              isAlarming: name === 'extra',
-            }))}
-            value={shown}
-            onChange={setShown}
+    <>
+      <FlatList
+        {...LIST_PROPS}
+        data={count[shown]}
+        keyExtractor={(number) => number}
+        renderItem={({ item }) => (
+          <NumberRow
+            batchId={batchId}
+            number={item}
+            onRemove={isLocked(intake) ? undefined : remove}
           />
-          <ClosingNotice intake={intake} />
-          <RecordNotices />
-          <CameraNotice trouble={trouble} />
-        </>
-      }
-      ListEmptyComponent={<Placeholder title={t.intake.none[shown]} />}
-    />
+        )}
+        ListHeaderComponent={
+          <>
+            <CountTabs
+              label={t.intake.numbers}
+              tabs={INTAKE_COUNTS.map((name) => ({
+                name,
+                label: t.intake.counts[name],
+                count: count[name].length,
+                isAlarming: name === 'extra',
+              }))}
+              value={shown}
+              onChange={setShown}
+            />
+            <ClosingNotice intake={intake} />
+            <RecordNotices />
+            <CameraNotice {...camera} />
+          </>
+        }
+        ListEmptyComponent={<Placeholder title={t.intake.none[shown]} />}
+      />
+      {/* The next row's bin slides under the finger. */}
+      {removals > 0 && <TapShield key={removals} />}
+    </>
   );
 }
 

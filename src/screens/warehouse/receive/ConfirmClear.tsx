@@ -7,10 +7,10 @@ import { clearList } from '../../../store/commands/parcels';
 import { useAppStore } from '../../../store/hooks';
 import {
   selectClearable,
-  selectCreatedRows,
+  selectSentCreations,
   selectRowGroups,
 } from '../../../store/selectors/runningList';
-import { isQueued, isRejectedScan } from '../../../utils/domain/action';
+import { isRejectedScan } from '../../../utils/domain/action';
 import { useMessages } from '../../../utils/i18n';
 import { useSave } from '../../shared/useSave';
 
@@ -26,7 +26,7 @@ export function ConfirmClear({ onCleared, onClose }: Props) {
   const [asked] = useState(() => ({
     answered: selectClearable(store.getState()),
     flagged: selectRowGroups(store.getState()).flagged.filter(isRejectedScan).length,
-    created: selectCreatedRows(store.getState()).filter((row) => !isQueued(row)).length,
+    created: selectSentCreations(store.getState()),
   }));
 
   async function clear() {

@@ -6,11 +6,13 @@ import { receive } from '../../../store/commands/parcels';
 import { useAppSelector, useAppStore } from '../../../store/hooks';
 import type { State } from '../../../store/makeStore';
 import { selectAnnounced } from '../../../store/selectors/intake';
+import { selectFlaggedCount, selectQueue } from '../../../store/selectors/outbox';
 import { selectRow } from '../../../store/selectors/runningList';
-import { isPassing, type ParcelAction } from '../../../utils/domain/action';
 import { stateOf } from '../../../utils/domain/runningList';
-import { useMessages, type Messages } from '../../../utils/i18n';
+import { useMessages } from '../../../utils/i18n';
 import { useIsInFront, type ScreenProps } from '../../shared/navigation';
+import { PendingBanner } from '../../shared/PendingBanner';
+import { scanRefusal } from '../../shared/scanRefusal';
 import { useTrouble } from '../../shared/useTrouble';
 import { Scanner } from '../scanner/Scanner';
 import { TypedScan } from '../scanner/TypedScan';
@@ -23,48 +25,54 @@ function isKnown(state: State, number: string): boolean {
   return row ? stateOf(row) !== 'unknown' : selectAnnounced(state).has(number);
 }
 
-function refusalOf(t: Messages, scan: ParcelAction): string {
-  if (stateOf(scan) === 'unknown') return t.receive.unknownCode;
-  const status = scan.officeCopy?.status;
-  return status ? t.receive.refusedAs(t.status[status]) : t.receive.refused;
-}
+/** A scan long after the first is sent again, but one that is still waiting is no news. */
+const isQueuedTwice = (state: State, number: string) =>
+  selectQueue(state).filter(
+    ({ kind, payload }) => kind === 'receive' && payload.trackingNumber === number,
+  ).length > 1;
 
 export function Receive({ navigation }: ScreenProps<'Receive'>) {
   const t = useMessages();
   const store = useAppStore();
   const isInFront = useIsInFront();
   const [isClearing, setIsClearing] = useState(false);
+  // Scans can be held behind a flagged creation, which no row of theirs would show.
+  const needsAttention = useAppSelector((state) => selectFlaggedCount(state) > 0);
   const scanning = useScanner({
     save: receive,
     isKnown: (number) => isKnown(store.getState(), number),
-    judge: () => ({ kind: 'accepted', title: t.receive.accepted }),
+    judge: (number) =>
+      isQueuedTwice(store.getState(), number)
+        ? { kind: 'repeated', title: t.saveProblem.alreadyScanned }
+        : { kind: 'accepted', title: t.receive.accepted },
   });
   const { verdict, announce, dismiss } = scanning;
 
   // Only the platform can tell that a code is unknown, and its answer may come parcels later.
   useTrouble((action) => {
-    if (!isInFront || action.kind !== 'receive' || isPassing(action.lastError)) return;
-    const number = action.payload.trackingNumber;
-    if (selectRow(store.getState(), number) !== action) return;
-    announce({ kind: 'alarm', title: refusalOf(t, action), number });
+    const refusal = scanRefusal(t, store.getState(), action);
+    if (refusal && isInFront) announce({ kind: 'alarm', ...refusal });
   });
 
   const shownState = useAppSelector((state) => {
     const row = verdict && selectRow(state, verdict.number);
     return row && stateOf(row);
   });
-  const isAnswered = verdict?.title === t.receive.unknownCode && shownState === 'created';
+  const isAnswered = verdict?.isUnknown && shownState === 'created';
 
   return (
     <Screen
       title={t.receive.title}
       onBack={navigation.goBack}
       tools={
-        <IconButton
-          icon="playlist-remove"
-          label={t.receive.clear}
-          onPress={() => setIsClearing(true)}
-        />
+        <>
+          {needsAttention && <PendingBanner />}
+          <IconButton
+            icon="playlist-remove"
+            label={t.receive.clear}
+            onPress={() => setIsClearing(true)}
+          />
+        </>
       }
       footer={<TypedScan take={scanning.take} />}
       overlay={
@@ -86,7 +94,7 @@ export function Receive({ navigation }: ScreenProps<'Receive'>) {
           />
         )}
       </Scanner>
-      <RunningList trouble={scanning.trouble} />
+      <RunningList trouble={scanning.trouble} onTrouble={scanning.onTrouble} />
     </Screen>
   );
 }

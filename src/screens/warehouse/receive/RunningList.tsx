@@ -10,10 +10,9 @@ import { LIST_PROPS } from '../../shared/lists';
 import { StorageNotices } from '../../shared/notices';
 import { usePullToRefresh } from '../../shared/usePullToRefresh';
 import { renderParcel } from '../ParcelRow';
-import { CameraNotice } from '../scanner/CameraNotice';
-import type { Scanning } from '../scanner/useScanner';
+import { CameraNotice, type CameraState } from '../scanner/CameraNotice';
 
-export const RunningList = memo(function RunningList({ trouble }: Pick<Scanning, 'trouble'>) {
+export const RunningList = memo(function RunningList(camera: CameraState) {
   const t = useMessages();
   const groups = useAppSelector(selectRowGroups);
   const refreshControl = usePullToRefresh();
@@ -39,7 +38,7 @@ export const RunningList = memo(function RunningList({ trouble }: Pick<Scanning,
             onChange={setShown}
           />
           <StorageNotices />
-          <CameraNotice trouble={trouble} />
+          <CameraNotice {...camera} />
         </>
       }
       ListEmptyComponent={

@@ -2,7 +2,17 @@ import { NoCameraNotice } from '../../../components/camera/NoCamera';
 import { useMessages } from '../../../utils/i18n';
 import type { Scanning } from './useScanner';
 
-export function CameraNotice({ trouble }: Pick<Scanning, 'trouble'>) {
+export type CameraState = Pick<Scanning, 'trouble' | 'onTrouble'>;
+
+export function CameraNotice({ trouble, onTrouble }: CameraState) {
   const t = useMessages();
-  return trouble && <NoCameraNotice reason={trouble} advice={t.camera.typeInstead} />;
+  return (
+    trouble && (
+      <NoCameraNotice
+        reason={trouble}
+        advice={t.camera.typeInstead}
+        onRetry={() => onTrouble(null)}
+      />
+    )
+  );
 }

@@ -33,13 +33,16 @@ export function Scanner({ scanning, isPaused, prompt, children }: Props) {
   return (
     <>
       <View style={isShown ? { height } : styles.hidden}>
-        <Viewfinder
-          active={isShown && isInFront && !isPaused}
-          onCodes={onCodes}
-          onTrouble={onTrouble}
-        >
-          <View style={styles.centreLine} />
-        </Viewfinder>
+        {/* A broken camera starts afresh on Retry. A denied one stays, to notice a permission. */}
+        {trouble !== 'unavailable' && (
+          <Viewfinder
+            active={isShown && isInFront && !isPaused}
+            onCodes={onCodes}
+            onTrouble={onTrouble}
+          >
+            <View style={styles.centreLine} />
+          </Viewfinder>
+        )}
       </View>
       {(isShown || verdict) && (
         <VerdictBar verdict={prompt ?? verdict ?? t.camera.aim}>{children}</VerdictBar>

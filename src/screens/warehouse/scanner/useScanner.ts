@@ -19,6 +19,7 @@ export interface Verdict {
   kind: keyof typeof BUZZES;
   title: string;
   number: string;
+  isUnknown?: boolean;
 }
 
 interface Job {

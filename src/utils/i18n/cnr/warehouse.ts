@@ -22,8 +22,8 @@ export const warehouse: typeof english = {
     accepted: 'Prihvaćeno',
     unknown: 'Nepoznata',
     unknownCode: 'Nepoznat kod',
-    refused: 'Nije primljeno',
-    refusedAs: (status) => `Nije primljeno: ${status}`,
+    refused: 'Nije primljena',
+    refusedAs: (status) => `Nije primljena (${status})`,
     numberPending: 'Čeka se broj',
     create: 'Kreiraj',
     scanCreated: 'Kreirana je. Skenirajte je ponovo za prijem.',
@@ -31,8 +31,8 @@ export const warehouse: typeof english = {
     emptyBody: 'Pokazujte kameri jednu po jednu pošiljku. Radi i bez interneta.',
     noneOfThese: 'Na spisku nema takvih pošiljaka',
     clear: 'Isprazni spisak',
-    clearTitle: 'Početi novi spisak?',
-    clearBody: 'Pošiljke ostaju kakve jesu. Što još nije poslato ostaje na spisku.',
+    clearTitle: 'Započeti novi spisak?',
+    clearBody: 'Pošiljke ostaju kakve jesu. Ono što još nije poslato ostaje na spisku.',
     clearFlagged: (n) =>
       `Sa spiska se uklanja i ono što nije primljeno: ${count(n, 'sporna pošiljka', 'sporne pošiljke', 'spornih pošiljaka')}.`,
     clearCreated: (n) =>
@@ -41,7 +41,7 @@ export const warehouse: typeof english = {
   create: {
     title: 'Nova pošiljka',
     photograph: 'Fotografiši adresnicu',
-    aim: 'Neka adresnica ispuni kadar, uspravno',
+    aim: 'Držite adresnicu uspravno, preko cijelog kadra',
     byHand: 'Unesi ručno',
     photo: 'Fotografija adresnice',
     reading: 'Čitanje adresnice…',
@@ -100,9 +100,11 @@ export const warehouse: typeof english = {
     closed: 'Zatvorena',
     gaps: (missing, extra) => `nedostaje ${missing}, višak ${extra}`,
     closedWith: (gaps) => `Tura je zatvorena: ${gaps}`,
-    closedHere: 'Zatvorena je na ovom telefonu. Kancelarija je još nema.',
+    unclosed: (n) =>
+      `${count(n, 'tura nije zatvorena', 'ture nijesu zatvorene', 'tura nije zatvoreno')}. Vaša skeniranja ostaju na ovom telefonu i kancelarija ih neće dobiti prije zatvaranja.`,
+    closedHere: 'Zatvorena je na ovom telefonu. Još nije poslata kancelariji.',
     closedElsewhere: 'Zatvorena bez vaših skeniranja',
     closedElsewhereBody:
-      'Ova tura je zatvorena bez vaših skeniranja. Zatvorite je i vi da bi bila dodata.',
+      'Ova tura je zatvorena bez vaših skeniranja. Zatvorite je i vi da se i ona dodaju.',
   },
 };

@@ -99,6 +99,8 @@ export const warehouse = {
     closed: 'Closed',
     gaps: (missing: number, extra: number) => `${missing} missing, ${extra} extra`,
     closedWith: (gaps: string) => `Batch closed: ${gaps}`,
+    unclosed: (n: number) =>
+      `${count(n, 'batch is', 'batches are')} not closed. Your scans stay on this phone, and the office gets none of them before closing.`,
     closedHere: 'Closed on this phone. The office does not have it yet.',
     closedElsewhere: 'Closed without your scans',
     closedElsewhereBody:

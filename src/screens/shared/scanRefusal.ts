@@ -1,0 +1,16 @@
+import type { State } from '../../store/makeStore';
+import { selectRow } from '../../store/selectors/runningList';
+import { isPassing, type Action } from '../../utils/domain/action';
+import type { Messages } from '../../utils/i18n';
+
+/** Why the platform turned this scan down, unless the operator has dealt with its parcel since. */
+export function scanRefusal(t: Messages, state: State, action: Action) {
+  if (action.kind !== 'receive' || isPassing(action.lastError)) return undefined;
+  const number = action.payload.trackingNumber;
+  if (selectRow(state, number) !== action) return undefined;
+
+  const isUnknown = action.lastError === 'notFound';
+  const status = action.officeCopy?.status;
+  const refused = status ? t.receive.refusedAs(t.status[status]) : t.receive.refused;
+  return { number, isUnknown, title: isUnknown ? t.receive.unknownCode : refused };
+}
