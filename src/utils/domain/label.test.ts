@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { parseLabel, type TextLine } from './label';
+import { parseLabel } from './label';
+import { linesOf, read, readMerged } from './label/testPictures';
 
 // All people, firms and numbers are made up.
 const RECIPIENT = {
@@ -11,24 +12,8 @@ const RECIPIENT = {
 const PARTIES = { ...RECIPIENT, senderName: 'Modni Kutak' };
 const EVERYTHING = { ...PARTIES, codAmount: 3550 };
 
-/** A label drawn as text. Columns come as separate lines, as from ML Kit, unless `pieces` keeps rows whole. */
-const linesOf = (picture: string, pieces = /\S+(?: \S+)*/g): TextLine[] =>
-  picture.split('\n').flatMap((row, index) =>
-    [...row.matchAll(pieces)].map(({ 0: text, index: column }) => ({
-      text: text.replace(/ +/g, ' '),
-      x: 10 * column,
-      y: 30 * index,
-      width: 10 * text.length,
-      height: 20,
-    })),
-  );
-
-const read = (picture: string) => parseLabel(linesOf(picture));
-
-const readMerged = (picture: string) => parseLabel(linesOf(picture, /\S.*/g));
-
 const REGIONAL = `
-  Brza Pošta d.o.o., Cetinjski put 5, Podgorica
+  Vjetar Kurir d.o.o., Cetinjski put 5, Podgorica
   Pošiljalac:
   Modni Kutak
   85310 Budva
@@ -148,7 +133,7 @@ describe.each(Object.entries(LAYOUTS))('%s', (_, picture) => {
   });
 });
 
-test('without captions, the later of two addresses is the recipient', () => {
+test('without captions, the indented of two addresses is the recipient', () => {
   expect(
     read(`
       Modni Kutak

@@ -1,5 +1,5 @@
 import { toBlocks } from './label/blocks.ts';
-import { findCod } from './label/cod.ts';
+import { findCod, findUncaptionedCod } from './label/cod.ts';
 import { separateColumns } from './label/columns.ts';
 import { linePitch, type TextLine } from './label/geometry.ts';
 import { tidyLines } from './label/lines.ts';
@@ -35,17 +35,15 @@ export function parseLabel(recognised: readonly TextLine[]): LabelFields {
   const isShopSlip = segments.some(
     ({ topic, caption }) => topic === 'total' || /narud|porud|order/i.test(caption),
   );
-  const { recipient, senderName } = findParties(
-    toBlocks(raiseHeadings(segments, pitch), pitch),
-    isShopSlip,
-  );
+  const blocks = toBlocks(raiseHeadings(segments, pitch), pitch);
+  const { recipient, senderName } = findParties(blocks, isShopSlip);
 
   const fields: LabelFields = {
     recipientName: recipient?.name,
     recipientPhone: recipient?.phone,
     address: recipient?.address,
     city: recipient?.city,
-    codAmount: findCod(segments),
+    codAmount: findCod(segments) ?? (recipient && findUncaptionedCod(segments, blocks)),
     senderName,
   };
   return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));

@@ -81,6 +81,11 @@ const LONGEST_NAME_IN_WORDS = 3;
 const SURROUNDINGS =
   /8\d ?\d{3}(?!\d)|\b(?:crna gora|montenegro|mne|me|cg|opstina|glavni grad|prijestonica|(?:stari )?grad|centar)\b/g;
 
+const TOWN_AND_NEIGHBOURHOOD = /^([^,]+)(?:, ?| [-–—] )(\p{L}+(?: \p{L}+){0,2})$/u;
+/** Neighbouring countries have a Petrovac and a Bijela of their own. */
+const ABROAD =
+  /\b(?:srbija|serbia|rs|bih|bosna|hrvatska|kosovo|albanija|beograd|sarajevo|zagreb)\b/;
+
 const keyOf = (name: string) => fold(name).replaceAll(' ', '');
 
 const BY_KEY = new Map(
@@ -103,11 +108,24 @@ function namedBy(words: string[]): Place[] | null {
   return null;
 }
 
+const wordsOf = (text: string): string[] =>
+  fold(text).replace(SURROUNDINGS, ' ').match(/\S+/g) ?? [];
+
+/** No list holds every neighbourhood, so a few words set off after a town pass for one. */
+function namedBeforeNeighbourhood(text: string): Place[] | null {
+  const [, town = '', rest = ''] = TOWN_AND_NEIGHBOURHOOD.exec(text) ?? [];
+  const words = wordsOf(rest);
+  const namesAnother = words.some((_, start) =>
+    words.some((__, last) => BY_KEY.has(words.slice(start, last + 1).join(''))),
+  );
+  return namesAnother || ABROAD.test(fold(rest)) ? null : namedBy(wordsOf(town));
+}
+
 /** The place's own name, however it was typed. A town outranks the municipality named beside it. */
 export function findPlace(text: string): string | null {
   const typed = text.trim().replace(/\s+/g, ' ');
   if (typed.length > LONGEST_ENTRY) return null;
-  const named = namedBy(fold(typed).replace(SURROUNDINGS, ' ').match(/\S+/g) ?? []) ?? [];
+  const named = namedBy(wordsOf(typed)) ?? namedBeforeNeighbourhood(typed) ?? [];
   if (new Set(named.map(({ municipality }) => municipality)).size > 1) return null;
 
   const places = [...new Set(named)].filter((place) => PLACES.includes(place));

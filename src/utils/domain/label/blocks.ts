@@ -1,5 +1,13 @@
 import { entriesOf, has, isLandline, isNoise, isSomeoneElse, type Entry } from './entries.ts';
-import { inRows, isBelow, leastBy, misalignment, overlap, sameRow } from './geometry.ts';
+import {
+  inRows,
+  isBelow,
+  leastBy,
+  misalignment,
+  overlap,
+  sameRow,
+  widthPerHeight,
+} from './geometry.ts';
 import { isCarrier } from './names.ts';
 import type { Segment } from './segments.ts';
 import { isContactTopic, type Party } from './vocabulary.ts';
@@ -27,12 +35,19 @@ const sharesColumn = (block: Block, segment: Segment) =>
 const distance = (block: Block, segment: Segment) =>
   Math.min(...block.segments.map((member) => misalignment(segment, member)));
 
-function reach({ party, entries, state }: Block, { caption }: Segment, entry?: Entry): number {
+const isForm = ({ segments }: Block) =>
+  segments.some(({ topic }) => topic === 'address' || topic === 'city');
+
+function reach(block: Block, { caption }: Segment, entry?: Entry): number {
+  const { party, entries, state } = block;
   if (entries.length === 0) return REACH.afterBarcode;
-  if (state === 'interrupted') return REACH.adjacent;
-  // A phone that stands apart may be the carrier's, above all a landline.
-  if (entry?.kind === 'phone')
-    return party && caption && !isLandline(entry) ? REACH.afterBlankLine : REACH.adjacent;
+  if (state === 'interrupted' || (party === 'carrier' && has(entries, 'phone')))
+    return REACH.adjacent;
+  // A phone after a blank line may be anyone's, unless it is the next field of a form.
+  if (entry?.kind === 'phone') {
+    const isField = party && caption && isForm(block) && !isLandline(entry);
+    return isField ? REACH.afterBlankLine : REACH.adjacent;
+  }
   if (caption) return party ? REACH.afterBarcode : REACH.afterBlankLine;
   const isSecondName = entry?.kind === 'words' && has(entries, 'words');
   return party && !isSecondName && !has(entries, 'place') ? REACH.afterBarcode : REACH.adjacent;
@@ -41,9 +56,8 @@ function reach({ party, entries, state }: Block, { caption }: Segment, entry?: E
 /** Only the street that is still missing, or the next field of a form. */
 function resumes(block: Block, { caption, line, captionBox }: Segment, entry?: Entry): boolean {
   if (!has(block.entries, 'street') && entry?.kind === 'street') return true;
-  const isForm = block.segments.some(({ topic }) => topic === 'address' || topic === 'city');
   const isField = caption !== '' && (captionBox !== undefined || line.text.startsWith(caption));
-  return isField && !isLandline(entry) && (isForm || !has(block.entries, 'street'));
+  return isField && !isLandline(entry) && (isForm(block) || !has(block.entries, 'street'));
 }
 
 function accepts(block: Block, segment: Segment, entry: Entry | undefined, pitch: number): boolean {
@@ -98,9 +112,22 @@ function blockFor(
   );
 }
 
+/** Whether a wide gap, seen or hidden inside a merged line, parts the segment from the rest of its row. */
+function standsApart(segment: Segment, block: Block, widestType: number): boolean {
+  const row = block.segments.filter((other) => other !== segment && sameRow(other, segment));
+  if (isForm(block) || row.some(({ topic }) => topic === 'name')) return false;
+  const before = row.filter(({ line, text }) => text && line !== segment.line).at(-1);
+  if (before) return (segment.captionBox ?? segment).left - before.right > 3 * segment.height;
+  const sharesLine = row.some(({ text }) => text) || entriesOf(segment)[0]?.kind !== 'phone';
+  return sharesLine && widthPerHeight(segment.line) > widestType;
+}
+
 /** Walks down the label, adding each segment to the block that it continues or starting a new one. */
 export function toBlocks(segments: Segment[], pitch: number): Block[] {
   const blocks: Block[] = [];
+  const shapes = segments.map(({ line }) => widthPerHeight(line)).sort((a, b) => a - b);
+  // From the narrower lines, since many of the others may hide a gap.
+  const widestType = 1.45 * (shapes[Math.floor(shapes.length / 3)] ?? 0);
 
   const over = (segment: Segment) =>
     blocks.filter(
@@ -145,7 +172,8 @@ export function toBlocks(segments: Segment[], pitch: number): Block[] {
         if (index === 0) block.segments.pop();
         block = start(segment, undefined, [block]);
       }
-      block.entries.push(entry);
+      const isApart = entry.kind === 'phone' && standsApart(segment, block, widestType);
+      block.entries.push({ ...entry, isMixed: segment.isMixed, isApart });
       block.state = 'open';
     }
   }

@@ -17,6 +17,8 @@ const CAPTION_END = /^\.? ?(?:\([^)\d]*\)|\)|(?:u )?(?:EUR|€)$)?[\s:;.=_>*]*(?
 const NUMBERING = /^[^\p{L}\d]*(?:(?:\d{1,2}|[A-F])[.)]?\s+|\d{1,2}[.)])?$/u;
 /** Between two languages or two halves of one caption. */
 const JOINER = /^\.?\s*(?:[/(&-]|\s[|Iil]\s)\s*$/;
+const PREPOSITION = /^(?:Od|Za|From|To)$/;
+const CAPITALISED_WORDS = /^(?: \p{Lu}[\p{L}-]+){2,3}(?: d\.o\.o\.?)?$/u;
 const UP_TO_A_COLON = /^[\p{L} ./-]{1,30}:\s*/u;
 
 function phrasesIn(text: string): Caption[] {
@@ -105,7 +107,9 @@ function isInReach({ start, end, reach, party }: Caption, text: string): boolean
   if (reach === 'start') return opensLine(before) || /[,|·•] *$/.test(before);
   if (reach !== 'alone') return true;
   const standsOut = /^[\p{Lu} ]+$/u.test(phrase) && /\p{Ll}/u.test(after);
-  const leadsAddress = /^ 8\d{4} /.test(after) || isPerson(after.split(',')[0] ?? '');
+  const [name = ''] = after.split(',');
+  const leadsName = PREPOSITION.test(phrase) && CAPITALISED_WORDS.test(name);
+  const leadsAddress = /^ 8\d{4} /.test(after) || isPerson(name) || leadsName;
   return party !== undefined && opensLine(before) && (standsOut || leadsAddress);
 }
 
@@ -126,6 +130,7 @@ function withUnknownWords(text: string, captions: Caption[]): Caption[] {
   if (end === 0 || captions.some((caption) => caption.start < end && caption.end >= end))
     return captions;
   if (first?.start !== 0) {
+    if (isPerson(text.slice(0, end))) return captions;
     return [
       { topic: 'unknown', reach: 'start', start: 0, end },
       ...captions.filter(({ start }) => start >= end),

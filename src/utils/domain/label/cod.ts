@@ -1,6 +1,8 @@
 import type { Cents } from '../model.ts';
 import { parseMoney } from '../money.ts';
 import { fold } from '../script.ts';
+import type { Block } from './blocks.ts';
+import { has } from './entries.ts';
 import type { Segment } from './segments.ts';
 import type { Topic } from './vocabulary.ts';
 
@@ -13,6 +15,10 @@ const EURO = /^\s*(?:€|e\b|eur\w*)/i;
 const SECOND_AMOUNT = /^\s*\d+[.,]\d\d\b(?!\.| ?(?:kg|rsd|km|usd))/i;
 const END_OF_NUMBER = /^[.,;)*]?(?:$| (?!\d))/;
 const OTHER_UNIT = /[$£%]|\b(?:rsd|din\w*|km|bam|usd|gbp|chf|hrk|kn|mkd|den|lek|rub|kg|g|kom)\b/i;
+
+const ONLY_EUROS = /^(?:€ ?[\d.,]+|[\d.,]+ ?€)$/;
+/** A tracking number, a weight or a date. */
+const UNRELATED_TO_MONEY = /^(?:[A-Z]{0,4}\d{9,}[A-Z]{0,2}|[\d.,]+ ?kg|\d\d?\.\d\d?\.\d{4}\.?)$/;
 
 const ON_DELIVERY =
   /pouzec|on delivery|\bcod\b|(?:pri|prilikom|po) (?:preuzimanj|dostav|isporu|urucenj)|gotovinom kuriru/;
@@ -47,6 +53,19 @@ function grandTotal(totals: Segment[]): Cents | undefined {
   const amounts = totals.filter(({ text }) => /\d/.test(text)).map(amountIn);
   const last = amounts.at(-1);
   return amounts.every((amount = 0) => amount <= (last ?? 0)) ? last : undefined;
+}
+
+const isPlainAddress = ({ entries }: Block) =>
+  has(entries, 'place') && entries.filter(({ kind }) => kind === 'words').length === 1;
+
+/** On a label of nothing but addresses, a lone amount in euros can only be what to collect. */
+export function findUncaptionedCod(segments: Segment[], blocks: Block[]): Cents | undefined {
+  const ofAddresses = blocks.filter(isPlainAddress).flatMap((block) => block.segments);
+  const [amount, ...others] = segments.filter(
+    (segment) => !ofAddresses.includes(segment) && !UNRELATED_TO_MONEY.test(segment.text),
+  );
+  const isAlone = others.length === 0 && segments.every(({ caption }) => !caption);
+  return amount && isAlone && ONLY_EUROS.test(amount.line.text) ? amountIn(amount) : undefined;
 }
 
 /** Only an amount that a caption calls the COD, or the total of a bill that is paid on delivery. */

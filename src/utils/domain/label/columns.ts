@@ -1,6 +1,6 @@
-import { inRows, leastBy, median, slice } from './geometry.ts';
+import { inRows, leastBy, median, slice, widthPerHeight } from './geometry.ts';
 import { endsAsFirm, isPerson } from './names.ts';
-import { endsWithHouseNumber, toParts } from './parts.ts';
+import { endsWithHouseNumber, runsPastHouseNumber, toParts } from './parts.ts';
 import type { Segment } from './segments.ts';
 import { isContactTopic } from './vocabulary.ts';
 
@@ -16,8 +16,22 @@ interface Columns {
 
 const TALLEST_BLOCK_IN_ROWS = 8;
 const MOST_WORDS_IN_A_ROW = 20;
+/** Below this wholeness, neither a row nor its two halves can be trusted. */
+const CONVINCING = 2;
+const LONGEST_OVERHANG = 4;
+const WEB_SHOP = /\w\.(?:me|com)$/i;
 const TABLE_CELL =
   /(?:€|EUR) ?\d[\d.,]*|\d[\d.,/-]*(?: ?(?:€|(?:eur|kg|g|kom|rsd|din|km|usd)\b))?(?= |$)|\S+/gi;
+
+function nameWholeness(text: string): number {
+  const words = text.split(' ');
+  if (words.length === 1) return WEB_SHOP.test(text) ? 2.5 : 0.5;
+  if (endsAsFirm(text)) return 2.5;
+  if (words.length === 2) return isPerson(text) ? 2 : 1.2;
+  // A surname comes first or last, so one in the middle is where two names meet.
+  const hasSurnameInside = words.slice(1, -1).some((word) => /i[cć]$/i.test(word));
+  return hasSurnameInside && !/i[cć]$/i.test(text) ? 0.5 : 1.2;
+}
 
 /** How much the text looks like one whole line of an address. */
 function wholeness(text: string): number {
@@ -32,16 +46,14 @@ function wholeness(text: string): number {
     return part.value ? (/^\d/.test(text) ? 3.2 : 3) - Number(/\d{5}.*\d{5}/.test(text)) * 4 : 0;
   const penalty = Number(/^(?:\p{Ll}+|BB|BR\.?|STAN|\d+) |^d\.?o\.?o/u.test(text)) * 1.5;
   if (part.kind === 'street') {
-    const runsOn = /(?:\d[a-z]?|bb) (?!stan|sprat|ulaz)(?:\p{L}{2}|\d)/iu.test(text);
-    return (endsWithHouseNumber(text) && /\p{L}{3}/u.test(text) && !runsOn ? 2.5 : 0) - penalty;
+    const isWhole = endsWithHouseNumber(text) && /\p{L}{3}/u.test(text);
+    return (isWhole && !runsPastHouseNumber(text) ? 2.5 : 0) - penalty;
   }
-  const count = text.split(' ').length;
-  if (endsAsFirm(text) && count > 1) return 2.5 - penalty;
-  return (isPerson(text) && count === 2 ? 2 : count === 1 ? 0.5 : 1.2) - penalty;
+  return nameWholeness(text) - penalty;
 }
 
 /** The cut that leaves two whole lines; the length expected of the right one settles a tie. */
-function halves(text: string, expectedLength: number): [string, string] | undefined {
+function bestCut(text: string, expectedLength: number) {
   const gaps = [...text.matchAll(/ /g)];
   if (gaps.length >= MOST_WORDS_IN_A_ROW) return undefined;
   const cuts = gaps.map(({ index }) => {
@@ -50,10 +62,10 @@ function halves(text: string, expectedLength: number): [string, string] | undefi
     return { pair, misfit, merit: wholeness(pair[0]) + wholeness(pair[1]) };
   });
   const best = leastBy(cuts, ({ merit, misfit }) => misfit - merit);
-  return best && best.merit > wholeness(text) ? best.pair : undefined;
+  return best && best.merit > wholeness(text) ? best : undefined;
 }
 
-/** Parts a row that the engine read across two parties' columns. */
+/** Parts the segments of one line that the engine read across two parties' columns. */
 function splitRow(row: Segment[], columns: Columns): Segment[] {
   const { start, boundary, letterWidth, hasThird } = columns;
   const [first, last] = [row[0], row.at(-1)];
@@ -74,18 +86,21 @@ function splitRow(row: Segment[], columns: Columns): Segment[] {
   if (hasThird && first !== last && !isContactTopic(last.topic)) {
     return [...splitRow(beforeFacts, { ...columns, hasThird: false }), last];
   }
-  if (first !== last && first.line === last.line)
-    return [...row.slice(0, -1).map(toLeft), toRight(last)];
+  if (first !== last) return [...row.slice(0, -1).map(toLeft), toRight(last)];
 
-  const pair =
-    !last.caption || isContactTopic(last.topic)
-      ? halves(last.text, (last.right - boundary) / letterWidth)
-      : undefined;
-  if (!pair) return row;
+  if (last.caption && !isContactTopic(last.topic)) return row;
+  const lettersOver = (last.right - boundary) / letterWidth;
+  const cut = bestCut(last.text, lettersOver);
+  if (!cut) {
+    // A street that runs well into the second column holds some of each party's.
+    const isOfBoth = lettersOver > LONGEST_OVERHANG && toParts(last.text)[0]?.kind === 'street';
+    const whole = { ...last, isMixed: isOfBoth || wholeness(last.text) < CONVINCING };
+    return isOfBoth ? [toLeft(whole), toRight(whole)] : [whole];
+  }
+  const whole = { ...last, isMixed: cut.merit < CONVINCING };
   return [
-    ...row.slice(0, -1),
-    toLeft({ ...last, text: pair[0] }),
-    toRight({ ...last, text: pair[1], caption: '', topic: undefined, party: undefined }),
+    toLeft({ ...whole, text: cut.pair[0] }),
+    toRight({ ...whole, text: cut.pair[1], caption: '', topic: undefined, party: undefined }),
   ];
 }
 
@@ -114,11 +129,22 @@ function splitFigures(row: Segment[], header: Segment[]): Segment[] {
   }));
 }
 
+/** Where the second of two headings begins. In a merged line, only its right end is known. */
+function boundaryBetween(first: Segment, second: Segment, letterWidth: number, edge: number) {
+  if (first.line !== second.line) return second.left;
+  // A heading that seems to end at the label's edge was read together with a rule or a speck.
+  if (first.party && !second.text && edge - second.right < 0.1 * (edge - first.left))
+    return (first.left + edge) / 2;
+  const length = second.caption.length * 1.15 + second.text.length;
+  return Math.max(second.left, second.right - length * letterWidth);
+}
+
 /** Some engines return side-by-side columns as one line. Returns the rows with those parted again. */
 export function separateColumns(segments: Segment[]): Segment[][] {
-  const widthPerHeight = median(
-    segments.map(({ line }) => (line.right - line.left) / line.text.length / line.height),
-  );
+  const letterWidth =
+    Math.min(median(segments.map(({ line }) => widthPerHeight(line))), 0.55) *
+    median(segments.map(({ height }) => height));
+  const edge = Math.max(...segments.map(({ right }) => right));
   const rows = inRows(segments);
   let columns: Columns | undefined;
 
@@ -131,13 +157,7 @@ export function separateColumns(segments: Segment[]): Segment[][] {
         ? [first, headings[0]]
         : headings;
     if (left && second && left.party !== second.party && (left.party || !second.text)) {
-      const letterWidth =
-        Math.min(widthPerHeight, 0.55) * median(segments.map(({ height }) => height));
-      const length = second.caption.length * 1.15 + second.text.length;
-      const boundary =
-        left.line === second.line
-          ? Math.max(second.left, second.right - length * letterWidth)
-          : second.left;
+      const boundary = boundaryBetween(left, second, letterWidth, edge);
       columns = {
         start: left.left,
         boundary,
@@ -153,6 +173,12 @@ export function separateColumns(segments: Segment[]): Segment[][] {
     if (left && !left.topic) columns = undefined;
     const parted = splitFigures(row, rows[index - 1] ?? []);
     if (parted !== row || !columns || index > columns.lastRow) return parted;
-    return splitRow(row, columns);
+    const known = columns;
+    return [...new Set(row.map(({ line }) => line))].flatMap((line) =>
+      splitRow(
+        row.filter((segment) => segment.line === line),
+        known,
+      ),
+    );
   });
 }

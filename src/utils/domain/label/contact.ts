@@ -1,5 +1,6 @@
 import { findPlace } from '../places.ts';
 import type { Block } from './blocks.ts';
+import { holdsTwoParties } from './doubts.ts';
 import { has, type Entry } from './entries.ts';
 import { isFirm, isPerson } from './names.ts';
 import { endsWithHouseNumber, hasStreetWord, isFlatDetail } from './parts.ts';
@@ -13,9 +14,7 @@ export interface Contact {
 }
 
 const TITLE = /^(?:g|gdin|g-din|gđa|gđica|gdja|gospodin|gospođa|mr|mrs|ms)\.? (?=\S+ \S)/i;
-const STRAY_LETTERS = /(?: \p{Ll})+$/u;
-/** Two parties' columns, read as one line and not parted again. */
-const TWO_TOWNS = /\b8\d{4} \p{L}[\p{L} ]* 8\d{4}\b/u;
+const STRAY_LETTERS = /(?: (?!ad$)\p{Ll}{1,2}\.?)+$/u;
 
 const isOneWord = ({ text }: Entry) => !text.includes(' ');
 
@@ -70,8 +69,9 @@ function addressLines(entries: Entry[], name: Entry[]): Entry[] {
 }
 
 function addressOf({ entries }: Block, name: Entry[]): string | undefined {
-  const [first, ...others] = addressLines(entries, name);
-  if (!first) return undefined;
+  const lines = addressLines(entries, name);
+  const [first, ...others] = lines;
+  if (!first || lines.some(({ isMixed }) => isMixed)) return undefined;
   // In a form without colons, "Ulica" is the field's caption.
   const isForm = !first.topic && entries.some(({ topic }) => topic === 'city');
   return others.reduce(
@@ -85,19 +85,20 @@ function addressOf({ entries }: Block, name: Entry[]): string | undefined {
 }
 
 export function toContact(block: Block): Contact {
-  const { entries, segments, party } = block;
-  if (segments.some(({ text }) => TWO_TOWNS.test(text))) return {};
+  const { entries, party } = block;
+  if (holdsTwoParties(block)) return {};
 
   const places = entries.flatMap(({ kind, value }) => (kind === 'place' && value) || []);
   const city = findPlace(places.join(' ')) ?? undefined;
   // Only the first: if that is unreadable, a later one may be someone else's.
-  const phone = entries.find(({ kind }) => kind === 'phone')?.value;
+  const firstPhone = entries.find(({ kind }) => kind === 'phone');
+  const phone = firstPhone?.isMixed ? undefined : firstPhone?.value;
   // A legible town shows the script to be Latin, and a brand such as "eKupi" only looks garbled.
   const tolerated = city ? 2 : Number(party === 'sender');
   if (entries.filter(({ text }) => looksGarbled(text)).length > tolerated) return { phone };
 
   const name = nameOf(block);
-  const written = name.map(({ text }) => text).join(' ');
+  const written = name.some(({ isMixed }) => isMixed) ? '' : name.map(({ text }) => text).join(' ');
   return {
     name: written.replace(TITLE, '').replace(STRAY_LETTERS, '') || undefined,
     address: addressOf(block, name),

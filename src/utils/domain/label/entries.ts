@@ -1,11 +1,18 @@
 import { findPlace } from '../places.ts';
-import { isCarrier, isFirm, isPerson } from './names.ts';
+import { isCarrier, isFirm, isName, isPerson } from './names.ts';
 import { isFlatDetail, toParts, type Part } from './parts.ts';
 import type { Segment } from './segments.ts';
 import type { Topic } from './vocabulary.ts';
 
 /** A part of an address, with what its caption says of it. */
-export type Entry = Part & { topic?: Topic; continuesLine?: boolean };
+export type Entry = Part & {
+  topic?: Topic;
+  continuesLine?: boolean;
+  /** Cut from a line that mixes two columns. */
+  isMixed?: boolean;
+  /** A wide gap parts it from the rest of its row. */
+  isApart?: boolean;
+};
 
 export const has = (entries: Entry[], kind: Part['kind']) =>
   entries.some((entry) => entry.kind === kind);
@@ -14,9 +21,7 @@ export const isLandline = (entry?: Entry) => /^\+382[^6]/.test(entry?.value ?? '
 
 /** A title, a logo, or what a barcode was read as. */
 export const isNoise = (entries: Entry[]) =>
-  entries.every(
-    ({ kind, text }) => kind === 'words' && !isPerson(text) && !isFirm(text) && !isCarrier(text),
-  );
+  entries.every(({ kind, text }) => kind === 'words' && !isName(text));
 
 export function entriesOf({ text, topic }: Segment): Entry[] {
   return toParts(text, topic === 'phone').map((part, index) => {
@@ -47,7 +52,9 @@ export function isSomeoneElse(known: Entry[], entry: Entry, next?: Entry): boole
   )
     return false;
 
-  const isNeighbourhood = town && findPlace(`${town.value} ${entry.text}`);
+  // A comma lets an unlisted neighbourhood pass, which suits only plain words on the town's line.
+  const followsTown = entry.continuesLine && known.at(-1) === town && !isName(entry.text);
+  const isNeighbourhood = town && findPlace(`${town.value}${followsTown ? ',' : ''} ${entry.text}`);
   const isRemarkOnPhone = entry.continuesLine && known.at(-1)?.kind === 'phone';
   if (isNeighbourhood || isRemarkOnPhone) return false;
   if (hasPhone) return hasStreet || hasPlace || isFirm(entry.text) || isPerson(entry.text);

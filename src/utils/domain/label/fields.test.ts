@@ -30,7 +30,7 @@ describe('the COD', () => {
     ['an amount after a dash', ['Otkupnina: -', '3,50 €']],
     ['a total without COD', ['Bez otkupnine', 'Za naplatu: 3,50']],
     ['a total not said to be paid on delivery', ['Ukupno: 35,50 €']],
-    ['an amount without a caption', ['35,50 €']],
+    ['an amount without a caption or an address', ['35,50 €']],
     ['an amount that lost its comma', ['Otkupnina: 3550 €']],
     ['an amount whose euro sign became a digit', ['Otkupnina: 35,506']],
     ['one of two that disagree', ['Otkup: 35,50', 'COD: 36,50']],
@@ -53,6 +53,9 @@ describe('the address', () => {
     [['Dobrota bb', '85330 Kotor'], 'Dobrota bb', 'Kotor'],
     [['Donji Štoj', 'Ulcinj'], 'Donji Štoj', 'Ulcinj'],
     [['Obala 3', '85355 Sutomore, Bar'], 'Obala 3', 'Sutomore'],
+    [['Ulica: Njegoševa', 'Broj: 28/12', 'Grad: Bar'], 'Njegoševa 28/12', 'Bar'],
+    [['Ulica: Njegoševa 28', 'Broj: 104'], 'Njegoševa 28', undefined],
+    [['Irg nezavisnosti 48'], 'Trg nezavisnosti 48', undefined],
     [['Cetinjski put bb'], 'Cetinjski put bb', undefined],
     [['Barska 5', '81000'], 'Barska 5', undefined],
     [['Knez Mihailova 5', '11000 Beograd'], 'Knez Mihailova 5', undefined],
@@ -74,6 +77,12 @@ describe('the address', () => {
 describe('the phone', () => {
   const phoneAfterAddress = (...texts: string[]) =>
     read('Primalac: Ana Ilić', 'Barska 5', '81000 Podgorica', ...texts).recipientPhone;
+
+  test('may follow a neighbourhood that is not listed', () => {
+    expect(
+      read('Za: Ana Ilić', 'Barska 5', 'Podgorica - Masline', '067 123 456').recipientPhone,
+    ).toBe('+38267123456');
+  });
 
   test('may be foreign', () => {
     expect(phoneAfterAddress('+381 64 123 4567')).toBe('+381641234567');

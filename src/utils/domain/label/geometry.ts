@@ -28,6 +28,10 @@ export const leastBy = <T>(items: readonly T[], cost: (item: T) => number): T | 
     undefined,
   );
 
+export const letterWidthOf = ({ left, right, text }: Line) => (right - left) / text.length;
+
+export const widthPerHeight = (line: Line) => letterWidthOf(line) / line.height;
+
 export const sameRow = (a: Box, b: Box) =>
   Math.abs(a.middle - b.middle) < 0.3 * (a.height + b.height);
 

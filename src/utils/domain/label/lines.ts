@@ -1,11 +1,14 @@
 import { isBelow, slice, straighten, type Line, type TextLine } from './geometry.ts';
 import { toParts } from './parts.ts';
 import { repair } from './repair.ts';
+import { withoutScraps } from './scraps.ts';
 import { toSegments } from './segments.ts';
 
 const LONGEST_LINE = 200;
 /** More than any label holds. It bounds the work on a photograph of something else. */
 const MOST_LINES = 150;
+/** Likewise: each run of digits has to be tried as a phone, which is slow. */
+const MOST_DIGITS = 1000;
 
 const SHORTEST_WRAPPED_LINE = 36;
 
@@ -27,6 +30,14 @@ const legible = (lines: readonly TextLine[]) =>
         Number(a.text > b.text) - Number(a.text < b.text),
     )
     .slice(0, MOST_LINES);
+
+function withinDigitLimit(lines: TextLine[]): TextLine[] {
+  let digits = 0;
+  return lines.filter(({ text }) => {
+    digits += text.replace(/\D/g, '').length;
+    return digits <= MOST_DIGITS;
+  });
+}
 
 /** Where the engine kept a wide gap or a table's rule in the text, the line is several. */
 const splitAtGaps = (line: Line): Line[] =>
@@ -70,6 +81,6 @@ function joinWrapped(lines: Line[]): Line[] {
 
 /** Upright lines as they were meant, whatever the engine made of them. */
 export const tidyLines = (recognised: readonly TextLine[]): Line[] =>
-  joinWrapped(straighten(legible(recognised)))
+  joinWrapped(withoutScraps(straighten(withinDigitLimit(legible(recognised)))))
     .flatMap(splitAtGaps)
     .slice(0, MOST_LINES);

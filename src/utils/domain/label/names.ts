@@ -18,6 +18,8 @@ export const isPerson = (text: string) =>
   /\w\w(?:ic|aj|ov|ev)\b/.test(fold(text)) &&
   !isFirm(text);
 
+export const isName = (text: string) => isPerson(text) || isFirm(text) || isCarrier(text);
+
 /** Tells words from what a barcode or a logo is read as. */
 export function isWording(text: string): boolean {
   const words = fold(text).split(' ');

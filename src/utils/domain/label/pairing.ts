@@ -1,5 +1,5 @@
 import { isBelow, leastBy, misalignment, overlap, sameRow } from './geometry.ts';
-import { toParts } from './parts.ts';
+import { endsWithHouseNumber, toParts } from './parts.ts';
 import type { Segment } from './segments.ts';
 import { isContactTopic } from './vocabulary.ts';
 
@@ -45,7 +45,7 @@ function isPlacedOver(value: Segment, caption: Segment, header: Segment[]): bool
   if (!isCut) return true;
   const isIndented = value.left > caption.line.left + caption.height;
   if (isContactTopic(caption.topic)) return isIndented || caption === header[0];
-  const isLastAndOnly = header.find((each) => each.caption) === header.at(-1);
+  const isLastAndOnly = header.find(isLoneCaption) === header.at(-1);
   return isLastAndOnly && isIndented && Math.abs(value.right - caption.right) < 3 * caption.height;
 }
 
@@ -85,6 +85,17 @@ function valueBefore(caption: Segment, segments: Segment[]): Segment | undefined
   return /^pouze.em$/i.test(caption.caption) && before?.line === caption.line ? before : undefined;
 }
 
+/** "Broj" numbers many things, but right after a street that lacks a number it is the house's. */
+function withHouseNumber(segment: Segment, index: number, segments: Segment[]): Segment {
+  const street = segments[index - 1];
+  const isHouseNumber =
+    /^(?:broj|br|kbr|no)\W*$/i.test(segment.caption) &&
+    endsWithHouseNumber(segment.text) &&
+    street?.topic === 'address' &&
+    !endsWithHouseNumber(street.text);
+  return isHouseNumber ? { ...segment, topic: 'address' } : segment;
+}
+
 /** Gives each caption that stands alone the value to its right, or else the one beneath it. */
 export function pairCaptions(separated: Segment[][], pitch: number): Segment[] {
   const rows = separated.map(rejoined);
@@ -110,7 +121,7 @@ export function pairCaptions(separated: Segment[][], pitch: number): Segment[] {
   }
 
   const captionOf = new Map([...valueOf].map(([caption, value]) => [value, caption]));
-  return segments.flatMap((segment) => {
+  const paired = segments.flatMap((segment) => {
     const owner = captionOf.get(segment);
     if (!owner) return valueOf.has(segment) ? [] : segment;
     const { caption, party, topic } = owner;
@@ -118,4 +129,5 @@ export function pairCaptions(separated: Segment[][], pitch: number): Segment[] {
     const left = isContactTopic(topic) ? segment.left : Math.min(owner.left, segment.left);
     return { ...segment, left, caption, party, topic, captionBox: owner };
   });
+  return paired.map(withHouseNumber);
 }

@@ -1,8 +1,9 @@
 import { fold } from '../script.ts';
 import type { Block } from './blocks.ts';
 import { toContact, type Contact } from './contact.ts';
+import { withoutOthersDetails } from './doubts.ts';
 import { has } from './entries.ts';
-import { leastBy, median } from './geometry.ts';
+import { leastBy, letterWidthOf, median } from './geometry.ts';
 import { isCarrier, isFirm, isPerson } from './names.ts';
 import type { Party } from './vocabulary.ts';
 
@@ -12,7 +13,7 @@ interface Candidate {
 }
 
 const SLIGHTLY_LARGER = 1.1;
-const LARGER = 1.18;
+const LARGER = 1.22;
 const MUCH_LARGER = 1.35;
 
 const fullness = ({ contact }: Candidate) => Object.values(contact).filter(Boolean).length;
@@ -37,25 +38,32 @@ function captioned(party: Party, candidates: Candidate[]): Contact | undefined {
 /** By the lowest line, since the others may owe their height to accents and descenders. */
 const typeSize = ({ block }: Candidate) => Math.min(...block.segments.map(({ height }) => height));
 
-const usualHeight = ({ block }: Candidate) => median(block.segments.map(({ height }) => height));
+/** Counts the letters' width too, which accents and descenders do not change. */
+const usualSize = ({ block }: Candidate) =>
+  median(block.segments.map(({ line }) => Math.sqrt(line.height * letterWidthOf(line))));
 
-/** Without headings: larger type, else the later block, as on an envelope. Parcels mostly go from firms to people. */
-function likeliestRecipient(candidates: Candidate[]): Candidate | undefined {
-  const largest = Math.max(...candidates.map(typeSize));
-  const within = (ratio: number) => candidates.filter((each) => typeSize(each) * ratio > largest);
-  const isPrivate = ({ contact }: Candidate) => !isFirm(contact.name ?? '');
-  const favourite = within(LARGER).at(-1);
-  if (!favourite) return undefined;
-  const last = candidates.at(-1) ?? favourite;
-  // One badly measured line must not overturn the usual order.
-  const isLargerThroughout =
-    favourite === last || usualHeight(favourite) > usualHeight(last) * SLIGHTLY_LARGER;
-  const isInDoubt =
-    !isLargerThroughout ||
-    largest > typeSize(favourite) * SLIGHTLY_LARGER ||
-    (!isPrivate(favourite) && within(MUCH_LARGER).some(isPrivate));
-  return isInDoubt ? undefined : favourite;
+const isPrivate = ({ contact }: Candidate) => !isFirm(contact.name ?? '');
+
+/** As the recipient is on an envelope. */
+const isIndented = ({ block: { segments } }: Candidate, other: Candidate) =>
+  segments.every(({ left, height }) => left > other.block.segments[0].left + 2 * height);
+
+/** Order alone proves nothing: it takes larger type, an indent, or a firm writing to a person. */
+function outranks(one: Candidate, other: Candidate, isLater: boolean): boolean {
+  const margin = isPrivate(other) && !isPrivate(one) ? LARGER : SLIGHTLY_LARGER;
+  if (typeSize(one) > typeSize(other) * margin) return usualSize(one) > usualSize(other) * margin;
+  if (!isLater || typeSize(other) > typeSize(one) * SLIGHTLY_LARGER) return false;
+  return (
+    usualSize(one) > usualSize(other) * LARGER ||
+    isIndented(one, other) ||
+    (isPrivate(one) && !isPrivate(other))
+  );
 }
+
+const likeliestRecipient = (candidates: Candidate[]) =>
+  candidates.find((one, position) =>
+    candidates.every((other, index) => other === one || outranks(one, other, position > index)),
+  );
 
 /** Sorting labels may give the town only once, in large type of its own or as the destination. */
 function routedTo(candidates: Candidate[]): string | undefined {
@@ -125,7 +133,10 @@ export function findParties(
   blocks: Block[],
   isShopSlip: boolean,
 ): { recipient?: Contact; senderName?: string } {
-  const candidates = blocks.map((block) => ({ block, contact: toContact(block) }));
+  const candidates = blocks.map((block) => ({
+    block,
+    contact: withoutOthersDetails(toContact(block), block, blocks),
+  }));
   const sender = captioned('sender', candidates);
   const buyer = captioned('buyer', candidates);
   const headed = withBuyer(captioned('recipient', candidates), buyer);

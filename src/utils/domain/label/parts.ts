@@ -22,8 +22,13 @@ const STREET_WORD =
 const HOUSE_NUMBER = /(?:^|[ .])(?:\d{1,4} ?[a-z]?(?:[/-]\w{1,4})*|b\.? ?b\.?)$/i;
 const LONGEST_PLACE_IN_WORDS = 5;
 const LONGEST_PHONE = 17;
+/** Each try is slow, and no real line has its phone after this many other numbers. */
+const MOST_PHONE_STARTS = 6;
 
 export const endsWithHouseNumber = (text: string) => HOUSE_NUMBER.test(text);
+
+export const runsPastHouseNumber = (text: string) =>
+  /(?:\d[a-z]?|bb) (?!stan|sprat|ulaz)(?:\p{L}{2}|\d)/iu.test(text);
 
 export const hasStreetWord = (text: string) => STREET_WORD.test(fold(text));
 
@@ -34,7 +39,7 @@ function findPhone(text: string, isExpected: boolean) {
   const starts = isExpected
     ? /(^|[^\p{L}\d])(?=\(?[+\d])/gu
     : /(^|[^\p{L}\d#/-])(?=\(?(?:\+|00?[1-9]|382))/gu;
-  for (const { 0: before, index } of text.matchAll(starts)) {
+  for (const { 0: before, index } of [...text.matchAll(starts)].slice(0, MOST_PHONE_STARTS)) {
     const start = index + before.length;
     const run = /^\(?\+?[\d ()./-]{8,24}/.exec(text.slice(start))?.[0] ?? '';
     for (const group of [...run.matchAll(/\d+/g)].reverse()) {

@@ -41,6 +41,7 @@ export const repair = (text: string): string =>
     .replace(SPACED_CAPITALS, (word) => word.replace(/ /g, ''))
     .replace(LEADING_SPECKS, '')
     .replace(TRAILING_SPECKS, '')
+    .replace(/_+$/, '')
     .replace(/\b(d)[.,] ?[o0]{1,2}[.,] ?[o0]{1,2}\b/gi, (_, d: string) =>
       d === 'd' ? 'd.o.o' : 'D.O.O',
     )
@@ -53,6 +54,7 @@ export const repair = (text: string): string =>
     .replace(/[\p{L}\d]+/gu, asLetters)
     .replace(/(^|[ :-])l(?=[bdgklmrsvz]\p{Ll})/gu, '$1I')
     .replace(/(^| )[Il]ija\b/, '$1Ilija')
+    .replace(/\bIrg /, 'Trg ')
     .replace(/\bU[I1]\. (?=.\p{Ll})/u, 'Ul. ');
 
 /** One spelling for the letters that text recognition confuses. */

@@ -89,7 +89,7 @@ const TOPICS: Partial<Record<Topic, Partial<Record<Reach, string>>>> = {
   city: {
     anywhere: 'poštanski broj, pošt br, postal code, postcode, zip code',
     start: `grad, mjesto, mesto, opština, odredište, city, town, destination, ptt, ptt broj, zip, pošta i mjesto,
-      ${combine('grad, mjesto', 'dostave, isporuke')}`,
+      poštanski broj i mjesto,       ${combine('grad, mjesto', 'dostave, isporuke')}`,
     alone: 'pošta, pb, place',
   },
   phone: {
@@ -131,7 +131,9 @@ const TOPICS: Partial<Record<Topic, Partial<Record<Reach, string>>>> = {
       ${combine('broj, br', 'pošiljke, narudžbe, porudžbine, paketa, računa, koleta, komada')},
       ${combine('naknada, provizija, trošak, troškovi, usluga, račun, žiro račun', OF_COD)}, cod fee, cod charge,
       ${combine('cijena, troškovi', 'dostave, usluge')}, ${combine('ukupno', 'bez pdv, artikala, komada, paketa, roba')},
-      ${combine('vrijednost', 'pošiljke, robe')}, ${combine('masa, težina', 'pošiljke')}, total weight, ukupna masa`,
+      ${combine('vrijednost', 'pošiljke, robe')}, ${combine('masa, težina', 'pošiljke')}, total weight, ukupna masa,
+      ${combine('insured, customs, invoice', 'value')}, osigurana vrijednost, ${combine('gross, net, actual, act', 'weight, wgt')},
+      ${combine('ship, shipping, print, order', 'date')}, ${combine('uplatiti, uplata', 'na račun, na žiro račun')}`,
     start: `dostava, isporuka, cijena, naknada, provizija, količina, kol, paketa, koleta, komada, vrijeme, narudžba, porudžbina,
       račun, faktura, otpremnica, adresnica, tovarni list, dimenzije, shipping, delivery, value, insurance, price, date,
       order, invoice, tracking, qty, pieces, vat, avans, uplaćeno`,

@@ -1,0 +1,17 @@
+import { parseLabel, type TextLine } from '../label.ts';
+
+/** A label drawn as text. Columns come as separate lines, as from ML Kit, unless `pieces` keeps rows whole. */
+export const linesOf = (picture: string, pieces = /\S+(?: \S+)*/g): TextLine[] =>
+  picture.split('\n').flatMap((row, index) =>
+    [...row.matchAll(pieces)].map(({ 0: text, index: column }) => ({
+      text: text.replace(/ +/g, ' '),
+      x: 10 * column,
+      y: 30 * index,
+      width: 10 * text.length,
+      height: 20,
+    })),
+  );
+
+export const read = (picture: string) => parseLabel(linesOf(picture));
+
+export const readMerged = (picture: string) => parseLabel(linesOf(picture, /\S.*/g));
