@@ -13,7 +13,7 @@ const PARTIES = { ...RECIPIENT, senderName: 'Modni Kutak' };
 const EVERYTHING = { ...PARTIES, codAmount: 3550 };
 
 const REGIONAL = `
-  Vjetar Kurir d.o.o., Cetinjski put 5, Podgorica
+  Zmaj Kurir d.o.o., Cetinjski put 5, Podgorica
   Pošiljalac:
   Modni Kutak
   85310 Budva

@@ -92,8 +92,9 @@ function splitRow(row: Segment[], columns: Columns): Segment[] {
   const lettersOver = (last.right - boundary) / letterWidth;
   const cut = bestCut(last.text, lettersOver);
   if (!cut) {
-    // A street that runs well into the second column holds some of each party's.
-    const isOfBoth = lettersOver > LONGEST_OVERHANG && toParts(last.text)[0]?.kind === 'street';
+    // A detail that runs well into the second column may be either party's.
+    const isOfBoth =
+      lettersOver > LONGEST_OVERHANG && toParts(last.text).some(({ kind }) => kind !== 'words');
     const whole = { ...last, isMixed: isOfBoth || wholeness(last.text) < CONVINCING };
     return isOfBoth ? [toLeft(whole), toRight(whole)] : [whole];
   }

@@ -15,6 +15,8 @@ export interface Contact {
 
 const TITLE = /^(?:g|gdin|g-din|gđa|gđica|gdja|gospodin|gospođa|mr|mrs|ms)\.? (?=\S+ \S)/i;
 const STRAY_LETTERS = /(?: (?!ad$)\p{Ll}{1,2}\.?)+$/u;
+/** Specks come out as short words, mostly in lower case. */
+const REAL_WORD = /\p{Lu}\p{L}{3}|\p{L}{5}/u;
 
 const isOneWord = ({ text }: Entry) => !text.includes(' ');
 
@@ -61,6 +63,7 @@ function addressLines(entries: Entry[], name: Entry[]): Entry[] {
     // Plain words count between the name and the town, but not where they may be the town.
     return (
       !entry.topic &&
+      REAL_WORD.test(entry.text) &&
       !isSurelyName(entry) &&
       afterName.includes(entry) &&
       has(candidates.slice(index), 'place')
@@ -88,7 +91,9 @@ export function toContact(block: Block): Contact {
   const { entries, party } = block;
   if (holdsTwoParties(block)) return {};
 
-  const places = entries.flatMap(({ kind, value }) => (kind === 'place' && value) || []);
+  const places = entries.flatMap(
+    ({ kind, value, isMixed }) => (kind === 'place' && !isMixed && value) || [],
+  );
   const city = findPlace(places.join(' ')) ?? undefined;
   // Only the first: if that is unreadable, a later one may be someone else's.
   const firstPhone = entries.find(({ kind }) => kind === 'phone');

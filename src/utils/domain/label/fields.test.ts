@@ -55,6 +55,7 @@ describe('the address', () => {
     [['Obala 3', '85355 Sutomore, Bar'], 'Obala 3', 'Sutomore'],
     [['Ulica: Njegoševa', 'Broj: 28/12', 'Grad: Bar'], 'Njegoševa 28/12', 'Bar'],
     [['Ulica: Njegoševa 28', 'Broj: 104'], 'Njegoševa 28', undefined],
+    [['Barska 5 stan9'], 'Barska 5 stan 9', undefined],
     [['Irg nezavisnosti 48'], 'Trg nezavisnosti 48', undefined],
     [['Cetinjski put bb'], 'Cetinjski put bb', undefined],
     [['Barska 5', '81000'], 'Barska 5', undefined],

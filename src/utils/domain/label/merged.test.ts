@@ -67,6 +67,17 @@ describe('merged columns', () => {
     });
   });
 
+  test('give nobody a phone that a speck stretches across both', () => {
+    expect(
+      readMerged(`
+        Primalac                Pošiljalac
+        Marko Petrović          Ana Ilić
+        Njegoševa 28            Barska 5
+        81400 Nikšić            85310 Budva
+        |                       069 654 321`),
+    ).toStrictEqual({ ...MARKO, senderName: 'Ana Ilić' });
+  });
+
   test('part two names after the surname', () => {
     expect(
       readMerged(`
@@ -90,6 +101,9 @@ describe('scraps from the far side of the label', () => {
   test.each([
     ['Marko Petrović', 'Njegoševa 28              R1 4'],
     ['Marko Petrović            i.', 'Njegoševa 28              zi'],
+    ['Marko Petrović            R1 4', 'roni PO\nNjegoševa 28'],
+    ['TT a na Ruta\nMarko Petrović', 'Njegoševa 28'],
+    ['MASRAASNISNINNISNNON\nMarko Petrović', 'Njegoševa 28'],
     ['Marko Petrović            :', 'Njegoševa 28_'],
   ])('are left out of %j and %j', (name, street) => {
     expect(readMerged(`Primalac:\n${name}\n${street}\n81400 Nikšić`)).toStrictEqual(MARKO);

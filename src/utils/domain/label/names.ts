@@ -20,6 +20,11 @@ export const isPerson = (text: string) =>
 
 export const isName = (text: string) => isPerson(text) || isFirm(text) || isCarrier(text);
 
+export function isMostlyScraps(text: string): boolean {
+  const words = text.split(' ');
+  return words.filter((word) => /^\p{L}{1,2}$/u.test(word)).length > 0.7 * words.length;
+}
+
 /** Tells words from what a barcode or a logo is read as. */
 export function isWording(text: string): boolean {
   const words = fold(text).split(' ');
@@ -27,6 +32,6 @@ export function isWording(text: string): boolean {
     /^[\p{L}\d .,&'’"„“”()/+-]+$/u.test(text) &&
     (/\w&\w/.test(text) ||
       words.some((word) => /^[a-z]{3,}\d{0,3}$/.test(word) && /[aeiouy]/.test(word))) &&
-    !words.some((word) => /([a-z])\1\1|[^aeiouyr\d]{6}|\d{5}|^[ilmnu]{4,}$/.test(word))
+    !words.some((word) => /([a-z])\1\1|[^aeiouyr\d]{6}|\d{5}|.{19}|^[ilmnu]{4,}$/.test(word))
   );
 }

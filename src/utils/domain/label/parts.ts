@@ -1,7 +1,7 @@
 import { normalisePhone } from '../phone.ts';
 import { findPlace, PLACES } from '../places.ts';
 import { fold } from '../script.ts';
-import { endsAsFirm, isPerson, isWording } from './names.ts';
+import { endsAsFirm, isMostlyScraps, isPerson, isWording } from './names.ts';
 import { isWithin, keyOf } from './repair.ts';
 
 export interface Part {
@@ -28,7 +28,7 @@ const MOST_PHONE_STARTS = 6;
 export const endsWithHouseNumber = (text: string) => HOUSE_NUMBER.test(text);
 
 export const runsPastHouseNumber = (text: string) =>
-  /(?:\d[a-z]?|bb) (?!stan|sprat|ulaz)(?:\p{L}{2}|\d)/iu.test(text);
+  /(?:\d[a-z]?|bb) (?!stan|sprat|ulaz)(?:\p{L} ?\p{L}|\d)/iu.test(text);
 
 export const hasStreetWord = (text: string) => STREET_WORD.test(fold(text));
 
@@ -76,7 +76,8 @@ function plainPart(text: string): Part[] {
     return [];
   const isStreet =
     hasStreetWord(text) || endsWithHouseNumber(text) || /^\d+\. ?\p{L}|\p{L} \d+\b/u.test(text);
-  if (!isStreet || endsAsFirm(text)) return [{ kind: 'words', text }];
+  if (endsAsFirm(text)) return [{ kind: 'words', text }];
+  if (!isStreet) return isMostlyScraps(text) ? [] : [{ kind: 'words', text }];
 
   const [, name = '', street = ''] = /^(\S+ \S+) (.*\p{L}{3}.* \S+)$/u.exec(text) ?? [];
   return isPerson(name) && !hasStreetWord(name) && !/^(?:br|put|ulica)\b/.test(street)

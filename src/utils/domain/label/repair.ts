@@ -54,6 +54,7 @@ export const repair = (text: string): string =>
     .replace(/[\p{L}\d]+/gu, asLetters)
     .replace(/(^|[ :-])l(?=[bdgklmrsvz]\p{Ll})/gu, '$1I')
     .replace(/(^| )[Il]ija\b/, '$1Ilija')
+    .replace(/\b(stan)(?=\d)/i, '$1 ')
     .replace(/\bIrg /, 'Trg ')
     .replace(/\bU[I1]\. (?=.\p{Ll})/u, 'Ul. ');
 

@@ -5,6 +5,9 @@ import { isContactTopic } from './vocabulary.ts';
 /** A house number or a legal form, then bits too short to be words. */
 const SCRAPS_AFTER_THE_END =
   /^(.*?\p{L}{3}\S* (?:(?:\d[\da-z/]*|bb)(?= \D)|d\.o\.o\.?))((?: (?!bb|br|st|ap|ul|k[gmn])(?:[\p{L}"][\p{L}\d]?\d?|\d{1,4})[.:]?){1,3})$/iu;
+/** Likewise after a given name and a surname. */
+const SCRAPS_AFTER_A_NAME =
+  /^(\p{L}+ [\p{L}-]+[iI][cćCĆ])((?: (?!bb|BB|AD|br|BR|put)(?:\p{Ll}{3}|[\p{L}"][\p{L}\d]?)){1,2}(?: \d)?)$/u;
 /** "28 a", "28 L2" and "28 II" are one address. */
 const PART_OF_A_NUMBER = /^ (?:[a-fA-F]\d*|[LS]\d+|I{2,3}|I?V)$/;
 const FAR_SIDE = 0.75;
@@ -31,8 +34,11 @@ export function withoutScraps(lines: Line[]): Line[] {
   return lines
     .filter((line) => !isEcho(line, lines))
     .map((line) => {
+      if (line.right < farSide) return line;
+      const [, name] = SCRAPS_AFTER_A_NAME.exec(line.text) ?? [];
+      if (name) return { ...line, text: name };
       const [, text, scraps = ''] = SCRAPS_AFTER_THE_END.exec(line.text) ?? [];
-      if (!text || line.right < farSide || PART_OF_A_NUMBER.test(scraps)) return line;
+      if (!text || PART_OF_A_NUMBER.test(scraps)) return line;
       // After an amount, a letter or two is its currency.
       const isAddress = captionsIn(line.text).every(({ topic }) => !topic || isContactTopic(topic));
       return isAddress ? { ...line, text } : line;
