@@ -15,7 +15,7 @@ interface Props {
   onPress?: () => void;
   /** Controls of its own, for an entry that is not tapped as a whole. */
   children?: ReactNode;
-  /** The same for a single icon, at the right. */
+  /** The same for a single icon. It stands beside the marks, and leaves the title its width. */
   tool?: ReactNode;
 }
 
@@ -50,12 +50,10 @@ export function Entry(props: Props) {
     </Tappable>
   ) : (
     <View style={style}>
-      <View style={styles.line}>
-        <View accessible role="group" aria-label={label} style={styles.words}>
-          {content}
-        </View>
-        {tool}
+      <View accessible role="group" aria-label={label} style={styles.words}>
+        {content}
       </View>
+      {tool && <View style={styles.tool}>{tool}</View>}
       {children}
     </View>
   );
@@ -71,8 +69,8 @@ const styles = StyleSheet.create({
     borderColor: color.line,
   },
   receded: { backgroundColor: color.ground },
-  line: { flexDirection: 'row', alignItems: 'center' },
-  words: { flex: 1, gap: space.xs },
+  words: { gap: space.xs },
+  tool: { position: 'absolute', right: space.sm, bottom: space.xs },
   headline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
   amount: { marginLeft: 'auto' },
 });

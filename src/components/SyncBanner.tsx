@@ -8,11 +8,13 @@ import { color, radius, space, tones } from './theme';
 interface Props {
   pending: number;
   flagged: boolean;
+  /** For a bar with no room for the count. */
+  iconOnly?: boolean;
   onPress: () => void;
 }
 
 /** It sits inside the top bar, so the list never moves under the thumb when it comes and goes. */
-export function SyncBanner({ pending, flagged, onPress }: Props) {
+export function SyncBanner({ pending, flagged, iconOnly, onPress }: Props) {
   const t = useMessages();
   if (pending === 0) return null;
 
@@ -22,9 +24,11 @@ export function SyncBanner({ pending, flagged, onPress }: Props) {
     <Tappable label={flagged ? `${count}, ${t.pending.flagged}` : count} onPress={onPress}>
       <View style={[styles.pill, { backgroundColor: color[ground] }]}>
         <Icon name={flagged ? 'alert' : 'cloud-upload-outline'} size={18} color={ink} />
-        <Text variant="bar" color={ink}>
-          {count}
-        </Text>
+        {!iconOnly && (
+          <Text variant="bar" color={ink}>
+            {count}
+          </Text>
+        )}
       </View>
     </Tappable>
   );
@@ -34,6 +38,7 @@ const styles = StyleSheet.create({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: space.xs,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,

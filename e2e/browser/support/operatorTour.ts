@@ -118,4 +118,8 @@ async function withoutCamera({ operator, operator: { t }, look }: Tour) {
   await operator.back();
   await operator.start(t.create.title);
   await look('create-denied', t.create.typeInstead);
+  await operator.back();
+  await operator.tap(t.settings.title);
+  await operator.tap(t.settings.signOut);
+  await look('sign-out-warehouse', t.receive.clearCreated(2));
 }

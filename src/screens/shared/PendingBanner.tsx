@@ -3,7 +3,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectFlaggedCount, selectPendingCount } from '../../store/selectors/outbox';
 import { useAppNavigation } from './navigation';
 
-export function PendingBanner() {
+export function PendingBanner({ iconOnly }: { iconOnly?: boolean }) {
   const navigation = useAppNavigation();
   const pending = useAppSelector(selectPendingCount);
   const flagged = useAppSelector((state) => selectFlaggedCount(state) > 0);
@@ -11,6 +11,7 @@ export function PendingBanner() {
     <SyncBanner
       pending={pending}
       flagged={flagged}
+      iconOnly={iconOnly}
       onPress={() => navigation.navigate('Pending')}
     />
   );

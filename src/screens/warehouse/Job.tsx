@@ -25,7 +25,9 @@ export function Job({ icon, title, detail, mark, isMain, onPress }: Props) {
       <Icon name={icon} size={48} color={isMain ? 'ink' : 'brand'} />
       <View style={styles.words}>
         <Text variant={isMain ? 'figure' : 'title'}>{title}</Text>
-        <Text color={isMain ? 'ink' : 'muted'}>{detail}</Text>
+        <Text variant="small" color={isMain ? 'ink' : 'muted'}>
+          {detail}
+        </Text>
         {mark && <Chips marks={[mark]} />}
       </View>
     </Tappable>

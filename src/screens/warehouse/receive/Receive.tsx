@@ -66,7 +66,7 @@ export function Receive({ navigation }: ScreenProps<'Receive'>) {
       onBack={navigation.goBack}
       tools={
         <>
-          {needsAttention && <PendingBanner />}
+          {needsAttention && <PendingBanner iconOnly />}
           <IconButton
             icon="playlist-remove"
             label={t.receive.clear}
