@@ -14,16 +14,16 @@ const LONGEST_PHRASE_IN_WORDS = 5;
 const COLON = /^\.? ?(?:\([^)]*\) ?)?[:;]/;
 /** What may close a caption: a unit in brackets, and punctuation. */
 const CAPTION_END = /^\.? ?(?:\([^)\d]*\)|\)|(?:u )?(?:EUR|€)$)?[\s:;.=_>*]*(?:[-–—] (?=\S))?/;
-const NUMBERING = /^[^\p{L}\d]*(?:(?:\d{1,2}|[A-F])[.)]?\s+|\d{1,2}[.)])?$/u;
+const NUMBERING = /^[^\p{sc=Latn}\d]*(?:(?:\d{1,2}|[A-F])[.)]?\s+|\d{1,2}[.)])?$/u;
 /** Between two languages or two halves of one caption. */
 const JOINER = /^\.?\s*(?:[/(&-]|\s[|Iil]\s)\s*$/;
 const PREPOSITION = /^(?:Od|Za|From|To)$/;
-const CAPITALISED_WORDS = /^(?: \p{Lu}[\p{L}-]+){2,3}(?: d\.o\.o\.?)?$/u;
-const UP_TO_A_COLON = /^[\p{L} ./-]{1,30}:\s*/u;
+const CAPITALISED_WORDS = /^(?: \p{Lu}[\p{sc=Latn}-]+){2,3}(?: d\.o\.o\.?)?$/u;
+const UP_TO_A_COLON = /^[\p{sc=Latn} ./-]{1,30}:\s*/u;
 
 function phrasesIn(text: string): Caption[] {
-  const words = [...text.matchAll(/[\p{L}\d]+(?:['’]s)?/gu)].map(({ 0: word, index }) => ({
-    key: /\p{L}/u.test(word) ? keyOf(word) : word,
+  const words = [...text.matchAll(/[\p{sc=Latn}\d]+(?:['’]s)?/gu)].map(({ 0: word, index }) => ({
+    key: /\p{sc=Latn}/u.test(word) ? keyOf(word) : word,
     start: index,
     end: index + word.length,
   }));
@@ -95,7 +95,7 @@ function holdsOnly(candidates: Caption[], text: string): boolean {
     (left, { start, end }) => left.slice(0, start) + left.slice(end),
     text,
   );
-  return !/[\p{L}\d]/u.test(rest.replace(/\([^)]*\)|^\d\d?[.)]|\d[.)] /g, ''));
+  return !/[\p{sc=Latn}\d]/u.test(rest.replace(/\([^)]*\)|^\d\d?[.)]|\d[.)] /g, ''));
 }
 
 const opensLine = (before: string) =>

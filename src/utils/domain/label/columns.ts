@@ -46,7 +46,7 @@ function wholeness(text: string): number {
     return part.value ? (/^\d/.test(text) ? 3.2 : 3) - Number(/\d{5}.*\d{5}/.test(text)) * 4 : 0;
   const penalty = Number(/^(?:\p{Ll}+|BB|BR\.?|STAN|\d+) |^d\.?o\.?o/u.test(text)) * 1.5;
   if (part.kind === 'street') {
-    const isWhole = endsWithHouseNumber(text) && /\p{L}{3}/u.test(text);
+    const isWhole = endsWithHouseNumber(text) && /\p{sc=Latn}{3}/u.test(text);
     return (isWhole && !runsPastHouseNumber(text) ? 2.5 : 0) - penalty;
   }
   return nameWholeness(text) - penalty;
@@ -119,7 +119,7 @@ function splitFigures(row: Segment[], header: Segment[]): Segment[] {
   // Masked, a phone stays in one piece, and so does a run of words.
   const masked = only.text
     .replace(phone, '#'.repeat(phone.length))
-    .replace(/(\p{L}{4}) (?=\p{L}{4})/gu, '$1_');
+    .replace(/(\p{sc=Latn}{4}) (?=\p{sc=Latn}{4})/gu, '$1_');
   const cells = [...masked.matchAll(TABLE_CELL)];
   if (cells.length !== header.length) return row;
   return cells.map(({ 0: { length }, index }) => ({

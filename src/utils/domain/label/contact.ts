@@ -16,7 +16,7 @@ export interface Contact {
 const TITLE = /^(?:g|gdin|g-din|gđa|gđica|gdja|gospodin|gospođa|mr|mrs|ms)\.? (?=\S+ \S)/i;
 const STRAY_LETTERS = /(?: (?!ad$)\p{Ll}{1,2}\.?)+$/u;
 /** Specks come out as short words, mostly in lower case. */
-const REAL_WORD = /\p{Lu}\p{L}{3}|\p{L}{5}/u;
+const REAL_WORD = /\p{Lu}\p{sc=Latn}{3}|\p{sc=Latn}{5}/u;
 
 const isOneWord = ({ text }: Entry) => !text.includes(' ');
 

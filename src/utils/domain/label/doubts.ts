@@ -4,7 +4,7 @@ import { has } from './entries.ts';
 import { isCarrier, isName } from './names.ts';
 import { hasStreetWord, runsPastHouseNumber } from './parts.ts';
 
-const TWO_TOWNS = /\b8\d{4} \p{L}[\p{L} ]* (?:ME-)?8\d{4}\b/u;
+const TWO_TOWNS = /\b8\d{4} \p{sc=Latn}[\p{sc=Latn} ]* (?:ME-)?8\d{4}\b/u;
 const TWO_NAMES = /^(?:\S+ ){3}/;
 
 /** Two parties' columns, read as one line and not parted again. */

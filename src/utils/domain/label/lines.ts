@@ -20,7 +20,7 @@ const legible = (lines: readonly TextLine[]) =>
         text.length <= LONGEST_LINE && Number.isFinite(x + y + width + height),
     )
     .map((line) => ({ ...line, text: repair(line.text) }))
-    .filter(({ text }) => /[\p{L}\d]{2}|[\d€]/u.test(text))
+    .filter(({ text }) => /[\p{sc=Latn}\d]{2}|[\d€]/u.test(text))
     .sort(
       (a, b) =>
         a.y - b.y ||

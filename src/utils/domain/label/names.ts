@@ -22,14 +22,14 @@ export const isName = (text: string) => isPerson(text) || isFirm(text) || isCarr
 
 export function isMostlyScraps(text: string): boolean {
   const words = text.split(' ');
-  return words.filter((word) => /^\p{L}{1,2}$/u.test(word)).length > 0.7 * words.length;
+  return words.filter((word) => /^\p{sc=Latn}{1,2}$/u.test(word)).length > 0.7 * words.length;
 }
 
 /** Tells words from what a barcode or a logo is read as. */
 export function isWording(text: string): boolean {
   const words = fold(text).split(' ');
   return (
-    /^[\p{L}\d .,&'’"„“”()/+-]+$/u.test(text) &&
+    /^[\p{sc=Latn}\d .,&'’"„“”()/+-]+$/u.test(text) &&
     (/\w&\w/.test(text) ||
       words.some((word) => /^[a-z]{3,}\d{0,3}$/.test(word) && /[aeiouy]/.test(word))) &&
     !words.some((word) => /([a-z])\1\1|[^aeiouyr\d]{6}|\d{5}|.{19}|^[ilmnu]{4,}$/.test(word))

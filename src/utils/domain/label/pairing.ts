@@ -68,7 +68,7 @@ function valueBelow(caption: Segment, rows: Segment[][], pitch: number): Segment
     aboutMoney(caption) &&
     header.length === 1 &&
     value !== row[0] &&
-    row.some(({ text }) => /^\p{L}{4}/u.test(text));
+    row.some(({ text }) => /^\p{sc=Latn}{4}/u.test(text));
   return isNear && !isPrice ? value : undefined;
 }
 

@@ -28,7 +28,7 @@ const MOST_PHONE_STARTS = 6;
 export const endsWithHouseNumber = (text: string) => HOUSE_NUMBER.test(text);
 
 export const runsPastHouseNumber = (text: string) =>
-  /(?:\d[a-z]?|bb) (?!stan|sprat|ulaz)(?:\p{L} ?\p{L}|\d)/iu.test(text);
+  /(?:\d[a-z]?|bb) (?!stan|sprat|ulaz)(?:\p{sc=Latn} ?\p{sc=Latn}|\d)/iu.test(text);
 
 export const hasStreetWord = (text: string) => STREET_WORD.test(fold(text));
 
@@ -37,15 +37,15 @@ export const isFlatDetail = (text: string) => /^(?:stan|sprat|ulaz|lamela|zgrada
 /** Without a caption, only a leading 0 or country code tells a phone from a reference. */
 function findPhone(text: string, isExpected: boolean) {
   const starts = isExpected
-    ? /(^|[^\p{L}\d])(?=\(?[+\d])/gu
-    : /(^|[^\p{L}\d#/-])(?=\(?(?:\+|00?[1-9]|382))/gu;
+    ? /(^|[^\p{sc=Latn}\d])(?=\(?[+\d])/gu
+    : /(^|[^\p{sc=Latn}\d#/-])(?=\(?(?:\+|00?[1-9]|382))/gu;
   for (const { 0: before, index } of [...text.matchAll(starts)].slice(0, MOST_PHONE_STARTS)) {
     const start = index + before.length;
     const run = /^\(?\+?[\d ()./-]{8,24}/.exec(text.slice(start))?.[0] ?? '';
     for (const group of [...run.matchAll(/\d+/g)].reverse()) {
       const end = start + group.index + group[0].length;
       const digits = text.slice(start, end).replace(/\D/g, '');
-      const isCutShort = /^(?:\d|\p{L}|[-.]\d)/u.test(text.slice(end));
+      const isCutShort = /^(?:\d|\p{sc=Latn}|[-.]\d)/u.test(text.slice(end));
       const value =
         digits.length >= 8 &&
         digits.length <= LONGEST_PHONE &&
@@ -75,11 +75,13 @@ function plainPart(text: string): Part[] {
   if (QUANTITY.test(text) || /\d{5}/.test(text) || !(isWording(text) || /^br\b/i.test(text)))
     return [];
   const isStreet =
-    hasStreetWord(text) || endsWithHouseNumber(text) || /^\d+\. ?\p{L}|\p{L} \d+\b/u.test(text);
+    hasStreetWord(text) ||
+    endsWithHouseNumber(text) ||
+    /^\d+\. ?\p{sc=Latn}|\p{sc=Latn} \d+\b/u.test(text);
   if (endsAsFirm(text)) return [{ kind: 'words', text }];
   if (!isStreet) return isMostlyScraps(text) ? [] : [{ kind: 'words', text }];
 
-  const [, name = '', street = ''] = /^(\S+ \S+) (.*\p{L}{3}.* \S+)$/u.exec(text) ?? [];
+  const [, name = '', street = ''] = /^(\S+ \S+) (.*\p{sc=Latn}{3}.* \S+)$/u.exec(text) ?? [];
   return isPerson(name) && !hasStreetWord(name) && !/^(?:br|put|ulica)\b/.test(street)
     ? [
         { kind: 'words', text: name },

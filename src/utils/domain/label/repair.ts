@@ -1,12 +1,15 @@
 import { fold, toLowerLatin } from '../script.ts';
 
+// Everything after `repair` is in Latin script, so the reader's patterns ask for Latin letters.
+// Babel spells each `\p{L}` out, which would add 18 KB to the app every time.
 const CYRILLIC_WORD = /[\u0400-\u045f]+/g;
-const SPACED_CAPITALS = /^(?:\p{Lu} ){4,}\p{Lu}(?!\p{L})/u;
+const SPACED_CAPITALS = /^(?:\p{Lu} ){4,}\p{Lu}(?!\p{sc=Latn})/u;
 /** What the edge of the paper, a rule or a QR code leaves at the ends of a line. */
-const LEADING_SPECKS = /^[^\p{L}\d+€("„]+(?=[\p{L}+€(])|^[^\p{L}\d+€]+ |^[a-zIO] (?=\p{Lu})/u;
-const TRAILING_SPECKS = / (?:[^\p{L}\d€$£:/–—-]+|\[\S{1,2}\].*)$/u;
+const LEADING_SPECKS =
+  /^[^\p{sc=Latn}\d+€("„]+(?=[\p{sc=Latn}+€(])|^[^\p{sc=Latn}\d+€]+ |^[a-zIO] (?=\p{Lu})/u;
+const TRAILING_SPECKS = / (?:[^\p{sc=Latn}\d€$£:/–—-]+|\[\S{1,2}\].*)$/u;
 /** Digits with the letters that pass for them, standing apart from other letters. */
-const NUMBER = /(^|[^\p{L}\d])([\dOoIl][\dOoIl.,/-]*)(?=$|[^\p{L}\d]|EUR|[a-c]\b)/gu;
+const NUMBER = /(^|[^\p{sc=Latn}\d])([\dOoIl][\dOoIl.,/-]*)(?=$|[^\p{sc=Latn}\d]|EUR|[a-c]\b)/gu;
 
 function transliterate(word: string): string {
   const latin = toLowerLatin(word);
@@ -17,7 +20,10 @@ function transliterate(word: string): string {
 const asDigits = (text: string) => text.replace(/o/gi, '0').replace(/[Il]/g, '1');
 
 function asLetters(word: string): string {
-  if (!/^[01]?\p{L}+(?:[01]\p{L}+)*[01]?$/u.test(word) || word.replace(/\d/g, '').length < 3)
+  if (
+    !/^[01]?\p{sc=Latn}+(?:[01]\p{sc=Latn}+)*[01]?$/u.test(word) ||
+    word.replace(/\d/g, '').length < 3
+  )
     return word;
   if (/^\d?b+$|^stan\d$/i.test(word)) return word;
   const isCapitals = word === word.toUpperCase();
@@ -48,10 +54,10 @@ export const repair = (text: string): string =>
     .replace(NUMBER, (all, before: string, number: string) =>
       /\d/.test(number) ? before + asDigits(number) : all,
     )
-    .replace(/(\d) ([OIl]{3})(?!\p{L})/gu, (all, digit: string, group: string) =>
+    .replace(/(\d) ([OIl]{3})(?!\p{sc=Latn})/gu, (all, digit: string, group: string) =>
       group === 'III' ? all : `${digit} ${asDigits(group)}`,
     )
-    .replace(/[\p{L}\d]+/gu, asLetters)
+    .replace(/[\p{sc=Latn}\d]+/gu, asLetters)
     .replace(/(^|[ :-])l(?=[bdgklmrsvz]\p{Ll})/gu, '$1I')
     .replace(/(^| )[Il]ija\b/, '$1Ilija')
     .replace(/\b(stan)(?=\d)/i, '$1 ')
@@ -77,4 +83,4 @@ export function isWithin(slips: number, a: string, b: string): boolean {
 
 /** A Latin engine returns Петровић as "[lerpoBuh": capitals inside words, and -uh for -ић. */
 export const looksGarbled = (text: string): boolean =>
-  /\p{Ll}\p{Lu}|\p{Lu}{2}\p{Ll}|[[\]]|\p{L}{3}u[hk]\b|[OE]B[UMNW][HKR]\b/u.test(text);
+  /\p{Ll}\p{Lu}|\p{Lu}{2}\p{Ll}|[[\]]|\p{sc=Latn}{3}u[hk]\b|[OE]B[UMNW][HKR]\b/u.test(text);

@@ -4,10 +4,10 @@ import { isContactTopic } from './vocabulary.ts';
 
 /** A house number or a legal form, then bits too short to be words. */
 const SCRAPS_AFTER_THE_END =
-  /^(.*?\p{L}{3}\S* (?:(?:\d[\da-z/]*|bb)(?= \D)|d\.o\.o\.?))((?: (?!bb|br|st|ap|ul|k[gmn])(?:[\p{L}"][\p{L}\d]?\d?|\d{1,4})[.:]?){1,3})$/iu;
+  /^(.*?\p{sc=Latn}{3}\S* (?:(?:\d[\da-z/]*|bb)(?= \D)|d\.o\.o\.?))((?: (?!bb|br|st|ap|ul|k[gmn])(?:[\p{sc=Latn}"][\p{sc=Latn}\d]?\d?|\d{1,4})[.:]?){1,3})$/iu;
 /** Likewise after a given name and a surname. */
 const SCRAPS_AFTER_A_NAME =
-  /^(\p{L}+ [\p{L}-]+[iI][cćCĆ])((?: (?!bb|BB|AD|br|BR|put)(?:\p{Ll}{3}|[\p{L}"][\p{L}\d]?)){1,2}(?: \d)?)$/u;
+  /^(\p{sc=Latn}+ [\p{sc=Latn}-]+[iI][cćCĆ])((?: (?!bb|BB|AD|br|BR|put)(?:\p{Ll}{3}|[\p{sc=Latn}"][\p{sc=Latn}\d]?)){1,2}(?: \d)?)$/u;
 /** "28 a", "28 L2" and "28 II" are one address. */
 const PART_OF_A_NUMBER = /^ (?:[a-fA-F]\d*|[LS]\d+|I{2,3}|I?V)$/;
 const FAR_SIDE = 0.75;
