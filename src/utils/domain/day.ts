@@ -115,7 +115,13 @@ function applyAction(day: Day, action: Action, courierId: string): void {
         state: queued ? 'draft' : 'submitted',
       };
       if (!queued) clearSettled(day);
+      return;
     }
+    // An operator's work belongs to no day.
+    case 'receive':
+    case 'createShipment':
+    case 'closeBatch':
+      return;
   }
 }
 

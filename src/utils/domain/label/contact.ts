@@ -1,10 +1,10 @@
 import { findPlace } from '../places.ts';
 import type { Block } from './blocks.ts';
-import { holdsTwoParties } from './doubts.ts';
 import { has, type Entry } from './entries.ts';
 import { isFirm, isPerson } from './names.ts';
 import { endsWithHouseNumber, hasStreetWord, isFlatDetail } from './parts.ts';
 import { looksGarbled } from './repair.ts';
+import { holdsTwoParties } from './twoParties.ts';
 
 export interface Contact {
   name?: string;
