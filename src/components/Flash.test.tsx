@@ -1,0 +1,19 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { clearFlash, flash, FlashHost } from './Flash';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.useFakeTimers();
+
+test('a message that comes while another is sliding away is shown', async () => {
+  await render(<FlashHost />);
+  await act(() => flash('success', 'Saved'));
+  await act(() => jest.advanceTimersByTime(1000));
+
+  await act(clearFlash);
+  await act(() => flash('danger', 'Unknown code'));
+  await act(() => jest.advanceTimersByTime(1000));
+  expect(screen.getByText('Unknown code')).toBeOnTheScreen();
+});
