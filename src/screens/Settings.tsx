@@ -12,7 +12,7 @@ import { chooseLanguage } from '../store/commands/settings';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectUnclosedCount } from '../store/selectors/intake';
 import { selectPendingCount } from '../store/selectors/outbox';
-import { selectSentCreations } from '../store/selectors/runningList';
+import { selectSentCreationCount } from '../store/selectors/runningList';
 import { useMessages } from '../utils/i18n';
 import type { Language } from '../utils/i18n/language';
 import { useDevice } from './shared/device';
@@ -88,7 +88,7 @@ function WorkLeftBehind() {
   const t = useMessages();
   const pending = useAppSelector(selectPendingCount);
   const unclosed = useAppSelector(selectUnclosedCount);
-  const created = useAppSelector(selectSentCreations);
+  const created = useAppSelector(selectSentCreationCount);
   return (
     <>
       {pending > 0 && (

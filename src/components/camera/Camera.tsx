@@ -11,7 +11,8 @@ import {
 } from 'react-native-vision-camera';
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 import { BARCODE_FORMATS, takeCodes } from '../../utils/device/barcodes';
-import { aimedAt, type SeenCode, type Size } from '../../utils/domain/aim';
+import { aimedAt, type SeenCode } from '../../utils/domain/aim';
+import type { Size } from '../../utils/domain/photo';
 import { takePhoto } from './takePhoto';
 import type { CameraProps } from './types';
 

@@ -18,7 +18,7 @@ export const selectCreatedRows = createSelector([selectRows], (rows) =>
 );
 
 /** Their issued numbers may be nowhere else in the warehouse, and go when the list does. */
-export const selectSentCreations = (state: State) =>
+export const selectSentCreationCount = (state: State) =>
   selectCreatedRows(state).filter((row) => !isQueued(row)).length;
 
 export const selectAcceptedRows = (state: State) => acceptedRows(selectActions(state));

@@ -1,6 +1,7 @@
 import { BarcodeDetector, prepareZXingModule } from 'barcode-detector/ponyfill';
 import wasmUrl from 'zxing-wasm/reader/zxing_reader.wasm?url';
-import { aimedAt, type Size } from '../domain/aim';
+import { aimedAt } from '../domain/aim';
+import type { Size } from '../domain/photo';
 
 // From our own origin and at once: the library would ask a CDN, and only at the first scan,
 // when the connection may be gone.

@@ -4,6 +4,7 @@ import { createBarcodeScanner } from 'react-native-vision-camera-barcode-scanner
 import { aimedAt } from '../domain/aim';
 import { BARCODE_FORMATS, takeCodes } from './barcodes';
 import type { Recognition } from './types';
+import { withNativeObjects } from './withNativeObjects';
 
 // Android may give a line no frame, and its text is still worth having.
 const NO_FRAME = { left: 0, top: 0, width: 0, height: 0 };
@@ -22,16 +23,10 @@ export const recognition: Recognition = {
       }));
   },
 
-  async readCodes(uri) {
-    const held: { dispose(): void }[] = [];
-    try {
-      const image = await Images.loadFromFileAsync(uri);
-      held.push(image);
-      const scanner = createBarcodeScanner({ barcodeFormats: BARCODE_FORMATS });
-      held.push(scanner);
+  readCodes: (uri) =>
+    withNativeObjects(async (hold) => {
+      const image = hold(await Images.loadFromFileAsync(uri));
+      const scanner = hold(createBarcodeScanner({ barcodeFormats: BARCODE_FORMATS }));
       return aimedAt(takeCodes(await scanner.scanCodesInImageAsync(image)), image);
-    } finally {
-      held.forEach((object) => object.dispose());
-    }
-  },
+    }),
 };

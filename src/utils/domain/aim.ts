@@ -1,9 +1,5 @@
+import type { Size } from './photo.ts';
 import { shapeOf } from './tracking.ts';
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 /** A barcode or QR code, with its place in the picture's pixels. */
 export interface SeenCode {

@@ -1,5 +1,5 @@
 import type { Shipment } from './model.ts';
-import { fold, sortKey, toLowerLatin } from './script.ts';
+import { squeeze, sortKey, toLowerLatin } from './script.ts';
 
 export interface Neighborhood {
   /** Null gathers the shipments that name none. */
@@ -38,7 +38,7 @@ function groupByPlace(shipments: readonly Shipment[], placeOf: (shipment: Shipme
   for (const shipment of shipments) {
     const spelling = placeOf(shipment);
     if (!bySpelling.has(spelling)) {
-      const [key, name] = [fold(spelling).replace(/ /g, ''), tidy(spelling)];
+      const [key, name] = [squeeze(spelling), tidy(spelling)];
       const group = groups.get(key) ?? { name: key && name, shipments: [] };
       if (key && fullness(name) > fullness(group.name)) group.name = name;
       groups.set(key, group);

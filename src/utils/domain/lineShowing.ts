@@ -1,10 +1,8 @@
 import type { TextLine } from './label.ts';
-import { fold } from './script.ts';
+import { squeeze } from './script.ts';
 
 /** Enough to tell values apart, and short of the prefix that a phone is printed with or without. */
 const TAIL_LENGTH = 8;
-
-const squeeze = (text: string) => fold(text).replace(/ /g, '');
 
 /** Where on its label a field's value stands, for the operator to check it against. */
 export function lineShowing(lines: readonly TextLine[], value: string): TextLine | undefined {

@@ -1,7 +1,7 @@
 const PHOTO_LONG_EDGE = 1600;
 export const PHOTO_QUALITY = 80;
 
-interface Size {
+export interface Size {
   width: number;
   height: number;
 }

@@ -1,4 +1,4 @@
-import { fold } from './script.ts';
+import { fold, squeeze } from './script.ts';
 
 export interface Place {
   name: string;
@@ -86,14 +86,12 @@ const TOWN_AND_NEIGHBOURHOOD = /^([^,]+)(?:, ?| [-–—] )(\p{L}+(?: \p{L}+){0,
 const ABROAD =
   /\b(?:srbija|serbia|rs|bih|bosna|hrvatska|kosovo|albanija|beograd|sarajevo|zagreb)\b/;
 
-const keyOf = (name: string) => fold(name).replaceAll(' ', '');
-
 const BY_KEY = new Map(
-  [...PLACES, ...listed(NEIGHBOURHOODS)].map((place) => [keyOf(place.name), place]),
+  [...PLACES, ...listed(NEIGHBOURHOODS)].map((place) => [squeeze(place.name), place]),
 );
 for (const [spelling, name] of Object.entries(OTHER_SPELLINGS)) {
-  const place = BY_KEY.get(keyOf(name));
-  if (place) BY_KEY.set(keyOf(spelling), place);
+  const place = BY_KEY.get(squeeze(name));
+  if (place) BY_KEY.set(squeeze(spelling), place);
 }
 
 /** The places and neighbourhoods that the words spell, or null if any word is something else. */

@@ -18,6 +18,9 @@ export const fold = (text: string): string =>
     .replace(/[^\p{L}\d]+/gu, ' ')
     .trim();
 
+/** Also without spaces, for text whose word breaks cannot be trusted: Herceg-Novi, HercegNovi. */
+export const squeeze = (text: string): string => fold(text).replace(/ /g, '');
+
 const ALPHABET = 'a b c č ć d dž đ e f g h i j k l lj m n nj o p q r s š ś t u v w x y z ž ź';
 const RANK = new Map(
   ALPHABET.split(' ').map((letter, index) => [letter, String.fromCharCode(0x100 + index)]),

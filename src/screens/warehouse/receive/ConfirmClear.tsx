@@ -7,7 +7,7 @@ import { clearList } from '../../../store/commands/parcels';
 import { useAppStore } from '../../../store/hooks';
 import {
   selectClearable,
-  selectSentCreations,
+  selectSentCreationCount,
   selectRowGroups,
 } from '../../../store/selectors/runningList';
 import { isRejectedScan } from '../../../utils/domain/action';
@@ -26,7 +26,7 @@ export function ConfirmClear({ onCleared, onClose }: Props) {
   const [asked] = useState(() => ({
     answered: selectClearable(store.getState()),
     flagged: selectRowGroups(store.getState()).flagged.filter(isRejectedScan).length,
-    created: selectSentCreations(store.getState()),
+    created: selectSentCreationCount(store.getState()),
   }));
 
   async function clear() {

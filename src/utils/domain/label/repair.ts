@@ -1,4 +1,4 @@
-import { fold, toLowerLatin } from '../script.ts';
+import { squeeze, toLowerLatin } from '../script.ts';
 
 // Everything after `repair` is in Latin script, so the reader's patterns ask for Latin letters.
 // Babel spells each `\p{L}` out, which would add 18 KB to the app every time.
@@ -66,7 +66,7 @@ export const repair = (text: string): string =>
 
 /** One spelling for the letters that text recognition confuses. */
 export const keyOf = (text: string): string =>
-  fold(text).replace(/ /g, '').replace(/[l1]/g, 'i').replace(/0/g, 'o').replace(/rn/g, 'm');
+  squeeze(text).replace(/[l1]/g, 'i').replace(/0/g, 'o').replace(/rn/g, 'm');
 
 /** Whether at most this many letters were changed, lost or added. */
 export function isWithin(slips: number, a: string, b: string): boolean {
