@@ -25,8 +25,6 @@ export function ListCell({ index, onLayout, children }: Props) {
     const slot = wrapper.childElementCount === 1 ? wrapper : own;
 
     const observer = new ResizeObserver(() => {
-      // Hidden under another screen, it keeps the place that it had.
-      if (!own.offsetParent) return;
       const above = slot.previousElementSibling as HTMLElement | null;
       const y = slot === own ? own.offsetTop : (above?.offsetTop ?? 0) + (above?.offsetHeight ?? 0);
       onLayout?.({

@@ -26,6 +26,11 @@
         overflow: clip;
         background: #12389e;
       }
+      /* A covered screen keeps its layout, as on a phone. Collapsed, its list loses its place. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       main > p {
         margin: auto;
         padding: 24px;

@@ -11,6 +11,10 @@ const withCells = (List: ComponentType<Record<string, unknown>>) => (props: obje
 export const FlatList = withCells(web.FlatList);
 export const SectionList = withCells(web.SectionList);
 
+// A phone's list draws its next rows on a timer. This one waits for idle time, which Chromium can
+// withhold for seconds.
+window.requestIdleCallback = (task) => window.setTimeout(task);
+
 const backHandlers: (() => boolean)[] = [];
 
 // Escape plays Android's back button: the handler added last is asked first.

@@ -1,31 +1,46 @@
 import { reachMidday } from '../support/midday';
+import type { Courier } from './support/courier';
 import { doubleTap } from './support/doubleTap';
 import { expect, test } from './support/test';
 
 test.use({ handset: { width: 320, height: 568 } });
 
-test('a delivery far down a long route takes three taps, and the route stays where it was', async ({
-  courier,
-  office,
-}) => {
-  await office.do('reset', { routeSize: 90 });
-  await courier.signIn();
-  await courier.startShift();
-  await courier.page.mouse.move(160, 400);
-  const row = courier.control(/^Ivana Kovačević/);
-  await expect(async () => {
-    await courier.page.mouse.wheel(0, 300);
-    await expect(row).toBeAttached({ timeout: 100 });
-  }).toPass({ intervals: [0] });
-  await row.evaluate((element) => element.scrollIntoView({ block: 'center' }));
-  await row.hover();
-  const before = await row.boundingBox();
+// The list draws in batches, and nothing tells that the last one is over.
+const letListDraw = ({ page }: Courier) => page.waitForTimeout(900);
 
-  await row.click();
-  await courier.tap('Delivered');
-  await courier.tap('Save 48.90 €');
-  await expect(row).toHaveAccessibleName(/Delivered$/);
-  expect((await row.boundingBox())?.y).toBe(before?.y);
+test.describe('far down a long route', () => {
+  const stop = /^Ivana Kovačević/;
+
+  test.beforeEach(async ({ courier, office }) => {
+    await office.do('reset', { routeSize: 90 });
+    await courier.signIn();
+    await courier.startShift();
+    await courier.scrollTo(stop);
+  });
+
+  test('a delivery takes three taps, and the route stays where it was', async ({ courier }) => {
+    const row = courier.control(stop);
+    const before = await row.boundingBox();
+
+    await row.click();
+    await courier.tap('Delivered');
+    await courier.tap('Save 48.90 €');
+    await expect(row).toHaveAccessibleName(/Delivered$/);
+    await letListDraw(courier);
+    expect((await row.boundingBox())?.y).toBe(before?.y);
+  });
+
+  test('a stop tapped in mid-scroll is still there on coming back', async ({ courier }) => {
+    const row = courier.control(stop);
+    await row.evaluate((element: HTMLElement) => {
+      element.scrollIntoView({ block: 'start' });
+      element.click();
+    });
+    await letListDraw(courier);
+    await courier.back();
+    await letListDraw(courier);
+    await expect(row).toBeInViewport();
+  });
 });
 
 test.describe('on a tall phone', () => {
@@ -37,8 +52,7 @@ test.describe('on a tall phone', () => {
     standIn,
   }) => {
     async function expectFewRows() {
-      // The list draws in batches, and nothing tells that the last one is over.
-      await courier.page.waitForTimeout(900);
+      await letListDraw(courier);
       expect(await courier.control(/, (Out for delivery|Delivered)/).count()).toBeLessThan(60);
     }
 

@@ -16,6 +16,19 @@ export class Courier extends Person {
       .click();
   }
 
+  /** Scrolls down as the list draws, until the stop is on the screen. */
+  async scrollTo(stop: RegExp) {
+    const row = this.control(stop);
+    const lastDrawn = this.control(/, Out for delivery/).last();
+    const next = row.or(lastDrawn).first();
+    await expect(async () => {
+      await next.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+      await expect(row).toBeInViewport({ ratio: 1, timeout: 200 });
+      // Until more is drawn below, the scroll is at its end, and moves with any row's height.
+      await expect(lastDrawn).not.toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [0], timeout: 60_000 });
+  }
+
   clearSearch() {
     return this.tap(this.t.route.clearSearch);
   }
