@@ -15,7 +15,7 @@ test.describe('far down a long route', () => {
     await office.do('reset', { routeSize: 90 });
     await courier.signIn();
     await courier.startShift();
-    await courier.scrollTo(stop);
+    await courier.scrollTo(courier.control(stop));
   });
 
   test('a delivery takes three taps, and the route stays where it was', async ({ courier }) => {
@@ -53,7 +53,7 @@ test.describe('on a tall phone', () => {
   }) => {
     async function expectFewRows() {
       await letListDraw(courier);
-      expect(await courier.control(/, (Out for delivery|Delivered)/).count()).toBeLessThan(60);
+      expect(await courier.drawnRows().count()).toBeLessThan(60);
     }
 
     await office.do('reset', { routeSize: 150, seed: 3 });

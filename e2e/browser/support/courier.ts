@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 import { Person } from './person';
 
 export class Courier extends Person {
@@ -16,10 +16,14 @@ export class Courier extends Person {
       .click();
   }
 
-  /** Scrolls down as the list draws, until the stop is on the screen. */
-  async scrollTo(stop: RegExp) {
-    const row = this.control(stop);
-    const lastDrawn = this.control(/, Out for delivery/).last();
+  /** The stops that the list has drawn, which are those near the screen. */
+  drawnRows() {
+    return this.control(/, (Out for delivery|Delivered)/);
+  }
+
+  /** Scrolls down as the list draws, until the row is on the screen. */
+  async scrollTo(row: Locator) {
+    const lastDrawn = this.drawnRows().last();
     const next = row.or(lastDrawn).first();
     await expect(async () => {
       await next.evaluate((element) => element.scrollIntoView({ block: 'center' }));
