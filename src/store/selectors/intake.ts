@@ -2,6 +2,7 @@ import {
   countIntake,
   listIntakes,
   numberSet,
+  scannedNumbers,
   sentBatchIds,
   type IntakeWork,
 } from '../../utils/domain/intake';
@@ -63,12 +64,7 @@ export const selectScannedElsewhere = createSelector([selectBatch], (batch) =>
   numberSet(batch?.scannedTrackingNumbers ?? []),
 );
 
-/** Newest first. */
-export const selectScanned = createSelector(
-  [selectScans, selectScannedElsewhere],
-  (scans, elsewhere) =>
-    new Set([...scans.map(({ trackingNumber }) => trackingNumber).reverse(), ...elsewhere]),
-);
+export const selectScanned = createSelector([selectScans, selectScannedElsewhere], scannedNumbers);
 
 export const selectIntakeCount = createSelector([selectExpected, selectScanned], countIntake);
 
@@ -76,8 +72,8 @@ export const selectIntakeCount = createSelector([selectExpected, selectScanned],
 export const selectProgress = createSelector([selectIntakes, selectAllScans], (intakes, scans) =>
   intakes.map((intake) => {
     const { id, expectedTrackingNumbers, scannedTrackingNumbers } = intake.batch;
-    const own = scans.filter(({ batchId }) => batchId === id).map((scan) => scan.trackingNumber);
-    const scanned = new Set([...own, ...numberSet(scannedTrackingNumbers)]);
+    const own = scans.filter(({ batchId }) => batchId === id);
+    const scanned = scannedNumbers(own, numberSet(scannedTrackingNumbers));
     return { intake, count: countIntake(numberSet(expectedTrackingNumbers), scanned) };
   }),
 );

@@ -32,6 +32,10 @@ export type IntakeCount = (typeof INTAKE_COUNTS)[number];
 export const numberSet = (numbers: readonly string[]) =>
   new Set(numbers.map(normaliseTrackingNumber));
 
+/** This phone's scans, newest first, and then those that the platform already holds. */
+export const scannedNumbers = (own: readonly BatchScan[], elsewhere: ReadonlySet<string>) =>
+  new Set([...own.map(({ trackingNumber }) => trackingNumber).reverse(), ...elsewhere]);
+
 export function countIntake(
   expected: ReadonlySet<string>,
   scanned: ReadonlySet<string>,
