@@ -3,30 +3,20 @@ import { needsCorrection } from '../../../src/utils/domain/action';
 import { describe, isGivenUp } from '../ledger/entry';
 import type { Ledger } from '../ledger/ledger';
 import { insist } from '../ledger/violation';
-import { MINUTE, SECOND } from '../world/world';
+import { SECOND } from '../world/world';
 import { letQueueDrain } from './drain';
 import { openDay, reviewAndSettle } from './forms';
+import { handIn, holderFirst } from './handIn';
 import { withApp, type Hands, type Stage } from './hands';
 import { attend } from './work';
 
-const PATIENCE = 20 * MINUTE;
-
 /** Once faults stop, every courier can hand in all that they hold. */
 export async function finish(stage: Stage) {
-  const { world, faults, ledgers, phone } = stage;
-  faults.stop();
-
-  // Whoever holds the phone goes first, so that nothing is put right by a fresh sign-in.
-  const holder = phone.app?.store.getState().session.account?.user.id;
-  const isHolder = ({ courier }: Ledger) => Number(courier === holder);
-  for (const ledger of [...ledgers].sort((a, b) => isHolder(b) - isHolder(a))) {
-    const deadline = world.now + PATIENCE;
-    let done = false;
-    while (!done) {
-      insist(world.now < deadline, () => `${ledger.courier} cannot settle, though faults stopped`);
-      await withApp(stage, async (hands) => (done = await stepTowardsClose(hands, ledger)));
-      await world.sleep(SECOND);
-    }
+  stage.faults.stop();
+  for (const ledger of holderFirst(stage, ({ courier }) => courier)) {
+    await handIn(stage, ledger.courier, () =>
+      withApp(stage, (hands) => stepTowardsClose(hands, ledger)),
+    );
     for (const entry of ledger.entries) {
       insist(entry.applied || isGivenUp(entry), () => `${describe(entry)} never arrived`);
     }

@@ -1,4 +1,5 @@
 import { openStorage } from '../../../src/store/commands/launch';
+import { syncNow } from '../../../src/store/commands/pending';
 import { signIn } from '../../../src/store/commands/session';
 import type { Thunk } from '../../../src/store/makeStore';
 import { DEMO_COMPANY, DEMO_PASSWORD } from '../../../server/demo/companies';
@@ -6,7 +7,7 @@ import { readSession } from '../screen';
 import type { Faults } from '../world/faults';
 import type { App, Phone } from '../world/phone';
 import { Killed } from '../world/process';
-import { SECOND, type World } from '../world/world';
+import { MINUTE, SECOND, type World } from '../world/world';
 
 export const emailOf = (user: string) => `${user}@example.com`;
 
@@ -18,18 +19,22 @@ export interface Post {
   users: readonly [string, ...string[]];
 }
 
+/** A move's weight, or none while the screen does not offer it. */
+export const when = (possible: unknown, weight: number) => (possible ? weight : 0);
+
 /** Sign-in covered the form, and its owner did not come back to it. */
 class FormAbandoned extends Error {}
 
 /** Does one thing in the app, which a kill or a change of user may cut short. */
-export async function attempt<H extends Gestures<Post>>(
+export async function attempt<H extends Gestures<Post>, Result>(
   hands: H,
-  use: (hands: H) => Promise<unknown>,
+  use: (hands: H) => Promise<Result>,
 ) {
   try {
-    await use(hands);
+    return await use(hands);
   } catch (error) {
     if (!(error instanceof Killed || error instanceof FormAbandoned)) throw error;
+    return undefined;
   } finally {
     hands.closeForm?.();
   }
@@ -71,6 +76,32 @@ export class Gestures<Stage extends Post> {
 
   wait(shortest: number, longest = shortest) {
     return this.app.process.watch(this.stage.world.sleep(this.random.between(shortest, longest)));
+  }
+
+  /** The moves that touch none of the app's work. */
+  stepAway(move: 'wait' | 'foreground' | 'swipeAway') {
+    const { phone } = this.stage;
+    switch (move) {
+      case 'wait':
+        return this.wait(20 * SECOND, MINUTE);
+      case 'foreground':
+        this.note('returns to the app');
+        return phone.returnToForeground();
+      case 'swipeAway':
+        return phone.app?.process.kill('by a swipe');
+    }
+  }
+
+  /**
+   * In a hurry, so that the next user is often in before the last one's replies are.
+   * Says whether there is still a session to end.
+   */
+  async hurryToSignOut(): Promise<boolean> {
+    this.tap(syncNow());
+    await this.wait(100, 2 * SECOND);
+    if (this.session.needsSignIn) return false;
+    this.note('signs out');
+    return true;
   }
 
   /** Takes one step towards the home screen, and says whether it was already there. */

@@ -20,7 +20,7 @@ export interface Photo {
   capture: string;
 }
 
-export const withApp = (stage: Stage, use: (hands: Hands) => Promise<unknown>) =>
+export const withApp = <Result>(stage: Stage, use: (hands: Hands) => Promise<Result>) =>
   attempt(new Hands(stage), use);
 
 /** The gestures that a courier's screens allow, each entered in the ledger as it is made. */

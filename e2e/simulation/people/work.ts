@@ -12,6 +12,7 @@ import {
   removeExpense,
   reviewAndSettle,
 } from './forms';
+import { when } from './gestures';
 import { withApp, type Hands, type Stage } from './hands';
 
 /** Couriers share the phone and go about their days, while everything goes wrong. */
@@ -36,7 +37,6 @@ async function makeMove(hands: Hands) {
   const stop = random.oneOf(screen.stops.filter(isUnresolved));
   const expense = random.oneOf(screen.expenses);
   const flagged = random.oneOf(screen.queue.filter(({ state }) => state === 'flagged'));
-  const when = (possible: unknown, weight: number) => (possible ? weight : 0);
 
   const move = random.weighted({
     openDay: when(!screen.day || screen.day.state === 'closed', 30),
@@ -66,24 +66,17 @@ async function makeMove(hands: Hands) {
       return reviewAndSettle(hands);
     case 'attend':
       return flagged && attend(hands, flagged);
-    case 'wait':
-      return hands.wait(20 * SECOND, MINUTE);
-    case 'foreground':
-      hands.note('returns to the app');
-      return stage.phone.returnToForeground();
     case 'signOut':
       return handOver(hands);
+    case 'wait':
+    case 'foreground':
     case 'swipeAway':
-      return stage.phone.app?.process.kill('by a swipe');
+      return hands.stepAway(move);
   }
 }
 
-/** In a hurry, so that the next user is often in before the last one's replies are. */
 async function handOver(hands: Hands) {
-  hands.tap(syncNow());
-  await hands.wait(100, 2 * SECOND);
-  if (hands.screen.needsSignIn) return;
-  hands.note('signs out');
+  if (!(await hands.hurryToSignOut())) return;
   await hands.tapAndWait(signOut());
   await hands.reachHome();
 }

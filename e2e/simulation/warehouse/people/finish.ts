@@ -2,29 +2,20 @@ import { syncNow } from '../../../../src/store/commands/pending';
 import { needsCorrection } from '../../../../src/utils/domain/action';
 import { insist } from '../../ledger/violation';
 import { letQueueDrain } from '../../people/drain';
-import { MINUTE, SECOND } from '../../world/world';
+import { handIn, holderFirst } from '../../people/handIn';
+import { SECOND } from '../../world/world';
 import { describe } from '../ledger/entry';
 import type { Ledger } from '../ledger/ledger';
 import type { Stock } from '../ledger/stock';
 import { withApp, type Hands, type Station } from './hands';
 import { attend, clear, close, handOver } from './tasks';
 
-const PATIENCE = 20 * MINUTE;
-
 /** Once faults stop, every operator can hand in all that they hold. */
 export async function finish(station: Station) {
-  const { world, ledgers, phone } = station;
-  // Whoever holds the phone goes first, so that nothing is put right by a fresh sign-in.
-  const holder = phone.app?.store.getState().session.account?.user.id;
-  const isHolder = ({ operator }: Ledger) => Number(operator === holder);
-  for (const ledger of [...ledgers].sort((a, b) => isHolder(b) - isHolder(a))) {
-    const deadline = world.now + PATIENCE;
-    let done = false;
-    while (!done) {
-      insist(world.now < deadline, () => `${ledger.operator} cannot finish, though faults stopped`);
-      await withApp(station, async (hands) => (done = await stepTowardsEnd(hands, ledger)));
-      await world.sleep(SECOND);
-    }
+  for (const ledger of holderFirst(station, ({ operator }) => operator)) {
+    await handIn(station, ledger.operator, () =>
+      withApp(station, (hands) => stepTowardsEnd(hands, ledger)),
+    );
   }
 }
 

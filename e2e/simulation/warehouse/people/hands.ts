@@ -17,7 +17,7 @@ export interface Station extends Post {
   ledgers: readonly Ledger[];
 }
 
-export const withApp = (station: Station, use: (hands: Hands) => Promise<unknown>) =>
+export const withApp = <Result>(station: Station, use: (hands: Hands) => Promise<Result>) =>
   attempt(new Hands(station), use);
 
 /** The gestures that an operator's screens allow, each entered in the ledger as it is made. */

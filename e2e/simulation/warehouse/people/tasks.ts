@@ -5,7 +5,6 @@ import { discardAction, syncNow } from '../../../../src/store/commands/pending';
 import { signOut } from '../../../../src/store/commands/session';
 import { needsCorrection, type Action } from '../../../../src/utils/domain/action';
 import { insist } from '../../ledger/violation';
-import { SECOND } from '../../world/world';
 import { describe, isPending, type Entry } from '../ledger/entry';
 import type { Hands } from './hands';
 
@@ -83,12 +82,8 @@ export async function clear(hands: Hands) {
   }
 }
 
-/** In a hurry, so that the next user is often in before the last one's replies are. */
 export async function handOver(hands: Hands) {
-  hands.tap(syncNow());
-  await hands.wait(100, 2 * SECOND);
-  if (hands.session.needsSignIn) return;
-  hands.note('signs out');
+  if (!(await hands.hurryToSignOut())) return;
   const ledger = hands.ownLedger;
   if (!ledger) return void (await hands.tapAndWait(signOut()));
 

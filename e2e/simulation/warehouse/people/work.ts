@@ -1,3 +1,4 @@
+import { when } from '../../people/gestures';
 import { MINUTE, SECOND } from '../../world/world';
 import { withApp, type Hands, type Station } from './hands';
 import { attend, clear, close, count, create, handOver, nextLabel, remove, scan } from './tasks';
@@ -24,7 +25,6 @@ async function makeMove(hands: Hands) {
   const batch = random.chance(0.7) ? screen.batches[0] : random.oneOf(screen.batches);
   const counted = random.oneOf(batch?.scanned ?? []);
   const flagged = random.oneOf(screen.queue.filter(({ state }) => state === 'flagged'));
-  const when = (possible: unknown, weight: number) => (possible ? weight : 0);
 
   const move = random.weighted({
     scan: 10,
@@ -54,14 +54,11 @@ async function makeMove(hands: Hands) {
       return flagged && attend(hands, flagged);
     case 'clear':
       return clear(hands);
-    case 'wait':
-      return hands.wait(20 * SECOND, MINUTE);
-    case 'foreground':
-      hands.note('returns to the app');
-      return stage.phone.returnToForeground();
     case 'signOut':
       return handOver(hands);
+    case 'wait':
+    case 'foreground':
     case 'swipeAway':
-      return stage.phone.app?.process.kill('by a swipe');
+      return hands.stepAway(move);
   }
 }
