@@ -5,8 +5,6 @@ import { Person } from './person';
 
 export class Operator extends Person {
   override async launch() {
-    // tsx wraps named functions in this helper, which the page would not have.
-    await this.page.addInitScript('globalThis.__name = (value) => value');
     await this.page.addInitScript(installLens);
     await super.launch();
   }

@@ -29,6 +29,8 @@ export async function openHandset<Role extends Person>(
     ...options,
   });
   const page = await context.newPage();
+  // tsx wraps named functions in this helper, which the page would not have.
+  await page.addInitScript('globalThis.__name = (value) => value');
   const devtools = await context.newCDPSession(page);
   await devtools.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
   const relay = await openRelay(standInUrl);
