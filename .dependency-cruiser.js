@@ -19,6 +19,12 @@ module.exports = {
     only('domain', '^src/utils/domain/', '^src/utils/domain/'),
     only('server', '^server/', '^(server/|src/utils/(domain/|api/(schemas|endpoints|json)\\.ts))'),
     {
+      name: 'sync-knows-no-commands',
+      severity: 'error',
+      from: { path: '^src/store/(sync|persist)/' },
+      to: { path: '^src/store/commands/' },
+    },
+    {
       name: 'roles-never-meet',
       severity: 'error',
       from: { path: '^src/screens/(courier|warehouse)/' },

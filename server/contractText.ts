@@ -1,5 +1,5 @@
 import type { Operation } from '../src/utils/api/endpoints';
-import { LINE_LIMIT } from '../src/utils/domain/shipmentForm';
+import { LINE_LIMIT } from '../src/utils/domain/warehouse/shipmentForm';
 import { NUMBER_LIMIT } from '../src/utils/domain/tracking';
 
 // The rules that a schema cannot state. With the schemas they make docs/openapi.json.

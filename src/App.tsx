@@ -1,18 +1,14 @@
-import { useEffect, useState } from 'react';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { Root } from './screens/Root';
 import { DeviceContext } from './screens/shared/device';
-import { launch } from './store/commands/launch';
-import { makeStore } from './store/makeStore';
+import type { Store } from './store/makeStore';
 import type { Device } from './utils/device/types';
 
-export function App({ device }: { device: Device }) {
-  const [store] = useState(() => makeStore(device));
-  useEffect(() => (device.apiUrl ? store.dispatch(launch()) : undefined), [device, store]);
-
+/** The store is made outside React, since sending goes on while no screen is mounted. */
+export function App({ device, store }: { device: Device; store: Store }) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -3,7 +3,7 @@ import { closeBatch } from '../../src/store/commands/intake';
 import { createShipment, receive } from '../../src/store/commands/parcels';
 import { selectIntakeCount, selectProgress } from '../../src/store/selectors/intake';
 import { selectRows } from '../../src/store/selectors/runningList';
-import { numberOf, stateOf } from '../../src/utils/domain/runningList';
+import { numberOf, stateOf } from '../../src/utils/domain/warehouse/runningList';
 // Operators' phones hold data like this, written by 0.2.0. Every later release must pass these
 // tests with the fixture unchanged.
 import { alreadySent, phone } from './fixtures/format1-warehouse.json';

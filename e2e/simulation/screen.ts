@@ -3,7 +3,7 @@ import { selectTakings, selectTotals, selectUnaccepted } from '../../src/store/s
 import { selectDay, selectExpenses } from '../../src/store/selectors/day';
 import { selectActions, selectQueue } from '../../src/store/selectors/outbox';
 import { selectUser } from '../../src/store/selectors/session';
-import { needsCorrection, type Action } from '../../src/utils/domain/action';
+import { needsCorrection, type Action } from '../../src/utils/domain/queue/action';
 
 /** `flagged` offers Retry, and `refused` offers Correct. */
 export type Standing = Action['state'] | 'refused';

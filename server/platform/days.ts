@@ -1,4 +1,4 @@
-import { collectedIn, sameTotals, totalsOf } from '../../src/utils/domain/cash';
+import { collectedIn, sameTotals, totalsOf } from '../../src/utils/domain/courier/cash';
 import type { DayOpening, SettlementRequest, User } from '../../src/utils/domain/model';
 import { notFound, Refusal } from './refusal';
 import { timestamp, updateShipment, type DayBook, type Platform } from './state';

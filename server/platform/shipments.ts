@@ -5,7 +5,7 @@ import {
   type User,
 } from '../../src/utils/domain/model';
 import { NOTE_LIMIT } from '../../src/utils/domain/note';
-import { checkOutcome, withOutcome } from '../../src/utils/domain/outcome';
+import { checkOutcome, withOutcome } from '../../src/utils/domain/courier/outcome';
 import { normaliseTrackingNumber } from '../../src/utils/domain/tracking';
 import { ownDay, stillOpen, unclosedDay } from './days';
 import { requireOwnPhoto } from './photos';

@@ -1,6 +1,6 @@
 import type { NewShipment, Shipment, ShipmentStatus, User } from '../../src/utils/domain/model';
 import { formatAmount } from '../../src/utils/domain/money';
-import { LINE_LIMIT, readShipmentDraft } from '../../src/utils/domain/shipmentForm';
+import { LINE_LIMIT, readShipmentDraft } from '../../src/utils/domain/warehouse/shipmentForm';
 import { readNumber, NUMBER_TOO_LONG } from './numbers';
 import { invalid, Refusal } from './refusal';
 import { findShipment } from './shipments';

@@ -13,7 +13,7 @@ export interface SyncLoop extends Link {
   /** Sends what is due. */
   wake(): void;
   /** Sends and refreshes at once, whatever pause was running. */
-  hurry(): void;
+  syncNow(): void;
   stop(): void;
 }
 
@@ -21,7 +21,7 @@ export interface SyncLoop extends Link {
 export interface Services {
   device: Device;
   /** Runs jobs one at a time, so that each sees the disk and the state as the last one left them. */
-  inTurn<T>(job: () => Promise<T>): Promise<T>;
+  withWriteLock<T>(job: () => Promise<T>): Promise<T>;
   /** Subjects with a command under way. */
   locks: Set<string>;
   loop: SyncLoop | null;
@@ -33,7 +33,7 @@ export function createServices(device: Device): Services {
     device,
     locks: new Set(),
     loop: null,
-    inTurn(job) {
+    withWriteLock(job) {
       const result = last.then(job);
       last = result.catch(() => undefined);
       return result;

@@ -11,7 +11,7 @@ import { selectTakings, selectTotals, selectUnaccepted } from '../../../src/stor
 import { selectDay } from '../../../src/store/selectors/day';
 import { selectQueue } from '../../../src/store/selectors/outbox';
 import { selectStop } from '../../../src/store/selectors/route';
-import type { OutcomeReport } from '../../../src/utils/domain/outcome';
+import type { OutcomeReport } from '../../../src/utils/domain/courier/outcome';
 import { WatchedPhone } from './watchedPhone';
 
 function present<T>(value: T | null | undefined, what: string): T {

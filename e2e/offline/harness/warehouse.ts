@@ -2,7 +2,7 @@ import { countScan } from '../../../src/store/commands/intake';
 import { createShipment } from '../../../src/store/commands/parcels';
 import { selectIntakes, selectScanned } from '../../../src/store/selectors/intake';
 import { selectRows } from '../../../src/store/selectors/runningList';
-import { numberOf, stateOf } from '../../../src/utils/domain/runningList';
+import { numberOf, stateOf } from '../../../src/utils/domain/warehouse/runningList';
 import type { App } from './app';
 import { arrivals } from './platform';
 

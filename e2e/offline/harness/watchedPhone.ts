@@ -97,11 +97,12 @@ export class WatchedPhone extends FakePhone {
     await hangOn('request');
     const exchange = fetch(url, request).then(async (response) => ({
       status: response.status,
+      headers: response.headers,
       text: await response.text(),
     }));
     this.inFlight.add(exchange);
-    const { status, text } = await exchange.finally(() => this.inFlight.delete(exchange));
+    const { text, ...head } = await exchange.finally(() => this.inFlight.delete(exchange));
     await hangOn('reply');
-    return { status, text: async () => text };
+    return { ...head, text: async () => text };
   }
 }

@@ -1,6 +1,7 @@
 import { act, cleanup, render } from '@testing-library/react-native';
 import { listen, type StandIn } from '../../../server/listen';
 import { App } from '../../../src/App';
+import { startStore } from '../../../src/store/startStore';
 import type { Fetch } from '../../../src/utils/device/types';
 import { FakePhone } from '../../support/fakePhone';
 import { fakeAppState } from '../../support/native/appState';
@@ -14,6 +15,12 @@ export let phone: FakePhone;
 export let requests: { route: string; body: unknown }[];
 
 const setAppState = fakeAppState();
+let stopStore: (() => void) | undefined;
+
+async function closeApp() {
+  await cleanup();
+  stopStore?.();
+}
 
 beforeEach(async () => {
   resetHardware();
@@ -25,7 +32,7 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  await cleanup();
+  await closeApp();
   await standIn.close();
 });
 
@@ -43,8 +50,11 @@ function logged(send: Fetch): Fetch {
 
 /** Starts the real app on the phone, closing it first if it was running. */
 export async function launchApp(device = phone.device()) {
-  await cleanup();
-  await render(<App device={{ ...device, fetch: logged(device.fetch) }} />);
+  await closeApp();
+  const watched = { ...device, fetch: logged(device.fetch) };
+  const { store, stop } = startStore(watched);
+  stopStore = stop;
+  await render(<App device={watched} store={store} />);
 }
 
 export const setAirplaneMode = (on: boolean) => act(() => phone.setAirplaneMode(on));

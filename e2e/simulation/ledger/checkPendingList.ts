@@ -1,4 +1,4 @@
-import type { Action } from '../../../src/utils/domain/action';
+import type { Action } from '../../../src/utils/domain/queue/action';
 import { standingOf, type Screen } from '../screen';
 import { describe, isGivenUp, type Deed } from './entry';
 import type { Ledger } from './ledger';

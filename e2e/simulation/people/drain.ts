@@ -1,4 +1,4 @@
-import { needsCorrection, type Action } from '../../../src/utils/domain/action';
+import { needsCorrection, type Action } from '../../../src/utils/domain/queue/action';
 import { insist } from '../ledger/violation';
 import { MINUTE, SECOND } from '../world/world';
 import type { Gestures, Post } from './gestures';

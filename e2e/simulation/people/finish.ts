@@ -1,5 +1,5 @@
 import { signOut } from '../../../src/store/commands/session';
-import { needsCorrection } from '../../../src/utils/domain/action';
+import { needsCorrection } from '../../../src/utils/domain/queue/action';
 import { describe, isGivenUp } from '../ledger/entry';
 import type { Ledger } from '../ledger/ledger';
 import { insist } from '../ledger/violation';

@@ -3,9 +3,9 @@ import { newSubjectId } from '../../../src/store/commands/enqueue';
 import { deleteExpense, saveExpense } from '../../../src/store/commands/expenses';
 import { recordOutcome } from '../../../src/store/commands/outcomes';
 import { discardAction, syncNow } from '../../../src/store/commands/pending';
-import { needsNewPhoto, type Action } from '../../../src/utils/domain/action';
+import { needsNewPhoto, type Action } from '../../../src/utils/domain/queue/action';
 import { EXPENSE_CATEGORIES } from '../../../src/utils/domain/model';
-import type { OutcomeReport, Parcel } from '../../../src/utils/domain/outcome';
+import type { OutcomeReport, Parcel } from '../../../src/utils/domain/courier/outcome';
 import { isGivenUp, SAME_PHOTO } from '../ledger/entry';
 import type { Hands, Photo } from './hands';
 

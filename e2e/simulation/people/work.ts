@@ -1,6 +1,6 @@
 import { syncNow } from '../../../src/store/commands/pending';
 import { signOut } from '../../../src/store/commands/session';
-import { canDiscard, needsCorrection, type Action } from '../../../src/utils/domain/action';
+import { canDiscard, needsCorrection, type Action } from '../../../src/utils/domain/queue/action';
 import { isUnresolved } from '../../../src/utils/domain/model';
 import { MINUTE, SECOND } from '../world/world';
 import {

@@ -6,8 +6,8 @@ import {
   selectRowGroups,
   selectRows,
 } from '../../../src/store/selectors/runningList';
-import { isLocked } from '../../../src/utils/domain/intake';
-import { numberOf, stateOf } from '../../../src/utils/domain/runningList';
+import { isLocked } from '../../../src/utils/domain/warehouse/intake';
+import { numberOf, stateOf } from '../../../src/utils/domain/warehouse/runningList';
 import { readSession } from '../screen';
 
 /** What an operator's screens would show. */

@@ -83,7 +83,7 @@ export class Network {
             );
           const delay = fate === 'replyLate' ? random.between(2 * SECOND, 20 * SECOND) : hop();
           process.resume(delay, `before the reply to ${name}`, () =>
-            resolve({ status, text: read }),
+            resolve({ status, headers: new Headers(), text: read }),
           );
         };
         const arrive = (delay: number, then: (answer: Answer) => void) =>

@@ -7,10 +7,10 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   canDiscard,
   isDropped,
-  isPassing,
+  isTransient,
   needsCorrection,
   type Action,
-} from '../../utils/domain/action';
+} from '../../utils/domain/queue/action';
 import { useMessages, type Messages } from '../../utils/i18n';
 import { describeAction } from './describeAction';
 
@@ -25,7 +25,7 @@ const WITHOUT_FORM: Action['kind'][] = ['openDay', 'deleteExpense', 'receive'];
 function reasonFor(t: Messages, { state, lastError }: Action, online: boolean): string {
   if (state === 'discarded') return t.pending.discarded;
   if (!lastError) return online ? t.pending.inLine : t.fault.offline;
-  const goesOn = isPassing(lastError) && lastError !== 'offline';
+  const goesOn = isTransient(lastError) && lastError !== 'offline';
   return goesOn ? `${t.fault[lastError]} ${t.pending.keepsTrying}` : t.fault[lastError];
 }
 

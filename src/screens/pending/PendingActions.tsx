@@ -14,7 +14,7 @@ import { discardAction, syncNow } from '../../store/commands/pending';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectDay } from '../../store/selectors/day';
 import { selectDropped, selectQueue } from '../../store/selectors/outbox';
-import type { Action, OutcomeAction } from '../../utils/domain/action';
+import type { Action, OutcomeAction } from '../../utils/domain/queue/action';
 import { useMessages } from '../../utils/i18n';
 import { OutcomeSheet } from '../courier/outcome/OutcomeSheet';
 import { LIST_PROPS } from '../shared/lists';

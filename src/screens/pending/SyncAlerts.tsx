@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { flash } from '../../components/Flash';
 import { useAppSelector, useAppStore } from '../../store/hooks';
-import { isRejectedScan, type Action } from '../../utils/domain/action';
+import { isRejectedScan, type Action } from '../../utils/domain/queue/action';
 import { useMessages, type Messages } from '../../utils/i18n';
 import { scanRefusal } from '../shared/scanRefusal';
 import { useTrouble } from '../shared/useTrouble';

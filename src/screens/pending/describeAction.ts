@@ -1,4 +1,4 @@
-import type { Action } from '../../utils/domain/action';
+import type { Action } from '../../utils/domain/queue/action';
 import type { Cents } from '../../utils/domain/model';
 import type { Messages } from '../../utils/i18n';
 

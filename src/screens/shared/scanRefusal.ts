@@ -1,11 +1,11 @@
 import type { State } from '../../store/makeStore';
 import { selectRow } from '../../store/selectors/runningList';
-import { isPassing, type Action } from '../../utils/domain/action';
+import { isTransient, type Action } from '../../utils/domain/queue/action';
 import type { Messages } from '../../utils/i18n';
 
 /** Why the platform turned this scan down, unless the operator has dealt with its parcel since. */
 export function scanRefusal(t: Messages, state: State, action: Action) {
-  if (action.kind !== 'receive' || isPassing(action.lastError)) return undefined;
+  if (action.kind !== 'receive' || isTransient(action.lastError)) return undefined;
   const number = action.payload.trackingNumber;
   if (selectRow(state, number) !== action) return undefined;
 

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useAppStore } from '../../store/hooks';
-import type { Action } from '../../utils/domain/action';
+import type { Action } from '../../utils/domain/queue/action';
 
 const isTrouble = ({ state }: Action) => state === 'rejected' || state === 'flagged';
 

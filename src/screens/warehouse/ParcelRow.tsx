@@ -3,8 +3,8 @@ import { Button } from '../../components/Button';
 import type { Mark } from '../../components/Chips';
 import { Entry } from '../../components/Entry';
 import { statusMark, unsentMark } from '../../components/marks';
-import type { ParcelAction } from '../../utils/domain/action';
-import { numberOf, stateOf } from '../../utils/domain/runningList';
+import type { ParcelAction } from '../../utils/domain/queue/action';
+import { numberOf, stateOf } from '../../utils/domain/warehouse/runningList';
 import { useMessages, type Messages } from '../../utils/i18n';
 import { useAppNavigation } from '../shared/navigation';
 

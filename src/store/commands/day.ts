@@ -1,5 +1,5 @@
-import { DAY } from '../../utils/domain/action';
-import { sameTotals } from '../../utils/domain/cash';
+import { DAY } from '../../utils/domain/queue/action';
+import { sameTotals } from '../../utils/domain/courier/cash';
 import type { ShipmentCash, Totals } from '../../utils/domain/model';
 import { sumOf } from '../../utils/domain/money';
 import { isoTime, localDate } from '../../utils/domain/time';

@@ -1,11 +1,11 @@
-import { isOverruled, keepsPlace, type Action, type Intent } from '../../utils/domain/action';
+import { isOverruled, keepsPlace, type Action, type Intent } from '../../utils/domain/queue/action';
 import type { User } from '../../utils/domain/model';
 import { isoTime } from '../../utils/domain/time';
 import type { State, Thunk } from '../makeStore';
 import { ownerOf } from '../persist/keys';
 import { selectActions, selectRefused } from '../selectors/outbox';
 import { selectOwner, selectUser } from '../selectors/session';
-import { commit } from './write';
+import { commit } from '../persist/commit';
 
 export type SaveProblem =
   | 'storage'
@@ -31,11 +31,11 @@ export const newSubjectId =
     device.newId();
 
 /** Runs a command when no other write is under way, unless the phone has changed hands by then. */
-export const inUsersTurn =
+export const asCurrentUser =
   (command: (owner: string, user: User) => Command): Command =>
-  (dispatch, getState, { inTurn }) => {
+  (dispatch, getState, { withWriteLock }) => {
     const user = selectUser(getState());
-    return inTurn(async () =>
+    return withWriteLock(async () =>
       user && selectOwner(getState()) === ownerOf(user)
         ? dispatch(command(ownerOf(user), user))
         : 'ignored',
@@ -71,7 +71,7 @@ export const enqueue =
   };
 
 const store = (subject: string, decide: Decide) =>
-  inUsersTurn((owner, user) => async (dispatch, getState, { device }) => {
+  asCurrentUser((owner, user) => async (dispatch, getState, { device }) => {
     const state = getState();
     const [id, now] = [device.newId(), device.clock.now()];
     const correcting = selectRefused(state, subject);

@@ -1,5 +1,5 @@
-import { expenseIn, expenseSubject } from '../../utils/domain/action';
-import type { ExpenseReport } from '../../utils/domain/expense';
+import { expenseIn, expenseSubject } from '../../utils/domain/queue/action';
+import type { ExpenseReport } from '../../utils/domain/courier/expense';
 import { selectDay } from '../selectors/day';
 import { enqueue } from './enqueue';
 

@@ -1,12 +1,12 @@
-import { batchSubject } from '../../utils/domain/action';
-import { isLocked } from '../../utils/domain/intake';
+import { batchSubject } from '../../utils/domain/queue/action';
+import { isLocked } from '../../utils/domain/warehouse/intake';
 import { NUMBER_LIMIT } from '../../utils/domain/tracking';
 import type { State } from '../makeStore';
 import { storeIntake } from '../persist/intake';
 import { selectIntake, selectScanned, selectScans } from '../selectors/intake';
 import { intakeStored } from '../slices/intake';
-import { enqueue, inUsersTurn } from './enqueue';
-import { forgetIntake, reported } from './write';
+import { enqueue, asCurrentUser } from './enqueue';
+import { forgetIntake, tryWrite } from '../persist/commit';
 
 function unlockedBatch(state: State, batchId: string) {
   const intake = selectIntake(state, batchId);
@@ -15,7 +15,7 @@ function unlockedBatch(state: State, batchId: string) {
 
 /** Takes a normalised number. */
 export const countScan = (batchId: string, trackingNumber: string) =>
-  inUsersTurn((owner) => async (dispatch, getState, { device }) => {
+  asCurrentUser((owner) => async (dispatch, getState, { device }) => {
     const state = getState();
     const batch = unlockedBatch(state, batchId);
     if (!batch) return 'batchClosed';
@@ -27,13 +27,13 @@ export const countScan = (batchId: string, trackingNumber: string) =>
       begun: begun.some(({ id }) => id === batchId) ? [] : [batch],
       scans: [{ batchId, trackingNumber, order: (scans.at(-1)?.order ?? 0) + 1 }],
     };
-    if (!(await dispatch(reported(() => storeIntake(device, owner, work))))) return 'storage';
+    if (!(await dispatch(tryWrite(() => storeIntake(device, owner, work))))) return 'storage';
     dispatch(intakeStored(work));
     return 'saved';
   });
 
 export const removeScan = (batchId: string, trackingNumber: string) =>
-  inUsersTurn((owner) => async (dispatch, getState) => {
+  asCurrentUser((owner) => async (dispatch, getState) => {
     const batch = unlockedBatch(getState(), batchId);
     if (!batch) return 'batchClosed';
 

@@ -13,8 +13,8 @@ import { syncNow } from './pending';
 /** Restores the stored session and its work. It never waits for the network. */
 export const openStorage =
   (): Thunk<Promise<void>> =>
-  (dispatch, getState, { device, inTurn }) =>
-    inTurn(async () => {
+  (dispatch, getState, { device, withWriteLock }) =>
+    withWriteLock(async () => {
       if (getState().disk.phase === 'open') return;
       const { account, language, unreadable } = await loadPreferences(device);
       if (language) dispatch(languageChosen(language));
@@ -37,7 +37,7 @@ export const openStorage =
 /** Opens storage and keeps sync in step with the phone, until the returned function is called. */
 export const launch =
   (): Thunk<Unsubscribe> =>
-  (dispatch, getState, { device: { signals }, inTurn }) => {
+  (dispatch, getState, { device: { signals }, withWriteLock }) => {
     void dispatch(openStorage());
     const subscriptions = [
       signals.onForeground(() => dispatch(syncNow())),
@@ -51,6 +51,6 @@ export const launch =
       subscriptions.forEach((unsubscribe) => unsubscribe());
       dispatch(disconnect());
       // An opening or a sign-in that is still under way would start a loop that nothing stops.
-      void inTurn(async () => dispatch(disconnect()));
+      void withWriteLock(async () => dispatch(disconnect()));
     };
   };

@@ -1,6 +1,6 @@
-import { shipmentSubject } from '../../utils/domain/action';
+import { shipmentSubject } from '../../utils/domain/queue/action';
 import { isUnresolved } from '../../utils/domain/model';
-import type { OutcomeReport, Parcel } from '../../utils/domain/outcome';
+import type { OutcomeReport, Parcel } from '../../utils/domain/courier/outcome';
 import { isoTime } from '../../utils/domain/time';
 import { selectDay } from '../selectors/day';
 import { enqueue } from './enqueue';

@@ -4,15 +4,15 @@ import {
   shipmentSubject,
   subjectOf,
   type Action,
-} from '../../utils/domain/action';
+} from '../../utils/domain/queue/action';
 import type { ShipmentDetails } from '../../utils/domain/model';
-import { isRepeat, numberOf, provesShipment } from '../../utils/domain/runningList';
+import { isRepeat, numberOf, provesShipment } from '../../utils/domain/warehouse/runningList';
 import { NUMBER_LIMIT } from '../../utils/domain/tracking';
 import type { State } from '../makeStore';
 import { selectActions } from '../selectors/outbox';
 import { selectClearable, selectRow } from '../selectors/runningList';
-import { enqueue, inUsersTurn } from './enqueue';
-import { forgetActions } from './write';
+import { enqueue, asCurrentUser } from './enqueue';
+import { forgetActions } from '../persist/commit';
 
 /** Takes a normalised number. Also sends a refused scan again. */
 export const receive = (trackingNumber: string) =>
@@ -46,7 +46,7 @@ export const createShipment = (id: string, details: ShipmentDetails) =>
 
 /** Removes only what was answered when the operator was asked, so no flag goes unseen. */
 export const clearList = (answered: readonly Action[]) =>
-  inUsersTurn((owner) => async (dispatch, getState) => {
+  asCurrentUser((owner) => async (dispatch, getState) => {
     const agreed = new Set(answered);
     const doomed = selectClearable(getState()).filter((action) => agreed.has(action));
     return (await dispatch(forgetActions(owner, doomed))) ? 'saved' : 'storage';

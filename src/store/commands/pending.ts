@@ -1,17 +1,17 @@
-import { canDiscard } from '../../utils/domain/action';
+import { canDiscard } from '../../utils/domain/queue/action';
 import type { Thunk } from '../makeStore';
 import { selectQueue } from '../selectors/outbox';
-import { inUsersTurn, type Command } from './enqueue';
-import { commit } from './write';
+import { asCurrentUser, type Command } from './enqueue';
+import { commit } from '../persist/commit';
 
 /** Sends and refreshes now, whatever the phone believes about its connection. */
-export const syncNow = (): Thunk => (_dispatch, _getState, services) => services.loop?.hurry();
+export const syncNow = (): Thunk => (_dispatch, _getState, services) => services.loop?.syncNow();
 
 /** Gives up a flagged action. It stays stored, with any cash, until its day or its list ends. */
 export const discardAction =
   (id: string): Command =>
   async (dispatch, getState) => {
-    const discard = inUsersTurn((owner) => async () => {
+    const discard = asCurrentUser((owner) => async () => {
       const action = selectQueue(getState()).find((queued) => queued.id === id);
       if (!action || !canDiscard(action)) return 'ignored';
       const stored = await dispatch(commit(owner, [{ ...action, state: 'discarded' }]));

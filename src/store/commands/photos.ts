@@ -1,6 +1,6 @@
 import type { Thunk } from '../makeStore';
 import { selectOwner } from '../selectors/session';
-import { deleteUnusedPhoto, reported } from './write';
+import { deleteUnusedPhoto, tryWrite } from '../persist/commit';
 
 /** Stores a capture for an open form. Resolves to the photo's id, or null if it could not be kept. */
 export const keepPhoto =
@@ -9,14 +9,14 @@ export const keepPhoto =
     const owner = selectOwner(getState());
     if (!owner) return null;
     const id = device.newId();
-    return (await dispatch(reported(() => device.photos.keep(owner, id, capturedUri)))) ? id : null;
+    return (await dispatch(tryWrite(() => device.photos.keep(owner, id, capturedUri)))) ? id : null;
   };
 
 /** A form no longer needs this photo. It is deleted unless a queued action does. */
 export const releasePhoto =
   (id: string): Thunk<Promise<void>> =>
-  (dispatch, getState, { inTurn }) =>
-    inTurn(async () => {
+  (dispatch, getState, { withWriteLock }) =>
+    withWriteLock(async () => {
       const owner = selectOwner(getState());
       if (owner) await dispatch(deleteUnusedPhoto(owner, id));
     });

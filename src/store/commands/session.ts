@@ -13,7 +13,7 @@ import { selectAcceptedRows } from '../selectors/runningList';
 import { selectOwner } from '../selectors/session';
 import { sessionEnded, signedIn, signedOut, workspaceOpened } from '../slices/session';
 import { connect, disconnect } from '../sync/connection';
-import { reported } from './write';
+import { tryWrite } from '../persist/commit';
 
 export type SignInProblem = 'wrongCredentials' | 'disabled' | 'offline' | 'unavailable' | 'storage';
 
@@ -27,7 +27,9 @@ const tidy = (text: string) => text.replace(/[\s\p{Cf}]/gu, '').toLowerCase();
 
 function signInProblem(failure: Failure): SignInProblem {
   if (failure.type === 'unauthorised') return failure.disabled ? 'disabled' : 'wrongCredentials';
-  return failure.type === 'passing' && failure.fault !== 'serverError' ? 'offline' : 'unavailable';
+  return failure.type === 'transient' && failure.fault !== 'serverError'
+    ? 'offline'
+    : 'unavailable';
 }
 
 /** The keys of what the present user has stored and the platform has too. */
@@ -56,7 +58,7 @@ const deleteStrayPhotos =
 /** Resolves to what went wrong, or to null once signed in. */
 export const signIn =
   (form: SignInForm): Thunk<Promise<SignInProblem | null>> =>
-  async (dispatch, getState, { device, inTurn }) => {
+  async (dispatch, getState, { device, withWriteLock }) => {
     const [companyCode, email] = [tidy(form.companyCode), tidy(form.email)];
     const body = { companyCode, email, password: form.password };
     const reply = await createApi(device)(endpoints.signIn, { body });
@@ -65,14 +67,14 @@ export const signIn =
     const { token, user } = reply.data;
     const owner = ownerOf(user);
     const account = { user, companyCode, email };
-    return inTurn(async () => {
+    return withWriteLock(async () => {
       const isSameUser = selectOwner(getState()) === owner;
       const workspace = isSameUser ? null : await loadWorkspace(device, owner);
       const leftBehind = isSameUser ? [] : await dispatch(cacheKeys());
       await device.secrets.write({ owner, token });
       await storeAccount(device, account);
       // The account has changed hands on disk, so this can no longer fail the sign-in.
-      await dispatch(reported(() => device.storage.removeMany(leftBehind)));
+      await dispatch(tryWrite(() => device.storage.removeMany(leftBehind)));
 
       dispatch(disconnect());
       if (workspace) {
@@ -89,10 +91,10 @@ export const signIn =
 /** Removes the token and the cache. Unsent work stays for this user's return. */
 export const signOut =
   (): Thunk<Promise<boolean>> =>
-  (dispatch, _getState, { device, inTurn }) =>
-    inTurn(() =>
+  (dispatch, _getState, { device, withWriteLock }) =>
+    withWriteLock(() =>
       dispatch(
-        reported(async () => {
+        tryWrite(async () => {
           await device.secrets.clear();
           dispatch(disconnect());
           try {

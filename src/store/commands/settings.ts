@@ -2,11 +2,11 @@ import type { Language } from '../../utils/i18n/language';
 import type { Thunk } from '../makeStore';
 import { storeLanguage } from '../persist/preferences';
 import { languageChosen } from '../slices/settings';
-import { reported } from './write';
+import { tryWrite } from '../persist/commit';
 
 export const chooseLanguage =
   (language: Language): Thunk<Promise<boolean>> =>
-  (dispatch, _getState, { device, inTurn }) => {
+  (dispatch, _getState, { device, withWriteLock }) => {
     dispatch(languageChosen(language));
-    return inTurn(() => dispatch(reported(() => storeLanguage(device, language))));
+    return withWriteLock(() => dispatch(tryWrite(() => storeLanguage(device, language))));
   };

@@ -1,5 +1,5 @@
 import type { Device } from '../../utils/device/types';
-import type { Action } from '../../utils/domain/action';
+import type { Action } from '../../utils/domain/queue/action';
 import { storedAction } from './format';
 import { keys } from './keys';
 import { pack, unpack } from './values';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import * as wire from '../../utils/api/schemas';
-import { ACTION_STATES, FAULTS } from '../../utils/domain/action';
+import { ACTION_STATES, FAULTS } from '../../utils/domain/queue/action';
 import { LANGUAGES } from '../../utils/i18n/language';
 
 /** Every later release must open this format. More than an addition needs a new number and a migration. */

@@ -1,5 +1,5 @@
 import type { Device } from '../../utils/device/types';
-import type { IntakeWork } from '../../utils/domain/intake';
+import type { IntakeWork } from '../../utils/domain/warehouse/intake';
 import { storedBatch, storedBatchScan } from './format';
 import { keys } from './keys';
 import { loadEach, pack } from './values';

@@ -1,4 +1,4 @@
-import type { BatchScan } from '../../utils/domain/intake';
+import type { BatchScan } from '../../utils/domain/warehouse/intake';
 import type { User } from '../../utils/domain/model';
 
 const safe = (id: string) => id.replace(/[^a-z\d-]/gi, (unit) => `_${unit.charCodeAt(0)}_`);

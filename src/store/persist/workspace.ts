@@ -1,6 +1,6 @@
 import type { Device } from '../../utils/device/types';
-import { isQueued, type Action } from '../../utils/domain/action';
-import type { IntakeWork } from '../../utils/domain/intake';
+import { isQueued, type Action } from '../../utils/domain/queue/action';
+import type { IntakeWork } from '../../utils/domain/warehouse/intake';
 import type { Records } from '../../utils/domain/model';
 import { loadActions } from './actions';
 import { loadIntake } from './intake';

@@ -1,7 +1,7 @@
-import { collectedIn, totalsOf, unacceptedCash } from '../../utils/domain/cash';
+import { collectedIn, totalsOf, unacceptedCash } from '../../utils/domain/courier/cash';
 import { isUnresolved } from '../../utils/domain/model';
 import { sumOf } from '../../utils/domain/money';
-import type { Parcel } from '../../utils/domain/outcome';
+import type { Parcel } from '../../utils/domain/courier/outcome';
 import type { State } from '../makeStore';
 import { createSelector } from './createSelector';
 import { selectDay, selectExpenses } from './day';

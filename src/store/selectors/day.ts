@@ -1,4 +1,4 @@
-import { deriveDay } from '../../utils/domain/day';
+import { deriveDay } from '../../utils/domain/courier/day';
 import type { State } from '../makeStore';
 import { createSelector } from './createSelector';
 import { selectActions } from './outbox';

@@ -5,7 +5,7 @@ import {
   scannedNumbers,
   sentBatchIds,
   type IntakeWork,
-} from '../../utils/domain/intake';
+} from '../../utils/domain/warehouse/intake';
 import type { State } from '../makeStore';
 import { createSelector, KEEP_IF_EQUAL } from './createSelector';
 import { selectStoredActions } from './outbox';

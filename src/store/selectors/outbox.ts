@@ -4,8 +4,8 @@ import {
   isRejectedScan,
   needsCorrection,
   subjectOf,
-} from '../../utils/domain/action';
-import { obsoleteActions } from '../../utils/domain/obsolete';
+} from '../../utils/domain/queue/action';
+import { obsoleteActions } from '../../utils/domain/queue/obsolete';
 import type { State } from '../makeStore';
 import { createSelector } from './createSelector';
 

@@ -1,4 +1,4 @@
-import { shipmentSubject } from '../../utils/domain/action';
+import { shipmentSubject } from '../../utils/domain/queue/action';
 import type { Shipment } from '../../utils/domain/model';
 import type { State } from '../makeStore';
 import { createSelector } from './createSelector';

@@ -1,4 +1,4 @@
-import { groupRoute } from '../../utils/domain/grouping';
+import { groupRoute } from '../../utils/domain/courier/grouping';
 import { isUnresolved, type Outcome, type Shipment } from '../../utils/domain/model';
 import { searchShipments } from '../../utils/domain/search';
 import { normaliseTrackingNumber } from '../../utils/domain/tracking';
@@ -68,7 +68,7 @@ function filterOf(shipment: Shipment, outcomes: Map<string, Outcome>) {
   return (shipment.status === 'in_warehouse' && outcomes.get(shipment.id)) || shipment.status;
 }
 
-const selectPassing = createSelector(
+const selectFiltered = createSelector(
   [selectDay, selectOutcomes, (_: State, _query: string, filter: StatusFilter) => filter],
   ({ shipments }, outcomes, filter) =>
     filter === 'all'
@@ -77,13 +77,13 @@ const selectPassing = createSelector(
 );
 
 export const selectRouteSections = createSelector(
-  [selectCities, selectFound, selectPassing],
-  (cities, found, passing): RouteSection[] =>
+  [selectCities, selectFound, selectFiltered],
+  (cities, found, filtered): RouteSection[] =>
     cities.flatMap(({ name: city, neighborhoods }) => {
       const section: RouteSection = { key: `city:${city}`, city, stopCount: 0, data: [] };
       for (const { name, shipments } of neighborhoods) {
         const shown = shipments.filter(
-          ({ id }) => (found?.has(id) ?? true) && (passing?.has(id) ?? true),
+          ({ id }) => (found?.has(id) ?? true) && (filtered?.has(id) ?? true),
         );
         if (shown.length === 0) continue;
         if (name || neighborhoods.length > 1)

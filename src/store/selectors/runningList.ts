@@ -1,5 +1,5 @@
-import { isParcelAction, isQueued } from '../../utils/domain/action';
-import { acceptedRows, groupRows, runningList } from '../../utils/domain/runningList';
+import { isParcelAction, isQueued } from '../../utils/domain/queue/action';
+import { acceptedRows, groupRows, runningList } from '../../utils/domain/warehouse/runningList';
 import type { State } from '../makeStore';
 import { createSelector } from './createSelector';
 import { selectActions } from './outbox';

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { IntakeWork } from '../../utils/domain/intake';
+import type { IntakeWork } from '../../utils/domain/warehouse/intake';
 import { signedOut, workspaceOpened } from './session';
 
 const initialState: IntakeWork = { begun: [], scans: [] };

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Action } from '../../utils/domain/action';
+import type { Action } from '../../utils/domain/queue/action';
 import { signedOut, workspaceOpened } from './session';
 
 /** A mirror of what is on disk. It never runs ahead of it. */

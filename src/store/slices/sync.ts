@@ -1,5 +1,5 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import type { RouteChange } from '../../utils/domain/routeChange';
+import type { RouteChange } from '../../utils/domain/courier/routeChange';
 import { recordsStored } from './records';
 import { signedOut, workspaceOpened } from './session';
 

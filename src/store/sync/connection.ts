@@ -22,7 +22,7 @@ export const connect =
     };
     const loop = dispatch(startLoop(ownerOf(user), api));
     services.loop = loop;
-    loop.hurry();
+    loop.syncNow();
   };
 
 export const disconnect = (): Thunk => (_dispatch, _getState, services) => {
@@ -37,6 +37,6 @@ const endSession =
     dispatch(sessionEnded(reason));
     // A dead token that stays behind only meets the same answer at the next launch.
     services
-      .inTurn(async () => (services.loop ? undefined : services.device.secrets.clear()))
+      .withWriteLock(async () => (services.loop ? undefined : services.device.secrets.clear()))
       .catch(() => undefined);
   };

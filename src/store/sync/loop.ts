@@ -2,13 +2,13 @@ import type { Api } from '../../utils/api/client';
 import {
   awaitsOpening,
   DAY,
-  isPassing,
+  isTransient,
   isQueued,
   subjectOf,
   subjectsHeldBy,
   type Action,
-} from '../../utils/domain/action';
-import { backoffMs, SLOW_RETRY_MS } from '../../utils/domain/retry';
+} from '../../utils/domain/queue/action';
+import { backoffMs, SLOW_RETRY_MS } from '../../utils/domain/queue/retry';
 import type { Thunk } from '../makeStore';
 import { selectFlaggedCount, selectQueue } from '../selectors/outbox';
 import type { Link, SyncLoop } from '../services';
@@ -33,7 +33,7 @@ export const startLoop =
     let live = true;
     let running = false;
     let woken = false;
-    let hurried = false;
+    let isSyncRequested = false;
     const link: Link = { owner, api, isLive: () => live };
     const backoff = createPause(clock, wake);
     const flaggedRetry = createPause(clock, wake);
@@ -63,7 +63,7 @@ export const startLoop =
         const isDue =
           action.state === 'waiting'
             ? backoff.isOver()
-            : retryFlagged && isPassing(action.lastError);
+            : retryFlagged && isTransient(action.lastError);
         if (isDue) {
           const sent: Action | null = await dispatch(send(link, action));
           if (!live) return;
@@ -85,8 +85,8 @@ export const startLoop =
       running = true;
       while (woken && live) {
         woken = false;
-        if (hurried) skipPauses();
-        hurried = false;
+        if (isSyncRequested) skipPauses();
+        isSyncRequested = false;
         const retryWasDue = flaggedRetry.isOver();
         await sendWhatIsDue();
         const anyFlagged = selectFlaggedCount(getState()) > 0;
@@ -104,8 +104,8 @@ export const startLoop =
     return {
       ...link,
       wake,
-      hurry() {
-        hurried = true;
+      syncNow() {
+        isSyncRequested = true;
         dispatch(refreshRequested());
         wake();
       },

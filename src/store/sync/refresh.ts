@@ -1,9 +1,9 @@
 import { endpoints } from '../../utils/api/endpoints';
-import { isParcelAction, isQueued } from '../../utils/domain/action';
+import { isParcelAction, isQueued } from '../../utils/domain/queue/action';
 import type { Records } from '../../utils/domain/model';
-import { routeChange } from '../../utils/domain/routeChange';
+import { routeChange } from '../../utils/domain/courier/routeChange';
 import { isoTime } from '../../utils/domain/time';
-import { deleteObsolete, reported } from '../commands/write';
+import { deleteObsolete, tryWrite } from '../persist/commit';
 import type { Thunk } from '../makeStore';
 import { storeRecords } from '../persist/records';
 import { selectDay } from '../selectors/day';
@@ -75,12 +75,12 @@ async function readBatches({ api }: Link): Promise<Reading | null> {
 
 const adopt =
   ({ owner, isLive }: Link, records: Records): Thunk<Promise<boolean>> =>
-  (dispatch, getState, { device, inTurn }) =>
-    inTurn(async () => {
+  (dispatch, getState, { device, withWriteLock }) =>
+    withWriteLock(async () => {
       // What only the old records show to be obsolete has to go before they do.
       if (!isLive() || !(await dispatch(deleteObsolete(owner)))) return false;
       const previous = getState().records;
-      if (!(await dispatch(reported(() => storeRecords(device, owner, records, previous))))) {
+      if (!(await dispatch(tryWrite(() => storeRecords(device, owner, records, previous))))) {
         return false;
       }
       const before = selectDay(getState());

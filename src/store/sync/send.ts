@@ -1,9 +1,9 @@
 import { endpoints } from '../../utils/api/endpoints';
 import type { Failure, Reply } from '../../utils/api/failure';
-import { isQueued, type Action, type Fault, type Progress } from '../../utils/domain/action';
+import { isQueued, type Action, type Fault, type Progress } from '../../utils/domain/queue/action';
 import type { Shipment } from '../../utils/domain/model';
-import { afterFault } from '../../utils/domain/retry';
-import { commit } from '../commands/write';
+import { afterFault } from '../../utils/domain/queue/retry';
+import { commit } from '../persist/commit';
 import type { Thunk } from '../makeStore';
 import type { Link } from '../services';
 
@@ -65,8 +65,8 @@ const uploadPhoto =
   async (dispatch, _getState, { device }) => {
     const form = await device.photos.asForm(link.owner, photoId).catch(() => undefined);
     // Unreadable just now is not gone, so this is tried again.
-    if (form === undefined) return dispatch(met(link, action, 'noAnswer'));
-    if (form === null) return dispatch(met(link, action, 'photoMissing'));
+    if (form === undefined) return dispatch(recordFault(link, action, 'noAnswer'));
+    if (form === null) return dispatch(recordFault(link, action, 'photoMissing'));
     if (!link.isLive()) return null;
 
     const reply = await link.api(endpoints.uploadPhoto, { idempotencyKey: photoId, form });
@@ -74,7 +74,7 @@ const uploadPhoto =
     const { failure } = reply;
     return dispatch(
       failure.type === 'refused'
-        ? met(link, action, 'photoRefused')
+        ? recordFault(link, action, 'photoRefused')
         : failed(link, action, failure),
     );
   };
@@ -84,12 +84,12 @@ const failed =
   async (dispatch, getState) => {
     if (failure.type === 'unauthorised') return null;
     if (failure.type === 'refused')
-      return dispatch(met(link, action, failure.fault, failure.shipment));
+      return dispatch(recordFault(link, action, failure.fault, failure.shipment));
     const isOffline = failure.fault !== 'serverError' && !getState().sync.online;
-    return dispatch(met(link, action, isOffline ? 'offline' : failure.fault));
+    return dispatch(recordFault(link, action, isOffline ? 'offline' : failure.fault));
   };
 
-const met = (link: Link, action: Action, fault: Fault, shipment?: Shipment) =>
+const recordFault = (link: Link, action: Action, fault: Fault, shipment?: Shipment) =>
   update(link, action, (current) => {
     if (!isQueued(current)) return null;
     const progress = afterFault(current, fault);
@@ -105,8 +105,8 @@ const update =
     { seq, id }: Action,
     change: (current: Action) => Partial<Progress> | null,
   ): Sending =>
-  (dispatch, getState, { inTurn }) =>
-    inTurn(async () => {
+  (dispatch, getState, { withWriteLock }) =>
+    withWriteLock(async () => {
       const current = getState().outbox.bySeq[seq];
       if (!link.isLive() || current?.id !== id) return null;
       const progress = change(current);

@@ -46,6 +46,7 @@ export function createApi({ apiUrl, fetch, clock }: Device, token?: string): Api
         },
         body: endpoint.body ? encodeJson(endpoint.body, body) : form,
         signal: controller.signal,
+        onProgress: () => undefined,
       });
       const { status } = response;
       const text = await response.text();
@@ -56,7 +57,7 @@ export function createApi({ apiUrl, fetch, clock }: Device, token?: string): Api
         : { ok: true, data };
     } catch {
       const fault = controller.signal.aborted ? 'timeout' : 'noAnswer';
-      return { ok: false, failure: { type: 'passing', fault } };
+      return { ok: false, failure: { type: 'transient', fault } };
     } finally {
       cancelTimeout();
     }

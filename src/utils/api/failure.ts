@@ -1,8 +1,8 @@
-import type { Fault } from '../domain/action';
+import type { Fault } from '../domain/queue/action';
 import type { Shipment } from '../domain/model';
 
 export type Failure =
-  | { type: 'passing'; fault: 'noAnswer' | 'timeout' | 'serverError' | 'garbled' }
+  | { type: 'transient'; fault: 'noAnswer' | 'timeout' | 'serverError' | 'garbled' }
   | { type: 'unauthorised'; disabled: boolean }
   | { type: 'refused'; fault: Fault; shipment?: Shipment };
 
@@ -25,9 +25,9 @@ export function classify(
   const disabled = status === 403 && error?.code === 'account_disabled';
   if (status === 401 || disabled) return { type: 'unauthorised', disabled };
   if (status === 408 || status === 429 || status >= 500) {
-    return { type: 'passing', fault: 'serverError' };
+    return { type: 'transient', fault: 'serverError' };
   }
-  if (status < 400) return { type: 'passing', fault: 'garbled' };
+  if (status < 400) return { type: 'transient', fault: 'garbled' };
   if (status === 403) return { type: 'refused', fault: 'notAllowed' };
   if (status === 404) return { type: 'refused', fault: 'notFound' };
 

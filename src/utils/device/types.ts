@@ -74,6 +74,14 @@ export interface Clock {
   after(milliseconds: number, run: () => void): Unsubscribe;
 }
 
+/** How far a request's body has gone up, or its answer has come down. */
+export interface Transfer {
+  direction: 'up' | 'down';
+  bytes: number;
+  /** Unknown for an answer that states no length. */
+  total?: number;
+}
+
 export type Fetch = (
   url: string,
   request: {
@@ -81,5 +89,10 @@ export type Fetch = (
     headers: Record<string, string>;
     body?: string | FormData;
     signal: AbortSignal;
+    onProgress(transfer: Transfer): void;
   },
-) => Promise<{ status: number; text(): Promise<string> }>;
+) => Promise<{
+  status: number;
+  headers: { get(name: string): string | null };
+  text(): Promise<string>;
+}>;

@@ -1,4 +1,4 @@
-import type { Action } from '../../../../src/utils/domain/action';
+import type { Action } from '../../../../src/utils/domain/queue/action';
 import { insist, insistEqual } from '../../ledger/violation';
 import { standingOf, type Standing } from '../../screen';
 import type { Screen } from '../screen';

@@ -1,5 +1,5 @@
 import { syncNow } from '../../../../src/store/commands/pending';
-import { needsCorrection } from '../../../../src/utils/domain/action';
+import { needsCorrection } from '../../../../src/utils/domain/queue/action';
 import { insist } from '../../ledger/violation';
 import { letQueueDrain } from '../../people/drain';
 import { handIn, holderFirst } from '../../people/handIn';

@@ -3,7 +3,7 @@ import { closeBatch, countScan, removeScan } from '../../../../src/store/command
 import { clearList, createShipment, receive } from '../../../../src/store/commands/parcels';
 import { discardAction, syncNow } from '../../../../src/store/commands/pending';
 import { signOut } from '../../../../src/store/commands/session';
-import { needsCorrection, type Action } from '../../../../src/utils/domain/action';
+import { needsCorrection, type Action } from '../../../../src/utils/domain/queue/action';
 import { insist } from '../../ledger/violation';
 import { describe, isPending, type Entry } from '../ledger/entry';
 import type { Hands } from './hands';

@@ -6,8 +6,8 @@ import type { Receipt } from '../../../store/commands/expenses';
 import { useAppStore } from '../../../store/hooks';
 import { selectDay } from '../../../store/selectors/day';
 import { selectRefused } from '../../../store/selectors/outbox';
-import { expenseIn, expenseSubject, needsNewPhoto } from '../../../utils/domain/action';
-import { readExpenseDraft, type ExpenseDraft } from '../../../utils/domain/expense';
+import { expenseIn, expenseSubject, needsNewPhoto } from '../../../utils/domain/queue/action';
+import { readExpenseDraft, type ExpenseDraft } from '../../../utils/domain/courier/expense';
 import { useMessages } from '../../../utils/i18n';
 import { usePhoto } from '../../shared/usePhoto';
 

@@ -12,7 +12,7 @@ import { Text } from '../../../components/Text';
 import { recordOutcome } from '../../../store/commands/outcomes';
 import { FAILURE_REASONS, type Outcome, type Shipment } from '../../../utils/domain/model';
 import { parseMoney } from '../../../utils/domain/money';
-import { takesCash, takesItemBack, type Parcel } from '../../../utils/domain/outcome';
+import { takesCash, takesItemBack, type Parcel } from '../../../utils/domain/courier/outcome';
 import { useMessages } from '../../../utils/i18n';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';
 import { useSave } from '../../shared/useSave';

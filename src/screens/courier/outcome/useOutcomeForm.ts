@@ -3,9 +3,13 @@ import { shallowEqual } from 'react-redux';
 import { useProblems } from '../../../components/form/useProblems';
 import { useAppSelector } from '../../../store/hooks';
 import { selectRefused } from '../../../store/selectors/outbox';
-import { needsNewPhoto, shipmentSubject } from '../../../utils/domain/action';
+import { needsNewPhoto, shipmentSubject } from '../../../utils/domain/queue/action';
 import type { Outcome } from '../../../utils/domain/model';
-import { readOutcomeDraft, type OutcomeDraft, type Parcel } from '../../../utils/domain/outcome';
+import {
+  readOutcomeDraft,
+  type OutcomeDraft,
+  type Parcel,
+} from '../../../utils/domain/courier/outcome';
 import { useMessages } from '../../../utils/i18n';
 import { usePhoto } from '../../shared/usePhoto';
 

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Figure } from '../../../components/Figure';
 import { Text } from '../../../components/Text';
 import { color, space } from '../../../components/theme';
-import { balanceOf } from '../../../utils/domain/cash';
+import { balanceOf } from '../../../utils/domain/courier/cash';
 import type { Cents, Payout, ShipmentCash, Totals } from '../../../utils/domain/model';
 import { sumOf } from '../../../utils/domain/money';
 import { useMessages } from '../../../utils/i18n';

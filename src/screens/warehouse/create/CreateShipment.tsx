@@ -10,7 +10,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { ScrollArea } from '../../../components/layout/ScrollArea';
 import { Notice } from '../../../components/Notice';
 import { createShipment } from '../../../store/commands/parcels';
-import { lineShowing } from '../../../utils/domain/lineShowing';
+import { lineShowing } from '../../../utils/domain/label/lineShowing';
 import type { ShipmentDetails } from '../../../utils/domain/model';
 import { useMessages, type Messages } from '../../../utils/i18n';
 import { useIsInFront, type ScreenProps } from '../../shared/navigation';

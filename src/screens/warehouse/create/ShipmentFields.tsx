@@ -3,7 +3,7 @@ import { Field, type FieldProps } from '../../../components/form/Field';
 import type { InputHandle } from '../../../components/form/Input';
 import { MoneyField } from '../../../components/form/MoneyField';
 import { NUMBER_INPUT } from '../../../components/form/NumberEntry';
-import { EMPTY_DRAFT, type ShipmentDraft } from '../../../utils/domain/shipmentForm';
+import { EMPTY_DRAFT, type ShipmentDraft } from '../../../utils/domain/warehouse/shipmentForm';
 import { useMessages } from '../../../utils/i18n';
 import type { ShipmentForm } from './useShipmentForm';
 

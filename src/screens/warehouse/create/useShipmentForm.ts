@@ -4,7 +4,7 @@ import { useProblems } from '../../../components/form/useProblems';
 import { newSubjectId } from '../../../store/commands/enqueue';
 import { useAppStore } from '../../../store/hooks';
 import { selectRefused } from '../../../store/selectors/outbox';
-import { shipmentSubject } from '../../../utils/domain/action';
+import { shipmentSubject } from '../../../utils/domain/queue/action';
 import type { ShipmentDetails } from '../../../utils/domain/model';
 import { formatPhone } from '../../../utils/domain/phone';
 import {
@@ -12,7 +12,7 @@ import {
   readShipmentDraft,
   type ShipmentDraft,
   type ShipmentProblems,
-} from '../../../utils/domain/shipmentForm';
+} from '../../../utils/domain/warehouse/shipmentForm';
 import { useMessages, type Messages } from '../../../utils/i18n';
 import type { Routes } from '../../shared/navigation';
 import type { LabelReading } from './useLabelReading';

@@ -8,7 +8,7 @@ import { Placeholder } from '../../../components/Placeholder';
 import { countScan } from '../../../store/commands/intake';
 import { useAppSelector, useAppStore } from '../../../store/hooks';
 import { selectExpected, selectIntake } from '../../../store/selectors/intake';
-import { isLocked } from '../../../utils/domain/intake';
+import { isLocked } from '../../../utils/domain/warehouse/intake';
 import { useMessages } from '../../../utils/i18n';
 import type { ScreenProps } from '../../shared/navigation';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';

@@ -13,7 +13,7 @@ import {
   isLocked,
   type Intake,
   type IntakeCount,
-} from '../../../utils/domain/intake';
+} from '../../../utils/domain/warehouse/intake';
 import { useMessages } from '../../../utils/i18n';
 import { LIST_PROPS } from '../../shared/lists';
 import { RecordNotices } from '../../shared/notices';

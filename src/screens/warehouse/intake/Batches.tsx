@@ -10,7 +10,7 @@ import { Placeholder } from '../../../components/Placeholder';
 import { syncNow } from '../../../store/commands/pending';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectProgress, type BatchProgress } from '../../../store/selectors/intake';
-import { isLocked, type Intake } from '../../../utils/domain/intake';
+import { isLocked, type Intake } from '../../../utils/domain/warehouse/intake';
 import { useMessages, type Messages } from '../../../utils/i18n';
 import { Freshness } from '../../shared/Freshness';
 import { LIST_PROPS } from '../../shared/lists';

@@ -10,7 +10,7 @@ import { Text } from '../../../components/Text';
 import { closeBatch } from '../../../store/commands/intake';
 import { useAppSelector } from '../../../store/hooks';
 import { selectIntakeCount } from '../../../store/selectors/intake';
-import { INTAKE_COUNTS } from '../../../utils/domain/intake';
+import { INTAKE_COUNTS } from '../../../utils/domain/warehouse/intake';
 import { isNoteTooLong } from '../../../utils/domain/note';
 import { useMessages } from '../../../utils/i18n';
 import { useSave } from '../../shared/useSave';

@@ -10,7 +10,7 @@ import {
   selectSentCreationCount,
   selectRowGroups,
 } from '../../../store/selectors/runningList';
-import { isRejectedScan } from '../../../utils/domain/action';
+import { isRejectedScan } from '../../../utils/domain/queue/action';
 import { useMessages } from '../../../utils/i18n';
 import { useSave } from '../../shared/useSave';
 

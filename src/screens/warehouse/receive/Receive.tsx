@@ -8,7 +8,7 @@ import type { State } from '../../../store/makeStore';
 import { selectAnnounced } from '../../../store/selectors/intake';
 import { selectFlaggedCount, selectQueue } from '../../../store/selectors/outbox';
 import { selectRow } from '../../../store/selectors/runningList';
-import { stateOf } from '../../../utils/domain/runningList';
+import { stateOf } from '../../../utils/domain/warehouse/runningList';
 import { useMessages } from '../../../utils/i18n';
 import { useIsInFront, type ScreenProps } from '../../shared/navigation';
 import { PendingBanner } from '../../shared/PendingBanner';

@@ -4,7 +4,7 @@ import { CountTabs } from '../../../components/CountTabs';
 import { Placeholder } from '../../../components/Placeholder';
 import { useAppSelector } from '../../../store/hooks';
 import { selectRowGroups } from '../../../store/selectors/runningList';
-import { ROW_GROUPS, type RowGroup } from '../../../utils/domain/runningList';
+import { ROW_GROUPS, type RowGroup } from '../../../utils/domain/warehouse/runningList';
 import { useMessages } from '../../../utils/i18n';
 import { LIST_PROPS } from '../../shared/lists';
 import { StorageNotices } from '../../shared/notices';

@@ -1,4 +1,4 @@
-import { LINE_LIMIT } from '../../domain/shipmentForm';
+import { LINE_LIMIT } from '../../domain/warehouse/shipmentForm';
 import { NUMBER_LIMIT } from '../../domain/tracking';
 import type { warehouse as english } from '../en/warehouse';
 import { count } from './count';

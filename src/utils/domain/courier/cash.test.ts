@@ -1,5 +1,5 @@
 import { balanceOf, collectedIn, sameTotals, totalsOf, unacceptedCash } from './cash.ts';
-import type { DeliveryEvent, Outcome } from './model.ts';
+import type { DeliveryEvent, Outcome } from '../model.ts';
 
 const amounts = (...cents: number[]) => cents.map((amount) => ({ amount }));
 

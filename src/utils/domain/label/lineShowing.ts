@@ -1,5 +1,5 @@
-import type { TextLine } from './label.ts';
-import { squeeze } from './script.ts';
+import type { TextLine } from '../label.ts';
+import { squeeze } from '../script.ts';
 
 /** Enough to tell values apart, and short of the prefix that a phone is printed with or without. */
 const TAIL_LENGTH = 8;

@@ -1,18 +1,18 @@
-import type { Action } from '../../utils/domain/action';
-import type { IntakeWork } from '../../utils/domain/intake';
+import type { Action } from '../../utils/domain/queue/action';
+import type { IntakeWork } from '../../utils/domain/warehouse/intake';
 import type { Thunk } from '../makeStore';
-import { deleteActions, storeActions } from '../persist/actions';
-import { intakeKeys } from '../persist/intake';
+import { deleteActions, storeActions } from './actions';
+import { intakeKeys } from './intake';
 import { selectSentIntake } from '../selectors/intake';
 import { selectObsolete, selectQueue } from '../selectors/outbox';
 import { writeFailed } from '../slices/disk';
 import { intakeDeleted } from '../slices/intake';
 import { actionsDeleted, actionsStored } from '../slices/outbox';
 
-// These change the disk and only then the state. Call them inside `inTurn`.
+// These change the disk and only then the state. Call them inside `withWriteLock`.
 
 /** Resolves to whether the write happened, and tells the user if it did not. */
-export const reported =
+export const tryWrite =
   (write: () => Promise<void>): Thunk<Promise<boolean>> =>
   async (dispatch) => {
     try {
@@ -28,7 +28,7 @@ export const commit =
   (owner: string, actions: Action[]): Thunk<Promise<boolean>> =>
   async (dispatch, getState, { device }) => {
     const earlier = actions.map(({ seq }) => getState().outbox.bySeq[seq]);
-    if (!(await dispatch(reported(() => storeActions(device, owner, actions))))) return false;
+    if (!(await dispatch(tryWrite(() => storeActions(device, owner, actions))))) return false;
     dispatch(actionsStored(actions));
     for (const action of earlier) {
       if (action?.photoId) await dispatch(deleteUnusedPhoto(owner, action.photoId));
@@ -40,7 +40,7 @@ export const forgetActions =
   (owner: string, actions: Action[]): Thunk<Promise<boolean>> =>
   async (dispatch, _getState, { device }) => {
     if (actions.length === 0) return true;
-    const deleted = await dispatch(reported(() => deleteActions(device, owner, actions)));
+    const deleted = await dispatch(tryWrite(() => deleteActions(device, owner, actions)));
     if (deleted) dispatch(actionsDeleted(actions));
     return deleted;
   };
@@ -50,7 +50,7 @@ export const forgetIntake =
   async (dispatch, _getState, { device }) => {
     const doomed = intakeKeys(owner, work);
     if (doomed.length === 0) return true;
-    const deleted = await dispatch(reported(() => device.storage.removeMany(doomed)));
+    const deleted = await dispatch(tryWrite(() => device.storage.removeMany(doomed)));
     if (deleted) dispatch(intakeDeleted(work));
     return deleted;
   };

@@ -1,6 +1,6 @@
 import { awaitsOpening, isDropped, isParcelAction, isQueued, type Action } from './action.ts';
-import { collectedIn, unacceptedCash } from './cash.ts';
-import type { Records } from './model.ts';
+import { collectedIn, unacceptedCash } from '../courier/cash.ts';
+import type { Records } from '../model.ts';
 
 /** The actions that these records make unnecessary, and whose keys can therefore be deleted. */
 export function obsoleteActions(records: Records, stored: readonly Action[]): Action[] {

@@ -1,4 +1,4 @@
-import { aShipment } from '../../../e2e/support/aShipment';
+import { aShipment } from '../../../../e2e/support/aShipment';
 import { groupRoute } from './grouping.ts';
 
 const citiesOf = (names: string[]) =>

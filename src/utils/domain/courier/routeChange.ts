@@ -1,5 +1,5 @@
 import type { Day } from './day.ts';
-import { isUnresolved, type Shipment } from './model.ts';
+import { isUnresolved, type Shipment } from '../model.ts';
 
 export interface RouteChange {
   added: Shipment[];

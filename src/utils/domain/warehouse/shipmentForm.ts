@@ -1,8 +1,8 @@
-import type { Cents, ShipmentDetails } from './model.ts';
-import { parseMoney, type MoneyProblem } from './money.ts';
-import { normalisePhone } from './phone.ts';
-import { findPlace } from './places.ts';
-import { normaliseTrackingNumber, NUMBER_LIMIT } from './tracking.ts';
+import type { Cents, ShipmentDetails } from '../model.ts';
+import { parseMoney, type MoneyProblem } from '../money.ts';
+import { normalisePhone } from '../phone.ts';
+import { findPlace } from '../places.ts';
+import { normaliseTrackingNumber, NUMBER_LIMIT } from '../tracking.ts';
 
 export const LINE_LIMIT = 200;
 

@@ -1,5 +1,5 @@
-import type { Shipment } from './model.ts';
-import { squeeze, sortKey, toLowerLatin } from './script.ts';
+import type { Shipment } from '../model.ts';
+import { squeeze, sortKey, toLowerLatin } from '../script.ts';
 
 export interface Neighborhood {
   /** Null gathers the shipments that name none. */

@@ -1,6 +1,6 @@
-import type { Expense, ExpenseCategory } from './model.ts';
-import { parseMoney, type MoneyProblem } from './money.ts';
-import { isNoteTooLong } from './note.ts';
+import type { Expense, ExpenseCategory } from '../model.ts';
+import { parseMoney, type MoneyProblem } from '../money.ts';
+import { isNoteTooLong } from '../note.ts';
 
 export type ExpenseReport = Pick<Expense, 'category' | 'amount' | 'note'>;
 

@@ -1,6 +1,6 @@
-import type { DeliveryEvent, FailureReason, Outcome, Shipment } from './model.ts';
-import { parseMoney, type MoneyProblem } from './money.ts';
-import { isNoteTooLong } from './note.ts';
+import type { DeliveryEvent, FailureReason, Outcome, Shipment } from '../model.ts';
+import { parseMoney, type MoneyProblem } from '../money.ts';
+import { isNoteTooLong } from '../note.ts';
 
 /** What the courier states about a stop. */
 export type OutcomeReport = Pick<

@@ -6,11 +6,11 @@ import type {
   NewShipment,
   SettlementRequest,
   Shipment,
-} from './model.ts';
-import type { Parcel } from './outcome.ts';
+} from '../model.ts';
+import type { Parcel } from '../courier/outcome.ts';
 
 /** Faults that may clear by themselves, so the action is sent again unchanged. */
-const PASSING_FAULTS = ['offline', 'noAnswer', 'timeout', 'serverError', 'garbled'] as const;
+const TRANSIENT_FAULTS = ['offline', 'noAnswer', 'timeout', 'serverError', 'garbled'] as const;
 /** The same request would be refused again, so the user has to correct it. */
 const REFUSALS = [
   'invalid',
@@ -23,7 +23,7 @@ const REFUSALS = [
 ] as const;
 /** The platform's state has moved on, and wins. */
 const CONFLICTS = ['reassigned', 'finalised', 'totalsChanged', 'notReceivable'] as const;
-export const FAULTS = [...PASSING_FAULTS, ...REFUSALS, ...CONFLICTS] as const;
+export const FAULTS = [...TRANSIENT_FAULTS, ...REFUSALS, ...CONFLICTS] as const;
 
 export type Fault = (typeof FAULTS)[number];
 
@@ -86,10 +86,11 @@ export const isDropped = ({ state }: Action) => state === 'rejected' || state ==
 export const isRejectedScan = ({ kind, state }: Action) =>
   kind === 'receive' && state === 'rejected';
 
-export const isPassing = (fault: Fault | undefined) => PASSING_FAULTS.some((one) => one === fault);
+export const isTransient = (fault: Fault | undefined) =>
+  TRANSIENT_FAULTS.some((one) => one === fault);
 
 export const needsCorrection = ({ state, lastError }: Action) =>
-  state === 'flagged' && !isPassing(lastError);
+  state === 'flagged' && !isTransient(lastError);
 
 export const needsNewPhoto = ({ lastError }: Action) =>
   lastError === 'photoMissing' || lastError === 'photoRefused';

@@ -5,8 +5,8 @@ import {
   needsCorrection,
   type Action,
   type ParcelAction,
-} from './action.ts';
-import { normaliseTrackingNumber } from './tracking.ts';
+} from '../queue/action.ts';
+import { normaliseTrackingNumber } from '../tracking.ts';
 
 /** No parcel goes out and comes back sooner. One that does come back has to be received again. */
 const REPEAT_WITHIN_MS = 10 * 60_000;

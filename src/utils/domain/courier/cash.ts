@@ -1,5 +1,5 @@
-import type { Cents, DeliveryEvent, ShipmentCash, Totals } from './model.ts';
-import { sumOf } from './money.ts';
+import type { Cents, DeliveryEvent, ShipmentCash, Totals } from '../model.ts';
+import { sumOf } from '../money.ts';
 
 /** The cash that these events brought in. Only a delivery carries any. */
 export const collectedIn = (events: Iterable<DeliveryEvent>): ShipmentCash[] =>

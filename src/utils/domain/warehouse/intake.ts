@@ -1,6 +1,6 @@
-import { isQueued, needsCorrection, type ClosingAction } from './action.ts';
-import type { IntakeBatch } from './model.ts';
-import { normaliseTrackingNumber } from './tracking.ts';
+import { isQueued, needsCorrection, type ClosingAction } from '../queue/action.ts';
+import type { IntakeBatch } from '../model.ts';
+import { normaliseTrackingNumber } from '../tracking.ts';
 
 export interface BatchScan {
   batchId: string;

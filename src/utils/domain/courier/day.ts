@@ -1,4 +1,4 @@
-import { isDropped, isQueued, type Action, type OutcomeAction } from './action.ts';
+import { isDropped, isQueued, type Action, type OutcomeAction } from '../queue/action.ts';
 import { collectedIn } from './cash.ts';
 import {
   isUnresolved,
@@ -10,7 +10,7 @@ import {
   type Settlement,
   type Shipment,
   type WorkDay,
-} from './model.ts';
+} from '../model.ts';
 import { withOutcome } from './outcome.ts';
 
 /** A receipt that is still on the phone has an id and no address yet. */

@@ -1,4 +1,4 @@
-import { isPassing, type Action, type Fault, type Progress } from './action.ts';
+import { isTransient, type Action, type Fault, type Progress } from './action.ts';
 
 const MAX_ATTEMPTS = 5;
 /** The pause between tries while offline, and for a flagged action. */
@@ -14,7 +14,7 @@ export function afterFault(action: Action, fault: Fault): Progress {
     return { state: action.state, attempts: action.attempts, lastError: fault };
   }
   const attempts = Math.min(action.attempts + 1, MAX_ATTEMPTS);
-  if (isPassing(fault)) {
+  if (isTransient(fault)) {
     return { state: attempts < MAX_ATTEMPTS ? 'waiting' : 'flagged', attempts, lastError: fault };
   }
   return { state: isFinal(action, fault) ? 'rejected' : 'flagged', attempts, lastError: fault };

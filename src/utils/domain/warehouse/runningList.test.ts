@@ -1,4 +1,4 @@
-import type { ParcelAction } from './action';
+import type { ParcelAction } from '../queue/action';
 import { isRepeat } from './runningList';
 
 const scan: ParcelAction = {
