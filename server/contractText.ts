@@ -71,6 +71,10 @@ export const OPERATIONS: Record<
     description: 'The office sets them. They reduce the cash to hand over.',
     errors: { 404: NO_DAY, 422: '`invalid`: `workDayId` is missing.' },
   },
+  listSettlements: {
+    summary: "The courier's recent settlements",
+    description: 'Those of the last 35 days, oldest first.',
+  },
   openDay: {
     summary: 'Start the shift',
     description:

@@ -32,6 +32,7 @@ export const endpoints = {
     query: z.object({ workDayId: z.string().min(1) }),
     answer: z.array(schemas.payout),
   },
+  listSettlements: { method: 'get', path: '/settlements', answer: z.array(schemas.settlement) },
   openDay: {
     method: 'post',
     path: '/workdays/open',

@@ -133,10 +133,15 @@ export const deliveryEvent = z
     shipmentId: id,
     courierId: id,
     outcome: z.enum(OUTCOMES),
-    reason: z.enum(FAILURE_REASONS).nullish(),
+    reason: text.describe(`The app sends one of: ${FAILURE_REASONS.join(', ')}.`),
     note,
     photoUrl: mediaUrl,
     codCollected: typedAmount.nullish(),
+    paidBefore: amount
+      .nullish()
+      .describe(
+        'Paid on an earlier attempt and already accounted for. `codCollected` is the rest.',
+      ),
     exchangeTakenBack: z.boolean().nullish(),
     occurredAt: time.describe("By the phone's clock, which may be wrong. Never order by it."),
     syncedAt: time.nullish().describe('Set by the platform.'),

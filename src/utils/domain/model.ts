@@ -106,10 +106,13 @@ export interface DeliveryEvent {
   shipmentId: string;
   courierId: string;
   outcome: Outcome;
-  reason?: FailureReason | null;
+  /** The app sends a `FailureReason`. The office may use its own words. */
+  reason?: string | null;
   note?: string | null;
   photoUrl?: string | null;
   codCollected?: Cents | null;
+  /** What the recipient paid on an earlier attempt. `codCollected` is then only the rest. */
+  paidBefore?: Cents | null;
   exchangeTakenBack?: boolean | null;
   occurredAt: string;
   syncedAt?: string | null;
@@ -152,6 +155,42 @@ export interface SettlementRequest extends Totals {
 export interface Settlement extends SettlementRequest {
   submittedAt?: string | null;
   state: (typeof SETTLEMENT_STATES)[number];
+}
+
+/** A delivery that the platform refused, and whose cash it remembers. */
+export interface RefusedDelivery {
+  event: DeliveryEvent;
+  shipment: Shipment;
+}
+
+/** All that the platform has booked to a day. */
+export interface DayWork {
+  events: DeliveryEvent[];
+  expenses: Expense[];
+  settlement: Settlement | null;
+  refused: RefusedDelivery[];
+}
+
+/** The platform's answer about the current day. */
+export interface DayReading {
+  workDay: WorkDay | null;
+  /** Null if the platform tells only the day itself. */
+  work: DayWork | null;
+  /** The optional routes that the platform announces, such as `settlements`. */
+  offers: string[];
+}
+
+/** A shipment that the app could not understand. */
+export interface UnreadableShipment {
+  id?: string;
+  trackingNumber?: string;
+  /** The path of the field at fault, such as `status`. */
+  field: string;
+}
+
+export interface RouteReading {
+  shipments: Shipment[];
+  unreadable: UnreadableShipment[];
 }
 
 /** What the platform last told this user: a courier's day, or an operator's open batches. */

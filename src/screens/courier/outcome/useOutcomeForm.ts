@@ -4,7 +4,7 @@ import { useProblems } from '../../../components/form/useProblems';
 import { useAppSelector } from '../../../store/hooks';
 import { selectRefused } from '../../../store/selectors/outbox';
 import { needsNewPhoto, shipmentSubject } from '../../../utils/domain/queue/action';
-import type { Outcome } from '../../../utils/domain/model';
+import { FAILURE_REASONS, type Outcome } from '../../../utils/domain/model';
 import {
   readOutcomeDraft,
   type OutcomeDraft,
@@ -22,7 +22,7 @@ export function useOutcomeForm(shipmentId: string, parcel: Parcel, outcome: Outc
     const cents = earlier?.outcome === 'delivered' ? (earlier.codCollected ?? 0) : parcel.codAmount;
     return {
       outcome,
-      reason: earlier?.reason ?? null,
+      reason: FAILURE_REASONS.find((reason) => reason === earlier?.reason) ?? null,
       amount: cents > 0 ? t.amount(cents) : null,
       takenBack: earlier?.exchangeTakenBack ?? false,
       note: earlier?.note ?? '',

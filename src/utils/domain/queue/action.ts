@@ -10,7 +10,16 @@ import type {
 import type { Parcel } from '../courier/outcome.ts';
 
 /** Faults that may clear by themselves, so the action is sent again unchanged. */
-const TRANSIENT_FAULTS = ['offline', 'noAnswer', 'timeout', 'serverError', 'garbled'] as const;
+const TRANSIENT_FAULTS = [
+  'offline',
+  'noAnswer',
+  'timeout',
+  'serverError',
+  'garbled',
+  'unreadable',
+  'tooLarge',
+  'paged',
+] as const;
 /** The same request would be refused again, so the user has to correct it. */
 const REFUSALS = [
   'invalid',
