@@ -35,3 +35,13 @@ export const BackHandler = {
 export const Linking: object = Object.assign(web.Linking, {
   openSettings: () => Promise.reject(new Error("A page cannot open the browser's settings")),
 });
+
+// Most desktop browsers have no share sheet, so the text is saved as a file.
+export const Share = {
+  async share({ message }: { message: string }) {
+    const link = document.createElement('a');
+    link.href = `data:text/plain;charset=utf-8,${encodeURIComponent(message)}`;
+    link.download = 'uruceno.txt';
+    link.click();
+  },
+};
