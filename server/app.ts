@@ -1,8 +1,12 @@
 import { Hono } from 'hono';
+import { every } from 'hono/combine';
+import { compress } from 'hono/compress';
+import { etag } from 'hono/etag';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import { errorBody } from '../src/utils/api/schemas';
-import { apiRoutes } from './http/api';
+import { apiRoutes, dialectOf } from './http/api';
 import { faults, type ArmedFault } from './http/faults';
+import { full } from './http/full';
 import { limit } from './http/limit';
 import { officeRoutes } from './http/office';
 import { labelsPage } from './labels/page';
@@ -18,6 +22,7 @@ export function createApp(platform: Platform) {
   const armed: ArmedFault[] = [];
   const limitPhoto = limit(MAX_PHOTO_BYTES + MULTIPART_OVERHEAD, '10 MB');
   const limitBody = limit(MAX_BODY_BYTES, '1 MB');
+  const saveData = every(compress({ encoding: 'gzip', threshold: 256 }), etag());
 
   return new Hono()
     .use('/api/*', (c, next) => {
@@ -27,6 +32,7 @@ export function createApp(platform: Platform) {
     })
     .route('/api/office', officeRoutes(platform, armed))
     .use('/api/*', faults(platform, armed))
+    .use('/api/*', (c, next) => (dialectOf(platform).savesData ? saveData(c, next) : next()))
     .route('/api', apiRoutes(platform))
     .all('/api/*', () => {
       throw notFound('route');
@@ -36,6 +42,8 @@ export function createApp(platform: Platform) {
       if (!(error instanceof Refusal)) console.error(error);
       const { status, code, message, shipment } =
         error instanceof Refusal ? error : new Refusal(500, 'unavailable', 'The stand-in failed.');
-      return c.json(errorBody.encode({ code, message, shipment }), status as ContentfulStatusCode);
+      const dialect = c.req.path.startsWith('/api/office/') ? full : dialectOf(platform);
+      const text = dialect.write(errorBody, { code, message, shipment });
+      return c.body(text, status as ContentfulStatusCode, { 'Content-Type': 'application/json' });
     });
 }

@@ -6,6 +6,7 @@ import { getRequestListener } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { createApp } from './app';
 import { demoPlatform } from './demo/companies';
+import type { Mode } from './platform/state';
 
 interface Options {
   /** 0 takes any free port. */
@@ -13,11 +14,12 @@ interface Options {
   host?: string;
   /** A folder to serve at `/`. */
   site?: string;
+  mode?: Mode;
 }
 
 /** Starts the stand-in with the demo companies, on loopback unless told otherwise. */
-export async function listen({ port = 0, host = '127.0.0.1', site }: Options = {}) {
-  const platform = demoPlatform({ now: () => Date.now(), newId: randomUUID });
+export async function listen({ port = 0, host = '127.0.0.1', site, mode }: Options = {}) {
+  const platform = demoPlatform({ now: () => Date.now(), newId: randomUUID }, { mode });
   const app = createApp(platform);
   if (site) app.use(serveStatic({ root: site }));
 

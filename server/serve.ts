@@ -1,15 +1,22 @@
 import { DEMO_COMPANY, DEMO_PASSWORD } from './demo/companies';
 import { listen } from './listen';
+import { MODES } from './platform/state';
 
 const DEFAULT_PORT = 4000;
 
-/** Runs the stand-in from the command line, on `PORT` and `HOST`, and says how to use it. */
+/** Runs the stand-in from the command line, on `PORT` and `HOST` in `MODE`, and says how to use it. */
 export async function serve(site?: string) {
   const port = Number(process.env.PORT || DEFAULT_PORT);
+  const mode = MODES.find((name) => name === (process.env.MODE || 'full'));
+  if (!mode) {
+    console.error(`MODE is "${process.env.MODE}". Set it to ${MODES.join(' or ')}.`);
+    process.exitCode = 1;
+    return;
+  }
   try {
-    const { url } = await listen({ port, host: process.env.HOST || undefined, site });
+    const { url } = await listen({ port, host: process.env.HOST || undefined, site, mode });
     console.log(`
-${site ? `  App     ${url}/\n` : ''}  API     ${url}/api
+${site ? `  App     ${url}/\n` : ''}  API     ${url}/api${mode === 'plain' ? ' (plain mode)' : ''}
   Labels  ${url}/labels
 
   Company code "${DEMO_COMPANY}", password "${DEMO_PASSWORD}". All people and numbers are made up.

@@ -1,34 +1,27 @@
+import { createHash } from 'node:crypto';
 import { Hono, type Context } from 'hono';
-import {
-  endpoints,
-  type AnswerOf,
-  type BodyOf,
-  type Endpoint,
-} from '../../src/utils/api/endpoints';
-import { encodeJson } from '../../src/utils/api/json';
-import type { User } from '../../src/utils/domain/model';
+import { endpoints, type Endpoint } from '../../src/utils/api/endpoints';
 import { authenticate, requireRole, signIn } from '../platform/auth';
-import { closeBatch, openBatches } from '../platform/batches';
-import { currentDay, openDay, ownDay, settle } from '../platform/days';
-import { deleteExpense, saveExpense } from '../platform/expenses';
-import { ownPhoto, storePhoto } from '../platform/photos';
+import { asRead } from '../platform/backup';
+import { ownPhoto } from '../platform/photos';
 import { invalid } from '../platform/refusal';
-import { findShipment, recordOutcome, todaysShipments } from '../platform/shipments';
 import type { Photo, Platform } from '../platform/state';
-import { createShipment, receive } from '../platform/warehouse';
 import { rolesFor } from '../roles';
+import { full, type Call, type Dialect, type Route } from './full';
 import { checked, parseJson } from './input';
+import { plain } from './plain';
 
-interface Call<E extends Endpoint> {
-  user: User;
-  body: BodyOf<E>;
-  param(name: string): string;
-  file?: Photo['bytes'];
-  url: string;
+export const dialectOf = ({ mode }: Platform): Dialect => (mode === 'plain' ? plain : full);
+
+const tagOf = (text: string) =>
+  `"${createHash('sha1').update(text).digest('base64url').slice(0, 12)}"`;
+
+function sendJson(c: Context, text: string) {
+  if (!text) return c.body(null, 204);
+  // The length lets compression pass over an answer that is too short to gain.
+  const length = String(Buffer.byteLength(text));
+  return c.body(text, 200, { 'Content-Type': 'application/json', 'Content-Length': length });
 }
-
-const sendJson = (c: Context, text: string) =>
-  c.body(text, 200, { 'Content-Type': 'application/json' });
 
 export const sendPhoto = (c: Context, { bytes }: Photo) =>
   c.body(bytes, 200, { 'Content-Type': 'image/jpeg' });
@@ -43,66 +36,50 @@ async function readFile(c: Context) {
 export function apiRoutes(platform: Platform) {
   const api = new Hono();
 
-  function serve<E extends Endpoint>(endpoint: E, handle: (call: Call<E>) => AnswerOf<E>) {
-    api.on(endpoint.method, endpoint.path.replace(/\{(\w+)\}/g, ':$1'), async (c) => {
-      const user = authenticate(platform, c.req.header('Authorization'));
-      const text = endpoint.body ? await c.req.text() : '';
-      const file = endpoint.path === endpoints.uploadPhoto.path ? await readFile(c) : undefined;
+  async function serve(c: Context, route: Route, endpoint: Endpoint) {
+    const user = authenticate(platform, c.req.header('Authorization'));
+    const text = endpoint.body ? await c.req.text() : '';
+    const file = route === 'uploadPhoto' ? await readFile(c) : undefined;
 
-      // Nothing below awaits, so two requests with one key cannot both be the first.
-      const isWrite = endpoint.method !== 'get';
-      const key = c.req.header('Idempotency-Key');
-      const scope = JSON.stringify([user.id, c.req.method, c.req.path, key]);
-      const firstAnswer = platform.answers.get(scope);
-      if (firstAnswer) return sendJson(c, firstAnswer);
+    // Nothing below awaits, so two requests with one key cannot both be the first.
+    const dialect = dialectOf(platform);
+    const isWrite = endpoint.method !== 'get';
+    const key = isWrite && dialect.keyOf(endpoint, c.req.header('Idempotency-Key'), text);
+    const scope = JSON.stringify([user.id, c.req.method, c.req.path, key]);
+    const firstAnswer = platform.answers.get(scope);
+    if (firstAnswer !== undefined) return sendJson(c, firstAnswer);
 
-      requireRole(user, rolesFor(endpoint));
-      if (endpoint.query) checked(endpoint.query, c.req.query());
-      const body = (endpoint.body && checked(endpoint.body, parseJson(text))) as BodyOf<E>;
-      if (isWrite && !key) throw invalid('Idempotency-Key', 'Every write needs this header');
+    requireRole(user, rolesFor(endpoint));
+    if (endpoint.query) checked(endpoint.query, c.req.query());
+    const body = endpoint.body && checked(endpoint.body, dialect.read(route, text));
+    if (isWrite && !key && dialect.needsKey) {
+      throw invalid('Idempotency-Key', 'Every write needs this header');
+    }
 
-      const param = (name: string) => c.req.param(name) ?? c.req.query(name) ?? '';
-      const result = handle({ user, body, param, file, url: c.req.url });
-      const answer = encodeJson<E['answer']>(endpoint.answer, result);
-      if (isWrite) platform.answers.set(scope, answer);
-      return sendJson(c, answer);
-    });
+    const param = (name: string) => c.req.param(name) ?? c.req.query(name) ?? '';
+    const handle = dialect.handlers[route] as (platform: Platform, call: Call) => unknown;
+    const call = { user, body, param, file, url: c.req.url };
+    const answer = dialect.write(
+      endpoint.answer,
+      handle(isWrite ? platform : asRead(platform), call),
+    );
+    if (key) platform.answers.set(scope, answer);
+    // Hashed here, since Hono's own hashing waits on a thread, which a simulation cannot replay.
+    if (!isWrite && dialect.savesData) c.header('ETag', tagOf(answer));
+    return sendJson(c, answer);
   }
 
   api.post(endpoints.signIn.path, async (c) =>
     c.json(signIn(platform, checked(endpoints.signIn.body, parseJson(await c.req.text())))),
   );
-  serve(endpoints.listShipments, ({ user }) => todaysShipments(platform, user));
-  serve(endpoints.findShipment, ({ user, param }) =>
-    findShipment(platform, user.companyId, param('trackingNumber')),
-  );
-  serve(endpoints.currentDay, ({ user }) => currentDay(platform, user));
-  serve(
-    endpoints.listPayouts,
-    ({ user, param }) => ownDay(platform, user, param('workDayId')).payouts,
-  );
-  serve(endpoints.openDay, ({ user, body }) => openDay(platform, user, body));
-  serve(endpoints.recordOutcome, ({ user, body }) => recordOutcome(platform, user, body));
-  serve(endpoints.addExpense, ({ user, body }) => saveExpense(platform, user, body));
-  serve(endpoints.editExpense, ({ user, body, param }) => {
-    if (body.id !== param('id')) throw invalid('id', 'Expected the id in the path');
-    return saveExpense(platform, user, body);
-  });
-  serve(endpoints.deleteExpense, ({ user, param }) => deleteExpense(platform, user, param('id')));
-  serve(endpoints.settle, ({ user, body }) => settle(platform, user, body));
-  serve(endpoints.uploadPhoto, ({ user, file, url }) =>
-    storePhoto(platform, user, new URL('media', url).href, file),
-  );
-  serve(endpoints.receive, ({ user, body }) => receive(platform, user, body.trackingNumber));
-  serve(endpoints.createShipment, ({ user, body }) => createShipment(platform, user, body));
-  serve(endpoints.listBatches, ({ user }) => openBatches(platform, user.companyId));
-  serve(endpoints.closeBatch, ({ user, body, param }) =>
-    closeBatch(platform, user, param('id'), body),
-  );
+  for (const route of Object.keys(full.handlers) as Route[]) {
+    const { method, path } = endpoints[route];
+    api.on(method, path.replace(/\{(\w+)\}/g, ':$1'), (c) => serve(c, route, endpoints[route]));
+  }
   api.get('/media/:id', (c) => {
     const user = authenticate(platform, c.req.header('Authorization'));
     requireRole(user, rolesFor(endpoints.uploadPhoto));
-    return sendPhoto(c, ownPhoto(platform, user, c.req.param('id')));
+    return sendPhoto(c, ownPhoto(asRead(platform), user, c.req.param('id')));
   });
   return api;
 }

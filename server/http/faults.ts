@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { HttpBindings } from '@hono/node-server';
 import type { Context, MiddlewareHandler } from 'hono';
+import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import * as z from 'zod';
 import { endpoints, type Endpoint } from '../../src/utils/api/endpoints';
 import type { Shipment } from '../../src/utils/domain/model';
@@ -21,11 +22,15 @@ export const armedFault = z.object({
   times: z.int().min(1).default(1),
   delayMs: delay.optional(),
   status: status.optional(),
-  /** `drop` applies the request and then hangs up. `html` answers as a Wi-Fi login page would. */
+  /** `drop` applies the request and then hangs up. `html` answers with a page, under `status`. */
   reply: z.enum(['drop', 'html']).optional(),
+  /** Seconds, for the `Retry-After` header. */
+  retryAfter: z.int().min(0).optional(),
 });
 
 export type ArmedFault = z.output<typeof armedFault>;
+
+const LOGIN_PAGE = '<!doctype html><h1>Sign in to this network</h1>';
 
 const FORCED_CODES: Record<number, string> = {
   401: 'unauthorised',
@@ -45,7 +50,7 @@ async function forcedConflict(platform: Platform, c: Context, message: string) {
 
   if (posts(recordOutcome)) {
     const courier = user();
-    const { shipmentId } = checked(recordOutcome.body, await body());
+    const { shipmentId } = checked(recordOutcome.body.pick({ shipmentId: true }), await body());
     return conflict('reassigned', companyShipment(platform, courier, shipmentId));
   }
   if (posts(receive)) {
@@ -76,8 +81,9 @@ export const faults =
     const delayMs = headers['x-delay-ms'] ?? fault?.delayMs;
     const forced = headers['x-force-status'] ?? fault?.status;
     if (delayMs) await sleep(delayMs, undefined, { ref: false });
+    if (fault?.retryAfter !== undefined) c.header('Retry-After', String(fault.retryAfter));
+    if (fault?.reply === 'html') return c.html(LOGIN_PAGE, (forced ?? 200) as ContentfulStatusCode);
     if (forced) throw await forcedRefusal(platform, c, forced);
-    if (fault?.reply === 'html') return c.html('<!doctype html><h1>Sign in to this network</h1>');
     await next();
     if (fault?.reply === 'drop') c.env.outgoing.destroy();
   };

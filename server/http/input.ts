@@ -9,9 +9,12 @@ export function checked<S extends z.ZodType>(schema: S, value: unknown): z.outpu
   throw invalid(issue?.path.join('.') || 'body', issue?.message ?? 'Invalid');
 }
 
-export function parseJson(text: string): unknown {
+export function parseJson(
+  text: string,
+  reviver?: (key: string, value: unknown) => unknown,
+): unknown {
   try {
-    return JSON.parse(text);
+    return JSON.parse(text, reviver);
   } catch {
     throw invalid('body', 'Expected JSON');
   }

@@ -3,10 +3,11 @@ import * as z from 'zod';
 import * as wire from '../../src/utils/api/schemas';
 import { OUTCOMES } from '../../src/utils/domain/model';
 import { DEMO_COMPANY, demoPlatform } from '../demo/companies';
+import { restore, snapshot } from '../platform/backup';
 import * as office from '../platform/office';
 import { notFound } from '../platform/refusal';
 import { findShipment } from '../platform/shipments';
-import type { Platform } from '../platform/state';
+import { MODES, type Platform, type Snapshot } from '../platform/state';
 import { sendPhoto } from './api';
 import { armedFault, type ArmedFault } from './faults';
 import { checked, parseJson } from './input';
@@ -15,6 +16,7 @@ const reset = z.object({
   routeSize: z.int().min(0).max(5000).optional(),
   inboundSize: z.int().min(0).max(10_000).optional(),
   seed: z.int().optional(),
+  mode: z.enum(MODES).optional(),
 });
 const forCourier = z.object({ courier: z.string().default('courier@example.com') });
 const assignment = forCourier.extend({ trackingNumber: z.string() });
@@ -23,11 +25,19 @@ const payout = forCourier.extend({
   amount: wire.payout.shape.amount,
   description: z.string().default('Isplata'),
 });
-const change = z.object({
-  trackingNumber: z.string(),
-  codAmount: wire.shipment.shape.codAmount.optional(),
-  status: z.enum(OUTCOMES).optional(),
-});
+const change = wire.shipment
+  .pick({
+    codAmount: true,
+    address: true,
+    recipientPhone: true,
+    handOverNote: true,
+    takeBackNote: true,
+    contentsNote: true,
+  })
+  .partial()
+  .extend({ trackingNumber: z.string(), status: z.enum(OUTCOMES).optional() });
+const confirmation = forCourier.extend({ workDayId: z.string().optional() });
+const midnight = z.object({ how: z.enum(office.MIDNIGHTS).optional() });
 const batch = wire.intakeBatch.pick({ id: true, expectedTrackingNumbers: true });
 const arrivals = z.object({
   workDays: z.array(wire.workDay),
@@ -44,6 +54,9 @@ export type Arrivals = z.input<typeof arrivals>;
 /** Plays the office for tests and demos. The real platform has none of these routes. */
 export function officeRoutes(platform: Platform, armed: ArmedFault[]) {
   const routes = new Hono();
+  const startingMode = platform.mode;
+  let backup: Snapshot | undefined;
+  const shipment = (number: string) => findShipment(platform, DEMO_COMPANY, number);
   const account = (email: string) => office.courierAccount(platform, email);
 
   function command<S extends z.ZodType>(path: string, schema: S, run: (body: z.output<S>) => void) {
@@ -59,23 +72,36 @@ export function officeRoutes(platform: Platform, armed: ArmedFault[]) {
   }
 
   command('/reset', reset, (options) => {
-    Object.assign(platform, demoPlatform(platform, options));
+    Object.assign(platform, demoPlatform(platform, { mode: startingMode, ...options }));
+    backup = undefined;
     armed.length = 0;
   });
   command('/assign', assignment, assign);
   command('/reassign', reassignment, assign);
+  command('/unassign', wire.scan, ({ trackingNumber }) =>
+    office.unassign(platform, shipment(trackingNumber)),
+  );
   command('/change', change, ({ trackingNumber, ...changes }) =>
-    office.change(platform, findShipment(platform, DEMO_COMPANY, trackingNumber), changes),
+    office.change(platform, shipment(trackingNumber), changes),
   );
   command('/payouts', payout, ({ courier, amount, description }) =>
     office.addPayout(platform, account(courier), amount, description),
   );
-  command('/confirm', forCourier, ({ courier }) =>
-    office.confirmSettlement(platform, account(courier)),
+  command('/confirm', confirmation, ({ courier, workDayId }) =>
+    office.confirmSettlement(platform, account(courier), workDayId),
   );
   command('/batches', batch, ({ id, expectedTrackingNumbers }) =>
     office.openBatch(platform, DEMO_COMPANY, id, expectedTrackingNumbers),
   );
+  command('/midnight', midnight, ({ how }) => office.endDayAtMidnight(platform, how));
+  command('/backup', z.object({}), () => (backup = snapshot(platform)));
+  command('/restore', z.object({}), () => {
+    if (!backup) throw notFound('backup');
+    restore(platform, backup);
+  });
+  command('/lag', z.object({ on: z.boolean() }), ({ on }) => {
+    platform.replica = on ? snapshot(platform) : null;
+  });
   command('/expire-tokens', z.object({}), () => office.expireTokens(platform));
   command('/faults', armedFault, (fault) => armed.push(fault));
   command('/faults/clear', z.object({}), () => armed.splice(0));

@@ -1,10 +1,15 @@
-import { collectedIn, sameTotals, totalsOf } from '../../src/utils/domain/courier/cash';
-import type { DayOpening, SettlementRequest, User } from '../../src/utils/domain/model';
+import type { DayOpening, User } from '../../src/utils/domain/model';
 import { notFound, Refusal } from './refusal';
 import { timestamp, updateShipment, type DayBook, type Platform } from './state';
 
-const latestDay = (platform: Platform, courier: User) =>
-  platform.days.filter(({ workDay }) => workDay.courierId === courier.id).pop();
+/** Oldest first. */
+export const daysOf = (platform: Platform, courier: User) =>
+  platform.days.filter(({ workDay }) => workDay.courierId === courier.id);
+
+function latestDay(platform: Platform, courier: User): DayBook | undefined {
+  const day = daysOf(platform, courier).pop();
+  return day?.hidden ? undefined : day;
+}
 
 export function unclosedDay(platform: Platform, courier: User): DayBook | undefined {
   const day = latestDay(platform, courier);
@@ -17,8 +22,10 @@ export function ownDay(platform: Platform, courier: User, name: string): DayBook
   return day;
 }
 
+export const dayClosed = () => new Refusal(409, 'day_closed', 'The day is closed.');
+
 export function stillOpen(day: DayBook): DayBook {
-  if (day.workDay.state === 'closed') throw new Refusal(409, 'day_closed', 'The day is closed.');
+  if (day.workDay.state === 'closed') throw dayClosed();
   return day;
 }
 
@@ -48,6 +55,8 @@ function startDay(platform: Platform, courier: User, opening: DayOpening): DayBo
     expenses: new Map(),
     payouts: payouts.map((payout) => ({ ...payout, workDayId: opening.id })),
     settlement: null,
+    hidden: false,
+    pastMidnight: false,
   };
   platform.days.push(day);
   for (const shipment of platform.shipments.values()) {
@@ -58,16 +67,6 @@ function startDay(platform: Platform, courier: User, opening: DayOpening): DayBo
   return day;
 }
 
-export function settle(platform: Platform, courier: User, request: SettlementRequest) {
-  const day = ownDay(platform, courier, request.workDayId);
-  if (day.settlement?.id === request.id) return day.settlement;
-
-  const { events, expenses, payouts, workDay } = stillOpen(day);
-  if (!sameTotals(request, totalsOf(collectedIn(events), [...expenses.values()], payouts))) {
-    throw new Refusal(409, 'totals_changed', "The platform's sums for this day differ.");
-  }
-  const now = timestamp(platform);
-  day.workDay = { ...workDay, state: 'closed', closedAt: now };
-  day.settlement = { ...request, workDayId: workDay.id, submittedAt: now, state: 'submitted' };
-  return day.settlement;
+export function closeDay(platform: Platform, day: DayBook): void {
+  day.workDay = { ...day.workDay, state: 'closed', closedAt: timestamp(platform) };
 }

@@ -5,7 +5,7 @@ import { notFound } from './refusal';
 import type { Platform } from './state';
 
 /** The open day of this courier's that holds the expense, or undefined if nobody's day does. */
-function dayHolding(platform: Platform, courier: User, expenseId: string) {
+export function dayHolding(platform: Platform, courier: User, expenseId: string) {
   const day = platform.days.find(({ expenses }) => expenses.has(expenseId));
   if (day && day.workDay.courierId !== courier.id) throw notFound('expense');
   return day && stillOpen(day);

@@ -1,5 +1,5 @@
 import type { Cents, Outcome, Shipment } from '../../src/utils/domain/model';
-import { currentDay, unclosedDay } from './days';
+import { closeDay, daysOf, ownDay, unclosedDay } from './days';
 import { readNumbers } from './numbers';
 import { invalid, notFound, Refusal } from './refusal';
 import { inCompany, updateShipment, type Account, type Platform } from './state';
@@ -12,11 +12,15 @@ export function courierAccount(platform: Platform, email: string): Account {
   return account;
 }
 
-/** Assigns, reassigns, or sends out again after a failure. */
-export function assign(platform: Platform, shipment: Shipment, { user }: Account): Shipment {
+function requireUndelivered(shipment: Shipment): void {
   if (shipment.status === 'delivered') {
     throw new Refusal(409, 'finalised', 'The shipment is already delivered.', shipment);
   }
+}
+
+/** Assigns, reassigns, or sends out again after a failure. */
+export function assign(platform: Platform, shipment: Shipment, { user }: Account): Shipment {
+  requireUndelivered(shipment);
   const hasFailed =
     platform.failedBeforeReceipt.delete(shipment.id) || shipment.status === 'failed';
   return updateShipment(platform, {
@@ -27,15 +31,26 @@ export function assign(platform: Platform, shipment: Shipment, { user }: Account
   });
 }
 
-/** Changes the amount due, or finalises the shipment without the courier. */
+/** Takes the shipment off its courier and back into the warehouse. */
+export function unassign(platform: Platform, shipment: Shipment): Shipment {
+  requireUndelivered(shipment);
+  if (shipment.status === 'failed') platform.failedBeforeReceipt.add(shipment.id);
+  return updateShipment(platform, { ...shipment, courierId: null, status: 'in_warehouse' });
+}
+
+type Changeable =
+  'codAmount' | 'address' | 'recipientPhone' | `${'handOver' | 'takeBack' | 'contents'}Note`;
+
+/** Changes what the courier is told, or finalises the shipment without the courier. */
 export function change(
   platform: Platform,
   shipment: Shipment,
-  { codAmount = shipment.codAmount, status }: { codAmount?: Cents; status?: Outcome },
+  changes: Partial<Pick<Shipment, Changeable>> & { status?: Outcome },
 ): Shipment {
   const former = platform.formerAmounts.get(shipment.id) ?? [];
   platform.formerAmounts.set(shipment.id, [...former, shipment.codAmount]);
-  return updateShipment(platform, { ...shipment, codAmount, status: status ?? shipment.status });
+  const given = Object.entries(changes).filter(([, value]) => value !== undefined);
+  return updateShipment(platform, { ...shipment, ...Object.fromEntries(given) });
 }
 
 export function addPayout(
@@ -50,10 +65,23 @@ export function addPayout(
   else account.upcomingPayouts.push(payout);
 }
 
-export function confirmSettlement(platform: Platform, { user }: Account): void {
-  const { settlement } = currentDay(platform, user);
-  if (!settlement) throw notFound('settlement');
-  settlement.state = 'confirmed';
+/** Confirms the settlement of the day named, or else all of the courier's. */
+export function confirmSettlement(platform: Platform, { user }: Account, workDayId?: string): void {
+  const days = workDayId ? [ownDay(platform, user, workDayId)] : daysOf(platform, user);
+  if (!days.some(({ settlement }) => settlement)) throw notFound('settlement');
+  for (const day of days) day.settlement &&= { ...day.settlement, state: 'confirmed' };
+}
+
+export const MIDNIGHTS = ['hide', 'close'] as const;
+
+/** Plays a platform whose days end by the clock, settled or not. */
+export function endDayAtMidnight(platform: Platform, how: (typeof MIDNIGHTS)[number] = 'hide') {
+  for (const day of platform.days) {
+    day.pastMidnight = true;
+    if (day.workDay.state === 'closed') continue;
+    if (how === 'hide') day.hidden = true;
+    else closeDay(platform, day);
+  }
 }
 
 export function openBatch(platform: Platform, companyId: string, id: string, expected: string[]) {

@@ -10,11 +10,16 @@ import { normaliseTrackingNumber } from '../../src/utils/domain/tracking';
 import { ownDay, stillOpen, unclosedDay } from './days';
 import { requireOwnPhoto } from './photos';
 import { invalid, notFound, Refusal } from './refusal';
+import { rememberRefused } from './refusedCash';
 import { shipmentNumbered, timestamp, updateShipment, type Platform } from './state';
 
-/** What is still to deliver, and what was finished during the open day. */
-export function todaysShipments(platform: Platform, courier: User): Shipment[] {
-  const finished = new Set(unclosedDay(platform, courier)?.events.map((event) => event.shipmentId));
+/** What is still to deliver, and what these events finished: by default, the open day's. */
+export function todaysShipments(
+  platform: Platform,
+  courier: User,
+  events = unclosedDay(platform, courier)?.events ?? [],
+): Shipment[] {
+  const finished = new Set(events.map((event) => event.shipmentId));
   return [...platform.shipments.values()].filter(
     (shipment) =>
       shipment.courierId === courier.id && (isUnresolved(shipment) || finished.has(shipment.id)),
@@ -43,20 +48,28 @@ export function recordOutcome(platform: Platform, courier: User, reported: Deliv
     return { event: known, shipment };
   }
   if (known) throw invalid('id', 'Already names another event');
-  if (shipment.courierId !== courier.id) {
-    throw new Refusal(409, 'reassigned', 'The shipment is with another courier.', shipment);
-  }
-  if (!isUnresolved(shipment)) {
-    throw new Refusal(409, 'finalised', 'The shipment already has an outcome.', shipment);
+  const booked = { ...reported, workDayId: day.workDay.id };
+  const conflict = conflictOver(shipment, courier);
+  if (conflict) {
+    rememberRefused(platform, booked);
+    throw conflict;
   }
   stillOpen(day);
   checkRules(platform, reported, shipment);
   requireOwnPhoto(platform, courier, 'photoUrl', reported.photoUrl);
 
-  const event = { ...reported, workDayId: day.workDay.id, syncedAt: timestamp(platform) };
+  const event = { ...booked, syncedAt: timestamp(platform) };
   platform.events.set(event.id, event);
   day.events.push(event);
   return { event, shipment: updateShipment(platform, withOutcome(shipment, event)) };
+}
+
+function conflictOver(shipment: Shipment, courier: User): Refusal | undefined {
+  if (shipment.courierId !== courier.id) {
+    return new Refusal(409, 'reassigned', 'The shipment is with another courier.', shipment);
+  }
+  if (isUnresolved(shipment)) return undefined;
+  return new Refusal(409, 'finalised', 'The shipment already has an outcome.', shipment);
 }
 
 const EXPLANATIONS: Record<string, string> = {

@@ -27,6 +27,10 @@ export interface DayBook {
   expenses: Map<string, Expense>;
   payouts: Payout[];
   settlement: Settlement | null;
+  /** Midnight found the day open. It is no longer current, but it still takes work. */
+  hidden: boolean;
+  /** The office has played a midnight since the day began. */
+  pastMidnight: boolean;
 }
 
 export interface BatchBook {
@@ -63,6 +67,8 @@ export interface Data {
   /** Each day under its own id, and under every other id that a phone opened it with. */
   daysByName: Map<string, DayBook>;
   events: Map<string, DeliveryEvent>;
+  /** Deliveries with cash that were refused with a 409, by courier and id. */
+  refusedEvents: Map<string, DeliveryEvent>;
   photos: Map<string, Photo>;
   /** The first successful answer to each write, by user, route and idempotency key. */
   answers: Map<string, string>;
@@ -74,7 +80,17 @@ export interface Sources {
   newId(): string;
 }
 
-export type Platform = Data & Sources;
+/** `full` offers the whole contract, and `plain` only what the specification says. */
+export const MODES = ['full', 'plain'] as const;
+export type Mode = (typeof MODES)[number];
+
+export type Snapshot = Omit<Data, 'tokens'>;
+
+export interface Platform extends Data, Sources {
+  mode: Mode;
+  /** While set, reads are answered from it, as from a database replica that lags. */
+  replica: Snapshot | null;
+}
 
 export const emptyData = (): Data => ({
   accounts: [],
@@ -89,6 +105,7 @@ export const emptyData = (): Data => ({
   days: [],
   daysByName: new Map(),
   events: new Map(),
+  refusedEvents: new Map(),
   photos: new Map(),
   answers: new Map(),
 });

@@ -76,6 +76,7 @@ const ROUTES = [
     ['GET /shipments?scope=today', undefined],
     ['GET /workdays/current', undefined],
     ['GET /payouts?workDayId=day', undefined],
+    ['GET /settlements', undefined],
     ['GET /media/{id}', undefined],
     ...WRITES,
   ]),

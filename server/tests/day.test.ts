@@ -35,7 +35,13 @@ describe('before the first shift', () => {
   beforeEach(async () => void (courier = await signedIn('courier')));
 
   test('there is no day, and nothing can be booked', async () => {
-    expect(await current()).toEqual({ workDay: null, events: [], expenses: [], settlement: null });
+    expect(await current()).toEqual({
+      workDay: null,
+      events: [],
+      expenses: [],
+      settlement: null,
+      offers: ['settlements'],
+    });
     expect(await report(delivery())).toEqual(refusal(404, 'not_found'));
   });
 
@@ -100,13 +106,18 @@ describe('during a shift', () => {
     });
   });
 
-  test.each(['not_at_home', 'unreachable', 'wrong_address', 'refused', 'cannot_pay', 'postponed'])(
-    'the reason %s needs no note',
-    async (reason) => {
-      await must(report(failure(await upload(courier), { reason })));
-      expect(await stop('shipment-1')).toMatchObject({ status: 'failed', attemptCount: 0 });
-    },
-  );
+  test.each([
+    'not_at_home',
+    'unreachable',
+    'wrong_address',
+    'refused',
+    'cannot_pay',
+    'postponed',
+    'Kiša',
+  ])('the reason %s needs no note', async (reason) => {
+    await must(report(failure(await upload(courier), { reason })));
+    expect(await stop('shipment-1')).toMatchObject({ status: 'failed', attemptCount: 0 });
+  });
 
   test('an event counts once, even under a new key', async () => {
     expect(await must(report(delivery()))).toEqual(await must(report(delivery())));

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { listen, type StandIn } from '../../../server/listen';
+import type { Mode } from '../../../server/platform/state';
 import { officeAt } from '../office';
 
 export const AT = '2027-01-06T07:00:00.000Z';
@@ -64,8 +65,8 @@ export const office = (command: string, body?: object) => officeAt(running.url).
 export const arrivals = () => officeAt(running.url).arrivals();
 
 /** Gives the file a stand-in of its own, with fresh demo data for each test. */
-export function useStandIn() {
-  beforeAll(async () => void (running = await listen()));
+export function useStandIn(mode?: Mode) {
+  beforeAll(async () => void (running = await listen({ mode })));
   beforeEach(() => office('reset'));
   afterAll(() => running.close());
 }

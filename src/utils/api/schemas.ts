@@ -193,6 +193,16 @@ export const currentDay = z
     events: z.array(deliveryEvent),
     expenses: z.array(expense),
     settlement: settlement.nullable(),
+    refused: z
+      .array(z.object({ event: deliveryEvent, shipment }))
+      .nullish()
+      .describe(
+        'Refused deliveries whose cash no settlement covers yet, with each shipment as it is now.',
+      ),
+    offers: z
+      .array(z.string())
+      .nullish()
+      .describe('The optional routes that the platform has: `settlements`.'),
   })
   .meta({ id: 'CurrentDay' });
 

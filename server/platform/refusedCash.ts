@@ -1,0 +1,43 @@
+import { collectedIn } from '../../src/utils/domain/courier/cash';
+import type {
+  DeliveryEvent,
+  RefusedDelivery,
+  ShipmentCash,
+  User,
+} from '../../src/utils/domain/model';
+import { sumOf } from '../../src/utils/domain/money';
+import { daysOf } from './days';
+import type { Platform } from './state';
+
+// The courier holds a refused delivery's cash all the same, and a second phone has to know.
+
+export function rememberRefused(platform: Platform, event: DeliveryEvent): void {
+  if (event.outcome !== 'delivered' || !event.codCollected) return;
+  platform.refusedEvents.set(`${event.courierId}/${event.id}`, event);
+}
+
+/** What the platform had counted or been told of by the courier's latest settled day. */
+function settledCash(platform: Platform, courier: User): ShipmentCash[] {
+  const days = daysOf(platform, courier);
+  const latestSettled = days.map(({ settlement }) => settlement !== null).lastIndexOf(true);
+  return days
+    .slice(0, latestSettled + 1)
+    .flatMap(({ events, settlement }) => [
+      ...collectedIn(events),
+      ...(settlement?.unacceptedCash ?? []),
+    ]);
+}
+
+/** The courier's refused deliveries whose cash no settlement covers. */
+export function refusedDeliveries(platform: Platform, courier: User): RefusedDelivery[] {
+  const settled = settledCash(platform, courier);
+  return [...platform.refusedEvents.values()].flatMap((event) => {
+    const shipment = platform.shipments.get(event.shipmentId);
+    const wasAcceptedSince = platform.events.has(event.id);
+    if (!shipment || event.courierId !== courier.id || wasAcceptedSince) return [];
+
+    const covered = sumOf(settled.filter(({ shipmentId }) => shipmentId === shipment.id));
+    const paid = (event.paidBefore ?? 0) + (event.codCollected ?? 0);
+    return paid > covered ? [{ event, shipment }] : [];
+  });
+}
