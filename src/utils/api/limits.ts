@@ -1,0 +1,17 @@
+/** The most that the app takes from a platform. Beyond these a phone's memory or storage gives out. */
+export const MAX_ANSWER_BYTES = 20_000_000;
+/** Of one list. All its pages together count as one answer. */
+export const MAX_PAGES = 500;
+export const MAX_TEXT_LENGTH = 2_000;
+/** Of an id or a tracking number. */
+export const MAX_ID_LENGTH = 128;
+export const MAX_TOKEN_LENGTH = 8_000;
+/** Of what a platform says about a refusal. */
+export const MAX_DETAIL_LENGTH = 200;
+export const MAX_RETRY_AFTER_MS = 3_600_000;
+
+/** How long a request may make no progress. */
+export const STALL_MS = 15_000;
+export const UPLOAD_STALL_MS = 60_000;
+/** Phones count bytes into the socket's buffer, so an upload goes on after its last reported byte. */
+export const UPLOAD_DRAIN_MS = 120_000;

@@ -1,0 +1,244 @@
+import * as z from 'zod';
+import {
+  BATCH_STATES,
+  DAY_STATES,
+  EXPENSE_CATEGORIES,
+  OUTCOMES,
+  ROLES,
+  SETTLEMENT_STATES,
+  SHIPMENT_STATUSES,
+  SHIPMENT_TYPES,
+  type DayReading,
+  type IntakeBatch,
+  type Payout,
+  type RouteReading,
+  type Settlement,
+  type Shipment,
+  type Totals,
+  type User,
+} from '../domain/model';
+import { MAX_AMOUNT } from '../domain/money';
+import { NOTE_LIMIT } from '../domain/note';
+import { faultyField } from './json';
+import { MAX_TEXT_LENGTH, MAX_TOKEN_LENGTH } from './limits';
+import {
+  amount,
+  count,
+  date,
+  degrees,
+  flag,
+  id,
+  ifReadable,
+  isRecord,
+  listOf,
+  oneOf,
+  orElse,
+  remark,
+  text,
+  time,
+  trackingNumber,
+} from './spellings';
+
+// What the app takes from each answer. An empty body is read as null.
+// Whatever these readers give also satisfies the strict schemas, so it can be stored and sent.
+
+/** In place of an id or a time that the platform left out and the app can do without. */
+export const UNSTATED_ID = 'unstated';
+export const UNSTATED_TIME = '1970-01-01T00:00:00.000Z';
+
+const spareId = id.catch(UNSTATED_ID);
+const spareTime = time.catch(UNSTATED_TIME);
+const typedAmount = amount.pipe(z.number().max(MAX_AMOUNT));
+const note = ifReadable(remark(NOTE_LIMIT));
+
+export const session: z.ZodType<{ token: string; user: User }> = z.object({
+  token: z.string().min(1).max(MAX_TOKEN_LENGTH),
+  user: z.object({
+    id,
+    // Part of the key to this user's queue: two companies may both have a user 1.
+    companyId: id,
+    role: oneOf(ROLES),
+    displayName: remark().catch(''),
+    phone: text.catch(''),
+  }),
+});
+
+export const shipment: z.ZodType<Shipment> = z.object({
+  id,
+  trackingNumber,
+  companyId: spareId,
+  courierId: z.preprocess((value) => (value === '' ? null : value), id.nullable()).optional(),
+  recipientName: orElse(text, ''),
+  recipientPhone: orElse(text, ''),
+  address: orElse(text, ''),
+  city: orElse(text, ''),
+  neighborhood: text.nullish(),
+  lat: ifReadable(degrees(90)),
+  lng: ifReadable(degrees(180)),
+  // Never assumed to be zero: the courier would hand the parcel over unpaid.
+  codAmount: amount,
+  codCollected: amount.nullish(),
+  type: oneOf(SHIPMENT_TYPES),
+  handOverNote: remark().nullish(),
+  takeBackNote: remark().nullish(),
+  contentsNote: ifReadable(remark()),
+  senderName: ifReadable(remark()),
+  status: oneOf(SHIPMENT_STATUSES),
+  attemptCount: orElse(count, 0),
+  updatedAt: spareTime,
+});
+
+const shipmentNames = z
+  .object({ id: id.optional().catch(undefined), trackingNumber: id.optional().catch(undefined) })
+  .catch({});
+
+/** A list that shifts between two pages repeats an entry. The later copy is the newer. */
+const onceEach = <T extends { id: string }>(entries: T[]) => [
+  ...new Map(entries.map((entry) => [entry.id, entry])).values(),
+];
+
+const recordsOf = <T extends { id: string }>(reader: z.ZodType<T>) =>
+  listOf(reader).transform(onceEach);
+
+export const route = listOf(z.unknown()).transform((entries): RouteReading => {
+  const reading: RouteReading = { shipments: [], unreadable: [] };
+  for (const entry of entries) {
+    const { data, error } = shipment.safeParse(entry);
+    if (data) reading.shipments.push(data);
+    else reading.unreadable.push({ ...shipmentNames.parse(entry), field: faultyField(error) });
+  }
+  return { ...reading, shipments: onceEach(reading.shipments) };
+});
+
+export const payouts: z.ZodType<Payout[]> = recordsOf(
+  z.object({ id, workDayId: spareId, amount, description: remark().catch('') }),
+);
+
+const totals = z.object({
+  takings: amount,
+  expensesTotal: amount,
+  payoutsTotal: amount,
+  cashToHandOver: amount,
+});
+
+const settlement = totals.extend({
+  id,
+  workDayId: id,
+  unacceptedCash: listOf(z.object({ shipmentId: id, amount })),
+  submittedAt: ifReadable(time),
+  state: oneOf(SETTLEMENT_STATES),
+});
+
+export const settlements: z.ZodType<Settlement[]> = recordsOf(settlement);
+
+export const batches: z.ZodType<IntakeBatch[]> = recordsOf(
+  z.object({
+    id,
+    // Null is an empty list, but without the field every scan would count as an extra.
+    expectedTrackingNumbers: z.preprocess(
+      (value) => (value === null ? [] : value),
+      z.array(trackingNumber),
+    ),
+    scannedTrackingNumbers: listOf(trackingNumber),
+    state: orElse(oneOf(BATCH_STATES), 'open'),
+    note: ifReadable(remark()),
+  }),
+);
+
+const workDay = z.object({
+  id,
+  date,
+  openedAt: time,
+  courierId: spareId,
+  closedAt: ifReadable(time),
+  state: oneOf(DAY_STATES),
+});
+
+const event = z.object({
+  id,
+  workDayId: id.nullish(),
+  shipmentId: id,
+  courierId: id.nullish(),
+  outcome: oneOf(OUTCOMES),
+  reason: ifReadable(remark()),
+  note,
+  photoUrl: ifReadable(text),
+  codCollected: typedAmount.nullish(),
+  paidBefore: amount.nullish(),
+  exchangeTakenBack: ifReadable(flag),
+  occurredAt: time,
+  syncedAt: ifReadable(time),
+});
+
+const expense = z.object({
+  id,
+  workDayId: id.nullish(),
+  category: oneOf(EXPENSE_CATEGORIES).catch('other'),
+  amount: typedAmount,
+  note,
+  receiptUrl: ifReadable(text),
+});
+
+const dayWithWork = z
+  .object({
+    workDay: workDay.nullable(),
+    events: recordsOf(event),
+    expenses: recordsOf(expense),
+    settlement: settlement.extend({ workDayId: id.nullish() }).nullish(),
+    refused: listOf(z.object({ event, shipment })),
+    offers: listOf(id).catch([]),
+  })
+  .transform(({ workDay, events, expenses, settlement, refused, offers }): DayReading => {
+    const onDay = <T extends { workDayId?: string | null }>(record: T) => ({
+      ...record,
+      workDayId: record.workDayId ?? workDay?.id ?? UNSTATED_ID,
+    });
+    const byCourier = (record: z.output<typeof event>) => ({
+      ...onDay(record),
+      courierId: record.courierId ?? workDay?.courierId ?? UNSTATED_ID,
+    });
+    const work = {
+      events: events.map(byCourier),
+      expenses: expenses.map(onDay),
+      settlement: settlement ? onDay(settlement) : null,
+      refused: refused.map((entry) => ({ ...entry, event: byCourier(entry.event) })),
+    };
+    return { workDay, work, offers };
+  });
+
+const bareDay = workDay
+  .nullable()
+  .transform((workDay): DayReading => ({ workDay, work: null, offers: [] }));
+
+const dayWithoutWork = dayWithWork.transform((day): DayReading => ({ ...day, work: null }));
+
+/** An answer that leaves out either list does not tell the day's work: absent is not empty. */
+function formOfDay(answer: unknown) {
+  if (!isRecord(answer) || !('workDay' in answer)) return bareDay;
+  return 'events' in answer && 'expenses' in answer ? dayWithWork : dayWithoutWork;
+}
+
+// A union would report its own failure instead of the field's path.
+export const currentDay = z.unknown().transform((answer, context): DayReading => {
+  const { data, error } = formOfDay(answer).safeParse(answer);
+  error?.issues.forEach(({ path, message }) => context.addIssue({ code: 'custom', path, message }));
+  return data ?? z.NEVER;
+});
+
+export const photo = z.object({ url: z.string().min(1).max(MAX_TEXT_LENGTH) });
+
+/** A write has succeeded whatever its answer holds, so these give null instead of failing. */
+const ifTold = <T>(reader: z.ZodType<T>) => reader.nullable().catch(null);
+
+export const nothing = z.unknown().transform(() => null);
+
+export const openedDay = ifTold(
+  z.union([
+    z.object({ workDay: z.object({ id }) }).transform(({ workDay }) => workDay),
+    z.object({ id }),
+  ]),
+);
+
+export const settledTotals = ifTold<Totals>(totals);
+
+export const writtenShipment = ifTold(shipment);
