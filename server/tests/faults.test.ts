@@ -7,6 +7,7 @@ import {
   must,
   office,
   refusal,
+  standIn,
   useStandIn,
   type Client,
 } from '../../e2e/support/wire/client';
@@ -95,4 +96,14 @@ test.each(['faults/clear', 'reset'])('%s disarms every fault', async (command) =
   await office('faults', { times: 100, status: 500 });
   await office(command);
   expect(await anyone('GET /workdays/current')).toEqual(refusal(401, 'unauthorised'));
+});
+
+test.each([
+  [{ status: 403, reply: 'html' }, 403, 'text/html; charset=UTF-8', null],
+  [{ status: 503, reply: 'html', retryAfter: 30 }, 503, 'text/html; charset=UTF-8', '30'],
+  [{ status: 429, retryAfter: 3600 }, 429, 'application/json', '3600'],
+])('%j sets the status, the kind of body and Retry-After', async (fault, ...expected) => {
+  await office('faults', fault);
+  const { status, headers } = await fetch(`${standIn().url}/api/workdays/current`);
+  expect([status, headers.get('Content-Type'), headers.get('Retry-After')]).toEqual(expected);
 });

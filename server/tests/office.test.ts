@@ -74,11 +74,38 @@ test('a reassigned shipment joins the route of the courier named', async () => {
   expect(await routeOf('courier2')).toMatchObject([{ trackingNumber: 'RB100000022ME' }]);
 });
 
-test('a delivered shipment cannot be assigned again', async () => {
+test.each(['assign', 'unassign'])('%s refuses a delivered shipment', async (command) => {
   const marko = { trackingNumber: 'RB100000001ME' };
   await office('change', { ...marko, status: 'delivered' });
-  expect(await anyone('POST /office/assign', marko)).toEqual(
+  expect(await anyone(`POST /office/${command}`, marko)).toEqual(
     refusal(409, 'finalised', { shipment: expect.objectContaining(marko) }),
+  );
+});
+
+test('a change leaves alone what it does not name, and null clears a note', async () => {
+  const changes = {
+    address: 'Nova 1',
+    recipientPhone: '+38269111222',
+    takeBackNote: null,
+    contentsNote: 'Obuća',
+  };
+  await office('change', { trackingNumber: 'RB100000004ME', ...changes });
+  expect((await routeOf('courier'))[3]).toMatchObject({
+    ...changes,
+    handOverNote: 'Patike, broj 43',
+    codAmount: '0.00',
+    status: 'assigned',
+  });
+});
+
+test('an unassigned shipment is in the warehouse, and its late delivery is refused', async () => {
+  const courier = await onShift();
+  await office('unassign', { trackingNumber: 'RB100000001ME' });
+  expect(await routeOf('courier')).toHaveLength(11);
+  expect(await courier('POST /delivery-events', delivery())).toEqual(
+    refusal(409, 'reassigned', {
+      shipment: expect.objectContaining({ courierId: null, status: 'in_warehouse' }),
+    }),
   );
 });
 
@@ -93,6 +120,9 @@ test.each([
   ['POST /office/assign', {}, invalid('trackingNumber')],
   ['POST /office/payouts', { amount: 10 }, invalid('amount')],
   ['POST /office/reset', { routeSize: 5001 }, invalid('routeSize')],
+  ['POST /office/reset', { mode: 'rich' }, invalid('mode')],
+  ['POST /office/midnight', { how: 'drop' }, invalid('how')],
+  ['POST /office/lag', {}, invalid('on')],
   ['POST /office/faults', { reply: 'smoke' }, invalid('reply')],
 ])('%s refuses %j', async (route, body, answer) => {
   expect(await anyone(route, body)).toEqual(answer);

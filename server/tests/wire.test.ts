@@ -59,6 +59,24 @@ test.each(['/workdays/current', '/shipments/NONE'])(
   },
 );
 
+test('a read is compressed on request, and is a 304 until it changes', async () => {
+  const token = await bearer('courier');
+  const read = (headers: object) =>
+    fetch(`${standIn().url}/api/shipments?scope=today`, { headers: { ...token, ...headers } });
+  const first = await read({ 'Accept-Encoding': 'gzip' });
+  expect(first.headers.get('Content-Encoding')).toBe('gzip');
+  expect(await first.json()).toHaveLength(12);
+
+  const known = { 'If-None-Match': first.headers.get('ETag'), 'Accept-Encoding': 'identity' };
+  expect((await read(known)).status).toBe(304);
+  await must(courier('POST /delivery-events', delivery()));
+  const changed = await read(known);
+  expect([changed.status, changed.headers.get('Content-Encoding')]).toEqual([200, null]);
+
+  await office('expire-tokens');
+  expect((await read({ 'If-None-Match': '*' })).status).toBe(401);
+});
+
 test('an unknown route is a 404 with the usual error body', async () => {
   expect(await courier('GET /nothing')).toEqual(refusal(404, 'not_found'));
 });
