@@ -7,7 +7,7 @@ import type { BodyOf, Endpoint, ReadingOf } from './endpoints';
 import { exchange, type Answer, type Request } from './exchange';
 import { transient, type Failure, type Reply } from './failure';
 import { encodeJson, faultyField } from './json';
-import { MAX_ANSWER_BYTES, MAX_PAGES } from './limits';
+import { MAX_ANSWER_BYTES, MAX_ENTRIES, MAX_PAGES } from './limits';
 import { followLink, isPartial, nextLink } from './paging';
 import { read } from './reading';
 
@@ -161,6 +161,7 @@ async function allPages(
     pages.set(url, entries);
   }
   const list = [...pages.values()].flat();
+  if (list.length > MAX_ENTRIES) return transient('tooLarge');
   // The last of several pages may well be a 206.
   const last = pages.size > 1 ? { ...answer, status: 200 } : answer;
   return isPartial(last, list.length) ? transient('paged') : { ok: true, data: list };

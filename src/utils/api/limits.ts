@@ -2,6 +2,12 @@
 export const MAX_ANSWER_BYTES = 20_000_000;
 /** Of one list. All its pages together count as one answer. */
 export const MAX_PAGES = 500;
+/** Of one list, such as the route. */
+export const MAX_ENTRIES = 20_000;
+/** The phone stores a day's payouts as one value, and a batch too. Android opens none over 2 MB. */
+export const MAX_PAYOUTS = 250;
+/** The characters of one batch as JSON. */
+export const MAX_BATCH_LENGTH = 1_500_000;
 export const MAX_TEXT_LENGTH = 2_000;
 /** Of an id or a tracking number. */
 export const MAX_ID_LENGTH = 128;

@@ -15,12 +15,13 @@ import {
   type Settlement,
   type Shipment,
   type Totals,
+  type UnreadableShipment,
   type User,
 } from '../domain/model';
 import { MAX_AMOUNT } from '../domain/money';
 import { NOTE_LIMIT } from '../domain/note';
 import { faultyField } from './json';
-import { MAX_TEXT_LENGTH, MAX_TOKEN_LENGTH } from './limits';
+import { MAX_BATCH_LENGTH, MAX_PAYOUTS, MAX_TEXT_LENGTH, MAX_TOKEN_LENGTH } from './limits';
 import {
   amount,
   count,
@@ -93,26 +94,29 @@ const shipmentNames = z
   .catch({});
 
 /** A list that shifts between two pages repeats an entry. The later copy is the newer. */
-const onceEach = <T extends { id: string }>(entries: T[]) => [
-  ...new Map(entries.map((entry) => [entry.id, entry])).values(),
+const onceEach = <T extends { id?: string }>(entries: T[]) => [
+  ...new Map(entries.map((entry, index) => [entry.id ?? index, entry])).values(),
 ];
 
 const recordsOf = <T extends { id: string }>(reader: z.ZodType<T>) =>
   listOf(reader).transform(onceEach);
 
 export const route = listOf(z.unknown()).transform((entries): RouteReading => {
-  const reading: RouteReading = { shipments: [], unreadable: [] };
-  for (const entry of entries) {
-    const { data, error } = shipment.safeParse(entry);
-    if (data) reading.shipments.push(data);
-    else reading.unreadable.push({ ...shipmentNames.parse(entry), field: faultyField(error) });
-  }
-  return { ...reading, shipments: onceEach(reading.shipments) };
+  const readings = onceEach(
+    entries.map((entry): Shipment | UnreadableShipment => {
+      const { data, error } = shipment.safeParse(entry);
+      return data ?? { ...shipmentNames.parse(entry), field: faultyField(error) };
+    }),
+  );
+  return {
+    shipments: readings.filter((reading): reading is Shipment => !('field' in reading)),
+    unreadable: readings.filter((reading) => 'field' in reading),
+  };
 });
 
 export const payouts: z.ZodType<Payout[]> = recordsOf(
   z.object({ id, workDayId: spareId, amount, description: remark().catch('') }),
-);
+).refine(({ length }) => length <= MAX_PAYOUTS);
 
 const totals = z.object({
   takings: amount,
@@ -132,17 +136,19 @@ const settlement = totals.extend({
 export const settlements: z.ZodType<Settlement[]> = recordsOf(settlement);
 
 export const batches: z.ZodType<IntakeBatch[]> = recordsOf(
-  z.object({
-    id,
-    // Null is an empty list, but without the field every scan would count as an extra.
-    expectedTrackingNumbers: z.preprocess(
-      (value) => (value === null ? [] : value),
-      z.array(trackingNumber),
-    ),
-    scannedTrackingNumbers: listOf(trackingNumber),
-    state: orElse(oneOf(BATCH_STATES), 'open'),
-    note: ifReadable(remark()),
-  }),
+  z
+    .object({
+      id,
+      // Null is an empty list, but without the field every scan would count as an extra.
+      expectedTrackingNumbers: z.preprocess(
+        (value) => (value === null ? [] : value),
+        z.array(trackingNumber),
+      ),
+      scannedTrackingNumbers: listOf(trackingNumber),
+      state: orElse(oneOf(BATCH_STATES), 'open'),
+      note: ifReadable(remark()),
+    })
+    .refine((batch) => JSON.stringify(batch).length <= MAX_BATCH_LENGTH),
 );
 
 const workDay = z.object({
@@ -186,7 +192,7 @@ const dayWithWork = z
     expenses: recordsOf(expense),
     settlement: settlement.extend({ workDayId: id.nullish() }).nullish(),
     refused: listOf(z.object({ event, shipment })),
-    offers: listOf(id).catch([]),
+    offers: z.array(id).max(100).catch([]),
   })
   .transform(({ workDay, events, expenses, settlement, refused, offers }): DayReading => {
     const onDay = <T extends { workDayId?: string | null }>(record: T) => ({

@@ -1,6 +1,7 @@
 import { v4 as uuid } from 'uuid';
 import { apiUrl, appVersion } from './build';
 import { clock } from './clock';
+import { http } from './http';
 import { locale } from './locale';
 import { photos } from './photos';
 import { recognition } from './recognition';
@@ -17,8 +18,7 @@ export const device: Device = {
   recognition,
   signals,
   clock,
-  // A browser's fetch throws when it is called as a method of another object.
-  fetch: (url, request) => fetch(url, request),
+  fetch: http,
   vibrate,
   newId: () => uuid(),
   apiUrl,
