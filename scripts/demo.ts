@@ -1,8 +1,13 @@
 import { buildPreview } from '../preview/build';
-import { serve } from '../server/serve';
+import { serve, serveInFrontOf } from '../server/serve';
 
 // Exiting, rather than being killed, lets the built preview be cleaned up.
 for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit());
 
-console.log('Building the preview…');
-void buildPreview().then(serve);
+function build() {
+  console.log('Building the preview…');
+  return buildPreview();
+}
+
+const { API_URL } = process.env;
+void (API_URL ? serveInFrontOf(API_URL, build) : serve(build));

@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
+import type { Env, Hono } from 'hono';
 import { createApp } from './app';
 import { demoPlatform } from './demo/companies';
 import type { Mode } from './platform/state';
@@ -14,13 +15,13 @@ interface Options {
   host?: string;
   /** A folder to serve at `/`. */
   site?: string;
-  mode?: Mode;
 }
 
-/** Starts the stand-in with the demo companies, on loopback unless told otherwise. */
-export async function listen({ port = 0, host = '127.0.0.1', site, mode }: Options = {}) {
-  const platform = demoPlatform({ now: () => Date.now(), newId: randomUUID }, { mode });
-  const app = createApp(platform);
+/** Serves the app, on loopback unless told otherwise. */
+export async function listenWith<E extends Env>(
+  app: Hono<E>,
+  { port = 0, host = '127.0.0.1', site }: Options = {},
+) {
   if (site) app.use(serveStatic({ root: site }));
 
   const server = createServer(
@@ -30,13 +31,18 @@ export async function listen({ port = 0, host = '127.0.0.1', site, mode }: Optio
   await once(server.listen(port, host), 'listening');
   const name = host.includes(':') ? `[${host}]` : host;
   return {
-    platform,
     url: `http://${name}:${(server.address() as AddressInfo).port}`,
     async close() {
       server.close().closeAllConnections();
       await once(server, 'close');
     },
   };
+}
+
+/** Starts the stand-in with the demo companies. */
+export async function listen({ mode, ...options }: Options & { mode?: Mode } = {}) {
+  const platform = demoPlatform({ now: () => Date.now(), newId: randomUUID }, { mode });
+  return { platform, ...(await listenWith(createApp(platform), options)) };
 }
 
 export type StandIn = Awaited<ReturnType<typeof listen>>;
