@@ -8,7 +8,7 @@ import { exchange, type Answer, type Request } from './exchange';
 import { transient, type Failure, type Reply } from './failure';
 import { encodeJson, faultyField } from './json';
 import { MAX_ANSWER_BYTES, MAX_ENTRIES, MAX_PAGES } from './limits';
-import { followLink, isPartial, nextLink } from './paging';
+import { followLink, nextLink, totalOf } from './paging';
 import { read } from './reading';
 
 interface Input<E extends Endpoint> extends Pick<Request, 'signal' | 'onUpload'> {
@@ -36,6 +36,7 @@ interface Remembered {
 
 type Network = Pick<Device, 'apiUrl' | 'fetch' | 'clock'>;
 
+/** What the log calls a request. Its URL may hold a tracking number. */
 const placeOf = ({ method, path }: Endpoint) => `${method.toUpperCase()} ${path}`;
 
 export function createApi(device: Network, token?: string): Api {
@@ -54,7 +55,8 @@ export function createApi(device: Network, token?: string): Api {
     const hasNext = nextLink(answer) !== undefined;
 
     if (known && answer.status === 304) {
-      if (!hasNext && !isPartial(answer, known.count)) return { ok: true, data: known.data };
+      const hasGrown = hasNext || (totalOf(answer) ?? 0) > known.count;
+      if (!hasGrown) return { ok: true, data: known.data };
       // The list has grown a second page behind an unchanged first.
       memory.delete(endpoint);
       return call(endpoint, request);
@@ -82,7 +84,8 @@ export function createApi(device: Network, token?: string): Api {
     const request = requestOf(device, token, endpoint, input);
     if (!request.ok) return request;
     const reply = await call(endpoint, request.data);
-    if (!reply.ok && !input.signal?.aborted) reportCause(placeOf(endpoint), causeOf(reply.failure));
+    if (!reply.ok && !input.signal?.aborted)
+      reportCause(placeOf(endpoint), logLineOf(reply.failure));
     return reply as Reply<ReadingOf<E>>;
   };
 }
@@ -94,7 +97,6 @@ function requestOf<E extends Endpoint>(
   { params = {}, query, body, form, idempotencyKey, signal, onUpload }: Input<E>,
 ): Reply<Request> {
   if (apiUrl === null) return transient('noAnswer');
-  const place = placeOf(endpoint);
   const fill = (_: string, name: string) => encodeURIComponent(params[name] ?? '');
   try {
     const path = endpoint.path.replace(/\{(\w+)\}/g, fill);
@@ -110,14 +112,13 @@ function requestOf<E extends Endpoint>(
         ...(endpoint.body && { 'Content-Type': 'application/json' }),
       },
       body: endpoint.body ? encodeJson(endpoint.body, body) : form,
-      place,
       maxBytes: MAX_ANSWER_BYTES,
       signal,
       onUpload,
     };
     return { ok: true, data };
   } catch (error) {
-    report(`${place} (not sent)`, error);
+    report(`${placeOf(endpoint)} (not sent)`, error);
     const detail = error instanceof z.ZodError ? faultyField(error) : undefined;
     return { ok: false, failure: { type: 'refused', fault: 'invalid', status: 0, detail } };
   }
@@ -162,14 +163,15 @@ async function allPages(
   }
   const list = [...pages.values()].flat();
   if (list.length > MAX_ENTRIES) return transient('tooLarge');
-  // The last of several pages may well be a 206.
-  const last = pages.size > 1 ? { ...answer, status: 200 } : answer;
-  return isPartial(last, list.length) ? transient('paged') : { ok: true, data: list };
+  const total = totalOf(answer) ?? totalOf(first);
+  const isPartial =
+    total === undefined ? pages.size === 1 && first.status === 206 : total > list.length;
+  return isPartial ? transient('paged') : { ok: true, data: list };
 }
 
 /** A refusal's detail stays out of the log: it is the platform's own text. */
-function causeOf(failure: Failure): string {
+function logLineOf(failure: Failure): string {
   if (failure.type === 'unauthorised') return failure.disabled ? 'disabled' : 'unauthorised';
-  const field = failure.type === 'transient' ? failure.detail : undefined;
-  return [failure.fault, failure.status, field].filter(Boolean).join(' ');
+  const more = failure.type === 'transient' ? (failure.detail ?? failure.cause) : undefined;
+  return [failure.fault, failure.status, more].filter(Boolean).join(' ');
 }

@@ -1,5 +1,5 @@
 import type { Device, Fetch, Transfer } from '../device/types';
-import { report } from '../report';
+import { causeOf } from '../report';
 import { transient, type Reply } from './failure';
 import { STALL_MS, UPLOAD_DRAIN_MS, UPLOAD_STALL_MS } from './limits';
 
@@ -8,8 +8,6 @@ const LONG_BODY = 32_000;
 
 export interface Request extends Pick<Parameters<Fetch>[1], 'method' | 'headers' | 'body'> {
   url: string;
-  /** What the log calls this request. A URL may hold a tracking number. */
-  place: string;
   maxBytes: number;
   signal?: AbortSignal;
   onUpload?(fraction: number): void;
@@ -26,7 +24,7 @@ type Stop = 'noAnswer' | 'timeout' | 'tooLarge';
 /** One request and its whole answer. It goes on for as long as it advances. */
 export async function exchange(
   { fetch, clock }: Pick<Device, 'fetch' | 'clock'>,
-  { url, method, headers, body, place, maxBytes, signal, onUpload }: Request,
+  { url, method, headers, body, maxBytes, signal, onUpload }: Request,
 ): Promise<Reply<Answer>> {
   if (signal?.aborted) return transient('noAnswer');
   const controller = new AbortController();
@@ -64,8 +62,7 @@ export async function exchange(
     if (text.length > maxBytes) return transient('tooLarge');
     return { ok: true, data: { status: response.status, header, text } };
   } catch (error) {
-    if (!fault) report(place, error);
-    return transient(fault ?? 'noAnswer');
+    return fault ? transient(fault) : transient('noAnswer', { cause: causeOf(error) });
   } finally {
     isOver = true;
     cancelTimeout();

@@ -11,6 +11,8 @@ export type Failure =
       status?: number;
       /** With `unreadable`: the field's path, or the wrapper around the answer. */
       detail?: string;
+      /** With `noAnswer`: what the system said, for the log. */
+      cause?: string;
       retryAfterMs?: number;
     }
   | { type: 'unauthorised'; disabled: boolean }
@@ -28,5 +30,5 @@ export type Reply<T> = { ok: true; data: T } | { ok: false; failure: Failure };
 
 export const transient = (
   fault: TransientFault,
-  facts?: { status?: number; detail?: string },
+  facts?: { status?: number; detail?: string; cause?: string },
 ): Reply<never> => ({ ok: false, failure: { type: 'transient', fault, ...facts } });

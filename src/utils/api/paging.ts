@@ -37,8 +37,8 @@ export function followLink(url: string, link: string): string | undefined {
   return (target.startsWith('?') ? path : path.replace(/[^/]*$/, '')) + target;
 }
 
-/** Whether the answer's status or headers show that the list is longer than `count`. */
-export function isPartial({ status, header }: Answer, count: number): boolean {
-  const total = header('X-Total-Count') ?? /\/(\d+)$/.exec(header('Content-Range') ?? '')?.[1];
-  return total ? Number(total) > count : status === 206;
+/** The length of the whole list, if the answer's headers state it. */
+export function totalOf({ header }: Answer): number | undefined {
+  const total = /(?:^|\/)(\d+)$/.exec(header('X-Total-Count') ?? header('Content-Range') ?? '');
+  return total ? Number(total[1]) : undefined;
 }

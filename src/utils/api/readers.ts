@@ -20,6 +20,7 @@ import {
 } from '../domain/model';
 import { MAX_AMOUNT } from '../domain/money';
 import { NOTE_LIMIT } from '../domain/note';
+import { reportCause } from '../report';
 import { faultyField } from './json';
 import { MAX_BATCH_LENGTH, MAX_PAYOUTS, MAX_TEXT_LENGTH, MAX_TOKEN_LENGTH } from './limits';
 import {
@@ -108,9 +109,13 @@ export const route = listOf(z.unknown()).transform((entries): RouteReading => {
       return data ?? { ...shipmentNames.parse(entry), field: faultyField(error) };
     }),
   );
+  const unreadable = readings.filter((reading) => 'field' in reading);
+  for (const field of new Set(unreadable.map(({ field }) => field))) {
+    reportCause('GET /shipments', `unreadable shipment ${field}`);
+  }
   return {
     shipments: readings.filter((reading): reading is Shipment => !('field' in reading)),
-    unreadable: readings.filter((reading) => 'field' in reading),
+    unreadable,
   };
 });
 

@@ -10,7 +10,10 @@ const FIELD_NAME = /^[a-z_][a-zA-Z_]{0,23}$/;
 export function read<T>(reader: z.ZodType<T>, value: unknown, status: number): Reply<T> {
   const result = reader.safeParse(value);
   if (result.success) return { ok: true, data: result.data };
-  const detail = wrapperOf(reader, value) ?? faultyField(result.error);
+  const [field] = result.error.issues[0]?.path ?? [];
+  const hasField = isRecord(value) && field !== undefined && field in value;
+  const wrapper = hasField ? undefined : wrapperOf(reader, value);
+  const detail = wrapper ?? faultyField(result.error);
   return transient('unreadable', { status, detail });
 }
 

@@ -1,6 +1,7 @@
 import { causeOf } from './cause';
 import { addToLog } from './log';
 
+export { causeOf };
 export { clearLog, logEntries, readLog, restoreLog, type LogEntry } from './log';
 
 /** One caught error. It holds no free text, since a message may quote a recipient's data. */
