@@ -1,5 +1,5 @@
 const TEST = '\\.test\\.tsx?$';
-const OURS = '^(src|server|preview|e2e|scripts|bench)/';
+const OURS = '^(src|server|conform|preview|e2e|scripts|bench)/';
 
 /** Code under `from` may import, of our own code, only what `allowed` matches. */
 const only = (name, from, allowed) => ({

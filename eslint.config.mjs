@@ -16,7 +16,7 @@ export default defineConfig(
     rules: { 'no-console': 'error' },
   },
   {
-    files: ['{src,server}/**/*.{ts,tsx}'],
+    files: ['{src,server,conform}/**/*.{ts,tsx}'],
     ignores: ['**/*.test.*'],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {

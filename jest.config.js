@@ -31,7 +31,7 @@ module.exports = {
     {
       ...onNode,
       displayName: 'node',
-      testMatch: ['<rootDir>/{src,server,e2e}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{src,server,conform,e2e}/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/src/utils/device/'],
     },
   ],

@@ -1,0 +1,74 @@
+export interface Addition {
+  what: string;
+  buys: string;
+}
+
+/** What the contract adds to the specification. The OpenAPI file and `conform` both list these. */
+export const ADDITIONS = {
+  dayWork: {
+    what: 'The current day comes with its `events`, `expenses` and `settlement`',
+    buys: "A second phone shows the day's expenses and notes, and the app sends again what the platform has lost.",
+  },
+  refusedCash: {
+    what: 'The current day lists `refused` deliveries',
+    buys: 'A second phone knows of cash that was taken for a refused delivery.',
+  },
+  settlements: {
+    what: '`GET /settlements`, announced in `offers`',
+    buys: 'History shows a confirmation that comes after the next shift has begun.',
+  },
+  finishedStops: {
+    what: "Finished shipments stay on the day's route, with `codCollected`",
+    buys: 'A second phone shows the finished stops and their cash.',
+  },
+  totalsChanged: {
+    what: 'A settlement with other sums is refused with 409 `totals_changed`',
+    buys: 'The courier sees a late change before the day closes.',
+  },
+  dayClosed: {
+    what: 'Work for a closed day is refused with 409 `day_closed`',
+    buys: 'The courier is told why late work does not count.',
+  },
+  messages: {
+    what: 'A refusal has a `message`',
+    buys: 'The user sees why something was refused.',
+  },
+  conditional: {
+    what: 'Reads have an `ETag`, and answer `If-None-Match` with 304',
+    buys: 'A refresh that changes nothing downloads only headers.',
+  },
+  gzip: {
+    what: 'Reads are compressed with gzip',
+    buys: 'A long route takes a small part of the data.',
+  },
+  noStore: {
+    what: 'Answers say `Cache-Control: no-store`',
+    buys: "No proxy keeps recipients' data.",
+  },
+  roles: {
+    what: "The other role's routes are refused with 403",
+    buys: 'Access does not rest on the app alone.',
+  },
+  photoKey: {
+    what: 'An upload that repeats its `Idempotency-Key` gets the same `url`',
+    buys: 'A lost answer leaves no second copy of the photo.',
+  },
+  shipmentInAnswer: {
+    what: 'Receiving and creating answer with the shipment',
+    buys: "The operator sees a scanned parcel's recipient and a new parcel's number.",
+  },
+  labelNumber: {
+    what: 'A new shipment keeps the `trackingNumber` that it is sent',
+    buys: 'A parcel keeps the label that it came with.',
+  },
+  duplicate: {
+    what: 'A new shipment with a known number is refused with 409 `duplicate`',
+    buys: 'The operator is told that the parcel already exists.',
+  },
+  notReceivable: {
+    what: 'Receiving a parcel that is out or delivered is refused with 409 `not_receivable`',
+    buys: 'A late scan never rewinds a parcel, and the operator is told.',
+  },
+} satisfies Record<string, Addition>;
+
+export type AdditionName = keyof typeof ADDITIONS;
