@@ -70,6 +70,11 @@ class Hardware {
     return this.bound?.started ?? false;
   }
 
+  /** As in a video call or split screen. The app's session stays bound, and waits. */
+  setTakenByAnotherApp(isTaken: boolean) {
+    return isTaken ? this.bound?.interrupt() : this.bound?.recover();
+  }
+
   /** Shows the camera one frame. Codes without a place lie in a row from the centre outwards. */
   show(codes: (PlacedCode | string | undefined)[]) {
     if (!this.running) return;
@@ -95,6 +100,8 @@ class Session {
   outputs: Output[] = [];
   private onStarted?: () => void;
   private onStopped?: () => void;
+  private onInterruptionStarted?: (reason: string) => void;
+  private onInterruptionEnded?: () => void;
 
   async configure([connection]: { outputs: { output: Output }[] }[]) {
     hardware.bound = null;
@@ -125,6 +132,31 @@ class Session {
 
   addOnStoppedListener(listener: () => void) {
     this.onStopped = listener;
+    return subscription;
+  }
+
+  /** Android also reports a stop, and may clear its error while the camera is still away. */
+  async interrupt() {
+    if (Platform.OS === 'android') await this.stop();
+    this.started = false;
+    hardware.torch = 'off';
+    this.onInterruptionStarted?.('unknown');
+    if (Platform.OS === 'android') this.onInterruptionEnded?.();
+  }
+
+  async recover() {
+    if (Platform.OS === 'android') return this.start();
+    this.started = true;
+    this.onInterruptionEnded?.();
+  }
+
+  addOnInterruptionStartedListener(listener: (reason: string) => void) {
+    this.onInterruptionStarted = listener;
+    return subscription;
+  }
+
+  addOnInterruptionEndedListener(listener: () => void) {
+    this.onInterruptionEnded = listener;
     return subscription;
   }
 

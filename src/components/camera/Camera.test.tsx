@@ -75,6 +75,21 @@ describe('running', () => {
     expect(onCodes).toHaveBeenCalledWith(['ME1001']);
   });
 
+  test.each(['android', 'ios'] as const)(
+    'on %s another app takes the camera and gives it back, with its torch',
+    async (os) => {
+      jest.replaceProperty(Platform, 'OS', os);
+      const onInterruption = jest.fn();
+      await render(camera({ torch: true, onInterruption }));
+      await act(() => hardware.setTakenByAnotherApp(true));
+      expect(onInterruption).toHaveBeenLastCalledWith(true);
+      await act(() => hardware.setTakenByAnotherApp(false));
+      expect(onInterruption).toHaveBeenLastCalledWith(false);
+      expect(hardware.torch).toBe('on');
+      expect(onError).not.toHaveBeenCalled();
+    },
+  );
+
   test('a camera that cannot start is reported', async () => {
     hardware.broken = true;
     await render(camera());

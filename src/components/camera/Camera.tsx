@@ -13,10 +13,9 @@ import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scan
 import { BARCODE_FORMATS, takeCodes } from '../../utils/device/barcodes';
 import { aimedAt, type SeenCode } from '../../utils/domain/aim';
 import type { Size } from '../../utils/domain/photo';
+import { report, reportAs } from '../../utils/report';
 import { takePhoto } from './takePhoto';
 import type { CameraProps } from './types';
-
-const ignore = () => {};
 
 export function Camera({ active, ...props }: CameraProps) {
   const device = useCameraDevice('back');
@@ -26,11 +25,12 @@ export function Camera({ active, ...props }: CameraProps) {
 
 type LiveCameraProps = Omit<CameraProps, 'active'> & { device: CameraDevice };
 
-function LiveCamera({ device, torch, onCodes, onError, ref }: LiveCameraProps) {
+function LiveCamera({ device, torch, onCodes, onError, onInterruption, ref }: LiveCameraProps) {
   const camera = useRef<CameraRef>(null);
   const inFront = useSyncExternalStore(subscribeToAppState, isInFront);
   const [running, setRunning] = useState(false);
   const view = useRef<Size>(undefined);
+  const hasLostFrame = useRef(false);
   // Scanning takes no tap, so the phone would lock in the middle of a pile.
   useKeepAwake();
 
@@ -49,15 +49,24 @@ function LiveCamera({ device, torch, onCodes, onError, ref }: LiveCameraProps) {
       if (codes.length === 0) return;
       onCodes?.(aimed(codes, scannerOutput.currentResolution, view.current));
     },
-    // It reports a single frame that could not be read, and the next is on its way.
-    onError: ignore,
+    // One frame could not be read, and the next is on its way. A row of them would fill the log.
+    onError(error) {
+      if (!hasLostFrame.current) report('camera.frame', error);
+      hasLostFrame.current = true;
+    },
   });
 
   // The `torchMode` prop would report a missing or busy torch as a failure of the whole camera,
   // and would leave the torch dark after the camera restarts.
   useEffect(() => {
-    if (running) camera.current?.controller?.setTorchMode(torch ? 'on' : 'off').catch(ignore);
-  }, [running, torch]);
+    if (!running || !device.hasTorch) return;
+    camera.current?.controller?.setTorchMode(torch ? 'on' : 'off').catch(reportAs('camera.torch'));
+  }, [running, torch, device.hasTorch]);
+
+  function resume() {
+    setRunning(true);
+    onInterruption?.(false);
+  }
 
   return (
     <NativeCamera
@@ -71,9 +80,18 @@ function LiveCamera({ device, torch, onCodes, onError, ref }: LiveCameraProps) {
       orientationSource={onCodes ? 'interface' : 'device'}
       // Android's default surface ignores the clipping and movement of a sheet around it.
       implementationMode="compatible"
-      onStarted={() => setRunning(true)}
+      onStarted={resume}
       onStopped={() => setRunning(false)}
-      onError={() => onError()}
+      onInterruptionStarted={() => {
+        setRunning(false);
+        onInterruption?.(true);
+      }}
+      // On Android this only says that the error has cleared. The open camera follows as a start.
+      onInterruptionEnded={Platform.OS === 'ios' ? resume : undefined}
+      onError={(error) => {
+        report('camera.session', error);
+        onError();
+      }}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { readCodes } from '../../utils/device/readCodes.web';
 import { fitPhoto, PHOTO_QUALITY } from '../../utils/domain/photo';
+import { report, reportAs } from '../../utils/report';
 import type { CameraProps } from './types';
 
 const SCAN_EVERY_MS = 80;
@@ -21,23 +22,19 @@ function Video({ torch, onCodes, onError, ref }: Omit<CameraProps, 'active'>) {
   const video = useRef<HTMLVideoElement>(null);
   const [stream, setStream] = useState<MediaStream>();
   const fail = useEffectEvent(onError);
-  const report = useEffectEvent((codes: string[]) => codes.length > 0 && onCodes?.(codes));
+  const announce = useEffectEvent((codes: string[]) => codes.length > 0 && onCodes?.(codes));
   const width = onCodes ? IDEAL_WIDTH.scanning : IDEAL_WIDTH.photo;
   const isScanning = Boolean(onCodes && stream);
 
   useImperativeHandle(ref, () => ({ takePhoto: () => takePhoto(video.current) }), []);
 
   useEffect(() => {
-    const opening = navigator.mediaDevices.getUserMedia({
-      video: { facingMode: 'environment', width },
-    });
-    opening.then(setStream, () => fail());
-    return () => {
-      opening.then(
-        (opened) => opened.getTracks().forEach((track) => track.stop()),
-        () => undefined,
-      );
-    };
+    const opening = navigator.mediaDevices
+      .getUserMedia({ video: { facingMode: 'environment', width } })
+      .catch(reportAs('camera.session'));
+    void opening.then((opened) => (opened ? setStream(opened) : fail()));
+    return () =>
+      void opening.then((opened) => opened?.getTracks().forEach((track) => track.stop()));
   }, [width]);
 
   useEffect(() => {
@@ -45,25 +42,31 @@ function Video({ torch, onCodes, onError, ref }: Omit<CameraProps, 'active'>) {
   }, [stream]);
 
   useEffect(() => {
-    // Most computers have no torch, and refuse.
+    const track = stream?.getVideoTracks()[0];
+    // Most computers have no torch.
+    if (!track || !('torch' in track.getSettings())) return;
     const advanced = [{ torch } as MediaTrackConstraintSet];
-    stream
-      ?.getVideoTracks()[0]
-      ?.applyConstraints({ advanced })
-      .catch(() => undefined);
+    track.applyConstraints({ advanced }).catch(reportAs('camera.torch'));
   }, [stream, torch]);
 
   useEffect(() => {
     if (!isScanning) return;
     let live = true;
+    let hasLostFrame = false;
+    // A frame that cannot be read is followed by the next. A row of them would fill the log.
+    function skipFrame(error: unknown) {
+      if (!hasLostFrame) report('camera.frame', error);
+      hasLostFrame = true;
+      return [];
+    }
     async function scan() {
       const frame = video.current;
-      // A frame that cannot be read yet is followed by the next.
-      const codes = frame
-        ? await readCodes(frame, sizeOf(frame), frame.getBoundingClientRect()).catch(() => [])
-        : [];
+      const codes =
+        frame && frame.readyState >= frame.HAVE_CURRENT_DATA
+          ? await readCodes(frame, sizeOf(frame), frame.getBoundingClientRect()).catch(skipFrame)
+          : [];
       if (!live) return;
-      report(codes);
+      announce(codes);
       setTimeout(scan, SCAN_EVERY_MS);
     }
     void scan();

@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMessages } from '../../utils/i18n';
+import { reportAs } from '../../utils/report';
 import { flash } from '../Flash';
 import { Icon } from '../Icon';
 import { Screen } from '../layout/Screen';
@@ -29,7 +30,7 @@ export function PhotoCapture(props: Props) {
 
   async function shoot() {
     setBusy(true);
-    const uri = await camera.current?.takePhoto().catch(() => undefined);
+    const uri = await camera.current?.takePhoto().catch(reportAs('camera.photo'));
     if (uri) await onCaptured(uri);
     else flash('danger', t.camera.failed);
     setBusy(false);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useMessages } from '../../utils/i18n';
 import { IconButton } from '../IconButton';
 import { color, radius, space } from '../theme';
+import { AimHint } from './AimHint';
 import { Camera } from './Camera';
 import { NoCamera } from './NoCamera';
 import type { CameraProps, CameraTrouble } from './types';
@@ -23,6 +24,8 @@ export function Viewfinder({ advice, onTrouble, children, ...camera }: Viewfinde
   const access = useCameraAccess();
   const [torch, setTorch] = useState(false);
   const [broken, setBroken] = useState(false);
+  // An interrupted camera stays mounted, so that it comes back by itself.
+  const [isInterrupted, setInterrupted] = useState(false);
   const withheld = access === 'denied' || access === 'unavailable' ? access : null;
   const trouble = withheld ?? (broken ? 'unavailable' : null);
   const report = useEffectEvent(() => onTrouble?.(trouble));
@@ -33,8 +36,19 @@ export function Viewfinder({ advice, onTrouble, children, ...camera }: Viewfinde
     <View style={styles.viewfinder}>
       {access === 'granted' && (
         <>
-          <Camera {...camera} torch={torch} onError={() => setBroken(true)} />
-          {children}
+          <Camera
+            {...camera}
+            torch={torch}
+            onError={() => setBroken(true)}
+            onInterruption={setInterrupted}
+          />
+          {isInterrupted ? (
+            <View role="alert" style={styles.interrupted}>
+              <AimHint>{t.camera.unavailable}</AimHint>
+            </View>
+          ) : (
+            children
+          )}
           <View style={styles.torch}>
             <IconButton
               icon="flashlight"
@@ -51,6 +65,7 @@ export function Viewfinder({ advice, onTrouble, children, ...camera }: Viewfinde
 
 const styles = StyleSheet.create({
   viewfinder: { flex: 1, overflow: 'hidden', backgroundColor: color.night },
+  interrupted: { flex: 1, justifyContent: 'center', padding: space.md },
   torch: {
     position: 'absolute',
     top: space.md,

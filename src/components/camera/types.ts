@@ -20,5 +20,7 @@ export interface CameraProps {
   /** Called for every frame that holds barcodes or QR codes, with their raw text, the one nearest the centre first. */
   onCodes?: (codes: string[]) => void;
   onError: () => void;
+  /** Another app has taken the camera, or has given it back. */
+  onInterruption?: (isInterrupted: boolean) => void;
   ref?: Ref<CameraHandle>;
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useCameraPermission, VisionCamera } from 'react-native-vision-camera';
+import { reportAs } from '../../utils/report';
 import type { UseCameraAccess } from './types';
 
 type Stage = 'asking' | 'asked' | 'unavailable';
@@ -18,7 +19,9 @@ export const useCameraAccess: UseCameraAccess = () => {
   const [stage, setStage] = useState<Stage>('asking');
 
   useEffect(() => {
-    ask(requestPermission).then(setStage, () => setStage('unavailable'));
+    void ask(requestPermission)
+      .catch(reportAs<Stage>('camera.access', 'unavailable'))
+      .then(setStage);
   }, [requestPermission]);
 
   if (stage !== 'asked') return stage;

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { report } from '../../utils/report';
 import type { CameraAccess, UseCameraAccess } from './types';
 
 async function ask(): Promise<CameraAccess> {
@@ -7,6 +8,7 @@ async function ask(): Promise<CameraAccess> {
     stream.getTracks().forEach((track) => track.stop());
     return 'granted';
   } catch (error) {
+    report('camera.access', error);
     return error instanceof DOMException && error.name === 'NotAllowedError'
       ? 'denied'
       : 'unavailable';

@@ -1,8 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { normaliseTrackingNumber } from '../../utils/domain/tracking';
 import { useMessages } from '../../utils/i18n';
 import { Button } from '../Button';
+import { IconButton } from '../IconButton';
+import { useKeyboardShown } from '../layout/useKeyboardShown';
 import { radius } from '../theme';
 import { Field } from './Field';
 import type { InputProps } from './Input';
@@ -25,6 +27,7 @@ interface Props extends Pick<InputProps, 'enterKeyHint' | 'submitBehavior'> {
 export function NumberEntry({ action, text, onChangeText, onEnter, ...input }: Props) {
   const t = useMessages();
   const [wasEmpty, setWasEmpty] = useState(false);
+  const isTyping = useKeyboardShown();
   const number = normaliseTrackingNumber(text);
 
   function submit() {
@@ -43,7 +46,20 @@ export function NumberEntry({ action, text, onChangeText, onEnter, ...input }: P
       value={text}
       onChangeText={onChangeText}
       onSubmitEditing={submit}
-      after={<Button label={action} onPress={submit} style={styles.action} />}
+      after={
+        <>
+          {/* An iPhone's keyboard has no key that closes it, and here it covers the camera. */}
+          {isTyping && (
+            <IconButton
+              icon="keyboard-close"
+              color="muted"
+              label={t.common.close}
+              onPress={() => Keyboard.dismiss()}
+            />
+          )}
+          <Button label={action} onPress={submit} style={styles.action} />
+        </>
+      }
     />
   );
 }

@@ -2,11 +2,12 @@ import { BarcodeDetector, prepareZXingModule } from 'barcode-detector/ponyfill';
 import wasmUrl from 'zxing-wasm/reader/zxing_reader.wasm?url';
 import { aimedAt } from '../domain/aim';
 import type { Size } from '../domain/photo';
+import { reportAs } from '../report';
 
 // From our own origin and at once: the library would ask a CDN, and only at the first scan,
 // when the connection may be gone.
 prepareZXingModule({ overrides: { locateFile: () => wasmUrl }, fireImmediately: true }).catch(
-  () => undefined,
+  reportAs('barcodes.load'),
 );
 
 const detector = new BarcodeDetector();

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import type { Recognition } from '../../../utils/device/types';
 import { parseLabel, type LabelFields, type TextLine } from '../../../utils/domain/label';
 import { looksLikeNumber, normaliseTrackingNumber } from '../../../utils/domain/tracking';
+import { reportAs } from '../../../utils/report';
 import { useDevice } from '../../shared/device';
 
 export interface LabelReading {
@@ -13,8 +14,8 @@ export interface LabelReading {
 /** Recognition is only an aid, so one that fails is a label on which nothing was found. */
 async function readLabel(recognition: Recognition, uri: string): Promise<LabelReading> {
   const [lines, codes] = await Promise.all([
-    recognition.readText(uri).catch(() => []),
-    recognition.readCodes(uri).catch(() => []),
+    recognition.readText(uri).catch(reportAs('label.text', [])),
+    recognition.readCodes(uri).catch(reportAs('label.codes', [])),
   ]);
   const trackingNumber = codes.map(normaliseTrackingNumber).find(looksLikeNumber);
   return { lines, fields: parseLabel(lines), trackingNumber };
