@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { autolinkingProblems } from './native/autolinking';
 import { bundleProblems, megabytes } from './native/bundleRules';
+import { codegenProblems } from './native/codegen';
 import { mlKitProblems } from './native/mlKit';
 import { PLATFORMS } from './native/project';
 import { buildRelease } from './native/release';
@@ -13,6 +14,7 @@ const problems = [...versionProblems(), ...mlKitProblems(), ...autolinkingProble
 
 const folder = mkdtempSync(join(tmpdir(), 'uruceno-native-'));
 try {
+  problems.push(...codegenProblems(folder));
   for (const platform of PLATFORMS) {
     const release = buildRelease(platform, folder);
     console.log(`${platform}: ${megabytes(release.bytecode.length)} of Hermes bytecode`);
@@ -26,5 +28,7 @@ if (problems.length > 0) {
   console.error(problems.join('\n'));
   process.exitCode = 1;
 } else {
-  console.log('Both bundles hold only the app, native libraries autolink, and versions agree.');
+  console.log(
+    'Both bundles hold only the app, native code links and fits its spec, and versions agree.',
+  );
 }

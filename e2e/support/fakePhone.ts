@@ -3,6 +3,9 @@ import { version } from '../../package.json';
 import { clock } from '../../src/utils/device/clock';
 import type { Credentials, Device } from '../../src/utils/device/types';
 import type { TextLine } from '../../src/utils/domain/label';
+import { readRow } from './native/asyncStorage';
+import { fetchWithProgress } from './native/http';
+import { Lifecycle } from './native/lifecycle';
 
 /** The smallest thing that the stand-in takes for a JPEG, with the text after it as its content. */
 export const jpeg = (content: string) =>
@@ -20,8 +23,11 @@ export class FakePhone {
   hasSignal = true;
   diskFull = false;
   diskUnreadable = false;
+  /** Reading, writing and clearing the token all reject. */
+  keychainFails = false;
   locale = 'en-GB';
   clock = clock;
+  readonly lifecycle = new Lifecycle();
 
   private believesOnline = true;
   private connectivityListeners = new Set<(online: boolean) => void>();
@@ -40,7 +46,13 @@ export class FakePhone {
     this.connectivityListeners.forEach((listener) => listener(online));
   }
 
+  /** Freezes the app's timers, until it returns to the foreground. */
+  lockScreen() {
+    this.lifecycle.setLocked(true);
+  }
+
   returnToForeground() {
+    this.lifecycle.setLocked(false);
     this.foregroundListeners.forEach((listener) => listener());
   }
 
@@ -54,12 +66,17 @@ export class FakePhone {
     change();
   }
 
+  private async inKeychain<T>(call: () => T | Promise<T>): Promise<T> {
+    if (this.keychainFails) throw new Error('Keystore operation failed');
+    return call();
+  }
+
   device(): Device {
     return {
       apiUrl: this.apiUrl,
       locale: this.locale,
       appVersion: version,
-      clock: this.clock,
+      clock: this.lifecycle.freezable(this.clock),
       newId: randomUUID,
       vibrate: (pattern) => void this.vibrations.push(pattern),
       recognition: {
@@ -68,14 +85,12 @@ export class FakePhone {
       },
       fetch: (url, request) =>
         this.hasSignal
-          ? fetch(url, request)
+          ? fetchWithProgress(url, request)
           : Promise.reject(new TypeError('Network request failed')),
       storage: {
         getAllKeys: () => this.read(() => [...this.storage.keys()]),
         getMany: (keys) =>
-          this.read(() =>
-            Object.fromEntries(keys.map((key) => [key, this.storage.get(key) ?? null])),
-          ),
+          this.read(() => Object.fromEntries(keys.map((key) => [key, readRow(this.storage, key)]))),
         setMany: (entries) =>
           this.write(() =>
             Object.entries(entries).forEach(([key, text]) => this.storage.set(key, text)),
@@ -83,9 +98,10 @@ export class FakePhone {
         removeMany: async (keys) => keys.forEach((key) => this.storage.delete(key)),
       },
       secrets: {
-        read: async () => this.credentials,
-        write: (credentials) => this.write(() => (this.credentials = credentials)),
-        clear: async () => void (this.credentials = null),
+        read: () => this.inKeychain(() => this.credentials),
+        write: (credentials) =>
+          this.inKeychain(() => this.write(() => (this.credentials = credentials))),
+        clear: () => this.inKeychain(() => void (this.credentials = null)),
       },
       photos: {
         keep: (owner, id, uri) => this.write(() => this.photos.set(`${owner}/${id}`, uri)),

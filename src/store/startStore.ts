@@ -1,10 +1,13 @@
-import type { Device } from '../utils/device/types';
+import type { Background, Device } from '../utils/device/types';
+import { syncInBackground } from './background';
 import { launch } from './commands/launch';
 import { makeStore } from './makeStore';
 
 /** Call it once per process: two stores would number their actions alike. */
-export function startStore(device: Device) {
+export function startStore(device: Device, background?: Background) {
   const store = makeStore(device);
-  const stop = device.apiUrl ? store.dispatch(launch()) : () => undefined;
-  return { store, stop };
+  const stops = device.apiUrl
+    ? [background && syncInBackground(store, device, background), store.dispatch(launch())]
+    : [];
+  return { store, stop: () => stops.forEach((stop) => stop?.()) };
 }

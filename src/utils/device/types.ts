@@ -68,6 +68,16 @@ export interface Signals {
   onForeground(listener: () => void): Unsubscribe;
 }
 
+/** Running time for an app that is not in front. It is apart from `Device`: a browser has none. */
+export interface Background {
+  /** Android schedules runs for whenever there is a connection. iOS grants about 30 seconds. */
+  begin(): Promise<void>;
+  /** Gives up both. Like `begin`, it may be repeated. */
+  end(): Promise<void>;
+  /** Android calls the task for each run, in a new process if need be. Timers run until it ends. */
+  onRun(task: (run: { isInFront: boolean }) => Promise<void>): void;
+}
+
 export interface Clock {
   /** Wall time in milliseconds. It can jump, so it dates things and never orders them. */
   now(): number;
