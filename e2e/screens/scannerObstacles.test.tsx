@@ -32,7 +32,7 @@ describe.each([
     expect(Keyboard.isVisible()).toBe(false);
     expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
     expect(await field('Enter number')).toHaveDisplayValue('RB1');
-    await showToCamera([code], [code]);
+    await showToCamera([code], [code], [code]);
     await sees(found);
   });
 
@@ -41,7 +41,7 @@ describe.each([
     await sees('The camera is not available.');
     await act(() => hardware.setTakenByAnotherApp(false));
     await seesNo('The camera is not available.');
-    await showToCamera([code], [code]);
+    await showToCamera([code], [code], [code]);
     await sees(found);
   });
 });
