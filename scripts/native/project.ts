@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 
 export const PLATFORMS = ['android', 'ios'] as const;
 export type Platform = (typeof PLATFORMS)[number];
@@ -16,3 +17,12 @@ export function reactNative(args: string[], env: Record<string, string> = {}): s
     stdio: ['ignore', 'pipe', 'inherit'],
   });
 }
+
+const HERMES_FOLDERS: Partial<Record<NodeJS.Platform, string>> = {
+  darwin: 'osx-bin',
+  win32: 'win64-bin',
+};
+
+/** Hermes's packages hold a build of each tool for each kind of computer. */
+export const hermesTool = (root: string, name: string) =>
+  join(root, HERMES_FOLDERS[process.platform] ?? 'linux64-bin', name);

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { join, relative, sep } from 'node:path';
-import { reactNative, type Platform } from './project';
+import { hermesTool, reactNative, type Platform } from './project';
 
 export const API_URL = 'https://platform.invalid/api';
 
@@ -15,15 +15,7 @@ interface IndexMap {
   sections: { map: { sources: string[] } }[];
 }
 
-const HERMESC_BY_HOST: Partial<Record<NodeJS.Platform, string>> = {
-  darwin: 'osx-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
-};
-
-const hermesc = join(
-  'node_modules/hermes-compiler/hermesc',
-  HERMESC_BY_HOST[process.platform] ?? 'linux64-bin/hermesc',
-);
+const hermesc = hermesTool('node_modules/hermes-compiler/hermesc', 'hermesc');
 
 /** Bundles and compiles as Gradle does for a release: unminified, since Hermes optimises. */
 export function buildRelease(platform: Platform, folder: string): Release {
