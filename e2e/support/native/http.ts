@@ -16,9 +16,9 @@ export const fetchWithProgress: Fetch = async (url, { onProgress, ...request }) 
   const { status, headers, body } = await fetch(url, request);
   reportUpload(1);
 
-  // A compressed answer's length says nothing of how much will come out of it.
-  const length = headers.has('Content-Encoding') ? null : headers.get('Content-Length');
-  const total = length === null ? undefined : Number(length);
+  // As on iOS, a compressed answer states a length that its text then exceeds.
+  const total = Number(headers.get('Content-Length')) || undefined;
+  onProgress({ direction: 'down', bytes: 0, total });
   const reader = body?.getReader();
   const chunks: Uint8Array[] = [];
   let bytes = 0;

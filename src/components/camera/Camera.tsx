@@ -49,7 +49,7 @@ function LiveCamera({ device, torch, onCodes, onError, onInterruption, ref }: Li
       if (codes.length === 0) return;
       onCodes?.(aimed(codes, scannerOutput.currentResolution, view.current));
     },
-    // One frame could not be read, and the next is on its way. A row of them would fill the log.
+    // One frame could not be read, and the next is on its way. Only the first is reported.
     onError(error) {
       if (!hasLostFrame.current) report('camera.frame', error);
       hasLostFrame.current = true;

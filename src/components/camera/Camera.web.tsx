@@ -53,7 +53,7 @@ function Video({ torch, onCodes, onError, ref }: Omit<CameraProps, 'active'>) {
     if (!isScanning) return;
     let live = true;
     let hasLostFrame = false;
-    // A frame that cannot be read is followed by the next. A row of them would fill the log.
+    // A frame that cannot be read is followed by the next. Only the first is reported.
     function skipFrame(error: unknown) {
       if (!hasLostFrame) report('camera.frame', error);
       hasLostFrame = true;
