@@ -17,7 +17,11 @@ module.exports = {
     only('components', '^src/components/', '^src/(components|utils)/'),
     only('utils', '^src/utils/', '^src/utils/'),
     only('domain', '^src/utils/domain/', '^src/utils/domain/'),
-    only('server', '^server/', '^(server/|src/utils/(domain/|api/(schemas|endpoints|json)\\.ts))'),
+    only(
+      'server',
+      '^server/',
+      '^(server/|src/utils/(domain/|api/(schemas|endpoints|json|limits)\\.ts))',
+    ),
     {
       name: 'sync-knows-no-commands',
       severity: 'error',

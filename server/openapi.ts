@@ -1,10 +1,22 @@
 import * as z from 'zod';
 import { version } from '../package.json';
 import { endpoints, type Endpoint, type Operation } from '../src/utils/api/endpoints';
-import { errorBody } from '../src/utils/api/schemas';
-import { OPERATIONS, OVERVIEW, SHARED_ERRORS, WRITE_ERRORS } from './contractText';
+import { currentDay, errorBody, workDay } from '../src/utils/api/schemas';
+import { ADDITIONS } from './contract/additions';
+import { gatherSchemas, optional } from './contract/components';
+import { playExamples } from './contract/examples';
+import {
+  OPERATIONS,
+  OPTIONAL_SHARED_ERRORS,
+  OPTIONAL_WRITE_ERRORS,
+  SHARED_ERRORS,
+  WRITE_ERRORS,
+  type Errors,
+} from './contract/operations';
+import { OVERVIEW } from './contract/overview';
 import { rolesFor } from './roles';
 
+const TEXT = { type: 'string' };
 const JPEG = { type: 'string', format: 'binary', contentMediaType: 'image/jpeg' };
 const UPLOAD = {
   'multipart/form-data': {
@@ -15,16 +27,48 @@ const IDEMPOTENCY_KEY = {
   name: 'Idempotency-Key',
   in: 'header',
   required: true,
-  description: "The queued action's id, or the photo's for an upload.",
-  schema: { type: 'string' },
+  description:
+    "The queued action's id, or the photo's for an upload. A platform that tells repeats by the body may ignore it.",
+  schema: TEXT,
 };
 
-const pathParameters = (path: string) =>
-  [...path.matchAll(/\{(\w+)\}/g)].map(([, name]) => ({
+const header = (description: string) => ({ ...optional(description), schema: TEXT });
+
+const IF_NONE_MATCH = {
+  name: 'If-None-Match',
+  in: 'header',
+  ...header('The `ETag` of the last answer that the app read.'),
+};
+const READ_HEADERS = {
+  ETag: header(ADDITIONS.conditional.buys),
+  'Content-Encoding': header(`\`gzip\`. ${ADDITIONS.gzip.buys}`),
+  'Cache-Control': header(`\`no-store\`. ${ADDITIONS.noStore.buys}`),
+};
+const LINK = header('`<…>; rel="next"`, for a list that comes in pages.');
+const RETRY_AFTER = header('Seconds or a date. The app waits that long.');
+const NOT_MODIFIED = {
+  304: optional('Nothing has changed since the answer that `If-None-Match` names.'),
+};
+const ANY_SUCCESS = {
+  '2XX': {
+    description: 'A success with any other JSON, or a 204, serves too. An empty 200 does not.',
+  },
+};
+
+/** Optional to a platform, which may ignore them, and yet always in the app's request. */
+const ALWAYS_SENT: Partial<Record<Operation, object>> = {
+  recordOutcome: { required: ['workDayId'] },
+  settle: { required: ['unacceptedCash'] },
+};
+const CODES_WITH_SHIPMENT = ['reassigned', 'not_receivable'];
+
+const pathParameters = (path: string, examples: Record<string, string>) =>
+  [...path.matchAll(/\{(\w+)\}/g)].map(([, name = '']) => ({
     name,
     in: 'path',
     required: true,
-    schema: { type: 'string' },
+    schema: TEXT,
+    example: examples[name],
   }));
 
 const audience = (endpoint: Endpoint) =>
@@ -33,52 +77,100 @@ const audience = (endpoint: Endpoint) =>
     .join(' and ')}.**`;
 
 export function openApiDocument() {
-  const schemas = {};
+  const { schemas, describe } = gatherSchemas();
+  const examples = playExamples();
 
-  /** The schema as it is on the wire. Named parts are gathered in `schemas` and referred to. */
-  function describe(schema: z.ZodType): unknown {
-    const { properties, $defs } = z.toJSONSchema(z.object({ schema }), { io: 'input' });
-    const relink = (value: unknown): unknown =>
-      JSON.parse(JSON.stringify(value).replaceAll('#/$defs/', '#/components/schemas/'));
-    Object.assign(schemas, relink($defs ?? {}));
-    return relink(properties?.schema);
+  const json = (schema: z.ZodType, example: unknown, more?: object) => ({
+    'application/json': { schema: { ...describe(schema), ...more }, example },
+  });
+
+  function refusals(errors: Errors, isOptional = false) {
+    const entries = Object.entries(errors).map(([status, description]) => {
+      const [, code = ''] = description.split('`');
+      const shipment = CODES_WITH_SHIPMENT.includes(code) && examples.findShipment.answer;
+      const response = {
+        ...(isOptional ? optional(description) : { description }),
+        ...(status === '429' && { headers: { 'Retry-After': RETRY_AFTER } }),
+        content: json(errorBody, shipment ? { code, shipment } : { code }),
+      };
+      return [status, response];
+    });
+    return Object.fromEntries(entries);
   }
 
-  const json = (schema: z.ZodType) => ({ 'application/json': { schema: describe(schema) } });
+  function answerOf(operationId: Operation, { answer }: Endpoint) {
+    if (operationId !== 'currentDay') return json(answer, examples[operationId].answer);
+    return {
+      'application/json': {
+        schema: describe(z.union([workDay, z.null(), currentDay])),
+        examples: {
+          required: { summary: 'The day alone', value: examples.openDay.answer },
+          optional: { summary: 'The day with its work', value: examples.currentDay.answer },
+        },
+      },
+    };
+  }
 
-  const refusals = (errors: Record<number, string>) =>
-    Object.fromEntries(
-      Object.entries({ ...SHARED_ERRORS, ...errors }).map(([status, description]) => [
-        status,
-        { description, content: json(errorBody) },
-      ]),
-    );
+  function successes(operationId: Operation, endpoint: Endpoint) {
+    const content = answerOf(operationId, endpoint);
+    if (endpoint.method === 'get') {
+      const headers = {
+        ...READ_HEADERS,
+        ...(endpoint.answer instanceof z.ZodArray && { Link: LINK }),
+      };
+      const absent = endpoint.mayBeAbsent && { 204: { description: 'There is none.' } };
+      return { 200: { description: 'Success.', headers, content }, ...absent, ...NOT_MODIFIED };
+    }
+    const needsAnswer = !endpoint.reader.safeParse(null).success;
+    if (needsAnswer) return { 200: { description: 'Success.', content } };
+    return { 200: { description: 'Success, in the preferred form.', content }, ...ANY_SUCCESS };
+  }
 
   function operation(operationId: Operation, endpoint: Endpoint) {
-    const { method, path, query, body, answer } = endpoint;
-    const { errors, summary, description } = OPERATIONS[operationId];
+    const { method, path, query, body } = endpoint;
+    const text = OPERATIONS[operationId];
+    const example = examples[operationId];
     const isSignIn = operationId === 'signIn';
     const isWrite = method !== 'get' && !isSignIn;
-    const content = operationId === 'uploadPhoto' ? UPLOAD : body && json(body);
+    const content =
+      operationId === 'uploadPhoto'
+        ? UPLOAD
+        : body && json(body, example.body, ALWAYS_SENT[operationId]);
+    const paragraphs = [
+      !isSignIn && audience(endpoint),
+      text.required && `**Required.** ${text.required}`,
+      text.optional && optional(text.optional).description,
+    ];
     return {
       operationId,
-      summary,
-      description: isSignIn ? description : `${audience(endpoint)} ${description}`,
+      summary: text.summary,
+      description: paragraphs.filter(Boolean).join('\n\n'),
+      ...(text.required ? { tags: ['Required'] } : { tags: ['Optional'], 'x-optional': true }),
       ...(isSignIn && { security: [] }),
       parameters: [
-        ...pathParameters(path),
+        ...pathParameters(path, example.params),
         ...Object.entries(query?.shape ?? {}).map(([name, schema]) => ({
           name,
           in: 'query',
           required: true,
           schema: describe(schema),
+          example: example.params[name],
         })),
         ...(isWrite ? [IDEMPOTENCY_KEY] : []),
+        ...(method === 'get' ? [IF_NONE_MATCH] : []),
       ],
       ...(content && { requestBody: { required: true, content } }),
       responses: {
-        200: { description: 'Success.', content: json(answer) },
-        ...refusals({ ...(isWrite && WRITE_ERRORS), ...errors }),
+        ...successes(operationId, endpoint),
+        ...refusals({ ...SHARED_ERRORS, ...(isWrite && WRITE_ERRORS), ...text.errors }),
+        ...refusals(
+          {
+            ...OPTIONAL_SHARED_ERRORS,
+            ...(isWrite && OPTIONAL_WRITE_ERRORS),
+            ...text.optionalErrors,
+          },
+          true,
+        ),
       },
     };
   }
@@ -92,11 +184,14 @@ export function openApiDocument() {
     get: {
       operationId: 'readPhoto',
       summary: 'Read a photo',
-      description: `${audience(endpoints.uploadPhoto)} Where an uploaded \`url\` points. The app never calls it, so a platform may use any address that only the uploader and the office of the same company can open.`,
-      parameters: pathParameters('/media/{id}'),
+      ...optional(
+        `${audience(endpoints.uploadPhoto)} Where an uploaded \`url\` points. The app never calls it, so a platform may use any address that only the uploader and the office of the same company can open.`,
+      ),
+      tags: ['Optional'],
+      parameters: pathParameters('/media/{id}', {}),
       responses: {
         200: { description: 'The bytes as uploaded.', content: { 'image/jpeg': { schema: JPEG } } },
-        ...refusals({ 404: "`not_found`: unknown, or another user's." }),
+        ...refusals({ ...SHARED_ERRORS, 404: "`not_found`: unknown, or another user's." }),
       },
     },
   };
@@ -105,6 +200,10 @@ export function openApiDocument() {
     openapi: '3.1.0',
     info: { title: 'Uručeno platform API', version, description: OVERVIEW },
     servers: [{ url: 'http://127.0.0.1:4000/api', description: 'The local stand-in' }],
+    tags: [
+      { name: 'Required', description: "The specification's routes." },
+      { name: 'Optional', description: 'Routes that the app works without.' },
+    ],
     security: [{ token: [] }],
     paths,
     components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } }, schemas },

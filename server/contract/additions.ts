@@ -72,3 +72,31 @@ export const ADDITIONS = {
 } satisfies Record<string, Addition>;
 
 export type AdditionName = keyof typeof ADDITIONS;
+
+const UNACCEPTED_CASH =
+  'The office learns of cash that is in no takings, and so does a second phone.';
+
+/** By schema, the fields that the specification's data model lacks, and what each buys. */
+export const ADDED_FIELDS: Record<string, Record<string, string>> = {
+  Shipment: {
+    contentsNote: "The shipment's card says what is inside.",
+    senderName: 'The sender is kept with the shipment.',
+  },
+  NewShipment: { trackingNumber: ADDITIONS.labelNumber.buys },
+  DeliveryEvent: {
+    workDayId:
+      "A late event is booked to its own day. A platform that ignores it books the event to the courier's unclosed day.",
+    paidBefore:
+      'The office and a second phone see why less than the amount due was collected. It enters no takings.',
+  },
+  SettlementRequest: { unacceptedCash: UNACCEPTED_CASH },
+  Settlement: { unacceptedCash: UNACCEPTED_CASH },
+  CurrentDay: {
+    events: ADDITIONS.dayWork.buys,
+    expenses: 'The app reads `events` and `expenses` only if both are there.',
+    settlement: "A second phone shows the day's settlement and its confirmation.",
+    refused: ADDITIONS.refusedCash.buys,
+    offers: ADDITIONS.settlements.buys,
+  },
+  Error: { message: ADDITIONS.messages.buys },
+};

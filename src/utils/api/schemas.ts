@@ -22,11 +22,11 @@ const euros = (cents: z.ZodInt) =>
 
 const amount = euros(z.int().min(0)).meta({
   id: 'Amount',
-  description: 'Euros with two decimals.',
+  description: 'Euros with two decimals. An answer may have a number instead.',
   examples: ['35.50'],
 });
 const typedAmount = euros(z.int().min(0).max(MAX_AMOUNT, 'Expected at most 99999.99')).meta({
-  description: 'Euros with two decimals, at most 99999.99.',
+  description: 'Euros with two decimals, at most 99999.99. An answer may have a number instead.',
   examples: ['35.50'],
 });
 const id = z.string().min(1).max(128);
@@ -209,7 +209,7 @@ export const currentDay = z
 export const errorBody = z
   .object({
     code: z.string(),
-    message: z.string().describe('For developers. The app words its own.'),
+    message: z.string().describe('Starts with the field at fault, if there is one.'),
     shipment: shipment
       .nullish()
       .describe('With `reassigned`, `finalised` and `not_receivable`: its present state.'),
