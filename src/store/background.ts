@@ -1,11 +1,6 @@
 import type { Background, Device, Unsubscribe } from '../utils/device/types';
-import {
-  DAY,
-  needsCorrection,
-  subjectOf,
-  subjectsHeldBy,
-  type Action,
-} from '../utils/domain/queue/action';
+import { needsCorrection, type Action } from '../utils/domain/queue/action';
+import { DAY, subjectOf, subjectsOf } from '../utils/domain/queue/kinds';
 import { reportAs } from '../utils/report';
 import { openStorage } from './commands/launch';
 import { syncNow } from './commands/pending';
@@ -20,7 +15,7 @@ function canAdvance(queue: readonly Action[]) {
   const held = new Set<string>();
   for (const action of queue) {
     if (held.has(DAY)) break;
-    if (needsCorrection(action)) subjectsHeldBy(action).forEach((subject) => held.add(subject));
+    if (needsCorrection(action)) subjectsOf(action).forEach((subject) => held.add(subject));
     else if (!held.has(subjectOf(action))) return true;
   }
   return false;

@@ -7,6 +7,7 @@ import {
 import type { Device } from '../utils/device/types';
 import { languageFor } from '../utils/i18n/language';
 import { createServices, type Services } from './services';
+import { books } from './slices/books';
 import { disk } from './slices/disk';
 import { intake } from './slices/intake';
 import { outbox } from './slices/outbox';
@@ -15,7 +16,7 @@ import { session } from './slices/session';
 import { settings } from './slices/settings';
 import { sync } from './slices/sync';
 
-const reducer = combineSlices(session, settings, records, outbox, intake, sync, disk);
+const reducer = combineSlices(session, settings, records, outbox, books, intake, sync, disk);
 
 export const makeStore = (device: Device) =>
   configureStore({

@@ -1,5 +1,5 @@
 import type { Api } from '../utils/api/client';
-import type { Device } from '../utils/device/types';
+import type { Device, Unsubscribe } from '../utils/device/types';
 
 /** The line to the platform for one sign-in. */
 export interface Link {
@@ -9,11 +9,17 @@ export interface Link {
   isLive(): boolean;
 }
 
+/**
+ * How much a sync does at once. `routine` reads the route and probes the platform, `full` also
+ * reads the whole day, and `everything` also tries each flagged action and restarts a hung upload.
+ */
+export type Reach = 'routine' | 'full' | 'everything';
+
 export interface SyncLoop extends Link {
   /** Sends what is due. */
   wake(): void;
-  /** Sends and refreshes at once, whatever pause was running. */
-  syncNow(): void;
+  /** Sends and refreshes at once, whatever pause was running, unless the platform asked for it. */
+  syncNow(reach: Reach): void;
   stop(): void;
 }
 
@@ -25,6 +31,8 @@ export interface Services {
   /** Subjects with a command under way. */
   locks: Set<string>;
   loop: SyncLoop | null;
+  /** Set while the Keychain is to be asked for the token again. */
+  cancelReconnect: Unsubscribe | null;
 }
 
 export function createServices(device: Device): Services {
@@ -33,9 +41,11 @@ export function createServices(device: Device): Services {
     device,
     locks: new Set(),
     loop: null,
+    cancelReconnect: null,
     withWriteLock(job) {
       const result = last.then(job);
-      last = result.catch(() => undefined);
+      // A job's failure is for its caller to handle, and does not hold up the next.
+      last = Promise.allSettled([result]);
       return result;
     },
   };

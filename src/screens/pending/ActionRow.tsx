@@ -5,12 +5,12 @@ import { unsentMark } from '../../components/marks';
 import { syncNow } from '../../store/commands/pending';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
-  canDiscard,
   isDropped,
   isTransient,
   needsCorrection,
   type Action,
 } from '../../utils/domain/queue/action';
+import { canDiscard } from '../../utils/domain/queue/kinds';
 import { useMessages, type Messages } from '../../utils/i18n';
 import { describeAction } from './describeAction';
 

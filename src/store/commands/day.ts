@@ -1,44 +1,42 @@
-import { DAY } from '../../utils/domain/queue/action';
-import { sameTotals } from '../../utils/domain/courier/cash';
-import type { ShipmentCash, Totals } from '../../utils/domain/model';
-import { sumOf } from '../../utils/domain/money';
+import { sameSums, wireTotals, type Sums } from '../../utils/domain/courier/cash';
+import { DAY } from '../../utils/domain/queue/kinds';
 import { isoTime, localDate } from '../../utils/domain/time';
-import { selectTotals, selectUnaccepted } from '../selectors/cash';
+import type { State } from '../makeStore';
+import { selectSums } from '../selectors/cash';
 import { selectDay } from '../selectors/day';
 import { selectPendingCount } from '../selectors/outbox';
 import { enqueue } from './enqueue';
 
+/** The id by which new work names the open day, or why there is none. */
+export function openDayIn(state: State) {
+  const { workDay } = selectDay(state);
+  if (workDay?.state === 'open') return { workDayId: workDay.id };
+  return workDay || state.records ? 'dayNotOpen' : 'dayNotLoaded';
+}
+
 /** Also sends a refused opening again, with the id that the work behind it names and its date. */
 export const startShift = () =>
   enqueue(DAY, ({ state, id, now, correcting }) => {
-    const day = selectDay(state);
-    if (correcting?.kind === 'openDay') return { kind: 'openDay', payload: correcting.payload };
-    if (day.workDay && day.workDay.state !== 'closed') return 'dayAlreadyOpen';
+    if (correcting?.kind === 'openDay') {
+      return { kind: 'openDay', payload: correcting.payload, officeDayId: correcting.officeDayId };
+    }
+    if (selectDay(state).workDay) return 'dayAlreadyOpen';
     return { kind: 'openDay', payload: { id, date: localDate(now), openedAt: isoTime(now) } };
   });
 
-/** The figures that the courier saw and agreed to. */
-export interface Review {
-  totals: Totals;
-  unaccepted: ShipmentCash[];
-}
-
-export const submitSettlement = (review: Review) =>
+/** Takes the sums that the courier saw and agreed to. */
+export const submitSettlement = (reviewed: Sums) =>
   enqueue('settlement', ({ state, id }) => {
-    const day = selectDay(state);
-    if (day.workDay?.state !== 'open') return 'dayNotOpen';
+    const day = openDayIn(state);
+    if (typeof day === 'string') return day;
     if (selectPendingCount(state) > 0) return 'queueNotEmpty';
+    if (state.disk.damagedKeys.length > 0) return 'actionDamaged';
 
-    const totals = selectTotals(state);
-    const unacceptedCash = selectUnaccepted(state);
-    const isAsReviewed =
-      totals !== null &&
-      sameTotals(totals, review.totals) &&
-      sumOf(unacceptedCash) === sumOf(review.unaccepted);
-    if (!isAsReviewed) return 'totalsChanged';
-
+    const sums = selectSums(state);
+    if (!sums || !sameSums(sums, reviewed)) return 'totalsChanged';
     return {
       kind: 'settle',
-      payload: { id, workDayId: day.workDay.id, ...totals, unacceptedCash },
+      payload: { id, ...day, ...wireTotals(sums), unacceptedCash: sums.unaccepted },
+      settledEarlier: sums.settledEarlier || undefined,
     };
   });

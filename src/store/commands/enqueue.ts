@@ -1,4 +1,7 @@
-import { isOverruled, keepsPlace, type Action, type Intent } from '../../utils/domain/queue/action';
+import type { Action, Intent, Progress } from '../../utils/domain/queue/action';
+import { policyOf } from '../../utils/domain/queue/kinds';
+import { isOverruled } from '../../utils/domain/queue/order';
+import { reportAs } from '../../utils/report';
 import type { User } from '../../utils/domain/model';
 import { isoTime } from '../../utils/domain/time';
 import type { State, Thunk } from '../makeStore';
@@ -9,10 +12,14 @@ import { commit } from '../persist/commit';
 
 export type SaveProblem =
   | 'storage'
+  | 'unexpected'
   | 'dayNotOpen'
+  | 'dayNotLoaded'
   | 'dayAlreadyOpen'
   | 'alreadyRecorded'
+  | 'expenseSettled'
   | 'queueNotEmpty'
+  | 'actionDamaged'
   | 'totalsChanged'
   | 'alreadyScanned'
   | 'numberTooLong'
@@ -39,7 +46,7 @@ export const asCurrentUser =
       user && selectOwner(getState()) === ownerOf(user)
         ? dispatch(command(ownerOf(user), user))
         : 'ignored',
-    );
+    ).catch(reportAs('command', 'unexpected' as const));
   };
 
 interface Moment {
@@ -52,7 +59,9 @@ interface Moment {
   correcting: Action | undefined;
 }
 
-type Decide = (moment: Moment) => Intent | SaveResult;
+type Decide = (
+  moment: Moment,
+) => (Intent & Pick<Progress, 'photoUrl' | 'officeDayId'>) | SaveResult;
 
 /**
  * The one way that work enters the outbox. It resolves to `saved` only once the action is on disk.
@@ -81,7 +90,8 @@ const store = (subject: string, decide: Decide) =>
     const action: Action = {
       ...intent,
       id,
-      seq: correcting && keepsPlace(correcting) ? correcting.seq : state.outbox.lastSeq + 1,
+      seq:
+        correcting && policyOf(correcting).keepsPlace ? correcting.seq : state.outbox.lastSeq + 1,
       createdAt: isoTime(now),
       state: 'waiting',
       attempts: 0,
@@ -91,5 +101,7 @@ const store = (subject: string, decide: Decide) =>
           .filter((other) => isOverruled(other, correcting, action))
           .map((other): Action => ({ ...other, state: 'discarded' }))
       : [];
-    return (await dispatch(commit(owner, [action, ...superseded]))) ? 'saved' : 'storage';
+    return (await dispatch(commit(owner, { actions: [action, ...superseded] })))
+      ? 'saved'
+      : 'storage';
   });

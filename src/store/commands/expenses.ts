@@ -1,33 +1,49 @@
-import { expenseIn, expenseSubject } from '../../utils/domain/queue/action';
 import type { ExpenseReport } from '../../utils/domain/courier/expense';
+import { isExpenseAction } from '../../utils/domain/queue/action';
+import { expenseSubject } from '../../utils/domain/queue/kinds';
+import type { State } from '../makeStore';
+import { selectHistory } from '../selectors/books';
 import { selectDay } from '../selectors/day';
+import { openDayIn } from './day';
 import { enqueue } from './enqueue';
 
 /** `unchanged` is resolved when saving: the receipt may have been uploaded while the form was open. */
 export type Receipt = 'unchanged' | 'none' | { photoId: string };
 
+const isSettled = (state: State, id: string) =>
+  !selectDay(state).expenses.has(id) && selectHistory(state).deductions.has(id);
+
 /** Adds an expense, edits it, or corrects a refused one. */
 export const saveExpense = (id: string, report: ExpenseReport, receipt: Receipt) =>
   enqueue(expenseSubject(id), ({ state, correcting }) => {
-    const day = selectDay(state);
-    if (day.workDay?.state !== 'open') return 'dayNotOpen';
+    if (isSettled(state, id)) return 'expenseSettled';
+    const day = openDayIn(state);
+    if (typeof day === 'string') return day;
 
-    const existing = day.expenses.get(id);
+    const existing = selectDay(state).expenses.get(id);
     const kept = receipt === 'unchanged' ? existing : undefined;
+    const photoId = typeof receipt === 'object' ? receipt.photoId : kept?.photoId;
+    const receiptUrl = kept?.receiptUrl ?? undefined;
+    const isUnknownToOffice =
+      !existing || correcting?.kind === 'addExpense' || correcting?.lastError === 'notFound';
     return {
-      kind: existing && correcting?.kind !== 'addExpense' ? 'editExpense' : 'addExpense',
-      payload: { ...report, id, workDayId: day.workDay.id, receiptUrl: kept?.receiptUrl },
-      photoId: typeof receipt === 'object' ? receipt.photoId : kept?.photoId,
+      kind: isUnknownToOffice ? 'addExpense' : 'editExpense',
+      // A photo that this phone has is uploaded again if the platform has refused its address.
+      payload: { ...report, id, ...day, receiptUrl: photoId ? undefined : receiptUrl },
+      photoId,
+      photoUrl: photoId && correcting?.lastError !== 'invalid' ? receiptUrl : undefined,
     };
   });
 
 export const deleteExpense = (id: string) =>
   enqueue(expenseSubject(id), ({ state, correcting }) => {
-    const day = selectDay(state);
-    if (day.workDay?.state !== 'open') return 'dayNotOpen';
+    if (isSettled(state, id)) return 'expenseSettled';
+    const day = openDayIn(state);
+    if (typeof day === 'string') return day;
 
-    const expense = day.expenses.get(id) ?? expenseIn(correcting);
+    const refused = correcting && isExpenseAction(correcting) ? correcting.payload : undefined;
+    const expense = selectDay(state).expenses.get(id) ?? refused;
     if (!expense) return 'ignored';
-    const { workDayId, category, amount } = expense;
-    return { kind: 'deleteExpense', payload: { id, workDayId, category, amount } };
+    const { category, amount } = expense;
+    return { kind: 'deleteExpense', payload: { id, ...day, category, amount } };
   });

@@ -1,4 +1,4 @@
-import { batchSubject } from '../../utils/domain/queue/action';
+import { batchSubject } from '../../utils/domain/queue/kinds';
 import { isLocked } from '../../utils/domain/warehouse/intake';
 import { NUMBER_LIMIT } from '../../utils/domain/tracking';
 import type { State } from '../makeStore';

@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '../../utils/device/types';
+import { report } from '../../utils/report';
 import type { Thunk } from '../makeStore';
 import { ownerOf } from '../persist/keys';
 import { loadPreferences } from '../persist/preferences';
@@ -7,7 +8,7 @@ import { diskFailed, diskOpened } from '../slices/disk';
 import { sessionEnded, signedIn, workspaceOpened } from '../slices/session';
 import { languageChosen } from '../slices/settings';
 import { connectivityChanged } from '../slices/sync';
-import { connect, disconnect } from '../sync/connection';
+import { disconnect, resumeSession } from '../sync/connection';
 import { syncNow } from './pending';
 
 /** Restores the stored session and its work. It never waits for the network. */
@@ -20,19 +21,16 @@ export const openStorage =
       if (language) dispatch(languageChosen(language));
 
       if (account) {
-        const owner = ownerOf(account.user);
-        const [workspace, credentials] = await Promise.all([
-          loadWorkspace(device, owner),
-          // A token that cannot be read costs a sign-in and nothing else.
-          device.secrets.read().catch(() => null),
-        ]);
-        dispatch(workspaceOpened(workspace));
+        dispatch(workspaceOpened(await loadWorkspace(device, ownerOf(account.user))));
         dispatch(signedIn(account));
-        if (credentials?.owner === owner) dispatch(connect(credentials.token));
-        else dispatch(sessionEnded('expired'));
+        if (account.isDisabled) dispatch(sessionEnded('disabled'));
+        else await dispatch(resumeSession());
       }
       dispatch(diskOpened({ unreadable }));
-    }).catch(() => void dispatch(diskFailed()));
+    }).catch((error: unknown) => {
+      report('storage.open', error);
+      dispatch(diskFailed());
+    });
 
 /** Opens storage and keeps sync in step with the phone, until the returned function is called. */
 export const launch =
@@ -40,7 +38,7 @@ export const launch =
   (dispatch, getState, { device: { signals }, withWriteLock }) => {
     void dispatch(openStorage());
     const subscriptions = [
-      signals.onForeground(() => dispatch(syncNow())),
+      signals.onForeground(() => dispatch(syncNow('routine'))),
       signals.onConnectivity((online) => {
         const reconnected = online && !getState().sync.online;
         dispatch(connectivityChanged(online));

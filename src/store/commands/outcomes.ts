@@ -1,8 +1,9 @@
-import { shipmentSubject } from '../../utils/domain/queue/action';
-import { isUnresolved } from '../../utils/domain/model';
-import type { OutcomeReport, Parcel } from '../../utils/domain/courier/outcome';
+import type { OutcomeReport } from '../../utils/domain/courier/outcome';
+import { isUnresolved, parcelOf, type Parcel } from '../../utils/domain/model';
+import { shipmentSubject } from '../../utils/domain/queue/kinds';
 import { isoTime } from '../../utils/domain/time';
 import { selectDay } from '../selectors/day';
+import { openDayIn } from './day';
 import { enqueue } from './enqueue';
 
 interface OutcomeInput {
@@ -18,27 +19,22 @@ interface OutcomeInput {
  */
 export const recordOutcome = ({ shipmentId, parcel, report, photoId }: OutcomeInput) =>
   enqueue(shipmentSubject(shipmentId), ({ state, user, id, now, correcting }) => {
-    const day = selectDay(state);
-    if (day.workDay?.state !== 'open') return 'dayNotOpen';
+    const day = openDayIn(state);
+    if (typeof day === 'string') return day;
 
-    const shipment = day.shipments.get(shipmentId);
-    const hasEvent = [...day.events.values()].some((event) => event.shipmentId === shipmentId);
+    const { shipments, outcomes } = selectDay(state);
+    const shipment = shipments.get(shipmentId);
     const isOpen = shipment !== undefined && isUnresolved(shipment);
-    if (hasEvent && !isOpen && !correcting) return 'alreadyRecorded';
+    // Another phone's outcome, learned while the form was open, may state less cash than this one.
+    const isRecorded = outcomes.has(shipmentId) && !outcomes.get(shipmentId)?.adopted;
+    if (isRecorded && !isOpen && !correcting) return 'alreadyRecorded';
 
-    const { trackingNumber, recipientName, codAmount, type } = parcel;
+    const occurredAt =
+      correcting?.kind === 'recordOutcome' ? correcting.payload.occurredAt : isoTime(now);
     return {
       kind: 'recordOutcome',
-      payload: {
-        ...report,
-        id,
-        workDayId: day.workDay.id,
-        shipmentId,
-        courierId: user.id,
-        occurredAt:
-          correcting?.kind === 'recordOutcome' ? correcting.payload.occurredAt : isoTime(now),
-      },
-      parcel: { trackingNumber, recipientName, codAmount, type },
+      payload: { ...report, id, ...day, shipmentId, courierId: user.id, occurredAt },
+      parcel: parcelOf(parcel),
       photoId,
     };
   });

@@ -1,10 +1,5 @@
-import {
-  isParcelAction,
-  scanSubject,
-  shipmentSubject,
-  subjectOf,
-  type Action,
-} from '../../utils/domain/queue/action';
+import { isParcelAction, type Action } from '../../utils/domain/queue/action';
+import { scanSubject, shipmentSubject, subjectOf } from '../../utils/domain/queue/kinds';
 import type { ShipmentDetails } from '../../utils/domain/model';
 import { isRepeat, numberOf, provesShipment } from '../../utils/domain/warehouse/runningList';
 import { NUMBER_LIMIT } from '../../utils/domain/tracking';

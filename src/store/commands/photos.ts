@@ -1,3 +1,4 @@
+import { reportAs } from '../../utils/report';
 import type { Thunk } from '../makeStore';
 import { selectOwner } from '../selectors/session';
 import { deleteUnusedPhoto, tryWrite } from '../persist/commit';
@@ -25,5 +26,5 @@ export const locatePhoto =
   (id: string): Thunk<Promise<string | null>> =>
   async (_, getState, { device }) => {
     const owner = selectOwner(getState());
-    return owner ? device.photos.locate(owner, id).catch(() => null) : null;
+    return owner ? device.photos.locate(owner, id).catch(reportAs('photos.locate', null)) : null;
   };

@@ -1,14 +1,16 @@
 import { createApi } from '../../utils/api/client';
 import { endpoints } from '../../utils/api/endpoints';
 import type { Failure } from '../../utils/api/failure';
+import { reportAs } from '../../utils/report';
 import type { Thunk } from '../makeStore';
+import { actionKeys } from '../persist/actions';
 import { intakeKeys } from '../persist/intake';
 import { keys, ownerOf } from '../persist/keys';
 import { storeAccount } from '../persist/preferences';
-import { recordKeys } from '../persist/records';
-import { closeWorkspace, loadWorkspace } from '../persist/workspace';
-import { selectSentIntake } from '../selectors/intake';
-import { selectObsolete } from '../selectors/outbox';
+import { keysUnder } from '../persist/values';
+import { loadWorkspace, sweepPhotos } from '../persist/workspace';
+import { selectNeededPhotos } from '../selectors/books';
+import { selectSentClosings, selectSentIntake } from '../selectors/intake';
 import { selectAcceptedRows } from '../selectors/runningList';
 import { selectOwner } from '../selectors/session';
 import { sessionEnded, signedIn, signedOut, workspaceOpened } from '../slices/session';
@@ -38,21 +40,22 @@ const cacheKeys =
   async (_, getState, { device }) => {
     const owner = selectOwner(getState());
     if (!owner) return [];
-    const sent = [...selectObsolete(getState()), ...selectAcceptedRows(getState())];
+    const state = getState();
+    const sent = [...selectSentClosings(state), ...selectAcceptedRows(state)];
     // Deleting may stop half way, and each of these would count again without what follows it.
     return [
-      ...intakeKeys(owner, selectSentIntake(getState())),
-      ...sent.map(({ seq }) => keys.action(owner, seq)),
-      ...recordKeys(owner, await device.storage.getAllKeys()),
+      ...keysUnder(keys.cache(owner), await device.storage.getAllKeys()),
+      ...intakeKeys(owner, selectSentIntake(state)),
+      ...actionKeys(owner, sent),
     ];
   };
 
-/** Deletes the present user's stray photos. Any that resist go at that user's return. */
+/** For a user who leaves the phone, and whose open form can no longer release its photo. */
 const deleteStrayPhotos =
   (): Thunk<Promise<void>> =>
   async (_, getState, { device }) => {
-    const owner = selectOwner(getState());
-    if (owner) await closeWorkspace(device, owner).catch(() => undefined);
+    const [owner, isWhole] = [selectOwner(getState()), getState().disk.damagedKeys.length === 0];
+    if (owner && isWhole) await sweepPhotos(device, owner, selectNeededPhotos(getState()));
   };
 
 /** Resolves to what went wrong, or to null once signed in. */
@@ -85,7 +88,7 @@ export const signIn =
       dispatch(signedIn(account));
       dispatch(connect(token));
       return null;
-    }).catch(() => 'storage' as const);
+    }).catch(reportAs('session.store', 'storage' as const));
   };
 
 /** Removes the token and the cache. Unsent work stays for this user's return. */

@@ -2,28 +2,32 @@ import type { Device } from '../../utils/device/types';
 import type { Action } from '../../utils/domain/queue/action';
 import { storedAction } from './format';
 import { keys } from './keys';
-import { pack, unpack } from './values';
+import { keysUnder, pack, unpack, type Entries } from './values';
 
-/** An unreadable action stays under its key, and its place in the order is never given out again. */
+/** A damaged action stays under its key until the user has been told, and so keeps its place. */
 export async function loadActions({ storage }: Device, owner: string, allKeys: string[]) {
   const prefix = keys.actions(owner);
-  const own = allKeys.filter((key) => key.startsWith(prefix));
+  const own = keysUnder(prefix, allKeys);
   const values = await storage.getMany(own);
-  const actions: Action[] = own.flatMap((key) => unpack(storedAction, values[key]) ?? []);
+  const actions: Action[] = [];
+  const damagedKeys: string[] = [];
+  for (const key of own) {
+    const action = unpack(storedAction, values[key]);
+    if (action) actions.push(action);
+    else damagedKeys.push(key);
+  }
   return {
-    actions,
+    actions: actions.sort((a, b) => a.seq - b.seq),
     lastSeq: own.reduce((last, key) => Math.max(last, Number(key.slice(prefix.length)) || 0), 0),
-    unreadable: own.length - actions.length,
+    damagedKeys,
   };
 }
 
 /** One key each, so that saving costs the same however long the queue or the route. */
-export const storeActions = ({ storage }: Device, owner: string, actions: Action[]) =>
-  storage.setMany(
-    Object.fromEntries(
-      actions.map((action) => [keys.action(owner, action.seq), pack(storedAction, action)]),
-    ),
+export const actionEntries = (owner: string, actions: readonly Action[]): Entries =>
+  Object.fromEntries(
+    actions.map((action) => [keys.action(owner, action.seq), pack(storedAction, action)]),
   );
 
-export const deleteActions = ({ storage }: Device, owner: string, actions: Action[]) =>
-  storage.removeMany(actions.map(({ seq }) => keys.action(owner, seq)));
+export const actionKeys = (owner: string, actions: readonly Action[]) =>
+  actions.map(({ seq }) => keys.action(owner, seq));

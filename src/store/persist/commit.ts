@@ -1,71 +1,108 @@
+import { Draft } from '../../utils/domain/courier/books';
+import { obsoleteIn } from '../../utils/domain/courier/retention';
 import type { Action } from '../../utils/domain/queue/action';
 import type { IntakeWork } from '../../utils/domain/warehouse/intake';
+import { report, reportAs } from '../../utils/report';
 import type { Thunk } from '../makeStore';
-import { deleteActions, storeActions } from './actions';
-import { intakeKeys } from './intake';
+import { selectBooks, selectHistory, selectJournal, selectNeededPhotos } from '../selectors/books';
+import { selectDay } from '../selectors/day';
 import { selectSentIntake } from '../selectors/intake';
-import { selectObsolete, selectQueue } from '../selectors/outbox';
+import { daysDeleted } from '../slices/books';
 import { writeFailed } from '../slices/disk';
 import { intakeDeleted } from '../slices/intake';
-import { actionsDeleted, actionsStored } from '../slices/outbox';
+import { actionsDeleted, written } from '../slices/outbox';
+import { actionKeys } from './actions';
+import { entriesOf, type Write } from './entries';
+import { pastDayKeys } from './history';
+import { intakeKeys } from './intake';
 
-// These change the disk and only then the state. Call them inside `withWriteLock`.
+// These change the disk and only then the state. Call them while holding the write lock.
+
+type Attempt = Thunk<Promise<boolean>>;
 
 /** Resolves to whether the write happened, and tells the user if it did not. */
 export const tryWrite =
-  (write: () => Promise<void>): Thunk<Promise<boolean>> =>
+  (write: () => Promise<void>): Attempt =>
   async (dispatch) => {
     try {
       await write();
       return true;
-    } catch {
+    } catch (error) {
+      report('storage.write', error);
       dispatch(writeFailed());
       return false;
     }
   };
 
+/** Stores all of it or none. A value that breaks its schema throws, since the disk is not at fault. */
 export const commit =
-  (owner: string, actions: Action[]): Thunk<Promise<boolean>> =>
+  (owner: string, write: Write): Attempt =>
   async (dispatch, getState, { device }) => {
-    const earlier = actions.map(({ seq }) => getState().outbox.bySeq[seq]);
-    if (!(await dispatch(tryWrite(() => storeActions(device, owner, actions))))) return false;
-    dispatch(actionsStored(actions));
-    for (const action of earlier) {
-      if (action?.photoId) await dispatch(deleteUnusedPhoto(owner, action.photoId));
+    const before = getState();
+    const entries = entriesOf(owner, write, { ...before.books, records: before.records });
+    if (!(await dispatch(tryWrite(() => device.storage.setMany(entries))))) return false;
+    dispatch(written(write));
+
+    const replaced = write.actions?.some(({ seq }) => before.outbox.bySeq[seq]?.photoId);
+    if (replaced || write.days?.length) {
+      for (const id of selectNeededPhotos(before)) await dispatch(deleteUnusedPhoto(owner, id));
     }
     return true;
   };
 
+/** A working copy of the books as they are now, whose amendment can be committed. */
+export const draftBooks =
+  (): Thunk<Draft> =>
+  (_, getState, { device }) =>
+    new Draft(selectBooks(getState()), device.clock.now(), device.newId);
+
+const remove =
+  (doomed: string[]): Attempt =>
+  async (dispatch, _getState, { device }) =>
+    doomed.length === 0 || dispatch(tryWrite(() => device.storage.removeMany(doomed)));
+
 export const forgetActions =
-  (owner: string, actions: Action[]): Thunk<Promise<boolean>> =>
-  async (dispatch, _getState, { device }) => {
-    if (actions.length === 0) return true;
-    const deleted = await dispatch(tryWrite(() => deleteActions(device, owner, actions)));
-    if (deleted) dispatch(actionsDeleted(actions));
+  (owner: string, actions: Action[]): Attempt =>
+  async (dispatch) => {
+    const deleted = await dispatch(remove(actionKeys(owner, actions)));
+    if (deleted && actions.length > 0) dispatch(actionsDeleted(actions));
     return deleted;
   };
 
 export const forgetIntake =
-  (owner: string, work: IntakeWork): Thunk<Promise<boolean>> =>
-  async (dispatch, _getState, { device }) => {
+  (owner: string, work: IntakeWork): Attempt =>
+  async (dispatch) => {
     const doomed = intakeKeys(owner, work);
-    if (doomed.length === 0) return true;
-    const deleted = await dispatch(tryWrite(() => device.storage.removeMany(doomed)));
-    if (deleted) dispatch(intakeDeleted(work));
+    const deleted = await dispatch(remove(doomed));
+    if (deleted && doomed.length > 0) dispatch(intakeDeleted(work));
     return deleted;
   };
 
 /** A batch's scans go before its closing, which is the only proof that they were sent. */
-export const deleteObsolete =
-  (owner: string): Thunk<Promise<boolean>> =>
+export const forgetClosings =
+  (owner: string, closings: Action[]): Attempt =>
   async (dispatch, getState) =>
     (await dispatch(forgetIntake(owner, selectSentIntake(getState())))) &&
-    dispatch(forgetActions(owner, [...selectObsolete(getState())]));
+    dispatch(forgetActions(owner, closings));
+
+/** Actions go before their past day, without which they would count as unsettled again. */
+export const forgetOldWork =
+  (owner: string): Thunk<Promise<void>> =>
+  async (dispatch, getState, { device }) => {
+    const state = getState();
+    const [journal, history] = [selectJournal(state), selectHistory(state)];
+    const { actions, days } = obsoleteIn(journal, history, selectDay(state), device.clock.now());
+    if (!(await dispatch(forgetActions(owner, actions))) || days.length === 0) return;
+
+    const allKeys = await device.storage.getAllKeys().catch(reportAs('storage.read', []));
+    const doomed = days.flatMap((day) => pastDayKeys(owner, day, allKeys));
+    if (await dispatch(remove(doomed))) dispatch(daysDeleted(days));
+  };
 
 /** A photo that resists deletion is swept up at the next launch. */
 export const deleteUnusedPhoto =
   (owner: string, id: string): Thunk<Promise<void>> =>
   async (_, getState, { device }) => {
-    if (selectQueue(getState()).some(({ photoId }) => photoId === id)) return;
-    await device.photos.remove(owner, id).catch(() => undefined);
+    if (selectNeededPhotos(getState()).has(id)) return;
+    await device.photos.remove(owner, id).catch(reportAs('photos.remove'));
   };

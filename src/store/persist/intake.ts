@@ -2,12 +2,11 @@ import type { Device } from '../../utils/device/types';
 import type { IntakeWork } from '../../utils/domain/warehouse/intake';
 import { storedBatch, storedBatchScan } from './format';
 import { keys } from './keys';
-import { loadEach, pack } from './values';
+import { keysUnder, loadEach, pack } from './values';
 
 export async function loadIntake(device: Device, owner: string, allKeys: string[]) {
-  const under = (prefix: string) => allKeys.filter((key) => key.startsWith(prefix));
-  const begun = await loadEach(device, storedBatch, under(keys.begunBatches(owner)));
-  const scans = await loadEach(device, storedBatchScan, under(keys.batchScans(owner)));
+  const begun = await loadEach(device, storedBatch, keysUnder(keys.begunBatches(owner), allKeys));
+  const scans = await loadEach(device, storedBatchScan, keysUnder(keys.batchScans(owner), allKeys));
   const work: IntakeWork = {
     begun: begun.values,
     scans: scans.values.sort((a, b) => a.order - b.order),

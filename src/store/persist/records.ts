@@ -1,59 +1,41 @@
 import type { Device } from '../../utils/device/types';
 import type { Records } from '../../utils/domain/model';
-import { storedPage, storedRecords } from './format';
+import { batchEntry, routeEntry, storedPayouts, storedTime, unreadableEntry } from './format';
 import { keys } from './keys';
-import { pack, setAside, unpack } from './values';
+import { pagedList } from './pages';
+import { keysUnder, pack, setAside, unpack, type Entries } from './values';
 
-/** Android cannot read back a value near 2 MB, so long lists are stored in pages, with one batch each. */
-const PAGE_SIZE = 200;
+const route = pagedList(routeEntry);
+const unreadableShipments = pagedList(unreadableEntry);
+const openBatches = pagedList(batchEntry);
 
-export const recordKeys = (owner: string, allKeys: string[]) =>
-  allKeys.filter((key) => key.startsWith(keys.records(owner)));
-
-function assemble(owner: string, values: Record<string, string | null>): Records | null {
-  const head = unpack(storedRecords, values[keys.records(owner)]);
-  if (!head) return null;
-  const { pageCount, ...rest } = head;
-  const records: Records = { ...rest, shipments: [], events: [], batches: [] };
-  for (let index = 0; index < pageCount; index++) {
-    const page = unpack(storedPage, values[keys.page(owner, index)]);
-    if (!page) return null;
-    records.shipments.push(...page.shipments);
-    records.events.push(...page.events);
-    if (page.batch) records.batches.push(page.batch);
-  }
-  return records;
-}
+const keyOf = (owner: string, part: keyof Records) => keys.cache(owner) + part;
 
 export async function loadRecords(device: Device, owner: string, allKeys: string[]) {
-  const own = recordKeys(owner, allKeys);
+  const own = keysUnder(keys.cache(owner), allKeys);
   const values = await device.storage.getMany(own);
-  const records = assemble(owner, values);
-  const unreadable = !records && own.length > 0;
-  if (unreadable) await setAside(device, values);
-  return { records, unreadable: Number(unreadable) };
+  const shipments = route.read(keyOf(owner, 'shipments'), values);
+  const unreadable = unreadableShipments.read(keyOf(owner, 'unreadable'), values);
+  const batches = openBatches.read(keyOf(owner, 'batches'), values);
+  const payouts = unpack(storedPayouts, values[keyOf(owner, 'payouts')]);
+  const fetchedAt = unpack(storedTime, values[keyOf(owner, 'fetchedAt')]);
+  if (shipments && unreadable && batches && payouts !== undefined && fetchedAt) {
+    return { records: { shipments, unreadable, batches, payouts, fetchedAt }, unreadable: 0 };
+  }
+  await setAside(device, values);
+  return { records: null, unreadable: Number(own.length > 0) };
 }
 
-const pageCountOf = ({ shipments, events, batches }: Records) =>
-  Math.max(Math.ceil(Math.max(shipments.length, events.length) / PAGE_SIZE), batches.length);
-
-/** One transaction, which also blanks the pages that only the previous records filled. */
-export function storeRecords(
-  { storage }: Device,
-  owner: string,
-  records: Records,
-  previous: Records | null,
-) {
-  const { shipments, events, batches, ...head } = records;
-  const pageCount = pageCountOf(records);
-  const entries = { [keys.records(owner)]: pack(storedRecords, { ...head, pageCount }) };
-  for (let index = 0; index < Math.max(pageCount, pageCountOf(previous ?? records)); index++) {
-    const range = [index * PAGE_SIZE, (index + 1) * PAGE_SIZE];
-    entries[keys.page(owner, index)] = pack(storedPage, {
-      shipments: shipments.slice(...range),
-      events: events.slice(...range),
-      batch: batches[index],
-    });
-  }
-  return storage.setMany(entries);
+/** Only what differs from the stored records, so a refresh with no news writes just its time. */
+export function recordEntries(owner: string, records: Records, before: Records | null): Entries {
+  const { shipments, unreadable, batches, fetchedAt } = records;
+  const payouts = pack(storedPayouts, records.payouts);
+  const hasSamePayouts = before && payouts === pack(storedPayouts, before.payouts);
+  return {
+    ...route.write(keyOf(owner, 'shipments'), shipments, before?.shipments),
+    ...unreadableShipments.write(keyOf(owner, 'unreadable'), unreadable, before?.unreadable),
+    ...openBatches.write(keyOf(owner, 'batches'), batches, before?.batches),
+    ...(!hasSamePayouts && { [keyOf(owner, 'payouts')]: payouts }),
+    [keyOf(owner, 'fetchedAt')]: pack(storedTime, fetchedAt),
+  };
 }

@@ -3,7 +3,13 @@ import { decodeJson, encodeJson } from '../../utils/api/json';
 import type { Device } from '../../utils/device/types';
 import { FORMAT } from './format';
 
-type Envelope<T> = z.ZodType<{ format: typeof FORMAT; data: T }>;
+type Envelope<T> = z.ZodType<{ format: 1 | typeof FORMAT; data: T }>;
+
+export type Entries = Record<string, string>;
+export type Values = Record<string, string | null>;
+
+export const keysUnder = (prefix: string, allKeys: string[]) =>
+  allKeys.filter((key) => key.startsWith(prefix));
 
 export const pack = <T>(schema: Envelope<T>, data: NoInfer<T>) =>
   encodeJson(schema, { format: FORMAT, data });
@@ -13,7 +19,7 @@ export const unpack = <T>(schema: Envelope<T>, text: string | null | undefined) 
   decodeJson(schema, text ?? '')?.data;
 
 /** Moves values that cannot be read out of the way of the next write, instead of losing them. */
-export async function setAside(device: Device, values: Record<string, string | null>) {
+export async function setAside(device: Device, values: Values) {
   const found = Object.entries(values).flatMap(([key, text]) => (text ? [{ key, text }] : []));
   if (found.length === 0) return;
   const shelf = `unreadable/${device.newId()}/`;
@@ -26,7 +32,7 @@ export async function setAside(device: Device, values: Record<string, string | n
 /** Reads values of one kind, and sets aside those that are damaged. */
 export async function loadEach<T>(device: Device, schema: Envelope<T>, keys: string[]) {
   const values: T[] = [];
-  const damaged: Record<string, string | null> = {};
+  const damaged: Values = {};
   for (const [key, text] of Object.entries(await device.storage.getMany(keys))) {
     const value = unpack(schema, text);
     if (value) values.push(value);

@@ -1,53 +1,72 @@
 import type { Device } from '../../utils/device/types';
-import { isQueued, type Action } from '../../utils/domain/queue/action';
-import type { IntakeWork } from '../../utils/domain/warehouse/intake';
+import type { Change } from '../../utils/domain/courier/changes';
+import { indexHistory, type PastDay } from '../../utils/domain/courier/history';
+import { readJournal } from '../../utils/domain/courier/journal';
+import { neededPhotos } from '../../utils/domain/courier/retention';
 import type { Records } from '../../utils/domain/model';
+import type { Action } from '../../utils/domain/queue/action';
+import type { IntakeWork } from '../../utils/domain/warehouse/intake';
+import { reportAs } from '../../utils/report';
 import { loadActions } from './actions';
+import { migrateFromFormat1 } from './format/fromFormat1';
+import { loadChanges, loadHistory } from './history';
 import { loadIntake } from './intake';
+import { keys } from './keys';
 import { loadRecords } from './records';
+import { keysUnder } from './values';
 
 /** All that the phone holds for one user. */
 export interface Workspace {
   records: Records | null;
   actions: Action[];
   lastSeq: number;
+  days: PastDay[];
+  changes: Change[];
   intake: IntakeWork;
+  /** The keys of actions that could not be read. */
+  damagedKeys: string[];
+  /** How many other values could not be read. */
   unreadable: number;
 }
 
 /** Rejects if storage does not answer: starting empty would let new work overwrite old. */
 export async function loadWorkspace(device: Device, owner: string): Promise<Workspace> {
-  const allKeys = await device.storage.getAllKeys();
-  const [outbox, cache, intake] = await Promise.all([
+  let allKeys = await device.storage.getAllKeys();
+  let unmigrated = 0;
+  if (keysUnder(keys.format1Records(owner), allKeys).length > 0) {
+    unmigrated = await migrateFromFormat1(device, owner, allKeys);
+    allKeys = await device.storage.getAllKeys();
+  }
+  const [outbox, cache, history, news, intake] = await Promise.all([
     loadActions(device, owner, allKeys),
     loadRecords(device, owner, allKeys),
+    loadHistory(device, owner, allKeys),
+    loadChanges(device, owner, allKeys),
     loadIntake(device, owner, allKeys),
   ]);
-  await sweepPhotos(device, owner, outbox);
+  const { days } = history;
+  // A damaged action may be the only one that names a photo.
+  if (outbox.damagedKeys.length === 0) {
+    await sweepPhotos(device, owner, neededPhotos(readJournal(outbox.actions, indexHistory(days))));
+  }
   return {
     ...outbox,
+    // A past day's number tells which openings it ended, so it is never given out again.
+    lastSeq: Math.max(outbox.lastSeq, ...days.map(({ lastSeq }) => lastSeq)),
     records: cache.records,
+    days,
+    changes: news.changes,
     intake: intake.work,
-    unreadable: outbox.unreadable + cache.unreadable + intake.unreadable,
+    unreadable: [cache, history, news, intake].reduce(
+      (sum, one) => sum + one.unreadable,
+      unmigrated,
+    ),
   };
 }
 
-/** For a user who leaves the phone, and whose open form can no longer release its photo. */
-export async function closeWorkspace(device: Device, owner: string): Promise<void> {
-  const outbox = await loadActions(device, owner, await device.storage.getAllKeys());
-  await sweepPhotos(device, owner, outbox);
-}
-
-/** Deletes what a kill left behind. No form is open, so only the queue can need a photo. */
-async function sweepPhotos(
-  { photos }: Device,
-  owner: string,
-  { actions, unreadable }: Pick<Workspace, 'actions' | 'unreadable'>,
-) {
-  // An unreadable action may be the only one that names a photo.
-  if (unreadable > 0) return;
-  const needed = new Set(actions.filter(isQueued).map(({ photoId }) => photoId));
-  const onDisk = await photos.list(owner).catch(() => []);
+/** Deletes what a kill or a form left behind. Call it only while no form of this user's is open. */
+export async function sweepPhotos({ photos }: Device, owner: string, needed: Set<string>) {
+  const onDisk = await photos.list(owner).catch(reportAs('photos.list', []));
   const strays = onDisk.filter((id) => !needed.has(id));
-  await Promise.allSettled(strays.map((id) => photos.remove(owner, id)));
+  await Promise.all(strays.map((id) => photos.remove(owner, id).catch(reportAs('photos.remove'))));
 }

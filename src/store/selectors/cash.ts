@@ -1,44 +1,58 @@
-import { collectedIn, totalsOf, unacceptedCash } from '../../utils/domain/courier/cash';
-import { isUnresolved } from '../../utils/domain/model';
+import { cashToHandOver } from '../../utils/domain/courier/cash';
+import { cashLines, sumsOf, toCollect } from '../../utils/domain/courier/day';
+import { outcomesIn } from '../../utils/domain/courier/journal';
+import { heldOf } from '../../utils/domain/courier/payment';
+import { isUnresolved, type Parcel } from '../../utils/domain/model';
 import { sumOf } from '../../utils/domain/money';
-import type { Parcel } from '../../utils/domain/courier/outcome';
 import type { State } from '../makeStore';
+import { selectHistory, selectJournal } from './books';
 import { createSelector } from './createSelector';
-import { selectDay, selectExpenses } from './day';
-import { selectActions } from './outbox';
+import { selectDay } from './day';
 
-export const selectCollected = createSelector([selectDay], (day) =>
-  collectedIn(day.events.values()),
-);
+/** All that the courier took and has not handed over, whether the office accepted it or not. */
+export const selectCollectedLines = createSelector([selectDay], (day) => cashLines(day, heldOf));
 
-export const selectTakings = (state: State) => sumOf(selectCollected(state));
+export const selectCollected = (state: State) => sumOf(selectCollectedLines(state));
 
-export const selectUnaccepted = createSelector([selectDay, selectCollected], (day, collected) =>
-  unacceptedCash(day.refusedCash, collected),
-);
+/** The payouts among them are 0 until they have loaded. */
+const selectKnownSums = createSelector([selectDay, selectHistory], sumsOf);
+
+export const selectTakings = (state: State) => selectKnownSums(state).takings;
+
+export const selectUnaccepted = (state: State) => selectKnownSums(state).unaccepted;
+
+/** Null while the day's payouts are unknown: a guess of 0.00 would be a wrong figure. */
+export const selectSums = (state: State) => selectDay(state).payouts && selectKnownSums(state);
+
+/** Below zero it is owed to the courier. */
+export function selectCashToHandOver(state: State) {
+  const sums = selectSums(state);
+  return sums && cashToHandOver(sums);
+}
 
 export const selectUnresolved = createSelector([selectDay], (day) =>
   [...day.shipments.values()].filter(isUnresolved),
 );
 
-export const selectOutstanding = createSelector([selectUnresolved], (shipments) =>
-  shipments.reduce((sum, { codAmount }) => sum + codAmount, 0),
+export const selectOutstandingLines = createSelector([selectDay, selectUnresolved], (day, stops) =>
+  stops
+    .map((shipment) => ({ shipmentId: shipment.id, amount: toCollect(day, shipment) }))
+    .filter(({ amount }) => amount > 0),
 );
 
-/** Null while the day's payouts are unknown: a guess of 0.00 would be a wrong figure. */
-export const selectTotals = createSelector(
-  [selectCollected, selectExpenses, (state: State) => selectDay(state).payouts],
-  (collected, expenses, payouts) => payouts && totalsOf(collected, expenses, payouts),
-);
+export const selectOutstanding = (state: State) => sumOf(selectOutstandingLines(state));
+
+/** Cash that the office did not accept and does not list, so that no other phone knows of it. */
+export function selectCashOnlyHere(state: State) {
+  const outcomes = outcomesIn(selectJournal(state));
+  const isOnRecord = (id: string) =>
+    outcomes.filter(({ payload }) => payload.shipmentId === id).pop()?.isCashOnRecord;
+  return sumOf(selectUnaccepted(state).filter(({ shipmentId }) => !isOnRecord(shipmentId)));
+}
 
 const selectActedOn = createSelector(
-  [selectActions],
-  (actions) =>
-    new Map(
-      actions.flatMap((action) =>
-        action.kind === 'recordOutcome' ? [[action.payload.shipmentId, action.parcel]] : [],
-      ),
-    ),
+  [selectJournal],
+  (journal) => new Map(outcomesIn(journal).map((one) => [one.payload.shipmentId, one.parcel])),
 );
 
 /** Names a line of cash, also when its shipment has left the route. */

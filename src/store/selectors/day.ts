@@ -1,11 +1,17 @@
 import { deriveDay } from '../../utils/domain/courier/day';
+import { settlementsIn } from '../../utils/domain/courier/journal';
 import type { State } from '../makeStore';
+import { selectCourierId, selectHistory, selectJournal } from './books';
 import { createSelector } from './createSelector';
-import { selectActions } from './outbox';
-import { selectUser } from './session';
+
+/** Without the time of the refresh, so that one with no news derives nothing again. */
+const selectRoute = createSelector(
+  [(state: State) => state.records?.shipments, (state: State) => state.records?.payouts ?? null],
+  (shipments, payouts) => (shipments ? { shipments, payouts } : null),
+);
 
 export const selectDay = createSelector(
-  [(state: State) => state.records, selectActions, (state: State) => selectUser(state)?.id ?? ''],
+  [selectRoute, selectJournal, selectHistory, selectCourierId],
   deriveDay,
 );
 
@@ -13,10 +19,8 @@ export const selectIsDayOpen = (state: State) => selectDay(state).workDay?.state
 
 export const selectExpenses = createSelector([selectDay], (day) => [...day.expenses.values()]);
 
-/** Why the latest settlement came back, while its day awaits another review. */
-export function selectSettlementRefusal(state: State) {
-  const latest = selectActions(state)
-    .filter(({ kind }) => kind === 'settle')
-    .pop();
-  return latest?.state === 'rejected' && selectIsDayOpen(state) ? latest.lastError : undefined;
-}
+/** The open day's latest settlement, if it came back and the day awaits another review. */
+export const selectRefusedSettlement = createSelector([selectJournal], (journal) => {
+  const latest = settlementsIn(journal).filter(journal.isCurrent).pop();
+  return latest?.state === 'rejected' ? latest : undefined;
+});

@@ -8,17 +8,20 @@ import {
 } from '../../utils/domain/warehouse/intake';
 import type { State } from '../makeStore';
 import { createSelector, KEEP_IF_EQUAL } from './createSelector';
-import { selectStoredActions } from './outbox';
+import { selectActions } from './outbox';
 
 const selectOpen = (state: State) => state.records?.batches ?? null;
 const selectBegun = (state: State) => state.intake.begun;
 const selectAllScans = (state: State) => state.intake.scans;
 
 const selectClosings = createSelector(
-  [selectStoredActions],
+  [selectActions],
   (actions) => actions.filter((action) => action.kind === 'closeBatch'),
   KEEP_IF_EQUAL,
 );
+
+export const selectSentClosings = (state: State) =>
+  selectClosings(state).filter((closing) => closing.state === 'acknowledged');
 
 const selectSentIds = createSelector([selectClosings, selectAllScans], sentBatchIds, KEEP_IF_EQUAL);
 

@@ -3,29 +3,21 @@ import {
   isQueued,
   isRejectedScan,
   needsCorrection,
-  subjectOf,
 } from '../../utils/domain/queue/action';
-import { obsoleteActions } from '../../utils/domain/queue/obsolete';
+import { subjectOf } from '../../utils/domain/queue/kinds';
 import type { State } from '../makeStore';
 import { createSelector } from './createSelector';
 
-export const selectStoredActions = createSelector([(state: State) => state.outbox.bySeq], (bySeq) =>
-  Object.values(bySeq),
-);
-
-/** Still on disk, though the records have made them unnecessary. */
-export const selectObsolete = createSelector(
-  [(state: State) => state.records, selectStoredActions],
-  (records, actions) => new Set(records ? obsoleteActions(records, actions) : []),
-);
-
-export const selectActions = createSelector(
-  [selectStoredActions, selectObsolete],
-  (actions, obsolete) =>
-    obsolete.size > 0 ? actions.filter((action) => !obsolete.has(action)) : actions,
+/** In replay order. */
+export const selectActions = createSelector([(state: State) => state.outbox.bySeq], (bySeq) =>
+  Object.values(bySeq).sort((a, b) => a.seq - b.seq),
 );
 
 export const selectQueue = createSelector([selectActions], (actions) => actions.filter(isQueued));
+
+export const selectQueuedOpenings = createSelector([selectQueue], (queue) =>
+  queue.filter(({ kind }) => kind === 'openDay'),
+);
 
 /** Without the scans that the platform rejected, which are flagged on the running list. */
 export const selectDropped = createSelector([selectActions], (actions) =>

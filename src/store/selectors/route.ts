@@ -1,37 +1,45 @@
-import { shipmentSubject } from '../../utils/domain/queue/action';
-import type { Shipment } from '../../utils/domain/model';
+import { toCollect } from '../../utils/domain/courier/day';
+import { outcomesIn } from '../../utils/domain/courier/journal';
+import { NO_PAYMENT, type Payment } from '../../utils/domain/courier/payment';
+import type { Cents, Shipment } from '../../utils/domain/model';
+import { shipmentSubject } from '../../utils/domain/queue/kinds';
 import type { State } from '../makeStore';
+import { selectJournal } from './books';
 import { createSelector } from './createSelector';
 import { selectDay } from './day';
-import { selectActions, selectUnsent } from './outbox';
+import { selectUnsent } from './outbox';
 
 /** A shipment with what this phone knows about it. Flat, so that rows can compare it shallowly. */
-export interface Stop extends Shipment {
+export interface Stop extends Shipment, Payment {
+  /** What the recipient still owes. */
+  toCollect: Cents;
   unsent?: 'waiting' | 'flagged';
+  /** The office refused the courier's latest outcome. */
   changedByOffice: boolean;
   /** No longer this courier's. */
   withdrawn: boolean;
 }
 
-const selectConflicted = createSelector([selectActions], (actions) => {
+const selectConflicted = createSelector([selectJournal], (journal) => {
   const conflicted = new Set<string>();
-  for (const action of actions) {
-    if (action.kind !== 'recordOutcome') continue;
-    if (action.state === 'rejected') conflicted.add(action.payload.shipmentId);
-    else conflicted.delete(action.payload.shipmentId);
+  for (const { state, payload, adopted } of outcomesIn(journal)) {
+    if (state === 'rejected') conflicted.add(payload.shipmentId);
+    else if (!adopted) conflicted.delete(payload.shipmentId);
   }
   return conflicted;
 });
 
 export function selectStop(state: State, id: string): Stop | undefined {
-  const { shipments, withdrawn } = selectDay(state);
-  const shipment = shipments.get(id) ?? withdrawn.get(id);
+  const day = selectDay(state);
+  const shipment = day.shipments.get(id) ?? day.withdrawn.get(id);
   return (
     shipment && {
       ...shipment,
+      ...(day.payments.get(id) ?? NO_PAYMENT),
+      toCollect: toCollect(day, shipment),
       unsent: selectUnsent(state, shipmentSubject(id)),
       changedByOffice: selectConflicted(state).has(id),
-      withdrawn: !shipments.has(id),
+      withdrawn: !day.shipments.has(id),
     }
   );
 }

@@ -1,3 +1,4 @@
+import type { Day } from '../../utils/domain/courier/day';
 import { groupRoute } from '../../utils/domain/courier/grouping';
 import { isUnresolved, type Outcome, type Shipment } from '../../utils/domain/model';
 import { searchShipments } from '../../utils/domain/search';
@@ -57,20 +58,18 @@ const selectFound = createSelector(
   (listed, query) => (query.trim() ? idsOf(searchShipments(listed, query)) : null),
 );
 
-const selectOutcomes = createSelector(
-  [selectDay],
-  ({ events }) => new Map([...events.values()].map((event) => [event.shipmentId, event.outcome])),
-);
-
 /** A parcel that the warehouse has since received stays under what the courier recorded. */
-function filterOf(shipment: Shipment, outcomes: Map<string, Outcome>) {
+function filterOf(shipment: Shipment, outcomes: Day['outcomes']) {
   if (isUnresolved(shipment)) return 'unresolved';
-  return (shipment.status === 'in_warehouse' && outcomes.get(shipment.id)) || shipment.status;
+  return (
+    (shipment.status === 'in_warehouse' && outcomes.get(shipment.id)?.payload.outcome) ||
+    shipment.status
+  );
 }
 
 const selectFiltered = createSelector(
-  [selectDay, selectOutcomes, (_: State, _query: string, filter: StatusFilter) => filter],
-  ({ shipments }, outcomes, filter) =>
+  [selectDay, (_: State, _query: string, filter: StatusFilter) => filter],
+  ({ shipments, outcomes }, filter) =>
     filter === 'all'
       ? null
       : idsOf([...shipments.values()].filter((one) => filterOf(one, outcomes) === filter)),
@@ -95,14 +94,11 @@ export const selectRouteSections = createSelector(
     }),
 );
 
-export const selectStatusCounts = createSelector(
-  [selectDay, selectOutcomes],
-  ({ shipments }, outcomes) => {
-    const counts: Partial<Record<string, number>> = { all: shipments.size };
-    for (const shipment of shipments.values()) {
-      const filter = filterOf(shipment, outcomes);
-      counts[filter] = (counts[filter] ?? 0) + 1;
-    }
-    return counts as Partial<Record<StatusFilter, number>>;
-  },
-);
+export const selectStatusCounts = createSelector([selectDay], ({ shipments, outcomes }) => {
+  const counts: Partial<Record<string, number>> = { all: shipments.size };
+  for (const shipment of shipments.values()) {
+    const filter = filterOf(shipment, outcomes);
+    counts[filter] = (counts[filter] ?? 0) + 1;
+  }
+  return counts as Partial<Record<StatusFilter, number>>;
+});

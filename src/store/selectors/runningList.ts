@@ -23,7 +23,7 @@ export const selectSentCreationCount = (state: State) =>
 
 export const selectAcceptedRows = (state: State) => acceptedRows(selectActions(state));
 
-/** What clearing the list removes. An accepted closing is not among it: the records absorb that. */
+/** What clearing the list removes. An accepted closing goes at the next refresh instead. */
 export const selectClearable = (state: State) =>
   selectActions(state).filter((action) =>
     action.kind === 'closeBatch'

@@ -1,7 +1,6 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { intakeStored } from './intake';
-import { actionsStored } from './outbox';
-import { recordsStored } from './records';
+import { written } from './outbox';
 import { signedOut, workspaceOpened } from './session';
 
 interface DiskState {
@@ -10,9 +9,16 @@ interface DiskState {
   writeFailed: boolean;
   /** Stored values that could not be understood. They are still on the phone. */
   unreadable: number;
+  /** The keys of damaged actions, whose cash no figure counts. A settlement waits for an OK. */
+  damagedKeys: string[];
 }
 
-const initialState: DiskState = { phase: 'opening', writeFailed: false, unreadable: 0 };
+const initialState: DiskState = {
+  phase: 'opening',
+  writeFailed: false,
+  unreadable: 0,
+  damagedKeys: [],
+};
 
 export const disk = createSlice({
   name: 'disk',
@@ -31,16 +37,20 @@ export const disk = createSlice({
     unreadableSeen(state) {
       state.unreadable = 0;
     },
+    damageSeen(state) {
+      state.damagedKeys = [];
+    },
   },
   extraReducers: (on) =>
     on
       .addCase(workspaceOpened, (state, { payload }) => {
         state.unreadable = payload.unreadable;
+        state.damagedKeys = payload.damagedKeys;
       })
       .addCase(signedOut, ({ phase }) => ({ ...initialState, phase }))
-      .addMatcher(isAnyOf(actionsStored, intakeStored, recordsStored), (state) => {
+      .addMatcher(isAnyOf(written, intakeStored), (state) => {
         state.writeFailed = false;
       }),
 });
 
-export const { diskOpened, diskFailed, writeFailed, unreadableSeen } = disk.actions;
+export const { diskOpened, diskFailed, writeFailed, unreadableSeen, damageSeen } = disk.actions;

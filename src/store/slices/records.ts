@@ -1,15 +1,15 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 import type { Records } from '../../utils/domain/model';
+import { written } from './outbox';
 import { signedOut, workspaceOpened } from './session';
 
 export const records = createSlice({
   name: 'records',
   initialState: null as Records | null,
-  reducers: {
-    recordsStored: (_, { payload }: PayloadAction<Records>) => payload,
-  },
+  reducers: {},
   extraReducers: (on) =>
-    on.addCase(workspaceOpened, (_, { payload }) => payload.records).addCase(signedOut, () => null),
+    on
+      .addCase(written, (state, { payload }) => payload.records ?? state)
+      .addCase(workspaceOpened, (_, { payload }) => payload.records)
+      .addCase(signedOut, () => null),
 });
-
-export const { recordsStored } = records.actions;

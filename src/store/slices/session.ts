@@ -6,9 +6,12 @@ export interface Account {
   user: User;
   companyCode: string;
   email: string;
+  /** Remembered so that a restart does not turn it into an expired session. */
+  isDisabled?: boolean;
 }
 
-export type SessionEnd = 'expired' | 'disabled';
+/** `renewing` is the user's own choice to sign in again, and can be taken back. */
+export type SessionEnd = 'expired' | 'disabled' | 'renewing';
 
 interface SessionState {
   account: Account | null;
@@ -30,8 +33,11 @@ export const session = createSlice({
     sessionEnded(state, { payload }: PayloadAction<SessionEnd>) {
       state.ended = payload;
     },
+    renewalCancelled(state) {
+      if (state.ended === 'renewing') state.ended = null;
+    },
   },
   extraReducers: (on) => on.addCase(signedOut, () => initialState),
 });
 
-export const { signedIn, sessionEnded } = session.actions;
+export const { signedIn, sessionEnded, renewalCancelled } = session.actions;

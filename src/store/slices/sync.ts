@@ -1,23 +1,34 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import type { RouteChange } from '../../utils/domain/courier/routeChange';
-import { recordsStored } from './records';
-import { signedOut, workspaceOpened } from './session';
+import type { Fault } from '../../utils/domain/queue/fault';
+import { signedIn, signedOut, workspaceOpened } from './session';
+
+/** Why the records on screen could not be renewed. */
+export interface RefreshProblem {
+  fault: Fault | 'storage' | 'unexpected';
+  /** The path of the field that the app could not understand. */
+  detail?: string;
+}
 
 interface SyncState {
   /** What the phone believes. It decides whether a failure costs an attempt, never whether to try. */
   online: boolean;
   refreshing: boolean;
-  /** The records on screen could not be renewed. */
-  stale: boolean;
-  /** Changes by the office that the courier has not yet acknowledged. */
-  routeChange: RouteChange;
+  problem: RefreshProblem | null;
+  /** The photo that is going up: its action's id, and how much of it has gone, from 0 to 1. */
+  upload: { actionId: string; fraction: number } | null;
+  /** The platform has asked for no requests until this time. */
+  heldUntil: string | null;
+  /** The session has not ended, but nothing gets through with it, so a new one may help. */
+  offersSignIn: boolean;
 }
 
 const initialState: SyncState = {
   online: true,
   refreshing: false,
-  stale: false,
-  routeChange: { added: [], removed: [] },
+  problem: null,
+  upload: null,
+  heldUntil: null,
+  offersSignIn: false,
 };
 
 export const sync = createSlice({
@@ -26,32 +37,33 @@ export const sync = createSlice({
   reducers: {
     connectivityChanged(state, { payload: online }: PayloadAction<boolean>) {
       state.online = online;
-      state.stale ||= !online;
+      if (!online) state.problem = { fault: 'offline' };
     },
     refreshRequested(state) {
       state.refreshing = true;
     },
-    refreshEnded(state, { payload }: PayloadAction<{ fresh: boolean }>) {
+    refreshEnded(state, { payload }: PayloadAction<RefreshProblem | null>) {
       state.refreshing = false;
-      state.stale = !payload.fresh;
+      state.problem = payload;
     },
-    routeChanged({ routeChange }, { payload }: PayloadAction<RouteChange>) {
-      const changed = new Set([...payload.added, ...payload.removed].map(({ id }) => id));
-      if (changed.size === 0) return;
-      for (const side of ['added', 'removed'] as const) {
-        const earlier = routeChange[side].filter(({ id }) => !changed.has(id));
-        routeChange[side] = [...earlier, ...payload[side]];
-      }
+    uploadAdvanced(state, { payload }: PayloadAction<SyncState['upload']>) {
+      state.upload = payload;
     },
-    routeChangeSeen(state) {
-      state.routeChange = initialState.routeChange;
+    holdChanged(state, { payload }: PayloadAction<string | null>) {
+      state.heldUntil = payload;
+    },
+    signInOffered(state, { payload }: PayloadAction<boolean>) {
+      state.offersSignIn = payload;
     },
   },
   extraReducers: (on) =>
     on
-      .addCase(recordsStored, (state, { payload }) => {
-        if (payload.workDay?.state === 'closed') state.routeChange = initialState.routeChange;
-      })
+      .addCase(signedIn, (state) => ({
+        ...state,
+        upload: null,
+        heldUntil: null,
+        offersSignIn: false,
+      }))
       .addMatcher(isAnyOf(workspaceOpened, signedOut), ({ online }) => ({
         ...initialState,
         online,
@@ -62,6 +74,7 @@ export const {
   connectivityChanged,
   refreshRequested,
   refreshEnded,
-  routeChanged,
-  routeChangeSeen,
+  uploadAdvanced,
+  holdChanged,
+  signInOffered,
 } = sync.actions;

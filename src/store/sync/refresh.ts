@@ -1,91 +1,89 @@
 import { endpoints } from '../../utils/api/endpoints';
-import { isParcelAction, isQueued } from '../../utils/domain/queue/action';
+import type { Reply } from '../../utils/api/failure';
+import { mergeRoute, reconcile } from '../../utils/domain/courier/reconcile';
 import type { Records } from '../../utils/domain/model';
-import { routeChange } from '../../utils/domain/courier/routeChange';
+import { isQueued } from '../../utils/domain/queue/action';
 import { isoTime } from '../../utils/domain/time';
-import { deleteObsolete, tryWrite } from '../persist/commit';
 import type { Thunk } from '../makeStore';
-import { storeRecords } from '../persist/records';
-import { selectDay } from '../selectors/day';
-import { selectStoredActions } from '../selectors/outbox';
-import { selectUser } from '../selectors/session';
+import { commit, draftBooks, forgetClosings, forgetOldWork } from '../persist/commit';
+import { selectSentClosings } from '../selectors/intake';
 import type { Link } from '../services';
-import { recordsStored } from '../slices/records';
-import { refreshEnded, routeChanged } from '../slices/sync';
+import type { RefreshProblem } from '../slices/sync';
+import { problemOf } from './progress';
+import { readDay } from './readDay';
 
-type Reading = Omit<Records, 'fetchedAt' | 'absorbed'>;
+export interface Refreshed {
+  /** Absent if everything is fresh. Whatever failed to load keeps its old copy. */
+  problem?: RefreshProblem;
+  /** Work was queued again, since the platform seems to lack it. */
+  hasQueued?: boolean;
+  /** The platform does not yet show work that was sent again. */
+  isAwaiting?: boolean;
+}
 
-const NOTHING: Reading = {
-  shipments: [],
-  workDay: null,
-  events: [],
-  expenses: [],
-  settlement: null,
-  payouts: [],
-  batches: [],
-};
+type Refreshing = Thunk<Promise<Refreshed>>;
 
-/** Renews the records, and resolves to whether all of them are fresh. A failure keeps the old. */
-export const refresh =
-  (link: Link): Thunk<Promise<boolean>> =>
-  async (dispatch, getState, { device }) => {
-    const absorbed = selectStoredActions(getState())
-      .filter((action) => !isQueued(action) && !isParcelAction(action))
-      .map(({ id }) => id);
-    const isCourier = selectUser(getState())?.role === 'courier';
-    const read = await (isCourier ? readDay(link) : readBatches(link));
+const NOTHING = { shipments: [], unreadable: [], payouts: null, batches: [] };
+const NOT_STORED: Refreshed = { problem: { fault: 'storage' } };
 
-    let fresh = false;
-    if (read) {
+const dataOf = <T>(reply: Reply<T> | undefined) => (reply?.ok ? reply.data : undefined);
+
+export const refreshDay =
+  (link: Link, isFull: boolean): Refreshing =>
+  async (dispatch, getState, { device, withWriteLock }) => {
+    const replies = await dispatch(readDay(link, isFull));
+    const failure = [replies.route, replies.day, replies.payouts, replies.settlements]
+      .flatMap((reply) => (reply?.ok === false ? reply.failure : []))
+      .at(0);
+    const problem = failure && dispatch(problemOf(failure));
+    const [day, route, payouts] = [
+      dataOf(replies.day),
+      dataOf(replies.route),
+      dataOf(replies.payouts),
+    ];
+    if (!day && !route) return { problem };
+
+    return withWriteLock(async () => {
+      if (!link.isLive()) return {};
+      const draft = dispatch(draftBooks());
       const known = getState().records;
-      const knownPayouts = known?.workDay?.id === read.workDay?.id ? known?.payouts : null;
-      const payouts = read.payouts ?? knownPayouts ?? null;
-      const fetchedAt = isoTime(device.clock.now());
-      const stored = await dispatch(adopt(link, { ...read, payouts, fetchedAt, absorbed }));
-      fresh = stored && read.payouts !== null;
-    }
-    if (link.isLive()) dispatch(refreshEnded({ fresh }));
-    return fresh;
-  };
+      const renewed = route && {
+        ...NOTHING,
+        ...known,
+        shipments: mergeRoute(known?.shipments ?? [], route, draft.journal),
+        unreadable: route.unreadable,
+        fetchedAt: problem && known ? known.fetchedAt : isoTime(device.clock.now()),
+      };
+      const base = renewed ?? known;
+      const records: Records | null = base && payouts ? { ...base, payouts } : base;
 
-async function readDay({ api, isLive }: Link): Promise<Reading | null> {
-  // The day comes first, so the shipments are never older than the events that finished them.
-  const day = await api(endpoints.currentDay);
-  if (!day.ok || !isLive()) return null;
-  const { workDay } = day.data;
-  const [shipments, payouts] = await Promise.all([
-    api(endpoints.listShipments, { query: { scope: 'today' } }),
-    workDay
-      ? api(endpoints.listPayouts, { query: { workDayId: workDay.id } })
-      : { ok: true, data: [] },
-  ]);
-  if (!shipments.ok) return null;
-  return {
-    ...NOTHING,
-    ...day.data,
-    shipments: shipments.data,
-    payouts: payouts.ok ? payouts.data : null,
-  };
-}
-
-async function readBatches({ api }: Link): Promise<Reading | null> {
-  const batches = await api(endpoints.listBatches, { query: { state: 'open' } });
-  return batches.ok ? { ...NOTHING, batches: batches.data } : null;
-}
-
-const adopt =
-  ({ owner, isLive }: Link, records: Records): Thunk<Promise<boolean>> =>
-  (dispatch, getState, { device, withWriteLock }) =>
-    withWriteLock(async () => {
-      // What only the old records show to be obsolete has to go before they do.
-      if (!isLive() || !(await dispatch(deleteObsolete(owner)))) return false;
-      const previous = getState().records;
-      if (!(await dispatch(tryWrite(() => storeRecords(device, owner, records, previous))))) {
-        return false;
-      }
-      const before = selectDay(getState());
-      dispatch(recordsStored(records));
-      if (previous) dispatch(routeChanged(routeChange(before, selectDay(getState()))));
-      await dispatch(deleteObsolete(owner));
-      return true;
+      const reading = {
+        day,
+        route: route && new Map(route.shipments.map((shipment) => [shipment.id, shipment])),
+        settlements: dataOf(replies.settlements),
+        lookups: replies.lookups,
+      };
+      const isAwaiting = reconcile(draft, reading, records);
+      const { amendment } = draft;
+      const write = { ...amendment, records: records ?? undefined };
+      if (!(await dispatch(commit(link.owner, write)))) return NOT_STORED;
+      await dispatch(forgetOldWork(link.owner));
+      return { problem, isAwaiting, hasQueued: amendment.actions.some(isQueued) };
     });
+  };
+
+export const refreshBatches =
+  (link: Link): Refreshing =>
+  async (dispatch, getState, { device, withWriteLock }) => {
+    const reply = await link.api(endpoints.listBatches, { query: { state: 'open' } });
+    if (!reply.ok) return { problem: dispatch(problemOf(reply.failure)) };
+
+    return withWriteLock(async () => {
+      if (!link.isLive()) return {};
+      const records = { ...NOTHING, batches: reply.data, fetchedAt: isoTime(device.clock.now()) };
+      if (!(await dispatch(commit(link.owner, { records })))) return NOT_STORED;
+      // These records were asked for after the closings were answered, so they show them.
+      await dispatch(forgetClosings(link.owner, selectSentClosings(getState())));
+      return {};
+    });
+  };

@@ -193,19 +193,25 @@ export interface RouteReading {
   unreadable: UnreadableShipment[];
 }
 
-/** What the platform last told this user: a courier's day, or an operator's open batches. */
+/** `offRoute` was finished in the open day, and the platform no longer lists it. */
+export type RouteShipment = Shipment & { offRoute?: boolean };
+
+/** What the platform last told this user: a courier's route, or an operator's open batches. */
 export interface Records {
-  shipments: Shipment[];
-  workDay: WorkDay | null;
-  events: DeliveryEvent[];
-  expenses: Expense[];
-  settlement: Settlement | null;
-  /** Null until they have loaded for this day. */
-  payouts: Payout[] | null;
+  shipments: RouteShipment[];
+  unreadable: UnreadableShipment[];
+  payouts: { workDayId: string; list: Payout[] } | null;
   batches: IntakeBatch[];
   fetchedAt: string;
-  /** Ids of the actions that had ended before these records were asked for. */
-  absorbed: string[];
+}
+
+/** What an outcome keeps of its shipment, as the courier saw it at the door. */
+export type Parcel = Pick<Shipment, 'trackingNumber' | 'recipientName' | 'codAmount' | 'type'> &
+  Partial<Pick<Shipment, 'attemptCount' | 'updatedAt'>>;
+
+export function parcelOf(shipment: Parcel): Parcel {
+  const { trackingNumber, recipientName, codAmount, type, attemptCount, updatedAt } = shipment;
+  return { trackingNumber, recipientName, codAmount, type, attemptCount, updatedAt };
 }
 
 export const isUnresolved = ({ status }: Pick<Shipment, 'status'>) =>

@@ -10,7 +10,7 @@ import { Placeholder } from '../../../components/Placeholder';
 import { useAppSelector } from '../../../store/hooks';
 import { selectExpenses, selectIsDayOpen } from '../../../store/selectors/day';
 import { selectUnsent } from '../../../store/selectors/outbox';
-import { expenseSubject } from '../../../utils/domain/queue/action';
+import { expenseSubject } from '../../../utils/domain/queue/kinds';
 import type { ExpenseEntry } from '../../../utils/domain/courier/day';
 import { sumOf } from '../../../utils/domain/money';
 import { useMessages } from '../../../utils/i18n';

@@ -3,13 +3,11 @@ import { shallowEqual } from 'react-redux';
 import { useProblems } from '../../../components/form/useProblems';
 import { useAppSelector } from '../../../store/hooks';
 import { selectRefused } from '../../../store/selectors/outbox';
-import { needsNewPhoto, shipmentSubject } from '../../../utils/domain/queue/action';
+import { needsNewPhoto } from '../../../utils/domain/queue/action';
+import { shipmentSubject } from '../../../utils/domain/queue/kinds';
 import { FAILURE_REASONS, type Outcome } from '../../../utils/domain/model';
-import {
-  readOutcomeDraft,
-  type OutcomeDraft,
-  type Parcel,
-} from '../../../utils/domain/courier/outcome';
+import { readOutcomeDraft, type OutcomeDraft } from '../../../utils/domain/courier/outcome';
+import { type Parcel } from '../../../utils/domain/model';
 import { useMessages } from '../../../utils/i18n';
 import { usePhoto } from '../../shared/usePhoto';
 

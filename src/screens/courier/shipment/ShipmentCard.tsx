@@ -8,7 +8,7 @@ import { selectUnaccepted } from '../../../store/selectors/cash';
 import { selectIsDayOpen } from '../../../store/selectors/day';
 import { selectRefused } from '../../../store/selectors/outbox';
 import { selectStop, type Stop } from '../../../store/selectors/route';
-import { shipmentSubject } from '../../../utils/domain/queue/action';
+import { shipmentSubject } from '../../../utils/domain/queue/kinds';
 import { isUnresolved, type Outcome } from '../../../utils/domain/model';
 import { useMessages } from '../../../utils/i18n';
 import type { ScreenProps } from '../../shared/navigation';

@@ -4,7 +4,7 @@ import { useProblems } from '../../../components/form/useProblems';
 import { newSubjectId } from '../../../store/commands/enqueue';
 import { useAppStore } from '../../../store/hooks';
 import { selectRefused } from '../../../store/selectors/outbox';
-import { shipmentSubject } from '../../../utils/domain/queue/action';
+import { shipmentSubject } from '../../../utils/domain/queue/kinds';
 import type { ShipmentDetails } from '../../../utils/domain/model';
 import { formatPhone } from '../../../utils/domain/phone';
 import {

@@ -1,21 +1,28 @@
-import type { Cents, DeliveryEvent, ShipmentCash, Totals } from '../model.ts';
+import type { Cents, DeliveryEvent, SettlementRequest, ShipmentCash, Totals } from '../model.ts';
 import { sumOf } from '../money.ts';
 
-/** The cash that these events brought in. Only a delivery carries any. */
+/** The cash that an event brought in. Only a delivery carries any. */
+export const cashIn = ({ outcome, codCollected }: DeliveryEvent): Cents =>
+  outcome === 'delivered' ? (codCollected ?? 0) : 0;
+
 export const collectedIn = (events: Iterable<DeliveryEvent>): ShipmentCash[] =>
-  [...events].flatMap(({ outcome, shipmentId, codCollected }) =>
-    outcome === 'delivered' && codCollected != null ? [{ shipmentId, amount: codCollected }] : [],
-  );
+  [...events].map((event) => ({ shipmentId: event.shipmentId, amount: cashIn(event) }));
 
 type Amounts = readonly { amount: Cents }[];
 
-export function totalsOf(collected: Amounts, expenses: Amounts, payouts: Amounts): Totals {
-  const takings = sumOf(collected);
-  const expensesTotal = sumOf(expenses);
-  const payoutsTotal = sumOf(payouts);
+/** The platform's formula, which knows neither cash that it did not accept nor a debt. */
+export function wireTotals(sums: Omit<Totals, 'cashToHandOver'>): Totals {
+  const { takings, expensesTotal, payoutsTotal } = sums;
   const cashToHandOver = Math.max(0, takings - expensesTotal - payoutsTotal);
   return { takings, expensesTotal, payoutsTotal, cashToHandOver };
 }
+
+export const totalsOf = (collected: Amounts, expenses: Amounts, payouts: Amounts) =>
+  wireTotals({
+    takings: sumOf(collected),
+    expensesTotal: sumOf(expenses),
+    payoutsTotal: sumOf(payouts),
+  });
 
 export const sameTotals = (a: Totals, b: Totals) =>
   a.takings === b.takings &&
@@ -23,19 +30,29 @@ export const sameTotals = (a: Totals, b: Totals) =>
   a.payoutsTotal === b.payoutsTotal &&
   a.cashToHandOver === b.cashToHandOver;
 
-/** Refused amounts less what the takings count for the same shipment, so none counts twice. */
-export function unacceptedCash(
-  refused: ReadonlyMap<string, Cents>,
-  collected: readonly ShipmentCash[],
-): ShipmentCash[] {
-  return [...refused].flatMap(([shipmentId, taken]) => {
-    const amount = taken - sumOf(collected.filter((cash) => cash.shipmentId === shipmentId));
-    return amount > 0 ? [{ shipmentId, amount }] : [];
-  });
+/** The lines of a settlement. */
+export interface Sums {
+  takings: Cents;
+  /** Cash that the courier holds and the takings leave out. */
+  unaccepted: ShipmentCash[];
+  /** What the other lines count though an earlier settlement already did. Almost always 0. */
+  settledEarlier: Cents;
+  expensesTotal: Cents;
+  payoutsTotal: Cents;
 }
 
-/** Unaccepted cash is netted first: nothing is owed to a courier who holds enough. */
-export function balanceOf(totals: Totals, unaccepted: Amounts) {
-  const net = totals.takings + sumOf(unaccepted) - totals.expensesTotal - totals.payoutsTotal;
-  return { inHand: Math.max(0, net), owedToCourier: Math.max(0, -net) };
+/** The one figure that changes hands. Below zero it is owed to the courier. */
+export const cashToHandOver = (sums: Sums): Cents =>
+  sums.takings +
+  sumOf(sums.unaccepted) -
+  sums.settledEarlier -
+  sums.expensesTotal -
+  sums.payoutsTotal;
+
+export const sameSums = (a: Sums, b: Sums) =>
+  sameTotals(wireTotals(a), wireTotals(b)) && cashToHandOver(a) === cashToHandOver(b);
+
+export function sumsIn(settlement: SettlementRequest, settledEarlier: Cents = 0): Sums {
+  const { takings, unacceptedCash, expensesTotal, payoutsTotal } = settlement;
+  return { takings, unaccepted: unacceptedCash, settledEarlier, expensesTotal, payoutsTotal };
 }

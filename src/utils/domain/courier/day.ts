@@ -1,148 +1,84 @@
-import { isDropped, isQueued, type Action, type OutcomeAction } from '../queue/action.ts';
-import { collectedIn } from './cash.ts';
-import {
-  isUnresolved,
-  type Cents,
-  type DeliveryEvent,
-  type Expense,
-  type Payout,
-  type Records,
-  type Settlement,
-  type Shipment,
-  type WorkDay,
-} from '../model.ts';
-import { withOutcome } from './outcome.ts';
+import type { Cents, Payout, Records, Shipment, ShipmentCash } from '../model.ts';
+import { sumOf } from '../money.ts';
+import { isQueued, type Action } from '../queue/action.ts';
+import type { Sums } from './cash.ts';
+import { deriveExpenses, type ExpenseEntry } from './expenseList.ts';
+import type { History } from './history.ts';
+import { outcomesByShipment, settlementsIn, type Journal } from './journal.ts';
+import { heldOf, paymentOf, unacceptedOf, type Payment } from './payment.ts';
+import { deriveStops, type Stops } from './stops.ts';
 
-/** A receipt that is still on the phone has an id and no address yet. */
-export type ExpenseEntry = Expense & { photoId?: string };
-
-/** What the screens show: the platform's records with the outbox applied on top. */
-export interface Day {
-  workDay: WorkDay | null;
-  shipments: Map<string, Shipment>;
-  /** Shipments that the office took away after the courier had acted on them. */
-  withdrawn: Map<string, Shipment>;
-  /** Events, expenses and refused cash hold only what no settlement has covered yet. */
-  events: Map<string, DeliveryEvent>;
+/** What the screens show: the platform's records with the journal applied on top. */
+export interface Day extends Stops {
+  /** Null while no day is open on this phone. */
+  workDay: { id: string; date: string; state: 'open' | 'settling' } | null;
+  /** By shipment. One that nobody has paid for may be absent. */
+  payments: Map<string, Payment>;
   expenses: Map<string, ExpenseEntry>;
-  /** By shipment, the latest amount that the courier took and the office did not accept. */
-  refusedCash: Map<string, Cents>;
+  /** Null until they have loaded for this day. */
   payouts: Payout[] | null;
-  settlement: Settlement | null;
+  /** The settlement that is on its way to the office. */
+  settling: Action<'settle'> | undefined;
 }
-
-const byId = <T extends { id: string }>(items: readonly T[] = []) =>
-  new Map(items.map((item) => [item.id, item]));
 
 export function deriveDay(
-  records: Records | null,
-  actions: readonly Action[],
+  records: Pick<Records, 'shipments' | 'payouts'> | null,
+  journal: Journal,
+  history: History,
   courierId: string,
 ): Day {
-  const unsettled = records?.workDay?.state === 'closed' ? null : records;
-  const day: Day = {
-    workDay: records?.workDay ?? null,
-    shipments: byId(records?.shipments),
-    withdrawn: new Map(),
-    events: byId(unsettled?.events),
-    expenses: byId(unsettled?.expenses),
-    refusedCash: new Map(),
-    payouts: records?.payouts ?? null,
-    settlement: records?.settlement ?? null,
+  const route = records?.shipments ?? [];
+  const byShipment = outcomesByShipment(journal);
+  const listed = new Map(route.map((shipment) => [shipment.id, shipment]));
+  const payments = new Map<string, Payment>();
+  for (const id of [...byShipment.keys(), ...route.map((shipment) => shipment.id)]) {
+    const [outcomes, past] = [byShipment.get(id) ?? [], history.parcels.get(id)];
+    const shipment = listed.get(id);
+    if (payments.has(id) || !(outcomes.length > 0 || past || shipment?.codCollected)) continue;
+    payments.set(id, paymentOf({ journal, outcomes, shipment, past, courierId }));
+  }
+
+  const { opening, openDayId } = journal;
+  const settling = settlementsIn(journal).find(
+    (action) => isQueued(action) && !action.resent && journal.isCurrent(action),
+  );
+  const state = settling ? 'settling' : 'open';
+  return {
+    ...deriveStops(route, byShipment, journal, history, courierId),
+    workDay: opening ? { id: opening.payload.id, date: opening.payload.date, state } : null,
+    payments,
+    expenses: deriveExpenses(journal, history),
+    payouts: records?.payouts?.workDayId === openDayId ? (records?.payouts?.list ?? null) : null,
+    settling,
   };
-  const absorbed = new Set(records?.absorbed);
-  const onPlatform = new Set(records?.events.map(({ id }) => id));
-  const delivered = new Set(collectedIn(day.events.values()).map((cash) => cash.shipmentId));
-
-  for (const action of actions) {
-    if (action.kind !== 'recordOutcome') {
-      if (!isDropped(action)) applyAction(day, action, courierId);
-    } else if (!onPlatform.has(action.payload.id)) {
-      const { shipmentId, outcome } = action.payload;
-      // The platform will refuse a second delivery, so that one's cash must not count on top.
-      if (isDropped(action) || (isQueued(action) && delivered.has(shipmentId))) {
-        noteRefused(day, action, absorbed.has(action.id));
-      } else {
-        applyAction(day, action, courierId);
-        if (outcome === 'delivered') delivered.add(shipmentId);
-      }
-    }
-  }
-  return day;
 }
 
-/** Sets values by id and never adds to a total, so applying an action twice changes nothing. */
-function applyAction(day: Day, action: Action, courierId: string): void {
-  switch (action.kind) {
-    case 'openDay': {
-      if (day.workDay?.id === action.payload.id) return;
-      // If the platform already has an open day, it takes this opening as that one.
-      if (!day.workDay || day.workDay.state === 'closed') {
-        day.workDay = { ...action.payload, courierId, state: 'open' };
-        day.payouts = null;
-        day.settlement = null;
-      }
-      for (const shipment of day.shipments.values()) {
-        if (shipment.status !== 'assigned') continue;
-        day.shipments.set(shipment.id, { ...shipment, status: 'out_for_delivery' });
-      }
-      return;
-    }
-    case 'recordOutcome': {
-      const event = action.payload;
-      const shipment = day.shipments.get(event.shipmentId);
-      day.events.set(event.id, event);
-      if (shipment) day.shipments.set(shipment.id, withOutcome(shipment, event));
-      return;
-    }
-    case 'addExpense':
-    case 'editExpense': {
-      const { payload, photoId, photoUrl } = action;
-      const receipt = photoUrl ? { receiptUrl: photoUrl } : { photoId };
-      day.expenses.set(payload.id, { ...payload, ...receipt });
-      return;
-    }
-    case 'deleteExpense':
-      day.expenses.delete(action.payload.id);
-      return;
-    case 'settle': {
-      if (day.workDay?.id !== action.payload.workDayId || day.workDay.state === 'closed') return;
-      const queued = isQueued(action);
-      day.workDay = { ...day.workDay, state: queued ? 'settling' : 'closed' };
-      day.settlement = {
-        ...action.payload,
-        submittedAt: action.createdAt,
-        state: queued ? 'draft' : 'submitted',
-      };
-      if (!queued) clearSettled(day);
-      return;
-    }
-    // An operator's work belongs to no day.
-    case 'receive':
-    case 'createShipment':
-    case 'closeBatch':
-      return;
+/** What the recipient still owes. A parcel that was paid for is never asked for again. */
+export const toCollect = ({ payments }: Day, { id, codAmount }: Shipment): Cents =>
+  Math.max(0, codAmount - (payments.get(id)?.paid ?? 0));
+
+/** One line for each parcel for which this amount is above zero. */
+export function cashLines({ payments }: Day, amountOf: (payment: Payment) => Cents) {
+  const lines: ShipmentCash[] = [];
+  for (const [shipmentId, payment] of payments) {
+    const amount = amountOf(payment);
+    if (amount > 0) lines.push({ shipmentId, amount });
   }
+  return lines;
 }
 
-function clearSettled(day: Day): void {
-  day.events.clear();
-  day.expenses.clear();
-  day.refusedCash.clear();
-  day.withdrawn.clear();
-  day.shipments = byId([...day.shipments.values()].filter(isUnresolved));
-}
-
-/** The platform's shipment wins, but the courier still holds whatever cash was taken. */
-function noteRefused(day: Day, action: OutcomeAction, absorbed: boolean): void {
-  const { payload, officeCopy } = action;
-  if (payload.codCollected != null) day.refusedCash.set(payload.shipmentId, payload.codCollected);
-  if (!officeCopy) return;
-
-  // Records asked for after the conflict are newer than the copy that came with it.
-  if (!absorbed) {
-    if (officeCopy.courierId === payload.courierId) day.shipments.set(officeCopy.id, officeCopy);
-    else day.shipments.delete(officeCopy.id);
-  }
-  if (!day.shipments.has(officeCopy.id)) day.withdrawn.set(officeCopy.id, officeCopy);
+/** The day's lines, with payouts that have not loaded as none. */
+export function sumsOf(day: Day, { deductions }: History): Sums {
+  const [expenses, payouts] = [[...day.expenses.values()], day.payouts ?? []];
+  const countedTwice = cashLines(day, (payment) => payment.inTakings - heldOf(payment));
+  const deductedTwice = [...expenses, ...payouts].map(({ id }) => ({
+    amount: deductions.get(id) ?? 0,
+  }));
+  return {
+    takings: sumOf(cashLines(day, ({ inTakings }) => inTakings)),
+    unaccepted: cashLines(day, unacceptedOf),
+    settledEarlier: sumOf(countedTwice) - sumOf(deductedTwice),
+    expensesTotal: sumOf(expenses),
+    payoutsTotal: sumOf(payouts),
+  };
 }

@@ -1,15 +1,12 @@
-import type { DeliveryEvent, FailureReason, Outcome, Shipment } from '../model.ts';
+import type { DeliveryEvent, FailureReason, Outcome, Parcel, Shipment } from '../model.ts';
 import { parseMoney, type MoneyProblem } from '../money.ts';
 import { isNoteTooLong } from '../note.ts';
 
 /** What the courier states about a stop. */
 export type OutcomeReport = Pick<
   DeliveryEvent,
-  'outcome' | 'reason' | 'note' | 'codCollected' | 'exchangeTakenBack'
+  'outcome' | 'reason' | 'note' | 'codCollected' | 'paidBefore' | 'exchangeTakenBack'
 >;
-
-/** What an outcome's rules, and a list that names it, need of its shipment. */
-export type Parcel = Pick<Shipment, 'trackingNumber' | 'recipientName' | 'codAmount' | 'type'>;
 
 export interface OutcomeProblems {
   reason?: 'required';

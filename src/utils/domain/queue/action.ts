@@ -1,40 +1,18 @@
 import type {
   BatchClosing,
+  Cents,
   DayOpening,
   DeliveryEvent,
   Expense,
   NewShipment,
+  Parcel,
   SettlementRequest,
   Shipment,
+  Totals,
 } from '../model.ts';
-import type { Parcel } from '../courier/outcome.ts';
+import { isTransient, type Fault } from './fault.ts';
 
-/** Faults that may clear by themselves, so the action is sent again unchanged. */
-const TRANSIENT_FAULTS = [
-  'offline',
-  'noAnswer',
-  'timeout',
-  'serverError',
-  'garbled',
-  'unreadable',
-  'tooLarge',
-  'paged',
-] as const;
-/** The same request would be refused again, so the user has to correct it. */
-const REFUSALS = [
-  'invalid',
-  'notAllowed',
-  'notFound',
-  'dayClosed',
-  'photoMissing',
-  'photoRefused',
-  'duplicate',
-] as const;
-/** The platform's state has moved on, and wins. */
-const CONFLICTS = ['reassigned', 'finalised', 'totalsChanged', 'notReceivable'] as const;
-export const FAULTS = [...TRANSIENT_FAULTS, ...REFUSALS, ...CONFLICTS] as const;
-
-export type Fault = (typeof FAULTS)[number];
+export { isTransient, type Fault };
 
 export const ACTION_STATES = [
   'waiting',
@@ -44,29 +22,56 @@ export const ACTION_STATES = [
   'discarded',
 ] as const;
 
-/** What the user did. It never changes once stored, since it may already have been sent. */
-export type Intent = { photoId?: string } & (
-  | { kind: 'openDay'; payload: DayOpening }
-  | { kind: 'recordOutcome'; payload: DeliveryEvent; parcel: Parcel }
-  | { kind: 'addExpense' | 'editExpense' | 'deleteExpense'; payload: Expense }
-  | { kind: 'settle'; payload: SettlementRequest }
-  | { kind: 'receive'; payload: { trackingNumber: string } }
-  | { kind: 'createShipment'; payload: NewShipment }
-  | { kind: 'closeBatch'; payload: BatchClosing & { id: string } }
-);
+/** What each kind of action holds. A new kind starts here, and the compiler lists what it needs. */
+interface Contents {
+  openDay: { payload: DayOpening };
+  recordOutcome: { payload: DeliveryEvent; parcel: Parcel };
+  addExpense: { payload: Expense };
+  editExpense: { payload: Expense };
+  deleteExpense: { payload: Expense };
+  settle: { payload: SettlementRequest; settledEarlier?: Cents };
+  receive: { payload: { trackingNumber: string } };
+  createShipment: { payload: NewShipment };
+  closeBatch: { payload: BatchClosing & { id: string } };
+}
 
-/** How far sending has come. */
+export type Kind = keyof Contents;
+
+/** What the user did. It never changes once stored, since it may already have been sent. */
+export type Intent<K extends Kind = Kind> = {
+  [P in K]: { kind: P; photoId?: string } & Contents[P];
+}[K];
+
+/** How far sending has come, and what the platform has said since. */
 export interface Progress {
   state: (typeof ACTION_STATES)[number];
   attempts: number;
   lastError?: Fault;
+  /** The platform's own words for a refusal, or the field at fault. */
+  errorDetail?: string;
   /** Known once the photo is uploaded. */
   photoUrl?: string;
   /** The shipment that the platform returned with a conflict, a receipt or a creation. */
   officeCopy?: Shipment;
+  /** The platform's id of this action's day, where that is not the id in the payload. */
+  officeDayId?: string;
+  /** The figures with which the platform accepted a settlement. */
+  officeTotals?: Totals;
+  /** Learned from the platform: it was done on another phone, or before a reinstall. */
+  adopted?: boolean;
+  /** Pieced together from other records. Its id is not the platform's, so it is never sent. */
+  isInferred?: boolean;
+  /** When it was queued again because a read lacked it, and the last sequence number by then. */
+  resent?: { at: number; seq: number; reusesPhoto: boolean };
+  /** Acknowledged, yet no settlement of its day will count it. */
+  missing?: boolean;
+  /** The office sent the parcel out again after this outcome. */
+  sentOutAgain?: boolean;
+  /** The platform refused this delivery and lists its cash, so other phones know of it too. */
+  isCashOnRecord?: boolean;
 }
 
-export type Action = Intent &
+export type Action<K extends Kind = Kind> = Intent<K> &
   Progress & {
     /** Also the idempotency key. */
     id: string;
@@ -75,83 +80,32 @@ export type Action = Intent &
     createdAt: string;
   };
 
-export type OutcomeAction = Extract<Action, { kind: 'recordOutcome' }>;
+export type OutcomeAction = Action<'recordOutcome'>;
+export type ExpenseAction = Action<'addExpense' | 'editExpense' | 'deleteExpense'>;
+export type ClosingAction = Action<'closeBatch'>;
+export type ParcelAction = Action<'receive' | 'createShipment'>;
 
-export type ClosingAction = Extract<Action, { kind: 'closeBatch' }>;
-
-export type ParcelAction = Extract<Action, { kind: 'receive' | 'createShipment' }>;
+export const isExpenseAction = (action: Action): action is ExpenseAction =>
+  action.kind === 'addExpense' || action.kind === 'editExpense' || action.kind === 'deleteExpense';
 
 /** No records ever hold these, so they stay on the phone as the operator's running list. */
 export const isParcelAction = (action: Action): action is ParcelAction =>
   action.kind === 'receive' || action.kind === 'createShipment';
 
-export const expenseIn = (action: Action | undefined): Expense | undefined =>
-  action && 'category' in action.payload ? action.payload : undefined;
+export const isQueued = ({ state }: Progress) => state === 'waiting' || state === 'flagged';
 
-export const isQueued = ({ state }: Action) => state === 'waiting' || state === 'flagged';
+export const isDropped = ({ state }: Progress) => state === 'rejected' || state === 'discarded';
 
-export const isDropped = ({ state }: Action) => state === 'rejected' || state === 'discarded';
+/** The platform has said that it has this. Sending it again to make sure does not undo that. */
+export const isAccepted = (action: Progress) =>
+  !action.missing &&
+  (action.state === 'acknowledged' || (isQueued(action) && action.resent !== undefined));
 
 export const isRejectedScan = ({ kind, state }: Action) =>
   kind === 'receive' && state === 'rejected';
 
-export const isTransient = (fault: Fault | undefined) =>
-  TRANSIENT_FAULTS.some((one) => one === fault);
-
-export const needsCorrection = ({ state, lastError }: Action) =>
+export const needsCorrection = ({ state, lastError }: Progress) =>
   state === 'flagged' && !isTransient(lastError);
 
-export const needsNewPhoto = ({ lastError }: Action) =>
+export const needsNewPhoto = ({ lastError }: Progress) =>
   lastError === 'photoMissing' || lastError === 'photoRefused';
-
-/** Everything else depends on the day's opening, so it cannot be given up. */
-export const canDiscard = ({ state, kind }: Action) => state === 'flagged' && kind !== 'openDay';
-
-/** A correction keeps its place in the order, which can be ahead of the opening of its new day. */
-export const awaitsOpening = ({ payload: work }: Action, queue: readonly Action[]) =>
-  'workDayId' in work &&
-  queue.some(({ kind, payload }) => kind === 'openDay' && payload.id === work.workDayId);
-
-export const DAY = 'day';
-export const shipmentSubject = (id: string) => `shipment:${id}`;
-export const expenseSubject = (id: string) => `expense:${id}`;
-export const scanSubject = (trackingNumber: string) => `scan:${trackingNumber}`;
-export const batchSubject = (id: string) => `batch:${id}`;
-
-/** Actions on one subject never overtake each other. */
-export function subjectOf(intent: Intent): string {
-  switch (intent.kind) {
-    case 'openDay':
-      return DAY;
-    case 'recordOutcome':
-      return shipmentSubject(intent.payload.shipmentId);
-    case 'settle':
-      return `settlement:${intent.payload.workDayId}`;
-    case 'receive':
-      return scanSubject(intent.payload.trackingNumber);
-    case 'createShipment':
-      return shipmentSubject(intent.payload.id);
-    case 'closeBatch':
-      return batchSubject(intent.payload.id);
-    default:
-      return expenseSubject(intent.payload.id);
-  }
-}
-
-/** What waits behind a flagged action. A scan that overtook its creation would be unknown. */
-export function subjectsHeldBy(intent: Intent): string[] {
-  const created = intent.kind === 'createShipment' && intent.payload.trackingNumber;
-  return created ? [subjectOf(intent), scanSubject(created)] : [subjectOf(intent)];
-}
-
-/** A scan goes to the end instead, or it could overtake a creation of its number made since. */
-export const keepsPlace = (refused: Action) => refused.kind !== 'receive';
-
-/** Whether correcting `refused` makes the other action void. */
-export function isOverruled(other: Action, refused: Action, correction: Action): boolean {
-  if (other.seq < refused.seq || other.seq === correction.seq) return false;
-  // Changes held behind a corrected action were never sent, and would undo the correction.
-  if (subjectOf(other) === subjectOf(correction)) return isQueued(other);
-  // The row would go on saying that the newly created number is unknown.
-  return isRejectedScan(other) && subjectsHeldBy(correction).includes(subjectOf(other));
-}

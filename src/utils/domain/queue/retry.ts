@@ -1,29 +1,37 @@
-import { isTransient, type Action, type Fault, type Progress } from './action.ts';
+import type { Action, Progress } from './action.ts';
+import { isTransient, type Fault } from './fault.ts';
+import { policyOf } from './kinds.ts';
 
 const MAX_ATTEMPTS = 5;
 /** The pause between tries while offline, and for a flagged action. */
 export const SLOW_RETRY_MS = 32_000;
+
+const NO_ERROR = { lastError: undefined, errorDetail: undefined };
+
+export const ACKNOWLEDGED = { ...NO_ERROR, state: 'acknowledged' } as const;
+
+/** Back in line under its old key, with a fresh count of attempts. */
+export const REQUEUED = { ...NO_ERROR, state: 'waiting', attempts: 0 } as const;
 
 /** 2, 4, 8 and 16 s after the first four attempts. */
 export const backoffMs = ({ attempts, lastError }: Progress) =>
   lastError === 'offline' ? SLOW_RETRY_MS : 1000 * 2 ** attempts;
 
 /** What becomes of an action whose sending met this fault. */
-export function afterFault(action: Action, fault: Fault): Progress {
-  if (fault === 'offline') {
-    return { state: action.state, attempts: action.attempts, lastError: fault };
-  }
+export function afterFault(action: Action, fault: Fault, errorDetail?: string): Partial<Progress> {
+  const error = { lastError: fault, errorDetail };
+  if (fault === 'offline') return error;
+
   const attempts = Math.min(action.attempts + 1, MAX_ATTEMPTS);
   if (isTransient(fault)) {
-    return { state: attempts < MAX_ATTEMPTS ? 'waiting' : 'flagged', attempts, lastError: fault };
+    return { ...error, attempts, state: attempts < MAX_ATTEMPTS ? 'waiting' : 'flagged' };
   }
-  return { state: isFinal(action, fault) ? 'rejected' : 'flagged', attempts, lastError: fault };
-}
-
-/** Whether a refusal is the platform's last word, so that there is nothing to correct. */
-function isFinal({ kind }: Action, fault: Fault): boolean {
-  const isTakenOver = fault === 'reassigned' || fault === 'finalised';
-  if (kind === 'receive') return isTakenOver || fault === 'notFound' || fault === 'notReceivable';
-  // A refused settlement reopens the day for another review.
-  return kind === 'settle' || (kind === 'recordOutcome' && isTakenOver);
+  const { rejectedBy, fulfilledBy } = policyOf(action);
+  if (fulfilledBy.includes(fault)) return ACKNOWLEDGED;
+  // A platform that lost an action has lost its photo too, and refuses the old address.
+  if (fault === 'invalid' && action.resent?.reusesPhoto) {
+    return { ...REQUEUED, photoUrl: undefined, resent: { ...action.resent, reusesPhoto: false } };
+  }
+  const isFinal = rejectedBy === 'anyRefusal' || rejectedBy.includes(fault);
+  return { ...error, attempts, state: isFinal ? 'rejected' : 'flagged', resent: undefined };
 }

@@ -1,0 +1,28 @@
+import type { Amendment } from '../../utils/domain/courier/books';
+import type { Change } from '../../utils/domain/courier/changes';
+import type { PastDay } from '../../utils/domain/courier/history';
+import type { Records } from '../../utils/domain/model';
+import { actionEntries } from './actions';
+import { changeEntries, pastDayEntries } from './history';
+import { recordEntries } from './records';
+import type { Entries } from './values';
+
+/** What goes to the disk in one transaction. */
+export type Write = Amendment & { records?: Records };
+
+interface OnDisk {
+  days: readonly PastDay[];
+  changes: Change[];
+  records: Records | null;
+}
+
+export function entriesOf(owner: string, write: Write, before: OnDisk): Entries {
+  const { actions = [], days = [], changes, records } = write;
+  const filed = (id: string) => before.days.find((day) => day.id === id);
+  return Object.assign(
+    actionEntries(owner, actions),
+    ...days.map((day) => pastDayEntries(owner, day, filed(day.id))),
+    changes && changeEntries(owner, changes, before.changes),
+    records && recordEntries(owner, records, before.records),
+  );
+}

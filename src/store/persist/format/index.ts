@@ -1,0 +1,134 @@
+import * as z from 'zod';
+import { EXPENSE_CHANGES, PARCEL_CHANGES } from '../../../utils/domain/courier/changes';
+import { PAST_DAY_STATES } from '../../../utils/domain/courier/history';
+import { ACTION_STATES } from '../../../utils/domain/queue/action';
+import { FAULTS } from '../../../utils/domain/queue/fault';
+import { LANGUAGES } from '../../../utils/i18n/language';
+import * as model from './model';
+
+/** Every later release must open this format. More than an addition needs a new number and a migration. */
+export const FORMAT = 2;
+
+/** Format 2 replaced only the cached records. Every other value of format 1 reads as it is. */
+export const stored = <S extends z.ZodType>(data: S) =>
+  z.object({ format: z.literal([1, FORMAT]), data });
+
+export const storedAccount = stored(
+  z.object({
+    user: model.user,
+    companyCode: z.string(),
+    email: z.string(),
+    isDisabled: z.boolean().optional(),
+  }),
+);
+
+export const storedSettings = stored(z.object({ language: z.enum(LANGUAGES) }));
+
+const flag = z.boolean().optional();
+
+const action = z.object({
+  id: z.string(),
+  seq: z.int(),
+  createdAt: z.string(),
+  photoId: z.string().optional(),
+  state: z.enum(ACTION_STATES),
+  attempts: z.int(),
+  lastError: z.enum(FAULTS).optional(),
+  errorDetail: z.string().optional(),
+  photoUrl: z.string().optional(),
+  officeCopy: model.shipment.optional(),
+  officeDayId: z.string().optional(),
+  officeTotals: model.totals.optional(),
+  adopted: flag,
+  isInferred: flag,
+  resent: z.object({ at: z.number(), seq: z.int(), reusesPhoto: z.boolean() }).optional(),
+  missing: flag,
+  sentOutAgain: flag,
+  isCashOnRecord: flag,
+});
+
+export const storedAction = stored(
+  z.discriminatedUnion('kind', [
+    action.extend({ kind: z.literal('openDay'), payload: model.dayOpening }),
+    action.extend({
+      kind: z.literal('recordOutcome'),
+      payload: model.deliveryEvent,
+      parcel: model.parcel,
+    }),
+    action.extend({
+      kind: z.enum(['addExpense', 'editExpense', 'deleteExpense']),
+      payload: model.expense,
+    }),
+    action.extend({
+      kind: z.literal('settle'),
+      payload: model.settlementRequest,
+      settledEarlier: z.int().optional(),
+    }),
+    action.extend({
+      kind: z.literal('receive'),
+      payload: z.object({ trackingNumber: z.string() }),
+    }),
+    action.extend({ kind: z.literal('createShipment'), payload: model.newShipment }),
+    action.extend({ kind: z.literal('closeBatch'), payload: model.batchClosing }),
+  ]),
+);
+
+export const storedBatch = stored(model.intakeBatch);
+
+export const storedBatchScan = stored(
+  z.object({ batchId: z.string(), trackingNumber: z.string(), order: z.int() }),
+);
+
+export const storedTime = stored(z.string());
+
+export const storedPayouts = stored(
+  z.object({ workDayId: z.string(), list: z.array(model.payout) }).nullable(),
+);
+
+export const storedPageCount = stored(z.int());
+
+// The entries of lists that are stored in pages.
+
+export const routeEntry = model.shipment.extend({ offRoute: flag });
+
+export const unreadableEntry = z.object({
+  id: z.string().optional(),
+  trackingNumber: z.string().optional(),
+  field: z.string(),
+});
+
+export const batchEntry = model.intakeBatch;
+
+export const changeEntry = z.union([
+  model.parcelName.extend({
+    kind: z.enum(PARCEL_CHANGES),
+    id: z.string(),
+    amounts: z.object({ was: model.amount, now: model.amount }).optional(),
+    seen: z.boolean(),
+  }),
+  model.expense
+    .pick({ id: true, category: true, amount: true })
+    .extend({ kind: z.enum(EXPENSE_CHANGES), seen: z.boolean() }),
+]);
+
+export const pastParcelEntry = model.deliveryEvent
+  .pick({ shipmentId: true, outcome: true, reason: true, note: true, occurredAt: true })
+  .extend({ ...model.parcelName.shape, amount: model.amount, inTakings: model.amount });
+
+/** Without its parcels, which are a list of their own. */
+export const storedPastDay = stored(
+  z.object({
+    id: z.string(),
+    workDayId: z.string(),
+    date: z.string(),
+    endedAt: z.string(),
+    lastSeq: z.int(),
+    state: z.enum(PAST_DAY_STATES),
+    sums: model.totals
+      .omit({ cashToHandOver: true })
+      .extend({ unaccepted: model.cashLines, settledEarlier: z.int() }),
+    officeTotals: model.totals.optional(),
+    expenses: z.array(model.expense.pick({ id: true, category: true, amount: true, note: true })),
+    payouts: z.array(model.payout),
+  }),
+);

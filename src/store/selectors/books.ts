@@ -1,0 +1,30 @@
+import type { Books } from '../../utils/domain/courier/books';
+import { indexHistory } from '../../utils/domain/courier/history';
+import { readJournal } from '../../utils/domain/courier/journal';
+import { neededPhotos } from '../../utils/domain/courier/retention';
+import type { State } from '../makeStore';
+import { createSelector } from './createSelector';
+import { selectActions } from './outbox';
+import { selectUser } from './session';
+
+export const selectHistory = createSelector([(state: State) => state.books.days], indexHistory);
+
+export const selectJournal = createSelector([selectActions, selectHistory], readJournal);
+
+export const selectNeededPhotos = createSelector([selectJournal], neededPhotos);
+
+export const selectCourierId = (state: State) => selectUser(state)?.id ?? '';
+
+export const selectBooks = (state: State): Books => ({
+  courierId: selectCourierId(state),
+  actions: selectActions(state),
+  lastSeq: state.outbox.lastSeq,
+  history: selectHistory(state),
+  changes: state.books.changes,
+  records: state.records,
+});
+
+export const selectUnseenChanges = createSelector(
+  [(state: State) => state.books.changes],
+  (changes) => changes.filter(({ seen }) => !seen),
+);

@@ -1,0 +1,84 @@
+import type { Failure } from '../../utils/api/failure';
+import { rejectionOf } from '../../utils/domain/courier/changes';
+import { endDay, endingBy } from '../../utils/domain/courier/endDay';
+import type { Shipment } from '../../utils/domain/model';
+import { isQueued, type Action, type Progress } from '../../utils/domain/queue/action';
+import type { Fault } from '../../utils/domain/queue/fault';
+import { afterFault } from '../../utils/domain/queue/retry';
+import type { Thunk } from '../makeStore';
+import { commit, draftBooks, forgetOldWork } from '../persist/commit';
+import type { Write } from '../persist/entries';
+import { selectJournal } from '../selectors/books';
+import type { Link } from '../services';
+
+/** The action as it now stands, or null if the session ended or the disk refused the result. */
+export type Sending = Thunk<Promise<Action | null>>;
+
+/** An answer and what follows from it are stored together: the end of the day, or a notice. */
+const writeFor =
+  (next: Action): Thunk<Write> =>
+  (dispatch, getState) => {
+    const endsDay = next.kind === 'settle' && next.state === 'acknowledged';
+    const news = next.state === 'rejected' ? rejectionOf(next) : [];
+    if (!endsDay && news.length === 0) return { actions: [next] };
+
+    const draft = dispatch(draftBooks());
+    draft.update(next, next);
+    draft.announce(news);
+    if (endsDay && selectJournal(getState()).isCurrent(next)) {
+      endDay(draft, endingBy(next));
+      draft.changes = [];
+    }
+    return draft.amendment;
+  };
+
+/** Stores a change to the action as it is by now: the user may have discarded it meanwhile. */
+export const advance =
+  (
+    link: Link,
+    { seq, id }: Action,
+    change: (current: Action) => Partial<Progress> | null,
+  ): Sending =>
+  (dispatch, getState, { withWriteLock }) =>
+    withWriteLock(async () => {
+      const current = getState().outbox.bySeq[seq];
+      if (!link.isLive() || current?.id !== id) return null;
+      const progress = change(current);
+      if (!progress) return current;
+      const next = { ...current, ...progress };
+      const write = dispatch(writeFor(next));
+      if (!(await dispatch(commit(link.owner, write)))) return null;
+      if (write.days?.length) await dispatch(forgetOldWork(link.owner));
+      return link.isLive() ? next : null;
+    });
+
+export const recordFault = (
+  link: Link,
+  action: Action,
+  fault: Fault,
+  { detail, shipment }: { detail?: string; shipment?: Shipment } = {},
+) =>
+  advance(link, action, (current) => {
+    if (!isQueued(current)) return null;
+    const progress = afterFault(current, fault, detail);
+    if (progress.state === 'rejected') return { ...progress, officeCopy: shipment };
+    const keys = Object.keys(progress) as (keyof Progress)[];
+    return keys.some((key) => progress[key] !== current[key]) ? progress : null;
+  });
+
+/** What to tell the user of a failure. Without a connection, no silence is the platform's doing. */
+export const problemOf =
+  (failure: Failure): Thunk<{ fault: Fault; detail?: string }> =>
+  (_, getState) => {
+    if (failure.type === 'unauthorised') return { fault: 'notAllowed' };
+    const { fault, detail } = failure;
+    const isSilence = fault === 'noAnswer' || fault === 'timeout' || fault === 'garbled';
+    return isSilence && !getState().sync.online ? { fault: 'offline' } : { fault, detail };
+  };
+
+export const recordFailure =
+  (link: Link, action: Action, failure: Failure): Sending =>
+  async (dispatch) =>
+    failure.type === 'unauthorised'
+      ? null
+      : dispatch(recordFault(link, action, dispatch(problemOf(failure)).fault, failure));

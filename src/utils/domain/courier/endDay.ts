@@ -1,0 +1,108 @@
+import type { Settlement, Totals } from '../model.ts';
+import { isAccepted, type Action, type OutcomeAction } from '../queue/action.ts';
+import { isoTime } from '../time.ts';
+import type { Draft } from './books.ts';
+import { cashIn, sameTotals, sumsIn, wireTotals, type Sums } from './cash.ts';
+import { expenseChange, isDetailChange } from './changes.ts';
+import type { Day } from './day.ts';
+import { wasSettled, type PastDay, type PastParcel } from './history.ts';
+import { outcomesByShipment, outcomesIn } from './journal.ts';
+import { heldOf, NO_PAYMENT } from './payment.ts';
+import { latestOf } from './stops.ts';
+import { sumOf } from '../money.ts';
+
+export type Ending = Pick<PastDay, 'state'> &
+  Partial<Pick<PastDay, 'id' | 'sums' | 'officeTotals'>>;
+
+export const ifDifferent = (office: Totals | undefined, approved: Sums) =>
+  office && !sameTotals(wireTotals(office), wireTotals(approved)) ? wireTotals(office) : undefined;
+
+/** The ending that one of this phone's settlements gives its day. */
+export function endingBy({ payload, settledEarlier, officeTotals }: Action<'settle'>): Ending {
+  const sums = sumsIn(payload, settledEarlier);
+  return {
+    id: payload.id,
+    state: 'submitted',
+    sums,
+    officeTotals: ifDifferent(officeTotals, sums),
+  };
+}
+
+export const stateOf = ({ state }: Settlement): PastDay['state'] =>
+  state === 'confirmed' ? state : 'submitted';
+
+function pastParcel({ payload, parcel }: OutcomeAction, day: Day, isSettled: boolean): PastParcel {
+  const { shipmentId, outcome, reason, note, occurredAt } = payload;
+  const { trackingNumber, recipientName } = day.shipments.get(shipmentId) ?? parcel;
+  const payment = day.payments.get(shipmentId) ?? NO_PAYMENT;
+  const accepted = payment.onRecord - payment.settled;
+  return {
+    ...{ shipmentId, trackingNumber, recipientName, outcome, reason, note, occurredAt },
+    amount: cashIn(payload),
+    inTakings: isSettled ? Math.min(accepted, heldOf(payment)) : 0,
+  };
+}
+
+/** Moves the open day into the history. */
+export function endDay(draft: Draft, ending: Ending) {
+  const { journal } = draft;
+  const { opening, openDayId } = journal;
+  if (!opening || !openDayId) return;
+  const id = ending.id ?? openDayId;
+  const filed = draft.history.days.find((day) => day.id === id && wasSettled(day));
+  if (filed) return draft.file({ ...filed, lastSeq: draft.lastSeq });
+
+  const day = draft.deriveDay();
+  const isSettled = wasSettled(ending);
+  const carried = new Set(ending.sums?.unaccepted.map(({ shipmentId }) => shipmentId));
+  const parcels = [...outcomesByShipment(journal)].flatMap(([shipmentId, outcomes]) => {
+    const withCash = carried.has(shipmentId) && outcomes.filter(({ payload }) => cashIn(payload));
+    const outcome = latestOf(withCash || []) ?? day.outcomes.get(shipmentId);
+    return outcome ? pastParcel(outcome, day, isSettled) : [];
+  });
+  const accepted = new Set(
+    journal.actions.flatMap((action) =>
+      isAccepted(action) && (action.kind === 'addExpense' || action.kind === 'editExpense')
+        ? action.payload.id
+        : [],
+    ),
+  );
+  const booked = [...day.expenses.values()].filter((expense) => accepted.has(expense.id));
+  const [expenses, payouts] = isSettled ? [booked, day.payouts ?? []] : [[], []];
+
+  draft.file({
+    sums: {
+      takings: sumOf(parcels.map(({ inTakings }) => ({ amount: inTakings }))),
+      unaccepted: [],
+      settledEarlier: 0,
+      expensesTotal: sumOf(expenses),
+      payoutsTotal: sumOf(payouts),
+    },
+    ...ending,
+    id,
+    workDayId: openDayId,
+    date: opening.payload.date,
+    endedAt: isoTime(draft.now),
+    lastSeq: draft.lastSeq,
+    parcels,
+    expenses: expenses.map(({ id, category, amount, note }) => ({ id, category, amount, note })),
+    payouts,
+  });
+  draft.changes = draft.changes.filter((change) => !isDetailChange(change) && !change.seen);
+  if (isSettled) return;
+
+  for (const outcome of outcomesIn(journal)) {
+    if (journal.isCurrent(outcome) && isAccepted(outcome)) draft.update(outcome, { missing: true });
+  }
+  draft.announce(booked.map((expense) => expenseChange('expenseLapsed', expense)));
+}
+
+/** A day that seemed to have no settlement had one, so its cash is no longer in the pocket. */
+export function settleAfterAll(draft: Draft, day: PastDay, ending: Omit<Ending, 'id'>) {
+  const { journal } = draft;
+  for (const outcome of outcomesIn(journal)) {
+    if (journal.dayIdOf(outcome) === day.workDayId) draft.update(outcome, { missing: undefined });
+  }
+  draft.file({ ...day, ...ending });
+  draft.changes = draft.changes.filter(({ kind }) => kind !== 'expenseLapsed');
+}

@@ -1,0 +1,27 @@
+import type { Expense } from '../model.ts';
+import { isAccepted, isDropped, isExpenseAction, needsNewPhoto } from '../queue/action.ts';
+import type { History } from './history.ts';
+import type { Journal } from './journal.ts';
+
+/** A receipt taken on this phone has an id, and also an address once it is uploaded. */
+export type ExpenseEntry = Expense & { photoId?: string };
+
+/** The expenses that come off the next settlement, each as it was last entered. */
+export function deriveExpenses({ actions, isCurrent }: Journal, history: History) {
+  const expenses = new Map<string, ExpenseEntry>();
+  for (const action of actions.filter(isExpenseAction)) {
+    const { kind, payload, photoId, photoUrl } = action;
+    // One that came too late for its own day was still paid from the courier's pocket.
+    const isLate = !isAccepted(action) && !history.deductions.has(payload.id);
+    if (isDropped(action) || !(isCurrent(action) || isLate)) continue;
+
+    const before = expenses.get(payload.id);
+    // A retake that cannot be sent leaves the earlier receipt in place.
+    const receipt = needsNewPhoto(action)
+      ? { photoId: before?.photoId, receiptUrl: before?.receiptUrl }
+      : { photoId, receiptUrl: photoUrl ?? payload.receiptUrl };
+    if (kind === 'deleteExpense') expenses.delete(payload.id);
+    else expenses.set(payload.id, { ...payload, ...receipt });
+  }
+  return expenses;
+}

@@ -1,0 +1,105 @@
+import type { Cents, Expense, Outcome, Payout, Totals } from '../model.ts';
+import type { Sums } from './cash.ts';
+
+export const HISTORY_DAYS = 35;
+const HISTORY_MS = HISTORY_DAYS * 24 * 3600_000;
+
+/**
+ * `settledElsewhere` has no known figures. A `lapsed` day was closed with no settlement, and one
+ * `inDoubt` by a platform that does not say how. The cash of those two goes with the next day.
+ */
+export const PAST_DAY_STATES = [
+  'submitted',
+  'confirmed',
+  'settledElsewhere',
+  'lapsed',
+  'inDoubt',
+] as const;
+
+/** What is kept of an outcome once its day is over: never a phone or an address. */
+export interface PastParcel {
+  shipmentId: string;
+  trackingNumber: string;
+  recipientName: string;
+  outcome: Outcome;
+  reason?: string | null;
+  note?: string | null;
+  occurredAt: string;
+  /** The cash that the outcome states. */
+  amount: Cents;
+  /** The part of it that was handed over as this day's takings. */
+  inTakings: Cents;
+}
+
+export interface PastDay {
+  /** The settlement's id, or else the day's. */
+  id: string;
+  /** The platform's id of the day. */
+  workDayId: string;
+  date: string;
+  endedAt: string;
+  /** The journal's last sequence number when the day ended. */
+  lastSeq: number;
+  state: (typeof PAST_DAY_STATES)[number];
+  /** As the courier approved them. */
+  sums: Sums;
+  /** Only if the platform settled with other figures. */
+  officeTotals?: Totals;
+  parcels: PastParcel[];
+  expenses: Pick<Expense, 'id' | 'category' | 'amount' | 'note'>[];
+  payouts: Payout[];
+}
+
+export const wasSettled = ({ state }: Pick<PastDay, 'state'>) =>
+  state !== 'lapsed' && state !== 'inDoubt';
+
+export const isExpired = ({ endedAt }: Pick<PastDay, 'endedAt'>, now: number) =>
+  now - Date.parse(endedAt) > HISTORY_MS;
+
+/** What past days say about one parcel. */
+export interface ParcelPast {
+  /** Handed over as takings. */
+  counted: Cents;
+  /** Handed over as cash that the platform had not accepted. */
+  carried: Cents;
+  /** The latest outcome, if this phone knew of it. */
+  last?: PastParcel;
+  paidAt?: string;
+}
+
+/** The past days, oldest first, with what today's sums look up in them. */
+export interface History {
+  days: readonly PastDay[];
+  parcels: ReadonlyMap<string, ParcelPast>;
+  /** The expenses and payouts that have come off a settlement, by id. */
+  deductions: ReadonlyMap<string, Cents>;
+}
+
+export function indexHistory(unsorted: readonly PastDay[]): History {
+  const days = [...unsorted].sort(
+    (a, b) => a.lastSeq - b.lastSeq || Date.parse(a.endedAt) - Date.parse(b.endedAt),
+  );
+  const parcels = new Map<string, ParcelPast>();
+  const deductions = new Map<string, Cents>();
+  function pastOf(shipmentId: string) {
+    const past = parcels.get(shipmentId) ?? { counted: 0, carried: 0 };
+    parcels.set(shipmentId, past);
+    return past;
+  }
+
+  for (const day of days) {
+    for (const parcel of day.parcels) {
+      const past = pastOf(parcel.shipmentId);
+      past.counted += parcel.inTakings;
+      past.last = parcel;
+      if (parcel.amount > 0) past.paidAt = parcel.occurredAt;
+    }
+    for (const { shipmentId, amount } of day.sums.unaccepted) {
+      const past = pastOf(shipmentId);
+      past.carried += amount;
+      past.paidAt ??= day.endedAt;
+    }
+    for (const { id, amount } of [...day.expenses, ...day.payouts]) deductions.set(id, amount);
+  }
+  return { days, parcels, deductions };
+}

@@ -1,0 +1,65 @@
+import type { Action } from '../queue/action.ts';
+import { dayNameOf } from '../queue/kinds.ts';
+import type { History } from './history.ts';
+
+export type Opening = Action<'openDay'>;
+
+/** A courier's stored actions, each placed in its work day. */
+export interface Journal {
+  /** In replay order. */
+  actions: readonly Action[];
+  /** The start of the day that is open on this phone, whatever the platform calls current. */
+  opening: Opening | undefined;
+  /** The platform's id of that day. */
+  openDayId: string | undefined;
+  /** The platform's id of the day that this phone calls by this name. */
+  officeIdOf(name: string): string;
+  dayIdOf(action: Action): string | undefined;
+  /** Whether the action belongs to the open day. */
+  isCurrent(action: Action): boolean;
+}
+
+const idOf = ({ officeDayId, payload }: Opening) => officeDayId ?? payload.id;
+
+export function readJournal(actions: readonly Action[], history: History): Journal {
+  const openings = actions.filter((action) => action.kind === 'openDay');
+  const ids = new Map(openings.map((opening) => [opening.payload.id, idOf(opening)]));
+  // A platform that has lost a settlement answers the next opening with that day, and reopens it.
+  const hasEnded = (opening: Opening) =>
+    history.days.some((day) => day.workDayId === idOf(opening) && day.lastSeq >= opening.seq);
+  const opening = openings.filter((one) => !hasEnded(one)).pop();
+  const openDayId = opening && idOf(opening);
+
+  const officeIdOf = (name: string) => ids.get(name) ?? name;
+  function dayIdOf(action: Action) {
+    const name = dayNameOf(action);
+    return action.officeDayId ?? (name && officeIdOf(name));
+  }
+  return {
+    actions,
+    opening,
+    openDayId,
+    officeIdOf,
+    dayIdOf,
+    isCurrent: (action) => openDayId !== undefined && dayIdOf(action) === openDayId,
+  };
+}
+
+export const outcomesIn = ({ actions }: Journal) =>
+  actions.filter((action) => action.kind === 'recordOutcome');
+
+export const settlementsIn = ({ actions }: Journal) =>
+  actions.filter((action) => action.kind === 'settle');
+
+export function groupBy<T>(items: readonly T[], keyOf: (item: T) => string): Map<string, T[]> {
+  const groups = new Map<string, T[]>();
+  for (const item of items) {
+    const group = groups.get(keyOf(item));
+    if (group) group.push(item);
+    else groups.set(keyOf(item), [item]);
+  }
+  return groups;
+}
+
+export const outcomesByShipment = (journal: Journal) =>
+  groupBy(outcomesIn(journal), ({ payload }) => payload.shipmentId);

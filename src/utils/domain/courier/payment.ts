@@ -1,0 +1,84 @@
+import type { Cents, DeliveryEvent, Shipment } from '../model.ts';
+import { isAccepted, isQueued, type OutcomeAction } from '../queue/action.ts';
+import { cashIn } from './cash.ts';
+import type { ParcelPast } from './history.ts';
+import type { Journal } from './journal.ts';
+
+/** Where one parcel's cash stands. It belongs to the parcel, not to a day or a phone. */
+export interface Payment {
+  /** All that the recipient has paid. */
+  paid: Cents;
+  paidAt: string | undefined;
+  /** The part that other days account for. */
+  settled: Cents;
+  /** What the open day's takings count, with a delivery that is still queued. */
+  inTakings: Cents;
+  /** What the platform has accepted or the courier has handed over. A new delivery omits it. */
+  onRecord: Cents;
+}
+
+export const NO_PAYMENT: Payment = {
+  paid: 0,
+  paidAt: undefined,
+  settled: 0,
+  inTakings: 0,
+  onRecord: 0,
+};
+
+/** What is in the courier's pocket for this parcel. */
+export const heldOf = ({ paid, settled }: Payment) => paid - settled;
+
+export const unacceptedOf = (payment: Payment) => Math.max(0, heldOf(payment) - payment.inTakings);
+
+export const paidWith = (event: DeliveryEvent) => (event.paidBefore ?? 0) + cashIn(event);
+
+/** What a shipment says that the platform counts for this courier, on whichever day. */
+export const countedOn = (shipment: Shipment | undefined, courierId: string): Cents =>
+  (shipment?.courierId === courierId && shipment.codCollected) || 0;
+
+const total = (actions: OutcomeAction[]) =>
+  actions.reduce((sum, { payload }) => sum + cashIn(payload), 0);
+
+interface Sources {
+  journal: Journal;
+  /** The journal's outcomes for this parcel. */
+  outcomes: readonly OutcomeAction[];
+  shipment: Shipment | undefined;
+  past: ParcelPast | undefined;
+  courierId: string;
+}
+
+export function paymentOf({ journal, outcomes, shipment, past, courierId }: Sources): Payment {
+  const deliveries = outcomes.filter(({ payload }) => payload.outcome === 'delivered');
+  const accepted = deliveries.filter((one) => isAccepted(one) && journal.isCurrent(one));
+
+  // A shipment shows its cash without a day, so it tells of another day only if today has none.
+  const isOfToday = accepted.length > 0 || deliveries.some(({ missing }) => missing);
+  const countedElsewhere = isOfToday
+    ? 0
+    : Math.max(
+        total(deliveries.filter(isAccepted)),
+        countedOn(shipment, courierId),
+        ...deliveries.map(({ officeCopy }) => countedOn(officeCopy, courierId)),
+      );
+  const settled = (past?.carried ?? 0) + Math.max(past?.counted ?? 0, countedElsewhere);
+
+  // This phone's latest word replaces its earlier ones. Of two phones, the higher amount stands.
+  const own = deliveries.filter(({ adopted }) => !adopted).slice(-1);
+  const [highest] = [...own, ...deliveries.filter(({ adopted }) => adopted)]
+    .map(({ payload }) => payload)
+    .sort((a, b) => paidWith(b) - paidWith(a));
+
+  const queued = own.filter((one) => isQueued(one) && !isAccepted(one) && journal.isCurrent(one));
+  // The platform will refuse a second record of a delivery that it already counts.
+  const expected = queued.filter(
+    ({ payload }) => (payload.paidBefore ?? 0) >= total(accepted) + countedElsewhere,
+  );
+  return {
+    paid: Math.max(settled, highest ? paidWith(highest) : 0),
+    paidAt: highest && cashIn(highest) > 0 ? highest.occurredAt : past?.paidAt,
+    settled,
+    inTakings: total(accepted) + total(expected),
+    onRecord: settled + total(accepted),
+  };
+}

@@ -1,0 +1,122 @@
+import type { Settlement, WorkDay } from '../../model.ts';
+import { isAccepted, isQueued, needsCorrection } from '../../queue/action.ts';
+import { localDate } from '../../time.ts';
+import type { Draft } from '../books.ts';
+import { cashIn, sameTotals, sumsIn } from '../cash.ts';
+import { sumsOf } from '../day.ts';
+import { endDay, endingBy, ifDifferent, stateOf, type Ending } from '../endDay.ts';
+import { outcomesIn, settlementsIn, type Journal, type Opening } from '../journal.ts';
+import { unlistedExpenses } from './expenses.ts';
+import { settlementOf, showsDay, workOf, type Reading } from './reading.ts';
+import { confirm, refusalsSince, resend } from './resend.ts';
+
+const MINUTE_MS = 60_000;
+
+/** A platform that tells only the day may have closed it by itself as its date ended. */
+const closedWithinItsDate = ({ date, closedAt }: WorkDay, now: number) =>
+  localDate((closedAt ? Date.parse(closedAt) : now) + MINUTE_MS) <= date;
+
+/** How the refusals of the day's work show that the platform will never settle it, if they do. */
+function refusedForGood(journal: Journal, opening: Opening) {
+  if (!opening.resent || isQueued(opening)) return undefined;
+  const isClosed = journal.actions.some(
+    (one) => journal.isCurrent(one) && one.lastError === 'dayClosed',
+  );
+  if (isClosed) return 'closed';
+  const [latest, before] = refusalsSince(journal, opening).reverse();
+  const isRepeated = latest && before && sameTotals(latest.payload, before.payload);
+  return latest?.lastError === 'notFound' || isRepeated ? 'refused' : undefined;
+}
+
+/** How the open day has ended, if the platform shows no settlement for it and yet it is over. */
+function stateWithoutSettlement(draft: Draft, opening: Opening, reading: Reading) {
+  const { day, settlements } = reading;
+  if (!day || (day.offers.includes('settlements') && !settlements)) return undefined;
+  const current = day.workDay;
+  if (current && showsDay(reading, draft.journal.openDayId)) {
+    if (current.state !== 'closed') return undefined;
+    if (day.work) return 'lapsed';
+    return closedWithinItsDate(current, draft.now) ? 'settledElsewhere' : 'inDoubt';
+  }
+
+  // A courier has one open day per date, so a later day of the same date follows a settlement.
+  const isSucceeded =
+    !settlements &&
+    opening.resent &&
+    current?.date === opening.payload.date &&
+    Date.parse(current.openedAt) > Date.parse(opening.payload.openedAt) &&
+    !draft.history.days.some(({ workDayId }) => workDayId === current.id);
+  if (isSucceeded) return 'settledElsewhere';
+
+  const verdict = refusedForGood(draft.journal, opening);
+  return verdict && (verdict === 'closed' && !settlements ? 'inDoubt' : 'lapsed');
+}
+
+/** Sends the open day's cash again where no list shows whether the platform has it. */
+function verify(draft: Draft, dayId: string) {
+  const { journal } = draft;
+  const deliveries = outcomesIn(journal).filter(
+    (one) => journal.isCurrent(one) && cashIn(one.payload) > 0,
+  );
+  const expenses = unlistedExpenses(journal, dayId, undefined).filter(({ adopted }) => !adopted);
+  for (const action of [...deliveries, ...expenses]) resend(draft, action);
+}
+
+function endingWith(draft: Draft, settlement: Settlement): Ending {
+  const own = settlementsIn(draft.journal).find(({ id }) => id === settlement.id);
+  const state = stateOf(settlement);
+  if (!own) {
+    draft.adopt(settlement.id, { kind: 'settle', payload: settlement });
+    return { id: settlement.id, state, sums: sumsIn(settlement) };
+  }
+  confirm(draft, own);
+  return { ...endingBy(own), state, officeTotals: ifDifferent(settlement, sumsIn(own.payload)) };
+}
+
+/** A delivery that arrived after another phone's settlement was in no figure that changed hands. */
+function setLateArrivalsApart(draft: Draft, { day, route }: Reading) {
+  const { journal } = draft;
+  const current = day?.workDay;
+  const endedAt = current?.id === journal.openDayId ? current?.closedAt : current?.openedAt;
+  for (const outcome of outcomesIn(journal).filter((one) => journal.isCurrent(one))) {
+    const arrivedAt = route?.get(outcome.payload.shipmentId)?.updatedAt;
+    if (isAccepted(outcome) && Date.parse(arrivedAt ?? '') > Date.parse(endedAt ?? '')) {
+      draft.update(outcome, { missing: true });
+    }
+  }
+}
+
+/** Ends the open day if the platform shows that it is over. */
+export function followEnding(draft: Draft, reading: Reading) {
+  const { opening, openDayId } = draft.journal;
+  if (!opening || !openDayId) return;
+  const settlement = settlementOf(reading, openDayId);
+  const state = settlement ? undefined : stateWithoutSettlement(draft, opening, reading);
+
+  if (!workOf(reading, openDayId)) {
+    const { takings, expensesTotal } = sumsOf(draft.deriveDay(), draft.history);
+    const isInDispute = settlement
+      ? settlement.takings !== takings || settlement.expensesTotal !== expensesTotal
+      : refusalsSince(draft.journal, opening).length > 0;
+    if (isInDispute) verify(draft, openDayId);
+  }
+  // Work with no answer yet may turn out to be in the day, or too late for it.
+  const { actions, isCurrent } = draft.journal;
+  const isUnanswered = actions.some(
+    (one) => isCurrent(one) && isQueued(one) && !needsCorrection(one) && one.id !== settlement?.id,
+  );
+  if (isUnanswered) return;
+  if (settlement) return endDay(draft, endingWith(draft, settlement));
+  if (!state) return;
+
+  // The likeliest settlement is one of this phone's that was discarded after it had arrived.
+  const discarded = settlementsIn(draft.journal)
+    .filter((one) => isCurrent(one) && one.state === 'discarded')
+    .pop();
+  if (discarded && state === 'settledElsewhere') {
+    confirm(draft, discarded);
+    return endDay(draft, endingBy(discarded));
+  }
+  if (state === 'settledElsewhere') setLateArrivalsApart(draft, reading);
+  endDay(draft, { state });
+}

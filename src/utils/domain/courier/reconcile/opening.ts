@@ -1,0 +1,68 @@
+import { isUnresolved, type WorkDay } from '../../model.ts';
+import { isExpenseAction, isQueued, needsCorrection } from '../../queue/action.ts';
+import { ACKNOWLEDGED, REQUEUED } from '../../queue/retry.ts';
+import type { Draft } from '../books.ts';
+import { isExpired } from '../history.ts';
+import type { Opening } from '../journal.ts';
+import { showsDay, type Reading } from './reading.ts';
+import { confirm, resend } from './resend.ts';
+
+/** Matches the platform's current day with the phone's open day. */
+export function followOpening(draft: Draft, reading: Reading) {
+  if (!reading.day) return;
+  const { workDay } = reading.day;
+  const { opening, openDayId, actions } = draft.journal;
+  const isNew = workDay && !draft.history.days.some(({ workDayId }) => workDayId === workDay.id);
+
+  // The platform knows the day by the phone's own name after all.
+  const namesake = actions.find((one) => one.kind === 'openDay' && one.payload.id === workDay?.id);
+  if (isNew && namesake?.officeDayId && (!opening || opening === namesake)) {
+    return draft.update(namesake, { officeDayId: undefined });
+  }
+
+  if (!opening) {
+    if (isNew) adoptDay(draft, workDay, reading.day.work === null);
+  } else if (showsDay(reading, openDayId)) {
+    confirm(draft, opening);
+  } else if (!isQueued(opening)) {
+    reopen(draft, opening);
+  } else if (isNew && !opening.resent && wasWorkedElsewhere(draft, opening, workDay, reading)) {
+    draft.update(opening, { ...ACKNOWLEDGED, officeDayId: workDay.id });
+  }
+}
+
+function adoptDay(draft: Draft, { id, date, openedAt, closedAt, state }: WorkDay, isBare: boolean) {
+  const isOver = state === 'closed';
+  if (isOver && (isBare || isExpired({ endedAt: closedAt ?? openedAt }, draft.now))) return;
+  // A platform that issues its own ids would take this one as a request for a new day.
+  const isInferred = isBare || undefined;
+  draft.adopt(id, { kind: 'openDay', payload: { id, date, openedAt } }, { isInferred });
+}
+
+/** The platform may have lost the day, and with it the reason why it refused the day's work. */
+function reopen(draft: Draft, opening: Opening) {
+  if (opening.resent) return;
+  const { actions, isCurrent } = draft.journal;
+  resend(draft, opening);
+  for (const action of actions.filter((one) => isCurrent(one) && needsCorrection(one))) {
+    if (action.lastError === 'notFound' || action.lastError === 'dayClosed') {
+      draft.update(action, REQUEUED);
+    }
+  }
+}
+
+/** Another phone worked and closed this very shift while its start waited here for a signal. */
+function wasWorkedElsewhere(draft: Draft, opening: Opening, closed: WorkDay, { route }: Reading) {
+  const { date, openedAt } = opening.payload;
+  if (!route || closed.date !== date) return false;
+  if (!(Date.parse(openedAt) < Date.parse(closed.closedAt ?? ''))) return false;
+
+  // Work that the other phone did not do still needs an open day.
+  const { actions, isCurrent } = draft.journal;
+  return !actions.some((action) => {
+    if (!isCurrent(action) || !isQueued(action)) return false;
+    if (action.kind !== 'recordOutcome') return isExpenseAction(action) || action.kind === 'settle';
+    const shipment = route.get(action.payload.shipmentId);
+    return shipment !== undefined && isUnresolved(shipment);
+  });
+}

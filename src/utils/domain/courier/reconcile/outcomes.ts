@@ -1,0 +1,164 @@
+import {
+  isUnresolved,
+  parcelOf,
+  type DayWork,
+  type DeliveryEvent,
+  type Parcel,
+  type Shipment,
+  type WorkDay,
+} from '../../model.ts';
+import { isAccepted, isDropped, isQueued, type OutcomeAction } from '../../queue/action.ts';
+import type { Draft } from '../books.ts';
+import { cashIn } from '../cash.ts';
+import { outcomesByShipment, outcomesIn } from '../journal.ts';
+import { countedOn, paidWith } from '../payment.ts';
+import { hasChangedSince, isNewAttempt, latestOf } from '../stops.ts';
+import type { Reading } from './reading.ts';
+import { BRIEF_PATIENCE_MS, confirm, isLost, LONG_PATIENCE_MS, resend } from './resend.ts';
+
+type Route = NonNullable<Reading['route']>;
+
+const UNKNOWN_PARCEL: Parcel = {
+  trackingNumber: '',
+  recipientName: '',
+  codAmount: 0,
+  type: 'standard',
+};
+
+const outcomeOf = (event: DeliveryEvent, shipment: Shipment | undefined) =>
+  ({
+    kind: 'recordOutcome',
+    payload: { ...event, syncedAt: undefined },
+    parcel: shipment ? parcelOf(shipment) : UNKNOWN_PARCEL,
+  }) as const;
+
+/** Says whether the outcome is still awaited. */
+function chase(draft: Draft, outcome: OutcomeAction, patienceMs: number): boolean {
+  if (outcome.missing) return false;
+  const isOver = isLost(draft, outcome, patienceMs);
+  if (isOver) draft.update(outcome, { missing: true });
+  else resend(draft, outcome);
+  return !isOver;
+}
+
+/** Enters the events that the platform lists for the open day. */
+export function mergeEvents(draft: Draft, events: DeliveryEvent[], route: Route | undefined) {
+  const { journal } = draft;
+  const known = new Map(outcomesIn(journal).map((outcome) => [outcome.id, outcome]));
+  for (const event of events) {
+    const [outcome, shipment] = [known.get(event.id), route?.get(event.shipmentId)];
+    // Both times are the platform's, so a route that lags behind the event is not mistaken for this.
+    const isOutAgain =
+      shipment &&
+      isUnresolved(shipment) &&
+      (event.syncedAt
+        ? Date.parse(shipment.updatedAt) >= Date.parse(event.syncedAt)
+        : outcome && hasChangedSince(shipment, outcome.parcel));
+    const news = isOutAgain ? { sentOutAgain: true } : {};
+    if (!outcome) {
+      draft.adopt(event.id, outcomeOf(event, shipment), news);
+      continue;
+    }
+    confirm(draft, outcome);
+    draft.update(outcome, news);
+    if (!journal.isCurrent(outcome)) draft.update(outcome, { officeDayId: journal.openDayId });
+  }
+}
+
+/** Chases the open day's outcomes that its list lacks, and says whether any is still awaited. */
+export function chaseUnlisted(draft: Draft, { events }: DayWork, isClosed: boolean): boolean {
+  const { journal } = draft;
+  const listed = new Set(events.map(({ id }) => id));
+  return outcomesIn(journal)
+    .filter((one) => journal.isCurrent(one) && isAccepted(one) && !listed.has(one.id))
+    .map((outcome) => chase(draft, outcome, isClosed ? 0 : LONG_PATIENCE_MS))
+    .includes(true);
+}
+
+export const readsAsUnvisited = (shipment: Shipment, outcome: OutcomeAction) =>
+  isUnresolved(shipment) && !outcome.sentOutAgain && !isNewAttempt(shipment, outcome.parcel);
+
+/** With no list of events, each shipment tells whether the platform has its outcome. */
+export function followShipments(draft: Draft, route: Route, isDayShown: boolean): boolean {
+  const { journal, courierId } = draft;
+  let isAwaiting = false;
+  for (const [id, recorded] of outcomesByShipment(journal)) {
+    const [shipment, outcome] = [route.get(id), latestOf(recorded.filter(journal.isCurrent))];
+    if (!shipment || !outcome || isQueued(outcome) || outcome.state === 'rejected') continue;
+    const { payload, parcel } = outcome;
+    const showsOutcome =
+      shipment.status === payload.outcome &&
+      (shipment.codCollected == null || countedOn(shipment, courierId) === cashIn(payload));
+
+    if (outcome.state === 'discarded') {
+      const hasCash = countedOn(shipment, courierId) === cashIn(payload);
+      if (showsOutcome && hasCash) confirm(draft, outcome);
+    } else if (readsAsUnvisited(shipment, outcome)) {
+      const mayBeOutAgain = payload.outcome !== 'delivered' && hasChangedSince(shipment, parcel);
+      const patienceMs = mayBeOutAgain ? BRIEF_PATIENCE_MS : LONG_PATIENCE_MS;
+      isAwaiting = chase(draft, outcome, patienceMs) || isAwaiting;
+    } else if (showsOutcome) {
+      // While the day is out of sight, its work is not to be sent yet again.
+      draft.update(outcome, {
+        missing: undefined,
+        resent: isDayShown ? undefined : outcome.resent,
+      });
+    }
+  }
+  return isAwaiting;
+}
+
+/** With no list of events, another phone's deliveries show only as their shipments' cash. */
+export function inferDeliveries(draft: Draft, workDay: WorkDay, route: Iterable<Shipment>) {
+  const { journal, courierId, history } = draft;
+  const byShipment = outcomesByShipment(journal);
+  for (const shipment of route) {
+    const { id: shipmentId, updatedAt } = shipment;
+    const codCollected = countedOn(shipment, courierId);
+    const isKnown = byShipment.get(shipmentId)?.some((one) => !isDropped(one));
+    const isOfThisDay =
+      Date.parse(updatedAt) >= Date.parse(workDay.openedAt) &&
+      history.parcels.get(shipmentId)?.last?.outcome !== 'delivered';
+    if (codCollected === 0 || isKnown || !isOfThisDay) continue;
+
+    const id = draft.newId();
+    const event: DeliveryEvent = {
+      ...{ id, workDayId: workDay.id, shipmentId, courierId, codCollected },
+      outcome: 'delivered',
+      paidBefore: history.parcels.get(shipmentId)?.carried,
+      occurredAt: updatedAt,
+    };
+    draft.adopt(id, outcomeOf(event, shipment), { isInferred: true });
+  }
+}
+
+/** Enters the refused deliveries whose cash the platform remembers. */
+export function mergeRefused(draft: Draft, { refused }: DayWork) {
+  const known = new Map(outcomesIn(draft.journal).map((outcome) => [outcome.id, outcome]));
+  for (const { event, shipment } of refused) {
+    const outcome = known.get(event.id);
+    const past = draft.history.parcels.get(event.shipmentId);
+    const counted = Math.max(past?.counted ?? 0, countedOn(shipment, draft.courierId));
+    if (outcome) draft.update(outcome, { isCashOnRecord: true });
+    else if (paidWith(event) > counted + (past?.carried ?? 0)) {
+      draft.adopt(event.id, outcomeOf(event, shipment), {
+        state: 'rejected',
+        lastError: shipment.courierId === draft.courierId ? 'finalised' : 'reassigned',
+        officeCopy: shipment,
+        isCashOnRecord: true,
+      });
+    }
+  }
+}
+
+/** A shipment leaves the route with its day, so what it says of a dropped delivery's cash is kept. */
+export function keepCounts(draft: Draft, { route, lookups }: Reading) {
+  const found = new Map(lookups.map((shipment) => [shipment.id, shipment]));
+  for (const outcome of outcomesIn(draft.journal).filter(isDropped)) {
+    const { shipmentId } = outcome.payload;
+    const shipment = found.get(shipmentId) ?? route?.get(shipmentId);
+    if (countedOn(shipment, draft.courierId) > countedOn(outcome.officeCopy, draft.courierId)) {
+      draft.update(outcome, { officeCopy: shipment });
+    }
+  }
+}

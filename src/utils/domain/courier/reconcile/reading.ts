@@ -1,0 +1,28 @@
+import type { DayReading, DayWork, Settlement, Shipment } from '../../model.ts';
+
+/** What one refresh learned. Each part loads on its own, and is absent if it did not. */
+export interface Reading {
+  day?: DayReading;
+  /** By id. */
+  route?: ReadonlyMap<string, Shipment>;
+  /** Also absent if the platform does not offer them. */
+  settlements?: Settlement[];
+  /** Shipments off the route that were looked up because the courier holds cash for them. */
+  lookups: Shipment[];
+}
+
+export const showsDay = ({ day }: Reading, dayId: string | undefined) =>
+  dayId !== undefined && day?.workDay?.id === dayId;
+
+/** The work that the platform lists for this day, if it lists any. */
+export const workOf = (reading: Reading, dayId: string | undefined): DayWork | undefined =>
+  (showsDay(reading, dayId) && reading.day?.work) || undefined;
+
+export function submittedSettlements({ day, settlements = [] }: Reading): Settlement[] {
+  const current = day?.workDay && day.work?.settlement;
+  const listed = settlements.filter(({ workDayId }) => workDayId !== day?.workDay?.id || !current);
+  return [...listed, ...(current ? [current] : [])].filter(({ state }) => state !== 'draft');
+}
+
+export const settlementOf = (reading: Reading, dayId: string | undefined) =>
+  submittedSettlements(reading).find(({ workDayId }) => workDayId === dayId);

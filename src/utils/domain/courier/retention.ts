@@ -1,0 +1,55 @@
+import { isAccepted, isQueued, type Action } from '../queue/action.ts';
+import { dayNameOf } from '../queue/kinds.ts';
+import type { Day } from './day.ts';
+import { isExpired, type History, type PastDay } from './history.ts';
+import { outcomesIn, type Journal } from './journal.ts';
+import { NO_PAYMENT, unacceptedOf } from './payment.ts';
+
+/** The last ended day whose work is still in the journal, in case the platform loses it. */
+export function lastPastDay({ actions, dayIdOf }: Journal, { days }: History) {
+  const ids = new Set(actions.filter(({ kind }) => kind === 'openDay').map(dayIdOf));
+  return days.filter(({ workDayId }) => ids.has(workDayId)).pop();
+}
+
+/** What the phone no longer needs, in an order in which deleting may stop half way. */
+export function obsoleteIn(journal: Journal, history: History, day: Day, now: number) {
+  const last = lastPastDay(journal, history);
+  const keptDayId = last && !isExpired(last, now) ? last.workDayId : undefined;
+  const holdsCash = (action: Action) =>
+    action.kind === 'recordOutcome' &&
+    unacceptedOf(day.payments.get(action.payload.shipmentId) ?? NO_PAYMENT) > 0;
+  const isNeeded = (action: Action) =>
+    dayNameOf(action) === undefined ||
+    isQueued(action) ||
+    journal.isCurrent(action) ||
+    holdsCash(action) ||
+    (isAccepted(action) && journal.dayIdOf(action) === keptDayId);
+
+  const neededDays = new Set(journal.actions.filter(isNeeded).map(journal.dayIdOf));
+  const unneeded = journal.actions.filter((action) => !isNeeded(action));
+  // An old day may hold the part of a parcel's cash that has already been handed over.
+  const unsettled = new Set(
+    outcomesIn(journal).flatMap((action) => (holdsCash(action) ? action.payload.shipmentId : [])),
+  );
+  const isConsulted = ({ workDayId, parcels, sums }: PastDay) =>
+    neededDays.has(workDayId) ||
+    [...parcels, ...sums.unaccepted].some(({ shipmentId }) => unsettled.has(shipmentId));
+
+  return {
+    actions: [
+      ...unneeded.filter(({ kind }) => kind !== 'openDay'),
+      ...unneeded.filter((one) => one.kind === 'openDay' && !neededDays.has(journal.dayIdOf(one))),
+    ],
+    days: history.days.filter((past) => isExpired(past, now) && !isConsulted(past)),
+  };
+}
+
+/** A photo stays while it may be sent or looked at, which is until its day ends. */
+export const neededPhotos = ({ actions, isCurrent }: Journal) =>
+  new Set(
+    actions.flatMap((action) =>
+      action.photoId && (isQueued(action) || (isCurrent(action) && action.state !== 'discarded'))
+        ? action.photoId
+        : [],
+    ),
+  );

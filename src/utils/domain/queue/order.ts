@@ -1,0 +1,21 @@
+import { isQueued, isRejectedScan, type Action } from './action.ts';
+import { dayNameOf, policyOf, subjectOf, subjectsOf } from './kinds.ts';
+
+/** A correction keeps its place in the order, which can be ahead of the opening of its new day. */
+export const awaitsOpening = (action: Action, openings: readonly Action[]) =>
+  action.kind !== 'openDay' && openings.some((opening) => dayNameOf(opening) === dayNameOf(action));
+
+/** Whether correcting `refused` makes the other action void. */
+export function isOverruled(other: Action, refused: Action, correction: Action): boolean {
+  if (other.seq < refused.seq || other.seq === correction.seq) return false;
+  // Changes held behind a corrected action were never sent, and would undo the correction.
+  if (subjectOf(other) === subjectOf(correction)) return isQueued(other);
+  // The row would go on saying that the newly created number is unknown.
+  return isRejectedScan(other) && subjectsOf(correction).includes(subjectOf(other));
+}
+
+/** The queued actions that are given up when this one is discarded, itself included. */
+export const discardedWith = (action: Action, queue: readonly Action[]) =>
+  policyOf(action).discards === 'itsSubject'
+    ? queue.filter((other) => other.seq >= action.seq && subjectOf(other) === subjectOf(action))
+    : [action];
