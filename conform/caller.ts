@@ -32,11 +32,12 @@ export type Caller = <E extends Endpoint>(
 /** The app's own client on Node's `fetch`, for one call at a time. */
 export function createCaller(apiUrl: string, token?: string): Caller {
   let seen = { status: 0, headers: new Headers(), bytes: 0 };
-  let breakdown: unknown;
+  let breakdown: string | undefined;
 
   const watchedFetch: Fetch = async (url, { onProgress, ...request }) => {
-    const { status, headers, body } = await fetch(url, request).catch((error: unknown) => {
-      breakdown = error;
+    const { status, headers, body } = await fetch(url, request).catch((error: Error) => {
+      // An error with no cause is about the request itself, and may quote the token.
+      breakdown = error.cause ? whyUnreachable(error) : 'the request could not be made';
       throw error;
     });
     seen = { status, headers, bytes: 0 };
@@ -58,7 +59,7 @@ export function createCaller(apiUrl: string, token?: string): Caller {
     const route = `${endpoint.method.toUpperCase()} ${endpoint.path}`;
     const reply = await api(endpoint, input);
     if (!reply.ok && reply.failure.type === 'transient' && reply.failure.fault === 'noAnswer') {
-      const why = breakdown ? whyUnreachable(breakdown) : 'the answer broke off';
+      const why = breakdown ?? 'the answer broke off';
       throw new CannotCheck(
         `No answer from ${apiUrl} to ${route}: ${why}. Check the address, and that the server is running.`,
       );

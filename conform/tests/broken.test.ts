@@ -214,3 +214,11 @@ test.each([0, 160])(
     ).toEqual([]);
   },
 );
+
+test('a token that fits in no header stays out', async () => {
+  const user = { id: 'courier', companyId: 'demo', role: 'courier' };
+  const odd = on('POST /auth', () => json({ token: 'top\nsecret', user }));
+  const { text } = await run([(await platformWith('full', odd)).url]);
+  expect(text).toContain('the request could not be made');
+  expect(text).not.toContain('secret');
+});
