@@ -1,5 +1,5 @@
 import { must, signedIn } from '../support/wire/client';
-import { selectStoredActions } from '../../src/store/selectors/outbox';
+import { selectActions } from '../../src/store/selectors/outbox';
 // Phones hold data like this, written by 0.1.0. Every later release must pass these tests with the
 // fixture unchanged: a new format gets a migration and a fixture of its own.
 import { alreadySent, phone } from './fixtures/format1.json';
@@ -42,7 +42,10 @@ test('format 1 opens offline with its session, language, route and cash', () => 
   expect(app.day.shipments.size).toBe(11);
   expect(app.stop(9)).toMatchObject({ recipientName: 'Amra Hodžić', changedByOffice: true });
   expect(app.review()).toEqual({
-    totals: { takings: 6750, expensesTotal: 500, payoutsTotal: 1200, cashToHandOver: 5050 },
+    takings: 6750,
+    expensesTotal: 500,
+    payoutsTotal: 1200,
+    settledEarlier: 0,
     unaccepted: [
       { shipmentId: 'shipment-9', amount: 12400 },
       { shipmentId: 'shipment-10', amount: 750 },
@@ -51,7 +54,8 @@ test('format 1 opens offline with its session, language, route and cash', () => 
 });
 
 test('format 1 keeps its actions in their order and states, and their photos', () => {
-  expect(selectStoredActions(app.state).map(({ kind, state }) => `${kind} ${state}`)).toEqual([
+  const own = selectActions(app.state).filter(({ adopted }) => !adopted);
+  expect(own.map(({ kind, state }) => `${kind} ${state}`)).toEqual([
     'recordOutcome rejected',
     'settle rejected',
     'recordOutcome discarded',

@@ -1,16 +1,25 @@
 import { credentials, standIn } from '../../support/wire/client';
-import { startShift, submitSettlement, type Review } from '../../../src/store/commands/day';
+import { startShift, submitSettlement } from '../../../src/store/commands/day';
 import { saveExpense, type Receipt } from '../../../src/store/commands/expenses';
 import { launch } from '../../../src/store/commands/launch';
 import { recordOutcome } from '../../../src/store/commands/outcomes';
-import { discardAction, syncNow } from '../../../src/store/commands/pending';
+import { discardAction, sendAll, syncNow } from '../../../src/store/commands/pending';
 import { keepPhoto } from '../../../src/store/commands/photos';
 import { signIn } from '../../../src/store/commands/session';
 import { makeStore, type Store, type Thunk } from '../../../src/store/makeStore';
-import { selectTakings, selectTotals, selectUnaccepted } from '../../../src/store/selectors/cash';
+import { selectHistory, selectUnseenChanges } from '../../../src/store/selectors/books';
+import {
+  selectCashToHandOver,
+  selectCollected,
+  selectOutstanding,
+  selectSums,
+  selectTakings,
+  selectUnaccepted,
+} from '../../../src/store/selectors/cash';
 import { selectDay } from '../../../src/store/selectors/day';
 import { selectQueue } from '../../../src/store/selectors/outbox';
 import { selectStop } from '../../../src/store/selectors/route';
+import { wireTotals } from '../../../src/utils/domain/courier/cash';
 import type { OutcomeReport } from '../../../src/utils/domain/courier/outcome';
 import { WatchedPhone } from './watchedPhone';
 
@@ -53,8 +62,9 @@ export class App {
   }
 
   signIn = (name: string) => this.run(signIn(credentials(name)));
-  /** Retry and pull to refresh are the same command. */
+  /** Pull to refresh, which also sends what is due. */
   retry = () => this.run(syncNow());
+  sendAll = () => this.run(sendAll());
   wait = (seconds: number) => this.phone.clock.advance(seconds * 1000, () => this.phone.rest());
   goOffline = () => this.phone.setAirplaneMode(true);
 
@@ -84,7 +94,7 @@ export class App {
 
   discardFirst = () => this.run(discardAction(present(this.queue[0], 'queued action').id));
 
-  review = (): Review => ({ totals: present(this.totals, 'total'), unaccepted: this.unaccepted });
+  review = () => present(selectSums(this.state), 'total');
   settle = (review = this.review()) => this.run(submitSettlement(review));
 
   stop = (number: number) => selectStop(this.state, `shipment-${number}`);
@@ -102,8 +112,27 @@ export class App {
   get takings() {
     return selectTakings(this.state);
   }
+  get collected() {
+    return selectCollected(this.state);
+  }
+  get outstanding() {
+    return selectOutstanding(this.state);
+  }
+  /** As they go on the wire. */
   get totals() {
-    return selectTotals(this.state);
+    const sums = selectSums(this.state);
+    return sums && wireTotals(sums);
+  }
+  /** The one figure on screen. */
+  get toHandOver() {
+    return selectCashToHandOver(this.state);
+  }
+  get pastDays() {
+    return selectHistory(this.state).days;
+  }
+  /** Such as `amount shipment-9`. */
+  get changes() {
+    return selectUnseenChanges(this.state).map(({ kind, id }) => `${kind} ${id}`);
   }
   get unaccepted() {
     return selectUnaccepted(this.state);

@@ -1,4 +1,4 @@
-import { balanceOf, collectedIn, sameTotals, totalsOf, unacceptedCash } from './cash.ts';
+import { cashToHandOver, collectedIn, sameTotals, totalsOf, wireTotals } from './cash.ts';
 import type { DeliveryEvent, Outcome } from '../model.ts';
 
 const amounts = (...cents: number[]) => cents.map((amount) => ({ amount }));
@@ -40,26 +40,22 @@ test.each(Object.keys(totals))('totals differ when %s does', (figure) => {
 });
 
 test.each([
-  { takings: 2000, unaccepted: 0, toHandOver: 500, inHand: 500, owedToCourier: 0 },
-  { takings: 1500, unaccepted: 0, toHandOver: 0, inHand: 0, owedToCourier: 0 },
-  { takings: 400, unaccepted: 0, toHandOver: 0, inHand: 0, owedToCourier: 1100 },
-  { takings: 400, unaccepted: 1000, toHandOver: 0, inHand: 0, owedToCourier: 100 },
-  { takings: 400, unaccepted: 3550, toHandOver: 0, inHand: 2450, owedToCourier: 0 },
-  { takings: 2000, unaccepted: 3550, toHandOver: 500, inHand: 4050, owedToCourier: 0 },
+  { takings: 2000, unaccepted: 0, onWire: 500, figure: 500 },
+  { takings: 1500, unaccepted: 0, onWire: 0, figure: 0 },
+  { takings: 400, unaccepted: 0, onWire: 0, figure: -1100 },
+  { takings: 400, unaccepted: 1000, onWire: 0, figure: -100 },
+  { takings: 400, unaccepted: 3550, onWire: 0, figure: 2450 },
+  { takings: 2000, unaccepted: 3550, onWire: 500, figure: 4050 },
 ])(
-  'after paying out 1500, takings of $takings and $unaccepted unaccepted leave $inHand in hand and $owedToCourier owed',
-  ({ takings, unaccepted, toHandOver, ...balance }) => {
-    const day = totalsOf(amounts(takings), amounts(500), amounts(1000));
-    expect(day.cashToHandOver).toBe(toHandOver);
-    expect(balanceOf(day, amounts(unaccepted))).toEqual(balance);
+  'after paying out 1500, takings of $takings and $unaccepted not accepted leave $figure to hand over',
+  ({ takings, unaccepted, onWire, figure }) => {
+    const sums = {
+      takings,
+      unaccepted: [{ shipmentId: 'a', amount: unaccepted }],
+      settledEarlier: 0,
+      expensesTotal: 500,
+      payoutsTotal: 1000,
+    };
+    expect([wireTotals(sums).cashToHandOver, cashToHandOver(sums)]).toEqual([onWire, figure]);
   },
 );
-
-test.each([
-  ['another shipment', 'b', 2000, [{ shipmentId: 'a', amount: 2000 }]],
-  ['part of it', 'a', 1500, [{ shipmentId: 'a', amount: 500 }]],
-  ['all of it', 'a', 2000, []],
-  ['more than it', 'a', 2500, []],
-])('refused cash is netted when the takings count %s', (_, shipmentId, amount, left) => {
-  expect(unacceptedCash(new Map([['a', 2000]]), [{ shipmentId, amount }])).toEqual(left);
-});

@@ -6,7 +6,9 @@ export const cashIn = ({ outcome, codCollected }: DeliveryEvent): Cents =>
   outcome === 'delivered' ? (codCollected ?? 0) : 0;
 
 export const collectedIn = (events: Iterable<DeliveryEvent>): ShipmentCash[] =>
-  [...events].map((event) => ({ shipmentId: event.shipmentId, amount: cashIn(event) }));
+  [...events]
+    .map((event) => ({ shipmentId: event.shipmentId, amount: cashIn(event) }))
+    .filter(({ amount }) => amount > 0);
 
 type Amounts = readonly { amount: Cents }[];
 

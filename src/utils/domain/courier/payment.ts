@@ -63,9 +63,9 @@ export function paymentOf({ journal, outcomes, shipment, past, courierId }: Sour
       );
   const settled = (past?.carried ?? 0) + Math.max(past?.counted ?? 0, countedElsewhere);
 
-  // This phone's latest word replaces its earlier ones. Of two phones, the higher amount stands.
+  // This phone's latest word replaces its refused ones. Of two phones, the higher amount stands.
   const own = deliveries.filter(({ adopted }) => !adopted).slice(-1);
-  const [highest] = [...own, ...deliveries.filter(({ adopted }) => adopted)]
+  const [highest] = [...own, ...deliveries.filter((one) => one.adopted || isAccepted(one))]
     .map(({ payload }) => payload)
     .sort((a, b) => paidWith(b) - paidWith(a));
 
