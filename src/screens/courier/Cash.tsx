@@ -7,9 +7,9 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { useAppSelector } from '../../store/hooks';
 import {
   selectCollected,
+  selectCollectedLines,
   selectOutstanding,
-  selectTakings,
-  selectUnresolved,
+  selectOutstandingLines,
 } from '../../store/selectors/cash';
 import { useMessages } from '../../utils/i18n';
 import { LIST_PROPS } from '../shared/lists';
@@ -20,14 +20,11 @@ import { UnacceptedCash } from './UnacceptedCash';
 
 export function Cash({ navigation }: ScreenProps<'Cash'>) {
   const t = useMessages();
-  const collected = useAppSelector(selectCollected);
-  const unresolved = useAppSelector(selectUnresolved);
-  const takings = useAppSelector(selectTakings);
+  const collected = useAppSelector(selectCollectedLines);
+  const takings = useAppSelector(selectCollected);
   const outstanding = useAppSelector(selectOutstanding);
 
-  const toCollect = unresolved
-    .filter(({ codAmount }) => codAmount > 0)
-    .map(({ id, codAmount }) => ({ shipmentId: id, amount: codAmount }));
+  const toCollect = useAppSelector(selectOutstandingLines);
   const sections = [
     { key: t.cash.collected, data: collected },
     { key: t.cash.outstanding, data: toCollect },

@@ -15,7 +15,7 @@ export const selectCollectedLines = createSelector([selectDay], (day) => cashLin
 export const selectCollected = (state: State) => sumOf(selectCollectedLines(state));
 
 /** The payouts among them are 0 until they have loaded. */
-const selectKnownSums = createSelector([selectDay, selectHistory], sumsOf);
+export const selectKnownSums = createSelector([selectDay, selectHistory], sumsOf);
 
 export const selectTakings = (state: State) => selectKnownSums(state).takings;
 

@@ -4,7 +4,7 @@ import { formatAmount } from '../domain/money';
 
 // Not Intl: its output differs from phone to phone, and few know Montenegrin.
 export const formats = (marks: { decimal: string; thousands: string }) => ({
-  money: (cents: Cents) => `${formatAmount(cents, marks)}\u00a0€`,
+  money: (cents: Cents) => `${cents < 0 ? '−' : ''}${formatAmount(Math.abs(cents), marks)}\u00a0€`,
   /** For a field that the courier goes on to edit. */
   amount: (cents: Cents) => formatAmount(cents, { decimal: marks.decimal }),
   date: (iso: string) => moment(iso).format('DD.MM.YYYY'),

@@ -11,7 +11,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectExpenses, selectIsDayOpen } from '../../../store/selectors/day';
 import { selectUnsent } from '../../../store/selectors/outbox';
 import { expenseSubject } from '../../../utils/domain/queue/kinds';
-import type { ExpenseEntry } from '../../../utils/domain/courier/day';
+import type { ExpenseEntry } from '../../../utils/domain/courier/expenseList';
 import { sumOf } from '../../../utils/domain/money';
 import { useMessages } from '../../../utils/i18n';
 import { LIST_PROPS } from '../../shared/lists';

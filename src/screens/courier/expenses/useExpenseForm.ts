@@ -6,7 +6,7 @@ import type { Receipt } from '../../../store/commands/expenses';
 import { useAppStore } from '../../../store/hooks';
 import { selectDay } from '../../../store/selectors/day';
 import { selectRefused } from '../../../store/selectors/outbox';
-import { expenseIn, needsNewPhoto } from '../../../utils/domain/queue/action';
+import { isExpenseAction } from '../../../utils/domain/queue/action';
 import { expenseSubject } from '../../../utils/domain/queue/kinds';
 import { readExpenseDraft, type ExpenseDraft } from '../../../utils/domain/courier/expense';
 import { useMessages } from '../../../utils/i18n';
@@ -20,21 +20,19 @@ export function useExpenseForm(existingId: string | undefined) {
     const id = existingId ?? store.dispatch(newSubjectId());
     const expense = selectDay(store.getState()).expenses.get(id);
     const refused = selectRefused(store.getState(), expenseSubject(id));
-    const isReceiptLost = refused !== undefined && needsNewPhoto(refused);
     // A refused expense that was deleted since is no longer in the day.
-    const entered = expense ?? expenseIn(refused);
+    const entered = expense ?? (refused && isExpenseAction(refused) ? refused.payload : undefined);
     const draft: ExpenseDraft = {
       category: entered?.category ?? null,
       amount: entered ? t.amount(entered.amount) : '',
       note: entered?.note ?? '',
     };
-    const receipt = isReceiptLost ? undefined : expense;
     return {
       id,
       draft,
       refusal: refused?.lastError,
-      photoId: receipt?.photoId,
-      isUploaded: Boolean(receipt?.receiptUrl),
+      photoId: expense?.photoId,
+      isUploaded: Boolean(expense?.receiptUrl),
     };
   });
   const [draft, setDraft] = useState(opened.draft);

@@ -3,7 +3,7 @@ import { Figure } from '../../../components/Figure';
 import { Band, BandRow } from '../../../components/layout/Band';
 import { color, radius } from '../../../components/theme';
 import { useAppSelector } from '../../../store/hooks';
-import { selectTakings } from '../../../store/selectors/cash';
+import { selectCollected } from '../../../store/selectors/cash';
 import { selectStatusCounts } from '../../../store/selectors/routeList';
 import { useMessages } from '../../../utils/i18n';
 import { Freshness } from '../../shared/Freshness';
@@ -11,13 +11,13 @@ import { Freshness } from '../../shared/Freshness';
 export function Progress() {
   const t = useMessages();
   const { all = 0, unresolved = 0 } = useAppSelector(selectStatusCounts);
-  const takings = useAppSelector(selectTakings);
+  const collected = useAppSelector(selectCollected);
   const finished = all - unresolved;
   return (
     <Band>
       <BandRow>
         <Figure color="onBrand" label={t.route.finished} value={t.route.progress(finished, all)} />
-        <Figure color="onBrand" label={t.cash.collected} value={t.money(takings)} />
+        <Figure color="onBrand" label={t.cash.collected} value={t.money(collected)} />
       </BandRow>
       <BandRow>
         <View style={styles.track}>

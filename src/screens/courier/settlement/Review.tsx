@@ -7,17 +7,12 @@ import { Screen } from '../../../components/layout/Screen';
 import { Notice } from '../../../components/Notice';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { Text } from '../../../components/Text';
-import { submitSettlement, type Review as Reviewed } from '../../../store/commands/day';
+import { submitSettlement } from '../../../store/commands/day';
 import { useAppSelector } from '../../../store/hooks';
-import {
-  selectTakings,
-  selectTotals,
-  selectUnaccepted,
-  selectUnresolved,
-} from '../../../store/selectors/cash';
-import { selectDay, selectExpenses, selectSettlementRefusal } from '../../../store/selectors/day';
+import { selectKnownSums, selectUnresolved } from '../../../store/selectors/cash';
+import { selectDay, selectRefusedSettlement } from '../../../store/selectors/day';
 import { selectPendingCount } from '../../../store/selectors/outbox';
-import { sumOf } from '../../../utils/domain/money';
+import type { Sums } from '../../../utils/domain/courier/cash';
 import { useMessages } from '../../../utils/i18n';
 import { LIST_PROPS } from '../../shared/lists';
 import { useAppNavigation } from '../../shared/navigation';
@@ -33,18 +28,15 @@ export function Review() {
   const navigation = useAppNavigation();
   const { save, saveError } = useSave();
   const refreshControl = usePullToRefresh();
-  const totals = useAppSelector(selectTotals);
-  const unaccepted = useAppSelector(selectUnaccepted);
+  const sums = useAppSelector(selectKnownSums);
   const unresolved = useAppSelector(selectUnresolved);
-  const takings = useAppSelector(selectTakings);
-  const expenses = useAppSelector(selectExpenses);
   const payouts = useAppSelector((state) => selectDay(state).payouts);
   const pending = useAppSelector(selectPendingCount);
-  const refusal = useAppSelector(selectSettlementRefusal);
+  const refusal = useAppSelector(selectRefusedSettlement)?.lastError;
   // Frozen when the question opens: what is submitted is what was on screen.
-  const [reviewed, setReviewed] = useState<Reviewed | null>(null);
+  const [reviewed, setReviewed] = useState<Sums | null>(null);
 
-  async function submit(review: Reviewed) {
+  async function submit(review: Sums) {
     await save(submitSettlement(review));
     setReviewed(null);
   }
@@ -58,8 +50,8 @@ export function Review() {
           <SaveError message={saveError} />
           <Button
             label={t.settlement.submit}
-            disabled={pending > 0 || !totals}
-            onPress={() => setReviewed(totals && { totals, unaccepted })}
+            disabled={pending > 0 || !payouts}
+            onPress={() => setReviewed(sums)}
           />
         </>
       }
@@ -71,7 +63,7 @@ export function Review() {
             onConfirm={() => submit(reviewed)}
             onCancel={() => setReviewed(null)}
           >
-            <Result {...reviewed} />
+            <Result sums={reviewed} />
             <Text>
               {unresolved.length > 0 && `${t.settlement.stillUnresolved(unresolved.length)} `}
               {t.settlement.confirmBody}
@@ -98,15 +90,9 @@ export function Review() {
             {refusal && (
               <Notice tone="danger">{`${t.fault[refusal]} ${t.settlement.refused}`}</Notice>
             )}
-            {!totals && <Notice tone="warning">{t.settlement.payoutsUnknown}</Notice>}
+            {!payouts && <Notice tone="warning">{t.settlement.payoutsUnknown}</Notice>}
             <RecordNotices />
-            <Sum
-              takings={takings}
-              expensesTotal={sumOf(expenses)}
-              totals={totals}
-              payouts={payouts}
-              unaccepted={unaccepted}
-            />
+            <Sum sums={sums} payouts={payouts} />
             <UnacceptedCash />
             {unresolved.length > 0 && (
               <SectionHeading>{t.settlement.unresolved(unresolved.length)}</SectionHeading>

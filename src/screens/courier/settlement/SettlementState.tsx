@@ -1,6 +1,7 @@
 import { Notice } from '../../../components/Notice';
 import { useAppSelector } from '../../../store/hooks';
 import { selectDay } from '../../../store/selectors/day';
+import { selectPastDays } from '../../../store/selectors/pastDays';
 import { useMessages } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/navigation';
 
@@ -14,19 +15,21 @@ const LOOKS = {
 export function SettlementState({ linked }: { linked?: boolean }) {
   const t = useMessages();
   const navigation = useAppNavigation();
-  const { workDay, settlement } = useAppSelector(selectDay);
-  if (!workDay || !settlement) return null;
+  const { workDay } = useAppSelector(selectDay);
+  const [last] = useAppSelector(selectPastDays);
+  const { date, state } = workDay ? { ...workDay, state: 'draft' as const } : (last ?? {});
+  if (!date || (state !== 'draft' && state !== 'submitted' && state !== 'confirmed')) return null;
   return (
     <Notice
-      {...LOOKS[settlement.state]}
-      title={t.settlement.ofDay(t.date(workDay.date))}
+      {...LOOKS[state]}
+      title={t.settlement.ofDay(t.date(date))}
       action={
         linked
           ? { label: t.common.view, onPress: () => navigation.navigate('Settlement') }
           : undefined
       }
     >
-      {t.settlement[settlement.state]}
+      {t.settlement[state]}
     </Notice>
   );
 }

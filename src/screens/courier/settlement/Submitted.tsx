@@ -2,6 +2,8 @@ import { Screen } from '../../../components/layout/Screen';
 import { ScrollArea } from '../../../components/layout/ScrollArea';
 import { useAppSelector } from '../../../store/hooks';
 import { selectDay } from '../../../store/selectors/day';
+import { selectPastDays } from '../../../store/selectors/pastDays';
+import { sumsIn } from '../../../utils/domain/courier/cash';
 import { useMessages } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/navigation';
 import { RecordNotices } from '../../shared/notices';
@@ -18,7 +20,11 @@ export function Submitted() {
   const t = useMessages();
   const navigation = useAppNavigation();
   const refreshControl = usePullToRefresh();
-  const { settlement, payouts } = useAppSelector(selectDay);
+  const { settling, payouts } = useAppSelector(selectDay);
+  const [last] = useAppSelector(selectPastDays);
+  const settlement = settling
+    ? { sums: sumsIn(settling.payload, settling.settledEarlier), payouts: payouts ?? [] }
+    : last;
 
   return (
     <Screen title={t.settlement.title} onBack={navigation.goBack}>
@@ -29,13 +35,7 @@ export function Submitted() {
             <>
               <SettlementState />
               <RecordNotices />
-              <Sum
-                takings={settlement.takings}
-                expensesTotal={settlement.expensesTotal}
-                totals={settlement}
-                payouts={payouts}
-                unaccepted={settlement.unacceptedCash}
-              />
+              <Sum {...settlement} />
               <UnacceptedCash />
             </>
           )

@@ -118,7 +118,7 @@ export const courier: typeof english = {
     takings: 'Pazar',
     payouts: 'Isplate',
     cashToHandOver: 'Novac za predaju',
-    inHand: 'Ukupno kod vas',
+    settledEarlier: 'Ranije razduženo',
     owed: 'Firma vam duguje',
     unknown: 'Nepoznato',
     payoutsUnknown: 'Povežite se da učitate isplate. Bez njih se ne možete razdužiti.',

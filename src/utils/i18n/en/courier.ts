@@ -118,7 +118,7 @@ export const courier = {
     takings: 'Takings',
     payouts: 'Payouts',
     cashToHandOver: 'Cash to hand over',
-    inHand: 'Total in hand',
+    settledEarlier: 'Settled earlier',
     owed: 'Owed to you',
     unknown: 'Unknown',
     payoutsUnknown: 'Connect to load your payouts. You can submit once they are known.',
