@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { flash } from '../../components/Flash';
 import { useAppSelector, useAppStore } from '../../store/hooks';
+import { selectUnseenChanges } from '../../store/selectors/books';
 import { isRejectedScan, type Action } from '../../utils/domain/queue/action';
 import { useMessages, type Messages } from '../../utils/i18n';
 import { scanRefusal } from '../shared/scanRefusal';
@@ -17,12 +18,12 @@ function alertFor(t: Messages, action: Action): string {
 export function SyncAlerts({ isReceiving }: { isReceiving: () => boolean }) {
   const t = useMessages();
   const store = useAppStore();
-  const routeChange = useAppSelector((state) => state.sync.routeChange);
-  const announceChange = useEffectEvent(() => flash('news', t.route.changed));
+  const unseen = useAppSelector((state) => selectUnseenChanges(state).length);
+  const announceChange = useEffectEvent(() => flash('news', t.changes.routeChanged));
 
   useEffect(() => {
-    if (routeChange.added.length + routeChange.removed.length > 0) announceChange();
-  }, [routeChange]);
+    if (unseen > 0) announceChange();
+  }, [unseen]);
 
   useTrouble((action) => {
     if (!isRejectedScan(action)) return flash('danger', alertFor(t, action));

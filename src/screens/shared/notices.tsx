@@ -3,7 +3,9 @@ import { syncNow } from '../../store/commands/pending';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { unreadableSeen } from '../../store/slices/disk';
 import { useMessages } from '../../utils/i18n';
+import { DamageNotice } from './DamageNotice';
 import { useToday } from './device';
+import { useProblemText } from './useProblemText';
 
 export function StorageNotices() {
   const t = useMessages();
@@ -12,6 +14,7 @@ export function StorageNotices() {
   return (
     <>
       {writeFailed && <Notice tone="danger">{t.trouble.diskFull}</Notice>}
+      <DamageNotice />
       {unreadable > 0 && (
         <Notice
           tone="danger"
@@ -29,7 +32,8 @@ export function RecordNotices() {
   const t = useMessages();
   const dispatch = useAppDispatch();
   const today = useToday();
-  const staleSince = useAppSelector(({ sync, records }) => sync.stale && records?.fetchedAt);
+  const problem = useProblemText();
+  const staleSince = useAppSelector(({ sync, records }) => sync.problem && records?.fetchedAt);
   return (
     <>
       <StorageNotices />
@@ -39,7 +43,7 @@ export function RecordNotices() {
           icon="cloud-off-outline"
           action={{ label: t.common.retry, onPress: () => dispatch(syncNow()) }}
         >
-          {t.trouble.stale(t.time(staleSince, today))}
+          {`${t.trouble.stale(t.time(staleSince, today))} ${problem}`}
         </Notice>
       )}
     </>

@@ -6,9 +6,11 @@ import { Text } from '../../../components/Text';
 import { color, space } from '../../../components/theme';
 import { lookUpShipment, type Lookup } from '../../../store/commands/lookup';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import type { Shipment } from '../../../utils/domain/model';
 import { useMessages } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/navigation';
 import { RecordNotices } from '../../shared/notices';
+import { problemText } from '../../shared/useProblemText';
 
 /** The code is only ever text: a link in a QR code is never opened. */
 export function NotOnRoute({ number }: { number: string }) {
@@ -16,8 +18,8 @@ export function NotOnRoute({ number }: { number: string }) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   // A refresh that got through outweighs what the phone believes.
-  const isOnline = useAppSelector(({ sync }) => sync.online || !sync.stale);
-  const [lookup, setLookup] = useState<'idle' | 'asking' | Extract<Lookup, string>>('idle');
+  const isOnline = useAppSelector(({ sync }) => sync.online || !sync.problem);
+  const [lookup, setLookup] = useState<'idle' | 'asking' | Exclude<Lookup, Shipment>>('idle');
   const isShown = useRef(true);
 
   useEffect(() => {
@@ -29,7 +31,7 @@ export function NotOnRoute({ number }: { number: string }) {
   async function lookUp() {
     setLookup('asking');
     const found = await dispatch(lookUpShipment(number));
-    if (typeof found === 'string') return setLookup(found);
+    if (typeof found === 'string' || 'fault' in found) return setLookup(found);
     setLookup('idle');
     // A slow answer must not pull the courier away from the next parcel.
     if (isShown.current) navigation.navigate('FoundShipment', { shipment: found });
@@ -46,7 +48,7 @@ export function NotOnRoute({ number }: { number: string }) {
         </View>
         {lookup !== 'idle' && lookup !== 'asking' && (
           <Text role="alert" variant="strong">
-            {t.scan[lookup]}
+            {typeof lookup === 'string' ? t.scan[lookup] : problemText(t, lookup)}
           </Text>
         )}
         {!isOnline && <Text color="muted">{t.scan.connectToLookUp}</Text>}

@@ -65,7 +65,6 @@ export const courier: typeof english = {
     connectToLookUp: 'Povežite se da biste je potražili.',
     yours: 'Kancelarija ju je dodijelila vama. Ruta se ažurira…',
     unknown: 'Vaša firma nema pošiljku s ovim brojem.',
-    unreachable: 'Server nije odgovorio. Pokušajte ponovo.',
   },
   outcome: {
     amount: 'Naplaćeni iznos',

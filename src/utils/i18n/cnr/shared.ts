@@ -1,9 +1,11 @@
 import { NOTE_LIMIT } from '../../domain/note';
 import { NUMBER_LIMIT } from '../../domain/tracking';
 import type { shared as english } from '../en/shared';
+import { changes } from './changes';
 import { actionsWait, count } from './count';
 
 export const shared: typeof english = {
+  changes,
   common: {
     back: 'Nazad',
     close: 'Zatvori',
@@ -29,14 +31,30 @@ export const shared: typeof english = {
     diskFull: 'Memorija telefona je puna ili ne radi. Oslobodite prostor.',
     unreadable: (n) =>
       `${count(n, 'sačuvana stavka se ne može', 'sačuvane stavke se ne mogu', 'sačuvanih stavki se ne može')} pročitati. Ništa nije obrisano. Javite kancelariji.`,
+    damaged: (n) =>
+      `${count(n, 'sačuvana radnja je oštećena', 'sačuvane radnje su oštećene', 'sačuvanih radnji je oštećeno')}. U iznosima možda nedostaje novac. Prebrojte ga i javite kancelariji.`,
+    unreadableShipments: (n) =>
+      `${count(n, 'pošiljka se ne može', 'pošiljke se ne mogu', 'pošiljaka se ne može')} pročitati`,
+    unreadableShipmentsBody: 'Lista i iznosi nijesu potpuni. Javite kancelariji.',
+    noNumber: 'Bez broja',
+    field: (path) => `Polje: ${path}`,
     stale: (time) => `Podaci su možda zastarjeli. Ažurirano ${time}.`,
     loading: 'Učitavanje pošiljaka…',
     notLoadedTitle: 'Pošiljke nijesu učitane',
-    notLoadedBody: 'Provjerite vezu i pokušajte ponovo.',
+    offline: 'Nema interneta.',
+    refused: 'Server je odbio zahtjev.',
+    unexpected: 'U aplikaciji je došlo do neočekivane greške.',
+    held: (time) => `Server je zatražio pauzu do ${time}.`,
+    nothingGetsThrough: 'Ništa ne stiže do kancelarije. Nova prijava može pomoći.',
+    signInAgain: 'Prijavi se ponovo',
     linkFailed: 'Na ovom telefonu nema aplikacije za to.',
   },
   saveProblem: {
     storage: 'Nije sačuvano: memorija je puna ili ne radi. Oslobodite prostor i pokušajte ponovo.',
+    unexpected: 'Nije sačuvano: došlo je do neočekivane greške. Pokušajte ponovo.',
+    dayNotLoaded: 'Nije sačuvano: vaš dan još nije učitan.',
+    expenseSettled: 'Nije sačuvano: ovaj trošak je već razdužen.',
+    actionDamaged: 'Nije predato: sačuvana radnja je oštećena. Pročitajte i potvrdite upozorenje.',
     dayNotOpen: 'Nije sačuvano: dan više nije otvoren.',
     dayAlreadyOpen: 'Smjena je već počela.',
     alreadyRecorded: 'Nije sačuvano: ova pošiljka već ima ishod.',
@@ -95,6 +113,7 @@ export const shared: typeof english = {
       password: 'Unesite lozinku.',
     },
     expired: 'Sesija je istekla. Prijavite se da nastavite: vaš rad je sačuvan na ovom telefonu.',
+    renewing: 'Prijavite se ponovo. Vaš rad je sačuvan na ovom telefonu.',
     wrongCredentials: 'Pogrešna šifra firme, e-pošta ili lozinka.',
     disabled: 'Ovaj nalog je isključen. Obratite se kancelariji.',
     offline: 'Povežite se da biste se prijavili',
@@ -119,6 +138,8 @@ export const shared: typeof english = {
     discarded: 'Ovo ste odbacili ili zamijenili.',
     inLine: 'Čeka svoj red.',
     keepsTrying: 'Aplikacija i dalje pokušava.',
+    startShiftFirst: 'Započnite smjenu, pa ispravite ovo.',
+    correctIntoShift: 'Ispravite ovo da bi ušlo u sadašnju smjenu.',
     correct: 'Ispravi',
     sendAgain: 'Pošalji ponovo',
     discard: 'Odbaci',
@@ -141,7 +162,8 @@ export const shared: typeof english = {
     invalid: 'Server je odbio unesene podatke.',
     notAllowed: 'Vaš nalog nema dozvolu za ovo.',
     notFound: 'Server ne poznaje ovu pošiljku, trošak, dan ili turu.',
-    dayClosed: 'Taj dan je već zatvoren. Započnite smjenu, pa ispravite ovo.',
+    dayClosed: 'Taj dan je već zatvoren.',
+    photoUnreadable: 'Fotografija se ne može pročitati s telefona.',
     photoMissing: 'Fotografije više nema na telefonu. Snimite je ponovo.',
     photoRefused: 'Server je odbio fotografiju. Snimite je ponovo.',
     reassigned: 'Kancelarija je ovu pošiljku dala nekom drugom.',

@@ -65,7 +65,6 @@ export const courier = {
     connectToLookUp: 'Connect to look it up.',
     yours: 'The office has assigned it to you. Updating your route…',
     unknown: 'Your company has no shipment with this number.',
-    unreachable: 'The server did not answer. Try again.',
   },
   outcome: {
     amount: 'Amount collected',

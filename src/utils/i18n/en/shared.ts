@@ -1,8 +1,10 @@
 import { NOTE_LIMIT } from '../../domain/note';
 import { NUMBER_LIMIT } from '../../domain/tracking';
+import { changes } from './changes';
 import { actions, count } from './count';
 
 export const shared = {
+  changes,
   common: {
     back: 'Back',
     close: 'Close',
@@ -27,14 +29,29 @@ export const shared = {
     diskFull: "The phone's storage is full or failing. Free some space.",
     unreadable: (n: number) =>
       `${count(n, 'saved item', 'saved items')} could not be read. Nothing was deleted. Tell the office.`,
+    damaged: (n: number) =>
+      `${count(n, 'saved action is', 'saved actions are')} damaged. Cash may be missing from the figures. Count your cash and tell the office.`,
+    unreadableShipments: (n: number) => `${count(n, 'shipment', 'shipments')} could not be read`,
+    unreadableShipmentsBody: 'The list and its totals are incomplete. Tell the office.',
+    noNumber: 'No number',
+    field: (path: string) => `Field: ${path}`,
     stale: (time: string) => `May be out of date. Last updated ${time}.`,
     loading: 'Loading your shipments…',
     notLoadedTitle: 'Your shipments did not load',
-    notLoadedBody: 'Check your connection and try again.',
+    offline: 'No connection.',
+    refused: 'The server refused the request.',
+    unexpected: 'The app met an unexpected error.',
+    held: (time: string) => `The server asked for a pause until ${time}.`,
+    nothingGetsThrough: 'Nothing is getting through to the office. Signing in again may help.',
+    signInAgain: 'Sign in again',
     linkFailed: 'This phone has no app for that.',
   },
   saveProblem: {
     storage: "Not saved: the phone's storage is full or failing. Free some space and try again.",
+    unexpected: 'Not saved: the app met an unexpected error. Try again.',
+    dayNotLoaded: 'Not saved: your day has not loaded yet.',
+    expenseSettled: 'Not saved: this expense has already been settled.',
+    actionDamaged: 'Not submitted: a saved action is damaged. Read the warning and tap OK.',
     dayNotOpen: 'Not saved: the day is no longer open.',
     dayAlreadyOpen: 'Your shift has already started.',
     alreadyRecorded: 'Not saved: this shipment already has an outcome.',
@@ -93,6 +110,7 @@ export const shared = {
       password: 'Enter your password.',
     },
     expired: 'Your session has expired. Sign in to carry on: your work is safe on this phone.',
+    renewing: 'Sign in again. Your work is safe on this phone.',
     wrongCredentials: 'Wrong company code, email or password.',
     disabled: 'This account is disabled. Ask your office.',
     offline: 'Connect to sign in',
@@ -117,6 +135,8 @@ export const shared = {
     discarded: 'You discarded or replaced this.',
     inLine: 'Waiting its turn.',
     keepsTrying: 'The app keeps trying.',
+    startShiftFirst: 'Start a shift, then correct this.',
+    correctIntoShift: 'Correct this to count it in the present shift.',
     correct: 'Correct',
     sendAgain: 'Send again',
     discard: 'Discard',
@@ -139,7 +159,8 @@ export const shared = {
     invalid: 'The server refused what was entered.',
     notAllowed: 'Your account is not allowed to do this.',
     notFound: 'The server does not know this shipment, expense, day or batch.',
-    dayClosed: 'That day is already closed. Start a shift, then correct this.',
+    dayClosed: 'That day is already closed.',
+    photoUnreadable: 'The photo could not be read from this phone.',
     photoMissing: 'The photo is no longer on this phone. Take it again.',
     photoRefused: 'The server refused the photo. Take it again.',
     reassigned: 'The office gave this shipment to someone else.',
