@@ -56,7 +56,7 @@ test('every attempt has the same body and key, and the photo has a key of its ow
 
 test.each([
   [SEND_EVENT, 15],
-  [UPLOAD, 120],
+  [UPLOAD, 60],
 ])('%s times out after %i s, which costs an attempt', async (route, seconds) => {
   app.phone.stall(route);
   await app.fail(1);
@@ -74,9 +74,9 @@ test.each(['GET /workdays/current', 'GET /shipments'])(
     app.phone.stall(route);
     await app.retry();
     await app.wait(14);
-    expect(app.state.sync).toMatchObject({ refreshing: true, stale: false });
+    expect(app.state.sync).toMatchObject({ refreshing: true, problem: null });
     await app.wait(1);
-    expect(app.state.sync).toMatchObject({ refreshing: false, stale: true });
+    expect(app.state.sync).toMatchObject({ refreshing: false, problem: { fault: 'timeout' } });
     expect(app.day.shipments.size).toBe(12);
   },
 );

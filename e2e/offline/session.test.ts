@@ -38,12 +38,16 @@ describe('signing in', () => {
     app.goOffline();
     await app.relaunch();
     expect(app.state.session).toMatchObject({ account: { user: { id: 'courier' } }, ended: null });
-    expect([app.day.shipments.size, app.state.sync.stale]).toEqual([12, true]);
+    expect([app.day.shipments.size, app.state.sync.problem]).toEqual([12, { fault: 'offline' }]);
   });
 
   test.each([
     ['operator', ['GET /intake-batches'], { shipments: 0, batches: 2 }],
-    ['courier', ['GET /workdays/current', 'GET /shipments'], { shipments: 12, batches: 0 }],
+    [
+      'courier',
+      ['GET /workdays/current', 'GET /shipments', 'GET /settlements'],
+      { shipments: 12, batches: 0 },
+    ],
   ])("as the %s never asks for the other role's records", async (name, reads, held) => {
     expect(await app.signIn(name)).toBeNull();
     await app.retry();
@@ -98,12 +102,12 @@ describe('with two actions queued', () => {
     expect(await stopsReported()).toEqual([1, 2, 3]);
   });
 
-  test('signing out removes the token and the route, and keeps the unsent work', async () => {
+  test("signing out removes the token and the route, and keeps the day's work", async () => {
     expect(await app.run(signOut())).toBe(true);
     await app.relaunch();
     expect([app.state.session.account, app.phone.credentials]).toEqual([null, null]);
     expect([...app.phone.storage.keys()]).toEqual(
-      Array(2).fill(expect.stringContaining('/actions/')),
+      Array(3).fill(expect.stringContaining('/actions/')),
     );
     expect(app.phone.photos.size).toBe(1);
   });

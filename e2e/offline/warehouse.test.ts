@@ -86,13 +86,14 @@ describe('a discarded closing that arrives anyway', () => {
 
 describe.each([
   ['cut short', (text: string) => text.slice(0, -10)],
-  ['of a future format', (text: string) => text.replace('"format":1', '"format":99')],
+  ['of a future format', (text: string) => text.replace('"format":2', '"format":99')],
 ])('a stored value that is %s', (_, spoil) => {
   async function relaunchWithSpoiled(name: RegExp) {
     const [key = '', text = ''] = [...app.phone.storage].find(([one]) => name.test(one)) ?? [];
     app.phone.storage.set(key, spoil(text));
     await app.relaunch();
-    expect(app.state.disk).toMatchObject({ phase: 'open', unreadable: 1 });
+    const { phase, unreadable, damagedKeys } = app.state.disk;
+    expect([phase, unreadable + damagedKeys.length]).toEqual(['open', 1]);
     return spoil(text);
   }
 

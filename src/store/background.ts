@@ -1,6 +1,5 @@
 import type { Background, Device, Unsubscribe } from '../utils/device/types';
-import { needsCorrection, type Action } from '../utils/domain/queue/action';
-import { DAY, subjectOf, subjectsOf } from '../utils/domain/queue/kinds';
+import { sendable } from '../utils/domain/queue/order';
 import { reportAs } from '../utils/report';
 import { openStorage } from './commands/launch';
 import { syncNow } from './commands/pending';
@@ -10,18 +9,8 @@ import { selectQueue } from './selectors/outbox';
 /** Android stops a run after ten minutes. What is left then goes in the next run. */
 const RUN_MS = 8 * 60_000;
 
-/** A refused action, and whatever waits behind it, needs the user and not more time. */
-function canAdvance(queue: readonly Action[]) {
-  const held = new Set<string>();
-  for (const action of queue) {
-    if (held.has(DAY)) break;
-    if (needsCorrection(action)) subjectsOf(action).forEach((subject) => held.add(subject));
-    else if (!held.has(subjectOf(action))) return true;
-  }
-  return false;
-}
-
-const hasWorkToSend = (state: State) => !state.session.ended && canAdvance(selectQueue(state));
+const hasWorkToSend = (state: State) =>
+  !state.session.ended && sendable(selectQueue(state)).length > 0;
 
 /** Has the phone keep the app running, also with the screen locked, while there is work to send. */
 export function syncInBackground(

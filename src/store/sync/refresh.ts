@@ -6,6 +6,7 @@ import { isQueued } from '../../utils/domain/queue/action';
 import { isoTime } from '../../utils/domain/time';
 import type { Thunk } from '../makeStore';
 import { commit, draftBooks, forgetClosings, forgetOldWork } from '../persist/commit';
+import { selectJournal } from '../selectors/books';
 import { selectSentClosings } from '../selectors/intake';
 import type { Link } from '../services';
 import type { RefreshProblem } from '../slices/sync';
@@ -43,7 +44,8 @@ export const refreshDay =
     ];
     if (!day && !route) return { problem };
 
-    return withWriteLock(async () => {
+    const { openDayId } = selectJournal(getState());
+    const refreshed = await withWriteLock(async (): Promise<Refreshed> => {
       if (!link.isLive()) return {};
       const draft = dispatch(draftBooks());
       const known = getState().records;
@@ -70,6 +72,12 @@ export const refreshDay =
       await dispatch(forgetOldWork(link.owner));
       return { problem, isAwaiting, hasQueued: amendment.actions.some(isQueued) };
     });
+
+    // The phone's day has just ended, and the platform's next one has yet to be read.
+    const hasEnded = openDayId && !selectJournal(getState()).opening && link.isLive();
+    if (!hasEnded || day?.workDay?.state !== 'open') return refreshed;
+    const next = await dispatch(refreshDay(link, true));
+    return { ...next, hasQueued: refreshed.hasQueued || next.hasQueued };
   };
 
 export const refreshBatches =

@@ -18,12 +18,16 @@ export function obsoleteIn(journal: Journal, history: History, day: Day, now: nu
   const holdsCash = (action: Action) =>
     action.kind === 'recordOutcome' &&
     unacceptedOf(day.payments.get(action.payload.shipmentId) ?? NO_PAYMENT) > 0;
+  // Its day's opening may be damaged, and come back with a later read.
+  const isOrphan = (action: Action) =>
+    !history.days.some(({ workDayId }) => workDayId === journal.dayIdOf(action)) &&
+    !isExpired({ endedAt: action.createdAt }, now);
   const isNeeded = (action: Action) =>
     dayNameOf(action) === undefined ||
     isQueued(action) ||
     journal.isCurrent(action) ||
     holdsCash(action) ||
-    (isAccepted(action) && journal.dayIdOf(action) === keptDayId);
+    (isAccepted(action) && (journal.dayIdOf(action) === keptDayId || isOrphan(action)));
 
   const neededDays = new Set(journal.actions.filter(isNeeded).map(journal.dayIdOf));
   const unneeded = journal.actions.filter((action) => !isNeeded(action));

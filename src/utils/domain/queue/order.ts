@@ -1,9 +1,18 @@
-import { isQueued, isRejectedScan, type Action } from './action.ts';
-import { dayNameOf, policyOf, subjectOf, subjectsOf } from './kinds.ts';
+import { isQueued, isRejectedScan, needsCorrection, type Action } from './action.ts';
+import { DAY, dayNameOf, policyOf, subjectOf, subjectsOf } from './kinds.ts';
 
 /** A correction keeps its place in the order, which can be ahead of the opening of its new day. */
 export const awaitsOpening = (action: Action, openings: readonly Action[]) =>
   action.kind !== 'openDay' && openings.some((opening) => dayNameOf(opening) === dayNameOf(action));
+
+/** The queued actions that need only time. A refused one, and what waits behind it, needs the user. */
+export function sendable(queue: readonly Action[]): Action[] {
+  const held = new Set<string>();
+  return queue.filter((action) => {
+    if (needsCorrection(action)) subjectsOf(action).forEach((subject) => held.add(subject));
+    return !held.has(DAY) && !held.has(subjectOf(action));
+  });
+}
 
 /** Whether correcting `refused` makes the other action void. */
 export function isOverruled(other: Action, refused: Action, correction: Action): boolean {

@@ -1,5 +1,6 @@
 import type { Settlement, WorkDay } from '../../model.ts';
-import { isAccepted, isQueued, needsCorrection } from '../../queue/action.ts';
+import { isAccepted, isQueued } from '../../queue/action.ts';
+import { sendable } from '../../queue/order.ts';
 import { localDate } from '../../time.ts';
 import type { Draft } from '../books.ts';
 import { cashIn, sameTotals, sumsIn } from '../cash.ts';
@@ -102,10 +103,8 @@ export function followEnding(draft: Draft, reading: Reading) {
   }
   // Work with no answer yet may turn out to be in the day, or too late for it.
   const { actions, isCurrent } = draft.journal;
-  const isUnanswered = actions.some(
-    (one) => isCurrent(one) && isQueued(one) && !needsCorrection(one) && one.id !== settlement?.id,
-  );
-  if (isUnanswered) return;
+  const unanswered = sendable(actions.filter(isQueued)).filter(isCurrent);
+  if (unanswered.some(({ id }) => id !== settlement?.id)) return;
   if (settlement) return endDay(draft, endingWith(draft, settlement));
   if (!state) return;
 
