@@ -3,15 +3,15 @@ import type { Device } from '../../../utils/device/types';
 import { Draft } from '../../../utils/domain/courier/books';
 import { endDay, endingBy, stateOf } from '../../../utils/domain/courier/endDay';
 import { sumsIn } from '../../../utils/domain/courier/cash';
-import { indexHistory } from '../../../utils/domain/courier/history';
-import { settlementsIn } from '../../../utils/domain/courier/journal';
+import { indexHistory, type History } from '../../../utils/domain/courier/history';
+import { outcomesIn, readJournal, settlementsIn } from '../../../utils/domain/courier/journal';
 import { mergeEvents } from '../../../utils/domain/courier/reconcile/outcomes';
-import { followSettlement } from '../../../utils/domain/courier/reconcile/pastDays';
+import { confirm } from '../../../utils/domain/courier/reconcile/resend';
 import { DAY_STATES, SETTLEMENT_STATES, type Records } from '../../../utils/domain/model';
 import { isExpenseAction, isQueued, type Action } from '../../../utils/domain/queue/action';
 import { dayNameOf } from '../../../utils/domain/queue/kinds';
-import { loadActions } from '../actions';
-import { entriesOf } from '../entries';
+import { actionKeys, loadActions } from '../actions';
+import { entriesOf, type Write } from '../entries';
 import { keys } from '../keys';
 import { keysUnder, setAside, unpack, type Values } from '../values';
 import { stored } from '.';
@@ -38,7 +38,7 @@ const oldHead = stored(
 const oldPage = stored(
   z.object({
     shipments: z.array(model.shipment),
-    events: z.array(model.deliveryEvent),
+    events: z.array(model.deliveryEvent.extend({ syncedAt: z.string().nullish() })),
     batch: model.intakeBatch.optional(),
   }),
 );
@@ -69,75 +69,82 @@ const baseExpenses = ({ expenses, fetchedAt }: OldRecords, newId: () => string) 
     adopted: true,
   }));
 
-function enterDay(draft: Draft, old: OldRecords) {
-  const { workDay, settlement } = old;
-  if (!workDay) return;
-  const { id, date, openedAt } = workDay;
-  const { actions } = draft.journal;
-  const openings = actions.filter((action) => action.kind === 'openDay');
-  const names = new Set(openings.map(({ payload }) => payload.id));
+const isSettlement = (action: Action): action is Action<'settle'> =>
+  action.kind === 'settle' && action.state === 'acknowledged';
 
-  // While a day was open on the platform, it took every other opening as a name for that day.
-  if (workDay.state !== 'closed') {
-    for (const action of actions) {
-      const name = dayNameOf(action);
-      const isAlias = action.kind === 'openDay' || (name && !names.has(name));
-      if (isAlias && name !== id && action.lastError !== 'dayClosed') {
-        draft.update(action, { officeDayId: id });
-      }
-    }
+/** What format 1 had finished with, and was about to delete. The records are newer than these. */
+function spentActions({ workDay, absorbed }: OldRecords, actions: Action[]) {
+  const earlier = actions.filter(isSettlement).filter((one) => dayNameOf(one) !== workDay?.id);
+  const settledThrough = earlier.at(-1)?.seq ?? 0;
+  const isAbsorbed = (one: Action) => one.state === 'acknowledged' && absorbed.includes(one.id);
+  return actions.filter(
+    (one) =>
+      (!isQueued(one) && one.seq <= settledThrough) || (isExpenseAction(one) && isAbsorbed(one)),
+  );
+}
+
+/** The actions of the day that the records show, under whichever name they have for it. */
+function actionsOfDay({ workDay }: OldRecords, actions: Action[]) {
+  const settledAt = actions.find(isSettlement)?.seq ?? Infinity;
+  // While a day was open, the platform took any other opening as one more name for it.
+  const isAlias = ({ kind, seq, lastError }: Action) =>
+    workDay?.state === 'open' && seq < settledAt && kind !== 'settle' && lastError !== 'dayClosed';
+  return actions.filter((one) => dayNameOf(one) === workDay?.id || isAlias(one));
+}
+
+function enterDay(draft: Draft, old: OldRecords) {
+  if (!old.workDay) return;
+  const { id, date, openedAt } = old.workDay;
+  for (const action of draft.journal.actions) {
+    if (dayNameOf(action) !== id) draft.update(action, { officeDayId: id });
   }
-  if (!names.has(id)) draft.adopt(id, { kind: 'openDay', payload: { id, date, openedAt } });
-  if (draft.journal.openDayId === id) {
-    mergeEvents(draft, old.events, new Map(old.shipments.map((one) => [one.id, one])));
+  if (!draft.journal.actions.some((one) => one.kind === 'openDay' && one.payload.id === id)) {
+    draft.adopt(id, { kind: 'openDay', payload: { id, date, openedAt } });
   }
-  if (settlement && draft.journal.openDayId === id) {
+  mergeEvents(draft, old.events, new Map(old.shipments.map((one) => [one.id, one])));
+
+  const { settlement } = old;
+  const own = settlementsIn(draft.journal).find(
+    (one) => one.id === settlement?.id || one.state === 'acknowledged',
+  );
+  if (own) confirm(draft, own);
+  if (settlement) {
     endDay(draft, { id: settlement.id, state: stateOf(settlement), sums: sumsIn(settlement) });
-  } else if (settlement) {
-    followSettlement(draft, settlement);
+  } else if (own) {
+    endDay(draft, endingBy(own));
   }
 }
 
-function convert(
-  owner: string,
-  old: OldRecords,
-  actions: Action[],
-  lastSeq: number,
-  device: Device,
-) {
+/** Format 1 asked again for a parcel whose cash a settlement had carried, so this is new cash. */
+function restateAsNewCash(actions: Action[], history: History): Action[] {
+  const journal = readJournal(actions, history);
+  return outcomesIn(journal).flatMap((action) => {
+    const paidBefore = history.parcels.get(action.payload.shipmentId)?.carried;
+    const isNew = paidBefore && journal.isCurrent(action);
+    return isNew ? { ...action, payload: { ...action.payload, paidBefore } } : [];
+  });
+}
+
+function convert(old: OldRecords, actions: Action[], lastSeq: number, device: Device): Write {
   const { shipments, batches, fetchedAt, workDay } = old;
   const payouts = workDay && old.payouts && { workDayId: workDay.id, list: old.payouts };
   const records: Records = { shipments, unreadable: [], payouts, batches, fetchedAt };
   const bases = baseExpenses(old, device.newId);
-  const draft = new Draft(
-    {
-      courierId: workDay?.courierId ?? '',
-      actions: [...bases, ...actions],
-      lastSeq,
-      history: indexHistory([]),
-      changes: [],
-      records,
-    },
-    device.clock.now(),
-    device.newId,
-  );
-
-  // The records are newer than an expense's absorbed changes, which were about to be deleted.
-  for (const action of actions.filter(isExpenseAction)) {
-    const isAbsorbed = action.state === 'acknowledged' && old.absorbed.includes(action.id);
-    if (isAbsorbed) draft.update(action, { state: 'discarded' });
-  }
+  const books = {
+    courierId: workDay?.courierId ?? '',
+    actions: [...bases, ...actionsOfDay(old, actions)],
+    lastSeq,
+    history: indexHistory([]),
+    changes: [],
+    records,
+  };
+  const draft = new Draft(books, device.clock.now(), device.newId);
   enterDay(draft, old);
-  for (const settle of settlementsIn(draft.journal)) {
-    if (settle.payload.id === old.settlement?.id && isQueued(settle)) {
-      draft.update(settle, { state: 'acknowledged' });
-    } else if (settle.state === 'acknowledged' && draft.journal.isCurrent(settle)) {
-      endDay(draft, endingBy(settle));
-    }
-  }
-  const { actions: amended, ...rest } = draft.amendment;
-  const write = { ...rest, actions: [...bases, ...amended], records };
-  return entriesOf(owner, write, { days: [], changes: [], records: null });
+
+  const { actions: amended, days } = draft.amendment;
+  const all = new Map([...bases, ...actions, ...amended].map((action) => [action.seq, action]));
+  const restated = restateAsNewCash([...all.values()], draft.history);
+  return { actions: [...bases, ...amended, ...restated], days, records };
 }
 
 /** Resolves to the number of values that could not be read. A kill at any point loses nothing. */
@@ -154,7 +161,11 @@ export async function migrateFromFormat1(device: Device, owner: string, allKeys:
       return 1;
     }
     const { actions, lastSeq } = await loadActions(device, owner, allKeys);
-    await storage.setMany(convert(owner, old, actions, lastSeq, device));
+    const spent = spentActions(old, actions);
+    await storage.removeMany(actionKeys(owner, spent));
+    const kept = actions.filter((action) => !spent.includes(action));
+    const write = convert(old, kept, lastSeq, device);
+    await storage.setMany(entriesOf(owner, write, { days: [], changes: [], records: null }));
   }
   await storage.removeMany(oldKeys);
   return 0;
