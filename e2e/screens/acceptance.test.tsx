@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { MODES } from '../../server/platform/state';
 import { hardware } from '../support/native/camera';
 import {
   addExpense,
@@ -38,146 +39,152 @@ import {
 } from './support/user';
 import { launchApp, office, phone, setAirplaneMode, standIn } from './support/world';
 
-test('acceptance check 1: Start shift puts 12 shipments out for delivery, by city and neighbourhood', async () => {
-  await launchApp();
-  await signIn();
-  await hears('Assigned shipments: 12');
-  await hears('COD total: 308.89 €');
-  await tap('Start shift');
-  await scrollThroughList();
+describe.each(MODES)('against the %s platform', (mode) => {
+  beforeEach(() => office.do('reset', { mode }));
 
-  await waitFor(() => expect(rowNames()).toHaveLength(12));
-  expect(screen.getAllByRole('heading').map((heading) => heading.children.join(''))).toEqual([
-    'Route',
-    ...['Bar', 'Topolica'],
-    ...['Budva', 'Podkošljun', 'Rozino'],
-    'Cetinje',
-    ...['Nikšić', 'Kličevo', 'Other addresses'],
-    ...['Podgorica', 'Blok V', 'Centar', 'City Kvart', 'Zabjelo'],
-  ]);
-  await waitUntilSent();
-  const onPlatform = [...standIn.platform.shipments.values()].filter(
-    (one) => one.courierId === 'courier',
-  );
-  expect(onPlatform.map(({ status }) => status)).toEqual(Array(12).fill('out_for_delivery'));
-});
+  test('acceptance check 1: Start shift puts 12 shipments out for delivery, by city and neighbourhood', async () => {
+    await launchApp();
+    await signIn();
+    await hears('Assigned shipments: 12');
+    await hears('COD total: 308.89 €');
+    await tap('Start shift');
+    await scrollThroughList();
 
-test('acceptance check 2: part of a phone number leaves only the shipments that match', async () => {
-  await startDay();
-  await type('Search', '067 123');
-  await waitFor(() => expect(rowNames()).toEqual(['Marko Petrović']));
-});
+    await waitFor(() => expect(rowNames()).toHaveLength(12));
+    expect(screen.getAllByRole('heading').map((heading) => heading.children.join(''))).toEqual([
+      'Route',
+      ...['Bar', 'Topolica'],
+      ...['Budva', 'Podkošljun', 'Rozino'],
+      'Cetinje',
+      ...['Nikšić', 'Kličevo', 'Other addresses'],
+      ...['Podgorica', 'Blok V', 'Centar', 'City Kvart', 'Zabjelo'],
+    ]);
+    await waitUntilSent();
+    const onPlatform = [...standIn.platform.shipments.values()].filter(
+      (one) => one.courierId === 'courier',
+    );
+    expect(onPlatform.map(({ status }) => status)).toEqual(Array(12).fill('out_for_delivery'));
+  });
 
-test('acceptance check 3: a scanned label opens its card, and an unknown code is not on the route', async () => {
-  await startDay();
-  await tap('Scan');
-  await showToCamera(['XX999']);
-  await sees('Not on your route');
+  test('acceptance check 2: part of a phone number leaves only the shipments that match', async () => {
+    await startDay();
+    await type('Search', '067 123');
+    await waitFor(() => expect(rowNames()).toEqual(['Marko Petrović']));
+  });
 
-  await showToCamera(['RB100000002ME']);
-  await sees('Ana Đurović');
-  await hears('To collect: 35.50 €');
-});
+  test('acceptance check 3: a scanned label opens its card, and an unknown code is not on the route', async () => {
+    await startDay();
+    await tap('Scan');
+    await showToCamera(['XX999']);
+    await sees('Not on your route');
 
-test('acceptance check 4: with the camera denied, a typed number finds the shipment', async () => {
-  hardware.permission = 'denied';
-  await startDay();
-  await tap('Scan');
-  await sees('The camera is turned off for this app.');
-  jest.mocked(Linking.openSettings).mockResolvedValue();
-  await tap('Open settings');
-  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+    await showToCamera(['RB100000002ME']);
+    await sees('Ana Đurović');
+    await hears('To collect: 35.50 €');
+  });
 
-  await type('Enter number', ' rb 100-000-002 me ');
-  await tap('Find');
-  await hears('To collect: 35.50 €');
-});
+  test('acceptance check 4: with the camera denied, a typed number finds the shipment', async () => {
+    hardware.permission = 'denied';
+    await startDay();
+    await tap('Scan');
+    await sees('The camera is turned off for this app.');
+    jest.mocked(Linking.openSettings).mockResolvedValue();
+    await tap('Open settings');
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 
-test('acceptance check 5: Failed is not saved until it has a reason and a photo', async () => {
-  await startDay();
-  await open('Marko Petrović');
-  await tap('Failed');
-  await tap('Save');
-  await sees('Choose a reason.');
-  await sees('Take a photo to show that you were there.');
+    await type('Enter number', ' rb 100-000-002 me ');
+    await tap('Find');
+    await hears('To collect: 35.50 €');
+  });
 
-  await tap('Not at home', 'radio');
-  await tap('Save');
-  await seesNo('Choose a reason.');
-  await sees('Take a photo to show that you were there.');
-  expect((await office.arrivals()).events).toEqual([]);
+  test('acceptance check 5: Failed is not saved until it has a reason and a photo', async () => {
+    await startDay();
+    await open('Marko Petrović');
+    await tap('Failed');
+    await tap('Save');
+    await sees('Choose a reason.');
+    await sees('Take a photo to show that you were there.');
 
-  await takePhoto();
-  await tap('Save');
-  await control(/^Marko Petrović.*Failed$/);
-  const { events, photos } = await office.arrivals();
-  expect(photos).toHaveLength(1);
-  expect(events).toMatchObject([{ outcome: 'failed', reason: 'not_at_home', photoUrl: photos[0] }]);
-});
+    await tap('Not at home', 'radio');
+    await tap('Save');
+    await seesNo('Choose a reason.');
+    await sees('Take a photo to show that you were there.');
+    expect((await office.arrivals()).events).toEqual([]);
 
-test('acceptance check 6: three deliveries in airplane mode are pending, then arrive once each', async () => {
-  await startDay();
-  await setAirplaneMode(true);
-  for (const recipient of ['Marko Petrović', 'Ana Đurović', 'Jelena Vuković'])
-    await deliver(recipient);
-  await sees('3 pending');
-  expect((await office.arrivals()).events).toEqual([]);
+    await takePhoto();
+    await tap('Save');
+    await control(/^Marko Petrović.*Failed$/);
+    const { events, photos } = await office.arrivals();
+    expect(photos).toHaveLength(1);
+    expect(events).toMatchObject([
+      { outcome: 'failed', reason: 'not_at_home', photoUrl: photos[0] },
+    ]);
+  });
 
-  await setAirplaneMode(false);
-  await waitUntilSent();
-  const { events } = await office.arrivals();
-  expect(events.map(({ shipmentId }) => shipmentId)).toEqual([
-    'shipment-1',
-    'shipment-2',
-    'shipment-3',
-  ]);
-});
+  test('acceptance check 6: three deliveries in airplane mode are pending, then arrive once each', async () => {
+    await startDay();
+    await setAirplaneMode(true);
+    for (const recipient of ['Marko Petrović', 'Ana Đurović', 'Jelena Vuković'])
+      await deliver(recipient);
+    await sees('3 pending');
+    expect((await office.arrivals()).events).toEqual([]);
 
-test('acceptance check 7: 20.00 and 35.50, less 5.00 and 10.00, leave 40.50 to hand over', async () => {
-  await startDay();
-  await deliver('Marko Petrović');
-  await deliver('Ana Đurović');
-  await tap('Expenses');
-  await addExpense('Fuel', '5');
-  await back();
-  await waitUntilSent();
+    await setAirplaneMode(false);
+    await waitUntilSent();
+    const { events } = await office.arrivals();
+    expect(events.map(({ shipmentId }) => shipmentId)).toEqual([
+      'shipment-1',
+      'shipment-2',
+      'shipment-3',
+    ]);
+  });
 
-  await tap('Settlement');
-  await hears('Takings: 55.50 €');
-  await hears('Expenses: −5.00 €');
-  await hears('Payouts: −10.00 €');
-  await hears('Cash to hand over: 40.50 €');
-  await settle();
-  await sees('Day closed. Waiting for the office to confirm.');
-  expect((await office.arrivals()).settlements).toMatchObject([{ cashToHandOver: '40.50' }]);
-});
+  test('acceptance check 7: 20.00 and 35.50, less 5.00 and 10.00, leave 40.50 to hand over', async () => {
+    await startDay();
+    await deliver('Marko Petrović');
+    await deliver('Ana Đurović');
+    await tap('Expenses');
+    await addExpense('Fuel', '5');
+    await back();
+    await waitUntilSent();
 
-test('acceptance check 8: one queued action blocks the settlement, with a message', async () => {
-  await startDay();
-  await setAirplaneMode(true);
-  await deliver('Marko Petrović');
-  await tap('Settlement');
-  await tap('Submit settlement');
+    await tap('Settlement');
+    await hears('Takings: 55.50 €');
+    await hears('Expenses: −5.00 €');
+    await hears('Payouts: −10.00 €');
+    await hears('Cash to hand over: 40.50 €');
+    await settle();
+    await sees('Day closed. Waiting for the office to confirm.');
+    expect((await office.arrivals()).settlements).toMatchObject([{ cashToHandOver: '40.50' }]);
+  });
 
-  await sees('Send 1 action first. The settlement is blocked until then.');
-  expect(await control('Submit settlement')).toBeDisabled();
-  expect(screen.queryByText('Submit and close the day?')).toBeNull();
-});
+  test('acceptance check 8: one queued action blocks the settlement, with a message', async () => {
+    await startDay();
+    await setAirplaneMode(true);
+    await deliver('Marko Petrović');
+    await tap('Settlement');
+    await tap('Submit settlement');
 
-test('acceptance check 9: an exchange is not delivered until the take-back is confirmed', async () => {
-  await startDay();
-  await open('Nikola Radović');
-  await sees('Patike, broj 43');
-  await sees('Patike, broj 42, u kutiji');
-  await tap('Delivered');
-  await tap('Save');
-  await sees('Take the item back and confirm it here.');
-  expect((await office.arrivals()).events).toEqual([]);
+    await sees('Send 1 action first. The settlement is blocked until then.');
+    expect(await control('Submit settlement')).toBeDisabled();
+    expect(screen.queryByText('Submit and close the day?')).toBeNull();
+  });
 
-  await tap(/^I took the item back/, 'checkbox');
-  await tap('Save');
-  await control(/^Nikola Radović.*Delivered, Exchange$/);
-  expect((await office.arrivals()).events).toMatchObject([{ exchangeTakenBack: true }]);
+  test('acceptance check 9: an exchange is not delivered until the take-back is confirmed', async () => {
+    await startDay();
+    await open('Nikola Radović');
+    await sees('Patike, broj 43');
+    await sees('Patike, broj 42, u kutiji');
+    await tap('Delivered');
+    await tap('Save');
+    await sees('Take the item back and confirm it here.');
+    expect((await office.arrivals()).events).toEqual([]);
+
+    await tap(/^I took the item back/, 'checkbox');
+    await tap('Save');
+    await control(/^Nikola Radović.*Delivered, Exchange$/);
+    expect((await office.arrivals()).events).toMatchObject([{ exchangeTakenBack: true }]);
+  });
 });
 
 test('acceptance check 10: of 2 known codes and 1 unknown, 2 are in the warehouse and 1 is flagged', async () => {

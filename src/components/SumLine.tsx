@@ -1,23 +1,31 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
-import { color, space } from './theme';
+import { color as colors, space, type Color } from './theme';
+
+interface Props {
+  label: string;
+  value: string;
+  color?: Color;
+}
 
 /** One line of a sum, as on a till receipt. */
-export function SumLine({ label, value }: { label: string; value: string }) {
+export function SumLine({ label, value, color }: Props) {
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.line}>
-      <Text>{label}</Text>
-      <Text variant="heading" style={styles.value}>
+      <Text color={color}>{label}</Text>
+      <Text variant="heading" color={color} style={styles.value}>
         {value}
       </Text>
     </View>
   );
 }
 
-export const SumRule = () => <View style={styles.rule} />;
+export function SumRule({ color = 'ink' }: { color?: Color }) {
+  return <View style={[styles.rule, { backgroundColor: colors[color] }]} />;
+}
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
   value: { marginLeft: 'auto' },
-  rule: { height: 2, marginVertical: space.xs, backgroundColor: color.ink },
+  rule: { height: 2, marginVertical: space.xs },
 });

@@ -11,6 +11,8 @@ import type { Role } from '../utils/domain/model';
 import { Cash } from './courier/Cash';
 import { ExpenseForm } from './courier/expenses/ExpenseForm';
 import { Expenses } from './courier/expenses/Expenses';
+import { PastDayScreen } from './courier/history/ClosedDay';
+import { History } from './courier/history/History';
 import { Home } from './courier/Home';
 import { Scan } from './courier/scan/Scan';
 import { Settlement } from './courier/settlement/Settlement';
@@ -54,6 +56,8 @@ export function Navigator({ role }: { role: Role }) {
             <Stack.Screen name="Expenses" component={Expenses} />
             <Stack.Screen name="Expense" component={ExpenseForm} />
             <Stack.Screen name="Settlement" component={Settlement} />
+            <Stack.Screen name="History" component={History} />
+            <Stack.Screen name="PastDay" component={PastDayScreen} />
           </>
         ) : (
           <>

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { cameraRuns, control, field, hears, signIn, tap, type } from './user';
-import { launchApp, phone } from './world';
+import { launchApp, waitUntilInStep } from './world';
 
 // What a courier does, by the English names of the controls.
 
@@ -9,8 +9,7 @@ export async function startDay() {
   await signIn();
   await tap('Start shift');
   await field('Search');
-  // The opening's key goes once the refresh that follows it has been stored.
-  await waitFor(() => expect([...phone.storage.keys()].join()).not.toContain('/actions/'));
+  await waitUntilInStep();
 }
 
 /** By search, since the list draws only its first rows without a real layout. */
@@ -60,6 +59,7 @@ export const rowNames = () =>
     .map(({ props }) => String(props.accessibilityLabel).split(',')[0]);
 
 export async function settle() {
+  await waitFor(async () => expect(await control('Submit settlement')).toBeEnabled());
   await tap('Submit settlement');
   await tap('Submit');
 }

@@ -1,6 +1,8 @@
-import { act, cleanup, render } from '@testing-library/react-native';
+import { act, cleanup, render, waitFor } from '@testing-library/react-native';
 import { listen, type StandIn } from '../../../server/listen';
 import { App } from '../../../src/App';
+import { selectDay } from '../../../src/store/selectors/day';
+import { selectPendingCount } from '../../../src/store/selectors/outbox';
 import { startStore } from '../../../src/store/startStore';
 import type { Fetch } from '../../../src/utils/device/types';
 import { FakePhone } from '../../support/fakePhone';
@@ -15,11 +17,11 @@ export let phone: FakePhone;
 export let requests: { route: string; body: unknown }[];
 
 const setAppState = fakeAppState();
-let stopStore: (() => void) | undefined;
+let running: ReturnType<typeof startStore> | undefined;
 
 async function closeApp() {
   await cleanup();
-  stopStore?.();
+  running?.stop();
 }
 
 beforeEach(async () => {
@@ -52,9 +54,16 @@ function logged(send: Fetch): Fetch {
 export async function launchApp(device = phone.device()) {
   await closeApp();
   const watched = { ...device, fetch: logged(device.fetch) };
-  const { store, stop } = startStore(watched);
-  stopStore = stop;
-  await render(<App device={watched} store={store} />);
+  running = startStore(watched);
+  await render(<App device={watched} store={running.store} />);
 }
+
+/** Waits until the open day's payouts have loaded and nothing is queued or being read. */
+export const waitUntilInStep = () =>
+  waitFor(() => {
+    const state = running?.store.getState();
+    const isBusy = !state || selectPendingCount(state) > 0 || state.sync.refreshing;
+    if (isBusy || !selectDay(state).payouts) throw new Error('The app is still syncing');
+  });
 
 export const setAirplaneMode = (on: boolean) => act(() => phone.setAirplaneMode(on));

@@ -1,9 +1,9 @@
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useMessages } from '../../utils/i18n';
 import { Button } from '../Button';
-import { Chips } from '../Chips';
 import { Row } from '../layout/Row';
-import { color, radius, space } from '../theme';
+import { Photo } from '../Photo';
+import { space } from '../theme';
 import { FormItem, type FormItemProps } from './FormItem';
 
 interface Props extends Pick<FormItemProps, 'error' | 'attention'> {
@@ -29,16 +29,7 @@ export function PhotoField(props: Props) {
     >
       {attached ? (
         <View style={styles.attached}>
-          {uri ? (
-            <Image
-              accessible
-              aria-label={t.camera.attached}
-              source={{ uri }}
-              style={styles.photo}
-            />
-          ) : (
-            <Chips marks={[{ icon: 'image-check', tone: 'success', label: t.camera.attached }]} />
-          )}
+          <Photo uri={uri} />
           <Row>
             <Button kind="secondary" icon="camera" label={t.camera.retake} onPress={onTake} />
             <Button kind="secondary" label={t.camera.remove} onPress={onRemove} />
@@ -53,5 +44,4 @@ export function PhotoField(props: Props) {
 
 const styles = StyleSheet.create({
   attached: { gap: space.sm },
-  photo: { height: 120, borderRadius: radius.md, backgroundColor: color.ground },
 });

@@ -1,23 +1,37 @@
+import type { Mark } from '../../components/Chips';
 import { Entry } from '../../components/Entry';
 import { useAppSelector } from '../../store/hooks';
-import { selectParcel } from '../../store/selectors/cash';
+import { selectParcel, selectUnaccepted } from '../../store/selectors/cash';
 import { selectStop } from '../../store/selectors/route';
-import type { ShipmentCash } from '../../utils/domain/model';
-import { useMessages } from '../../utils/i18n';
+import type { Cents, ShipmentCash } from '../../utils/domain/model';
+import { useMessages, type Messages } from '../../utils/i18n';
 import { useAppNavigation } from '../shared/navigation';
 
+/** Names the amount if it is only a part of its line. */
+export function unacceptedMarks(t: Messages, unaccepted: Cents | undefined, of: Cents): Mark[] {
+  if (!unaccepted) return [];
+  const label = t.cash.unacceptedMark + (unaccepted === of ? '' : `: ${t.money(unaccepted)}`);
+  return [{ icon: 'hand-coin', tone: 'warning', label }];
+}
+
+type Props = ShipmentCash & { marksUnaccepted?: boolean };
+
 /** One shipment's money. It opens the card, for as long as there is one. */
-export function CashLine({ shipmentId, amount }: ShipmentCash) {
+export function CashLine({ shipmentId, amount, marksUnaccepted }: Props) {
   const t = useMessages();
   const navigation = useAppNavigation();
   const name = useAppSelector((state) => selectParcel(state, shipmentId)?.recipientName);
   const number = useAppSelector((state) => selectParcel(state, shipmentId)?.trackingNumber);
   const hasCard = useAppSelector((state) => selectStop(state, shipmentId) !== undefined);
+  const unaccepted = useAppSelector(
+    (state) => selectUnaccepted(state).find((line) => line.shipmentId === shipmentId)?.amount,
+  );
   return (
     <Entry
-      title={name ?? t.shipment.title}
-      detail={number ?? shipmentId}
+      title={name || t.shipment.title}
+      detail={number || shipmentId}
       amount={t.money(amount)}
+      marks={marksUnaccepted ? unacceptedMarks(t, unaccepted, amount) : []}
       onPress={hasCard ? () => navigation.navigate('Shipment', { id: shipmentId }) : undefined}
     />
   );

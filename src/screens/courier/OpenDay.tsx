@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { Blocker } from '../../components/Blocker';
 import { Button } from '../../components/Button';
 import { Figure } from '../../components/Figure';
 import { Band } from '../../components/layout/Band';
@@ -6,28 +7,39 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollArea } from '../../components/layout/ScrollArea';
 import { Placeholder } from '../../components/Placeholder';
 import { SaveError } from '../../components/form/SaveError';
-import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { startShift } from '../../store/commands/day';
 import { useAppSelector } from '../../store/hooks';
 import { selectOutstanding, selectUnresolved } from '../../store/selectors/cash';
 import { selectDay } from '../../store/selectors/day';
+import { selectPastDays } from '../../store/selectors/pastDays';
+import type { Action } from '../../utils/domain/queue/action';
 import { useMessages } from '../../utils/i18n';
+import { ChangeList } from '../shared/ChangeList';
 import { Freshness } from '../shared/Freshness';
 import { HomeTools } from '../shared/HomeTools';
+import { useAppNavigation } from '../shared/navigation';
 import { RecordNotices } from '../shared/notices';
+import { useFaultText } from '../shared/useFaultText';
 import { usePullToRefresh } from '../shared/usePullToRefresh';
 import { useSave } from '../shared/useSave';
-import { SettlementState } from './settlement/SettlementState';
+import { DayState } from './history/DayState';
+import { joined } from './history/describeDay';
+import { useDoubts } from './history/useDoubts';
+import { NotYetReceived } from './settlement/Submitted';
 import { UnacceptedCash } from './UnacceptedCash';
 
 export function OpenDay() {
   const t = useMessages();
+  const navigation = useAppNavigation();
   const { save, saveError } = useSave();
   const refreshControl = usePullToRefresh();
   const count = useAppSelector((state) => selectUnresolved(state).length);
   const codTotal = useAppSelector(selectOutstanding);
-  const isSettling = useAppSelector((state) => selectDay(state).workDay?.state === 'settling');
+  const settling = useAppSelector((state) => selectDay(state).settling);
+  const [latest] = useAppSelector(selectPastDays);
+  const doubts = useDoubts();
+  const viewSettlement = () => navigation.navigate('Settlement');
 
   const outlook =
     count === 0 ? (
@@ -40,14 +52,15 @@ export function OpenDay() {
     <Screen
       title={t.openDay.title}
       tools={<HomeTools />}
+      overlay={doubts.question}
       footer={
         <>
           <SaveError message={saveError} />
-          {isSettling && <Text variant="bar">{t.openDay.connectFirst}</Text>}
+          {settling && <SettlementFirst settling={settling} />}
           <Button
             icon="play"
             label={t.openDay.start}
-            disabled={isSettling}
+            disabled={settling !== undefined}
             onPress={() => save(startShift())}
           />
         </>
@@ -75,14 +88,41 @@ export function OpenDay() {
               <Freshness />
             </Band>
             <RecordNotices />
-            <SettlementState linked />
-            {!isSettling && <UnacceptedCash />}
+            {settling ? (
+              <NotYetReceived onView={viewSettlement} />
+            ) : (
+              <>
+                {latest && !doubts.days.includes(latest) && (
+                  <DayState day={latest} onView={viewSettlement} />
+                )}
+                {doubts.notices}
+                <UnacceptedCash linked />
+              </>
+            )}
+            <ChangeList />
           </>
         }
       >
-        {!isSettling && outlook}
+        {!settling && outlook}
+        <Button
+          kind="secondary"
+          icon="history"
+          label={t.history.title}
+          onPress={() => navigation.navigate('History')}
+        />
       </ScrollArea>
     </Screen>
+  );
+}
+
+function SettlementFirst({ settling }: { settling: Action }) {
+  const t = useMessages();
+  const isOnline = useAppSelector((state) => state.sync.online);
+  const cause = useFaultText()(settling);
+  return (
+    <Blocker>
+      {isOnline ? joined([t.openDay.sendFirst, cause], ' ') : t.openDay.connectFirst}
+    </Blocker>
   );
 }
 

@@ -3,24 +3,24 @@ import { useAppSelector } from '../../store/hooks';
 import { selectUnaccepted } from '../../store/selectors/cash';
 import { sumOf } from '../../utils/domain/money';
 import { useMessages } from '../../utils/i18n';
-import { CashLine } from './CashLine';
+import { useAppNavigation } from '../shared/navigation';
 
-export function UnacceptedCash() {
+/** `linked` leads to Cash, which lists the parcels. */
+export function UnacceptedCash({ linked }: { linked?: boolean }) {
   const t = useMessages();
-  const lines = useAppSelector(selectUnaccepted);
-  if (lines.length === 0) return null;
+  const navigation = useAppNavigation();
+  const total = useAppSelector((state) => sumOf(selectUnaccepted(state)));
+  if (total === 0) return null;
   return (
-    <>
-      <Notice
-        tone="warning"
-        icon="hand-coin"
-        title={`${t.cash.unaccepted}: ${t.money(sumOf(lines))}`}
-      >
-        {t.cash.unacceptedBody}
-      </Notice>
-      {lines.map((line) => (
-        <CashLine key={line.shipmentId} {...line} />
-      ))}
-    </>
+    <Notice
+      tone="warning"
+      icon="hand-coin"
+      title={`${t.cash.unaccepted}: ${t.money(total)}`}
+      action={
+        linked ? { label: t.cash.parcels, onPress: () => navigation.navigate('Cash') } : undefined
+      }
+    >
+      {t.cash.unacceptedBody}
+    </Notice>
   );
 }

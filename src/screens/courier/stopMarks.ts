@@ -1,11 +1,25 @@
 import type { Mark } from '../../components/Chips';
 import { statusMark, unsentMark } from '../../components/marks';
 import type { Stop } from '../../store/selectors/route';
-import type { Shipment } from '../../utils/domain/model';
+import type { ParcelChange } from '../../utils/domain/courier/changes';
+import { isUnresolved, type Shipment } from '../../utils/domain/model';
 import type { Messages } from '../../utils/i18n';
 
+const officeMark = (label: string): Mark => ({ icon: 'office-building', tone: 'danger', label });
+
+function changeMarks(t: Messages, stop: Shipment, { kind, amounts }: ParcelChange): Mark[] {
+  if (amounts) return [officeMark(t.shipment.amountWas(t.money(amounts.was)))];
+  const labels: Partial<Record<ParcelChange['kind'], string>> = t.shipment.changed;
+  const label = isUnresolved(stop) && labels[kind];
+  return label ? [officeMark(label)] : [];
+}
+
 /** What a row and a card say about a stop besides its address. */
-export function stopMarks(t: Messages, stop: Shipment & Partial<Stop>): Mark[] {
+export function stopMarks(
+  t: Messages,
+  stop: Shipment & Partial<Stop>,
+  changes: readonly ParcelChange[] = [],
+): Mark[] {
   const marks: Mark[] = [];
   // The status of a withdrawn shipment is some other courier's.
   if (!stop.withdrawn) marks.push(statusMark(t, stop.status));
@@ -20,9 +34,21 @@ export function stopMarks(t: Messages, stop: Shipment & Partial<Stop>): Mark[] {
       label: t.shipment.attempt(stop.attemptCount + 1),
     });
   }
-  if (stop.changedByOffice) {
-    marks.push({ icon: 'office-building', tone: 'danger', label: t.shipment.changedByOffice });
+  if (stop.paid && !isDelivered(stop)) {
+    marks.push({ icon: 'cash-check', tone: 'success', label: t.shipment.paid(t.money(stop.paid)) });
+  }
+  marks.push(...changes.flatMap((change) => changeMarks(t, stop, change)));
+  if (stop.changedByOffice || changes.some(({ kind }) => kind === 'overruled')) {
+    marks.push(officeMark(t.shipment.changedByOffice));
   }
   if (stop.unsent) marks.push(unsentMark(t, stop.unsent));
   return marks;
 }
+
+/** By this courier. */
+export const isDelivered = ({ status, withdrawn }: Shipment & Partial<Stop>) =>
+  status === 'delivered' && !withdrawn;
+
+/** The amount that the courier knew before the office changed it, if it did. */
+export const formerAmount = (changes: readonly ParcelChange[]) =>
+  changes.find(({ amounts }) => amounts)?.amounts?.was;

@@ -15,6 +15,8 @@ export type Routes = {
   Expenses: undefined;
   Expense: { id?: string };
   Settlement: undefined;
+  History: undefined;
+  PastDay: { id: string };
   Receive: undefined;
   /** With the number that was scanned, or the id of a refused shipment to correct. */
   CreateShipment: { trackingNumber?: string; id?: string };

@@ -50,7 +50,7 @@ export function selectCashOnlyHere(state: State) {
   return sumOf(selectUnaccepted(state).filter(({ shipmentId }) => !isOnRecord(shipmentId)));
 }
 
-const selectActedOn = createSelector(
+export const selectActedOn = createSelector(
   [selectJournal],
   (journal) => new Map(outcomesIn(journal).map((one) => [one.payload.shipmentId, one.parcel])),
 );

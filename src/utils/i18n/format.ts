@@ -8,6 +8,7 @@ export const formats = (marks: { decimal: string; thousands: string }) => ({
   /** For a field that the courier goes on to edit. */
   amount: (cents: Cents) => formatAmount(cents, { decimal: marks.decimal }),
   date: (iso: string) => moment(iso).format('DD.MM.YYYY'),
+  hour: (iso: string) => moment(iso).format('HH:mm'),
   /** The time alone on the day `today`, and with its date on any other. */
   time: (iso: string, today: string) =>
     moment(iso).format(moment(iso).isSame(today, 'day') ? 'HH:mm' : 'DD.MM.YYYY HH:mm'),

@@ -1,23 +1,29 @@
+import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { flash } from '../../../components/Flash';
 import { CheckField } from '../../../components/form/CheckField';
 import { Choice } from '../../../components/form/Choice';
 import { ConfirmLeave } from '../../../components/form/ConfirmLeave';
-import { MoneyField } from '../../../components/form/MoneyField';
 import { NoteField } from '../../../components/form/NoteField';
 import { PhotoField } from '../../../components/form/PhotoField';
 import { SaveError } from '../../../components/form/SaveError';
 import { Sheet } from '../../../components/layout/Sheet';
 import { Text } from '../../../components/Text';
 import { recordOutcome } from '../../../store/commands/outcomes';
-import { FAILURE_REASONS, type Outcome, type Shipment } from '../../../utils/domain/model';
+import {
+  FAILURE_REASONS,
+  type Outcome,
+  type Parcel,
+  type Shipment,
+} from '../../../utils/domain/model';
 import { parseMoney } from '../../../utils/domain/money';
 import { takesCash, takesItemBack } from '../../../utils/domain/courier/outcome';
-import { type Parcel } from '../../../utils/domain/model';
 import { useMessages } from '../../../utils/i18n';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';
 import { useSave } from '../../shared/useSave';
 import { Instructions } from '../shipment/Instructions';
+import { AmountFields } from './AmountFields';
+import { ConfirmAmount } from './ConfirmAmount';
 import { useOutcomeForm } from './useOutcomeForm';
 
 interface Props {
@@ -29,23 +35,39 @@ interface Props {
 
 export function OutcomeSheet({ shipmentId, parcel, outcome, onClose }: Props) {
   const t = useMessages();
-  const { draft, change, photo, problems, ...form } = useOutcomeForm(shipmentId, parcel, outcome);
+  const form = useOutcomeForm(shipmentId, parcel, outcome);
+  const { draft, change, photo, problems, report } = form;
   const { save, saveError } = useSave();
   const guard = useLeaveGuard(form.isTouched, onClose);
+  const [isAsking, setIsAsking] = useState(false);
+  // The office may change the amount due while the question is open, which makes it another one.
+  if (isAsking && !report) setIsAsking(false);
 
   async function submit() {
-    const { report } = form;
     if (!report) return problems.show();
+    if (form.isAmountFar && !isAsking) return setIsAsking(true);
     const photoId = photo.id ?? undefined;
-    if (!(await save(recordOutcome({ shipmentId, parcel, report, photoId })))) return;
+    const isSaved = await save(recordOutcome({ shipmentId, parcel, report, photoId }));
+    if (!isSaved) return setIsAsking(false);
     flash('success', t.outcome.saved(parcel.recipientName));
     guard.finish();
   }
 
   if (guard.isAsking) return <ConfirmLeave {...guard.question} />;
   if (photo.camera) return photo.camera;
+  if (isAsking) {
+    return (
+      <ConfirmAmount
+        amount={report?.codCollected ?? 0}
+        codAmount={parcel.codAmount}
+        earlier={form.opened.earlier}
+        onConfirm={submit}
+        onCancel={() => setIsAsking(false)}
+      />
+    );
+  }
 
-  const hasCash = takesCash(draft, parcel);
+  const hasCash = takesCash(draft, parcel) && !form.isAmountOutdated;
   const amount = parseMoney(draft.amount ?? '');
   const saveLabel =
     hasCash && 'cents' in amount ? t.outcome.saveAmount(t.money(amount.cents)) : t.common.save;
@@ -63,15 +85,7 @@ export function OutcomeSheet({ shipmentId, parcel, outcome, onClose }: Props) {
       <Text variant="heading">{parcel.recipientName}</Text>
       {/* On a small phone the card's own blocks may have been below the fold. */}
       {outcome === 'delivered' && parcel.type === 'return' && <Instructions shipment={parcel} />}
-      {hasCash && (
-        <MoneyField
-          {...problems.of('amount')}
-          label={t.outcome.amount}
-          hint={t.outcome.due(t.money(parcel.codAmount))}
-          value={draft.amount ?? ''}
-          onChangeText={(text) => change({ amount: text })}
-        />
-      )}
+      {outcome === 'delivered' && <AmountFields {...{ shipmentId, parcel, form }} />}
       {takesItemBack(outcome, parcel) && (
         <CheckField
           {...problems.of('takenBack')}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FlatList } from 'react-native';
+import { SectionList } from 'react-native';
 import { Button } from '../../../components/Button';
 import { SaveError } from '../../../components/form/SaveError';
 import { Confirm } from '../../../components/layout/Confirm';
@@ -11,17 +11,24 @@ import { submitSettlement } from '../../../store/commands/day';
 import { useAppSelector } from '../../../store/hooks';
 import { selectKnownSums, selectUnresolved } from '../../../store/selectors/cash';
 import { selectDay, selectRefusedSettlement } from '../../../store/selectors/day';
-import { selectPendingCount } from '../../../store/selectors/outbox';
-import type { Sums } from '../../../utils/domain/courier/cash';
+import { sumsIn, type Sums } from '../../../utils/domain/courier/cash';
+import type { Shipment, ShipmentCash } from '../../../utils/domain/model';
+import type { Action } from '../../../utils/domain/queue/action';
 import { useMessages } from '../../../utils/i18n';
+import { ChangeList } from '../../shared/ChangeList';
 import { LIST_PROPS } from '../../shared/lists';
 import { useAppNavigation } from '../../shared/navigation';
 import { RecordNotices } from '../../shared/notices';
+import { useFaultText } from '../../shared/useFaultText';
 import { usePullToRefresh } from '../../shared/usePullToRefresh';
 import { useSave } from '../../shared/useSave';
+import { CashLine } from '../CashLine';
+import { HistoryTool } from '../history/HistoryTool';
+import { useDoubts } from '../history/useDoubts';
 import { StopRow } from '../StopRow';
-import { UnacceptedCash } from '../UnacceptedCash';
 import { Result, Sum } from './Sum';
+import { useBlockers } from './useBlockers';
+import { WhatChanged } from './WhatChanged';
 
 export function Review() {
   const t = useMessages();
@@ -31,75 +38,87 @@ export function Review() {
   const sums = useAppSelector(selectKnownSums);
   const unresolved = useAppSelector(selectUnresolved);
   const payouts = useAppSelector((state) => selectDay(state).payouts);
-  const pending = useAppSelector(selectPendingCount);
-  const refusal = useAppSelector(selectRefusedSettlement)?.lastError;
+  const refused = useAppSelector(selectRefusedSettlement);
+  const blockers = useBlockers();
+  const doubts = useDoubts();
   // Frozen when the question opens: what is submitted is what was on screen.
-  const [reviewed, setReviewed] = useState<Sums | null>(null);
+  const [reviewed, setReviewed] = useState<Sums>();
+  const [approved, setApproved] = useState<Sums>();
+  const before = approved ?? (refused && sumsIn(refused.payload, refused.settledEarlier));
 
   async function submit(review: Sums) {
     await save(submitSettlement(review));
-    setReviewed(null);
+    setApproved(review);
+    setReviewed(undefined);
   }
+
+  const question = reviewed && (
+    <Confirm
+      title={t.settlement.confirmTitle}
+      confirmLabel={t.settlement.confirm}
+      onConfirm={() => submit(reviewed)}
+      onCancel={() => setReviewed(undefined)}
+    >
+      <Result sums={reviewed} />
+      <WhatChanged inset before={before} now={reviewed} />
+      <Text>
+        {unresolved.length > 0 && `${t.settlement.stillUnresolved(unresolved.length)} `}
+        {t.settlement.confirmBody}
+      </Text>
+    </Confirm>
+  );
+
+  const sections = [
+    { key: 'unaccepted', title: t.cash.unaccepted, data: sums.unaccepted },
+    { key: 'unresolved', title: t.settlement.unresolved(unresolved.length), data: unresolved },
+  ].filter(({ data }) => data.length > 0);
 
   return (
     <Screen
       title={t.settlement.title}
       onBack={navigation.goBack}
+      tools={<HistoryTool />}
+      overlay={question ?? doubts.question}
       footer={
         <>
-          <SaveError message={saveError} />
+          {blockers.length > 0 ? blockers : <SaveError message={saveError} />}
           <Button
             label={t.settlement.submit}
-            disabled={pending > 0 || !payouts}
+            disabled={blockers.length > 0}
             onPress={() => setReviewed(sums)}
           />
         </>
       }
-      overlay={
-        reviewed && (
-          <Confirm
-            title={t.settlement.confirmTitle}
-            confirmLabel={t.settlement.confirm}
-            onConfirm={() => submit(reviewed)}
-            onCancel={() => setReviewed(null)}
-          >
-            <Result sums={reviewed} />
-            <Text>
-              {unresolved.length > 0 && `${t.settlement.stillUnresolved(unresolved.length)} `}
-              {t.settlement.confirmBody}
-            </Text>
-          </Confirm>
-        )
-      }
     >
-      <FlatList
+      <SectionList<ShipmentCash | Shipment, { title: string }>
         {...LIST_PROPS}
-        data={unresolved}
+        sections={sections}
         refreshControl={refreshControl}
-        renderItem={({ item }) => <StopRow id={item.id} />}
+        keyExtractor={(item) => ('id' in item ? item.id : item.shipmentId)}
+        renderSectionHeader={({ section }) => <SectionHeading>{section.title}</SectionHeading>}
+        renderItem={({ item }) =>
+          'id' in item ? <StopRow id={item.id} /> : <CashLine {...item} />
+        }
         ListHeaderComponent={
           <>
-            {pending > 0 && (
-              <Notice
-                tone="danger"
-                action={{ label: t.common.view, onPress: () => navigation.navigate('Pending') }}
-              >
-                {t.settlement.blocked(pending)}
-              </Notice>
-            )}
-            {refusal && (
-              <Notice tone="danger">{`${t.fault[refusal]} ${t.settlement.refused}`}</Notice>
-            )}
-            {!payouts && <Notice tone="warning">{t.settlement.payoutsUnknown}</Notice>}
+            {refused && <Refusal action={refused} />}
+            {payouts && <WhatChanged before={before} now={sums} />}
             <RecordNotices />
+            {doubts.notices}
             <Sum sums={sums} payouts={payouts} />
-            <UnacceptedCash />
-            {unresolved.length > 0 && (
-              <SectionHeading>{t.settlement.unresolved(unresolved.length)}</SectionHeading>
-            )}
+            <ChangeList />
           </>
         }
       />
     </Screen>
   );
+}
+
+function Refusal({ action }: { action: Action }) {
+  const t = useMessages();
+  const cause = useFaultText()(action);
+  // Another review cannot help a day that the office has closed.
+  const verdict =
+    action.lastError === 'dayClosed' ? t.settlement.notAccepted : t.settlement.refused;
+  return <Notice tone="danger">{`${cause} ${verdict}`}</Notice>;
 }

@@ -1,14 +1,29 @@
-import { useEffect } from 'react';
-import { syncNow } from '../../../store/commands/pending';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectIsDayOpen } from '../../../store/selectors/day';
+import { useAppSelector } from '../../../store/hooks';
+import { selectDay } from '../../../store/selectors/day';
+import { selectPastDays } from '../../../store/selectors/pastDays';
+import { useMessages } from '../../../utils/i18n';
+import { ClosedDay } from '../history/ClosedDay';
+import { HistoryTool } from '../history/HistoryTool';
+import { UnacceptedCash } from '../UnacceptedCash';
+import { useSyncOnOpen } from '../useSyncOnOpen';
 import { Review } from './Review';
 import { Submitted } from './Submitted';
 
+/** Follows the day from its review, through sending, to how it ended. */
 export function Settlement() {
-  const dispatch = useAppDispatch();
-  const isDayOpen = useAppSelector(selectIsDayOpen);
-  // The office may have added a payout, or confirmed the settlement, since the last refresh.
-  useEffect(() => dispatch(syncNow()), [dispatch]);
-  return isDayOpen ? <Review /> : <Submitted />;
+  const t = useMessages();
+  const { workDay, settling } = useAppSelector(selectDay);
+  const [latest] = useAppSelector(selectPastDays);
+  useSyncOnOpen();
+
+  if (settling) return <Submitted settling={settling} />;
+  if (workDay) return <Review />;
+  return (
+    <ClosedDay
+      day={latest}
+      title={t.settlement.title}
+      tools={<HistoryTool />}
+      notices={<UnacceptedCash linked />}
+    />
+  );
 }

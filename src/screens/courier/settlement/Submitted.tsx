@@ -1,46 +1,55 @@
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollArea } from '../../../components/layout/ScrollArea';
+import { Notice } from '../../../components/Notice';
 import { useAppSelector } from '../../../store/hooks';
 import { selectDay } from '../../../store/selectors/day';
-import { selectPastDays } from '../../../store/selectors/pastDays';
 import { sumsIn } from '../../../utils/domain/courier/cash';
+import type { Action } from '../../../utils/domain/queue/action';
 import { useMessages } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/navigation';
 import { RecordNotices } from '../../shared/notices';
+import { PendingBanner } from '../../shared/PendingBanner';
 import { usePullToRefresh } from '../../shared/usePullToRefresh';
-import { UnacceptedCash } from '../UnacceptedCash';
-import { SettlementState } from './SettlementState';
 import { Sum } from './Sum';
 
-/**
- * The settlement as it was submitted, and how far the office has come with it. It has no button at
- * the bottom: a double tap there would go on to Start shift.
- */
-export function Submitted() {
+/** The settlement as it was submitted, while it is on its way. */
+export function Submitted({ settling }: { settling: Action<'settle'> }) {
   const t = useMessages();
   const navigation = useAppNavigation();
   const refreshControl = usePullToRefresh();
-  const { settling, payouts } = useAppSelector(selectDay);
-  const [last] = useAppSelector(selectPastDays);
-  const settlement = settling
-    ? { sums: sumsIn(settling.payload, settling.settledEarlier), payouts: payouts ?? [] }
-    : last;
+  const payouts = useAppSelector((state) => selectDay(state).payouts);
 
   return (
-    <Screen title={t.settlement.title} onBack={navigation.goBack}>
+    <Screen
+      title={t.settlement.title}
+      onBack={navigation.goBack}
+      tools={<PendingBanner iconOnly />}
+    >
       <ScrollArea
         refreshControl={refreshControl}
         top={
-          settlement && (
-            <>
-              <SettlementState />
-              <RecordNotices />
-              <Sum {...settlement} />
-              <UnacceptedCash />
-            </>
-          )
+          <>
+            <NotYetReceived />
+            <RecordNotices />
+            <Sum sums={sumsIn(settling.payload, settling.settledEarlier)} payouts={payouts ?? []} />
+          </>
         }
       />
     </Screen>
+  );
+}
+
+export function NotYetReceived({ onView }: { onView?: () => void }) {
+  const t = useMessages();
+  const date = useAppSelector((state) => selectDay(state).workDay?.date);
+  return (
+    <Notice
+      tone="warning"
+      icon="cloud-upload-outline"
+      title={date && t.settlement.ofDay(t.date(date))}
+      action={onView && { label: t.common.view, onPress: onView }}
+    >
+      {t.settlement.draft}
+    </Notice>
   );
 }

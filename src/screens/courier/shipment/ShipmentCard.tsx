@@ -1,18 +1,21 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollArea } from '../../../components/layout/ScrollArea';
 import { Notice } from '../../../components/Notice';
-import { useAppSelector } from '../../../store/hooks';
+import { refreshIfOld } from '../../../store/commands/pending';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectUnaccepted } from '../../../store/selectors/cash';
-import { selectIsDayOpen } from '../../../store/selectors/day';
+import { selectDay, selectIsDayOpen } from '../../../store/selectors/day';
 import { selectRefused } from '../../../store/selectors/outbox';
 import { selectStop, type Stop } from '../../../store/selectors/route';
+import { selectStopChanges } from '../../../store/selectors/stopStory';
 import { shipmentSubject } from '../../../utils/domain/queue/kinds';
 import { isUnresolved, type Outcome } from '../../../utils/domain/model';
 import { useMessages } from '../../../utils/i18n';
 import type { ScreenProps } from '../../shared/navigation';
 import { RecordNotices } from '../../shared/notices';
+import { useFaultText } from '../../shared/useFaultText';
 import { OutcomeSheet } from '../outcome/OutcomeSheet';
 import { OutcomeButtons } from './OutcomeButtons';
 import { ShipmentDetails } from './ShipmentDetails';
@@ -22,20 +25,42 @@ function useLastingStop(id: string): Stop | undefined {
   const stop = useAppSelector((state) => selectStop(state, id), shallowEqual);
   const [lastSeen, setLastSeen] = useState(stop);
   if (stop && stop !== lastSeen) setLastSeen(stop);
-  return stop ?? (lastSeen && { ...lastSeen, withdrawn: true, changedByOffice: true });
+  return stop ?? (lastSeen && { ...lastSeen, withdrawn: true });
+}
+
+/** Why the card shows something other than what the courier recorded, if it does. */
+function OfficeNotice({ stop }: { stop: Stop }) {
+  const { shipment: words } = useMessages();
+  const recorded = useAppSelector((state) => selectDay(state).outcomes.get(stop.id));
+  const own = recorded?.payload.outcome;
+  // The warehouse takes in a parcel that was not delivered, and the office may send it out again.
+  const isNextStep = own !== 'delivered' && (stop.status === 'in_warehouse' || isUnresolved(stop));
+  const text =
+    (stop.withdrawn && words.withdrawn) ||
+    (stop.changedByOffice && words.overruled) ||
+    (own && own !== stop.status && !isNextStep && words.statusChanged);
+  if (!text) return null;
+  return (
+    <Notice tone="danger" icon="office-building" title={words.changedByOffice}>
+      {text}
+    </Notice>
+  );
 }
 
 export function ShipmentCard({ navigation, route: { params } }: ScreenProps<'Shipment'>) {
   const t = useMessages();
+  const dispatch = useAppDispatch();
   const stop = useLastingStop(params.id);
+  const changes = useAppSelector((state) => selectStopChanges(state, params.id), shallowEqual);
   const isDayOpen = useAppSelector(selectIsDayOpen);
-  const refusal = useAppSelector(
-    (state) => selectRefused(state, shipmentSubject(params.id))?.lastError,
+  const refusal = useFaultText()(
+    useAppSelector((state) => selectRefused(state, shipmentSubject(params.id))),
   );
   const held = useAppSelector(
     (state) => selectUnaccepted(state).find(({ shipmentId }) => shipmentId === params.id)?.amount,
   );
   const [outcome, setOutcome] = useState<Outcome | null>(null);
+  useEffect(() => dispatch(refreshIfOld()), [dispatch]);
   if (!stop) return null;
 
   const takesOutcome =
@@ -59,17 +84,13 @@ export function ShipmentCard({ navigation, route: { params } }: ScreenProps<'Shi
       <ScrollArea
         top={
           <>
-            {stop.changedByOffice && (
-              <Notice tone="danger" icon="office-building" title={t.shipment.changedByOffice}>
-                {stop.withdrawn ? t.shipment.withdrawn : t.shipment.overruled}
-              </Notice>
-            )}
+            <OfficeNotice stop={stop} />
             {refusal && (
               <Notice
                 tone="danger"
                 action={{ label: t.common.view, onPress: () => navigation.navigate('Pending') }}
               >
-                {t.fault[refusal]}
+                {refusal}
               </Notice>
             )}
             {held !== undefined && (
@@ -81,7 +102,7 @@ export function ShipmentCard({ navigation, route: { params } }: ScreenProps<'Shi
           </>
         }
       >
-        <ShipmentDetails shipment={{ ...stop, changedByOffice: false }} />
+        <ShipmentDetails shipment={stop} changes={changes} />
       </ScrollArea>
     </Screen>
   );

@@ -1,24 +1,34 @@
 import { StyleSheet, View } from 'react-native';
 import { Chips } from '../../../components/Chips';
-import { Figure } from '../../../components/Figure';
 import { Text } from '../../../components/Text';
-import { color, space } from '../../../components/theme';
+import { space } from '../../../components/theme';
 import type { Stop } from '../../../store/selectors/route';
+import type { ParcelChange } from '../../../utils/domain/courier/changes';
 import { isUnresolved, type Shipment } from '../../../utils/domain/model';
 import { useMessages } from '../../../utils/i18n';
-import { stopMarks } from '../stopMarks';
+import { formerAmount, stopMarks } from '../stopMarks';
+import { Amount } from './Amount';
 import { Contact } from './Contact';
+import { Facts } from './Facts';
 import { Instructions } from './Instructions';
+import { Recorded } from './Recorded';
 
-/** A shipment that is not a stop on the route has no `withdrawn`. */
-export function ShipmentDetails({ shipment }: { shipment: Shipment & Partial<Stop> }) {
+interface Props {
+  /** One that is not a stop on the route has no `withdrawn`. */
+  shipment: Shipment & Partial<Stop>;
+  changes?: ParcelChange[];
+}
+
+export function ShipmentDetails({ shipment, changes = [] }: Props) {
   const t = useMessages();
-  const { address, neighborhood, city } = shipment;
-  const facts = [
-    [t.shipment.trackingNumber, shipment.trackingNumber],
-    [t.shipment.contents, shipment.contentsNote],
-    [t.shipment.sender, shipment.senderName],
-  ].filter(([, value]) => value);
+  const { id, address, neighborhood, city } = shipment;
+  const isOpen = !shipment.withdrawn && isUnresolved(shipment);
+  // The card says the amounts and the office's word in full, so they need no marks.
+  const marks = stopMarks(
+    t,
+    { ...shipment, paid: 0, changedByOffice: false },
+    changes.filter(({ kind }) => kind !== 'amount' && kind !== 'overruled'),
+  );
 
   return (
     <>
@@ -30,56 +40,25 @@ export function ShipmentDetails({ shipment }: { shipment: Shipment & Partial<Sto
           {address}
         </Text>
         <Text color="muted">{[neighborhood, city].filter(Boolean).join(', ')}</Text>
-        <Chips marks={stopMarks(t, shipment)} />
+        <Chips marks={marks} />
       </View>
-      <Amount shipment={shipment} isDue={shipment.withdrawn === false && isUnresolved(shipment)} />
+      <Amount shipment={shipment} was={formerAmount(changes)} />
+      {!isOpen && <Recorded id={id} isOpen={false} />}
       <Instructions shipment={shipment} />
       <Contact phone={shipment.recipientPhone} />
-      <View style={styles.facts}>
-        {facts.map(([label, value]) => (
-          <View key={label} accessible>
-            <Text variant="label" color="muted">
-              {label}
-            </Text>
-            <Text selectable>{value}</Text>
-          </View>
-        ))}
-      </View>
+      {isOpen && <Recorded id={id} isOpen />}
+      <Facts
+        facts={[
+          [t.shipment.trackingNumber, shipment.trackingNumber],
+          [t.shipment.contents, shipment.contentsNote],
+          [t.shipment.sender, shipment.senderName],
+        ]}
+      />
     </>
-  );
-}
-
-function Amount({ shipment, isDue }: { shipment: Shipment; isDue: boolean }) {
-  const t = useMessages();
-  const { codAmount, codCollected } = shipment;
-  if (codCollected != null) {
-    return (
-      <View>
-        <Figure
-          size="display"
-          color="success"
-          label={t.cash.collected}
-          value={t.money(codCollected)}
-        />
-        {codCollected !== codAmount && (
-          <Text color="muted">{t.outcome.due(t.money(codAmount))}</Text>
-        )}
-      </View>
-    );
-  }
-  if (codAmount === 0) return <Figure label={t.shipment.cod} value={t.shipment.nothingToCollect} />;
-  return (
-    <Figure
-      size="display"
-      color={isDue ? 'brand' : 'muted'}
-      label={isDue ? t.shipment.toCollect : t.shipment.cod}
-      value={t.money(codAmount)}
-    />
   );
 }
 
 const styles = StyleSheet.create({
   recipient: { gap: space.xs },
   address: { fontWeight: '400' },
-  facts: { gap: space.md, paddingTop: space.lg, borderTopWidth: 1, borderColor: color.line },
 });

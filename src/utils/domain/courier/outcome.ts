@@ -1,4 +1,4 @@
-import type { DeliveryEvent, FailureReason, Outcome, Parcel, Shipment } from '../model.ts';
+import type { Cents, DeliveryEvent, FailureReason, Outcome, Parcel, Shipment } from '../model.ts';
 import { parseMoney, type MoneyProblem } from '../money.ts';
 import { isNoteTooLong } from '../note.ts';
 
@@ -49,6 +49,8 @@ export interface OutcomeDraft {
   reason: FailureReason | null;
   /** Null if nothing was due when the sheet opened. */
   amount: string | null;
+  /** What a delivery leaves out of its amount, because it is on record already. */
+  paidBefore?: Cents;
   takenBack: boolean;
   note: string;
   photoId: string | null;
@@ -73,6 +75,7 @@ export function readOutcomeDraft(
     note: draft.note.trim() || undefined,
     // An unreadable amount is its own problem, and asks for no note on top.
     codCollected: 'cents' in amount ? amount.cents : parcel.codAmount,
+    paidBefore: (outcome === 'delivered' && draft.paidBefore) || undefined,
     exchangeTakenBack: takesItemBack(outcome, parcel) ? draft.takenBack : undefined,
   };
   const problems = checkOutcome(report, parcel, draft.photoId !== null);

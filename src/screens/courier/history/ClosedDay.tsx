@@ -1,0 +1,134 @@
+import type { ReactElement, ReactNode } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { Entry } from '../../../components/Entry';
+import { Figure } from '../../../components/Figure';
+import { flash } from '../../../components/Flash';
+import { IconButton } from '../../../components/IconButton';
+import { Screen } from '../../../components/layout/Screen';
+import { statusMark } from '../../../components/marks';
+import { Notice } from '../../../components/Notice';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { space } from '../../../components/theme';
+import { useAppSelector } from '../../../store/hooks';
+import { selectPastDays } from '../../../store/selectors/pastDays';
+import { selectUser } from '../../../store/selectors/session';
+import { share } from '../../../utils/device/links';
+import type { PastDay, PastParcel } from '../../../utils/domain/courier/history';
+import { useMessages } from '../../../utils/i18n';
+import { LIST_PROPS } from '../../shared/lists';
+import { useAppNavigation, type ScreenProps } from '../../shared/navigation';
+import { RecordNotices } from '../../shared/notices';
+import { usePullToRefresh } from '../../shared/usePullToRefresh';
+import { unacceptedMarks } from '../CashLine';
+import { reasonText } from '../reasonText';
+import { Sum } from '../settlement/Sum';
+import { DayState } from './DayState';
+import * as describe from './describeDay';
+import { useDoubts } from './useDoubts';
+
+export function PastDayScreen({ route: { params } }: ScreenProps<'PastDay'>) {
+  const t = useMessages();
+  const day = useAppSelector((state) => selectPastDays(state).find(({ id }) => id === params.id));
+  return <ClosedDay day={day} title={day ? t.date(day.date) : t.history.title} />;
+}
+
+interface Props {
+  /** Undefined once it has left the history. */
+  day: PastDay | undefined;
+  title: string;
+  tools?: ReactNode;
+  /** Notices about the present, below the day's own. */
+  notices?: ReactElement;
+}
+
+/** A day that is over: its state, its sums, and the parcels and expenses behind them. */
+export function ClosedDay({ day, title, tools, notices }: Props) {
+  const t = useMessages();
+  const navigation = useAppNavigation();
+  const refreshControl = usePullToRefresh();
+  const courierName = useAppSelector((state) => selectUser(state)?.displayName);
+  const doubts = useDoubts(day?.id);
+  if (!day) return <Screen {...{ title, tools }} onBack={navigation.goBack} children={notices} />;
+
+  const sections = [
+    { key: t.history.parcels, data: day.parcels },
+    { key: t.expenses.title, data: day.expenses },
+  ].filter(({ data }) => data.length > 0);
+
+  const shareDay = async () => {
+    if (!(await share(describe.dayAsText(t, day, courierName)))) {
+      flash('danger', t.trouble.linkFailed);
+    }
+  };
+
+  return (
+    <Screen
+      title={title}
+      onBack={navigation.goBack}
+      overlay={doubts.question}
+      tools={
+        <>
+          <IconButton icon="share-variant" label={t.history.share} onPress={shareDay} />
+          {tools}
+        </>
+      }
+    >
+      <SectionList<PastParcel | PastDay['expenses'][number]>
+        {...LIST_PROPS}
+        sections={sections}
+        refreshControl={refreshControl}
+        keyExtractor={(item) => ('id' in item ? item.id : item.shipmentId)}
+        renderSectionHeader={({ section }) => <SectionHeading>{section.key ?? ''}</SectionHeading>}
+        renderItem={({ item }) =>
+          'category' in item ? (
+            <Entry
+              title={t.category[item.category]}
+              amount={t.money(item.amount)}
+              detail={item.note ?? undefined}
+            />
+          ) : (
+            <ParcelRow day={day} parcel={item} />
+          )
+        }
+        ListHeaderComponent={
+          <>
+            {doubts.days.length > 0 ? doubts.notices : <DayState day={day} />}
+            {day.officeTotals && (
+              <Notice tone="danger" icon="office-building" title={t.history.otherFigures}>
+                {`${describe.officeFigures(t, day.officeTotals)}\n${t.history.yoursBelow}`}
+              </Notice>
+            )}
+            {notices}
+            <RecordNotices />
+            {describe.hasSettlement(day) ? (
+              <Sum sums={day.sums} payouts={day.payouts} />
+            ) : (
+              <View style={styles.figure}>
+                <Figure {...describe.leadingFigure(t, day)} />
+              </View>
+            )}
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+function ParcelRow({ day, parcel }: { day: PastDay; parcel: PastParcel }) {
+  const t = useMessages();
+  const { occurredAt, outcome, reason, note, amount } = parcel;
+  const when = `${t.time(occurredAt, day.date)} · ${describe.numberOf(parcel)}`;
+  return (
+    <Entry
+      title={describe.nameOf(t, parcel)}
+      amount={amount > 0 ? t.money(amount) : undefined}
+      detail={describe.joined([when, reasonText(t, reason), note], '\n')}
+      marks={[
+        statusMark(t, outcome),
+        ...unacceptedMarks(t, describe.unacceptedIn(day, parcel), amount),
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ figure: { padding: space.lg } });
