@@ -18,7 +18,7 @@ export async function startWork() {
   await launchApp();
   await signIn('operator@example.com');
   await control(/^Receive, /);
-  await waitFor(() => expect(phone.storage.has('demo.operator/records')).toBe(true));
+  await waitFor(() => expect(phone.storage.has('demo.operator/cache/fetchedAt')).toBe(true));
 }
 
 export async function openReceive() {

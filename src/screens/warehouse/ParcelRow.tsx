@@ -3,8 +3,8 @@ import { Button } from '../../components/Button';
 import type { Mark } from '../../components/Chips';
 import { Entry } from '../../components/Entry';
 import { statusMark, unsentMark } from '../../components/marks';
-import type { ParcelAction } from '../../utils/domain/queue/action';
-import { numberOf, stateOf } from '../../utils/domain/warehouse/runningList';
+import { isQueued, type ParcelAction } from '../../utils/domain/queue/action';
+import { numberOf, spellingOf, stateOf } from '../../utils/domain/warehouse/runningList';
 import { useMessages, type Messages } from '../../utils/i18n';
 import { useAppNavigation } from '../shared/navigation';
 
@@ -17,7 +17,10 @@ function marksOf(t: Messages, row: ParcelAction): Mark[] {
     case 'received':
       return [{ icon: 'check-circle', tone: 'success', label: counts.received }];
     case 'created':
-      return row.officeCopy ? status : [statusMark(t, 'created'), unsentMark(t, 'waiting')];
+      return [
+        statusMark(t, row.officeCopy?.status ?? 'created'),
+        ...(isQueued(row) ? [unsentMark(t, 'waiting')] : []),
+      ];
     case 'unknown':
       return [{ icon: 'help-circle', tone: 'danger', label: unknown }];
     case 'refused':
@@ -31,12 +34,11 @@ const ParcelRow = memo(function ParcelRow({ row }: { row: ParcelAction }) {
   const t = useMessages();
   const navigation = useAppNavigation();
   const state = stateOf(row);
-  const trackingNumber = numberOf(row);
   const parcel = row.officeCopy ?? (row.kind === 'createShipment' ? row.payload : undefined);
 
   return (
     <Entry
-      title={trackingNumber ?? t.receive.numberPending}
+      title={numberOf(row) ?? t.receive.numberPending}
       amount={parcel?.codAmount ? t.money(parcel.codAmount) : undefined}
       detail={parcel && `${parcel.recipientName}, ${parcel.city}`}
       marks={marksOf(t, row)}
@@ -47,7 +49,7 @@ const ParcelRow = memo(function ParcelRow({ row }: { row: ParcelAction }) {
           kind="secondary"
           icon="plus"
           label={t.create.title}
-          onPress={() => navigation.navigate('CreateShipment', { trackingNumber })}
+          onPress={() => navigation.navigate('CreateShipment', { trackingNumber: spellingOf(row) })}
         />
       )}
     </Entry>

@@ -1,9 +1,11 @@
 import { batchSubject } from '../../utils/domain/queue/kinds';
 import { isLocked } from '../../utils/domain/warehouse/intake';
-import { NUMBER_LIMIT } from '../../utils/domain/tracking';
+import { asScanned, storedSpelling } from '../../utils/domain/warehouse/spelling';
+import { normaliseTrackingNumber, NUMBER_LIMIT } from '../../utils/domain/tracking';
 import type { State } from '../makeStore';
 import { storeIntake } from '../persist/intake';
 import { selectIntake, selectScanned, selectScans } from '../selectors/intake';
+import { selectSpelling } from '../selectors/spelling';
 import { intakeStored } from '../slices/intake';
 import { enqueue, asCurrentUser } from './enqueue';
 import { forgetIntake, tryWrite } from '../persist/commit';
@@ -13,19 +15,21 @@ function unlockedBatch(state: State, batchId: string) {
   return intake && !isLocked(intake) ? intake.batch : undefined;
 }
 
-/** Takes a normalised number. */
-export const countScan = (batchId: string, trackingNumber: string) =>
+/** Takes a code as it was scanned. */
+export const countScan = (batchId: string, code: string) =>
   asCurrentUser((owner) => async (dispatch, getState, { device }) => {
     const state = getState();
+    const trackingNumber = normaliseTrackingNumber(code);
     const batch = unlockedBatch(state, batchId);
     if (!batch) return 'batchClosed';
     if (trackingNumber.length > NUMBER_LIMIT) return 'numberTooLong';
     if (selectScanned(state, batchId).has(trackingNumber)) return 'alreadyScanned';
 
     const { begun, scans } = state.intake;
+    const spelling = storedSpelling(asScanned(code), trackingNumber);
     const work = {
       begun: begun.some(({ id }) => id === batchId) ? [] : [batch],
-      scans: [{ batchId, trackingNumber, order: (scans.at(-1)?.order ?? 0) + 1 }],
+      scans: [{ batchId, trackingNumber, spelling, order: (scans.at(-1)?.order ?? 0) + 1 }],
     };
     if (!(await dispatch(tryWrite(() => storeIntake(device, owner, work))))) return 'storage';
     dispatch(intakeStored(work));
@@ -50,7 +54,9 @@ export const removeScan = (batchId: string, trackingNumber: string) =>
 export const closeBatch = (batchId: string, note: string) =>
   enqueue(batchSubject(batchId), ({ state }) => {
     if (!unlockedBatch(state, batchId)) return 'batchClosed';
-    const scannedTrackingNumbers = selectScans(state, batchId).map((scan) => scan.trackingNumber);
+    const scannedTrackingNumbers = selectScans(state, batchId).map((scan) =>
+      selectSpelling(state, scan.spelling ?? scan.trackingNumber),
+    );
     return {
       kind: 'closeBatch',
       payload: { id: batchId, scannedTrackingNumbers, note: note.trim() || undefined },

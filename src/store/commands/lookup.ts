@@ -1,8 +1,8 @@
 import { endpoints } from '../../utils/api/endpoints';
 import { isUnresolved, type Shipment } from '../../utils/domain/model';
-import { normaliseTrackingNumber } from '../../utils/domain/tracking';
 import type { Thunk } from '../makeStore';
 import { selectUser } from '../selectors/session';
+import { selectSpelling } from '../selectors/spelling';
 import type { RefreshProblem } from '../slices/sync';
 import { problemOf } from '../sync/progress';
 
@@ -11,9 +11,9 @@ export type Lookup = Shipment | 'yours' | 'unknown' | RefreshProblem;
 
 /** The answer is shown and never stored, so it enters no total. */
 export const lookUpShipment =
-  (raw: string): Thunk<Promise<Lookup>> =>
+  (code: string): Thunk<Promise<Lookup>> =>
   async (dispatch, getState, { loop }) => {
-    const params = { trackingNumber: normaliseTrackingNumber(raw) };
+    const params = { trackingNumber: selectSpelling(getState(), code) };
     const reply = await loop?.api(endpoints.findShipment, { params });
     if (!reply || !loop?.isLive()) return { fault: 'noAnswer' };
     if (!reply.ok) {

@@ -2,20 +2,25 @@ import { isParcelAction, type Action } from '../../utils/domain/queue/action';
 import { scanSubject, shipmentSubject, subjectOf } from '../../utils/domain/queue/kinds';
 import type { ShipmentDetails } from '../../utils/domain/model';
 import { isRepeat, numberOf, provesShipment } from '../../utils/domain/warehouse/runningList';
-import { NUMBER_LIMIT } from '../../utils/domain/tracking';
+import { asScanned, storedSpelling } from '../../utils/domain/warehouse/spelling';
+import { normaliseTrackingNumber, NUMBER_LIMIT } from '../../utils/domain/tracking';
 import type { State } from '../makeStore';
 import { selectActions } from '../selectors/outbox';
 import { selectClearable, selectRow } from '../selectors/runningList';
+import { selectSpelling } from '../selectors/spelling';
 import { enqueue, asCurrentUser } from './enqueue';
 import { forgetActions } from '../persist/commit';
 
-/** Takes a normalised number. Also sends a refused scan again. */
-export const receive = (trackingNumber: string) =>
-  enqueue(scanSubject(trackingNumber), ({ state, now, correcting }) => {
+/** Takes a code as it was scanned. Also sends a refused scan again. */
+export function receive(code: string) {
+  const trackingNumber = normaliseTrackingNumber(code);
+  return enqueue(scanSubject(trackingNumber), ({ state, now, correcting }) => {
     if (trackingNumber.length > NUMBER_LIMIT) return 'numberTooLong';
     if (!correcting && isRepeat(selectRow(state, trackingNumber), now)) return 'alreadyScanned';
-    return { kind: 'receive', payload: { trackingNumber } };
+    const spelling = storedSpelling(selectSpelling(state, code), trackingNumber);
+    return { kind: 'receive', payload: { trackingNumber }, spelling };
   });
+}
 
 /** Whether this phone knows of a shipment with this number, other than the one with this id. */
 const isNumberTaken = (state: State, trackingNumber: string, id: string) =>
@@ -27,16 +32,20 @@ const isNumberTaken = (state: State, trackingNumber: string, id: string) =>
       subjectOf(action) !== shipmentSubject(id),
   );
 
-/** Also corrects a refused creation. */
+/** Takes the number as it was scanned or typed. Also corrects a refused creation. */
 export const createShipment = (id: string, details: ShipmentDetails) =>
   enqueue(shipmentSubject(id), ({ state, correcting }) => {
     const isSaved = selectActions(state).some(
       (action) => subjectOf(action) === shipmentSubject(id),
     );
     if (isSaved && !correcting) return 'ignored';
-    const { trackingNumber } = details;
+    const code = details.trackingNumber ?? '';
+    const trackingNumber = normaliseTrackingNumber(code) || undefined;
     if (trackingNumber && isNumberTaken(state, trackingNumber, id)) return 'numberTaken';
-    return { kind: 'createShipment', payload: { ...details, id } };
+    // A number that this creation was refused with proves no spelling.
+    const sent = correcting ? asScanned(code) : selectSpelling(state, code);
+    const spelling = trackingNumber && storedSpelling(sent, trackingNumber);
+    return { kind: 'createShipment', payload: { ...details, id, trackingNumber }, spelling };
   });
 
 /** Removes only what was answered when the operator was asked, so no flag goes unseen. */

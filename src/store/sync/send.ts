@@ -21,6 +21,9 @@ async function keep<T>(call: Promise<Reply<T>>, part?: (data: T) => Partial<Prog
 
 const asCopy = (shipment: Shipment | null) => ({ officeCopy: shipment ?? undefined });
 
+const spelled = <T>({ payload, spelling }: { payload: T; spelling?: string }): T =>
+  spelling ? { ...payload, trackingNumber: spelling } : payload;
+
 /** On the wire, work names its day by the platform's id. */
 const inOfficeDay = <T extends { workDayId: string }>(payload: T, journal: Journal): T => ({
   ...payload,
@@ -72,10 +75,13 @@ const REQUESTS: { [K in Kind]: Request<K> } = {
       api(endpoints.settle, { idempotencyKey: id, body: inOfficeDay(payload, journal) }),
       (totals) => ({ officeTotals: totals ?? undefined }),
     ),
-  receive: (api, { id, payload }) =>
-    keep(api(endpoints.receive, { idempotencyKey: id, body: payload }), asCopy),
-  createShipment: (api, { id, payload }) =>
-    keep(api(endpoints.createShipment, { idempotencyKey: id, body: payload }), asCopy),
+  receive: (api, action) =>
+    keep(api(endpoints.receive, { idempotencyKey: action.id, body: spelled(action) }), asCopy),
+  createShipment: (api, action) =>
+    keep(
+      api(endpoints.createShipment, { idempotencyKey: action.id, body: spelled(action) }),
+      asCopy,
+    ),
   closeBatch: (api, { id: idempotencyKey, payload: { id, ...body } }) =>
     keep(api(endpoints.closeBatch, { idempotencyKey, params: { id }, body })),
 };

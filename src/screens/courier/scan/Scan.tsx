@@ -9,6 +9,7 @@ import { color, radius, space } from '../../../components/theme';
 import { useAppSelector, useAppStore } from '../../../store/hooks';
 import { selectStopIdByNumber } from '../../../store/selectors/routeList';
 import { normaliseTrackingNumber } from '../../../utils/domain/tracking';
+import { asScanned } from '../../../utils/domain/warehouse/spelling';
 import { useMessages } from '../../../utils/i18n';
 import { useDevice } from '../../shared/device';
 import { useIsInFront, type ScreenProps } from '../../shared/navigation';
@@ -50,16 +51,16 @@ export function Scan({ navigation }: ScreenProps<'Scan'>) {
 
   function read(codes: string[]) {
     if (openKnown(codes)) return;
-    const numbers = codes.map(normaliseTrackingNumber).filter(Boolean);
+    const numbers = codes.filter(normaliseTrackingNumber).map(asScanned);
     const isStillInView = unknown !== null && numbers.includes(unknown);
     if (!isStillInView && Math.abs(clock.now() - lastSeen.current) < HOLD_MS) return;
     lastSeen.current = clock.now();
     if (!isStillInView) setUnknown(numbers[0] ?? null);
   }
 
-  function find(number: string) {
+  function find() {
     Keyboard.dismiss();
-    if (!openKnown([number])) setUnknown(number);
+    if (!openKnown([typed])) setUnknown(asScanned(typed));
   }
 
   return (

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import type { Recognition } from '../../../utils/device/types';
 import { parseLabel, type LabelFields, type TextLine } from '../../../utils/domain/label';
 import { looksLikeNumber, normaliseTrackingNumber } from '../../../utils/domain/tracking';
+import { asScanned } from '../../../utils/domain/warehouse/spelling';
 import { reportAs } from '../../../utils/report';
 import { useDevice } from '../../shared/device';
 
@@ -17,7 +18,9 @@ async function readLabel(recognition: Recognition, uri: string): Promise<LabelRe
     recognition.readText(uri).catch(reportAs('label.text', [])),
     recognition.readCodes(uri).catch(reportAs('label.codes', [])),
   ]);
-  const trackingNumber = codes.map(normaliseTrackingNumber).find(looksLikeNumber);
+  const trackingNumber = codes
+    .map(asScanned)
+    .find((code) => looksLikeNumber(normaliseTrackingNumber(code)));
   return { lines, fields: parseLabel(lines), trackingNumber };
 }
 

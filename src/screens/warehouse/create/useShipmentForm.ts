@@ -13,6 +13,7 @@ import {
   type ShipmentDraft,
   type ShipmentProblems,
 } from '../../../utils/domain/warehouse/shipmentForm';
+import { spellingOf } from '../../../utils/domain/warehouse/runningList';
 import { useMessages, type Messages } from '../../../utils/i18n';
 import type { Routes } from '../../shared/navigation';
 import type { LabelReading } from './useLabelReading';
@@ -58,7 +59,10 @@ export function useShipmentForm(params: Routes['CreateShipment'], reading: Label
   const [opened] = useState(() => {
     const id = params.id ?? store.dispatch(newSubjectId());
     const refused = selectRefused(store.getState(), shipmentSubject(id));
-    const entered = refused?.kind === 'createShipment' ? refused.payload : {};
+    const entered =
+      refused?.kind === 'createShipment'
+        ? { ...refused.payload, trackingNumber: spellingOf(refused) }
+        : {};
     return {
       id,
       refusal: refused?.lastError,
@@ -80,8 +84,11 @@ export function useShipmentForm(params: Routes['CreateShipment'], reading: Label
     refusal: opened.refusal,
     draft,
     problems,
-    /** Undefined while anything is wrong. */
-    details: 'details' in checked ? checked.details : undefined,
+    /** Undefined while anything is wrong. The number keeps its spelling. */
+    details:
+      'details' in checked
+        ? { ...checked.details, trackingNumber: draft.trackingNumber }
+        : undefined,
     isTouched: !shallowEqual(draft, { ...opened.draft, ...opened.given }),
     change: (name: keyof ShipmentDraft, text: string) =>
       setTyped((before) => ({ ...before, [name]: text })),

@@ -32,7 +32,7 @@ export function Batch({ navigation, route: { params } }: ScreenProps<'Batch'>) {
 
   const isExpected = (number: string) => selectExpected(store.getState(), id).has(number);
   const scanning = useScanner({
-    save: (number) => countScan(id, number),
+    save: (code) => countScan(id, code),
     isKnown: isExpected,
     judge: (number) =>
       isExpected(number)

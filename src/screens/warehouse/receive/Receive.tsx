@@ -8,7 +8,7 @@ import type { State } from '../../../store/makeStore';
 import { selectAnnounced } from '../../../store/selectors/intake';
 import { selectFlaggedCount, selectQueue } from '../../../store/selectors/outbox';
 import { selectRow } from '../../../store/selectors/runningList';
-import { stateOf } from '../../../utils/domain/warehouse/runningList';
+import { spellingOf, stateOf } from '../../../utils/domain/warehouse/runningList';
 import { useMessages } from '../../../utils/i18n';
 import { useIsInFront, type ScreenProps } from '../../shared/navigation';
 import { PendingBanner } from '../../shared/PendingBanner';
@@ -54,10 +54,8 @@ export function Receive({ navigation }: ScreenProps<'Receive'>) {
     if (refusal && isInFront) announce({ kind: 'alarm', ...refusal });
   });
 
-  const shownState = useAppSelector((state) => {
-    const row = verdict && selectRow(state, verdict.number);
-    return row && stateOf(row);
-  });
+  const shownRow = useAppSelector((state) => verdict && selectRow(state, verdict.number));
+  const shownState = shownRow && stateOf(shownRow);
   const isAnswered = verdict?.isUnknown && shownState === 'created';
 
   return (
@@ -84,12 +82,12 @@ export function Receive({ navigation }: ScreenProps<'Receive'>) {
         isPaused={isClearing}
         prompt={isAnswered ? t.receive.scanCreated : undefined}
       >
-        {shownState === 'unknown' && (
+        {shownRow && shownState === 'unknown' && (
           <Button
             kind="secondary"
             label={t.receive.create}
             onPress={() =>
-              navigation.navigate('CreateShipment', { trackingNumber: verdict?.number })
+              navigation.navigate('CreateShipment', { trackingNumber: spellingOf(shownRow) })
             }
           />
         )}

@@ -8,9 +8,9 @@ export function TypedScan({ take }: Pick<Scanning, 'take'>) {
   const t = useMessages();
   const [text, setText] = useState('');
 
-  async function enter(number: string) {
+  async function enter() {
     setText('');
-    if (!(await take(number))) setText((typedSince) => typedSince || text);
+    if (!(await take(text))) setText((typedSince) => typedSince || text);
   }
 
   return (

@@ -23,7 +23,8 @@ export interface Verdict {
 }
 
 interface Job {
-  save(number: string): Command;
+  /** Gets the code as it was scanned. The other two get it normalised. */
+  save(code: string): Command;
   /** When several codes are in view, one that the phone knows wins. */
   isKnown(number: string): boolean;
   /** The verdict on a number that was saved. */
@@ -46,8 +47,9 @@ export function useScanner({ save, isKnown, judge }: Job) {
   }
 
   /** Resolves to whether the number is on the phone's disk, from now or from before. */
-  async function take(number: string): Promise<boolean> {
-    const result = await dispatch(save(number));
+  async function take(code: string): Promise<boolean> {
+    const number = normaliseTrackingNumber(code);
+    const result = await dispatch(save(code));
     if (result === 'ignored') return true;
 
     const isRepeat = result === 'alreadyScanned';
@@ -60,9 +62,9 @@ export function useScanner({ save, isKnown, judge }: Job) {
   }
 
   function onCodes(codes: string[]) {
-    const numbers = codes.map(normaliseTrackingNumber).filter(Boolean);
-    const number = watch(numbers, clock.now(), isKnown);
-    if (number) void take(number);
+    const numbers = codes.map(normaliseTrackingNumber);
+    const number = watch(numbers.filter(Boolean), clock.now(), isKnown);
+    if (number) void take(codes[numbers.indexOf(number)] ?? number);
   }
 
   const dismiss = useCallback(() => setVerdict(null), []);

@@ -25,6 +25,7 @@ export const storedAccount = stored(
 export const storedSettings = stored(z.object({ language: z.enum(LANGUAGES) }));
 
 const flag = z.boolean().optional();
+const spelling = z.string().optional();
 
 const action = z.object({
   id: z.string(),
@@ -67,8 +68,9 @@ export const storedAction = stored(
     action.extend({
       kind: z.literal('receive'),
       payload: z.object({ trackingNumber: z.string() }),
+      spelling,
     }),
-    action.extend({ kind: z.literal('createShipment'), payload: model.newShipment }),
+    action.extend({ kind: z.literal('createShipment'), payload: model.newShipment, spelling }),
     action.extend({ kind: z.literal('closeBatch'), payload: model.batchClosing }),
   ]),
 );
@@ -76,7 +78,7 @@ export const storedAction = stored(
 export const storedBatch = stored(model.intakeBatch);
 
 export const storedBatchScan = stored(
-  z.object({ batchId: z.string(), trackingNumber: z.string(), order: z.int() }),
+  z.object({ batchId: z.string(), trackingNumber: z.string(), spelling, order: z.int() }),
 );
 
 export const storedTime = stored(z.string());

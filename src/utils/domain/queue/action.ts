@@ -30,8 +30,9 @@ interface Contents {
   editExpense: { payload: Expense };
   deleteExpense: { payload: Expense };
   settle: { payload: SettlementRequest; settledEarlier?: Cents };
-  receive: { payload: { trackingNumber: string } };
-  createShipment: { payload: NewShipment };
+  /** The payload's number is normalised. Where there is a `spelling`, it is sent in its place. */
+  receive: { payload: { trackingNumber: string }; spelling?: string };
+  createShipment: { payload: NewShipment; spelling?: string };
   closeBatch: { payload: BatchClosing & { id: string } };
 }
 

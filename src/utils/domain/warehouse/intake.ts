@@ -5,6 +5,8 @@ import { normaliseTrackingNumber } from '../tracking.ts';
 export interface BatchScan {
   batchId: string;
   trackingNumber: string;
+  /** As it was scanned, where that is not the normalised number. */
+  spelling?: string;
   /** Rises with every scan. */
   order: number;
 }
@@ -55,7 +57,7 @@ export const isLocked = ({ closing }: Intake) => closing !== undefined && !needs
 export function sentBatchIds(closings: readonly ClosingAction[], scans: readonly BatchScan[]) {
   const carriesAll = ({ state, payload }: ClosingAction) => {
     if (state !== 'acknowledged') return false;
-    const sent = new Set(payload.scannedTrackingNumbers);
+    const sent = numberSet(payload.scannedTrackingNumbers);
     return scans.every((scan) => scan.batchId !== payload.id || sent.has(scan.trackingNumber));
   };
   return closings.filter(carriesAll).map(({ payload }) => payload.id);

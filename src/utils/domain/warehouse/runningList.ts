@@ -22,6 +22,13 @@ export type RowGroup = (typeof ROW_GROUPS)[number];
 export const numberOf = ({ payload, officeCopy }: ParcelAction) =>
   payload.trackingNumber ?? (officeCopy && normaliseTrackingNumber(officeCopy.trackingNumber));
 
+/** The number as the platform wrote it, or else as it is sent. */
+export const spellingOf = (action: ParcelAction) => {
+  const written = action.officeCopy?.trackingNumber;
+  const isSame = written !== undefined && normaliseTrackingNumber(written) === numberOf(action);
+  return isSame ? written : (action.spelling ?? numberOf(action));
+};
+
 const rowKeyOf = (action: ParcelAction) => numberOf(action) ?? action.id;
 
 /** One row for each parcel, which is the latest action on it. The newest row comes first. */
@@ -61,7 +68,9 @@ export const isRepeat = (row: ParcelAction | undefined, now: number) =>
 
 /** Whether this action shows that its number belongs to a shipment. */
 export const provesShipment = ({ kind, state, officeCopy }: ParcelAction) =>
-  officeCopy !== undefined || (kind === 'createShipment' && state !== 'discarded');
+  officeCopy !== undefined ||
+  state === 'acknowledged' ||
+  (kind === 'createShipment' && state !== 'discarded');
 
 /** All that was done to the parcels whose latest action the platform accepted. */
 export function acceptedRows(actions: readonly Action[]): Action[] {
