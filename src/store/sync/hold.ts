@@ -5,7 +5,7 @@ import type { Thunk } from '../makeStore';
 import { holdChanged } from '../slices/sync';
 import { createPause } from './pause';
 
-const LONGEST_RESTRAINT_MS = 5 * 60_000;
+const LONGEST_RESTRAINT_MS = 15 * 60_000;
 
 /** Obeys `Retry-After`: no request goes out until it has passed, whoever asks. */
 export const createHold =

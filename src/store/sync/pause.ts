@@ -21,3 +21,5 @@ export function createPause(clock: Clock, onOver: () => void) {
     },
   };
 }
+
+export type Pause = ReturnType<typeof createPause>;

@@ -10,7 +10,7 @@ import { refreshBatches, refreshDay, type Refreshed } from './refresh';
 
 const REFRESH_EVERY_MS = 5 * 60_000;
 /** The whole day is the largest download, and mostly repeats what the phone itself has sent. */
-const WHOLE_DAY_EVERY_MS = 30 * 60_000;
+const WHOLE_DAY_EVERY_MS = 60 * 60_000;
 
 const CRASHED: Refreshed = { problem: { fault: 'unexpected' } };
 

@@ -4,51 +4,62 @@ import { reportAs } from '../../utils/report';
 import type { Thunk } from '../makeStore';
 import type { Link } from '../services';
 import { uploadAdvanced } from '../slices/sync';
+import { createPause, type Pause } from './pause';
 import { advance, recordFailure, recordFault, type Sending } from './progress';
 
-/** After this, work on other subjects and refreshes go ahead of the upload. */
-const HOLDS_QUEUE_MS = 15_000;
-/** An upload that has advanced within this time is worth more than a fresh start. */
-const HUNG_AFTER_MS = 10_000;
+/** An upload holds the queue for this long. One that is silent for as long may have hung. */
+const PATIENCE_MS = 15_000;
 /** The row shows progress in this many steps, so that it is not drawn for every packet. */
 const STEPS = 20;
 
 export const needsUpload = ({ photoId, photoUrl }: Action) => photoId !== undefined && !photoUrl;
 
-interface Running {
+interface Upload {
+  actionId: string;
+  fraction: number;
   controller: AbortController;
-  advancedAt: number;
+  /** Starts again whenever the upload advances. */
+  silence: Pause;
 }
 
 export interface Uploader {
-  isBusy(): boolean;
+  hasRoomFor(action: Action): boolean;
   /** Resolves to `overdue` if the upload goes on in the background, where `onLate` hears its end. */
   upload(action: Action): Promise<Action | null | 'overdue'>;
   restartIfHung(): void;
   stop(): void;
 }
 
-/** Uploads one photo at a time. */
+/** Uploads one photo at a time, and a second only beside one that seems to hang. */
 export const createUploader =
-  (link: Link, onLate: (result: Action | null) => void): Thunk<Uploader> =>
+  (link: Link, wake: () => void, onLate: (result: Action | null) => void): Thunk<Uploader> =>
   (dispatch, getState, { device: { clock, photos } }) => {
-    let running: Running | null = null;
+    let running: Upload[] = [];
+    // On a slow link silence is normal, and two photos at once would only both take twice as long.
+    let wasLastSlow = false;
+
+    function showProgress() {
+      const [shown, newest] = [getState().sync.upload, running.at(-1)];
+      const isSame = shown?.actionId === newest?.actionId && shown?.fraction === newest?.fraction;
+      if (isSame || !link.isLive()) return;
+      dispatch(
+        uploadAdvanced(newest ? { actionId: newest.actionId, fraction: newest.fraction } : null),
+      );
+    }
 
     const attempt =
-      (action: Action, own: Running): Sending =>
+      (action: Action, own: Upload): Sending =>
       async () => {
-        const { id: actionId, photoId = '' } = action;
+        const { photoId = '' } = action;
         const form = await photos.asForm(link.owner, photoId).catch(reportAs('photos.read'));
         if (form === undefined) return dispatch(recordFault(link, action, 'photoUnreadable'));
         if (form === null) return dispatch(recordFault(link, action, 'photoMissing'));
         if (!link.isLive()) return null;
 
         function onUpload(exact: number) {
-          own.advancedAt = clock.now();
-          const fraction = Math.floor(exact * STEPS) / STEPS;
-          if (link.isLive() && fraction !== getState().sync.upload?.fraction) {
-            dispatch(uploadAdvanced({ actionId, fraction }));
-          }
+          own.fraction = Math.floor(exact * STEPS) / STEPS;
+          own.silence.start(PATIENCE_MS);
+          showProgress();
         }
         onUpload(0);
         const { signal } = own.controller;
@@ -66,33 +77,38 @@ export const createUploader =
       };
 
     async function run(action: Action) {
-      const own = { controller: new AbortController(), advancedAt: clock.now() };
-      running = own;
+      const silence = createPause(clock, wake);
+      const own = { actionId: action.id, fraction: 0, controller: new AbortController(), silence };
+      running.push(own);
       const result = await dispatch(attempt(action, own)).catch(reportAs('sync.upload', null));
-      running = null;
-      if (link.isLive()) dispatch(uploadAdvanced(null));
+      silence.skip();
+      running = running.filter((other) => other !== own);
+      showProgress();
       return result;
     }
 
     return {
-      isBusy: () => running !== null,
+      hasRoomFor({ id }) {
+        const [first, second] = running;
+        if (!first) return true;
+        return !second && first.actionId !== id && first.silence.isOver() && !wasLastSlow;
+      },
       upload: (action) =>
         new Promise((resolve) => {
-          let onEnd: typeof onLate = resolve;
-          const cancel = clock.after(HOLDS_QUEUE_MS, () => {
-            onEnd = onLate;
-            resolve('overdue');
-          });
+          const patience = createPause(clock, () => resolve('overdue'));
+          // The queue has already waited for the upload that is running.
+          const holdsQueue = running.length === 0;
+          patience.start(PATIENCE_MS);
+          if (!holdsQueue) resolve('overdue');
           void run(action).then((result) => {
-            cancel();
-            onEnd(result);
+            wasLastSlow = patience.isOver();
+            patience.skip();
+            (holdsQueue && !wasLastSlow ? resolve : onLate)(result);
           });
         }),
       restartIfHung() {
-        if (running && Math.abs(clock.now() - running.advancedAt) >= HUNG_AFTER_MS) {
-          running.controller.abort();
-        }
+        for (const { silence, controller } of running) if (silence.isOver()) controller.abort();
       },
-      stop: () => running?.controller.abort(),
+      stop: () => running.forEach(({ controller }) => controller.abort()),
     };
   };
