@@ -1,17 +1,17 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import * as marks from '../../src/screens/courier/stopMarks';
-import { FakePhone } from '../support/fakePhone';
 import { hardware } from '../support/native/camera';
 import {
   addExpense,
   deliver,
+  fail,
   open,
   rowNames,
   scrollThroughList,
   settle,
   startDay,
-  takePhoto,
+  switchToNewPhone,
 } from './support/courier';
 import {
   back,
@@ -142,11 +142,7 @@ describe('scanning', () => {
 test('a day is closed, confirmed, and followed by one with a redelivery', async () => {
   await startDay();
   await deliver('Ana Đurović');
-  await open('Marko Petrović');
-  await tap('Failed');
-  await tap('Postponed', 'radio');
-  await takePhoto();
-  await tap('Save');
+  await fail('Marko Petrović', 'Postponed');
   await tap('Settlement');
   await sees('Unresolved shipments (10)');
   await settle();
@@ -211,8 +207,7 @@ test("a replacement phone rebuilds the day's takings and expenses", async () => 
   await back();
   await waitUntilSent();
 
-  await launchApp(new FakePhone(phone.apiUrl).device());
-  await signIn();
+  await switchToNewPhone();
   await tap('Settlement');
   await hears('Cash to hand over: 23.00 €');
 });

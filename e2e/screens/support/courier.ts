@@ -1,15 +1,25 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { cameraRuns, control, field, hears, signIn, tap, type } from './user';
-import { launchApp, waitUntilInStep } from './world';
+import { FakePhone } from '../../support/fakePhone';
+import {
+  back,
+  cameraRuns,
+  control,
+  field,
+  hears,
+  openFlagged,
+  sees,
+  signIn,
+  tap,
+  type,
+} from './user';
+import { launchApp, phone, waitUntilInStep } from './world';
 
 // What a courier does, by the English names of the controls.
 
 export async function startDay() {
   await launchApp();
   await signIn();
-  await tap('Start shift');
-  await field('Search');
-  await waitUntilInStep();
+  await startShift();
 }
 
 /** By search, since the list draws only its first rows without a real layout. */
@@ -62,4 +72,54 @@ export async function settle() {
   await waitFor(async () => expect(await control('Submit settlement')).toBeEnabled());
   await tap('Submit settlement');
   await tap('Submit');
+}
+
+/** Delivers with another amount than the sheet offers. */
+export async function deliverFor(recipient: string, amount: string, note: string) {
+  await open(recipient);
+  await tap('Delivered');
+  await type('Amount collected', amount);
+  await type(/^Note/, note);
+  await tap(/^Save/);
+  await tap('Clear search');
+}
+
+export async function fail(recipient: string, reason: string, note = '') {
+  await open(recipient);
+  await tap('Failed');
+  await tap(reason, 'radio');
+  await type(/^Note/, note);
+  await takePhoto();
+  await tap('Save');
+  await tap('Clear search');
+}
+
+/** From the route to Open day. */
+export async function closeDay() {
+  await tap('Settlement');
+  await settle();
+  await sees('Day closed. Waiting for the office to confirm.');
+  await back();
+}
+
+export async function startShift() {
+  await tap('Start shift');
+  await field('Search');
+  await waitUntilInStep();
+}
+
+/** Discards the one flagged action, and returns to where the pending list was opened. */
+export async function discardFlagged() {
+  await openFlagged();
+  await tap('Discard');
+  await sees('Discard this action?');
+  await tap('Discard');
+  await sees('Nothing is waiting to be sent');
+  await back();
+}
+
+/** Signs in on a phone that knows nothing, and leaves the first one switched off. */
+export async function switchToNewPhone() {
+  await launchApp(new FakePhone(phone.apiUrl).device());
+  await signIn();
 }

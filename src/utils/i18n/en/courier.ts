@@ -69,7 +69,7 @@ export const courier = {
       sentOutAgain: 'Sent out again',
       address: 'Address changed',
       phone: 'Phone changed',
-      instruction: 'Instructions changed',
+      instruction: 'Instruction changed',
     },
     wholePhoto: 'Show the whole photo',
   },
