@@ -2,6 +2,7 @@
 import { join } from 'node:path';
 import { chromium } from '@playwright/test';
 import { launchOptions } from '../e2e/browser/support/chromium';
+import { booksTour } from '../e2e/browser/support/booksTour';
 import { Courier } from '../e2e/browser/support/courier';
 import { courierTour } from '../e2e/browser/support/courierTour';
 import { Operator } from '../e2e/browser/support/operator';
@@ -42,12 +43,14 @@ async function main(folder: string | undefined) {
     const standIn = await listen({ site });
     const office = officeAt(standIn.url);
 
-    const courier = await openHandset(Courier, browser, standIn.url, handset);
-    await courier.launch();
-    await courierTour(courier, office, shoot(courier));
-    await courier.page.context().close();
+    for (const tour of folder ? [courierTour, booksTour] : [courierTour]) {
+      const courier = await openHandset(Courier, browser, standIn.url, handset);
+      await courier.launch();
+      await tour(courier, office, shoot(courier));
+      await courier.page.context().close();
+      await office.do('reset');
+    }
 
-    await office.do('reset');
     const operator = await openHandset(Operator, browser, standIn.url, handset);
     await operator.launch();
     await operatorTour(operator, office, shoot(operator));

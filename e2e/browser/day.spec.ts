@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { chromium } from '@playwright/test';
 import { launchOptions, photographLabel } from './support/chromium';
 import { Courier } from './support/courier';
@@ -64,6 +65,20 @@ test('a whole day, from sign-in to a settlement of 40.50', async ({ courier, off
     { outcome: 'delivered', shipmentId: 'shipment-3' },
   ]);
   expect(settlements).toMatchObject([{ takings: '55.50', cashToHandOver: '40.50' }]);
+
+  await test.step('the next morning, History has the confirmed day and shares it', async () => {
+    await courier.back();
+    await courier.startShift();
+    await office.do('confirm');
+    await courier.tap('Cash');
+    await courier.tap('History');
+    await courier.tap(/40\.50\s€, Cash to hand over · 4 parcels, Confirmed$/);
+    const download = page.waitForEvent('download');
+    await courier.tap('Share');
+    const text = await readFile(await (await download).path(), 'utf8');
+    expect(text).toContain('Cash to hand over: 40.50\u00a0€');
+    expect(text).toContain('RB100000006ME, Stefan Popović, Failed, Not at home, Niko ne otvara');
+  });
 
   await test.step('the office sees the picture, 1600 px on its long edge', async () => {
     const [id] = standIn.platform.photos.keys();

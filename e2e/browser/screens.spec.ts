@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import type { Handset } from './support/person';
 import { expect, test } from './support/test';
+import { booksTour } from './support/booksTour';
 import { courierTour } from './support/courierTour';
 import { operatorTour } from './support/operatorTour';
 
@@ -49,6 +50,9 @@ for (const [name, handset] of Object.entries(HANDSETS)) {
 
     test("a courier's every screen is accessible and fits", ({ courier, office }) =>
       courierTour(courier, office, inspect(courier.page)));
+
+    test("a courier's books are accessible and fit", ({ courier, office }) =>
+      booksTour(courier, office, inspect(courier.page)));
 
     test("an operator's every screen is accessible and fits", ({ operator, office }) =>
       operatorTour(operator, office, inspect(operator.page)));

@@ -97,7 +97,7 @@ describe('a parcel whose delivery was refused and discarded', () => {
       {
         codCollected: '0.00',
         paidBefore: '48.90',
-        note: '48.90 € was paid on an earlier attempt.',
+        note: '48.90\u00a0€ was paid on an earlier attempt.',
       },
     ]);
     await tap('Cash');
@@ -271,7 +271,7 @@ test('a parcel that is sent out again today is marked, and shows the last attemp
   await waitUntilInStep();
   await office.do('assign', ANA);
   await refresh();
-  await type('Search', 'Ana Đ');
+  await type('Search', 'Ana Đurović');
   await tap(/^Ana Đurović, 35\.50\s€.*Redelivery, attempt 2, Sent out again$/);
   await sees('Your last attempt');
   await hears('Your note: Poslije 17h');

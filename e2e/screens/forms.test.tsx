@@ -1,4 +1,4 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { addExpense, open, startDay, takePhoto } from './support/courier';
 import {
   back,
@@ -126,13 +126,16 @@ describe('the outcome sheet', () => {
     await tap('35.50 €', 'radio');
     await type('Note', 'Naplaćeno prije izmjene');
     await tap('Save 35.50 €');
-    expect(await sentEvents()).toMatchObject([{ codCollected: '35.50' }]);
+    await control(
+      /^Ana Đurović, 35\.50 of 0\.00\s€, .*, Delivered, Amount changed, was 35\.50\s€$/,
+    );
+    expect((await office.arrivals()).events).toMatchObject([{ codCollected: '35.50' }]);
   });
 
   test('it stays open when the office takes the parcel away, and the cash is kept', async () => {
     await office.do('reassign', { trackingNumber: 'RB100000002ME' });
     await act(() => phone.returnToForeground());
-    await waitFor(() => expect([...phone.storage.values()].join()).not.toContain('Ana Đurović'));
+    await screen.findByText(/^This shipment is no longer yours/, { includeHiddenElements: true });
     await tap('Save 35.50 €');
     await tap('Cash');
     await sees('Not accepted by the office: 35.50 €');

@@ -4,6 +4,7 @@ import {
   closeDay,
   deliver,
   fail,
+  settle,
   startDay,
   startShift,
   switchToNewPhone,
@@ -66,7 +67,7 @@ describe('a settled day', () => {
       'Fuel, 5.00 €',
       '',
       'Payouts',
-      ', 10.00 €',
+      'Dnevnica, 10.00 €',
     ]);
   });
 
@@ -79,8 +80,8 @@ describe('a settled day', () => {
   });
 
   test('shows both figures if the office confirms others', async () => {
-    for (const settlement of standIn.platform.settlements.values()) {
-      Object.assign(settlement, { expensesTotal: 0, cashToHandOver: 2550 });
+    for (const { settlement } of standIn.platform.days) {
+      Object.assign(settlement ?? {}, { expensesTotal: 0, cashToHandOver: 2550 });
     }
     await office.do('confirm');
     await refresh();
@@ -104,8 +105,12 @@ describe('a day that the office closed overnight', () => {
     await deliver('Ana Đurović');
     await waitUntilInStep();
     now += 12 * HOUR_MS;
+    await tap('Settlement');
+    await waitUntilInStep();
     await office.do('midnight', { how: 'close' });
-    await refresh();
+    await settle();
+    await sees(/^The office closed this day/);
+    await back();
     await sees('Not accepted by the office: 35.50 €');
   }
 
