@@ -19,7 +19,7 @@ export async function courierTour(courier: Courier, office: Office, visit: Visit
 
 async function morning({ courier, courier: { t }, office, look }: Tour) {
   await look('sign-in', t.signIn.lead);
-  await office.do('faults', { path: '/workdays/current', status: 503 });
+  await office.do('faults', { path: '/shipments', status: 503 });
   await courier.signIn('courier@example.com', 'wrong');
   await look('sign-in-refused', t.signIn.wrongCredentials);
   await courier.signIn();
