@@ -88,7 +88,7 @@ describe('a parcel whose delivery was refused and discarded', () => {
     await type('Search', 'Ivana K');
     await tap('Ivana Kovačević, Vuka Karadžića 9, Out for delivery, Paid 48.90 €');
     await hears('Already paid: 48.90 €');
-    await sees('Take no more money.');
+    await hears('Cash on delivery: Nothing to collect');
     await seesNo('To collect');
 
     await tap('Delivered');

@@ -211,6 +211,47 @@ describe('in an open day', () => {
     ]);
   });
 
+  describe('an expense that was edited offline', () => {
+    beforeEach(async () => {
+      await tap('Expenses');
+      await addExpense('Fuel', '5');
+      await waitUntilInStep();
+      await setAirplaneMode(true);
+      await tap(/^Fuel, /);
+      await type('Amount', '6');
+      await tap('Save');
+      await hears('Total: 6.00 €');
+      await switchToNewPhone();
+    });
+
+    async function switchBack() {
+      await setAirplaneMode(false);
+      await launchApp();
+    }
+
+    test('and deleted on another phone does not come back unannounced', async () => {
+      await tap('Expenses');
+      await tap(/^Fuel, /);
+      await tap('Delete expense');
+      await tap('Delete');
+      await sees('No expenses today');
+      await waitUntilInStep();
+      await switchBack();
+      await tap('Expenses');
+      await control('Fuel, 6.00 €, Needs attention');
+      expect((await office.arrivals()).expenses).toEqual([]);
+    });
+
+    test('and settled on another phone is announced, and is not in the next day', async () => {
+      await closeDay();
+      await startShift();
+      await switchBack();
+      await sees(/^Not changed: this expense was already settled/);
+      await tap('Expenses');
+      await hears('Total: 0.00 €');
+    });
+  });
+
   test('discarding a refused expense takes its edit with it', async () => {
     await setAirplaneMode(true);
     await tap('Expenses');

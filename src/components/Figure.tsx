@@ -5,7 +5,7 @@ import type { Color } from './theme';
 interface Props {
   label: string;
   value: string;
-  size?: 'display' | 'figure';
+  size?: 'display' | 'figure' | 'heading';
   color?: Color;
 }
 

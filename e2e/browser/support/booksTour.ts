@@ -96,7 +96,7 @@ async function nextDay({ courier, courier: { t }, office, look }: Tour) {
   await office.do('assign', { trackingNumber: 'RB100000006ME' });
   await courier.startShift();
   await courier.open('Ivana Kovačević');
-  await look('card-paid', t.shipment.takeNothing);
+  await look('card-paid', t.shipment.alreadyPaid);
   await courier.tap(t.status.delivered);
   await look('outcome-paid', t.outcome.amount);
   await courier.save();

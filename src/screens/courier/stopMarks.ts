@@ -1,17 +1,19 @@
 import type { Mark } from '../../components/Chips';
 import { statusMark, unsentMark } from '../../components/marks';
 import type { Stop } from '../../store/selectors/route';
-import type { ParcelChange } from '../../utils/domain/courier/changes';
+import { isDetailChange, type ParcelChange } from '../../utils/domain/courier/changes';
 import { isUnresolved, type Shipment } from '../../utils/domain/model';
 import type { Messages } from '../../utils/i18n';
 
 const officeMark = (label: string): Mark => ({ icon: 'office-building', tone: 'danger', label });
 
-function changeMarks(t: Messages, stop: Shipment, { kind, amounts }: ParcelChange): Mark[] {
+function changeMarks(t: Messages, stop: Shipment, change: ParcelChange): Mark[] {
+  const { kind, amounts } = change;
   if (amounts) return [officeMark(t.shipment.amountWas(t.money(amounts.was)))];
   const labels: Partial<Record<ParcelChange['kind'], string>> = t.shipment.changed;
   const label = isUnresolved(stop) && labels[kind];
-  return label ? [officeMark(label)] : [];
+  if (!label) return [];
+  return [{ ...officeMark(label), tone: isDetailChange(change) ? 'danger' : 'brand' }];
 }
 
 /** What a row and a card say about a stop besides its address. */

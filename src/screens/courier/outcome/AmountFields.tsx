@@ -62,7 +62,7 @@ export function AmountFields({ shipmentId, parcel, form }: Props) {
 function AlreadyPaid({ paid, onRecord, codAmount }: EarlierPayment & { codAmount: Cents }) {
   const t = useMessages();
   const [rest, inHand] = [codAmount - paid, paid - onRecord];
-  const take = rest > 0 ? t.outcome.takeOnly(t.money(rest)) : t.shipment.takeNothing;
+  const take = rest > 0 ? t.outcome.takeOnly(t.money(rest)) : t.outcome.takeNothing;
   return (
     <Notice
       inset

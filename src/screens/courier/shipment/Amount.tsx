@@ -33,9 +33,8 @@ function Figures({ shipment }: Pick<Props, 'shipment'>) {
   const { codAmount, paidAt, toCollect = 0, paid = shipment.codCollected ?? 0 } = shipment;
   const isDue = shipment.withdrawn === false && isUnresolved(shipment);
 
-  if (paid === 0 && codAmount === 0) {
-    return <Figure label={t.shipment.cod} value={t.shipment.nothingToCollect} />;
-  }
+  const nothingDue = <Figure label={t.shipment.cod} value={t.shipment.nothingToCollect} />;
+  if (paid === 0 && codAmount === 0) return nothingDue;
   if (paid === 0 && !isDelivered(shipment)) {
     return (
       <Figure
@@ -47,11 +46,11 @@ function Figures({ shipment }: Pick<Props, 'shipment'>) {
     );
   }
 
-  const hasRest = isDue && toCollect > 0;
   const isCollected = isDelivered(shipment) && !shipment.settled;
   return (
     <>
-      {hasRest && (
+      {isDue && toCollect === 0 && nothingDue}
+      {isDue && toCollect > 0 && (
         <Figure
           size="display"
           color="brand"
@@ -60,13 +59,13 @@ function Figures({ shipment }: Pick<Props, 'shipment'>) {
         />
       )}
       <Figure
-        size={hasRest ? 'figure' : 'display'}
+        // On an open stop, the largest figure is the one that a hurried courier asks for.
+        size={isDue ? 'heading' : 'display'}
         color={paid > 0 ? 'success' : 'muted'}
         label={isCollected ? t.cash.collected : t.shipment.alreadyPaid}
         value={t.money(paid)}
       />
       {!isCollected && paidAt && <Text>{t.shipment.paidOn(t.date(paidAt), t.hour(paidAt))}</Text>}
-      {isDue && !hasRest && <Text variant="strong">{t.shipment.takeNothing}</Text>}
       {paid !== codAmount && (
         <Text color="muted">{`${t.shipment.cod}: ${t.money(codAmount)}`}</Text>
       )}

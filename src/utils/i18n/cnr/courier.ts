@@ -60,7 +60,6 @@ export const courier: typeof english = {
     alreadyPaid: 'Već plaćeno',
     paidOn: (date, hour) => `Plaćeno ${date}. u ${hour}`,
     stillToTake: 'Ostalo za naplatu',
-    takeNothing: 'Ne naplaćujte više ništa.',
     amountWas: (money) => `Novi iznos, bilo je ${money}`,
     amountChanged: (was, now) => `Kancelarija je promijenila iznos sa ${was} na ${now}.`,
     changed: {
@@ -95,6 +94,7 @@ export const courier: typeof english = {
     explainReason: 'Napišite šta se desilo.',
     whichAmount: 'Koliko ste naplatili?',
     whichAmountMissing: 'Izaberite iznos koji ste naplatili ili ga upišite ispod.',
+    takeNothing: 'Ne naplaćujte više ništa.',
     takeOnly: (money) => `Naplatite samo još ${money}.`,
     includesHeld: (money) => `Iznos ispod uključuje ${money} koje već imate.`,
     paidBeforeNote: (money) => `${money} je plaćeno pri ranijem pokušaju.`,
@@ -125,7 +125,7 @@ export const courier: typeof english = {
     paidEarlier: 'Ranije plaćeno',
     over: 'Više naplaćeno',
     unacceptedMark: 'Nije prihvaćeno',
-    unacceptedBody: 'Ovaj novac je kod vas. Uračunat je u sljedeće razduženje.',
+    unacceptedBody: 'Ovaj novac je uračunat u sljedeće razduženje.',
     parcels: 'Vidi pošiljke',
   },
   expenses: {

@@ -60,7 +60,6 @@ export const courier = {
     alreadyPaid: 'Already paid',
     paidOn: (date: string, hour: string) => `Paid on ${date} at ${hour}`,
     stillToTake: 'Still to take',
-    takeNothing: 'Take no more money.',
     amountWas: (money: string) => `Amount changed, was ${money}`,
     amountChanged: (was: string, now: string) =>
       `The office changed the amount from ${was} to ${now}.`,
@@ -96,6 +95,7 @@ export const courier = {
     explainReason: 'Say what happened.',
     whichAmount: 'How much did you take?',
     whichAmountMissing: 'Choose the amount that you took, or type it below.',
+    takeNothing: 'Take no more money.',
     takeOnly: (money: string) => `Take only ${money} more.`,
     includesHeld: (money: string) => `The amount below includes the ${money} that you hold.`,
     paidBeforeNote: (money: string) => `${money} was paid on an earlier attempt.`,
@@ -126,7 +126,7 @@ export const courier = {
     paidEarlier: 'Paid earlier',
     over: 'Collected above what was due',
     unacceptedMark: 'Not accepted',
-    unacceptedBody: 'You hold this cash. Your next settlement includes it.',
+    unacceptedBody: 'Your next settlement includes this cash.',
     parcels: 'See parcels',
   },
   expenses: {
