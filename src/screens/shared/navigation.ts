@@ -23,6 +23,8 @@ export type Routes = {
   Batches: undefined;
   Batch: { id: string };
   Pending: undefined;
+  Changes: undefined;
+  Unreadable: undefined;
   Settings: undefined;
 };
 
