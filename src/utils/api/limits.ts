@@ -18,6 +18,10 @@ export const MAX_RETRY_AFTER_MS = 3_600_000;
 
 /** How long a request may make no progress. */
 export const STALL_MS = 15_000;
-export const UPLOAD_STALL_MS = 60_000;
-/** Phones count bytes into the socket's buffer, so an upload goes on after its last reported byte. */
-export const UPLOAD_DRAIN_MS = 120_000;
+/** A full socket takes more only when a third of its buffer is free, which is slow at 20 kbit/s. */
+export const UPLOAD_STALL_MS = 120_000;
+/**
+ * Phones count bytes into the socket's buffer, which can hold a whole photo, so an upload goes on
+ * after its last reported byte. Two photos of 400 KB take nearly six minutes at 20 kbit/s.
+ */
+export const UPLOAD_DRAIN_MS = 420_000;
