@@ -1,6 +1,19 @@
 import { receive } from '../../server/platform/warehouse';
+import type { Fetch } from '../../src/utils/device/types';
 import { deliver, open, startDay, takePhoto } from './support/courier';
-import { LABEL, scan, seesCounts, startWork, statusOf } from './support/operator';
+import {
+  bodiesSent,
+  expectScansSent,
+  LABEL,
+  openReceive,
+  scan,
+  seesCounts,
+  shows,
+  startWork,
+  statusOf,
+  typeNumber,
+  typeRecipient,
+} from './support/operator';
 import {
   cameraRuns,
   control,
@@ -13,7 +26,7 @@ import {
   type,
   waitUntilSent,
 } from './support/user';
-import { office, phone, standIn } from './support/world';
+import { launchApp, office, phone, standIn } from './support/world';
 
 test("an operator's morning in Montenegrin", async () => {
   phone.label = LABEL;
@@ -51,6 +64,44 @@ test("an operator's morning in Montenegrin", async () => {
   const { shipments, batches } = await office.arrivals();
   expect(shipments).toMatchObject([{ status: 'in_warehouse' }, { codAmount: '42.90' }]);
   expect(batches[1]).toMatchObject({ state: 'closed', note: 'Nedostaje jedna' });
+});
+
+test('a number is sent as announced, or else as scanned or typed, also when it is then created', async () => {
+  await openReceive();
+  await typeNumber('rb 100 000 041 me');
+  await typeNumber(' ab-12 ');
+  await hears('Unknown code, AB12');
+  await scan(']C1xy-99/b\r');
+  await hears('Unknown code, XY99/B');
+  expectScansSent('RB100000041ME', 'ab-12', 'xy-99/b');
+
+  await tap('Create');
+  await tap('Enter by hand');
+  await typeRecipient();
+  await tap(/^Save/);
+  await hears('XY99/B, Goran Đurišić, Bar, Created');
+  expect(bodiesSent('POST /shipments')).toMatchObject([{ trackingNumber: 'xy-99/b' }]);
+});
+
+test('where writes are answered with a 204, no row waits for what will never come', async () => {
+  await startWork();
+  const device = phone.device();
+  const fetch: Fetch = async (url, request) => {
+    const answer = await device.fetch(url, request);
+    const isWritten = request.method === 'POST' && answer.status === 200;
+    return isWritten ? { ...answer, status: 204, text: async () => '' } : answer;
+  };
+  await launchApp({ ...device, fetch });
+  await tap(/^Create shipment, /);
+  await tap('Enter by hand');
+  await typeRecipient();
+  await tap(/^Save/);
+  await tap(/^Receive, /);
+  await scan('RB100000041ME');
+  await shows('All 2', [
+    'RB100000041ME, Received',
+    'Ask the office for its number, Goran Đurišić, Bar, Created',
+  ]);
 });
 
 test("a failed parcel that the warehouse receives stays under the courier's Failed, and changes no cash", async () => {

@@ -34,11 +34,13 @@ const ParcelRow = memo(function ParcelRow({ row }: { row: ParcelAction }) {
   const t = useMessages();
   const navigation = useAppNavigation();
   const state = stateOf(row);
+  // A platform may accept a shipment without telling the number that it issued.
+  const noNumber = isQueued(row) ? t.receive.numberPending : t.receive.numberUntold;
   const parcel = row.officeCopy ?? (row.kind === 'createShipment' ? row.payload : undefined);
 
   return (
     <Entry
-      title={numberOf(row) ?? t.receive.numberPending}
+      title={numberOf(row) ?? noNumber}
       amount={parcel?.codAmount ? t.money(parcel.codAmount) : undefined}
       detail={parcel && `${parcel.recipientName}, ${parcel.city}`}
       marks={marksOf(t, row)}

@@ -25,6 +25,7 @@ export const warehouse: typeof english = {
     refused: 'Nije primljena',
     refusedAs: (status) => `Nije primljena (${status})`,
     numberPending: 'Čeka se broj',
+    numberUntold: 'Broj zatražite od kancelarije',
     create: 'Kreiraj',
     scanCreated: 'Kreirana je. Skenirajte je ponovo za prijem.',
     emptyTitle: 'Još ništa nije skenirano',

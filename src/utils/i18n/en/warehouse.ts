@@ -24,6 +24,7 @@ export const warehouse = {
     refused: 'Not received',
     refusedAs: (status: string) => `Not received: ${status}`,
     numberPending: 'Number pending',
+    numberUntold: 'Ask the office for its number',
     create: 'Create',
     scanCreated: 'Created. Scan it again to receive it.',
     emptyTitle: 'Nothing scanned yet',
