@@ -30,9 +30,12 @@ function present<T>(value: T | null | undefined, what: string): T {
 
 /** The real store, used as the screens use it. Each step resolves once sync has come to rest. */
 export class App {
-  readonly phone = new WatchedPhone(`${standIn().url}/api`);
-  private store: Store = makeStore(this.phone.device());
+  private store: Store;
   private stopListening?: () => void;
+
+  constructor(readonly phone = new WatchedPhone(`${standIn().url}/api`)) {
+    this.store = makeStore(phone.device());
+  }
 
   static async signedIn(name = 'courier') {
     const app = new App();

@@ -1,0 +1,71 @@
+import { generateParcels } from '../../../server/demo/generate';
+import { addPayout, confirmSettlement, courierAccount } from '../../../server/platform/office';
+import { updateShipment } from '../../../server/platform/state';
+import { startShift } from '../../../src/store/commands/day';
+import { linkedApp, type Linked } from './linkedApp';
+
+const DAY_MS = 24 * 3_600_000;
+/** The numbers of all days have equally many digits. */
+const FIRST_STOP = 100_000;
+
+/** A courier who works and settles the same route day after day, with new parcels each morning. */
+export async function seasons(stops: number) {
+  const linked = await linkedApp({ routeSize: 0 });
+  const { app, phone, platform } = linked;
+  const courier = courierAccount(platform, 'courier@example.com');
+  const parcels = generateParcels(stops, 1);
+  let daysWorked = 0;
+
+  async function workOneDay() {
+    const first = FIRST_STOP + stops * daysWorked++;
+    for (const [index, parcel] of parcels.entries()) {
+      updateShipment(platform, {
+        type: 'standard',
+        ...parcel,
+        id: `shipment-${first + index}`,
+        trackingNumber: `RB400${first + index}ME`,
+        companyId: courier.user.companyId,
+        courierId: courier.user.id,
+        status: 'assigned',
+        attemptCount: 0,
+        updatedAt: '',
+      });
+    }
+    await app.relaunch();
+    await app.run(startShift());
+    for (let index = 0; index < stops; index++) {
+      await (index % 7 === 6 ? app.fail(first + index) : app.deliver(first + index));
+    }
+    await app.spend(`fuel-${first}`, 2000);
+    const result = await app.settle();
+    if (result !== 'saved') throw new Error(`Day ${daysWorked} did not settle: ${result}`);
+    confirmSettlement(platform, courier);
+    addPayout(platform, courier, 1000, 'Dnevnica');
+
+    phone.kill();
+    phone.attempts = [];
+    phone.clock.elapsed += DAY_MS;
+  }
+
+  return {
+    ...linked,
+    async workUntilDay(last: number) {
+      while (daysWorked < last) await workOneDay();
+    },
+  };
+}
+
+/** What the phone holds, and what it reads to start with no signal. */
+export async function footprint({ app, phone }: Linked) {
+  app.goOffline();
+  phone.bytesRead = 0;
+  await app.relaunch();
+  const measured = {
+    bytes: Buffer.byteLength([...phone.storage].flat().join('')),
+    keys: phone.storage.size,
+    photos: phone.photos.size,
+    bytesRead: phone.bytesRead,
+  };
+  await app.goOnline();
+  return measured;
+}
