@@ -13,8 +13,9 @@ export async function loadActions({ storage }: Device, owner: string, allKeys: s
   const damagedKeys: string[] = [];
   for (const key of own) {
     const action = unpack(storedAction, values[key]);
-    if (action) actions.push(action);
-    else damagedKeys.push(key);
+    if (!action) damagedKeys.push(key);
+    else if (action.kind !== 'recordOutcome') actions.push(action);
+    else actions.push({ ...action, payload: { ...action.payload, id: action.id } });
   }
   return {
     actions: actions.sort((a, b) => a.seq - b.seq),

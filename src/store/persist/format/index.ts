@@ -53,7 +53,8 @@ export const storedAction = stored(
     action.extend({ kind: z.literal('openDay'), payload: model.dayOpening }),
     action.extend({
       kind: z.literal('recordOutcome'),
-      payload: model.deliveryEvent,
+      // The event's id is the action's. Storing it once keeps an outcome's three writes under 2 KB.
+      payload: model.deliveryEvent.omit({ id: true }),
       parcel: model.parcel,
     }),
     action.extend({
