@@ -2,10 +2,12 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { FlashHost } from '../components/Flash';
 import { Layer } from '../components/layout/Layer';
+import { TapShield } from '../components/layout/TapShield';
 import { color } from '../components/theme';
 import { useAppSelector } from '../store/hooks';
 import { selectOwner, selectUser } from '../store/selectors/session';
 import { LanguageContext } from '../utils/i18n';
+import { reportAs } from '../utils/report';
 import { Navigator } from './Navigator';
 import { useDevice } from './shared/device';
 import { SignIn } from './SignIn';
@@ -16,8 +18,10 @@ export function Root() {
   return (
     <LanguageContext value={language}>
       {/* The store and its sync loop live above this, so a crash here leaves the queue running. */}
-      <ErrorBoundary FallbackComponent={Crashed}>
-        <Gate />
+      <ErrorBoundary FallbackComponent={Crashed} onError={reportAs('render')}>
+        <TapShield>
+          <Gate />
+        </TapShield>
       </ErrorBoundary>
       <FlashHost />
     </LanguageContext>

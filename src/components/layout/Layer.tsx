@@ -1,12 +1,8 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { TapShield } from './TapShield';
 
 /** Fills its parent. While covered it keeps its state, but is out of reach of every kind of input. */
 export function Layer({ covered, children }: { covered: boolean; children: ReactNode }) {
-  const [wasCovered, setWasCovered] = useState(covered);
-  if (covered && !wasCovered) setWasCovered(true);
-
   useEffect(() => {
     if (covered) Keyboard.dismiss();
   }, [covered]);
@@ -16,7 +12,6 @@ export function Layer({ covered, children }: { covered: boolean; children: React
   return (
     <View collapsable={false} style={styles.layer} {...hidden}>
       {children}
-      {wasCovered && !covered && <TapShield />}
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { Text } from '../Text';
 import { color, radius, space } from '../theme';
 import { Footer } from './Footer';
 import { ScrollArea } from './ScrollArea';
-import { TapShield } from './TapShield';
+import { useShielded } from './TapShield';
 
 const SLIDE_MS = 180;
 
@@ -24,37 +24,35 @@ interface Props {
 export function Sheet({ title, onClose, children, footer }: Props) {
   const t = useMessages();
   const { top } = useSafeAreaInsets();
+  const pressBackdrop = useShielded(onClose);
 
   return (
-    <>
-      <Modal
-        isVisible
-        // A native modal is a window of its own: it would miss the keyboard's events on Android,
-        // and stay above the sign-in that covers the screen when a session expires.
-        coverScreen={false}
-        useNativeDriver
-        animationInTiming={SLIDE_MS}
-        backdropTransitionInTiming={SLIDE_MS}
-        backdropOpacity={0.6}
-        customBackdrop={
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
-        }
-        onBackButtonPress={onClose}
-        style={[styles.modal, { paddingTop: top + space.sm }]}
-      >
-        <View role="dialog" aria-modal aria-label={title} style={styles.sheet}>
-          <View style={styles.header}>
-            <Text role="heading" variant="title" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="close" color="ink" label={t.common.close} onPress={onClose} />
-          </View>
-          <ScrollArea>{children}</ScrollArea>
-          <Footer>{footer}</Footer>
+    <Modal
+      isVisible
+      // A native modal is a window of its own: it would miss the keyboard's events on Android,
+      // and stay above the sign-in that covers the screen when a session expires.
+      coverScreen={false}
+      useNativeDriver
+      animationInTiming={SLIDE_MS}
+      backdropTransitionInTiming={SLIDE_MS}
+      backdropOpacity={0.6}
+      customBackdrop={
+        <Pressable aria-hidden tabIndex={-1} onPress={pressBackdrop} style={styles.backdrop} />
+      }
+      onBackButtonPress={onClose}
+      style={[styles.modal, { paddingTop: top + space.sm }]}
+    >
+      <View role="dialog" aria-modal aria-label={title} style={styles.sheet}>
+        <View style={styles.header}>
+          <Text role="heading" variant="title" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon="close" color="ink" label={t.common.close} onPress={onClose} />
         </View>
-      </Modal>
-      <TapShield />
-    </>
+        <ScrollArea>{children}</ScrollArea>
+        <Footer>{footer}</Footer>
+      </View>
+    </Modal>
   );
 }
 

@@ -2,7 +2,6 @@ import { useCallback, useState } from 'react';
 import { FlatList } from 'react-native';
 import { CountTabs } from '../../../components/CountTabs';
 import { flash } from '../../../components/Flash';
-import { TapShield } from '../../../components/layout/TapShield';
 import { Notice } from '../../../components/Notice';
 import { Placeholder } from '../../../components/Placeholder';
 import { removeScan } from '../../../store/commands/intake';
@@ -33,11 +32,8 @@ export function BatchList({ intake, onRemoved, ...camera }: Props) {
   const count = useAppSelector((state) => selectIntakeCount(state, batchId));
   const [shown, setShown] = useState<IntakeCount>('missing');
 
-  const [removals, setRemovals] = useState(0);
-
   const remove = useCallback(
     async (number: string) => {
-      setRemovals((before) => before + 1);
       if ((await dispatch(removeScan(batchId, number))) !== 'saved') return;
       flash('news', t.intake.removed(number));
       onRemoved();
@@ -46,41 +42,37 @@ export function BatchList({ intake, onRemoved, ...camera }: Props) {
   );
 
   return (
-    <>
-      <FlatList
-        {...LIST_PROPS}
-        data={count[shown]}
-        keyExtractor={(number) => number}
-        renderItem={({ item }) => (
-          <NumberRow
-            batchId={batchId}
-            number={item}
-            onRemove={isLocked(intake) ? undefined : remove}
+    <FlatList
+      {...LIST_PROPS}
+      data={count[shown]}
+      keyExtractor={(number) => number}
+      renderItem={({ item }) => (
+        <NumberRow
+          batchId={batchId}
+          number={item}
+          onRemove={isLocked(intake) ? undefined : remove}
+        />
+      )}
+      ListHeaderComponent={
+        <>
+          <CountTabs
+            label={t.intake.numbers}
+            tabs={INTAKE_COUNTS.map((name) => ({
+              name,
+              label: t.intake.counts[name],
+              count: count[name].length,
+              isAlarming: name === 'extra',
+            }))}
+            value={shown}
+            onChange={setShown}
           />
-        )}
-        ListHeaderComponent={
-          <>
-            <CountTabs
-              label={t.intake.numbers}
-              tabs={INTAKE_COUNTS.map((name) => ({
-                name,
-                label: t.intake.counts[name],
-                count: count[name].length,
-                isAlarming: name === 'extra',
-              }))}
-              value={shown}
-              onChange={setShown}
-            />
-            <ClosingNotice intake={intake} />
-            <RecordNotices />
-            <CameraNotice {...camera} />
-          </>
-        }
-        ListEmptyComponent={<Placeholder title={t.intake.none[shown]} />}
-      />
-      {/* The next row's bin slides under the finger. */}
-      {removals > 0 && <TapShield key={removals} />}
-    </>
+          <ClosingNotice intake={intake} />
+          <RecordNotices />
+          <CameraNotice {...camera} />
+        </>
+      }
+      ListEmptyComponent={<Placeholder title={t.intake.none[shown]} />}
+    />
   );
 }
 
