@@ -4,6 +4,7 @@ import type { Handset } from './support/person';
 import { expect, test } from './support/test';
 import { booksTour } from './support/booksTour';
 import { courierTour } from './support/courierTour';
+import { mishapTour } from './support/mishapTour';
 import { operatorTour } from './support/operatorTour';
 
 const HANDSETS: Record<string, Handset> = {
@@ -53,6 +54,9 @@ for (const [name, handset] of Object.entries(HANDSETS)) {
 
     test("a courier's books are accessible and fit", ({ courier, office }) =>
       booksTour(courier, office, inspect(courier.page)));
+
+    test('every notice and pending row is accessible and fits', ({ courier, office, standIn }) =>
+      mishapTour(courier, office, standIn, inspect(courier.page)));
 
     test("an operator's every screen is accessible and fits", ({ operator, office }) =>
       operatorTour(operator, office, inspect(operator.page)));

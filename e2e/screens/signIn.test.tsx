@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { version } from '../../package.json';
 import { deliver, open, startDay, takePhoto } from './support/courier';
 import {
@@ -7,13 +7,16 @@ import {
   field,
   hears,
   pressAndroidBack,
+  refresh,
   sees,
+  seesNo,
   signIn,
   signOut,
   tap,
   type,
   waitUntilSent,
 } from './support/user';
+import { answer, deviceWith } from './support/wire';
 import { launchApp, office, phone, requests, setAirplaneMode } from './support/world';
 
 test.each([
@@ -32,6 +35,62 @@ test('the first sign-in needs a connection', async () => {
   await launchApp();
   await signIn();
   await sees('Connect to sign in');
+});
+
+test.each([
+  [503, {}, "Your company's server has a problem. Try again in a moment."],
+  [
+    200,
+    { user: {} },
+    "The app cannot understand the server's answer. Tell the office. Field: token",
+  ],
+  [422, { message: 'Unknown tenant' }, 'The server refused the request. Unknown tenant'],
+])('a connected phone whose sign-in meets %i %j says: %s', async (status, body, message) => {
+  await launchApp(deviceWith('/auth', () => answer(status, body)));
+  await signIn();
+  await sees(message);
+});
+
+test('a disabled account is still called that after a restart', async () => {
+  await startDay();
+  await office.do('faults', { status: 403 });
+  await refresh();
+  await sees('This account is disabled. Ask your office.');
+  await waitFor(() => expect(phone.credentials).toBeNull());
+  await launchApp();
+  await sees('This account is disabled. Ask your office.');
+  expect(screen.queryByText(/expired/)).toBeNull();
+});
+
+test('pages that persist bring an offer to sign in again, which can be left', async () => {
+  await startDay();
+  await office.do('faults', { status: 401, reply: 'html', times: 1000 });
+  await waitFor(async () => {
+    await refresh();
+    screen.getByRole('button', { name: 'Sign in again' });
+  });
+  for (const leave of [() => tap('Cancel'), pressAndroidBack]) {
+    await tap('Sign in again');
+    await sees('Sign in again. Your work is safe on this phone.');
+    await leave();
+    await hears('Finished: 0 of 12');
+  }
+  await tap('Sign in again');
+  await office.do('faults/clear');
+  await signIn();
+  await hears('Finished: 0 of 12');
+  await seesNo(/^Nothing is getting through|^May be out of date/);
+});
+
+test('signing out warns of cash that only this phone knows of', async () => {
+  await office.do('reset', { mode: 'plain' });
+  await startDay();
+  await office.do('reassign', { trackingNumber: 'RB100000009ME' });
+  await deliver('Amra Hodžić');
+  await sees('The office refused 1 of your actions.');
+  await tap('Settings');
+  await tap('Sign out');
+  await sees(/^Only this phone knows of 124.00 € that you hold/);
 });
 
 test('spaces and capitals in the company code and the email do not matter', async () => {
@@ -67,6 +126,7 @@ describe('each role', () => {
     expect(drawn(/Warehouse|Receive|Create shipment|Intake control/)).toEqual([]);
     expect(routesAsked()).toEqual([
       'GET /payouts',
+      'GET /settlements',
       'GET /shipments',
       'GET /workdays/current',
       'POST /auth/sign-in',

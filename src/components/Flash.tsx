@@ -4,16 +4,27 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, space, TOUCH_TARGET, type } from './theme';
 
 const KINDS = {
-  success: { backgroundColor: color.success, duration: 1800 },
+  success: { backgroundColor: color.success, duration: 2000 },
   news: { backgroundColor: color.ink, duration: 5000 },
   danger: { backgroundColor: color.danger, duration: 5000 },
 };
 const BAR_HEIGHT = TOUCH_TARGET + space.sm;
 
-/** A passing word at the top of the screen. Whatever must not be missed also has a lasting place. */
+let shownSoFar = 0;
+
+/**
+ * Shows a toast, and returns a function that takes it down unless another has replaced it.
+ * Whatever must not be missed also needs a lasting place.
+ */
 export function flash(kind: keyof typeof KINDS, message: string) {
-  showMessage({ message, ...KINDS[kind] });
+  const { backgroundColor, duration } = KINDS[kind];
+  // The library's own timer would go on to hide the toast that replaces this one.
+  showMessage({ message, backgroundColor, autoHide: false });
   AccessibilityInfo.announceForAccessibility(message);
+  const own = ++shownSoFar;
+  const takeDown = () => void (own === shownSoFar && hideMessage());
+  setTimeout(takeDown, duration);
+  return takeDown;
 }
 
 export const clearFlash = () => hideMessage();

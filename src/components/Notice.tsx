@@ -14,7 +14,8 @@ const ICONS = {
 interface Props {
   tone: keyof typeof ICONS;
   title?: string;
-  children: string;
+  /** A sentence, or the lines of a list. */
+  children: string | string[];
   icon?: IconName;
   action?: { label: string; onPress: () => void };
   /** Among padded content. Otherwise it is a strip from edge to edge. */
@@ -23,6 +24,7 @@ interface Props {
 
 export function Notice({ tone, title, children, icon = ICONS[tone], action, inset }: Props) {
   const { ink, ground } = tones[tone];
+  const isList = Array.isArray(children);
   return (
     <View
       style={[
@@ -31,17 +33,24 @@ export function Notice({ tone, title, children, icon = ICONS[tone], action, inse
         { backgroundColor: color[ground] },
       ]}
     >
-      <View style={styles.message}>
+      <View style={[styles.message, isList && styles.list]}>
         <Icon name={icon} size={20} color={ink} />
-        <View accessible role="alert" aria-live="polite" style={styles.words}>
+        <View
+          accessible
+          role="alert"
+          aria-live="polite"
+          style={[styles.words, isList && styles.lines]}
+        >
           {title && (
             <Text variant="strong" color={ink}>
               {title}
             </Text>
           )}
-          <Text variant="small" color={ink}>
-            {children}
-          </Text>
+          {[children].flat().map((line, index) => (
+            <Text key={index} variant="small" color={ink}>
+              {line}
+            </Text>
+          ))}
         </View>
       </View>
       {action && (
@@ -67,7 +76,9 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingVertical: space.sm,
   },
+  list: { alignItems: 'flex-start' },
   words: { flex: 1 },
+  lines: { gap: space.sm },
   action: { marginLeft: 'auto', alignItems: 'flex-end' },
   link: { textDecorationLine: 'underline' },
 });

@@ -18,8 +18,10 @@ import { Scan } from './courier/scan/Scan';
 import { Settlement } from './courier/settlement/Settlement';
 import { FoundShipment } from './courier/shipment/FoundShipment';
 import { ShipmentCard } from './courier/shipment/ShipmentCard';
+import { Changes } from './pending/Changes';
 import { PendingActions } from './pending/PendingActions';
 import { SyncAlerts } from './pending/SyncAlerts';
+import { Unreadable } from './pending/Unreadable';
 import { Settings } from './Settings';
 import type { Routes } from './shared/navigation';
 import { CreateShipment } from './warehouse/create/CreateShipment';
@@ -38,7 +40,7 @@ export function Navigator({ role }: { role: Role }) {
   function tidyUp(state: NavigationState | undefined) {
     Keyboard.dismiss();
     const index = state?.index ?? 0;
-    // Word of the last stop should not sit on top of the next one.
+    // A toast about one screen would be misread on top of the next.
     if (index > depth.current) clearFlash();
     depth.current = index;
   }
@@ -58,6 +60,8 @@ export function Navigator({ role }: { role: Role }) {
             <Stack.Screen name="Settlement" component={Settlement} />
             <Stack.Screen name="History" component={History} />
             <Stack.Screen name="PastDay" component={PastDayScreen} />
+            <Stack.Screen name="Changes" component={Changes} />
+            <Stack.Screen name="Unreadable" component={Unreadable} />
           </>
         ) : (
           <>

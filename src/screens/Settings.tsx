@@ -1,20 +1,26 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { displayName } from '../../app.json';
 import { Button } from '../components/Button';
+import { flash } from '../components/Flash';
 import { Choice } from '../components/form/Choice';
 import { Confirm } from '../components/layout/Confirm';
 import { Screen } from '../components/layout/Screen';
 import { ScrollArea } from '../components/layout/ScrollArea';
 import { Notice } from '../components/Notice';
 import { Text } from '../components/Text';
+import { space } from '../components/theme';
 import { signOut } from '../store/commands/session';
 import { chooseLanguage } from '../store/commands/settings';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { selectCashOnlyHere } from '../store/selectors/cash';
 import { selectUnclosedCount } from '../store/selectors/intake';
 import { selectPendingCount } from '../store/selectors/outbox';
 import { selectSentCreationCount } from '../store/selectors/runningList';
+import { share } from '../utils/device/links';
 import { useMessages } from '../utils/i18n';
 import type { Language } from '../utils/i18n/language';
+import { readLog } from '../utils/report';
 import { useDevice } from './shared/device';
 import type { ScreenProps } from './shared/navigation';
 import { StorageNotices } from './shared/notices';
@@ -36,6 +42,11 @@ export function Settings({ navigation }: ScreenProps<'Settings'>) {
   async function leave() {
     await dispatch(signOut());
     setIsConfirming(false);
+  }
+
+  async function shareLog() {
+    const log = `${displayName} ${appVersion}\n${readLog() || t.settings.logEmpty}`;
+    if (!(await share(log))) flash('danger', t.trouble.linkFailed);
   }
 
   return (
@@ -76,6 +87,17 @@ export function Settings({ navigation }: ScreenProps<'Settings'>) {
           value={language}
           onChange={(chosen) => dispatch(chooseLanguage(chosen))}
         />
+        <View style={styles.log}>
+          <Button
+            kind="secondary"
+            icon="share-variant-outline"
+            label={t.settings.shareLog}
+            onPress={shareLog}
+          />
+          <Text variant="small" color="muted">
+            {t.settings.logHint}
+          </Text>
+        </View>
         <Text variant="small" color="muted">
           {t.settings.version(appVersion)}
         </Text>
@@ -89,8 +111,14 @@ function WorkLeftBehind() {
   const pending = useAppSelector(selectPendingCount);
   const unclosed = useAppSelector(selectUnclosedCount);
   const created = useAppSelector(selectSentCreationCount);
+  const cash = useAppSelector(selectCashOnlyHere);
   return (
     <>
+      {cash > 0 && (
+        <Notice inset tone="danger">
+          {t.settings.cashOnlyHere(t.money(cash))}
+        </Notice>
+      )}
       {pending > 0 && (
         <Notice inset tone="danger">
           {t.settings.signOutWarning(pending)}
@@ -109,3 +137,5 @@ function WorkLeftBehind() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ log: { gap: space.xs } });

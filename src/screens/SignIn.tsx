@@ -1,13 +1,15 @@
 import { useRef, useState } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet } from 'react-native';
 import { displayName } from '../../app.json';
 import { Button } from '../components/Button';
 import { Field } from '../components/form/Field';
 import type { InputHandle } from '../components/form/Input';
+import { SaveError } from '../components/form/SaveError';
 import { useProblems } from '../components/form/useProblems';
 import { Icon } from '../components/Icon';
 import { IconButton } from '../components/IconButton';
 import { Band } from '../components/layout/Band';
+import { Row } from '../components/layout/Row';
 import { Screen } from '../components/layout/Screen';
 import { ScrollArea } from '../components/layout/ScrollArea';
 import { useBackButton } from '../components/layout/useBackButton';
@@ -15,8 +17,10 @@ import { Notice } from '../components/Notice';
 import { Text } from '../components/Text';
 import { signIn, type SignInProblem } from '../store/commands/session';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { renewalCancelled } from '../store/slices/session';
 import { useMessages } from '../utils/i18n';
 import { StorageNotices } from './shared/notices';
+import { problemText } from './shared/useProblemText';
 
 export function SignIn() {
   const t = useMessages();
@@ -29,7 +33,7 @@ export function SignIn() {
   });
   const [passwordShown, setPasswordShown] = useState(false);
   const [busy, setBusy] = useState(false);
-  const [problem, setProblem] = useState<SignInProblem | null>(null);
+  const [problem, setProblem] = useState<SignInProblem>();
   const email = useRef<InputHandle>(null);
   const password = useRef<InputHandle>(null);
 
@@ -39,16 +43,20 @@ export function SignIn() {
     password: form.password ? undefined : t.signIn.missing.password,
   };
   const problems = useProblems(errors);
+  const problemWords =
+    typeof problem === 'string' ? t.signIn[problem] : problem && problemText(t, problem);
+  const isMistyped = problem === 'wrongCredentials';
+  const cancel = ended === 'renewing' ? () => dispatch(renewalCancelled()) : undefined;
   // Back must not reach the screen that sign-in covers, and close its form.
-  useBackButton(() => BackHandler.exitApp());
+  useBackButton(cancel ?? (() => BackHandler.exitApp()));
 
   async function submit() {
     if (busy) return;
     if (Object.values(errors).some(Boolean)) return problems.show();
     Keyboard.dismiss();
     setBusy(true);
-    setProblem(null);
-    setProblem(await dispatch(signIn(form)));
+    setProblem(undefined);
+    setProblem((await dispatch(signIn(form))) ?? undefined);
     setBusy(false);
   }
 
@@ -65,7 +73,22 @@ export function SignIn() {
   return (
     <Screen
       title={displayName}
-      footer={<Button label={t.signIn.title} busy={busy} onPress={submit} />}
+      footer={
+        <>
+          <SaveError message={isMistyped ? undefined : problemWords} />
+          <Row>
+            {cancel && (
+              <Button
+                kind="secondary"
+                label={t.common.cancel}
+                onPress={cancel}
+                style={styles.cancel}
+              />
+            )}
+            <Button label={t.signIn.title} busy={busy} onPress={submit} />
+          </Row>
+        </>
+      }
     >
       <ScrollArea
         top={
@@ -82,7 +105,7 @@ export function SignIn() {
           </>
         }
       >
-        {ended && (
+        {ended && problem !== 'disabled' && (
           <Notice inset tone="warning">
             {t.signIn[ended]}
           </Notice>
@@ -102,7 +125,7 @@ export function SignIn() {
         />
         <Field
           {...field('password')}
-          {...(problem && { error: t.signIn[problem], attention: true })}
+          {...(isMistyped && { error: problemWords, attention: true })}
           ref={password}
           secureTextEntry={!passwordShown}
           autoComplete="current-password"
@@ -122,3 +145,5 @@ export function SignIn() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ cancel: { flexGrow: 1 } });

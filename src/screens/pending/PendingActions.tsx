@@ -7,11 +7,8 @@ import { Screen } from '../../components/layout/Screen';
 import { Placeholder } from '../../components/Placeholder';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
-import { startShift } from '../../store/commands/day';
-import { deleteExpense } from '../../store/commands/expenses';
-import { receive } from '../../store/commands/parcels';
-import { discardAction, syncNow } from '../../store/commands/pending';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { discardAction, retry, sendAll } from '../../store/commands/pending';
+import { useAppSelector } from '../../store/hooks';
 import { selectDay } from '../../store/selectors/day';
 import { selectDropped, selectQueue } from '../../store/selectors/outbox';
 import type { Action, OutcomeAction } from '../../utils/domain/queue/action';
@@ -20,37 +17,22 @@ import { OutcomeSheet } from '../courier/outcome/OutcomeSheet';
 import { LIST_PROPS } from '../shared/lists';
 import type { ScreenProps } from '../shared/navigation';
 import { StorageNotices } from '../shared/notices';
+import { SignInOffer } from '../shared/SignInOffer';
 import { useSave } from '../shared/useSave';
 import { ActionRow } from './ActionRow';
+import { correctionOf } from './corrections';
 import { describeAction } from './describeAction';
 
 export function PendingActions({ navigation }: ScreenProps<'Pending'>) {
   const t = useMessages();
-  const dispatch = useAppDispatch();
   const { save, saveError } = useSave();
   const queue = useAppSelector(selectQueue);
   const dropped = useAppSelector(selectDropped);
   const [correcting, setCorrecting] = useState<OutcomeAction | null>(null);
   const [discarding, setDiscarding] = useState<Action | null>(null);
 
-  function correct(action: Action) {
-    switch (action.kind) {
-      case 'openDay':
-        return void save(startShift());
-      case 'deleteExpense':
-        return void save(deleteExpense(action.payload.id));
-      case 'receive':
-        return void save(receive(action.payload.trackingNumber));
-      case 'recordOutcome':
-        return setCorrecting(action);
-      case 'createShipment':
-        return navigation.navigate('CreateShipment', { id: action.payload.id });
-      case 'closeBatch':
-        return navigation.navigate('Batch', { id: action.payload.id });
-      default:
-        return navigation.navigate('Expense', { id: action.payload.id });
-    }
-  }
+  const correct = (action: Action) =>
+    correctionOf(action).start(action, { navigation, save, openSheet: setCorrecting });
 
   async function discard({ id }: Action) {
     await save(discardAction(id));
@@ -81,7 +63,7 @@ export function PendingActions({ navigation }: ScreenProps<'Pending'>) {
             <Button
               icon="cloud-upload-outline"
               label={t.pending.sendNow}
-              onPress={() => dispatch(syncNow())}
+              onPress={() => save(sendAll())}
             />
           </>
         )
@@ -95,11 +77,17 @@ export function PendingActions({ navigation }: ScreenProps<'Pending'>) {
         ].filter(({ data }) => data.length > 0)}
         renderSectionHeader={({ section }) => <SectionHeading>{section.key}</SectionHeading>}
         renderItem={({ item }) => (
-          <ActionRow action={item} onCorrect={correct} onDiscard={setDiscarding} />
+          <ActionRow
+            action={item}
+            onRetry={({ id }) => save(retry(id))}
+            onCorrect={correct}
+            onDiscard={setDiscarding}
+          />
         )}
         ListHeaderComponent={
           <>
             <StorageNotices />
+            <SignInOffer />
             {queue.length === 0 && (
               <Placeholder icon="cloud-check-outline" title={t.pending.emptyTitle} />
             )}
@@ -131,7 +119,7 @@ interface DiscardProps {
 
 function ConfirmDiscard({ action, ...answers }: DiscardProps) {
   const t = useMessages();
-  const { title, cents } = describeAction(t, action);
+  const { title, onDiscard } = describeAction(t, action);
   return (
     <Confirm
       destructive
@@ -141,9 +129,7 @@ function ConfirmDiscard({ action, ...answers }: DiscardProps) {
     >
       <Text variant="heading">{title}</Text>
       <Text>{t.pending.discardBody}</Text>
-      {action.kind === 'recordOutcome' && !!cents && (
-        <Text>{t.pending.discardCash(t.money(cents))}</Text>
-      )}
+      {onDiscard && <Text>{onDiscard}</Text>}
     </Confirm>
   );
 }

@@ -1,35 +1,51 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { flash } from '../../components/Flash';
-import { useAppSelector, useAppStore } from '../../store/hooks';
+import { useAppStore } from '../../store/hooks';
 import { selectUnseenChanges } from '../../store/selectors/books';
-import { isRejectedScan, type Action } from '../../utils/domain/queue/action';
-import { useMessages, type Messages } from '../../utils/i18n';
-import { scanRefusal } from '../shared/scanRefusal';
+import type { Change } from '../../utils/domain/courier/changes';
+import { isRejectedScan } from '../../utils/domain/queue/action';
+import { useMessages } from '../../utils/i18n';
 import { useTrouble } from '../shared/useTrouble';
-
-function alertFor(t: Messages, action: Action): string {
-  if (action.state === 'flagged') return t.pending.needsYou;
-  return action.kind === 'recordOutcome'
-    ? `${t.shipment.changedByOffice}: ${action.parcel.recipientName}`
-    : t.settlement.refused;
-}
+import { changeAlert, troubleAlert, type Alert } from './alerts';
 
 /** Tells of trouble and of the office's changes as they happen, on whichever screen the user is. */
 export function SyncAlerts({ isReceiving }: { isReceiving: () => boolean }) {
   const t = useMessages();
   const store = useAppStore();
-  const unseen = useAppSelector((state) => selectUnseenChanges(state).length);
-  const announceChange = useEffectEvent(() => flash('news', t.changes.routeChanged));
+  const shown = useRef<{ alert: Alert; takeDown: () => void } | null>(null);
 
-  useEffect(() => {
-    if (unseen > 0) announceChange();
-  }, [unseen]);
+  function show(alert: Alert | undefined) {
+    const message = alert?.message(store.getState());
+    if (alert && message) shown.current = { alert, takeDown: flash(alert.kind, message) };
+  }
 
   useTrouble((action) => {
-    if (!isRejectedScan(action)) return flash('danger', alertFor(t, action));
-    const refusal = scanRefusal(t, store.getState(), action);
-    // Receive has its own, louder word for it.
-    if (refusal && !isReceiving()) flash('danger', `${refusal.title}, ${refusal.number}`);
+    // Receive sounds its own alarm for a rejected scan.
+    if (!(isRejectedScan(action) && isReceiving())) show(troubleAlert(t, action));
   });
+
+  const announce = useEffectEvent((before: Change[], now: Change[]) =>
+    show(changeAlert(t, before, now)),
+  );
+
+  useEffect(() => {
+    function takeDown() {
+      shown.current?.takeDown();
+      shown.current = null;
+    }
+    // What was listed at launch has been announced before.
+    let listed = selectUnseenChanges(store.getState());
+    const unsubscribe = store.subscribe(() => {
+      const state = store.getState();
+      const before = listed;
+      listed = selectUnseenChanges(state);
+      if (listed !== before) announce(before, listed);
+      if (!shown.current?.alert.message(state)) takeDown();
+    });
+    return () => {
+      unsubscribe();
+      takeDown();
+    };
+  }, [store]);
   return null;
 }

@@ -18,5 +18,5 @@ export function describeChange(t: Messages, change: Change): { what: string; sub
 
 export function changeLine(t: Messages, change: Change): string {
   const { what, subject } = describeChange(t, change);
-  return `${what}: ${subject}`;
+  return `${what}:\n${subject}`;
 }

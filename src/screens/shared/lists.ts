@@ -7,3 +7,12 @@ export const LIST_PROPS = {
   // Lets a browser's keyboard scroll a list that holds no control.
   tabIndex: 0,
 } as const;
+
+const WHOLE_IN_NOTICE = 5;
+const SAMPLE_IN_NOTICE = 3;
+
+/** What a notice shows of a list. A long one would bury the screen, so it has a screen of its own. */
+export function inNotice<T>(items: readonly T[]) {
+  const isWhole = items.length <= WHOLE_IN_NOTICE;
+  return { isWhole, shown: isWhole ? items : items.slice(0, SAMPLE_IN_NOTICE) };
+}

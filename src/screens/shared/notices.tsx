@@ -5,6 +5,8 @@ import { unreadableSeen } from '../../store/slices/disk';
 import { useMessages } from '../../utils/i18n';
 import { DamageNotice } from './DamageNotice';
 import { useToday } from './device';
+import { SignInOffer } from './SignInOffer';
+import { UnreadableNotice } from './UnreadableNotice';
 import { useProblemText } from './useProblemText';
 
 export function StorageNotices() {
@@ -37,6 +39,8 @@ export function RecordNotices() {
   return (
     <>
       <StorageNotices />
+      <SignInOffer />
+      <UnreadableNotice />
       {staleSince && (
         <Notice
           tone="warning"

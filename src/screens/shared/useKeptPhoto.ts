@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { flash } from '../../components/Flash';
+import { clearFlash, flash } from '../../components/Flash';
 import { keepPhoto, locatePhoto, releasePhoto } from '../../store/commands/photos';
 import { useAppDispatch } from '../../store/hooks';
 import { useMessages } from '../../utils/i18n';
@@ -23,8 +23,10 @@ export function useKeptPhoto(initialId?: string) {
     remove: () => setId(null),
     async keep(capturedUri: string) {
       const kept = await dispatch(keepPhoto(capturedUri));
-      if (kept) setId(kept);
-      else flash('danger', t.trouble.diskFull);
+      if (!kept) return void flash('danger', t.trouble.diskFull);
+      setId(kept);
+      // A toast about an earlier try that failed is no longer true.
+      clearFlash();
     },
   };
 }

@@ -14,10 +14,13 @@ import { selectSentClosings, selectSentIntake } from '../selectors/intake';
 import { selectAcceptedRows } from '../selectors/runningList';
 import { selectOwner } from '../selectors/session';
 import { sessionEnded, signedIn, signedOut, workspaceOpened } from '../slices/session';
+import type { RefreshProblem } from '../slices/sync';
 import { connect, disconnect } from '../sync/connection';
+import { problemOf } from '../sync/progress';
 import { tryWrite } from '../persist/commit';
 
-export type SignInProblem = 'wrongCredentials' | 'disabled' | 'offline' | 'unavailable' | 'storage';
+export type SignInProblem =
+  'wrongCredentials' | 'disabled' | 'offline' | 'unavailable' | 'storage' | RefreshProblem;
 
 interface SignInForm {
   companyCode: string;
@@ -27,12 +30,14 @@ interface SignInForm {
 
 const tidy = (text: string) => text.replace(/[\s\p{Cf}]/gu, '').toLowerCase();
 
-function signInProblem(failure: Failure): SignInProblem {
-  if (failure.type === 'unauthorised') return failure.disabled ? 'disabled' : 'wrongCredentials';
-  return failure.type === 'transient' && failure.fault !== 'serverError'
-    ? 'offline'
-    : 'unavailable';
-}
+const signInProblem =
+  (failure: Failure): Thunk<SignInProblem> =>
+  (dispatch) => {
+    if (failure.type === 'unauthorised') return failure.disabled ? 'disabled' : 'wrongCredentials';
+    const problem = dispatch(problemOf(failure));
+    if (problem.fault === 'offline') return 'offline';
+    return problem.fault === 'serverError' ? 'unavailable' : problem;
+  };
 
 /** The keys of what the present user has stored and the platform has too. */
 const cacheKeys =
@@ -65,7 +70,7 @@ export const signIn =
     const [companyCode, email] = [tidy(form.companyCode), tidy(form.email)];
     const body = { companyCode, email, password: form.password };
     const reply = await createApi(device)(endpoints.signIn, { body });
-    if (!reply.ok) return signInProblem(reply.failure);
+    if (!reply.ok) return dispatch(signInProblem(reply.failure));
 
     const { token, user } = reply.data;
     const owner = ownerOf(user);

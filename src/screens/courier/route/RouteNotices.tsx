@@ -1,16 +1,17 @@
 import { Notice } from '../../../components/Notice';
 import { useAppSelector } from '../../../store/hooks';
-import { selectDay, selectRefusedSettlement } from '../../../store/selectors/day';
+import { selectDay } from '../../../store/selectors/day';
 import { selectStatusCounts } from '../../../store/selectors/routeList';
 import { useMessages } from '../../../utils/i18n';
 import { ChangeList } from '../../shared/ChangeList';
 import { useToday } from '../../shared/device';
+import { settlementRefusal } from '../../shared/settlementRefusal';
 
 export function RouteNotices() {
   const t = useMessages();
   const today = useToday();
   const date = useAppSelector((state) => selectDay(state).workDay?.date);
-  const wasRefused = useAppSelector((state) => selectRefusedSettlement(state) !== undefined);
+  const refusal = useAppSelector((state) => settlementRefusal(t, state));
   const isFinished = useAppSelector((state) => {
     const { all, unresolved } = selectStatusCounts(state);
     return Boolean(all) && !unresolved && state.records?.unreadable.length === 0;
@@ -18,10 +19,10 @@ export function RouteNotices() {
 
   return (
     <>
-      {wasRefused && <Notice tone="danger">{t.settlement.refused}</Notice>}
+      {refusal && <Notice tone="danger">{refusal}</Notice>}
       {date && date < today && <Notice tone="warning">{t.route.oldDay(t.date(date))}</Notice>}
       <ChangeList />
-      {isFinished && !wasRefused && <Notice tone="success">{t.route.allDone}</Notice>}
+      {isFinished && !refusal && <Notice tone="success">{t.route.allDone}</Notice>}
     </>
   );
 }

@@ -4,7 +4,6 @@ import { count } from './count';
 export const changes: typeof english = {
   title: 'Izmjene',
   count: (n) => `${count(n, 'izmjena', 'izmjene', 'izmjena')} u vašem danu`,
-  showAll: (n) => `Prikaži sve (${n})`,
   none: 'Vidjeli ste sve izmjene',
   routeChanged: 'Kancelarija je izmijenila vašu rutu.',
   expensesChanged: 'Vaši troškovi su se promijenili.',

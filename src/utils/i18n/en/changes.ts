@@ -3,7 +3,6 @@ import { count } from './count';
 export const changes = {
   title: 'Changes',
   count: (n: number) => `${count(n, 'change', 'changes')} in your day`,
-  showAll: (n: number) => `Show all ${n}`,
   none: 'You have seen every change',
   routeChanged: 'The office changed your route.',
   expensesChanged: 'Your expenses have changed.',

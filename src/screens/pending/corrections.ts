@@ -1,0 +1,47 @@
+import { startShift } from '../../store/commands/day';
+import type { Command } from '../../store/commands/enqueue';
+import { deleteExpense } from '../../store/commands/expenses';
+import { retry } from '../../store/commands/pending';
+import type { Action, Intent, Kind, OutcomeAction } from '../../utils/domain/queue/action';
+import type { ScreenProps } from '../shared/navigation';
+
+interface Means {
+  navigation: ScreenProps<'Pending'>['navigation'];
+  save: (command: Command) => unknown;
+  openSheet: (action: OutcomeAction) => void;
+}
+
+/** How a refused action is replaced: in its form, or with no form by a copy under a new key. */
+interface Correction<K extends Kind> {
+  button: 'correct' | 'sendAgain';
+  start(action: Action<K>, means: Means): unknown;
+}
+
+const inExpenseForm: Correction<'addExpense' | 'editExpense'> = {
+  button: 'correct',
+  start: ({ payload: { id } }, { navigation }) => navigation.navigate('Expense', { id }),
+};
+
+const CORRECTIONS: { [K in Kind]: Correction<K> } = {
+  openDay: { button: 'sendAgain', start: (_, { save }) => save(startShift()) },
+  recordOutcome: { button: 'correct', start: (action, { openSheet }) => openSheet(action) },
+  addExpense: inExpenseForm,
+  editExpense: inExpenseForm,
+  deleteExpense: {
+    button: 'sendAgain',
+    start: ({ payload }, { save }) => save(deleteExpense(payload.id)),
+  },
+  settle: { button: 'correct', start: (_, { navigation }) => navigation.navigate('Settlement') },
+  receive: { button: 'sendAgain', start: ({ id }, { save }) => save(retry(id)) },
+  createShipment: {
+    button: 'correct',
+    start: ({ payload: { id } }, { navigation }) => navigation.navigate('CreateShipment', { id }),
+  },
+  closeBatch: {
+    button: 'correct',
+    start: ({ payload: { id } }, { navigation }) => navigation.navigate('Batch', { id }),
+  },
+};
+
+export const correctionOf = <K extends Kind>({ kind }: Intent<K>): Correction<K> =>
+  CORRECTIONS[kind];

@@ -1,0 +1,25 @@
+import { Notice } from '../../components/Notice';
+import { useAppSelector } from '../../store/hooks';
+import { selectDropped } from '../../store/selectors/outbox';
+import type { Action } from '../../utils/domain/queue/action';
+import { useMessages } from '../../utils/i18n';
+import { useAppNavigation } from './navigation';
+
+/** A refused settlement has a notice of its own. */
+const isRefusal = ({ state, kind }: Action) => state === 'rejected' && kind !== 'settle';
+
+/** The way to the refusals, since the banner goes once nothing is pending. */
+export function RefusalsNotice() {
+  const t = useMessages();
+  const navigation = useAppNavigation();
+  const refusals = useAppSelector((state) => selectDropped(state).filter(isRefusal).length);
+  if (refusals === 0) return null;
+  return (
+    <Notice
+      tone="warning"
+      action={{ label: t.changes.viewRefusals, onPress: () => navigation.navigate('Pending') }}
+    >
+      {t.changes.refusals(refusals)}
+    </Notice>
+  );
+}
