@@ -120,6 +120,8 @@ export async function discardFlagged() {
 
 /** Signs in on a phone that knows nothing, and leaves the first one switched off. */
 export async function switchToNewPhone() {
-  await launchApp(new FakePhone(phone.apiUrl).device());
+  const other = new FakePhone(phone.apiUrl);
+  await launchApp(other.device());
   await signIn();
+  return other;
 }
