@@ -94,7 +94,8 @@ describe('a settled day', () => {
   test('is known to a new phone by its sums', async () => {
     await switchToNewPhone();
     await tap('History');
-    await control(/, 20\.50\s€, Cash to hand over.*Submitted$/);
+    await tap(/, 20\.50\s€, Cash to hand over.*Submitted$/);
+    await hears('Takings: 35.50 €');
   });
 });
 

@@ -47,9 +47,9 @@ export function stopMarks(
   return marks;
 }
 
-/** By this courier. */
+/** On this courier's route, which a shipment from a lookup is not. */
 export const isDelivered = ({ status, withdrawn }: Shipment & Partial<Stop>) =>
-  status === 'delivered' && !withdrawn;
+  status === 'delivered' && withdrawn === false;
 
 /** The amount that the courier knew before the office changed it, if it did. */
 export const formerAmount = (changes: readonly ParcelChange[]) =>

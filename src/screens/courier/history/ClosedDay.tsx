@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { Entry } from '../../../components/Entry';
 import { Figure } from '../../../components/Figure';
@@ -7,6 +7,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/layout/Screen';
 import { statusMark } from '../../../components/marks';
 import { Notice } from '../../../components/Notice';
+import { Placeholder } from '../../../components/Placeholder';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { space } from '../../../components/theme';
 import { useAppSelector } from '../../../store/hooks';
@@ -23,7 +24,16 @@ import { unacceptedMarks } from '../CashLine';
 import { reasonText } from '../reasonText';
 import { Sum } from '../settlement/Sum';
 import { DayState } from './DayState';
-import * as describe from './describeDay';
+import {
+  dayAsText,
+  hasSettlement,
+  joined,
+  leadingFigure,
+  nameOf,
+  numberOf,
+  officeFigures,
+  unacceptedIn,
+} from './describeDay';
 import { useDoubts } from './useDoubts';
 
 export function PastDayScreen({ route: { params } }: ScreenProps<'PastDay'>) {
@@ -38,7 +48,7 @@ interface Props {
   title: string;
   tools?: ReactNode;
   /** Notices about the present, below the day's own. */
-  notices?: ReactElement;
+  notices?: ReactNode;
 }
 
 /** A day that is over: its state, its sums, and the parcels and expenses behind them. */
@@ -48,7 +58,13 @@ export function ClosedDay({ day, title, tools, notices }: Props) {
   const refreshControl = usePullToRefresh();
   const courierName = useAppSelector((state) => selectUser(state)?.displayName);
   const doubts = useDoubts(day?.id);
-  if (!day) return <Screen {...{ title, tools }} onBack={navigation.goBack} children={notices} />;
+  if (!day) {
+    return (
+      <Screen title={title} tools={tools} onBack={navigation.goBack}>
+        {notices}
+      </Screen>
+    );
+  }
 
   const sections = [
     { key: t.history.parcels, data: day.parcels },
@@ -56,7 +72,7 @@ export function ClosedDay({ day, title, tools, notices }: Props) {
   ].filter(({ data }) => data.length > 0);
 
   const shareDay = async () => {
-    if (!(await share(describe.dayAsText(t, day, courierName)))) {
+    if (!(await share(dayAsText(t, day, courierName)))) {
       flash('danger', t.trouble.linkFailed);
     }
   };
@@ -90,21 +106,22 @@ export function ClosedDay({ day, title, tools, notices }: Props) {
             <ParcelRow day={day} parcel={item} />
           )
         }
+        ListEmptyComponent={<Placeholder title={t.history.noParcels} />}
         ListHeaderComponent={
           <>
             {doubts.days.length > 0 ? doubts.notices : <DayState day={day} />}
             {day.officeTotals && (
               <Notice tone="danger" icon="office-building" title={t.history.otherFigures}>
-                {`${describe.officeFigures(t, day.officeTotals)}\n${t.history.yoursBelow}`}
+                {`${officeFigures(t, day.officeTotals)}\n${t.history.yoursBelow}`}
               </Notice>
             )}
             {notices}
             <RecordNotices />
-            {describe.hasSettlement(day) ? (
+            {hasSettlement(day) ? (
               <Sum sums={day.sums} payouts={day.payouts} />
             ) : (
               <View style={styles.figure}>
-                <Figure {...describe.leadingFigure(t, day)} />
+                <Figure {...leadingFigure(t, day)} />
               </View>
             )}
           </>
@@ -117,16 +134,13 @@ export function ClosedDay({ day, title, tools, notices }: Props) {
 function ParcelRow({ day, parcel }: { day: PastDay; parcel: PastParcel }) {
   const t = useMessages();
   const { occurredAt, outcome, reason, note, amount } = parcel;
-  const when = `${t.time(occurredAt, day.date)} · ${describe.numberOf(parcel)}`;
+  const when = `${t.time(occurredAt, day.date)} · ${numberOf(parcel)}`;
   return (
     <Entry
-      title={describe.nameOf(t, parcel)}
+      title={nameOf(t, parcel)}
       amount={amount > 0 ? t.money(amount) : undefined}
-      detail={describe.joined([when, reasonText(t, reason), note], '\n')}
-      marks={[
-        statusMark(t, outcome),
-        ...unacceptedMarks(t, describe.unacceptedIn(day, parcel), amount),
-      ]}
+      detail={joined([when, reasonText(t, reason), note], '\n')}
+      marks={[statusMark(t, outcome), ...unacceptedMarks(t, unacceptedIn(day, parcel), amount)]}
     />
   );
 }

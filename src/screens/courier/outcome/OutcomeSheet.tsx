@@ -85,7 +85,9 @@ export function OutcomeSheet({ shipmentId, parcel, outcome, onClose }: Props) {
       <Text variant="heading">{parcel.recipientName}</Text>
       {/* On a small phone the card's own blocks may have been below the fold. */}
       {outcome === 'delivered' && parcel.type === 'return' && <Instructions shipment={parcel} />}
-      {outcome === 'delivered' && <AmountFields {...{ shipmentId, parcel, form }} />}
+      {outcome === 'delivered' && (
+        <AmountFields shipmentId={shipmentId} parcel={parcel} form={form} />
+      )}
       {takesItemBack(outcome, parcel) && (
         <CheckField
           {...problems.of('takenBack')}

@@ -200,6 +200,7 @@ export const courier: typeof english = {
     ofDay: (date) => `Radni dan ${date}`,
     count: (n) => count(n, 'pošiljka', 'pošiljke', 'pošiljaka'),
     parcels: 'Pošiljke',
+    noParcels: 'Na ovom telefonu nema pošiljaka za ovaj dan',
     share: 'Podijeli',
     otherFigures: 'Kancelarija ima drugačiji obračun',
     officeResult: 'Saldo kancelarije',

@@ -199,6 +199,7 @@ export const courier = {
     ofDay: (date: string) => `Work day ${date}`,
     count: (n: number) => count(n, 'parcel', 'parcels'),
     parcels: 'Parcels',
+    noParcels: 'This phone has no parcels for this day',
     share: 'Share',
     otherFigures: 'The office settled with other figures',
     officeResult: "The office's result",
