@@ -88,7 +88,7 @@ describe.each(MODES)('against the %s platform', (mode) => {
     await startDay();
     await tap('Scan');
     await sees('The camera is turned off for this app.');
-    jest.mocked(Linking.openSettings).mockResolvedValue();
+    jest.mocked(Linking.openSettings).mockClear().mockResolvedValue();
     await tap('Open settings');
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 

@@ -103,7 +103,9 @@ describe('the outcome sheet', () => {
   test('a double tap on Save makes one action', async () => {
     await setAirplaneMode(true);
     const save = await control(/^Save/);
-    await act(() => void [save.props.onClick({}), save.props.onClick({})]);
+    await act(
+      () => void [save.props.onClick({ nativeEvent: {} }), save.props.onClick({ nativeEvent: {} })],
+    );
     await sees('1 pending');
   });
 
