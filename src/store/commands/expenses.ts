@@ -24,8 +24,9 @@ export const saveExpense = (id: string, report: ExpenseReport, receipt: Receipt)
     const kept = receipt === 'unchanged' ? existing : undefined;
     const photoId = typeof receipt === 'object' ? receipt.photoId : kept?.photoId;
     const receiptUrl = kept?.receiptUrl ?? undefined;
-    const isUnknownToOffice =
-      !existing || correcting?.kind === 'addExpense' || correcting?.lastError === 'notFound';
+    const isUnknownToOffice = correcting
+      ? correcting.kind === 'addExpense' || correcting.lastError === 'notFound'
+      : !existing;
     return {
       kind: isUnknownToOffice ? 'addExpense' : 'editExpense',
       // A photo that this phone has is uploaded again if the platform has refused its address.

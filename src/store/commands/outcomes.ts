@@ -34,7 +34,8 @@ export const recordOutcome = ({ shipmentId, parcel, report, photoId }: OutcomeIn
     return {
       kind: 'recordOutcome',
       payload: { ...report, id, ...day, shipmentId, courierId: user.id, occurredAt },
-      parcel: parcelOf(parcel),
+      // What the office did before this moment is no answer to this outcome.
+      parcel: parcelOf(shipment ? { ...shipment, codAmount: parcel.codAmount } : parcel),
       photoId,
     };
   });

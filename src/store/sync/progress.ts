@@ -6,7 +6,7 @@ import { isQueued, type Action, type Progress } from '../../utils/domain/queue/a
 import type { Fault } from '../../utils/domain/queue/fault';
 import { afterFault } from '../../utils/domain/queue/retry';
 import type { Thunk } from '../makeStore';
-import { commit, draftBooks, forgetOldWork } from '../persist/commit';
+import { commit, draftBooks } from '../persist/commit';
 import type { Write } from '../persist/entries';
 import { selectJournal } from '../selectors/books';
 import type { Link } from '../services';
@@ -46,9 +46,8 @@ export const advance =
       const progress = change(current);
       if (!progress) return current;
       const next = { ...current, ...progress };
-      const write = dispatch(writeFor(next));
-      if (!(await dispatch(commit(link.owner, write)))) return null;
-      if (write.days?.length) await dispatch(forgetOldWork(link.owner));
+      if (!(await dispatch(commit(link.owner, dispatch(writeFor(next)))))) return null;
+
       return link.isLive() ? next : null;
     });
 

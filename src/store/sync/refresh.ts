@@ -69,7 +69,8 @@ export const refreshDay =
       const { amendment } = draft;
       const write = { ...amendment, records: records ?? undefined };
       if (!(await dispatch(commit(link.owner, write)))) return NOT_STORED;
-      await dispatch(forgetOldWork(link.owner));
+      // Until the route is renewed, a refused action may hold the newer copy of its shipment.
+      if (route) await dispatch(forgetOldWork(link.owner));
       return { problem, isAwaiting, hasQueued: amendment.actions.some(isQueued) };
     });
 

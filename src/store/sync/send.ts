@@ -96,5 +96,12 @@ export const send =
     const reply = await request(link.api, action, selectJournal(getState()));
     if (!reply.ok) return dispatch(recordFailure(link, action, reply.failure));
     // This also overrides a discard made meanwhile: the platform has the action.
-    return dispatch(advance(link, action, () => ({ ...ACKNOWLEDGED, ...reply.data })));
+    return dispatch(
+      advance(link, action, () => {
+        // A delivery that is accepted after its day has ended was in no settlement.
+        const isLate = !action.resent && !selectJournal(getState()).isCurrent(action);
+        const missing = (action.kind === 'recordOutcome' && isLate) || undefined;
+        return { ...ACKNOWLEDGED, missing, ...reply.data };
+      }),
+    );
   };

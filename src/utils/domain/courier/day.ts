@@ -29,7 +29,8 @@ export function deriveDay(
 ): Day {
   const route = records?.shipments ?? [];
   const byShipment = outcomesByShipment(journal);
-  const listed = new Map(route.map((shipment) => [shipment.id, shipment]));
+  // The copy of a shipment that has left the route may show cash that the platform has since lost.
+  const listed = new Map(route.flatMap((one) => (one.offRoute ? [] : [[one.id, one] as const])));
   const payments = new Map<string, Payment>();
   for (const id of [...byShipment.keys(), ...route.map((shipment) => shipment.id)]) {
     const [outcomes, past] = [byShipment.get(id) ?? [], history.parcels.get(id)];

@@ -1,5 +1,5 @@
 import type { Settlement, Totals } from '../model.ts';
-import { isAccepted, type Action, type OutcomeAction } from '../queue/action.ts';
+import { isAccepted, isUnanswered, type Action, type OutcomeAction } from '../queue/action.ts';
 import { isoTime } from '../time.ts';
 import type { Draft } from './books.ts';
 import { cashIn, sameTotals, sumsIn, wireTotals, type Sums } from './cash.ts';
@@ -92,7 +92,8 @@ export function endDay(draft: Draft, ending: Ending) {
   if (isSettled) return;
 
   for (const outcome of outcomesIn(journal)) {
-    if (journal.isCurrent(outcome) && isAccepted(outcome)) draft.update(outcome, { missing: true });
+    const mayBeBooked = isAccepted(outcome) || isUnanswered(outcome);
+    if (journal.isCurrent(outcome) && mayBeBooked) draft.update(outcome, { missing: true });
   }
   draft.announce(booked.map((expense) => expenseChange('expenseLapsed', expense)));
 }

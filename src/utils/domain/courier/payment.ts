@@ -1,5 +1,5 @@
 import type { Cents, DeliveryEvent, Shipment } from '../model.ts';
-import { isAccepted, isQueued, type OutcomeAction } from '../queue/action.ts';
+import { isAccepted, isQueued, isUnanswered, type OutcomeAction } from '../queue/action.ts';
 import { cashIn } from './cash.ts';
 import type { ParcelPast } from './history.ts';
 import type { Journal } from './journal.ts';
@@ -52,15 +52,16 @@ export function paymentOf({ journal, outcomes, shipment, past, courierId }: Sour
   const deliveries = outcomes.filter(({ payload }) => payload.outcome === 'delivered');
   const accepted = deliveries.filter((one) => isAccepted(one) && journal.isCurrent(one));
 
+  const counted = Math.max(
+    countedOn(shipment, courierId),
+    ...deliveries.map(({ officeCopy }) => countedOn(officeCopy, courierId)),
+  );
   // A shipment shows its cash without a day, so it tells of another day only if today has none.
-  const isOfToday = accepted.length > 0 || deliveries.some(({ missing }) => missing);
-  const countedElsewhere = isOfToday
-    ? 0
-    : Math.max(
-        total(deliveries.filter(isAccepted)),
-        countedOn(shipment, courierId),
-        ...deliveries.map(({ officeCopy }) => countedOn(officeCopy, courierId)),
-      );
+  const mayHaveArrived = (one: OutcomeAction) =>
+    journal.isCurrent(one) && isUnanswered(one) && cashIn(one.payload) === counted;
+  const isOfToday =
+    accepted.length > 0 || deliveries.some((one) => one.missing || mayHaveArrived(one));
+  const countedElsewhere = isOfToday ? 0 : Math.max(total(deliveries.filter(isAccepted)), counted);
   const settled = (past?.carried ?? 0) + Math.max(past?.counted ?? 0, countedElsewhere);
 
   // This phone's latest word replaces its refused ones. Of two phones, the higher amount stands.

@@ -1,5 +1,6 @@
 import { isUnresolved, type Parcel, type RouteShipment, type Shipment } from '../model.ts';
 import { isAccepted, isQueued, type OutcomeAction } from '../queue/action.ts';
+import { cashIn } from './cash.ts';
 import type { History } from './history.ts';
 import type { Journal } from './journal.ts';
 import { withOutcome } from './outcome.ts';
@@ -11,8 +12,13 @@ const isLater = (time: string, than: string | undefined) =>
 export const hasChangedSince = (shipment: Shipment, parcel: Parcel) =>
   isLater(shipment.updatedAt, parcel.updatedAt);
 
-export const isNewAttempt = (shipment: Shipment, parcel: Parcel) =>
+const isNewAttempt = (shipment: Shipment, parcel: Parcel) =>
   shipment.attemptCount > (parcel.attemptCount ?? Infinity);
+
+/** A new attempt may have begun before a delivery arrived, unless it shows that delivery's cash. */
+export const isOutAgain = (shipment: Shipment, { sentOutAgain, payload, parcel }: OutcomeAction) =>
+  sentOutAgain ||
+  (isNewAttempt(shipment, parcel) && (cashIn(payload) === 0 || shipment.codCollected != null));
 
 /** The last of a parcel's outcomes. One learned from another phone may be older than its place. */
 export const latestOf = (outcomes: readonly OutcomeAction[]) =>
@@ -30,8 +36,7 @@ export const stands = (outcome: OutcomeAction) => isQueued(outcome) || isAccepte
 /** A read that lags, or a platform that lost the outcome, must not reopen a finished stop. */
 function withOwnOutcome(shipment: Shipment, outcome: OutcomeAction | undefined): Shipment {
   if (!outcome) return shipment;
-  const isOvertaken =
-    !isUnresolved(shipment) || outcome.sentOutAgain || isNewAttempt(shipment, outcome.parcel);
+  const isOvertaken = !isUnresolved(shipment) || isOutAgain(shipment, outcome);
   return isAccepted(outcome) && isOvertaken ? shipment : withOutcome(shipment, outcome.payload);
 }
 
@@ -64,15 +69,21 @@ export function deriveStops(
     const isCopyNewer = copy && (!isOnRoute || isLater(copy.updatedAt, read.updatedAt));
     const known = isCopyNewer ? copy : read;
     if (!known) return;
-    if (!outcome && (!isOnRoute || (isCopyNewer && copy.courierId !== courierId))) {
+    const isAnothers = isCopyNewer && copy.courierId !== courierId;
+    if (!outcome && (!isOnRoute || isAnothers)) {
       if (recorded.length > 0) stops.withdrawn.set(id, known);
       return;
     }
 
     const earlier = latestOf(recorded.filter((one) => !isCurrent(one) && stands(one)));
-    const isStale = earlier && (!isAccepted(earlier) || !hasChangedSince(known, earlier.parcel));
+    const isStale =
+      earlier &&
+      (!isAccepted(earlier) ||
+        earlier.payload.outcome === 'delivered' ||
+        !hasChangedSince(known, earlier.parcel));
     const shipment = withOwnOutcome(known, outcome ?? (isStale ? earlier : undefined));
-    if (isUnresolved(shipment)) {
+    if (isUnresolved(shipment) && (!isOnRoute || isAnothers)) stops.withdrawn.set(id, shipment);
+    else if (isUnresolved(shipment)) {
       const isTakenOver = opening && shipment.status === 'assigned';
       stops.shipments.set(id, isTakenOver ? { ...shipment, status: 'out_for_delivery' } : shipment);
     } else if (outcome || (opening && (recorded.some(isCurrent) || !history.parcels.has(id)))) {

@@ -102,6 +102,12 @@ export const isAccepted = (action: Progress) =>
   !action.missing &&
   (action.state === 'acknowledged' || (isQueued(action) && action.resent !== undefined));
 
+/** The platform may have this, though it has said neither yes nor no. A discard does not undo that. */
+export const isUnanswered = ({ state, lastError, photoId, photoUrl }: Action) =>
+  state !== 'acknowledged' &&
+  (lastError === undefined || isTransient(lastError)) &&
+  (photoId === undefined || photoUrl !== undefined);
+
 export const isRejectedScan = ({ kind, state }: Action) =>
   kind === 'receive' && state === 'rejected';
 

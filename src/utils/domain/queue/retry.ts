@@ -33,5 +33,7 @@ export function afterFault(action: Action, fault: Fault, errorDetail?: string): 
     return { ...REQUEUED, photoUrl: undefined, resent: { ...action.resent, reusesPhoto: false } };
   }
   const isFinal = rejectedBy === 'anyRefusal' || rejectedBy.includes(fault);
-  return { ...error, attempts, state: isFinal ? 'rejected' : 'flagged', resent: undefined };
+  const refused = { ...error, attempts, resent: undefined };
+  if (isFinal) return { ...refused, state: 'rejected', missing: undefined };
+  return { ...refused, state: 'flagged', missing: action.resent ? true : action.missing };
 }

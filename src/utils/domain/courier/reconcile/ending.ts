@@ -1,6 +1,7 @@
 import type { Settlement, WorkDay } from '../../model.ts';
-import { isAccepted, isQueued } from '../../queue/action.ts';
+import { isAccepted, isQueued, isUnanswered } from '../../queue/action.ts';
 import { sendable } from '../../queue/order.ts';
+import { REQUEUED } from '../../queue/retry.ts';
 import { localDate } from '../../time.ts';
 import type { Draft } from '../books.ts';
 import { cashIn, sameTotals, sumsIn } from '../cash.ts';
@@ -21,7 +22,7 @@ const closedWithinItsDate = ({ date, closedAt }: WorkDay, now: number) =>
 function refusedForGood(journal: Journal, opening: Opening) {
   if (!opening.resent || isQueued(opening)) return undefined;
   const isClosed = journal.actions.some(
-    (one) => journal.isCurrent(one) && one.lastError === 'dayClosed',
+    (one) => journal.isCurrent(one) && one.lastError === 'dayClosed' && one.state !== 'discarded',
   );
   if (isClosed) return 'closed';
   const [latest, before] = refusalsSince(journal, opening).reverse();
@@ -59,7 +60,7 @@ function verify(draft: Draft, dayId: string) {
   const deliveries = outcomesIn(journal).filter(
     (one) => journal.isCurrent(one) && cashIn(one.payload) > 0,
   );
-  const expenses = unlistedExpenses(journal, dayId, undefined).filter(({ adopted }) => !adopted);
+  const expenses = unlistedExpenses(journal, dayId, undefined);
   for (const action of [...deliveries, ...expenses]) resend(draft, action);
 }
 
@@ -108,14 +109,9 @@ export function followEnding(draft: Draft, reading: Reading) {
   if (settlement) return endDay(draft, endingWith(draft, settlement));
   if (!state) return;
 
-  // The likeliest settlement is one of this phone's that was discarded after it had arrived.
-  const discarded = settlementsIn(draft.journal)
-    .filter((one) => isCurrent(one) && one.state === 'discarded')
-    .pop();
-  if (discarded && state === 'settledElsewhere') {
-    confirm(draft, discarded);
-    return endDay(draft, endingBy(discarded));
-  }
+  // A discarded settlement may be what closed the day. Asking is harmless once the day is closed.
+  const discarded = settlementsIn(draft.journal).find((one) => isCurrent(one) && isUnanswered(one));
+  if (discarded && state !== 'lapsed') return draft.update(discarded, REQUEUED);
   if (state === 'settledElsewhere') setLateArrivalsApart(draft, reading);
   endDay(draft, { state });
 }

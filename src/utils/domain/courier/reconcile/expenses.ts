@@ -25,12 +25,12 @@ export const expenseVersions = (journal: Journal, dayId: string | undefined) =>
 export const lastStanding = (versions: readonly ExpenseAction[]) =>
   versions.filter((one) => !isDropped(one)).pop();
 
-/** The last changes of this day's expenses that the list does not show. */
+/** This phone's last changes of the day's expenses that the list does not show. */
 export const unlistedExpenses = (journal: Journal, dayId: string, list: Expense[] | undefined) =>
   [...expenseVersions(journal, dayId)].flatMap(([id, versions]) => {
     const last = lastStanding(versions);
     const listed = list?.find((expense) => expense.id === id);
-    return last && !(list && matches(last, listed)) ? last : [];
+    return last && !last.adopted && !(list && matches(last, listed)) ? last : [];
   });
 
 /** Merges the open day's listed expenses by id, and says whether any is still awaited. */

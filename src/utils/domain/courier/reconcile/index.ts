@@ -68,7 +68,7 @@ export function reconcile(draft: Draft, reading: Reading, records: Records | nul
   followOpening(draft, reading);
   const isAwaiting = mergeOpenDay(draft, reading);
   if (reading.day?.work) outcomes.mergeRefused(draft, reading.day.work);
-  outcomes.keepCounts(draft, reading);
+  outcomes.followDropped(draft, reading);
   followEnding(draft, reading);
   for (const one of settlements) followSettlement(draft, one);
   repairLastDay(draft, reading);

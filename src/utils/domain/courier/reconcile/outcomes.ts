@@ -7,13 +7,14 @@ import {
   type Shipment,
   type WorkDay,
 } from '../../model.ts';
-import { isAccepted, isDropped, isQueued, type OutcomeAction } from '../../queue/action.ts';
+import { isAccepted, isDropped, isUnanswered, type OutcomeAction } from '../../queue/action.ts';
+import { REQUEUED } from '../../queue/retry.ts';
 import type { Draft } from '../books.ts';
 import { cashIn } from '../cash.ts';
 import { outcomesByShipment, outcomesIn } from '../journal.ts';
 import { countedOn, paidWith } from '../payment.ts';
-import { hasChangedSince, isNewAttempt, latestOf } from '../stops.ts';
-import type { Reading } from './reading.ts';
+import { hasChangedSince, isOutAgain, latestOf } from '../stops.ts';
+import { shipmentsIn, type Reading } from './reading.ts';
 import { BRIEF_PATIENCE_MS, confirm, isLost, LONG_PATIENCE_MS, resend } from './resend.ts';
 
 type Route = NonNullable<Reading['route']>;
@@ -48,13 +49,13 @@ export function mergeEvents(draft: Draft, events: DeliveryEvent[], route: Route 
   for (const event of events) {
     const [outcome, shipment] = [known.get(event.id), route?.get(event.shipmentId)];
     // Both times are the platform's, so a route that lags behind the event is not mistaken for this.
-    const isOutAgain =
+    const isReopened =
       shipment &&
       isUnresolved(shipment) &&
       (event.syncedAt
         ? Date.parse(shipment.updatedAt) >= Date.parse(event.syncedAt)
         : outcome && hasChangedSince(shipment, outcome.parcel));
-    const news = isOutAgain ? { sentOutAgain: true } : {};
+    const news = isReopened ? { sentOutAgain: true } : {};
     if (!outcome) {
       draft.adopt(event.id, outcomeOf(event, shipment), news);
       continue;
@@ -76,7 +77,7 @@ export function chaseUnlisted(draft: Draft, { events }: DayWork, isClosed: boole
 }
 
 export const readsAsUnvisited = (shipment: Shipment, outcome: OutcomeAction) =>
-  isUnresolved(shipment) && !outcome.sentOutAgain && !isNewAttempt(shipment, outcome.parcel);
+  isUnresolved(shipment) && !isOutAgain(shipment, outcome);
 
 /** With no list of events, each shipment tells whether the platform has its outcome. */
 export function followShipments(draft: Draft, route: Route, isDayShown: boolean): boolean {
@@ -84,16 +85,13 @@ export function followShipments(draft: Draft, route: Route, isDayShown: boolean)
   let isAwaiting = false;
   for (const [id, recorded] of outcomesByShipment(journal)) {
     const [shipment, outcome] = [route.get(id), latestOf(recorded.filter(journal.isCurrent))];
-    if (!shipment || !outcome || isQueued(outcome) || outcome.state === 'rejected') continue;
+    if (!shipment || !outcome || outcome.state !== 'acknowledged') continue;
     const { payload, parcel } = outcome;
     const showsOutcome =
       shipment.status === payload.outcome &&
       (shipment.codCollected == null || countedOn(shipment, courierId) === cashIn(payload));
 
-    if (outcome.state === 'discarded') {
-      const hasCash = countedOn(shipment, courierId) === cashIn(payload);
-      if (showsOutcome && hasCash) confirm(draft, outcome);
-    } else if (readsAsUnvisited(shipment, outcome)) {
+    if (readsAsUnvisited(shipment, outcome)) {
       const mayBeOutAgain = payload.outcome !== 'delivered' && hasChangedSince(shipment, parcel);
       const patienceMs = mayBeOutAgain ? BRIEF_PATIENCE_MS : LONG_PATIENCE_MS;
       isAwaiting = chase(draft, outcome, patienceMs) || isAwaiting;
@@ -151,13 +149,17 @@ export function mergeRefused(draft: Draft, { refused }: DayWork) {
   }
 }
 
-/** A shipment leaves the route with its day, so what it says of a dropped delivery's cash is kept. */
-export function keepCounts(draft: Draft, { route, lookups }: Reading) {
-  const found = new Map(lookups.map((shipment) => [shipment.id, shipment]));
+/** Follows what the shipments say of the cash of deliveries that were refused or discarded. */
+export function followDropped(draft: Draft, reading: Reading) {
+  const shipments = shipmentsIn(reading);
   for (const outcome of outcomesIn(draft.journal).filter(isDropped)) {
-    const { shipmentId } = outcome.payload;
-    const shipment = found.get(shipmentId) ?? route?.get(shipmentId);
-    if (countedOn(shipment, draft.courierId) > countedOn(outcome.officeCopy, draft.courierId)) {
+    const shipment = shipments.get(outcome.payload.shipmentId);
+    const counted = countedOn(shipment, draft.courierId);
+    if (counted > 0 && counted === cashIn(outcome.payload) && isUnanswered(outcome)) {
+      // It may have arrived. Asking is harmless, since a finished shipment takes no new event.
+      draft.update(outcome, REQUEUED);
+    } else if (counted > countedOn(outcome.officeCopy, draft.courierId)) {
+      // The shipment leaves the route with its day, so its word is kept.
       draft.update(outcome, { officeCopy: shipment });
     }
   }

@@ -49,8 +49,12 @@ export function repairLastDay(draft: Draft, reading: Reading) {
   const isUnsettled = isShown ? reading.day?.workDay?.state !== 'closed' : reading.settlements;
   if (isUnsettled) {
     const listed = new Set(work?.events.map(({ id }) => id));
+    // The platform joins a lost day to the one that is open, which the old settlement would close.
+    const isJoined = !isShown && reading.day?.workDay?.state === 'open';
     const lost = [
-      ...ofDay.filter(({ kind }) => kind === 'settle' || (kind === 'openDay' && !isShown)),
+      ...ofDay.filter(({ kind }) =>
+        kind === 'settle' ? !isJoined : kind === 'openDay' && !isShown,
+      ),
       ...outcomesIn(journal).filter((one) => ofDay.includes(one) && !listed.has(one.id)),
       ...unlistedExpenses(journal, workDayId, work?.expenses),
     ];

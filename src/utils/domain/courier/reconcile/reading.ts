@@ -11,6 +11,10 @@ export interface Reading {
   lookups: Shipment[];
 }
 
+/** By id, those on the route and those looked up. */
+export const shipmentsIn = ({ route, lookups }: Reading) =>
+  new Map([...(route ?? []), ...lookups.map((shipment) => [shipment.id, shipment] as const)]);
+
 export const showsDay = ({ day }: Reading, dayId: string | undefined) =>
   dayId !== undefined && day?.workDay?.id === dayId;
 
