@@ -1,6 +1,8 @@
 import { parseArgs } from 'node:util';
+import type { Mode } from '../../server/platform/state';
 
-export const USAGE = 'Usage: npm run simulate -- [--seeds N] [--from S] [--jobs J]';
+export const USAGE =
+  'Usage: npm run simulate -- [--seeds N] [--from S] [--jobs J] [--mode full|plain]';
 
 const LARGEST = 2 ** 30;
 const MOST_JOBS = 64;
@@ -11,6 +13,11 @@ function wholeNumber(name: string, text: string, least: number, most: number) {
   throw new Error(`--${name} takes a whole number from ${least} to ${most}, not "${text}".`);
 }
 
+function readMode(text: string | undefined): Mode | undefined {
+  if (text === undefined || text === 'full' || text === 'plain') return text;
+  throw new Error(`--mode takes full or plain, not "${text}".`);
+}
+
 /** Throws an error whose message is meant for the user. */
 export function readArguments(args: string[]) {
   const { values } = parseArgs({
@@ -19,12 +26,14 @@ export function readArguments(args: string[]) {
       seeds: { type: 'string', default: '500' },
       from: { type: 'string', default: '1' },
       jobs: { type: 'string', default: '2' },
+      mode: { type: 'string' },
     },
   });
   return {
     seeds: wholeNumber('seeds', values.seeds, 1, LARGEST),
     from: wholeNumber('from', values.from, 0, LARGEST),
     jobs: wholeNumber('jobs', values.jobs, 1, MOST_JOBS),
+    mode: readMode(values.mode),
   };
 }
 

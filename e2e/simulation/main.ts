@@ -9,7 +9,7 @@ const TRACE_TAIL = 40;
 /** Feeds seeds to a process of its own, until none is left. */
 function employWorker(nextSeed: () => number | undefined, onRun: (run: Run) => void) {
   return new Promise<void>((resolve, reject) => {
-    const worker = fork(join(__dirname, 'worker.ts'));
+    const worker = fork(join(__dirname, 'worker.ts'), process.argv.slice(2));
     let seed: number | undefined;
     function feed() {
       seed = nextSeed();
@@ -27,27 +27,31 @@ function employWorker(nextSeed: () => number | undefined, onRun: (run: Run) => v
   });
 }
 
-function report({ seed, failure, trace }: Run, lines: number) {
+function report({ seed, failure, trace }: Run, lines: number, mode: Arguments['mode']) {
   if (lines > 0) console.log(['', ...trace.slice(-lines)].join('\n'));
   console.log(`Seed ${seed} failed: ${failure}`);
-  if (lines > 0) console.log(`To replay it: npm run simulate -- --seeds 1 --from ${seed}`);
+  const replay = `npm run simulate -- --seeds 1 --from ${seed}${mode ? ` --mode ${mode}` : ''}`;
+  if (lines > 0) console.log(`To replay it: ${replay}`);
 }
 
-async function main({ seeds, from, jobs }: Arguments) {
-  let [started, actions, kills, failures] = [0, 0, 0, 0];
+async function main({ seeds, from, jobs, mode }: Arguments) {
+  let [started, actions, kills, cutShort, failures] = [0, 0, 0, 0, 0];
   const nextSeed = () => (started < seeds ? from + started++ : undefined);
   function onRun(run: Run) {
     actions += run.actions;
     kills += run.kills;
+    cutShort += Number(run.wasCutShort);
     if (run.failure === undefined) return;
     failures += 1;
-    report(run, seeds === 1 ? Infinity : failures <= TRACES_SHOWN ? TRACE_TAIL : 0);
+    report(run, seeds === 1 ? Infinity : failures <= TRACES_SHOWN ? TRACE_TAIL : 0, mode);
   }
 
   await Promise.all(
     Array.from({ length: Math.min(jobs, seeds) }, () => employWorker(nextSeed, onRun)),
   );
-  console.log(`${seeds} seeds, ${actions} actions, ${kills} kills, ${failures} failures`);
+  console.log(
+    `${seeds} seeds, ${actions} actions, ${kills} kills, ${cutShort} cut short, ${failures} failures`,
+  );
   process.exitCode = failures > 0 ? 1 : 0;
 }
 

@@ -1,7 +1,8 @@
 import type { Action } from '../../../src/utils/domain/queue/action';
-import { standingOf, type Screen } from '../screen';
-import { describe, isGivenUp, type Deed } from './entry';
-import type { Ledger } from './ledger';
+import type { Screen } from '../screen';
+import type { World } from '../world/world';
+import { describe, isApplied, type Deed, type Entry } from './entry';
+import type { View } from './view';
 import { insist } from './violation';
 
 const DEED_OF: Partial<Record<Action['kind'], Deed['kind']>> = {
@@ -13,65 +14,58 @@ const DEED_OF: Partial<Record<Action['kind'], Deed['kind']>> = {
   settle: 'settlement',
 };
 
-/** An opening names its own day, and a deletion belongs to the day of its expense. */
-function dayOf({ kind, payload }: Action, dayOnScreen: string) {
-  if (kind === 'openDay') return payload.id;
-  return kind === 'deleteExpense' ? payload.workDayId : dayOnScreen;
+/** Enters the save under way once it shows. Any other new action is one that nobody asked for. */
+export function enterNewAction(view: View, screen: Screen, world: World) {
+  const { ledger, phone } = view;
+  let entry: Entry | undefined;
+  for (const { id, kind } of screen.ownActions.filter((action) => !ledger.find(action.id))) {
+    const { saving } = view;
+    insist(
+      saving && saving.deed.kind === DEED_OF[kind],
+      () => `${ledger.courier} is shown ${kind} ${id}, which no tap of theirs made`,
+    );
+    entry = ledger.enter(saving.deed, { id, phone, day: screen.day?.id, savedAt: world.now });
+    world.note(`${phone}: ${describe(entry)} is saved`);
+    view.saving = null;
+  }
+  if (view.saving?.inDoubt) view.saving = null;
+  return entry;
 }
 
-/** Enters the save under way once it shows. Any other new action is one that nobody asked for. */
-export function enterNewActions(ledger: Ledger, screen: Screen, note: (text: string) => void) {
-  for (const action of screen.actions) {
-    if (ledger.find(action.id)) continue;
-    const { saving } = ledger;
-    insist(
-      saving && saving.deed.kind === DEED_OF[action.kind],
-      () => `${ledger.courier} is shown ${action.kind} ${action.id}, which no tap of theirs made`,
-    );
-    const dayId = dayOf(action, saving.dayId);
-    note(`screen: ${describe(ledger.enter(saving.deed, action.id, dayId))} is saved`);
-    ledger.saving = null;
-  }
-  if (ledger.saving?.inDoubt) ledger.saving = null;
+/** What the courier or the platform did that lets an entry leave the list without having arrived. */
+function reasonToGo(view: View, entry: Entry, isCorrected: boolean): Entry['givenUp'] {
+  if (entry.isDiscarding) return 'discarded';
+  if (isCorrected) return 'corrected';
+  const { kind, refusals } = entry;
+  const isFinal = refusals.has(409) || (kind === 'deletion' && refusals.has(404));
+  if (isFinal || (kind === 'settlement' && refusals.size > 0)) return 'refused';
+  const wasOpenedElsewhere = view.ledger
+    .ofKind('opening')
+    .some(({ phone }) => phone !== view.phone);
+  return kind === 'opening' && wasOpenedElsewhere ? 'joined' : undefined;
 }
 
 /** Whatever was saved is on the platform or in sight, and is given up only for a reason. */
-export function checkPendingList(ledger: Ledger, screen: Screen, note: (text: string) => void) {
-  const listed = new Map(screen.actions.map((action) => [action.id, action]));
-  for (const entry of ledger.entries) {
-    const action = listed.get(entry.id);
-    const name = () => describe(entry);
+export function checkPendingList(view: View, { queue }: Screen, latest: Entry | undefined) {
+  const listed = new Set(queue.map(({ id }) => id));
+  const wasListed = new Set(view.screen?.queue.map(({ id }) => id));
+  const sameTopic = latest
+    ? view.ledger.onTopicOf(latest).filter(({ id }) => wasListed.has(id))
+    : [];
+  const corrected = sameTopic.filter(({ id }) => !listed.has(id));
 
-    if (entry.standing === 'replaced') {
-      insist(!action, () => `${name()} was corrected, and is still listed`);
-    } else if (action) {
-      const standing = standingOf(action);
-      if (standing === entry.standing) continue;
-      note(`screen: ${entry.id} is ${standing} ${action.lastError ?? ''}`);
-      const isJustified = {
-        waiting: false,
-        flagged: !isGivenUp(entry),
-        refused: !entry.applied && !isGivenUp(entry),
-        acknowledged: entry.applied,
-        rejected: entry.refusedByPlatform,
-        discarded: entry.mayBeDiscarded,
-      }[standing];
-      insist(
-        isJustified,
-        () => `${name()} went from ${entry.standing} to ${standing} for no reason`,
-      );
-      entry.standing = standing;
-      entry.wasFlagged ||= standing === 'flagged' || standing === 'refused';
-    } else if (entry.applied) {
-      if (!isGivenUp(entry)) entry.standing = 'acknowledged';
-    } else {
-      // Giving an action up can be the very step that clears it away from a closed day.
-      const mayGo = isGivenUp(entry) || entry.mayBeDiscarded || entry.kind === 'settlement';
-      insist(
-        mayGo && ledger.closing(entry.dayId),
-        () => `${name()} was shown as saved, and is neither listed nor on the platform`,
-      );
-      if (!isGivenUp(entry)) entry.standing = 'discarded';
+  for (const entry of view.ownEntries) {
+    if (listed.has(entry.id)) {
+      if (entry.givenUp === 'refused') entry.givenUp = undefined;
+      continue;
     }
+    const isCorrected = corrected.includes(entry);
+    if (isCorrected && latest) latest.place = Math.min(latest.place, entry.place);
+    if (entry.givenUp || (isApplied(entry) && !entry.isDiscarding && !isCorrected)) continue;
+    entry.givenUp = reasonToGo(view, entry, isCorrected);
+    insist(
+      entry.givenUp,
+      () => `${describe(entry)} was shown as saved, and is neither listed nor on the platform`,
+    );
   }
 }

@@ -1,46 +1,59 @@
-import type { Review } from '../../../src/store/commands/day';
 import type { Outcome } from '../../../src/utils/domain/model';
-import type { Standing } from '../screen';
 
-/** What the courier means to record. Photos are named by their capture. */
-export type Deed =
-  | { kind: 'opening' }
-  | { kind: 'outcome'; shipmentId: string; outcome: Outcome; cash: number; photo: string | null }
-  | { kind: 'expense'; expenseId: string; amount: number; photo: string | null | typeof SAME_PHOTO }
-  | { kind: 'deletion'; expenseId: string }
-  | { kind: 'settlement'; review: Review };
+/** An expense or a payout. */
+export interface Deduction {
+  id: string;
+  amount: number;
+}
 
 export const SAME_PHOTO = Symbol('the receipt that it already has');
 
-/** A deed that the app showed as saved, and what has become of it. */
+/** What the courier does and means to record. Photos are named by their capture. */
+export type Deed =
+  | { kind: 'opening' }
+  | {
+      kind: 'outcome';
+      shipmentId: string;
+      outcome: Outcome;
+      /** What goes into the pocket at this door. Below zero, a correction gives some back. */
+      takes: number;
+      /** What the record says that the recipient has paid in all. */
+      states: number;
+      /** The part of that which is typed as collected. */
+      typed: number;
+      photo: string | null;
+    }
+  | { kind: 'expense'; expenseId: string; amount: number; photo: string | null | typeof SAME_PHOTO }
+  | { kind: 'deletion'; expenseId: string }
+  | { kind: 'settlement'; figure: number; deductions: Deduction[] };
+
+/** A deed that the app showed as saved, and what the courier and the platform did with it. */
 export type Entry = Deed & {
   /** The action's id, which is its idempotency key. */
   id: string;
-  dayId: string;
-  /** Counts up as deeds are saved. */
-  number: number;
+  phone: string;
+  /** The phone's name for the day that it showed. */
+  day: string | undefined;
+  savedAt: number;
   /** The place in the order. A correction takes that of the entry it replaces. */
   place: number;
-  /** The photos that it may carry. There are several only if the receipt it kept was in doubt. */
+  /** The photos that it may carry. There are several only if it kept an earlier receipt. */
   photos: (string | null)[];
-  /** As the pending list last showed it, unless a correction has taken its place. */
-  standing: Standing | 'replaced';
-  wasFlagged: boolean;
-  mayBeDiscarded: boolean;
-  refusedByPlatform: boolean;
-  /** Counts up as the platform applies entries. */
-  applied?: number;
-  /** An accepted settlement accounts for it, and the phone knows so. */
-  settled: boolean;
+  tries: number;
+  /** The statuses with which the platform turned it, or its photo, down. */
+  refusals: Set<number>;
+  appliedAt?: number;
+  /** When the platform last said yes or no to it, or else when it was saved. */
+  answeredAt: number;
+  /** The courier has tapped Discard, and may not know yet whether that was stored. */
+  isDiscarding: boolean;
+  /** Why it left the pending list before the platform had it. */
+  givenUp?: 'discarded' | 'corrected' | 'refused' | 'joined';
 };
 
 export type EntryOf<Kind extends Deed['kind']> = Extract<Entry, { kind: Kind }>;
 
-export const isPending = ({ standing }: Entry) =>
-  standing === 'waiting' || standing === 'flagged' || standing === 'refused';
-
-export const isGivenUp = ({ standing }: Entry) =>
-  standing === 'rejected' || standing === 'discarded' || standing === 'replaced';
+export const isApplied = ({ appliedAt }: Entry) => appliedAt !== undefined;
 
 export function topicOf(deed: Deed): string {
   if (deed.kind === 'outcome') return deed.shipmentId;
@@ -49,16 +62,21 @@ export function topicOf(deed: Deed): string {
 
 export const total = (amounts: Iterable<number>) => [...amounts].reduce((a, b) => a + b, 0);
 
-export const euros = (cents: number) =>
-  `${Math.floor(cents / 100)}.${String(cents % 100).padStart(2, '0')}`;
+export const euros = (cents: number) => (cents / 100).toFixed(2);
+
+function cashOf({ takes, states, typed }: Extract<Deed, { kind: 'outcome' }>) {
+  const isPlain = takes === typed && states === typed;
+  return isPlain ? euros(typed) : `${euros(typed)} of ${euros(states)}, taking ${euros(takes)}`;
+}
 
 export function describe(deed: Deed | Entry): string {
   const details = [
     'id' in deed && deed.id,
     topicOf(deed),
-    deed.kind === 'outcome' && `${deed.outcome} ${euros(deed.cash)}`,
+    deed.kind === 'outcome' && `${deed.outcome} ${cashOf(deed)}`,
     deed.kind === 'expense' && euros(deed.amount),
     deed.kind === 'deletion' && 'deleted',
+    deed.kind === 'settlement' && euros(deed.figure),
     'photo' in deed && typeof deed.photo === 'string' && deed.photo,
   ];
   return `[${details.filter(Boolean).join(' ')}]`;

@@ -1,25 +1,35 @@
 import {
-  isGivenUp,
-  isPending,
   SAME_PHOTO,
   topicOf,
+  total,
+  type Deduction,
   type Deed,
   type Entry,
   type EntryOf,
 } from './entry';
 
-/** An expense as it may stand, or null for none. */
-export type ExpenseVersion = EntryOf<'expense'> | null;
+/** A settlement that the office took, with the recipients' cash that it accounted for. */
+export interface Handover {
+  settlement: EntryOf<'settlement'>;
+  cash: number;
+}
 
-/** One courier's books, kept from what was done and without any of the app's rules or sums. */
+/** What these expenses and payouts take off a figure. Each comes off only once. */
+export function deductedBy(deductions: readonly Deduction[], earlier: readonly Handover[]) {
+  const before = new Map(
+    earlier.flatMap(({ settlement }) =>
+      settlement.deductions.map(({ id, amount }) => [id, amount]),
+    ),
+  );
+  return total(deductions.map(({ id, amount }) => amount - (before.get(id) ?? 0)));
+}
+
+/** One courier's pocket, counted at the doors and at the office, with none of the app's rules. */
 export class Ledger {
   readonly entries: Entry[] = [];
-  /** The save under way. If the app is killed it stays in doubt until the courier looks again. */
-  saving: { deed: Deed; dayId: string; inDoubt: boolean } | null = null;
-  /** By day, the date that the screen first gave it. */
-  readonly datesShown = new Map<string, string>();
-  /** By day, the payouts that the screen has shown so far. */
-  readonly payoutsShown = new Map<string, number>();
+  /** By shipment, what its recipient has paid this courier. No refusal gives it back. */
+  readonly paid = new Map<string, number>();
+  handovers: Handover[] = [];
 
   constructor(readonly courier: string) {}
 
@@ -31,82 +41,64 @@ export class Ledger {
     return this.entries.filter((entry): entry is EntryOf<Kind> => entry.kind === kind);
   }
 
-  /** Saving on a topic with a refused entry corrects it, and overrides what waited behind it. */
-  enter(deed: Deed, id: string, dayId: string): Entry {
-    const photos = this.photosOf(deed);
-    const pending = this.entries.filter((one) => isPending(one) && topicOf(one) === topicOf(deed));
-    const corrected = pending.find(({ standing }) => standing === 'refused');
-    if (corrected) {
-      corrected.standing = 'replaced';
-      for (const held of pending) held.mayBeDiscarded ||= held.place > corrected.place;
-    }
-    const number = this.entries.length;
+  onTopicOf(deed: Deed) {
+    const topic = topicOf(deed);
+    return this.entries.filter((entry) => topicOf(entry) === topic);
+  }
+
+  recordsOf(shipmentId: string) {
+    return this.ofKind('outcome').filter((entry) => entry.shipmentId === shipmentId);
+  }
+
+  changesTo(expenseId: string) {
+    return this.onTopicOf({ kind: 'deletion', expenseId });
+  }
+
+  paidFor(shipmentId: string) {
+    return this.paid.get(shipmentId) ?? 0;
+  }
+
+  /** The recipients' cash that the pocket holds after these handovers. */
+  cashAfter(handovers: readonly Handover[] = this.handovers) {
+    return total(this.paid.values()) - total(handovers.map(({ cash }) => cash));
+  }
+
+  enter(deed: Deed, facts: Pick<Entry, 'id' | 'phone' | 'day' | 'savedAt'>): Entry {
     const entry: Entry = {
       ...deed,
-      id,
-      dayId,
-      number,
-      place: corrected?.place ?? number,
-      photos,
-      standing: 'waiting',
-      wasFlagged: false,
-      mayBeDiscarded: false,
-      refusedByPlatform: false,
-      settled: false,
+      ...facts,
+      place: this.entries.length,
+      photos: this.photosOf(deed),
+      tries: 0,
+      answeredAt: facts.savedAt,
+      refusals: new Set(),
+      isDiscarding: false,
     };
     this.entries.push(entry);
+    if (deed.kind === 'outcome') {
+      this.paid.set(deed.shipmentId, this.paidFor(deed.shipmentId) + deed.takes);
+    }
     return entry;
+  }
+
+  /** The figure that the courier approved changes hands when the platform accepts it. */
+  handOver(settlement: EntryOf<'settlement'>) {
+    // A restore can undo a settlement before its phone hears of it. No cash has moved then.
+    this.handovers = this.handovers.filter((earlier) => earlier.settlement.day !== settlement.day);
+    const cash = settlement.figure + deductedBy(settlement.deductions, this.handovers);
+    this.handovers.push({ settlement, cash });
   }
 
   private photosOf(deed: Deed) {
     if (!('photo' in deed)) return [null];
     if (deed.photo !== SAME_PHOTO) return [deed.photo];
-    const versions = deed.kind === 'expense' ? this.versionsOf(deed.expenseId) : [];
-    return versions.flatMap((version) => version?.photos ?? [null]);
-  }
-
-  /**
-   * By shipment, the cash in the courier's pocket. A parcel is paid for once, however often its
-   * delivery is recorded, and neither a rejection nor a discard gives the money back.
-   */
-  cashHeld(counts: (entry: Entry) => boolean = () => true): Map<string, number> {
-    const held = new Map<string, number>();
-    for (const entry of this.ofKind('outcome')) {
-      if (entry.settled || entry.standing === 'replaced' || !counts(entry)) continue;
-      if (entry.cash > (held.get(entry.shipmentId) ?? 0)) held.set(entry.shipmentId, entry.cash);
-    }
-    return held;
-  }
-
-  expenseChanges() {
-    return this.entries.filter((entry) => entry.kind === 'expense' || entry.kind === 'deletion');
-  }
-
-  /**
-   * The courier's last word on an expense. A discarded change that reached the platform all the
-   * same is a second right answer, since the phone learns of it only at a refresh.
-   */
-  versionsOf(expenseId: string): ExpenseVersion[] {
-    const changes = this.expenseChanges().filter(
-      (change) => change.expenseId === expenseId && !change.settled,
+    const versions = this.onTopicOf(deed);
+    const last = versions.at(-1);
+    const isPlain = versions.every(
+      ({ phone, refusals }) => phone === last?.phone && !refusals.size,
     );
-    const last = changes.filter((change) => !isGivenUp(change)).pop();
-    const lastArrival = last ? (last.applied ?? Infinity) : 0;
-    const unintended = changes.filter(
-      (change) => isGivenUp(change) && (change.applied ?? 0) > lastArrival,
-    );
-    return [last, ...unintended].map((change) => (change?.kind === 'expense' ? change : null));
-  }
-
-  /** The settlement with which the platform closed this day. */
-  closing(dayId: string) {
-    return this.ofKind('settlement').find((entry) => entry.dayId === dayId && entry.applied);
-  }
-
-  /** What was saved after a discarded settlement, and came too late for its day, stays open. */
-  settle({ number, dayId }: EntryOf<'settlement'>) {
-    for (const entry of this.entries) {
-      if (entry.number <= number || (entry.applied && entry.dayId === dayId)) entry.settled = true;
-    }
+    return isPlain && last?.appliedAt && !last.givenUp
+      ? last.photos
+      : [null, ...versions.flatMap((one) => one.photos)];
   }
 }

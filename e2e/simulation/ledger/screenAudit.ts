@@ -1,19 +1,19 @@
-import type { Platform } from '../../../server/platform/state';
 import type { State } from '../../../src/store/makeStore';
-import { readScreen, type Screen } from '../screen';
-import type { Disk, PhotoFile } from '../world/disk';
+import { readScreen, SHOWN, type Screen } from '../screen';
+import type { PhotoFile } from '../world/disk';
+import type { Faults } from '../world/faults';
 import type { Phone } from '../world/phone';
 import { MINUTE, type World } from '../world/world';
-import { checkDay } from './checkDay';
-import { checkPendingList, enterNewActions } from './checkPendingList';
-import { describe, isPending } from './entry';
-import type { Ledger } from './ledger';
+import { checkDay, checkExpenses, checkFigure, checkPayouts, checkStops } from './checkMoney';
+import { checkPendingList, enterNewAction } from './checkPendingList';
+import { describe, isApplied } from './entry';
+import type { View } from './view';
 import { insist } from './violation';
 
 /** Far longer than the slowest disk needs to delete a file. */
 const STRAY_PHOTO_GRACE = MINUTE;
 
-/** Holds the screen and the photo folders against the ledgers, after every step. */
+/** Holds one phone's screen and photo folders against the ledgers, after every step. */
 export class ScreenAudit {
   /** Captures that an open form holds. */
   readonly photosInForm = new Set<string>();
@@ -23,35 +23,40 @@ export class ScreenAudit {
 
   constructor(
     private readonly world: World,
+    private readonly faults: Faults,
     private readonly phone: Phone,
-    private readonly disk: Disk,
-    private readonly ledgers: readonly Ledger[],
-    private readonly platform: Platform,
+    readonly views: readonly View[],
   ) {}
 
-  check() {
+  check(isForced = false) {
     const state = this.phone.app?.store.getState();
-    if (state && state !== this.checked) this.checkScreen(readScreen(state));
+    if (state && (isForced || SHOWN.some((part) => state[part] !== this.checked?.[part]))) {
+      this.checkScreen(readScreen(state));
+    }
     this.checked = state;
     this.checkStrayPhotos();
   }
 
   private checkScreen(screen: Screen) {
-    const ledger = this.ledgers.find(({ courier }) => courier === screen.user);
-    if (!ledger) return;
-    const note = (text: string) => this.world.note(text);
-    enterNewActions(ledger, screen, note);
-    checkPendingList(ledger, screen, note);
-    this.checkMissingPhotos(ledger, screen);
-    if (screen.loaded) checkDay(ledger, screen, this.platform);
+    const view = this.views.find(({ ledger }) => ledger.courier === screen.user);
+    if (!view) return;
+    checkPendingList(view, screen, enterNewAction(view, screen, this.world));
+    this.checkMissingPhotos(view, screen);
+    if (screen.loaded) {
+      for (const check of [checkDay, checkStops, checkExpenses, checkPayouts, checkFigure]) {
+        check(view, screen);
+      }
+    }
+    view.screen = screen;
   }
 
-  private checkMissingPhotos(ledger: Ledger, { queue }: Screen) {
+  /** A photo goes with its day, so work of an ended day may lack it when it is sent again. */
+  private checkMissingPhotos({ ledger }: View, { queue, day }: Screen) {
     for (const { id, lastError } of queue) {
       const entry = lastError === 'photoMissing' && ledger.find(id);
-      if (!entry) continue;
+      if (!entry || (isApplied(entry) && entry.day !== day?.id)) continue;
       insist(
-        entry.photos.some((capture) => capture && this.disk.lostPhotos.has(capture)),
+        entry.photos.some((capture) => capture && this.faults.lostPhotos.has(capture)),
         () => `the app deleted the photo that ${describe(entry)} needs`,
       );
     }
@@ -59,7 +64,7 @@ export class ScreenAudit {
 
   private checkStrayPhotos() {
     const { now } = this.world;
-    for (const photo of this.disk.photos.values()) {
+    for (const photo of this.phone.disk.photos.values()) {
       const since = this.lastNeeded.get(photo);
       if (since === undefined || photo.excused || this.isNeeded(photo)) {
         this.lastNeeded.set(photo, now);
@@ -70,11 +75,12 @@ export class ScreenAudit {
   }
 
   private isNeeded({ capture }: PhotoFile) {
-    return (
-      this.photosInForm.has(capture) ||
-      this.ledgers.some(({ entries }) =>
-        entries.some((entry) => isPending(entry) && entry.photos.includes(capture)),
-      )
-    );
+    const isNeededIn = ({ ledger, screen }: View) =>
+      ledger.entries.some(
+        ({ id, day, photos }) =>
+          photos.includes(capture) &&
+          (day === screen?.day?.id || screen?.queue.some((action) => action.id === id)),
+      );
+    return this.photosInForm.has(capture) || this.views.some(isNeededIn);
   }
 }

@@ -1,56 +1,71 @@
 import type { Platform } from '../../../server/platform/state';
-import type { Wiretap, Write } from '../world/network';
+import type { Faults } from '../world/faults';
+import type { Wiretap, Write } from '../world/gateway';
+import type { Mishaps } from '../world/mishaps';
+import { SECOND, type World } from '../world/world';
 import { checkArrival } from './checkArrival';
-import { describe, isPending, topicOf, type Entry } from './entry';
+import { describe, isApplied, topicOf, type Entry } from './entry';
 import type { Ledger } from './ledger';
+import { stopIfUnknowable } from './unknowable';
 import { insist } from './violation';
 import { checkRole, Payloads } from './wireRules';
 
-const isUpload = ({ path }: Write) => path === '/media';
+const TRIES_BEFORE_FLAG = 5;
+const UPLOAD_HOLDS_QUEUE = 15 * SECOND;
 
-/** Checks every write as it leaves the phone, and again when the platform applies it. */
+/** What a restored platform issues anew: the address of a photo, and its own id of a day. */
+const REISSUED = /,?"(photoUrl|receiptUrl|workDayId)":"[^"]*"/g;
+
+const isUpload = ({ path }: Write) => path === '/media';
+const hasPhoto = ({ photos }: Entry) => photos.some(Boolean);
+
+/** Checks every write as it leaves a phone, and again when the platform applies it. */
 export class WireAudit implements Wiretap {
   readonly requested = checkRole;
 
   private readonly payloads = new Payloads();
-  private readonly uploaded = new Set<string>();
-  private arrivals = 0;
+  private readonly payloadsOverRestore = new Payloads();
 
   constructor(
+    private readonly world: World,
+    private readonly faults: Faults,
     private readonly ledgers: readonly Ledger[],
     private readonly platform: Platform,
+    private readonly mishaps: Mishaps,
   ) {}
 
   sent(write: Write) {
-    const { sender } = write;
-    const isFirst = this.payloads.enter(write);
     const { ledger, entry } = this.identify(write);
     insist(
-      ledger.courier === sender,
-      () => `${ledger.courier}'s ${describe(entry)} was sent with ${sender}'s token`,
+      ledger.courier === write.sender,
+      () => `${ledger.courier}'s ${describe(entry)} was sent with ${write.sender}'s token`,
     );
-    if (!isUpload(write) && isFirst) checkOrder(ledger, entry);
+    if (!this.mishaps.lost) this.payloads.enter(write);
+    this.payloadsOverRestore.enter({ ...write, content: write.content.replace(REISSUED, '') });
+    if (!isUpload(write) && entry.tries++ === 0) this.checkOrder(ledger, entry);
   }
 
   applied(write: Write) {
-    if (isUpload(write)) {
-      insist(!this.uploaded.has(write.content), () => `${write.content} was stored twice`);
-      this.uploaded.add(write.content);
-      return;
-    }
+    if (isUpload(write)) return;
     const { ledger, entry } = this.identify(write);
-    entry.applied = ++this.arrivals;
+    entry.appliedAt = entry.answeredAt = this.world.now;
+    if (entry.kind === 'settlement') {
+      stopIfUnknowable(ledger, entry, write, this.platform);
+      ledger.handOver(entry);
+    }
     checkArrival(ledger, entry, this.platform);
   }
 
-  refused(write: Write) {
-    if (!isUpload(write)) this.identify(write).entry.refusedByPlatform = true;
+  refused(write: Write, status: number) {
+    const { entry } = this.identify(write);
+    entry.refusals.add(status);
+    entry.answeredAt = this.world.now;
   }
 
   private identify(write: Write) {
     const [found] = this.ledgers.flatMap((ledger) => {
       const entry = isUpload(write)
-        ? ledger.entries.find(({ photos }) => photos.includes(write.content))
+        ? ledger.entries.filter(({ photos }) => photos.includes(write.content)).pop()
         : ledger.find(write.key);
       return entry ? [{ ledger, entry }] : [];
     });
@@ -60,23 +75,32 @@ export class WireAudit implements Wiretap {
     );
     return found;
   }
-}
 
-/** Only a topic that was flagged may be overtaken, and never by what depends on it. */
-function checkOrder({ entries }: Ledger, entry: Entry) {
-  const troubled = new Set(entries.filter(({ wasFlagged }) => wasFlagged).map(topicOf));
-  const dependsOn = (other: Entry) =>
-    other.kind === 'opening'
-      ? other.dayId === entry.dayId
-      : other.place < entry.place &&
-        other.kind !== 'settlement' &&
-        topicOf(other) === topicOf(entry);
-  const isNextInLine = (other: Entry) => other.place < entry.place && !troubled.has(topicOf(other));
-
-  for (const other of entries.filter((one) => one !== entry && isPending(one))) {
-    insist(
-      !dependsOn(other) && !isNextInLine(other),
-      () => `${describe(entry)} was sent before ${describe(other)}`,
+  /** Only a topic in trouble may be overtaken, and never by what depends on it. */
+  private checkOrder({ entries }: Ledger, entry: Entry) {
+    const own = entries.filter(({ phone }) => phone === entry.phone);
+    // Photos go up one at a time, so all of them wait for one that is slow.
+    const isUploadSlow = own.some(
+      (one) =>
+        hasPhoto(one) && one.tries === 0 && this.world.now - one.savedAt >= UPLOAD_HOLDS_QUEUE,
     );
+    const isInTrouble = (one: Entry) =>
+      one.tries >= TRIES_BEFORE_FLAG ||
+      one.refusals.size > 0 ||
+      one.photos.some((photo) => photo && (isUploadSlow || this.faults.lostPhotos.has(photo)));
+    const troubled = new Set(own.filter(isInTrouble).map(topicOf));
+    const mustPrecede = (other: Entry) =>
+      other.kind === 'opening'
+        ? other.day === entry.day
+        : other.place < entry.place &&
+          (topicOf(other) === topicOf(entry) || !troubled.has(topicOf(other)));
+
+    for (const other of own) {
+      const isPending = other !== entry && !isApplied(other) && !other.givenUp;
+      insist(
+        !isPending || !mustPrecede(other),
+        () => `${describe(entry)} was sent before ${describe(other)}`,
+      );
+    }
   }
 }

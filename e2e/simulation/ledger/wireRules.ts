@@ -1,4 +1,4 @@
-import type { Write } from '../world/network';
+import type { Write } from '../world/gateway';
 import { insist } from './violation';
 
 const WAREHOUSE_ROUTE = /^POST \/shipments$|^\w+ \/(warehouse|intake-batches)/;

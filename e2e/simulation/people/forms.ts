@@ -1,41 +1,15 @@
+import { confirmHandedOver } from '../../../src/store/commands/books';
 import { startShift, submitSettlement } from '../../../src/store/commands/day';
 import { newSubjectId } from '../../../src/store/commands/enqueue';
 import { deleteExpense, saveExpense } from '../../../src/store/commands/expenses';
-import { recordOutcome } from '../../../src/store/commands/outcomes';
 import { discardAction, syncNow } from '../../../src/store/commands/pending';
-import { needsNewPhoto, type Action } from '../../../src/utils/domain/queue/action';
 import { EXPENSE_CATEGORIES } from '../../../src/utils/domain/model';
-import type { OutcomeReport, Parcel } from '../../../src/utils/domain/courier/outcome';
-import { isGivenUp, SAME_PHOTO } from '../ledger/entry';
-import type { Hands, Photo } from './hands';
+import { needsNewPhoto, type Action } from '../../../src/utils/domain/queue/action';
+import { SAME_PHOTO } from '../ledger/entry';
+import { fillOutcome } from './doorstep';
+import type { Hands } from './hands';
 
 export const openDay = (hands: Hands) => hands.save({ kind: 'opening' }, startShift());
-
-export async function fillOutcome(hands: Hands, shipmentId: string, parcel: Parcel, kept?: Photo) {
-  const { random } = hands;
-  const outcome = random.weighted({ delivered: 7, failed: 2, returned_to_warehouse: 1 });
-  const wantsPhoto = outcome === 'failed' || random.chance(0.15);
-  let photo = kept ?? (wantsPhoto ? await hands.takePhoto() : null);
-  if (photo && random.chance(0.1)) photo = await hands.takePhoto();
-  if (outcome === 'failed' && !photo) return;
-  await hands.linger();
-
-  // Cash that is already in the pocket is stated again in full.
-  const pocketed = hands.ledger.cashHeld(isGivenUp).get(shipmentId) ?? 0;
-  const offered = random.chance(0.8) ? parcel.codAmount : random.between(0, parcel.codAmount + 500);
-  const cash = outcome === 'delivered' ? Math.max(pocketed, offered) : 0;
-  const report: OutcomeReport = {
-    outcome,
-    reason: outcome === 'failed' ? 'not_at_home' : undefined,
-    codCollected: cash || undefined,
-    note: cash === parcel.codAmount ? undefined : 'Po dogovoru',
-    exchangeTakenBack: (outcome === 'delivered' && parcel.type === 'exchange') || undefined,
-  };
-  await hands.save(
-    { kind: 'outcome', shipmentId, outcome, cash, photo: photo?.capture ?? null },
-    recordOutcome({ shipmentId, parcel, report, photoId: photo?.id }),
-  );
-}
 
 export async function fillExpense(hands: Hands, existingId?: string, mayKeepReceipt = true) {
   const { random } = hands;
@@ -61,17 +35,31 @@ export async function removeExpense(hands: Hands, expenseId: string) {
   await hands.save({ kind: 'deletion', expenseId }, deleteExpense(expenseId));
 }
 
+/** The day that the app asks about and that the courier remembers having settled. */
+export const settledDayInDoubt = ({ screen, stage }: Hands) =>
+  screen.pastDays.find(
+    ({ isInDoubt, officeId }) => isInDoubt && stage.platform.daysByName.get(officeId)?.settlement,
+  );
+
+export async function answerDoubt(hands: Hands) {
+  const day = settledDayInDoubt(hands);
+  if (!day) return;
+  hands.note(`says that day ${day.officeId} was settled`);
+  await hands.tapAndWait(confirmHandedOver(day.id));
+}
+
 export async function reviewAndSettle(hands: Hands) {
   hands.note('opens the settlement');
   hands.tap(syncNow());
   await hands.linger();
-  const { totals, unaccepted, queue, day } = hands.screen;
-  if (!totals || queue.length > 0 || day?.state !== 'open') return;
+  const { sums, figure, expenses, payouts, queue, day } = hands.screen;
+  if (settledDayInDoubt(hands)) return answerDoubt(hands);
+  if (!sums || figure === null || queue.length > 0 || day?.state !== 'open') return;
 
-  const review = { totals, unaccepted };
+  const deductions = [...expenses, ...(payouts ?? [])];
   await hands.linger();
   hands.stage.faults.temptFate();
-  await hands.save({ kind: 'settlement', review }, submitSettlement(review));
+  await hands.save({ kind: 'settlement', figure, deductions }, submitSettlement(sums));
 }
 
 /** Opens the form of a refused action again. */
@@ -80,10 +68,11 @@ export function correct(hands: Hands, action: Action) {
   switch (action.kind) {
     case 'recordOutcome': {
       const { photoId: id, payload, parcel } = action;
-      const [capture] = hands.ledger.find(action.id)?.photos ?? [];
+      const refused = hands.ledger.find(action.id);
+      const [capture] = refused?.photos ?? [];
       const kept =
         id && capture && !needsNewPhoto(action) ? hands.hold({ id, capture }) : undefined;
-      return fillOutcome(hands, payload.shipmentId, parcel, kept);
+      return fillOutcome(hands, payload.shipmentId, parcel, refused && { refused, kept });
     }
     case 'addExpense':
     case 'editExpense':
@@ -99,11 +88,16 @@ export function correct(hands: Hands, action: Action) {
   }
 }
 
-export async function discard(hands: Hands, { id }: Action) {
+/** Discarding a new expense also gives up the changes that wait behind it. */
+export async function discard(hands: Hands, { id, kind }: Action) {
   await hands.linger();
   const entry = hands.ledger.find(id);
+  const isListed = (one: { id: string }) => hands.screen.queue.some((other) => other.id === one.id);
   if (!entry) return;
+  const doomed = (kind === 'addExpense' ? hands.ledger.onTopicOf(entry) : [entry]).filter(isListed);
   hands.note(`discards ${id}`);
-  entry.mayBeDiscarded = true;
-  entry.mayBeDiscarded = (await hands.tapAndWait(discardAction(id))) === 'saved';
+  for (const one of doomed) one.isDiscarding = true;
+  await hands.tapAndWait(discardAction(id));
+  hands.stage.audit.check();
+  for (const one of doomed) one.isDiscarding = false;
 }

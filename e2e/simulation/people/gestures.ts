@@ -63,7 +63,7 @@ export class Gestures<Stage extends Post> {
   }
 
   note(text: string) {
-    this.stage.world.note(`${this.session.user ?? 'someone'}: ${text}`);
+    this.stage.world.note(`${this.stage.phone.name}: ${this.session.user ?? 'someone'} ${text}`);
   }
 
   tap<T>(command: Thunk<T>): T {
@@ -117,7 +117,9 @@ export class Gestures<Stage extends Post> {
   private async signIn(user = this.whoeverComes()) {
     const form = { companyCode: DEMO_COMPANY, email: emailOf(user), password: DEMO_PASSWORD };
     const problem = await this.tapAndWait(signIn(form));
-    this.stage.world.note(`${user}: signs in${problem ? `, and meets ${problem}` : ''}`);
+    this.stage.world.note(
+      `${this.stage.phone.name}: ${user} signs in${problem ? `, and meets ${problem}` : ''}`,
+    );
   }
 
   private whoeverComes() {

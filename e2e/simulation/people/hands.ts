@@ -1,16 +1,26 @@
+import type { Platform } from '../../../server/platform/state';
 import type { SaveResult } from '../../../src/store/commands/enqueue';
+import { syncNow } from '../../../src/store/commands/pending';
 import { keepPhoto, releasePhoto } from '../../../src/store/commands/photos';
 import type { Thunk } from '../../../src/store/makeStore';
+import { needsCorrection } from '../../../src/utils/domain/queue/action';
 import { describe, type Deed } from '../ledger/entry';
 import type { Ledger } from '../ledger/ledger';
 import type { ScreenAudit } from '../ledger/screenAudit';
+import type { View } from '../ledger/view';
 import { insist } from '../ledger/violation';
+import type { Plot } from '../plot';
 import { readScreen } from '../screen';
-import type { Disk } from '../world/disk';
+import { MINUTE, SECOND } from '../world/world';
 import { attempt, Gestures, type Post } from './gestures';
 
+/** The app gives an expense that it has sent again this long to show in a read. */
+const RESEND_TIME = 12 * SECOND;
+
+/** One phone on the road. */
 export interface Stage extends Post {
-  disk: Disk;
+  plot: Plot;
+  platform: Platform;
   audit: ScreenAudit;
   ledgers: readonly Ledger[];
 }
@@ -31,15 +41,42 @@ export class Hands extends Gestures<Stage> {
     return readScreen(this.app.store.getState());
   }
 
-  get ledger(): Ledger {
-    const { user } = this.screen;
-    const ledger = this.stage.ledgers.find(({ courier }) => courier === user);
-    if (!ledger) throw new Error('Nobody is signed in');
-    return ledger;
+  get view(): View {
+    const { user } = this.session;
+    const view = this.stage.audit.views.find(({ ledger }) => ledger.courier === user);
+    if (!view) throw new Error('Nobody is signed in');
+    return view;
+  }
+
+  get ledger() {
+    return this.view.ledger;
   }
 
   protected override get isLoaded() {
-    return this.screen.loaded;
+    return this.session.loaded;
+  }
+
+  isRefused(id: string) {
+    return this.screen.queue.some((action) => action.id === id && needsCorrection(action));
+  }
+
+  /** Refreshes twice, since the first to end may have begun earlier. Says whether all went well. */
+  async catchUp(): Promise<boolean> {
+    const { world, audit, plot } = this.stage;
+    const [since, { view }] = [world.now, this];
+    this.note('pulls to refresh');
+    for (let pulls = 0; pulls < 2; pulls++) {
+      if (pulls > 0 && (plot.secondPhone || plot.restore || plot.lag)) await this.wait(RESEND_TIME);
+      this.tap(syncNow());
+      while (this.session.isRefreshing && world.now < since + 2 * MINUTE)
+        await this.wait(2 * SECOND);
+      const { isRefreshing, isStale, needsSignIn, queue } = this.screen;
+      if (isRefreshing || isStale || needsSignIn || queue.length > 0) return false;
+    }
+    view.catchUp(since, this.screen);
+    this.note('has caught up');
+    audit.check(true);
+    return true;
   }
 
   /** Null if the app could not keep it. */
@@ -69,11 +106,11 @@ export class Hands extends Gestures<Stage> {
   }
 
   private async saveOnce(deed: Deed, command: Thunk<Promise<SaveResult>>) {
-    const { ledger } = this;
+    const { ledger, view } = this;
     const entriesBefore = ledger.entries.length;
-    const saving = { deed, dayId: this.screen.day?.id ?? '', inDoubt: false };
+    const saving = { deed, inDoubt: false };
     const isDouble = this.stage.faults.strikes('doubleTap');
-    ledger.saving = saving;
+    view.saving = saving;
     this.note(`${isDouble ? 'double-taps' : 'taps'} Save on ${describe(deed)}`);
 
     const taps = isDouble ? [command, command] : [command];
@@ -81,7 +118,7 @@ export class Hands extends Gestures<Stage> {
       () => (saving.inDoubt = !this.app.process.alive),
     );
     this.stage.audit.check();
-    ledger.saving = null;
+    view.saving = null;
     if (result !== 'saved') this.note(`is told ${result}`);
 
     const made = ledger.entries.length - entriesBefore;

@@ -31,9 +31,11 @@ export function staffOffice(world: World, faults: Faults, platform: Platform) {
 
     const model = random.oneOf(parcels());
     if (!model || route.filter(isOpen).length > SHORT_ROUTE) return;
-    const id = `shipment-${platform.shipments.size + 1}`;
+    const id = `shipment-${world.newId()}`;
+    const trackingNumber = `RB${world.newId().toUpperCase()}ME`;
     const codAmount = random.chance(0.8) ? anyAmount() : 0;
-    handOut({ ...model, id, codAmount, codCollected: null, status: 'in_warehouse' }, account);
+    const fresh = { id, trackingNumber, codAmount, codCollected: null };
+    handOut({ ...model, ...fresh, status: 'in_warehouse' }, account);
   }
 
   function interfere() {

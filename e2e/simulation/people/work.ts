@@ -1,53 +1,79 @@
-import { syncNow } from '../../../src/store/commands/pending';
+import { retry, sendAll } from '../../../src/store/commands/pending';
 import { signOut } from '../../../src/store/commands/session';
-import { canDiscard, needsCorrection, type Action } from '../../../src/utils/domain/queue/action';
-import { isUnresolved } from '../../../src/utils/domain/model';
+
+import { needsCorrection, type Action } from '../../../src/utils/domain/queue/action';
+import { canDiscard } from '../../../src/utils/domain/queue/kinds';
 import { MINUTE, SECOND } from '../world/world';
+import { fillOutcome, mayVisit } from './doorstep';
 import {
+  answerDoubt,
   correct,
   discard,
   fillExpense,
-  fillOutcome,
   openDay,
   removeExpense,
   reviewAndSettle,
+  settledDayInDoubt,
 } from './forms';
 import { when } from './gestures';
 import { withApp, type Hands, type Stage } from './hands';
 
-/** Couriers share the phone and go about their days, while everything goes wrong. */
-export async function work(stage: Stage) {
-  const { world } = stage;
+/** Couriers go about their days while everything goes wrong. Resolves to the phone last in hand. */
+export async function work([first, second]: readonly [Stage, ...Stage[]]) {
+  const { world } = first;
+  const { random } = world;
   const giveUpAt = world.now + 30 * MINUTE;
-  let movesLeft = world.random.between(15, 55);
+  let [inHand, spare] = [first, second];
+  let movesLeft = random.between(15, 55);
   while (movesLeft > 0 && world.now < giveUpAt) {
-    await withApp(stage, async (hands) => {
-      if (!(await hands.reachHome())) return;
+    const swaps = await withApp(inHand, async (hands) => {
+      if (!(await hands.reachHome())) return false;
+      if (spare && random.chance(0.15)) return true;
       movesLeft -= 1;
       await makeMove(hands);
+      return false;
     });
-    await world.sleep(world.random.between(50, world.random.chance(0.2) ? MINUTE : 5 * SECOND));
+    if (swaps && spare) {
+      [inHand, spare] = [spare, inHand];
+      swapPhones(inHand, spare);
+    }
+    await world.sleep(random.between(50, random.chance(0.2) ? MINUTE : 5 * SECOND));
   }
+  return inHand;
+}
+
+/** The phone that is put away goes on running, loses its signal or runs flat. */
+function swapPhones({ phone, world }: Stage, { phone: spare }: Stage) {
+  const fate = world.random.weighted({ 'stays on': 1, 'is offline': 2, 'runs flat': 1 });
+  world.note(`the courier takes phone ${phone.name}, and ${spare.name} ${fate}`);
+  phone.isCutOff = false;
+  spare.isCutOff = fate === 'is offline';
+  if (fate === 'runs flat') spare.app?.process.kill('by its battery');
+  phone.returnToForeground();
 }
 
 /** One of the things that the screen offers just now. */
 async function makeMove(hands: Hands) {
   const { random, screen, stage } = hands;
   const isOpen = screen.day?.state === 'open';
-  const stop = random.oneOf(screen.stops.filter(isUnresolved));
+  const stop = random.oneOf(screen.openStops.filter(({ id }) => mayVisit(hands, id)));
   const expense = random.oneOf(screen.expenses);
   const flagged = random.oneOf(screen.queue.filter(({ state }) => state === 'flagged'));
 
   const move = random.weighted({
-    openDay: when(!screen.day || screen.day.state === 'closed', 30),
+    openDay: when(!screen.day, 30),
     visit: when(isOpen && stop, 10),
-    addExpense: when(isOpen, 3),
+    addExpense: when(isOpen && !stage.plot.isBlindPair, 3),
     editExpense: when(isOpen && expense, 4),
     removeExpense: when(isOpen && expense, 1),
     settle: when(isOpen && screen.queue.length === 0, 6),
     attend: when(flagged, 14),
     wait: when(screen.queue.length > 0, 2),
     foreground: 1,
+    catchUp: when(screen.queue.length === 0, 1),
+    answerDoubt: when(settledDayInDoubt(hands), 5),
+    loseSignal: when(stage.plot.secondPhone && !stage.phone.isCutOff, 1),
+    findSignal: when(stage.phone.isCutOff, 2),
     signOut: when(stage.faults.strikes('signOut'), 3),
     swipeAway: when(stage.faults.strikes('swipeAway'), 3),
   });
@@ -66,6 +92,14 @@ async function makeMove(hands: Hands) {
       return reviewAndSettle(hands);
     case 'attend':
       return flagged && attend(hands, flagged);
+    case 'catchUp':
+      return hands.catchUp();
+    case 'answerDoubt':
+      return answerDoubt(hands);
+    case 'loseSignal':
+    case 'findSignal':
+      stage.phone.isCutOff = move === 'loseSignal';
+      return hands.note(stage.phone.isCutOff ? 'loses the signal' : 'has a signal again');
     case 'signOut':
       return handOver(hands);
     case 'wait':
@@ -84,7 +118,7 @@ async function handOver(hands: Hands) {
 /** Retry, Correct or Discard, as far as the pending list offers them. */
 export async function attend(hands: Hands, action: Action) {
   if (canDiscard(action) && hands.random.chance(0.45)) return discard(hands, action);
-  if (needsCorrection(action)) return correct(hands, action);
+  if (needsCorrection(action) && hands.random.chance(0.8)) return correct(hands, action);
   hands.note(`retries ${action.id}`);
-  hands.tap(syncNow());
+  await hands.tapAndWait(hands.random.chance(0.5) ? retry(action.id) : sendAll());
 }

@@ -1,7 +1,9 @@
 import { demoPlatform } from '../../../server/demo/companies';
+import type { Mode } from '../../../server/platform/state';
 import { play, type Result } from '../play';
 import { Disk } from '../world/disk';
 import { Faults } from '../world/faults';
+import { Gateway } from '../world/gateway';
 import { Network } from '../world/network';
 import { Phone } from '../world/phone';
 import { World } from '../world/world';
@@ -23,19 +25,23 @@ const TWO_PHONES: Station['users'][] = OPERATORS.map((operator) => [operator]);
 const SEED_OFFSET = 2 ** 31;
 
 /** Two operators work on the same parcels and batches under faults, and then in calm. */
-export async function playOperators(seed: number): Promise<Result> {
+export async function playOperators(seed: number, mode: Mode): Promise<Result> {
   const world = new World(seed + SEED_OFFSET);
   const faults = new Faults(world);
-  const platform = demoPlatform({ now: () => world.now, newId: world.newId }, { routeSize: 1 });
+  const platform = demoPlatform(
+    { now: () => world.now, newId: world.newId },
+    { routeSize: 1, mode },
+  );
   const stock = new Stock(platform);
   const ledgers = OPERATORS.map((operator) => new Ledger(operator));
-  const network = new Network(world, faults, platform, new WireAudit(ledgers, stock));
+  const gateway = new Gateway(world, faults, platform, new WireAudit(ledgers, stock));
+  const network = new Network(world, faults, gateway);
   staffOffice(world, faults, platform, stock);
 
   const crews = world.random.chance(0.5) ? ONE_PHONE : TWO_PHONES;
-  const stations = crews.map((users): Station => {
+  const stations = crews.map((users, index): Station => {
     const disk = new Disk(world, faults);
-    const phone = new Phone(world, faults, disk, network);
+    const phone = new Phone(`phone${index + 1}`, world, faults, disk, network);
     const own = ledgers.filter(({ operator }) => users.includes(operator));
     const audit = new ScreenAudit(world, phone, own, stock);
     return { world, faults, phone, users, disk, audit, stock, ledgers: own };
@@ -53,6 +59,7 @@ export async function playOperators(seed: number): Promise<Result> {
     actions: ledgers.flatMap(({ entries }) => entries).length,
     kills: stations.reduce((kills, { phone }) => kills + phone.kills, 0),
     trace: world.trace,
+    wasCutShort: world.wasCutShort,
     failure,
   };
 }

@@ -17,8 +17,6 @@ export interface PhotoFile {
 export class Disk {
   readonly values = new Map<string, string>();
   readonly photos = new Map<string, PhotoFile>();
-  /** Captures whose files vanished through no fault of the app. */
-  readonly lostPhotos = new Set<string>();
 
   private credentials: Credentials | null = null;
 
@@ -38,7 +36,7 @@ export class Disk {
     if (!entry || !this.faults.strikes('lostPhoto')) return;
     const [path, { capture }] = entry;
     this.photos.delete(path);
-    this.lostPhotos.add(capture);
+    this.faults.lostPhotos.add(capture);
     this.world.note(`the file of ${capture} vanishes`);
   }
 

@@ -12,6 +12,8 @@ const ODDS = {
   clockJump: 0.2,
   lyingNetInfo: 0.25,
   repliesStop: 0.25,
+  slowUpload: 0.15,
+  hungUpload: 0.08,
   expiredToken: 0.01,
   refusal: 0.08,
   officeChange: 0.3,
@@ -34,13 +36,14 @@ const FATES = {
     replyLost: 3,
     replyCut: 1,
     serverError: 2,
+    throttled: 1,
     gatewayError: 1,
-    loginPage: 1,
+    loginPage: 2,
   },
   slow: { answered: 1, replyLate: 1 },
   noSignal: { unreachable: 1 },
   oneWay: { replyLost: 6, gatewayError: 3, arrivesLate: 3, replyCut: 1, answered: 2 },
-  outage: { serverError: 1 },
+  outage: { serverError: 3, throttled: 1 },
   hotelWifi: { loginPage: 1 },
 };
 
@@ -55,6 +58,8 @@ export class Faults {
   weather: Weather = 'clear';
   diskFull = false;
   stopped = false;
+  /** Captures whose files vanished through no fault of the app. */
+  readonly lostPhotos = new Set<string>();
 
   private readonly strength = new Map<string, number>();
 
@@ -78,6 +83,10 @@ export class Faults {
       this.diskFull = this.strikes('failedWrite');
       world.note(`network: ${this.weather}${this.diskFull ? ', and the disk is full' : ''}`);
     });
+  }
+
+  ruleOut(fault: Fault) {
+    this.strength.delete(fault);
   }
 
   strikes(fault: Fault): boolean {

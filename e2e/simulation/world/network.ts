@@ -1,80 +1,44 @@
-import { createApp } from '../../../server/app';
-import type { Platform } from '../../../server/platform/state';
 import type { Fetch } from '../../../src/utils/device/types';
 import type { Fate, Faults } from './faults';
+import { jsonError, type Answer, type Gateway, type Sent, type Write } from './gateway';
 import type { Process } from './process';
 import { MINUTE, SECOND, type World } from './world';
 
 /** Never resolved: requests are handed to the stand-in as function calls. */
 export const API_URL = 'http://platform.invalid/api';
 
-type Sent = Parameters<Fetch>[1];
+const PHOTO_BYTES = 400_000;
+const PAGE_STATUSES = [200, 401, 403, 404, 405] as const;
 
-/** A request that carries an idempotency key. */
-export interface Write {
-  key: string;
-  method: string;
-  path: string;
-  /** Whose token it carries. */
-  sender: string | undefined;
-  /** The JSON text, or the capture that an upload holds. */
-  content: string;
-}
-
-export interface Wiretap {
-  /** Any request that carries a token, reads included. */
-  requested(sender: string, route: string): void;
-  sent(write: Write): void;
-  /** The platform applied it, and not as a repeat. */
-  applied(write: Write): void;
-  refused(write: Write, status: number): void;
-}
-
-interface Answer {
-  status: number;
-  text: string;
-}
-
-const error = (status: number, code: string): Answer => ({
+const loginPage = (status: number): Answer => ({
   status,
-  text: JSON.stringify({ code, message: 'Injected.' }),
+  headers: new Headers({ 'Content-Type': 'text/html' }),
+  text: '<!doctype html><h1>Sign in to Wi-Fi</h1>',
 });
 
-const LOGIN_PAGE: Answer = { status: 200, text: '<!doctype html><h1>Sign in to Wi-Fi</h1>' };
-const REFUSALS = [error(422, 'invalid'), error(403, 'forbidden'), error(404, 'not_found')] as const;
-const TOTALS_CHANGED = error(409, 'totals_changed');
+const broken = () => new TypeError('Network request failed');
 
-/** Carries requests to the real stand-in, and loses, delays or spoils them on the way. */
+/** Carries requests to the platform, and loses, delays or spoils them on the way. */
 export class Network {
-  private readonly standIn;
-  /** Also of tokens that have expired since. */
-  private readonly tokenOwners = new Map<string, string>();
-  private readonly appliedKeys = new Set<string>();
-  private readonly refusedKeys = new Map<string, Answer>();
-
   constructor(
     private readonly world: World,
     private readonly faults: Faults,
-    private readonly platform: Platform,
-    private readonly wiretap: Wiretap,
-  ) {
-    this.standIn = createApp(platform);
-  }
+    private readonly gateway: Gateway,
+  ) {}
 
-  connect(process: Process): Fetch {
+  connect(process: Process, isCutOff: () => boolean): Fetch {
     return (url, sent) =>
       new Promise((resolve, reject) => {
         const { world } = this;
         const { random } = world;
         const path = url.slice(API_URL.length);
         const write = this.asWrite(path, sent);
-        const name = [sent.method, path, write?.key].filter(Boolean).join(' ');
-        const fate = this.faults.fateOfRequest();
+        const name = [process.name, sent.method, path, write?.key].filter(Boolean).join(' ');
+        const fate = isCutOff() ? 'unreachable' : this.faults.fateOfRequest();
         const hop = () => random.between(10, 400);
 
-        const broken = () => new TypeError('Network request failed');
         const fail = () => process.resume(hop(), `as ${name} fails`, () => reject(broken()));
-        const reply = ({ status, text }: Answer) => {
+        const reply = ({ status, headers, text }: Answer) => {
           const read = () =>
             new Promise<string>((whole, cut) =>
               process.resume(1, `reading the reply to ${name}`, () =>
@@ -82,20 +46,24 @@ export class Network {
               ),
             );
           const delay = fate === 'replyLate' ? random.between(2 * SECOND, 20 * SECOND) : hop();
-          process.resume(delay, `before the reply to ${name}`, () =>
-            resolve({ status, headers: new Headers(), text: read }),
-          );
+          process.resume(delay, `before the reply to ${name}`, () => {
+            sent.onProgress({ direction: 'down', bytes: text.length });
+            resolve({ status, headers, text: read });
+          });
         };
         const arrive = (delay: number, then: (answer: Answer) => void) =>
           world.after(delay, async () => {
-            const answer = await this.answer(url, sent, write);
-            world.note(`  ${name}: ${answer.status}${fate === 'answered' ? '' : `, ${fate}`}`);
+            const answer = await this.gateway.answer(url, sent, write);
+            const code = answer.status >= 400 ? /"code":"(\w+)"/.exec(answer.text)?.[1] : undefined;
+            const result = [answer.status, code, fate !== 'answered' && fate].filter(Boolean);
+            world.note(`  ${name}: ${result.join(', ')}`);
             then(answer);
           });
         const neverArrives = (then?: () => void) => {
           world.note(`  ${name}: ${fate}`);
           then?.();
         };
+        const turnedAway = (answer: Answer) => neverArrives(() => reply(answer));
 
         const journeys: Record<Fate, () => void> = {
           answered: () => arrive(hop(), reply),
@@ -103,73 +71,59 @@ export class Network {
           replyCut: () => arrive(hop(), reply),
           replyLost: () => arrive(hop(), () => random.chance(0.7) && fail()),
           arrivesLate: () => arrive(random.between(5 * SECOND, 3 * MINUTE), reply),
-          gatewayError: () => arrive(hop(), () => reply(error(504, 'unavailable'))),
+          gatewayError: () => arrive(hop(), () => reply(jsonError(504, 'unavailable'))),
           unreachable: () => neverArrives(fail),
           swallowed: () => neverArrives(),
-          loginPage: () => neverArrives(() => reply(LOGIN_PAGE)),
-          serverError: () =>
-            neverArrives(() => reply(error(random.oneOf([408, 429, 500, 503]), 'unavailable'))),
+          loginPage: () => turnedAway(loginPage(random.oneOf(PAGE_STATUSES))),
+          serverError: () => turnedAway(jsonError(random.oneOf([408, 500, 503]), 'unavailable')),
+          throttled: () =>
+            turnedAway(jsonError(429, 'unavailable', { 'Retry-After': random.between(1, 90) })),
         };
         sent.signal.addEventListener('abort', () => reject(new Error('Aborted')));
         // In an event of its own, where the app cannot catch a failed check as a network error.
         world.after(0, () => this.overhear(`${sent.method} ${path}`, sent, write));
-        journeys[fate]();
+        if (sent.body instanceof FormData && fate !== 'unreachable') {
+          this.upload(process, name, sent, journeys[fate]);
+        } else journeys[fate]();
       });
   }
 
-  private overhear(route: string, { headers }: Sent, write?: Write) {
-    const sender = this.tokenOwners.get(headers.Authorization ?? '');
-    if (sender) this.wiretap.requested(sender, route);
-    if (write) this.wiretap.sent(write);
+  /** Sends a photo at once or piece by piece, unless it hangs on the way or the app gives it up. */
+  private upload(process: Process, name: string, { signal, onProgress }: Sent, done: () => void) {
+    const { world, faults } = this;
+    const isSlow = faults.strikes('slowUpload');
+    const pieces = isSlow ? world.random.between(3, 12) : 1;
+    const hangsAt = faults.strikes('hungUpload') ? world.random.between(1, pieces) : undefined;
+    if (isSlow || hangsAt) world.note(`  ${name}: ${hangsAt ? 'will hang' : 'crawls'}`);
+
+    const send = (piece: number) =>
+      process.resume(isSlow ? world.random.between(1, 8) * SECOND : 1, `during ${name}`, () => {
+        if (signal.aborted || piece === hangsAt) return;
+        const bytes = Math.round((PHOTO_BYTES * piece) / pieces);
+        onProgress({ direction: 'up', bytes, total: PHOTO_BYTES });
+        if (piece < pieces) send(piece + 1);
+        else done();
+      });
+    send(1);
   }
 
-  private asWrite(path: string, { method, headers, body }: Sent): Write | undefined {
+  private overhear(route: string, sent: Sent, write?: Write) {
+    const { gateway } = this;
+    const sender = gateway.senderOf(sent);
+    if (sender) gateway.wiretap.requested(sender, route);
+    if (write) gateway.wiretap.sent(write);
+  }
+
+  private asWrite(path: string, sent: Sent): Write | undefined {
+    const { method, headers, body } = sent;
     if (method === 'GET' || path === '/auth/sign-in') return undefined;
     const file = body instanceof FormData ? body.get('file') : undefined;
     return {
       key: headers['Idempotency-Key'] ?? '',
       method,
       path,
-      sender: this.tokenOwners.get(headers.Authorization ?? ''),
+      sender: this.gateway.senderOf(sent),
       content: file && typeof file !== 'string' ? file.name : String(body ?? ''),
     };
-  }
-
-  private async answer(url: string, sent: Sent, write?: Write): Promise<Answer> {
-    if (this.faults.strikes('expiredToken')) {
-      this.platform.tokens.clear();
-      this.world.note('all tokens expire');
-    }
-    const answer = (write && this.refusalOf(write)) ?? (await this.askStandIn(url, sent));
-    if (!write || answer.status === 401) return answer;
-
-    if (answer.status !== 200) this.wiretap.refused(write, answer.status);
-    else if (!this.appliedKeys.has(write.key)) {
-      this.appliedKeys.add(write.key);
-      this.wiretap.applied(write);
-    }
-    return answer;
-  }
-
-  /** As the contract has it: never for a write that was applied, and the same for every repeat. */
-  private refusalOf({ key, path }: Write): Answer | undefined {
-    if (this.appliedKeys.has(key)) return undefined;
-    if (!this.refusedKeys.has(key) && this.faults.strikes('refusal')) {
-      const { random } = this.world;
-      const conflicts = path === '/settlements' && random.chance(0.5);
-      this.refusedKeys.set(key, conflicts ? TOTALS_CHANGED : random.oneOf(REFUSALS));
-    }
-    return this.refusedKeys.get(key);
-  }
-
-  private async askStandIn(url: string, { method, headers, body }: Sent): Promise<Answer> {
-    const length = typeof body === 'string' && { 'Content-Length': `${Buffer.byteLength(body)}` };
-    const response = await this.standIn.fetch(
-      new Request(url, { method, headers: { ...headers, ...length }, body }),
-    );
-    for (const [token, { user }] of this.platform.tokens) {
-      this.tokenOwners.set(`Bearer ${token}`, user.id);
-    }
-    return { status: response.status, text: await response.text() };
   }
 }

@@ -16,6 +16,8 @@ export interface App {
 export class Phone {
   app: App | null = null;
   kills = 0;
+  /** It has no connection, whatever the network does for other phones. */
+  isCutOff = false;
 
   private clockError = 0;
   private believesOnline = true;
@@ -23,9 +25,10 @@ export class Phone {
   private readonly foregroundListeners = new Set<() => void>();
 
   constructor(
+    readonly name: string,
     private readonly world: World,
     private readonly faults: Faults,
-    private readonly disk: Disk,
+    readonly disk: Disk,
     private readonly network: Network,
   ) {
     world.every(5 * SECOND, MINUTE, () => this.senseNetwork());
@@ -34,20 +37,20 @@ export class Phone {
 
   /** What its clock shows. */
   get time() {
-    return this.world.now + this.clockError;
+    return this.world.date + this.clockError;
   }
 
   /** The running app, started first if need be. */
   open(): App {
     if (this.app) return this.app;
-    const process = new Process(this.world, this.faults, () => {
+    const process = new Process(this.name, this.world, this.faults, () => {
       this.app = null;
       this.kills += 1;
       this.connectivityListeners.clear();
       this.foregroundListeners.clear();
       this.disk.excusePhotos();
     });
-    this.world.note('the app starts');
+    this.world.note(`${this.name}: the app starts`);
     this.app = { process, store: makeStore(this.device(process)) };
     this.app.store.dispatch(launch());
     return this.app;
@@ -59,10 +62,11 @@ export class Phone {
 
   private senseNetwork() {
     if (this.faults.stopped) return;
-    const online = (this.faults.weather !== 'noSignal') !== this.faults.strikes('lyingNetInfo');
+    const hasSignal = this.faults.weather !== 'noSignal' && !this.isCutOff;
+    const online = hasSignal !== this.faults.strikes('lyingNetInfo');
     if (online === this.believesOnline) return;
     this.believesOnline = online;
-    this.world.note(`NetInfo says ${online ? 'online' : 'offline'}`);
+    this.world.note(`${this.name}: NetInfo says ${online ? 'online' : 'offline'}`);
     this.connectivityListeners.forEach((listener) => listener(online));
   }
 
@@ -70,14 +74,14 @@ export class Phone {
     if (!this.faults.strikes('clockJump')) return;
     const hours = this.world.random.between(-24, 24);
     this.clockError += hours * HOUR;
-    this.world.note(`the phone's clock jumps by ${hours} h`);
+    this.world.note(`${this.name}: the clock jumps by ${hours} h`);
   }
 
   private device(process: Process): Device {
     const { world } = this;
     return {
       ...this.disk.mount(process),
-      fetch: this.network.connect(process),
+      fetch: this.network.connect(process, () => this.isCutOff),
       apiUrl: API_URL,
       locale: 'en-GB',
       appVersion: '0.0.0',

@@ -11,6 +11,8 @@ export class Process {
   private readonly watchers = new Set<(killed: Killed) => void>();
 
   constructor(
+    /** Of its phone. */
+    readonly name: string,
     private readonly world: World,
     private readonly faults: Faults,
     private readonly onKill: () => void,
@@ -19,7 +21,7 @@ export class Process {
   kill(when: string) {
     if (!this.alive) return;
     this.alive = false;
-    this.world.note(`KILLED ${when}`);
+    this.world.note(`${this.name} KILLED ${when}`);
     this.onKill();
     this.watchers.forEach((interrupt) => interrupt(new Killed()));
   }

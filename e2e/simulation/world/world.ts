@@ -18,6 +18,9 @@ export class World {
   readonly random: Random;
   readonly trace: string[] = [];
   now: number;
+  /** The nights that the calendar has skipped, with no time passing for anyone. */
+  nights = 0;
+  wasCutShort = false;
 
   private readonly start: number;
   /** The next one is last. */
@@ -34,8 +37,18 @@ export class World {
 
   readonly newId = () => `id${++this.lastId}`;
 
+  /** What a true clock shows. */
+  get date() {
+    return this.now + this.nights * 24 * HOUR;
+  }
+
   note(text: string) {
     this.trace.push(`${((this.now - this.start) / SECOND).toFixed(3).padStart(10)}  ${text}`);
+  }
+
+  cutShort(reason: string) {
+    this.wasCutShort = true;
+    this.note(`the story ends here: ${reason}`);
   }
 
   /** Returns a function that cancels the event. */

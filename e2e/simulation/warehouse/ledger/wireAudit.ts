@@ -1,6 +1,6 @@
 import { insist, insistEqual } from '../../ledger/violation';
 import { checkRole, Payloads } from '../../ledger/wireRules';
-import type { Wiretap, Write } from '../../world/network';
+import type { Wiretap, Write } from '../../world/gateway';
 import { describe, isPending, sorted, type Entry } from './entry';
 import type { Ledger } from './ledger';
 import type { Stock } from './stock';

@@ -1,0 +1,141 @@
+import type { DayBook, Platform } from '../../../server/platform/state';
+import type { Screen } from '../screen';
+import type { Mishaps } from '../world/mishaps';
+import { isApplied, total, type Deed, type Entry } from './entry';
+import type { Handover, Ledger } from './ledger';
+
+/** An expense's amount, or undefined for no such expense. */
+type Version = number | undefined;
+
+const versionOf = (entry?: Entry): Version =>
+  entry?.kind === 'expense' ? entry.amount : undefined;
+
+/**
+ * What one phone can know of one courier's ledger. Every allowance of the checks is here, and a
+ * lone phone on a steady platform gets only the last:
+ *
+ * - The other phone's work may be absent until this one has caught up, which is two successful
+ *   refreshes in a row with nothing pending and no lag. It stays excused while no read tells of it.
+ * - A settlement does not count while the phone still shows its day. It may or may not count while
+ *   the phone is asking the courier whether that day was settled.
+ * - An expense may show in any of its versions, or be absent, once both phones have touched it, or
+ *   a read may have lagged or been restored. After catching up it is as the platform has it.
+ * - The same goes for an expense with a discarded change that reached the platform all the same.
+ */
+export class View {
+  /** The save under way. If the app is killed it stays in doubt until the courier looks again. */
+  saving: { deed: Deed; inDoubt: boolean } | null = null;
+  /** The screen as it was last checked. */
+  screen: Screen | undefined;
+
+  private readonly heard = new Set<Entry>();
+  private caughtUp = { at: -Infinity, day: '', expenses: new Map<string, { amount: number }>() };
+
+  constructor(
+    readonly phone: string,
+    readonly ledger: Ledger,
+    private readonly platform: Platform,
+    readonly mishaps: Mishaps,
+  ) {}
+
+  get ownEntries() {
+    return this.ledger.entries.filter(({ phone }) => phone === this.phone);
+  }
+
+  knows(entry: Entry) {
+    return entry.phone === this.phone || this.heard.has(entry);
+  }
+
+  /** The phone has refreshed twice since this time, and shows this screen. */
+  catchUp(since: number, { day }: Screen) {
+    if (!this.mishaps.isSteadySince(since)) return;
+    const shown = this.platform.daysByName.get(day?.officeId ?? '');
+    const isFull = this.platform.mode === 'full';
+    const isOutOfSight = day && (!shown || shown.hidden || shown.workDay.state === 'closed');
+    if (isOutOfSight && !(isFull && shown?.settlement)) return;
+    const expenses = new Map(shown?.expenses);
+    this.caughtUp = { at: since, day: isFull ? (day?.id ?? '') : '', expenses };
+    for (const entry of this.ledger.entries) {
+      if (this.isToldOf(entry, since, shown)) this.heard.add(entry);
+    }
+  }
+
+  private isToldOf(entry: Entry, since: number, shown: DayBook | undefined) {
+    const settledSince = this.ledger.handovers.filter(
+      ({ settlement }) => (settlement.appliedAt ?? since) < since,
+    );
+    if (entry.kind === 'settlement') return settledSince.some((one) => one.settlement === entry);
+    if (entry.kind !== 'outcome') return false;
+    // Cash that was both taken and handed over elsewhere leaves this phone's figure as it is.
+    const wasHandedOver = settledSince.some(
+      ({ settlement }) => settlement.phone === entry.phone && settlement.place > entry.place,
+    );
+    const isInDay = shown?.events.some(({ id }) => id === entry.id);
+    const isRemembered =
+      this.platform.mode === 'full' &&
+      this.platform.refusedEvents.has(`${this.ledger.courier}/${entry.id}`);
+    return wasHandedOver || (entry.answeredAt < since && (isInDay || isRemembered));
+  }
+
+  /** A plain platform never tells of cash that it did not accept, even once it is handed over. */
+  knowsPayment(record: Entry) {
+    return (
+      record.phone === this.phone ||
+      (this.heard.has(record) && (this.platform.mode === 'full' || isApplied(record)))
+    );
+  }
+
+  /** The least that the phone must know a recipient to have paid. */
+  leastPaid(shipmentId: string, isKnown = (record: Entry) => this.knows(record)) {
+    const stated = this.ledger
+      .recordsOf(shipmentId)
+      .filter(isKnown)
+      .map(({ states, givenUp }) => (givenUp === 'corrected' ? 0 : states));
+    return Math.min(this.ledger.paidFor(shipmentId), Math.max(0, ...stated));
+  }
+
+  /** The handovers that the figure on this screen must allow for, and those that it may. */
+  handovers({ day, pastDays }: Screen) {
+    const isOver = ({ settlement }: Handover) =>
+      settlement.phone !== this.phone || settlement.day !== day?.id;
+    const isInDoubt = ({ settlement }: Handover) =>
+      pastDays.some(
+        ({ isInDoubt, officeId }) =>
+          isInDoubt && this.platform.daysByName.get(officeId)?.settlement?.id === settlement.id,
+      );
+    const may = this.ledger.handovers.filter(isOver);
+    return { may, must: may.filter((one) => this.knows(one.settlement) && !isInDoubt(one)) };
+  }
+
+  /** The least and the most of the recipients' cash that this screen may count. */
+  cashRange(screen: Screen): [number, number] {
+    const { ledger } = this;
+    const { may, must } = this.handovers(screen);
+    const unheard = [...ledger.paid].map(([id, paid]) => {
+      const elsewhere = ledger.recordsOf(id).filter((one) => !this.knows(one));
+      return Math.min(paid, paid - this.leastPaid(id) + total(elsewhere.map(({ typed }) => typed)));
+    });
+    return [Math.max(0, ledger.cashAfter(may) - total(unheard)), ledger.cashAfter(must)];
+  }
+
+  /** How an expense may show on this screen. */
+  versionsOf(expenseId: string, { day }: Screen): Version[] {
+    const changes = this.ledger.changesTo(expenseId);
+    const [first] = changes;
+    const { caughtUp, mishaps } = this;
+    const isAtRest = changes.every(({ answeredAt }) => answeredAt < caughtUp.at);
+    if (isAtRest && caughtUp.day === day?.id && mishaps.isSteadySince(caughtUp.at)) {
+      return [caughtUp.expenses.get(expenseId)?.amount];
+    }
+    const isCertain =
+      mishaps.isSteadySince(first?.savedAt ?? 0) &&
+      changes.every((one) => one.phone === this.phone && !(one.givenUp && isApplied(one)));
+    if (!isCertain) return [undefined, ...changes.map(versionOf)];
+
+    const last = changes.filter(({ givenUp }) => !givenUp).pop();
+    // One that came too late for its own day stays in the figure until it is corrected or discarded.
+    if (last?.day !== day?.id)
+      return [undefined, last && !isApplied(last) ? versionOf(last) : undefined];
+    return [versionOf(last)];
+  }
+}
