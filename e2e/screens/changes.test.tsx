@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { FakePhone } from '../support/fakePhone';
+import { parcel } from '../support/office';
 import { addExpense, deliver, open, settle, startDay } from './support/courier';
 import { back, control, hears, refresh, sees, seesNo, signIn, tap, type } from './support/user';
 import {
@@ -10,8 +11,6 @@ import {
   standIn,
   waitUntilInStep,
 } from './support/world';
-
-const parcel = (serial: number) => ({ trackingNumber: `RB${100_000_000 + serial}ME` });
 
 const ROUTE_CHANGED = 'The office changed your route.';
 

@@ -136,7 +136,7 @@ test('a refused scan holds no other back, and the banner leads to Send again', a
   await seesCounts('All 2', 'Received 1', 'Pending 0', 'Flagged 1');
   await backToHome();
   await openFlagged();
-  await hears(`Receive: ${A}, The server refused what was entered., Needs attention`);
+  await hears(`Receive: ${A}, The server refused what was entered. Forced 422., Needs attention`);
   await tap('Send again');
   await sees('Nothing is waiting to be sent');
   expect(statusOf(A)).toBe('in_warehouse');

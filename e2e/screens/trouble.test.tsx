@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import * as marks from '../../src/screens/courier/stopMarks';
 import { readLog } from '../../src/utils/report';
 import { deliver, open, settle, startDay } from './support/courier';
-import { back, hears, refresh, sees, seesNo, tap, waitUntilSent } from './support/user';
+import { back, hears, refresh, sees, seesNo, signIn, tap, waitUntilSent } from './support/user';
 import { launchApp, office, phone, setAirplaneMode } from './support/world';
 
 test('cash for a parcel reassigned meanwhile stays visible and travels with the settlement', async () => {
@@ -81,6 +81,13 @@ test('a damaged action is reported until it is acknowledged, and is kept', async
   await hears('Collected: 20.00 €');
   expect(screen.queryByText(/damaged|could not be read/)).toBeNull();
   expect([...phone.storage.values()]).toContain(damaged);
+});
+
+test("an operator's damaged action says nothing of cash", async () => {
+  phone.storage.set('demo.operator/actions/7', '{');
+  await launchApp();
+  await signIn('operator@example.com');
+  await sees('1 saved action is damaged. The office may not have that work. Tell the office.');
 });
 
 test('a refresh that cannot be stored is reported', async () => {

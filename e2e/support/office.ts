@@ -15,3 +15,6 @@ export function officeAt(url: string) {
 }
 
 export type Office = ReturnType<typeof officeAt>;
+
+/** The demo shipment with this number, as the office names it. */
+export const parcel = (number: number) => ({ trackingNumber: `RB${100_000_000 + number}ME` });

@@ -1,10 +1,8 @@
 import { expect } from '@playwright/test';
 import type { StandIn } from '../../../server/listen';
-import type { Office } from '../../support/office';
+import { parcel, type Office } from '../../support/office';
 import type { Courier } from './courier';
 import { lookingWith, type Visit } from './look';
-
-const parcel = (serial: number) => ({ trackingNumber: `RB${100_000_000 + serial}ME` });
 
 /** Runs in the page, whose storage is IndexedDB. */
 const damageAnAction = () =>

@@ -1,13 +1,11 @@
 import { arrivals, office } from '../../support/wire/client';
 
+export { parcel } from '../../support/office';
 export { arrivals, office, standIn, useStandIn } from '../../support/wire/client';
 
 export const SEND_EVENT = 'POST /delivery-events';
 export const UPLOAD = 'POST /media';
 export const ALWAYS = 1000;
-
-/** The demo shipment with this number, as the office names it. */
-export const parcel = (number: number) => ({ trackingNumber: `RB${100_000_000 + number}ME` });
 
 /** The stand-in answers the next requests on this path with this status. */
 export const refuse = (path: string, status: number, times = 1) =>

@@ -32,7 +32,9 @@ export const shared: typeof english = {
     unreadable: (n) =>
       `${count(n, 'sačuvana stavka se ne može', 'sačuvane stavke se ne mogu', 'sačuvanih stavki se ne može')} pročitati. Ništa nije obrisano. Javite kancelariji.`,
     damaged: (n) =>
-      `${count(n, 'sačuvana radnja je oštećena', 'sačuvane radnje su oštećene', 'sačuvanih radnji je oštećeno')}. U iznosima možda nedostaje novac. Prebrojte ga i javite kancelariji.`,
+      `${count(n, 'sačuvana radnja je oštećena', 'sačuvane radnje su oštećene', 'sačuvanih radnji je oštećeno')}.`,
+    damagedCash: 'U iznosima možda nedostaje novac. Prebrojte ga i javite kancelariji.',
+    damagedScans: 'Taj rad možda nije stigao u kancelariju. Javite kancelariji.',
     unreadableShipments: (n) =>
       `${count(n, 'pošiljka se ne može', 'pošiljke se ne mogu', 'pošiljaka se ne može')} pročitati`,
     unreadableShipmentsBody: 'Lista i iznosi nijesu potpuni. Javite kancelariji.',

@@ -29,8 +29,9 @@ export const shared = {
     diskFull: "The phone's storage is full or failing. Free some space.",
     unreadable: (n: number) =>
       `${count(n, 'saved item', 'saved items')} could not be read. Nothing was deleted. Tell the office.`,
-    damaged: (n: number) =>
-      `${count(n, 'saved action is', 'saved actions are')} damaged. Cash may be missing from the figures. Count your cash and tell the office.`,
+    damaged: (n: number) => `${count(n, 'saved action is', 'saved actions are')} damaged.`,
+    damagedCash: 'Cash may be missing from the figures. Count your cash and tell the office.',
+    damagedScans: 'The office may not have that work. Tell the office.',
     unreadableShipments: (n: number) => `${count(n, 'shipment', 'shipments')} could not be read`,
     unreadableShipmentsBody: 'The list and its totals are incomplete. Tell the office.',
     unreadableTitle: 'Unreadable shipments',
