@@ -43,7 +43,7 @@ export const courier: typeof english = {
     readOnly: 'Nije na vašoj ruti. Ovu pošiljku možete samo pogledati.',
     toCollect: 'Za naplatu',
     cod: 'Otkupnina',
-    nothingToCollect: 'Bez otkupnine',
+    nothingToCollect: 'Nema naplate',
     handOver: 'Predajte',
     takeBack: 'Preuzmite',
     noInstruction: 'Nije navedeno. Pitajte kancelariju.',
