@@ -15,6 +15,17 @@ useStandIn();
 
 let app: App;
 
+test('an account that turns out to be disabled at sign-in is still that after a restart', async () => {
+  app = await App.onShift();
+  await office('expire-tokens');
+  await app.retry();
+  await office('faults', { path: '/auth/sign-in', status: 403 });
+  expect(await app.signIn('courier')).toBe('disabled');
+  await app.relaunch();
+  expect(app.state.session.ended).toBe('disabled');
+  expect([await app.signIn('courier'), app.state.session.ended]).toEqual([null, null]);
+});
+
 describe('signing in', () => {
   beforeEach(async () => {
     app = new App();

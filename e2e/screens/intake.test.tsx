@@ -156,7 +156,7 @@ test('a refused closing gives the batch back with its scans and its note', async
   await openFlagged();
   await tap('Correct');
   await scan(B);
-  await sees('The server refused what was entered.');
+  await sees('The server refused what was entered. Forced 422.');
   await tap('Close batch');
   expect(await field(/^Note/)).toHaveDisplayValue('Oštećena kutija');
   await tap('Close batch');

@@ -116,9 +116,9 @@ test('a refused opening cannot be discarded, and is sent again', async () => {
   await signIn();
   await tap('Start shift');
   await openFlagged();
-  await control('Send again');
+  await control('Retry');
   expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
-  await tap('Send again');
+  await tap('Retry');
   await sees('Nothing is waiting to be sent');
 });
 

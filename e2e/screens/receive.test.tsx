@@ -129,7 +129,7 @@ test('Clear list warns of flagged rows, and keeps the pending ones', async () =>
   expect([A, B].map(statusOf)).toEqual(['in_warehouse', 'in_warehouse']);
 });
 
-test('a refused scan holds no other back, and the banner leads to Send again', async () => {
+test('a refused scan holds no other back, and the banner leads to Retry', async () => {
   await office.do('faults', { path: '/warehouse/receive', status: 422 });
   await scan(A);
   await scan(B);
@@ -137,7 +137,7 @@ test('a refused scan holds no other back, and the banner leads to Send again', a
   await backToHome();
   await openFlagged();
   await hears(`Receive: ${A}, The server refused what was entered. Forced 422., Needs attention`);
-  await tap('Send again');
+  await tap('Retry');
   await sees('Nothing is waiting to be sent');
   expect(statusOf(A)).toBe('in_warehouse');
 });

@@ -20,6 +20,8 @@ export function ActionRow({ action, onRetry, onCorrect, onDiscard }: Props) {
   const t = useMessages();
   const standing = useStanding(action);
   const { title, amount } = describeAction(t, action);
+  const [isRefused, { hasForm }] = [needsCorrection(action), correctionOf(action)];
+  const retry = isRefused && !hasForm ? onCorrect : onRetry;
 
   return (
     <Entry
@@ -31,14 +33,10 @@ export function ActionRow({ action, onRetry, onCorrect, onDiscard }: Props) {
     >
       {action.state === 'flagged' && (
         <Row>
-          {needsCorrection(action) && (
-            <Button
-              kind="secondary"
-              label={t.pending[correctionOf(action).button]}
-              onPress={() => onCorrect(action)}
-            />
+          {isRefused && hasForm && (
+            <Button kind="secondary" label={t.pending.correct} onPress={() => onCorrect(action)} />
           )}
-          <Button kind="secondary" label={t.common.retry} onPress={() => onRetry(action)} />
+          <Button kind="secondary" label={t.common.retry} onPress={() => retry(action)} />
           {canDiscard(action) && (
             <Button
               kind="destructive"

@@ -11,34 +11,34 @@ interface Means {
   openSheet: (action: OutcomeAction) => void;
 }
 
-/** How a refused action is replaced: in its form, or with no form by a copy under a new key. */
+/** How a refused action is replaced: in its form, or else by Retry, with a copy under a new key. */
 interface Correction<K extends Kind> {
-  button: 'correct' | 'sendAgain';
+  hasForm: boolean;
   start(action: Action<K>, means: Means): unknown;
 }
 
 const inExpenseForm: Correction<'addExpense' | 'editExpense'> = {
-  button: 'correct',
+  hasForm: true,
   start: ({ payload: { id } }, { navigation }) => navigation.navigate('Expense', { id }),
 };
 
 const CORRECTIONS: { [K in Kind]: Correction<K> } = {
-  openDay: { button: 'sendAgain', start: (_, { save }) => save(startShift()) },
-  recordOutcome: { button: 'correct', start: (action, { openSheet }) => openSheet(action) },
+  openDay: { hasForm: false, start: (_, { save }) => save(startShift()) },
+  recordOutcome: { hasForm: true, start: (action, { openSheet }) => openSheet(action) },
   addExpense: inExpenseForm,
   editExpense: inExpenseForm,
   deleteExpense: {
-    button: 'sendAgain',
+    hasForm: false,
     start: ({ payload }, { save }) => save(deleteExpense(payload.id)),
   },
-  settle: { button: 'correct', start: (_, { navigation }) => navigation.navigate('Settlement') },
-  receive: { button: 'sendAgain', start: ({ id }, { save }) => save(retry(id)) },
+  settle: { hasForm: true, start: (_, { navigation }) => navigation.navigate('Settlement') },
+  receive: { hasForm: false, start: ({ id }, { save }) => save(retry(id)) },
   createShipment: {
-    button: 'correct',
+    hasForm: true,
     start: ({ payload: { id } }, { navigation }) => navigation.navigate('CreateShipment', { id }),
   },
   closeBatch: {
-    button: 'correct',
+    hasForm: true,
     start: ({ payload: { id } }, { navigation }) => navigation.navigate('Batch', { id }),
   },
 };

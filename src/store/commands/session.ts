@@ -15,7 +15,7 @@ import { selectAcceptedRows } from '../selectors/runningList';
 import { selectOwner } from '../selectors/session';
 import { sessionEnded, signedIn, signedOut, workspaceOpened } from '../slices/session';
 import type { RefreshProblem } from '../slices/sync';
-import { connect, disconnect } from '../sync/connection';
+import { connect, disconnect, endSession } from '../sync/connection';
 import { problemOf } from '../sync/progress';
 import { tryWrite } from '../persist/commit';
 
@@ -70,7 +70,13 @@ export const signIn =
     const [companyCode, email] = [tidy(form.companyCode), tidy(form.email)];
     const body = { companyCode, email, password: form.password };
     const reply = await createApi(device)(endpoints.signIn, { body });
-    if (!reply.ok) return dispatch(signInProblem(reply.failure));
+    if (!reply.ok) {
+      const problem = dispatch(signInProblem(reply.failure));
+      const known = getState().session.account;
+      const isKnown = known?.companyCode === companyCode && known.email === email;
+      if (problem === 'disabled' && isKnown) dispatch(endSession(true));
+      return problem;
+    }
 
     const { token, user } = reply.data;
     const owner = ownerOf(user);

@@ -26,8 +26,9 @@ export const connect =
       const failure = reply.ok ? undefined : reply.failure;
       if (failure?.type === 'unauthorised') dispatch(endSession(failure.disabled));
 
-      if (failure?.type !== 'transient') pagesInARow = 0;
-      else if (failure.fault === 'garbled') pagesInARow += 1;
+      const fault = failure?.type === 'transient' ? failure.fault : undefined;
+      if (fault === 'garbled') pagesInARow += 1;
+      else if (fault !== 'noAnswer' && fault !== 'timeout') pagesInARow = 0;
       const offersSignIn = pagesInARow >= PAGES_BEFORE_OFFER;
       if (offersSignIn !== getState().sync.offersSignIn) dispatch(signInOffered(offersSignIn));
       return reply;
@@ -66,7 +67,7 @@ export const disconnect = (): Thunk => (_dispatch, _getState, services) => {
   services.cancelReconnect = null;
 };
 
-const endSession =
+export const endSession =
   (isDisabled: boolean): Thunk =>
   (dispatch, getState, services) => {
     const { device, withWriteLock } = services;

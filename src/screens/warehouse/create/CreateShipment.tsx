@@ -93,7 +93,7 @@ export function CreateShipment({ navigation, route: { params } }: ScreenProps<'C
       <ScrollArea
         top={
           <>
-            {form.refusal && <Notice tone="danger">{t.fault[form.refusal]}</Notice>}
+            {form.refusal && <Notice tone="danger">{form.refusal}</Notice>}
             {trouble && (
               <NoCameraNotice reason={trouble} advice={t.create.typeInstead} onRetry={openCamera} />
             )}

@@ -17,6 +17,7 @@ import { spellingOf } from '../../../utils/domain/warehouse/runningList';
 import { useMessages, type Messages } from '../../../utils/i18n';
 import type { Routes } from '../../shared/navigation';
 import type { LabelReading } from './useLabelReading';
+import { useFaultText } from '../../shared/useFaultText';
 
 /** The fields that are known, as the operator would have typed them. */
 function asTyped(t: Messages, details: Partial<ShipmentDetails>): Partial<ShipmentDraft> {
@@ -56,6 +57,7 @@ function wordProblems(t: Messages, found: ShipmentProblems) {
 export function useShipmentForm(params: Routes['CreateShipment'], reading: LabelReading | null) {
   const t = useMessages();
   const store = useAppStore();
+  const faultText = useFaultText();
   const [opened] = useState(() => {
     const id = params.id ?? store.dispatch(newSubjectId());
     const refused = selectRefused(store.getState(), shipmentSubject(id));
@@ -65,7 +67,7 @@ export function useShipmentForm(params: Routes['CreateShipment'], reading: Label
         : {};
     return {
       id,
-      refusal: refused?.lastError,
+      refused,
       draft: { ...EMPTY_DRAFT, ...asTyped(t, entered) },
       // What was scanned or checked before counts as typed. A refused number is open to a new photo.
       given: asTyped(t, { ...entered, trackingNumber: params.trackingNumber }),
@@ -81,7 +83,7 @@ export function useShipmentForm(params: Routes['CreateShipment'], reading: Label
 
   return {
     id: opened.id,
-    refusal: opened.refusal,
+    refusal: faultText(opened.refused),
     draft,
     problems,
     /** Undefined while anything is wrong. The number keeps its spelling. */

@@ -15,6 +15,7 @@ import {
 } from '../../../utils/domain/warehouse/intake';
 import { useMessages } from '../../../utils/i18n';
 import { LIST_PROPS } from '../../shared/lists';
+import { useFaultText } from '../../shared/useFaultText';
 import { RecordNotices } from '../../shared/notices';
 import { CameraNotice, type CameraState } from '../scanner/CameraNotice';
 import { NumberRow } from './NumberRow';
@@ -78,8 +79,8 @@ export function BatchList({ intake, onRemoved, ...camera }: Props) {
 
 function ClosingNotice({ intake }: { intake: Intake }) {
   const t = useMessages();
-  const refusal = intake.closing?.lastError;
+  const refusal = useFaultText()(intake.closing);
   if (isLocked(intake)) return <Notice tone="warning">{t.intake.closedHere}</Notice>;
-  if (refusal) return <Notice tone="danger">{t.fault[refusal]}</Notice>;
+  if (refusal) return <Notice tone="danger">{refusal}</Notice>;
   return intake.isClosedElsewhere && <Notice tone="warning">{t.intake.closedElsewhereBody}</Notice>;
 }

@@ -149,7 +149,6 @@ export const shared: typeof english = {
     startShiftFirst: 'Započnite smjenu, pa ispravite ovo.',
     correctIntoShift: 'Ispravite ovo da bi ušlo u sadašnju smjenu.',
     correct: 'Ispravi',
-    sendAgain: 'Pošalji ponovo',
     discard: 'Odbaci',
     discardTitle: 'Odbaciti ovu radnju?',
     discardBody: 'Aplikacija je više neće slati kancelariji.',

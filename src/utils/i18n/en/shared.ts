@@ -145,7 +145,6 @@ export const shared = {
     startShiftFirst: 'Start a shift, then correct this.',
     correctIntoShift: 'Correct this to count it in the present shift.',
     correct: 'Correct',
-    sendAgain: 'Send again',
     discard: 'Discard',
     discardTitle: 'Discard this action?',
     discardBody: 'The app will stop trying to send it to the office.',
