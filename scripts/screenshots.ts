@@ -5,6 +5,7 @@ import { launchOptions } from '../e2e/browser/support/chromium';
 import { booksTour } from '../e2e/browser/support/booksTour';
 import { Courier } from '../e2e/browser/support/courier';
 import { courierTour } from '../e2e/browser/support/courierTour';
+import { mishapTour } from '../e2e/browser/support/mishapTour';
 import { Operator } from '../e2e/browser/support/operator';
 import { operatorTour } from '../e2e/browser/support/operatorTour';
 import { openHandset, type Handset, type Person } from '../e2e/browser/support/person';
@@ -43,7 +44,9 @@ async function main(folder: string | undefined) {
     const standIn = await listen({ site });
     const office = officeAt(standIn.url);
 
-    for (const tour of folder ? [courierTour, booksTour] : [courierTour]) {
+    const mishaps: typeof courierTour = (courier, _, visit) =>
+      mishapTour(courier, office, standIn, visit);
+    for (const tour of folder ? [courierTour, booksTour, mishaps] : [courierTour]) {
       const courier = await openHandset(Courier, browser, standIn.url, handset);
       await courier.launch();
       await tour(courier, office, shoot(courier));
