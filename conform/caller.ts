@@ -1,6 +1,6 @@
 import { whyUnreachable } from '../server/apiUrl';
-import { createApi } from '../src/utils/api/client';
-import type { BodyOf, Endpoint, ReadingOf } from '../src/utils/api/endpoints';
+import { createApi, type Input } from '../src/utils/api/client';
+import type { Endpoint, ReadingOf } from '../src/utils/api/endpoints';
 import type { Reply } from '../src/utils/api/failure';
 import { clock } from '../src/utils/device/clock';
 import type { Fetch } from '../src/utils/device/types';
@@ -15,14 +15,6 @@ export type Result<T = unknown> = Reply<T> & {
   headers: Headers;
   bytes: number;
 };
-
-export interface Input<E extends Endpoint> {
-  params?: Record<string, string>;
-  query?: Record<string, string>;
-  body?: BodyOf<E>;
-  form?: FormData;
-  idempotencyKey?: string;
-}
 
 export type Caller = <E extends Endpoint>(
   endpoint: E,

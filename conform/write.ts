@@ -1,6 +1,7 @@
+import type { Input } from '../src/utils/api/client';
 import { randomUUID } from 'node:crypto';
 import type { Endpoint, ReadingOf } from '../src/utils/api/endpoints';
-import type { Input, Result } from './caller';
+import type { Result } from './caller';
 import type { Session } from './session';
 
 export const NOTE = 'Conformance check';

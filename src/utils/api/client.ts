@@ -11,7 +11,7 @@ import { MAX_ANSWER_BYTES, MAX_ENTRIES, MAX_PAGES } from './limits';
 import { followLink, nextLink, totalOf } from './paging';
 import { read } from './reading';
 
-interface Input<E extends Endpoint> extends Pick<Request, 'signal' | 'onUpload'> {
+export interface Input<E extends Endpoint> extends Pick<Request, 'signal' | 'onUpload'> {
   params?: Record<string, string>;
   query?: Record<string, string>;
   body?: BodyOf<E>;

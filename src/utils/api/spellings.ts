@@ -67,10 +67,13 @@ const isoText = z
   .max(MAX_ID_LENGTH)
   .regex(/^\d{4}-\d\d-\d\d/);
 
-/** A time with no zone is in UTC. */
-export const time = isoText
-  .transform((value): string | null => moment.utc(value, moment.ISO_8601, true).toISOString())
-  .pipe(z.iso.datetime());
+/** A time with no zone is in UTC. One in the app's own form skips parsing, which a route would feel. */
+export const time = z.union([
+  z.iso.datetime({ precision: 3 }),
+  isoText
+    .transform((value): string | null => moment.utc(value, moment.ISO_8601, true).toISOString())
+    .pipe(z.iso.datetime()),
+]);
 
 /** A date that comes with a time is the date as written, whatever the zone. */
 export const date = isoText.transform((value) => value.slice(0, 10)).pipe(z.iso.date());
