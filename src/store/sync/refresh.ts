@@ -44,7 +44,7 @@ export const refreshDay =
     ];
     if (!day && !route) return { problem };
 
-    const { openDayId } = selectJournal(getState());
+    const { opening } = selectJournal(getState());
     const refreshed = await withWriteLock(async (): Promise<Refreshed> => {
       if (!link.isLive()) return {};
       const draft = dispatch(draftBooks());
@@ -75,7 +75,8 @@ export const refreshDay =
     });
 
     // The phone's day has just ended, and the platform's next one has yet to be read.
-    const hasEnded = openDayId && !selectJournal(getState()).opening && link.isLive();
+    const hasEnded =
+      opening && selectJournal(getState()).opening?.id !== opening.id && link.isLive();
     if (!hasEnded || day?.workDay?.state !== 'open') return refreshed;
     const next = await dispatch(refreshDay(link, true));
     return { ...next, hasQueued: refreshed.hasQueued || next.hasQueued };

@@ -57,8 +57,13 @@ export class Draft {
     return { actions, days, changes: this.changes };
   }
 
-  deriveDay(): Day {
-    return deriveDay(this.records, this.journal, this.history, this.courierId);
+  /** With a sequence number, the day without what was recorded after it. */
+  deriveDay(upTo = Infinity): Day {
+    const journal = {
+      ...this.journal,
+      actions: this.journal.actions.filter(({ seq }) => seq <= upTo),
+    };
+    return deriveDay(this.records, journal, this.history, this.courierId);
   }
 
   update({ seq }: Action, progress: Partial<Progress>) {

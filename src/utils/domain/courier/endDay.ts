@@ -1,4 +1,4 @@
-import type { Settlement, Totals } from '../model.ts';
+import type { Cents, Settlement, Totals } from '../model.ts';
 import { isAccepted, isUnanswered, type Action, type OutcomeAction } from '../queue/action.ts';
 import { isoTime } from '../time.ts';
 import type { Draft } from './books.ts';
@@ -12,18 +12,22 @@ import { latestOf } from './stops.ts';
 import { sumOf } from '../money.ts';
 
 export type Ending = Pick<PastDay, 'state'> &
-  Partial<Pick<PastDay, 'id' | 'sums' | 'officeTotals'>>;
+  Partial<Pick<PastDay, 'id' | 'sums' | 'officeTotals'>> & {
+    /** The place of this phone's own settlement. Its figure had all the cash recorded before it. */
+    approvedAt?: number;
+  };
 
 export const ifDifferent = (office: Totals | undefined, approved: Sums) =>
   office && !sameTotals(wireTotals(office), wireTotals(approved)) ? wireTotals(office) : undefined;
 
 /** The ending that one of this phone's settlements gives its day. */
-export function endingBy({ payload, settledEarlier, officeTotals }: Action<'settle'>): Ending {
+export function endingBy({ payload, seq, settledEarlier, officeTotals }: Action<'settle'>): Ending {
   const sums = sumsIn(payload, settledEarlier);
   return {
     id: payload.id,
     state: 'submitted',
     sums,
+    approvedAt: seq,
     officeTotals: ifDifferent(officeTotals, sums),
   };
 }
@@ -31,15 +35,23 @@ export function endingBy({ payload, settledEarlier, officeTotals }: Action<'sett
 export const stateOf = ({ state }: Settlement): PastDay['state'] =>
   state === 'confirmed' ? state : 'submitted';
 
-function pastParcel({ payload, parcel }: OutcomeAction, day: Day, isSettled: boolean): PastParcel {
+/** The part of a parcel's cash that was handed over as this day's takings. */
+function takingsFor(shipmentId: string, { payments }: Day, ending: Ending): Cents {
+  if (!wasSettled(ending)) return 0;
+  const payment = payments.get(shipmentId) ?? NO_PAYMENT;
+  if (!ending.approvedAt) return Math.min(payment.onRecord - payment.settled, heldOf(payment));
+  const carried = ending.sums?.unaccepted.filter((line) => line.shipmentId === shipmentId);
+  return Math.max(0, heldOf(payment) - sumOf(carried ?? []));
+}
+
+function pastParcel({ payload, parcel }: OutcomeAction, day: Day, ending: Ending): PastParcel {
   const { shipmentId, outcome, reason, note, occurredAt } = payload;
   const { trackingNumber, recipientName } = day.shipments.get(shipmentId) ?? parcel;
-  const payment = day.payments.get(shipmentId) ?? NO_PAYMENT;
-  const accepted = payment.onRecord - payment.settled;
+
   return {
     ...{ shipmentId, trackingNumber, recipientName, outcome, reason, note, occurredAt },
     amount: cashIn(payload),
-    inTakings: isSettled ? Math.min(accepted, heldOf(payment)) : 0,
+    inTakings: takingsFor(shipmentId, day, ending),
   };
 }
 
@@ -52,13 +64,15 @@ export function endDay(draft: Draft, ending: Ending) {
   const filed = draft.history.days.find((day) => day.id === id && wasSettled(day));
   if (filed) return draft.file({ ...filed, lastSeq: draft.lastSeq });
 
-  const day = draft.deriveDay();
+  const { approvedAt = Infinity, ...facts } = ending;
+  const day = draft.deriveDay(approvedAt);
   const isSettled = wasSettled(ending);
   const carried = new Set(ending.sums?.unaccepted.map(({ shipmentId }) => shipmentId));
   const parcels = [...outcomesByShipment(journal)].flatMap(([shipmentId, outcomes]) => {
-    const withCash = carried.has(shipmentId) && outcomes.filter(({ payload }) => cashIn(payload));
+    const holdsCash = carried.has(shipmentId) || takingsFor(shipmentId, day, ending) > 0;
+    const withCash = holdsCash && outcomes.filter(({ payload }) => cashIn(payload));
     const outcome = latestOf(withCash || []) ?? day.outcomes.get(shipmentId);
-    return outcome ? pastParcel(outcome, day, isSettled) : [];
+    return outcome ? pastParcel(outcome, day, ending) : [];
   });
   const accepted = new Set(
     journal.actions.flatMap((action) =>
@@ -78,7 +92,7 @@ export function endDay(draft: Draft, ending: Ending) {
       expensesTotal: sumOf(expenses),
       payoutsTotal: sumOf(payouts),
     },
-    ...ending,
+    ...facts,
     id,
     workDayId: openDayId,
     date: opening.payload.date,
@@ -89,13 +103,13 @@ export function endDay(draft: Draft, ending: Ending) {
     payouts,
   });
   draft.changes = draft.changes.filter((change) => !isDetailChange(change) && !change.seen);
-  if (isSettled) return;
 
-  for (const outcome of outcomesIn(journal)) {
-    const mayBeBooked = isAccepted(outcome) || isUnanswered(outcome);
-    if (journal.isCurrent(outcome) && mayBeBooked) draft.update(outcome, { missing: true });
+  for (const outcome of outcomesIn(journal).filter(journal.isCurrent)) {
+    const isLeftOut = !isSettled || (outcome.seq > approvedAt && !outcome.adopted);
+    if (isLeftOut && (isAccepted(outcome) || isUnanswered(outcome)))
+      draft.update(outcome, { missing: true });
   }
-  draft.announce(booked.map((expense) => expenseChange('expenseLapsed', expense)));
+  if (!isSettled) draft.announce(booked.map((expense) => expenseChange('expenseLapsed', expense)));
 }
 
 /** A day that seemed to have no settlement had one, so its cash is no longer in the pocket. */

@@ -5,8 +5,8 @@ import type { History } from './history.ts';
 import type { Journal } from './journal.ts';
 import { withOutcome } from './outcome.ts';
 
-const isLater = (time: string, than: string | undefined) =>
-  Date.parse(time) > Date.parse(than ?? '');
+export const isLater = (time: string | undefined, than: string | undefined) =>
+  Date.parse(time ?? '') > Date.parse(than ?? '');
 
 /** Whether the platform has touched the shipment since the courier saw it as this parcel. */
 export const hasChangedSince = (shipment: Shipment, parcel: Parcel) =>

@@ -8,6 +8,7 @@ import { cashIn, sameTotals, sumsIn } from '../cash.ts';
 import { sumsOf } from '../day.ts';
 import { endDay, endingBy, ifDifferent, stateOf, type Ending } from '../endDay.ts';
 import { outcomesIn, settlementsIn, type Journal, type Opening } from '../journal.ts';
+import { isLater } from '../stops.ts';
 import { unlistedExpenses } from './expenses.ts';
 import { settlementOf, showsDay, workOf, type Reading } from './reading.ts';
 import { confirm, refusalsSince, resend } from './resend.ts';
@@ -75,16 +76,15 @@ function endingWith(draft: Draft, settlement: Settlement): Ending {
   return { ...endingBy(own), state, officeTotals: ifDifferent(settlement, sumsIn(own.payload)) };
 }
 
-/** A delivery that arrived after another phone's settlement was in no figure that changed hands. */
-function setLateArrivalsApart(draft: Draft, { day, route }: Reading) {
+/** A platform that tells only the day books a late delivery to the next one, or else to none. */
+function moveLateArrivals(draft: Draft, current: WorkDay, route: Reading['route']) {
   const { journal } = draft;
-  const current = day?.workDay;
-  const endedAt = current?.id === journal.openDayId ? current?.closedAt : current?.openedAt;
-  for (const outcome of outcomesIn(journal).filter((one) => journal.isCurrent(one))) {
+  const isNext = current.id !== journal.openDayId;
+  const endedAt = isNext ? current.openedAt : (current.closedAt ?? undefined);
+  for (const outcome of outcomesIn(journal).filter(journal.isCurrent).filter(isAccepted)) {
     const arrivedAt = route?.get(outcome.payload.shipmentId)?.updatedAt;
-    if (isAccepted(outcome) && Date.parse(arrivedAt ?? '') > Date.parse(endedAt ?? '')) {
-      draft.update(outcome, { missing: true });
-    }
+    if (cashIn(outcome.payload) === 0 || !isLater(arrivedAt, endedAt)) continue;
+    draft.update(outcome, isNext ? { officeDayId: current.id } : { missing: true });
   }
 }
 
@@ -112,6 +112,8 @@ export function followEnding(draft: Draft, reading: Reading) {
   // A discarded settlement may be what closed the day. Asking is harmless once the day is closed.
   const discarded = settlementsIn(draft.journal).find((one) => isCurrent(one) && isUnanswered(one));
   if (discarded && state !== 'lapsed') return draft.update(discarded, REQUEUED);
-  if (state === 'settledElsewhere') setLateArrivalsApart(draft, reading);
+  const bare = !reading.day?.work && reading.day?.workDay;
+  if (bare && !reading.route) return;
+  if (bare) moveLateArrivals(draft, bare, reading.route);
   endDay(draft, { state });
 }

@@ -8,7 +8,7 @@ import { mergeExpenses, unlistedExpenses } from './expenses.ts';
 import { followOpening } from './opening.ts';
 import * as outcomes from './outcomes.ts';
 import { followSettlement, repairLastDay } from './pastDays.ts';
-import { showsDay, submittedSettlements, workOf, type Reading } from './reading.ts';
+import { showsDay, submittedSettlements, withOwnDays, workOf, type Reading } from './reading.ts';
 import { confirm, resend } from './resend.ts';
 
 export type { Reading };
@@ -57,7 +57,8 @@ function mergeOpenDay(draft: Draft, reading: Reading): boolean {
  * Merges a refresh into the books. Nothing leaves them just because a read lacks it. Says whether
  * work was sent again that another read should soon confirm.
  */
-export function reconcile(draft: Draft, reading: Reading, records: Records | null): boolean {
+export function reconcile(draft: Draft, read: Reading, records: Records | null): boolean {
+  const reading = withOwnDays(read, draft.history);
   const [before, hadRoute] = [draft.deriveDay(), draft.records !== null];
   draft.records = records;
 
@@ -66,10 +67,13 @@ export function reconcile(draft: Draft, reading: Reading, records: Records | nul
   for (const one of settlements) if (!workOf(reading, one.workDayId)) followSettlement(draft, one);
 
   followOpening(draft, reading);
+  outcomes.followDropped(draft, reading);
   const isAwaiting = mergeOpenDay(draft, reading);
   if (reading.day?.work) outcomes.mergeRefused(draft, reading.day.work);
-  outcomes.followDropped(draft, reading);
+
   followEnding(draft, reading);
+  // The day that has just ended may have been hiding the platform's next one.
+  if (!draft.journal.opening) followOpening(draft, reading);
   for (const one of settlements) followSettlement(draft, one);
   repairLastDay(draft, reading);
 

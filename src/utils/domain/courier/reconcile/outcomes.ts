@@ -113,17 +113,19 @@ export function inferDeliveries(draft: Draft, workDay: WorkDay, route: Iterable<
   for (const shipment of route) {
     const { id: shipmentId, updatedAt } = shipment;
     const codCollected = countedOn(shipment, courierId);
-    const isKnown = byShipment.get(shipmentId)?.some((one) => !isDropped(one));
-    const isOfThisDay =
-      Date.parse(updatedAt) >= Date.parse(workDay.openedAt) &&
-      history.parcels.get(shipmentId)?.last?.outcome !== 'delivered';
+    const isKnown = byShipment
+      .get(shipmentId)
+      ?.some((one) => cashIn(one.payload) > 0 && !isDropped(one));
+    const past = history.parcels.get(shipmentId);
+    const wasHandedOver = past?.last?.outcome === 'delivered' && past.counted + past.carried > 0;
+    const isOfThisDay = Date.parse(updatedAt) >= Date.parse(workDay.openedAt) && !wasHandedOver;
     if (codCollected === 0 || isKnown || !isOfThisDay) continue;
 
     const id = draft.newId();
     const event: DeliveryEvent = {
       ...{ id, workDayId: workDay.id, shipmentId, courierId, codCollected },
       outcome: 'delivered',
-      paidBefore: history.parcels.get(shipmentId)?.carried,
+      paidBefore: past?.carried,
       occurredAt: updatedAt,
     };
     draft.adopt(id, outcomeOf(event, shipment), { isInferred: true });

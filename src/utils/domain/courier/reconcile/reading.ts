@@ -1,5 +1,7 @@
 import type { DayReading, DayWork, Settlement, Shipment } from '../../model.ts';
 
+import type { History } from '../history.ts';
+
 /** What one refresh learned. Each part loads on its own, and is absent if it did not. */
 export interface Reading {
   day?: DayReading;
@@ -26,6 +28,17 @@ export function submittedSettlements({ day, settlements = [] }: Reading): Settle
   const current = day?.workDay && day.work?.settlement;
   const listed = settlements.filter(({ workDayId }) => workDayId !== day?.workDay?.id || !current);
   return [...listed, ...(current ? [current] : [])].filter(({ state }) => state !== 'draft');
+}
+
+/** A restored platform may file a settlement that was sent again under the day that was open. */
+export function withOwnDays(reading: Reading, { days }: History): Reading {
+  const own = (settlement: Settlement) => ({
+    ...settlement,
+    workDayId: days.find(({ id }) => id === settlement.id)?.workDayId ?? settlement.workDayId,
+  });
+  const { day, settlements } = reading;
+  const work = day?.work?.settlement && { ...day.work, settlement: own(day.work.settlement) };
+  return { ...reading, settlements: settlements?.map(own), day: work ? { ...day, work } : day };
 }
 
 export const settlementOf = (reading: Reading, dayId: string | undefined) =>
