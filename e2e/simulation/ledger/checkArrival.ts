@@ -33,6 +33,8 @@ export function checkArrival(ledger: Ledger, entry: Entry, platform: Platform) {
       return checkPhoto(events[0]?.photoUrl);
     }
     case 'expense': {
+      // A plain platform takes a late copy of a corrected expense for a repeat of its correction.
+      if (entry.givenUp === 'corrected' && platform.mode === 'plain') return;
       const found = expense(entry.expenseId);
       insistEqual(
         `the amount of ${name}`,

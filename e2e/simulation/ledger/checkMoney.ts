@@ -16,6 +16,14 @@ export function checkFigure(view: View, screen: Screen) {
     () => `Collected shows ${euros(collected)}, and the pocket holds ${range(least, most)}`,
   );
 
+  for (const [id, paid] of view.ledger.paid) {
+    const { inTakings } = screen.paymentFor(id);
+    insist(
+      inTakings <= paid,
+      () => `the takings count ${euros(inTakings)} for ${id}, which brought ${euros(paid)}`,
+    );
+  }
+
   if (figure !== null) {
     const { must, may } = view.handovers(screen);
     const right = [must, may].map(
@@ -69,6 +77,8 @@ export function checkPayouts({ mishaps, screen: before }: View, { day, payouts }
 export function checkStops(view: View, screen: Screen) {
   const { ledger } = view;
   const open = screen.openStops;
+  const hasLapsed = (day?: string) =>
+    day !== screen.day?.id && !ledger.handovers.some(({ settlement }) => settlement.day === day);
   for (const { id, courierId, codAmount, toCollect } of open) {
     insist(courierId === ledger.courier, () => `${ledger.courier} is shown ${courierId}'s ${id}`);
     const least = Math.max(0, codAmount - ledger.paidFor(id));
@@ -84,7 +94,7 @@ export function checkStops(view: View, screen: Screen) {
     const stands =
       last?.kind === 'outcome' && last.typed > 0 && !last.givenUp && !last.refusals.size;
     insist(
-      !stands || !view.mishaps.isSteadySince(last.savedAt),
+      !stands || hasLapsed(last.day) || !view.mishaps.isSteadySince(last.savedAt),
       () => `${last && describe(last)} shows as open again`,
     );
   }
@@ -96,7 +106,10 @@ export function checkStops(view: View, screen: Screen) {
 }
 
 /** A day ends only once the platform has ended it or refused to, and it keeps its date. */
-export function checkDay({ screen: before, mishaps, ownEntries }: View, { day }: Screen) {
+export function checkDay(
+  { screen: before, mishaps, ownEntries, ledger }: View,
+  { day, pastDays }: Screen,
+) {
   if (!before?.day) return;
   const { id, officeId, date } = before.day;
   if (day?.id === id) return insist(day.date === date, () => `day ${id} changed its date`);
@@ -110,5 +123,9 @@ export function checkDay({ screen: before, mishaps, ownEntries }: View, { day }:
   insist(
     isClosed || wasRefused || wasJoined,
     () => `day ${id} is shown as over, and the platform has not ended it`,
+  );
+  ledger.undoHandover(
+    (one) =>
+      one.day === id && one.refusals.size > 0 && !pastDays.some((past) => past.id === one.id),
   );
 }

@@ -24,7 +24,8 @@ export function enterNewAction(view: View, screen: Screen, world: World) {
       saving && saving.deed.kind === DEED_OF[kind],
       () => `${ledger.courier} is shown ${kind} ${id}, which no tap of theirs made`,
     );
-    entry = ledger.enter(saving.deed, { id, phone, day: screen.day?.id, savedAt: world.now });
+    const facts = { id, phone, day: screen.day?.id, savedAt: world.now };
+    entry = ledger.enter(saving.deed, facts, view.mishaps.isSteadySince(0));
     world.note(`${phone}: ${describe(entry)} is saved`);
     view.saving = null;
   }

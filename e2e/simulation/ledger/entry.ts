@@ -39,7 +39,9 @@ export type Entry = Deed & {
   place: number;
   /** The photos that it may carry. There are several only if it kept an earlier receipt. */
   photos: (string | null)[];
+  /** How often it, or its photo, has left the phone. */
   tries: number;
+  wasSent: boolean;
   /** The statuses with which the platform turned it, or its photo, down. */
   refusals: Set<number>;
   appliedAt?: number;

@@ -1,4 +1,5 @@
 import {
+  isApplied,
   SAME_PHOTO,
   topicOf,
   total,
@@ -63,13 +64,18 @@ export class Ledger {
     return total(this.paid.values()) - total(handovers.map(({ cash }) => cash));
   }
 
-  enter(deed: Deed, facts: Pick<Entry, 'id' | 'phone' | 'day' | 'savedAt'>): Entry {
+  enter(
+    deed: Deed,
+    facts: Pick<Entry, 'id' | 'phone' | 'day' | 'savedAt'>,
+    isSteady: boolean,
+  ): Entry {
     const entry: Entry = {
       ...deed,
       ...facts,
       place: this.entries.length,
-      photos: this.photosOf(deed),
+      photos: this.photosOf(deed, isSteady),
       tries: 0,
+      wasSent: false,
       answeredAt: facts.savedAt,
       refusals: new Set(),
       isDiscarding: false,
@@ -83,22 +89,25 @@ export class Ledger {
 
   /** The figure that the courier approved changes hands when the platform accepts it. */
   handOver(settlement: EntryOf<'settlement'>) {
-    // A restore can undo a settlement before its phone hears of it. No cash has moved then.
-    this.handovers = this.handovers.filter((earlier) => earlier.settlement.day !== settlement.day);
+    this.undoHandover((earlier) => earlier.day === settlement.day);
     const cash = settlement.figure + deductedBy(settlement.deductions, this.handovers);
     this.handovers.push({ settlement, cash });
   }
 
-  private photosOf(deed: Deed) {
+  /** A restore can undo a settlement before its phone hears of it. No cash has moved then. */
+  undoHandover(isUndone: (settlement: Entry) => boolean) {
+    this.handovers = this.handovers.filter(({ settlement }) => !isUndone(settlement));
+  }
+
+  /** A kept receipt is the last one, unless there is doubt about which version the form showed. */
+  private photosOf(deed: Deed, isSteady: boolean) {
     if (!('photo' in deed)) return [null];
     if (deed.photo !== SAME_PHOTO) return [deed.photo];
     const versions = this.onTopicOf(deed);
     const last = versions.at(-1);
-    const isPlain = versions.every(
-      ({ phone, refusals }) => phone === last?.phone && !refusals.size,
-    );
-    return isPlain && last?.appliedAt && !last.givenUp
-      ? last.photos
-      : [null, ...versions.flatMap((one) => one.photos)];
+    const isPlain =
+      isSteady &&
+      versions.every((one) => one.phone === last?.phone && isApplied(one) && !one.givenUp);
+    return isPlain && last ? last.photos : [null, ...versions.flatMap(({ photos }) => photos)];
   }
 }

@@ -75,11 +75,11 @@ export class ScreenAudit {
   }
 
   private isNeeded({ capture }: PhotoFile) {
-    const isNeededIn = ({ ledger, screen }: View) =>
-      ledger.entries.some(
-        ({ id, day, photos }) =>
-          photos.includes(capture) &&
-          (day === screen?.day?.id || screen?.queue.some((action) => action.id === id)),
+    const isNeededIn = (view: View) =>
+      view.ledger.entries.some(
+        (entry) =>
+          entry.photos.includes(capture) &&
+          (view.isOfShownDay(entry) || view.screen?.queue.some(({ id }) => id === entry.id)),
       );
     return this.photosInForm.has(capture) || this.views.some(isNeededIn);
   }

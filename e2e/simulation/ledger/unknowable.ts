@@ -1,18 +1,28 @@
 import type { Platform } from '../../../server/platform/state';
 import { OutOfScope } from '../play';
 import type { Write } from '../world/gateway';
-import { isApplied, type EntryOf } from './entry';
+import { isApplied, type Entry } from './entry';
 import type { Ledger } from './ledger';
 
-/** Ends the story at a settlement after which no read could tell the other phone what was handed over. */
+/** Ends the story where no read of a plain platform could tell one phone what the other did. */
 export function stopIfUnknowable(
   ledger: Ledger,
-  { id, phone }: EntryOf<'settlement'>,
+  { id, kind, phone }: Entry,
   { content }: Write,
   { mode, days, shipments }: Platform,
 ) {
   const records = ledger.ofKind('outcome');
   if (mode === 'full' || records.every((record) => record.phone === phone)) return;
+
+  const [day, before] = [...days].reverse();
+  const overlaps = before?.events.some(
+    ({ syncedAt }) => day && (syncedAt ?? '') >= day.workDay.openedAt,
+  );
+  if (overlaps)
+    throw new OutOfScope(
+      'a shift that was started offline seems to include deliveries of the one before',
+    );
+  if (kind !== 'settlement') return;
 
   const filed = days.find(({ settlement }) => settlement?.id === id)?.settlement;
   const { takings } = JSON.parse(content) as { takings: string };

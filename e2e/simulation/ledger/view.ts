@@ -52,7 +52,12 @@ export class View {
     const shown = this.platform.daysByName.get(day?.officeId ?? '');
     const isFull = this.platform.mode === 'full';
     const isOutOfSight = day && (!shown || shown.hidden || shown.workDay.state === 'closed');
-    if (isOutOfSight && !(isFull && shown?.settlement)) return;
+    if (isOutOfSight && !(isFull && shown?.settlement)) {
+      // A full platform still lists its settlements.
+      for (const { settlement } of isFull ? this.settledBefore(since) : [])
+        this.heard.add(settlement);
+      return;
+    }
     const expenses = new Map(shown?.expenses);
     this.caughtUp = { at: since, day: isFull ? (day?.id ?? '') : '', expenses };
     for (const entry of this.ledger.entries) {
@@ -60,10 +65,12 @@ export class View {
     }
   }
 
+  private settledBefore(time: number) {
+    return this.ledger.handovers.filter(({ settlement }) => (settlement.appliedAt ?? time) < time);
+  }
+
   private isToldOf(entry: Entry, since: number, shown: DayBook | undefined) {
-    const settledSince = this.ledger.handovers.filter(
-      ({ settlement }) => (settlement.appliedAt ?? since) < since,
-    );
+    const settledSince = this.settledBefore(since);
     if (entry.kind === 'settlement') return settledSince.some((one) => one.settlement === entry);
     if (entry.kind !== 'outcome') return false;
     // Cash that was both taken and handed over elsewhere leaves this phone's figure as it is.
@@ -98,13 +105,20 @@ export class View {
   handovers({ day, pastDays }: Screen) {
     const isOver = ({ settlement }: Handover) =>
       settlement.phone !== this.phone || settlement.day !== day?.id;
-    const isInDoubt = ({ settlement }: Handover) =>
-      pastDays.some(
-        ({ isInDoubt, officeId }) =>
-          isInDoubt && this.platform.daysByName.get(officeId)?.settlement?.id === settlement.id,
-      );
+    const isAsking = pastDays.some(
+      ({ isInDoubt, officeId }) => isInDoubt && this.platform.daysByName.get(officeId)?.settlement,
+    );
+    const isCertain = ({ settlement }: Handover) =>
+      settlement.phone === this.phone || (this.heard.has(settlement) && !isAsking);
     const may = this.ledger.handovers.filter(isOver);
-    return { may, must: may.filter((one) => this.knows(one.settlement) && !isInDoubt(one)) };
+    return { may, must: may.filter(isCertain) };
+  }
+
+  /** A plain platform books a late outcome to the day that it has open. */
+  isOfShownDay({ id, day }: Entry) {
+    const shown = this.screen?.day;
+    const booked = this.platform.daysByName.get(shown?.officeId ?? '')?.events;
+    return day === shown?.id || booked?.some((event) => event.id === id);
   }
 
   /** The least and the most of the recipients' cash that this screen may count. */

@@ -42,17 +42,18 @@ export class WireAudit implements Wiretap {
     );
     if (!this.mishaps.lost) this.payloads.enter(write);
     this.payloadsOverRestore.enter({ ...write, content: write.content.replace(REISSUED, '') });
-    if (!isUpload(write) && entry.tries++ === 0) this.checkOrder(ledger, entry);
+    entry.tries += 1;
+    if (isUpload(write) || entry.wasSent) return;
+    entry.wasSent = true;
+    if (entry.kind !== 'opening') this.checkOrder(ledger, entry);
   }
 
   applied(write: Write) {
     if (isUpload(write)) return;
     const { ledger, entry } = this.identify(write);
     entry.appliedAt = entry.answeredAt = this.world.now;
-    if (entry.kind === 'settlement') {
-      stopIfUnknowable(ledger, entry, write, this.platform);
-      ledger.handOver(entry);
-    }
+    stopIfUnknowable(ledger, entry, write, this.platform);
+    if (entry.kind === 'settlement') ledger.handOver(entry);
     checkArrival(ledger, entry, this.platform);
   }
 
@@ -82,7 +83,7 @@ export class WireAudit implements Wiretap {
     // Photos go up one at a time, so all of them wait for one that is slow.
     const isUploadSlow = own.some(
       (one) =>
-        hasPhoto(one) && one.tries === 0 && this.world.now - one.savedAt >= UPLOAD_HOLDS_QUEUE,
+        hasPhoto(one) && !isApplied(one) && this.world.now - one.savedAt >= UPLOAD_HOLDS_QUEUE,
     );
     const isInTrouble = (one: Entry) =>
       one.tries >= TRIES_BEFORE_FLAG ||

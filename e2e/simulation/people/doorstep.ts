@@ -6,13 +6,17 @@ import type { Hands, Photo } from './hands';
 
 /** The cash of a delivery. The courier remembers who has paid, and never takes it from them again. */
 function cashAtDoor(hands: Hands, shipmentId: string, { codAmount }: Parcel, isUndone: boolean) {
-  const { random, ledger, screen } = hands;
+  const { random, ledger, screen, stage } = hands;
   const paid = ledger.paidFor(shipmentId);
   const shown = screen.paymentFor(shipmentId).paid;
   if (paid === 0 || isUndone) {
     const states = random.chance(0.8) ? codAmount : random.between(0, codAmount + 500);
     return { states, takes: states - paid };
   }
+  const isShared = ledger
+    .recordsOf(shipmentId)
+    .some(({ phone, states }) => phone !== stage.phone.name && states > 0);
+  if (isShared && stage.plot.midnight) return { states: paid, takes: 0 };
   if (shown === paid) {
     const takes = Math.max(0, codAmount - paid);
     return { states: paid + takes, takes };
@@ -34,7 +38,12 @@ const mayUndo = ({ ledger, stage }: Hands, refused: Entry) =>
   !ledger.handovers.some(({ settlement }) => settlement.savedAt > refused.savedAt) &&
   ledger
     .onTopicOf(refused)
-    .every((one) => !isApplied(one) && (one === refused || one.givenUp === 'corrected'));
+    .every(
+      (one) =>
+        !isApplied(one) &&
+        !one.refusals.has(409) &&
+        (one === refused || one.givenUp === 'corrected'),
+    );
 
 export async function fillOutcome(
   hands: Hands,

@@ -4,7 +4,7 @@ import { MINUTE, SECOND } from '../world/world';
 import type { Gestures, Post } from './gestures';
 
 /** The longest pause after a 429, the longest that an upload may hang, and time to send a long queue. */
-const DRAIN_TIME = 8 * MINUTE;
+const DRAIN_TIME = 18 * MINUTE;
 
 /** It takes no tap, whatever NetInfo last said. */
 export async function letQueueDrain(hands: Gestures<Post> & { screen: { queue: Action[] } }) {

@@ -20,8 +20,9 @@ export async function finish(inHand: Stage, stages: readonly Stage[]) {
         await handIn(stage, ledger.courier, () => withApp(stage, (hands) => step(hands, ledger)));
       }
     };
+    if (inHand.plot.secondPhone) await onEachPhone(stepTowardsSent);
     await onEachPhone(stepTowardsClose);
-    if (stages.length > 1) await onEachPhone(stepTowardsClose);
+    if (inHand.plot.secondPhone) await onEachPhone(stepTowardsClose);
     checkOffice(ledger, inHand.platform);
     for (const stage of stages) await checkPhotosAreGone(stage, ledger);
   }
@@ -37,16 +38,21 @@ async function checkPhotosAreGone(stage: Stage, { courier }: Ledger) {
   insist(left().length === 0, () => `${left()[0]?.capture} outlasted its day and a restart`);
 }
 
-async function stepTowardsClose(hands: Hands, ledger: Ledger): Promise<boolean> {
+async function stepTowardsSent(hands: Hands, ledger: Ledger): Promise<boolean> {
   if (!(await hands.reachHome(ledger.courier))) return false;
   if (hands.screen.user !== ledger.courier) {
     await hands.tapAndWait(signOut());
     return false;
   }
   await letQueueDrain(hands);
+  return !hands.session.needsSignIn;
+}
+
+async function stepTowardsClose(hands: Hands, ledger: Ledger): Promise<boolean> {
+  if (!(await stepTowardsSent(hands, ledger))) return false;
 
   const refused = hands.screen.queue.find(needsCorrection);
-  if (hands.session.needsSignIn || (!refused && !(await hands.catchUp()))) return false;
+  if (!refused && !(await hands.catchUp())) return false;
   const { day, collected } = hands.screen;
   if (settledDayInDoubt(hands)) await answerDoubt(hands);
   else if (refused) await attend(hands, refused);

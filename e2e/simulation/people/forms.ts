@@ -5,7 +5,7 @@ import { deleteExpense, saveExpense } from '../../../src/store/commands/expenses
 import { discardAction, syncNow } from '../../../src/store/commands/pending';
 import { EXPENSE_CATEGORIES } from '../../../src/utils/domain/model';
 import { needsNewPhoto, type Action } from '../../../src/utils/domain/queue/action';
-import { SAME_PHOTO } from '../ledger/entry';
+import { isApplied, SAME_PHOTO } from '../ledger/entry';
 import { fillOutcome } from './doorstep';
 import type { Hands } from './hands';
 
@@ -48,7 +48,15 @@ export async function answerDoubt(hands: Hands) {
   await hands.tapAndWait(confirmHandedOver(day.id));
 }
 
+/** After a midnight both phones may have a day to settle, so the courier lets one finish first. */
+const awaitsOtherPhone = ({ ledger, view, stage }: Hands) =>
+  stage.plot.midnight !== null &&
+  ledger
+    .ofKind('settlement')
+    .some((one) => !view.knows(one) && (isApplied(one) || !(one.givenUp || one.refusals.size > 0)));
+
 export async function reviewAndSettle(hands: Hands) {
+  if (awaitsOtherPhone(hands)) return void (await hands.catchUp());
   hands.note('opens the settlement');
   hands.tap(syncNow());
   await hands.linger();

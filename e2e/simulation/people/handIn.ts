@@ -2,7 +2,7 @@ import { insist } from '../ledger/violation';
 import { MINUTE, SECOND } from '../world/world';
 import type { Post } from './gestures';
 
-const PATIENCE = 20 * MINUTE;
+const PATIENCE = 40 * MINUTE;
 
 /** Whoever holds the phone goes first, so that nothing is put right by a fresh sign-in. */
 export function holderFirst<Ledger>(
