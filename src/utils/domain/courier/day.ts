@@ -1,15 +1,20 @@
-import type { Cents, Payout, Records, Shipment, ShipmentCash } from '../model.ts';
+import type { Cents, Payout, Records, RouteShipment, Shipment, ShipmentCash } from '../model.ts';
 import { sumOf } from '../money.ts';
-import { isQueued, type Action } from '../queue/action.ts';
+import { isQueued, type Action, type OutcomeAction } from '../queue/action.ts';
 import type { Sums } from './cash.ts';
 import { deriveExpenses, type ExpenseEntry } from './expenseList.ts';
 import type { History } from './history.ts';
 import { outcomesByShipment, settlementsIn, type Journal } from './journal.ts';
-import { heldOf, paymentOf, unacceptedOf, type Payment } from './payment.ts';
-import { deriveStops, type Stops } from './stops.ts';
+import { viewOf } from './parcelView.ts';
+import { heldOf, NO_PAYMENT, unacceptedOf, type Payment } from './payment.ts';
 
 /** What the screens show: the platform's records with the journal applied on top. */
-export interface Day extends Stops {
+export interface Day {
+  shipments: Map<string, Shipment>;
+  /** Shipments that the office took away after the courier had acted on them. */
+  withdrawn: Map<string, Shipment>;
+  /** By shipment, the outcome that stands in the open day. */
+  outcomes: Map<string, OutcomeAction>;
   /** Null while no day is open on this phone. */
   workDay: { id: string; date: string; state: 'open' | 'settling' } | null;
   /** By shipment. One that nobody has paid for may be absent. */
@@ -21,33 +26,50 @@ export interface Day extends Stops {
   settling: Action<'settle'> | undefined;
 }
 
+function deriveParcels(
+  route: RouteShipment[],
+  journal: Journal,
+  history: History,
+  courierId: string,
+) {
+  const parcels: Pick<Day, 'shipments' | 'withdrawn' | 'outcomes' | 'payments'> = {
+    shipments: new Map(),
+    withdrawn: new Map(),
+    outcomes: new Map(),
+    payments: new Map(),
+  };
+  function enter(id: string, read: RouteShipment | undefined, outcomes: readonly OutcomeAction[]) {
+    const view = viewOf({ read, outcomes, past: history.parcels.get(id), journal, courierId });
+    if (view.shipment) parcels[view.isWithdrawn ? 'withdrawn' : 'shipments'].set(id, view.shipment);
+    if (view.outcome) parcels.outcomes.set(id, view.outcome);
+    if (view.payment) parcels.payments.set(id, view.payment);
+  }
+
+  const unplaced = outcomesByShipment(journal);
+  // Cash is listed in the order in which it was taken.
+  for (const id of unplaced.keys()) parcels.payments.set(id, NO_PAYMENT);
+  for (const shipment of route) {
+    enter(shipment.id, shipment, unplaced.get(shipment.id) ?? []);
+    unplaced.delete(shipment.id);
+  }
+  for (const [id, outcomes] of unplaced) enter(id, undefined, outcomes);
+  return parcels;
+}
+
 export function deriveDay(
   records: Pick<Records, 'shipments' | 'payouts'> | null,
   journal: Journal,
   history: History,
   courierId: string,
 ): Day {
-  const route = records?.shipments ?? [];
-  const byShipment = outcomesByShipment(journal);
-  // The copy of a shipment that has left the route may show cash that the platform has since lost.
-  const listed = new Map(route.flatMap((one) => (one.offRoute ? [] : [[one.id, one] as const])));
-  const payments = new Map<string, Payment>();
-  for (const id of [...byShipment.keys(), ...route.map((shipment) => shipment.id)]) {
-    const [outcomes, past] = [byShipment.get(id) ?? [], history.parcels.get(id)];
-    const shipment = listed.get(id);
-    if (payments.has(id) || !(outcomes.length > 0 || past || shipment?.codCollected)) continue;
-    payments.set(id, paymentOf({ journal, outcomes, shipment, past, courierId }));
-  }
-
   const { opening, openDayId } = journal;
   const settling = settlementsIn(journal).find(
     (action) => isQueued(action) && !action.resent && journal.isCurrent(action),
   );
   const state = settling ? 'settling' : 'open';
   return {
-    ...deriveStops(route, byShipment, journal, history, courierId),
+    ...deriveParcels(records?.shipments ?? [], journal, history, courierId),
     workDay: opening ? { id: opening.payload.id, date: opening.payload.date, state } : null,
-    payments,
     expenses: deriveExpenses(journal, history),
     payouts: records?.payouts?.workDayId === openDayId ? (records?.payouts?.list ?? null) : null,
     settling,

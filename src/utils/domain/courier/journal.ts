@@ -12,6 +12,8 @@ export interface Journal {
   opening: Opening | undefined;
   /** The platform's id of that day. */
   openDayId: string | undefined;
+  /** Changes whenever any action's day, or the open day, does. */
+  dayNames: string;
   /** The platform's id of the day that this phone calls by this name. */
   officeIdOf(name: string): string;
   dayIdOf(action: Action): string | undefined;
@@ -39,6 +41,7 @@ export function readJournal(actions: readonly Action[], history: History): Journ
     actions,
     opening,
     openDayId,
+    dayNames: JSON.stringify([openDayId, ...ids]),
     officeIdOf,
     dayIdOf,
     isCurrent: (action) => openDayId !== undefined && dayIdOf(action) === openDayId,

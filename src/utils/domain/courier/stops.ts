@@ -1,7 +1,7 @@
 import { isUnresolved, type Parcel, type RouteShipment, type Shipment } from '../model.ts';
 import { isAccepted, isQueued, type OutcomeAction } from '../queue/action.ts';
 import { cashIn } from './cash.ts';
-import type { History } from './history.ts';
+import type { ParcelPast } from './history.ts';
 import type { Journal } from './journal.ts';
 import { withOutcome } from './outcome.ts';
 
@@ -24,7 +24,9 @@ export const isOutAgain = (shipment: Shipment, { sentOutAgain, payload, parcel }
 export const latestOf = (outcomes: readonly OutcomeAction[]) =>
   outcomes.reduce<OutcomeAction | undefined>(
     (latest, next) =>
-      latest && next.adopted && (isQueued(latest) || latest.payload.outcome === 'delivered')
+      latest &&
+      next.adopted &&
+      (isQueued(latest) || latest.payload.outcome === 'delivered' || next.sentOutAgain)
         ? latest
         : next,
     undefined,
@@ -40,58 +42,56 @@ function withOwnOutcome(shipment: Shipment, outcome: OutcomeAction | undefined):
   return isAccepted(outcome) && isOvertaken ? shipment : withOutcome(shipment, outcome.payload);
 }
 
-export interface Stops {
-  shipments: Map<string, Shipment>;
-  /** Shipments that the office took away after the courier had acted on them. */
-  withdrawn: Map<string, Shipment>;
-  /** By shipment, the outcome that stands in the open day. */
-  outcomes: Map<string, OutcomeAction>;
+/** All that the phone knows of one parcel. */
+export interface ParcelFacts {
+  /** As the route was last read. */
+  read: RouteShipment | undefined;
+  /** The journal's outcomes for it. */
+  outcomes: readonly OutcomeAction[];
+  past: ParcelPast | undefined;
+  journal: Journal;
+  courierId: string;
 }
 
-/** The route as the courier sees it: the platform's shipments with the journal applied on top. */
-export function deriveStops(
-  route: readonly RouteShipment[],
-  byShipment: ReadonlyMap<string, OutcomeAction[]>,
-  { opening, isCurrent }: Journal,
-  history: History,
-  courierId: string,
-): Stops {
-  const listed = new Map(route.map((shipment) => [shipment.id, shipment]));
-  const stops: Stops = { shipments: new Map(), withdrawn: new Map(), outcomes: new Map() };
+/** With no shipment, the parcel is not shown. */
+export interface Placing {
+  shipment?: Shipment;
+  /** The office took it away after the courier had acted on it. */
+  isWithdrawn?: boolean;
+  /** The outcome that stands in the open day. */
+  outcome: OutcomeAction | undefined;
+}
 
-  function place(id: string, recorded: readonly OutcomeAction[]) {
-    const outcome = latestOf(recorded.filter((one) => isCurrent(one) && stands(one)));
-    if (outcome) stops.outcomes.set(id, outcome);
+/** A parcel as the courier sees it: the platform's shipment with the journal applied on top. */
+export function placeStop({ read, outcomes, past, journal, courierId }: ParcelFacts): Placing {
+  const { opening, isCurrent } = journal;
+  const outcome = latestOf(outcomes.filter((one) => isCurrent(one) && stands(one)));
 
-    const read = listed.get(id);
-    const copy = recorded.filter(({ officeCopy }) => officeCopy).pop()?.officeCopy;
-    const isOnRoute = read !== undefined && !read.offRoute;
-    const isCopyNewer = copy && (!isOnRoute || isLater(copy.updatedAt, read.updatedAt));
-    const known = isCopyNewer ? copy : read;
-    if (!known) return;
-    const isAnothers = isCopyNewer && copy.courierId !== courierId;
-    if (!outcome && (!isOnRoute || isAnothers)) {
-      if (recorded.length > 0) stops.withdrawn.set(id, known);
-      return;
-    }
+  const copy = outcomes.filter(({ officeCopy }) => officeCopy).pop()?.officeCopy;
+  const isOnRoute = read !== undefined && !read.offRoute;
+  const isCopyNewer = copy && (!isOnRoute || isLater(copy.updatedAt, read.updatedAt));
+  const known = isCopyNewer ? copy : read;
+  const isGone = !isOnRoute || (isCopyNewer && copy.courierId !== courierId);
+  if (!known || (isGone && outcomes.length === 0)) return { outcome };
+  if (isGone && !outcome) return { outcome, shipment: known, isWithdrawn: true };
 
-    const earlier = latestOf(recorded.filter((one) => !isCurrent(one) && stands(one)));
-    const isStale =
-      earlier &&
-      (!isAccepted(earlier) ||
-        earlier.payload.outcome === 'delivered' ||
-        !hasChangedSince(known, earlier.parcel));
-    const shipment = withOwnOutcome(known, outcome ?? (isStale ? earlier : undefined));
-    if (isUnresolved(shipment) && (!isOnRoute || isAnothers)) stops.withdrawn.set(id, shipment);
-    else if (isUnresolved(shipment)) {
-      const isTakenOver = opening && shipment.status === 'assigned';
-      stops.shipments.set(id, isTakenOver ? { ...shipment, status: 'out_for_delivery' } : shipment);
-    } else if (outcome || (opening && (recorded.some(isCurrent) || !history.parcels.has(id)))) {
-      stops.shipments.set(id, shipment);
-    }
+  // The stored route may still show a stop as open that was finished on an earlier day.
+  const earlier = latestOf(outcomes.filter((one) => !isCurrent(one) && stands(one)));
+  const isStale =
+    earlier &&
+    (!isAccepted(earlier) ||
+      earlier.payload.outcome === 'delivered' ||
+      !hasChangedSince(known, earlier.parcel));
+  const shipment = withOwnOutcome(known, outcome ?? (isStale ? earlier : undefined));
+
+  if (!isUnresolved(shipment)) {
+    const isOfToday = outcome || (opening && (outcomes.some(isCurrent) || !past));
+    return isOfToday ? { outcome, shipment } : { outcome };
   }
-
-  for (const id of listed.keys()) place(id, byShipment.get(id) ?? []);
-  for (const [id, recorded] of byShipment) if (!listed.has(id)) place(id, recorded);
-  return stops;
+  if (isGone) return { outcome, shipment, isWithdrawn: true };
+  const isTakenOver = opening && shipment.status === 'assigned';
+  return {
+    outcome,
+    shipment: isTakenOver ? { ...shipment, status: 'out_for_delivery' } : shipment,
+  };
 }
