@@ -38,5 +38,6 @@ export const submitSettlement = (reviewed: Sums) =>
       kind: 'settle',
       payload: { id, ...day, ...wireTotals(sums), unacceptedCash: sums.unaccepted },
       settledEarlier: sums.settledEarlier || undefined,
+      payouts: selectDay(state).payouts ?? undefined,
     };
   });

@@ -12,7 +12,7 @@ import { latestOf } from './stops.ts';
 import { sumOf } from '../money.ts';
 
 export type Ending = Pick<PastDay, 'state'> &
-  Partial<Pick<PastDay, 'id' | 'sums' | 'officeTotals'>> & {
+  Partial<Pick<PastDay, 'id' | 'sums' | 'officeTotals' | 'payouts'>> & {
     /** The place of this phone's own settlement. Its figure had all the cash recorded before it. */
     approvedAt?: number;
   };
@@ -21,13 +21,20 @@ export const ifDifferent = (office: Totals | undefined, approved: Sums) =>
   office && !sameTotals(wireTotals(office), wireTotals(approved)) ? wireTotals(office) : undefined;
 
 /** The ending that one of this phone's settlements gives its day. */
-export function endingBy({ payload, seq, settledEarlier, officeTotals }: Action<'settle'>): Ending {
+export function endingBy({
+  payload,
+  seq,
+  settledEarlier,
+  officeTotals,
+  payouts,
+}: Action<'settle'>): Ending {
   const sums = sumsIn(payload, settledEarlier);
   return {
     id: payload.id,
     state: 'submitted',
     sums,
     approvedAt: seq,
+    payouts,
     officeTotals: ifDifferent(officeTotals, sums),
   };
 }
@@ -82,7 +89,7 @@ export function endDay(draft: Draft, ending: Ending) {
     ),
   );
   const booked = [...day.expenses.values()].filter((expense) => accepted.has(expense.id));
-  const [expenses, payouts] = isSettled ? [booked, day.payouts ?? []] : [[], []];
+  const [expenses, payouts] = isSettled ? [booked, ending.payouts ?? day.payouts ?? []] : [[], []];
 
   draft.file({
     sums: {

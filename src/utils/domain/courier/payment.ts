@@ -52,20 +52,27 @@ export function paymentOf({ journal, outcomes, shipment, past, courierId }: Sour
   const deliveries = outcomes.filter(({ payload }) => payload.outcome === 'delivered');
   const accepted = deliveries.filter((one) => isAccepted(one) && journal.isCurrent(one));
 
-  const counted = Math.max(
-    countedOn(shipment, courierId),
-    ...deliveries.map(({ officeCopy }) => countedOn(officeCopy, courierId)),
-  );
+  // The stored route may show a delivery of this journal's own, so only a refusal's copy is asked.
+  const copies =
+    deliveries.length > 0 ? deliveries.map(({ officeCopy }) => officeCopy) : [shipment];
+  const onShipment = Math.max(...copies.map((copy) => countedOn(copy, courierId)));
   // A shipment shows its cash without a day, so it tells of another day only if today has none.
   const mayHaveArrived = (one: OutcomeAction) =>
-    journal.isCurrent(one) && isUnanswered(one) && cashIn(one.payload) === counted;
+    isUnanswered(one) && cashIn(one.payload) === onShipment;
   const isOfToday =
     accepted.length > 0 || deliveries.some((one) => one.missing || mayHaveArrived(one));
-  const countedElsewhere = isOfToday ? 0 : Math.max(total(deliveries.filter(isAccepted)), counted);
-  const settled = (past?.carried ?? 0) + Math.max(past?.counted ?? 0, countedElsewhere);
+  const countedElsewhere = isOfToday
+    ? 0
+    : Math.max(total(deliveries.filter(isAccepted)), onShipment);
+  const { carried = 0, counted = 0 } = past ?? {};
+  // The platform may have accepted the very cash that a settlement carried as not accepted.
+  const settled = carried + Math.max(counted, countedElsewhere === carried ? 0 : countedElsewhere);
 
-  // This phone's latest word replaces its refused ones. Of two phones, the higher amount stands.
-  const own = deliveries.filter(({ adopted }) => !adopted).slice(-1);
+  // This phone's latest word replaces its earlier ones. Of two phones, the higher amount stands.
+  const recorded = deliveries.filter(({ adopted }) => !adopted);
+  // A correction keeps its place, ahead of the queued records that it made void.
+  const isVoid = (one: OutcomeAction) => one.state === 'discarded' && one.resent && !one.lastError;
+  const own = recorded.filter((one, index) => index === 0 || !isVoid(one)).slice(-1);
   const [highest] = [...own, ...deliveries.filter((one) => one.adopted || isAccepted(one))]
     .map(({ payload }) => payload)
     .sort((a, b) => paidWith(b) - paidWith(a));

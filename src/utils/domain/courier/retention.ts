@@ -3,7 +3,7 @@ import { dayNameOf } from '../queue/kinds.ts';
 import type { Day } from './day.ts';
 import { isExpired, type History, type PastDay } from './history.ts';
 import { outcomesIn, type Journal } from './journal.ts';
-import { NO_PAYMENT, unacceptedOf } from './payment.ts';
+import { heldOf, NO_PAYMENT } from './payment.ts';
 
 /** The last ended day whose work is still in the journal, in case the platform loses it. */
 export function lastPastDay({ actions, dayIdOf }: Journal, { days }: History) {
@@ -17,7 +17,7 @@ export function obsoleteIn(journal: Journal, history: History, day: Day, now: nu
   const keptDayId = last && !isExpired(last, now) ? last.workDayId : undefined;
   const holdsCash = (action: Action) =>
     action.kind === 'recordOutcome' &&
-    unacceptedOf(day.payments.get(action.payload.shipmentId) ?? NO_PAYMENT) > 0;
+    heldOf(day.payments.get(action.payload.shipmentId) ?? NO_PAYMENT) > 0;
   // Its day's opening may be damaged, and come back with a later read.
   const isOrphan = (action: Action) =>
     !history.days.some(({ workDayId }) => workDayId === journal.dayIdOf(action)) &&

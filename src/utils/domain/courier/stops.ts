@@ -20,17 +20,14 @@ export const isOutAgain = (shipment: Shipment, { sentOutAgain, payload, parcel }
   sentOutAgain ||
   (isNewAttempt(shipment, parcel) && (cashIn(payload) === 0 || shipment.codCollected != null));
 
-/** The last of a parcel's outcomes. One learned from another phone may be older than its place. */
+/** The last of a parcel's outcomes. Another phone's, or one before a correction, may be older. */
 export const latestOf = (outcomes: readonly OutcomeAction[]) =>
-  outcomes.reduce<OutcomeAction | undefined>(
-    (latest, next) =>
-      latest &&
-      next.adopted &&
-      (isQueued(latest) || latest.payload.outcome === 'delivered' || next.sentOutAgain)
-        ? latest
-        : next,
-    undefined,
-  );
+  outcomes.reduce<OutcomeAction | undefined>((latest, next) => {
+    if (!latest) return next;
+    const isFinal = isQueued(latest) || latest.payload.outcome === 'delivered';
+    const isOlder = next.adopted ? isFinal || next.sentOutAgain : isFinal && next.sentOutAgain;
+    return isOlder ? latest : next;
+  }, undefined);
 
 /** Neither refused, given up nor lost by the platform. */
 export const stands = (outcome: OutcomeAction) => isQueued(outcome) || isAccepted(outcome);

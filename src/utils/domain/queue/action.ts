@@ -6,6 +6,7 @@ import type {
   Expense,
   NewShipment,
   Parcel,
+  Payout,
   SettlementRequest,
   Shipment,
   Totals,
@@ -29,7 +30,8 @@ interface Contents {
   addExpense: { payload: Expense };
   editExpense: { payload: Expense };
   deleteExpense: { payload: Expense };
-  settle: { payload: SettlementRequest; settledEarlier?: Cents };
+  /** The payouts are those approved, since a sign-out may delete the records before the answer. */
+  settle: { payload: SettlementRequest; settledEarlier?: Cents; payouts?: Payout[] };
   /** The payload's number is normalised. Where there is a `spelling`, it is sent in its place. */
   receive: { payload: { trackingNumber: string }; spelling?: string };
   createShipment: { payload: NewShipment; spelling?: string };

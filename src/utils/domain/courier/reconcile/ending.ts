@@ -80,6 +80,7 @@ function endingWith(draft: Draft, settlement: Settlement): Ending {
 function moveLateArrivals(draft: Draft, current: WorkDay, route: Reading['route']) {
   const { journal } = draft;
   const isNext = current.id !== journal.openDayId;
+  if (isNext && draft.history.days.some(({ workDayId }) => workDayId === current.id)) return;
   const endedAt = isNext ? current.openedAt : (current.closedAt ?? undefined);
   for (const outcome of outcomesIn(journal).filter(journal.isCurrent).filter(isAccepted)) {
     const arrivedAt = route?.get(outcome.payload.shipmentId)?.updatedAt;
@@ -101,6 +102,12 @@ export function followEnding(draft: Draft, reading: Reading) {
       ? settlement.takings !== takings || settlement.expensesTotal !== expensesTotal
       : refusalsSince(draft.journal, opening).length > 0;
     if (isInDispute) verify(draft, openDayId);
+    // Deliveries that only a lagging read lacked are in a settlement with higher takings.
+    if (settlement && settlement.takings > takings) {
+      for (const one of outcomesIn(draft.journal).filter(draft.journal.isCurrent)) {
+        if (one.state === 'acknowledged') draft.update(one, { missing: undefined });
+      }
+    }
   }
   // Work with no answer yet may turn out to be in the day, or too late for it.
   const { actions, isCurrent } = draft.journal;

@@ -67,7 +67,7 @@ export function reconcile(draft: Draft, read: Reading, records: Records | null):
   for (const one of settlements) if (!workOf(reading, one.workDayId)) followSettlement(draft, one);
 
   followOpening(draft, reading);
-  outcomes.followDropped(draft, reading);
+  if (reading.day) outcomes.followDropped(draft, reading);
   const isAwaiting = mergeOpenDay(draft, reading);
   if (reading.day?.work) outcomes.mergeRefused(draft, reading.day.work);
 

@@ -7,7 +7,13 @@ import {
   type Shipment,
   type WorkDay,
 } from '../../model.ts';
-import { isAccepted, isDropped, isUnanswered, type OutcomeAction } from '../../queue/action.ts';
+import {
+  isAccepted,
+  isDropped,
+  isUnanswered,
+  needsCorrection,
+  type OutcomeAction,
+} from '../../queue/action.ts';
 import { REQUEUED } from '../../queue/retry.ts';
 import type { Draft } from '../books.ts';
 import { cashIn } from '../cash.ts';
@@ -151,18 +157,30 @@ export function mergeRefused(draft: Draft, { refused }: DayWork) {
   }
 }
 
-/** Follows what the shipments say of the cash of deliveries that were refused or discarded. */
+const isConflict = ({ state, lastError }: OutcomeAction) =>
+  state === 'rejected' || lastError === 'dayClosed';
+
+/** Follows what the shipments say of parcels whose every delivery was refused or discarded. */
 export function followDropped(draft: Draft, reading: Reading) {
   const shipments = shipmentsIn(reading);
-  for (const outcome of outcomesIn(draft.journal).filter(isDropped)) {
-    const shipment = shipments.get(outcome.payload.shipmentId);
-    const counted = countedOn(shipment, draft.courierId);
-    if (counted > 0 && counted === cashIn(outcome.payload) && isUnanswered(outcome)) {
-      // It may have arrived. Asking is harmless, since a finished shipment takes no new event.
-      draft.update(outcome, REQUEUED);
-    } else if (counted > countedOn(outcome.officeCopy, draft.courierId)) {
-      // The shipment leaves the route with its day, so its word is kept.
-      draft.update(outcome, { officeCopy: shipment });
-    }
+  for (const [id, recorded] of outcomesByShipment(draft.journal)) {
+    const counted = countedOn(shipments.get(id), draft.courierId);
+    const deliveries = recorded.filter(({ payload }) => payload.outcome === 'delivered');
+    const last = deliveries.at(-1);
+    if (!last || !counted || !deliveries.every((one) => isDropped(one) || needsCorrection(one)))
+      continue;
+
+    const kept = deliveries.map(({ officeCopy }) => countedOn(officeCopy, draft.courierId));
+    const isNews = counted > Math.max(...kept);
+    // A late copy of a request may be accepted after the first one met a closed day or a conflict.
+    const own = deliveries.find(
+      (one) =>
+        cashIn(one.payload) === counted &&
+        (isUnanswered(one) || (isNews && !one.adopted && isConflict(one))),
+    );
+    // The shipment leaves the route with its day, so its word is kept.
+    if (isNews) draft.update(last, { officeCopy: shipments.get(id) });
+    // Asking is harmless, since a finished shipment takes no new event.
+    if (own) draft.update(own, { ...REQUEUED, resent: undefined });
   }
 }
