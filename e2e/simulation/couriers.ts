@@ -24,7 +24,7 @@ export async function playCouriers(seed: number, mode: Mode): Promise<Result> {
   const plot = drawPlot(world.random, mode);
   world.note(`plot: ${describePlot(plot)}`);
   const faults = new Faults(world);
-  if (plot.isBlindPair) faults.ruleOut('clockJump');
+  if (plot.isBlindPair) faults.ruleOut('clockJump', 'refusedSettlement');
   const platform = demoPlatform(
     { now: () => world.date, newId: world.newId },
     { routeSize: world.random.between(3, 8), mode },

@@ -4,18 +4,18 @@ import type { Random } from './world/random';
 /**
  * What a seed plays on top of the faults of every run. It leaves out what no phone could know:
  *
- * - A plain platform shows a second phone only the shipments and their times. So that pair gets
- *   no expenses, true clocks, and a platform that stays steady.
- * - Two phones cannot read each other's work in a day that ended at midnight, so a restore, which
- *   makes them record the same cash twice, does not come on top of that.
+ * - Two phones meet one mishap at most. With two, neither can tell what the other has counted.
+ * - A plain platform shows a second phone only the shipments and their times. That blind pair gets
+ *   true clocks, no mishap, no expenses, and settlements that are neither refused nor discarded.
  */
 export function drawPlot(random: Random, mode: Mode) {
   const secondPhone = random.chance(0.4);
   const isBlindPair = secondPhone && mode === 'plain';
-  const plays = () => random.chance(0.3) && !isBlindPair;
-  const [restore, lag] = [plays(), plays()];
-  const hasMidnight = plays() && !(secondPhone && restore);
-  const midnight = hasMidnight ? random.oneOf(['hide', 'close'] as const) : null;
+  const chosen = random.oneOf(['none', 'restore', 'lag', 'midnight'] as const);
+  const plays = (mishap: typeof chosen) =>
+    secondPhone ? !isBlindPair && mishap === chosen : random.chance(0.35);
+  const [restore, lag] = [plays('restore'), plays('lag')];
+  const midnight = plays('midnight') ? random.oneOf(['hide', 'close'] as const) : null;
   return { mode, secondPhone, isBlindPair, restore, lag, midnight };
 }
 

@@ -1,4 +1,5 @@
 import type { Platform } from '../../../server/platform/state';
+import type { Plot } from '../plot';
 import { describe, euros, isApplied, total, type Entry } from './entry';
 import type { Ledger } from './ledger';
 import { insist, insistEqual } from './violation';
@@ -33,8 +34,11 @@ export function checkArrival(ledger: Ledger, entry: Entry, platform: Platform) {
       return checkPhoto(events[0]?.photoUrl);
     }
     case 'expense': {
-      // A plain platform takes a late copy of a corrected expense for a repeat of its correction.
-      if (entry.givenUp === 'corrected' && platform.mode === 'plain') return;
+      // A plain platform knows an expense's creation by its id, and answers a second as a repeat.
+      const wasDeleted = ledger
+        .onTopicOf(entry)
+        .some((one) => one.kind === 'deletion' && isApplied(one));
+      if (platform.mode === 'plain' && (entry.givenUp === 'corrected' || wasDeleted)) return;
       const found = expense(entry.expenseId);
       insistEqual(
         `the amount of ${name}`,
@@ -54,27 +58,37 @@ export function checkArrival(ledger: Ledger, entry: Entry, platform: Platform) {
 }
 
 /** In the end the pocket is empty, and the office can tell which parcels the cash was for. */
-export function checkOffice(ledger: Ledger, platform: Platform) {
+export function checkOffice(
+  ledger: Ledger,
+  platform: Platform,
+  { mode, lag, midnight, secondPhone }: Plot,
+) {
   const left = ledger.cashAfter();
   insist(left === 0, () => `${ledger.courier} is left with ${euros(left)} that no screen shows`);
   for (const entry of ledger.entries) {
     insist(isApplied(entry) || entry.givenUp, () => `${describe(entry)} never arrived`);
   }
 
+  // Work that a restore lost goes again, unless lag has used that up or its day ended otherwise.
+  const mustResend = mode === 'full' && !lag && !midnight && !secondPhone;
+  for (const record of mustResend ? ledger.ofKind('outcome') : []) {
+    const wasSentAgain =
+      platform.events.has(record.id) || record.refusals.size > 0 || record.givenUp || record.photo;
+    insist(wasSentAgain, () => `${describe(record)} was lost in a restore, and not sent again`);
+  }
+
   const booked = daysOf(ledger, platform).flatMap(({ events, settlement }) => [
     ...events.map(({ shipmentId, codCollected }) => ({ shipmentId, amount: codCollected ?? 0 })),
     ...(settlement?.unacceptedCash ?? []),
   ]);
-  // A restore may have taken the record of a handover, which cannot always be filed again.
+  // A restore may take the record of a handover, or on a plain platform of a delivery, unnoticed.
   const filed = new Set(platform.days.map(({ settlement }) => settlement?.id));
   const lost = ledger.handovers.find(({ settlement }) => !filed.has(settlement.id))?.settlement;
+  const isLostForGood = (record: Entry) =>
+    (lost && record.savedAt < lost.savedAt) ||
+    (platform.mode === 'plain' && isApplied(record) && !platform.events.has(record.id));
   for (const [id, paid] of ledger.paid) {
-    if (
-      platform.mode === 'plain' &&
-      ledger.recordsOf(id).some((one) => isApplied(one) && !platform.events.has(one.id))
-    )
-      continue;
-    if (lost && ledger.recordsOf(id).some(({ savedAt }) => savedAt < lost.savedAt)) continue;
+    if (ledger.recordsOf(id).some(isLostForGood)) continue;
     const found = total(booked.map(({ shipmentId, amount }) => (shipmentId === id ? amount : 0)));
     insist(found >= paid, () => `the office has ${euros(found)} of the ${euros(paid)} for ${id}`);
   }

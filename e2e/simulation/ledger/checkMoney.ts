@@ -16,7 +16,8 @@ export function checkFigure(view: View, screen: Screen) {
     () => `Collected shows ${euros(collected)}, and the pocket holds ${range(least, most)}`,
   );
 
-  for (const [id, paid] of view.ledger.paid) {
+  // Work that is being sent again may yet be refused as another phone's.
+  for (const [id, paid] of screen.queue.length === 0 ? view.ledger.paid : []) {
     const { inTakings } = screen.paymentFor(id);
     insist(
       inTakings <= paid,
@@ -82,7 +83,10 @@ export function checkStops(view: View, screen: Screen) {
   for (const { id, courierId, codAmount, toCollect } of open) {
     insist(courierId === ledger.courier, () => `${ledger.courier} is shown ${courierId}'s ${id}`);
     const least = Math.max(0, codAmount - ledger.paidFor(id));
-    const most = Math.max(0, codAmount - view.leastPaid(id, (one) => view.knowsPayment(one)));
+    const known = view.mayHaveForgotten(id)
+      ? 0
+      : view.leastPaid(id, (one) => view.knowsPayment(one));
+    const most = Math.max(0, codAmount - known);
     insist(
       least <= toCollect && toCollect <= most,
       () => `${id} asks for ${euros(toCollect)}, and its recipient owes ${range(least, most)}`,
@@ -117,9 +121,13 @@ export function checkDay(
     .everHeld()
     .some(({ daysByName }) => daysByName.get(officeId)?.workDay.state === 'closed');
   const wasRefused = ownEntries.some(
-    (one) => one.kind === 'settlement' && one.day === id && one.refusals.size > 0,
+    (one) => (one.kind === 'settlement' || mishaps.lost) && one.day === id && one.refusals.size > 0,
   );
-  const wasJoined = ownEntries.some((one) => one.day === id && one.givenUp === 'joined');
+  // A shift that is started on a read that lags may be taken for one that the other phone closed.
+  const isMisled = !mishaps.isSteadySince(0) && ownEntries.length < ledger.entries.length;
+  const wasJoined = ownEntries.some(
+    (one) => one.day === id && one.kind === 'opening' && (one.givenUp === 'joined' || isMisled),
+  );
   insist(
     isClosed || wasRefused || wasJoined,
     () => `day ${id} is shown as over, and the platform has not ended it`,

@@ -55,6 +55,10 @@ export function checkPendingList(view: View, { queue }: Screen, latest: Entry | 
     : [];
   const corrected = sameTopic.filter(({ id }) => !listed.has(id));
 
+  // The correction of work that came from the other phone takes a place that the ledger never saw.
+  const isForeign = (id: string) => !view.ownEntries.some((entry) => entry.id === id);
+  if (latest && [...wasListed].some((id) => !listed.has(id) && isForeign(id))) latest.place = -1;
+
   for (const entry of view.ownEntries) {
     if (listed.has(entry.id)) {
       if (entry.givenUp === 'refused') entry.givenUp = undefined;

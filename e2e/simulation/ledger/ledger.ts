@@ -73,7 +73,7 @@ export class Ledger {
       ...deed,
       ...facts,
       place: this.entries.length,
-      photos: this.photosOf(deed, isSteady),
+      photos: this.photosOf(deed, facts.phone, isSteady),
       tries: 0,
       wasSent: false,
       answeredAt: facts.savedAt,
@@ -100,14 +100,13 @@ export class Ledger {
   }
 
   /** A kept receipt is the last one, unless there is doubt about which version the form showed. */
-  private photosOf(deed: Deed, isSteady: boolean) {
+  private photosOf(deed: Deed, phone: string, isSteady: boolean) {
     if (!('photo' in deed)) return [null];
     if (deed.photo !== SAME_PHOTO) return [deed.photo];
     const versions = this.onTopicOf(deed);
     const last = versions.at(-1);
     const isPlain =
-      isSteady &&
-      versions.every((one) => one.phone === last?.phone && isApplied(one) && !one.givenUp);
+      isSteady && versions.every((one) => one.phone === phone && isApplied(one) && !one.givenUp);
     return isPlain && last ? last.photos : [null, ...versions.flatMap(({ photos }) => photos)];
   }
 }

@@ -50,11 +50,12 @@ export class ScreenAudit {
     view.screen = screen;
   }
 
-  /** A photo goes with its day, so work of an ended day may lack it when it is sent again. */
+  /** A photo goes with its day or a discard, so work may lack it when it is sent again. */
   private checkMissingPhotos({ ledger }: View, { queue, day }: Screen) {
     for (const { id, lastError } of queue) {
       const entry = lastError === 'photoMissing' && ledger.find(id);
-      if (!entry || (isApplied(entry) && entry.day !== day?.id)) continue;
+      if (!entry || entry.givenUp === 'discarded') continue;
+      if (ledger.onTopicOf(entry).some((one) => isApplied(one) && one.day !== day?.id)) continue;
       insist(
         entry.photos.some((capture) => capture && this.faults.lostPhotos.has(capture)),
         () => `the app deleted the photo that ${describe(entry)} needs`,

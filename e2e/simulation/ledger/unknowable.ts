@@ -4,20 +4,23 @@ import type { Write } from '../world/gateway';
 import { isApplied, type Entry } from './entry';
 import type { Ledger } from './ledger';
 
-/** Ends the story where no read of a plain platform could tell one phone what the other did. */
+/** Ends the story where no read of a plain platform could tell a phone what became of cash. */
 export function stopIfUnknowable(
   ledger: Ledger,
-  { id, kind, phone }: Entry,
+  { id, kind, phone, givenUp }: Entry,
   { content }: Write,
   { mode, days, shipments }: Platform,
 ) {
-  const records = ledger.ofKind('outcome');
-  if (mode === 'full' || records.every((record) => record.phone === phone)) return;
+  if (mode === 'full') return;
+  if (kind === 'outcome' && givenUp === 'corrected') {
+    throw new OutOfScope('the next day took a late copy of an outcome that was since corrected');
+  }
+  if (ledger.ofKind('outcome').every((record) => record.phone === phone)) return;
 
-  const [day, before] = [...days].reverse();
-  const overlaps = before?.events.some(
-    ({ syncedAt }) => day && (syncedAt ?? '') >= day.workDay.openedAt,
-  );
+  const [day, ...earlier] = [...days].reverse();
+  const overlaps = earlier
+    .flatMap(({ events }) => events)
+    .some(({ syncedAt }) => day && (syncedAt ?? '') >= day.workDay.openedAt);
   if (overlaps)
     throw new OutOfScope(
       'a shift that was started offline seems to include deliveries of the one before',

@@ -11,16 +11,16 @@ const versionOf = (entry?: Entry): Version =>
   entry?.kind === 'expense' ? entry.amount : undefined;
 
 /**
- * What one phone can know of one courier's ledger. Every allowance of the checks is here, and a
- * lone phone on a steady platform gets only the last:
+ * What one phone can know of one courier's ledger. Every allowance on the figures is here, and a
+ * lone phone on a steady platform gets only the first two:
  *
- * - The other phone's work may be absent until this one has caught up, which is two successful
- *   refreshes in a row with nothing pending and no lag. It stays excused while no read tells of it.
- * - A settlement does not count while the phone still shows its day. It may or may not count while
- *   the phone is asking the courier whether that day was settled.
- * - An expense may show in any of its versions, or be absent, once both phones have touched it, or
- *   a read may have lagged or been restored. After catching up it is as the platform has it.
- * - The same goes for an expense with a discarded change that reached the platform all the same.
+ * - A settlement does not count while the phone still shows its day.
+ * - Work that was given up and reached the platform all the same may count or not, until the phone
+ *   has caught up: two good refreshes in a row, with nothing pending and no lag.
+ * - So may the other phone's work. It stays excused while no read tells of it, and its settlements
+ *   do while this phone is asking the courier about a day that was settled there.
+ * - An expense may show in any of its versions, or be absent, once both phones have touched it or
+ *   the platform has lagged or been restored. After catching up it is as the platform has it.
  */
 export class View {
   /** The save under way. If the app is killed it stays in doubt until the courier looks again. */
@@ -43,7 +43,8 @@ export class View {
   }
 
   knows(entry: Entry) {
-    return entry.phone === this.phone || this.heard.has(entry);
+    const wasReplacedTooLate = entry.givenUp === 'corrected' && isApplied(entry);
+    return (entry.phone === this.phone && !wasReplacedTooLate) || this.heard.has(entry);
   }
 
   /** The phone has refreshed twice since this time, and shows this screen. */
@@ -75,11 +76,13 @@ export class View {
     if (entry.kind !== 'outcome') return false;
     // Cash that was both taken and handed over elsewhere leaves this phone's figure as it is.
     const wasHandedOver = settledSince.some(
-      ({ settlement }) => settlement.phone === entry.phone && settlement.place > entry.place,
+      ({ settlement }) => settlement.phone === entry.phone && settlement.savedAt > entry.savedAt,
     );
     const isInDay = shown?.events.some(({ id }) => id === entry.id);
     const isRemembered =
       this.platform.mode === 'full' &&
+      !isApplied(entry) &&
+      !this.platform.days.at(-1)?.hidden &&
       this.platform.refusedEvents.has(`${this.ledger.courier}/${entry.id}`);
     return wasHandedOver || (entry.answeredAt < since && (isInDay || isRemembered));
   }
@@ -90,6 +93,16 @@ export class View {
       record.phone === this.phone ||
       (this.heard.has(record) && (this.platform.mode === 'full' || isApplied(record)))
     );
+  }
+
+  /** A phone forgets a refused record with its day, and a lagging route may then show the stop. */
+  mayHaveForgotten(shipmentId: string) {
+    return this.ledger
+      .recordsOf(shipmentId)
+      .some(
+        (one) =>
+          one.phone !== this.phone && isApplied(one) && !this.mishaps.isSteadySince(one.savedAt),
+      );
   }
 
   /** The least that the phone must know a recipient to have paid. */

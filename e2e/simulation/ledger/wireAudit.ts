@@ -81,15 +81,24 @@ export class WireAudit implements Wiretap {
   private checkOrder({ entries }: Ledger, entry: Entry) {
     const own = entries.filter(({ phone }) => phone === entry.phone);
     // Photos go up one at a time, so all of them wait for one that is slow.
-    const isUploadSlow = own.some(
-      (one) =>
-        hasPhoto(one) && !isApplied(one) && this.world.now - one.savedAt >= UPLOAD_HOLDS_QUEUE,
-    );
+    const awaitsUpload = ({ savedAt }: Entry) =>
+      own
+        .filter(hasPhoto)
+        .some(
+          (one) =>
+            (one.appliedAt ?? this.world.now) >=
+            Math.max(savedAt, one.savedAt + UPLOAD_HOLDS_QUEUE),
+        );
     const isInTrouble = (one: Entry) =>
       one.tries >= TRIES_BEFORE_FLAG ||
       one.refusals.size > 0 ||
-      one.photos.some((photo) => photo && (isUploadSlow || this.faults.lostPhotos.has(photo)));
-    const troubled = new Set(own.filter(isInTrouble).map(topicOf));
+      one.photos.some((photo) => photo && (this.faults.lostPhotos.has(photo) || awaitsUpload(one)));
+    // After a mishap, a topic may also wait behind work that is being sent again.
+    const mayBeResent = ({ appliedAt }: Entry) =>
+      appliedAt !== undefined && !this.mishaps.isSteadySince(appliedAt);
+    const troubled = new Set(
+      [...own.filter(isInTrouble), ...entries.filter(mayBeResent)].map(topicOf),
+    );
     const mustPrecede = (other: Entry) =>
       other.kind === 'opening'
         ? other.day === entry.day

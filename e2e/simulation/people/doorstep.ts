@@ -16,6 +16,7 @@ function cashAtDoor(hands: Hands, shipmentId: string, { codAmount }: Parcel, isU
   const isShared = ledger
     .recordsOf(shipmentId)
     .some(({ phone, states }) => phone !== stage.phone.name && states > 0);
+  // No phone can tell whether the other's higher amount included cash on a day that lapsed.
   if (isShared && stage.plot.midnight) return { states: paid, takes: 0 };
   if (shown === paid) {
     const takes = Math.max(0, codAmount - paid);

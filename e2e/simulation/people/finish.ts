@@ -23,7 +23,7 @@ export async function finish(inHand: Stage, stages: readonly Stage[]) {
     if (inHand.plot.secondPhone) await onEachPhone(stepTowardsSent);
     await onEachPhone(stepTowardsClose);
     if (inHand.plot.secondPhone) await onEachPhone(stepTowardsClose);
-    checkOffice(ledger, inHand.platform);
+    checkOffice(ledger, inHand.platform, inHand.plot);
     for (const stage of stages) await checkPhotosAreGone(stage, ledger);
   }
 }

@@ -118,7 +118,9 @@ async function handOver(hands: Hands) {
 /** Retry, Correct or Discard, as far as the pending list offers them. */
 export async function attend(hands: Hands, action: Action) {
   const isBarred = action.kind === 'recordOutcome' && !mayVisit(hands, action.payload.shipmentId);
-  if (canDiscard(action) && (isBarred || hands.random.chance(0.45))) return discard(hands, action);
+  const mustStay = action.kind === 'settle' && hands.stage.plot.isBlindPair;
+  if (canDiscard(action) && !mustStay && (isBarred || hands.random.chance(0.45)))
+    return discard(hands, action);
   if (needsCorrection(action) && hands.random.chance(0.8)) return correct(hands, action);
   hands.note(`retries ${action.id}`);
   await hands.tapAndWait(hands.random.chance(0.5) ? retry(action.id) : sendAll());

@@ -16,6 +16,7 @@ const ODDS = {
   hungUpload: 0.08,
   expiredToken: 0.01,
   refusal: 0.08,
+  refusedSettlement: 0.1,
   officeChange: 0.3,
   doubleTap: 0.2,
   signOut: 0.3,
@@ -85,8 +86,8 @@ export class Faults {
     });
   }
 
-  ruleOut(fault: Fault) {
-    this.strength.delete(fault);
+  ruleOut(...faults: Fault[]) {
+    for (const fault of faults) this.strength.delete(fault);
   }
 
   strikes(fault: Fault): boolean {
