@@ -18,6 +18,10 @@ import { Network } from './world/network';
 import { Phone } from './world/phone';
 import { World } from './world/world';
 
+/** A route that takes more than one page of storage is slow to play, so few seeds have one. */
+const LONG_ROUTE_EVERY = 100;
+const PAGE = 200;
+
 /** Two couriers share a phone, or one has two phones: days of work under faults, then calm. */
 export async function playCouriers(seed: number, mode: Mode): Promise<Result> {
   const world = new World(seed);
@@ -27,7 +31,7 @@ export async function playCouriers(seed: number, mode: Mode): Promise<Result> {
   if (plot.isBlindPair) faults.ruleOut('clockJump', 'refusedSettlement');
   const platform = demoPlatform(
     { now: () => world.date, newId: world.newId },
-    { routeSize: world.random.between(3, 8), mode },
+    { routeSize: world.random.between(3, 8) + (seed % LONG_ROUTE_EVERY === 1 ? PAGE : 0), mode },
   );
   const users = plot.secondPhone ? ([COURIERS[0]] as const) : COURIERS;
   const ledgers = users.map((courier) => new Ledger(courier));

@@ -109,6 +109,18 @@ export function checkStops(view: View, screen: Screen) {
   );
 }
 
+/** A stop that nobody has touched stays on the route, also through a restart. */
+export function checkRoute({ screen: before, mishaps, ledger }: View, { openStops }: Screen) {
+  if (!before || !mishaps.isSteadySince(0)) return;
+  const shown = new Set(openStops.map(({ id }) => id));
+  const [platform] = mishaps.everHeld();
+  for (const { id, updatedAt } of before.openStops.filter((stop) => !shown.has(stop.id))) {
+    const isUntouched =
+      platform?.shipments.get(id)?.updatedAt === updatedAt && ledger.recordsOf(id).length === 0;
+    insist(!isUntouched, () => `${id} has vanished from the route`);
+  }
+}
+
 /** A day ends only once the platform has ended it or refused to, and it keeps its date. */
 export function checkDay(
   { screen: before, mishaps, ownEntries, ledger }: View,

@@ -4,7 +4,14 @@ import type { PhotoFile } from '../world/disk';
 import type { Faults } from '../world/faults';
 import type { Phone } from '../world/phone';
 import { MINUTE, type World } from '../world/world';
-import { checkDay, checkExpenses, checkFigure, checkPayouts, checkStops } from './checkMoney';
+import {
+  checkDay,
+  checkExpenses,
+  checkFigure,
+  checkPayouts,
+  checkRoute,
+  checkStops,
+} from './checkMoney';
 import { checkPendingList, enterNewAction } from './checkPendingList';
 import { describe, isApplied } from './entry';
 import type { View } from './view';
@@ -43,7 +50,14 @@ export class ScreenAudit {
     checkPendingList(view, screen, enterNewAction(view, screen, this.world));
     this.checkMissingPhotos(view, screen);
     if (screen.loaded) {
-      for (const check of [checkDay, checkStops, checkExpenses, checkPayouts, checkFigure]) {
+      for (const check of [
+        checkDay,
+        checkRoute,
+        checkStops,
+        checkExpenses,
+        checkPayouts,
+        checkFigure,
+      ]) {
         check(view, screen);
       }
     }
