@@ -65,6 +65,7 @@ export const storedAction = stored(
       kind: z.literal('settle'),
       payload: model.settlementRequest,
       settledEarlier: z.int().optional(),
+      payouts: z.array(model.payout).optional(),
     }),
     action.extend({
       kind: z.literal('receive'),
