@@ -2,7 +2,15 @@
 import { startShift } from '../../src/store/commands/day';
 import { deleteExpense } from '../../src/store/commands/expenses';
 import { App } from './harness/app';
-import { ALWAYS, arrivals, office, parcel, refuse, SEND_EVENT, useStandIn } from './harness/platform';
+import {
+  ALWAYS,
+  arrivals,
+  office,
+  parcel,
+  refuse,
+  SEND_EVENT,
+  useStandIn,
+} from './harness/platform';
 
 useStandIn();
 
@@ -52,7 +60,9 @@ describe('on a plain platform', () => {
     await app.discardFirst();
     await app.deliver(2);
     await app.retry();
-    expect(app.pastDays.map(({ state, sums }) => [state, sums.takings])).toEqual([['submitted', 2000]]);
+    expect(app.pastDays.map(({ state, sums }) => [state, sums.takings])).toEqual([
+      ['submitted', 2000],
+    ]);
     expect(app.collected).toBe(3550);
   });
 
@@ -83,8 +93,9 @@ describe('on a plain platform', () => {
     await app.spend('fuel', 500);
     await refuse('/expenses/fuel', 422);
     app.goOffline();
- await app.spend('fuel', 600); await app.run(deleteExpense('fuel'));
- await app.goOnline();
+    await app.spend('fuel', 600);
+    await app.run(deleteExpense('fuel'));
+    await app.goOnline();
     await app.spend('fuel', 700);
     expect((await arrivals()).expenses.map(({ amount }) => Number(amount))).toEqual([7]);
   });
