@@ -45,8 +45,8 @@ export type Entry = Deed & {
   /** The statuses with which the platform turned it, or its photo, down. */
   refusals: Set<number>;
   appliedAt?: number;
-  /** When the platform last said yes or no to it, or else when it was saved. */
-  answeredAt: number;
+  /** When it was last saved, sent or answered. */
+  touchedAt: number;
   /** The courier has tapped Discard, and may not know yet whether that was stored. */
   isDiscarding: boolean;
   /** Why it left the pending list before the platform had it. */

@@ -76,7 +76,7 @@ export class Ledger {
       photos: this.photosOf(deed, facts.phone, isSteady),
       tries: 0,
       wasSent: false,
-      answeredAt: facts.savedAt,
+      touchedAt: facts.savedAt,
       refusals: new Set(),
       isDiscarding: false,
     };

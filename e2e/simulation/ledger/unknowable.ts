@@ -7,7 +7,7 @@ import type { Ledger } from './ledger';
 /** Ends the story where no read of a plain platform could tell a phone what became of cash. */
 export function stopIfUnknowable(
   ledger: Ledger,
-  { id, kind, phone, givenUp }: Entry,
+  { id, kind, phone, givenUp, refusals }: Entry,
   { content }: Write,
   { mode, days, shipments }: Platform,
 ) {
@@ -17,6 +17,11 @@ export function stopIfUnknowable(
   }
   if (ledger.ofKind('outcome').every((record) => record.phone === phone)) return;
 
+  if (kind === 'outcome' && refusals.has(409)) {
+    throw new OutOfScope(
+      "the other phone's day took an outcome that had come too late for its own",
+    );
+  }
   const [day, ...earlier] = [...days].reverse();
   const overlaps = earlier
     .flatMap(({ events }) => events)

@@ -84,7 +84,7 @@ export class View {
       !isApplied(entry) &&
       !this.platform.days.at(-1)?.hidden &&
       this.platform.refusedEvents.has(`${this.ledger.courier}/${entry.id}`);
-    return wasHandedOver || (entry.answeredAt < since && (isInDay || isRemembered));
+    return wasHandedOver || (entry.touchedAt < since && (isInDay || isRemembered));
   }
 
   /** A plain platform never tells of cash that it did not accept, even once it is handed over. */
@@ -150,7 +150,7 @@ export class View {
     const changes = this.ledger.changesTo(expenseId);
     const [first] = changes;
     const { caughtUp, mishaps } = this;
-    const isAtRest = changes.every(({ answeredAt }) => answeredAt < caughtUp.at);
+    const isAtRest = changes.every(({ touchedAt }) => touchedAt < caughtUp.at);
     if (isAtRest && caughtUp.day === day?.id && mishaps.isSteadySince(caughtUp.at)) {
       return [caughtUp.expenses.get(expenseId)?.amount];
     }

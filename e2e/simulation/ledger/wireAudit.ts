@@ -43,6 +43,7 @@ export class WireAudit implements Wiretap {
     if (!this.mishaps.lost) this.payloads.enter(write);
     this.payloadsOverRestore.enter({ ...write, content: write.content.replace(REISSUED, '') });
     entry.tries += 1;
+    entry.touchedAt = this.world.now;
     if (isUpload(write) || entry.wasSent) return;
     entry.wasSent = true;
     if (entry.kind !== 'opening') this.checkOrder(ledger, entry);
@@ -51,7 +52,7 @@ export class WireAudit implements Wiretap {
   applied(write: Write) {
     if (isUpload(write)) return;
     const { ledger, entry } = this.identify(write);
-    entry.appliedAt = entry.answeredAt = this.world.now;
+    entry.appliedAt = entry.touchedAt = this.world.now;
     stopIfUnknowable(ledger, entry, write, this.platform);
     if (entry.kind === 'settlement') ledger.handOver(entry);
     checkArrival(ledger, entry, this.platform);
@@ -60,7 +61,7 @@ export class WireAudit implements Wiretap {
   refused(write: Write, status: number) {
     const { entry } = this.identify(write);
     entry.refusals.add(status);
-    entry.answeredAt = this.world.now;
+    entry.touchedAt = this.world.now;
   }
 
   private identify(write: Write) {

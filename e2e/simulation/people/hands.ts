@@ -4,7 +4,7 @@ import { syncNow } from '../../../src/store/commands/pending';
 import { keepPhoto, releasePhoto } from '../../../src/store/commands/photos';
 import type { Thunk } from '../../../src/store/makeStore';
 import { needsCorrection } from '../../../src/utils/domain/queue/action';
-import { describe, type Deed } from '../ledger/entry';
+import { describe, total, type Deed } from '../ledger/entry';
 import type { Ledger } from '../ledger/ledger';
 import type { ScreenAudit } from '../ledger/screenAudit';
 import type { View } from '../ledger/view';
@@ -65,13 +65,16 @@ export class Hands extends Gestures<Stage> {
     const { world, audit, plot } = this.stage;
     const [since, { view }] = [world.now, this];
     this.note('pulls to refresh');
+    const sendings = () => total(view.ownEntries.map(({ tries }) => tries));
     for (let pulls = 0; pulls < 2; pulls++) {
       if (pulls > 0 && (plot.secondPhone || plot.restore || plot.lag)) await this.wait(RESEND_TIME);
+      const sentBefore = sendings();
       this.tap(syncNow());
       while (this.session.isRefreshing && world.now < since + 2 * MINUTE)
         await this.wait(2 * SECOND);
       const { isRefreshing, isStale, needsSignIn, queue } = this.screen;
       if (isRefreshing || isStale || needsSignIn || queue.length > 0) return false;
+      if (pulls > 0 && sendings() > sentBefore) return false;
     }
     view.catchUp(since, this.screen);
     this.note('has caught up');

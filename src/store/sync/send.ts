@@ -99,7 +99,8 @@ export const send =
     return dispatch(
       advance(link, action, () => {
         // A delivery that is accepted after its day has ended was in no settlement.
-        const isLate = !action.resent && !selectJournal(getState()).isCurrent(action);
+        const isLate =
+          (!action.resent || action.missing) && !selectJournal(getState()).isCurrent(action);
         const missing = (action.kind === 'recordOutcome' && isLate) || undefined;
         return { ...ACKNOWLEDGED, missing, ...reply.data };
       }),

@@ -46,9 +46,10 @@ export const stateOf = ({ state }: Settlement): PastDay['state'] =>
 function takingsFor(shipmentId: string, { payments }: Day, ending: Ending): Cents {
   if (!wasSettled(ending)) return 0;
   const payment = payments.get(shipmentId) ?? NO_PAYMENT;
-  if (!ending.approvedAt) return Math.min(payment.onRecord - payment.settled, heldOf(payment));
+
   const carried = ending.sums?.unaccepted.filter((line) => line.shipmentId === shipmentId);
-  return Math.max(0, heldOf(payment) - sumOf(carried ?? []));
+  const rest = Math.max(0, heldOf(payment) - sumOf(carried ?? []));
+  return ending.approvedAt ? rest : Math.min(payment.onRecord - payment.settled, rest);
 }
 
 function pastParcel({ payload, parcel }: OutcomeAction, day: Day, ending: Ending): PastParcel {

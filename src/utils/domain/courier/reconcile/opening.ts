@@ -4,7 +4,7 @@ import { ACKNOWLEDGED, REQUEUED } from '../../queue/retry.ts';
 import type { Draft } from '../books.ts';
 import { isExpired } from '../history.ts';
 import type { Opening } from '../journal.ts';
-import { showsDay, type Reading } from './reading.ts';
+import { settlementOf, showsDay, type Reading } from './reading.ts';
 import { confirm, resend } from './resend.ts';
 
 /** Matches the platform's current day with the phone's open day. */
@@ -25,7 +25,7 @@ export function followOpening(draft: Draft, reading: Reading) {
   } else if (showsDay(reading, openDayId)) {
     confirm(draft, opening);
   } else if (!isQueued(opening)) {
-    reopen(draft, opening);
+    if (!settlementOf(reading, openDayId)) reopen(draft, opening);
   } else if (isNew && !opening.resent && wasWorkedElsewhere(draft, opening, workDay, reading)) {
     draft.update(opening, { ...ACKNOWLEDGED, officeDayId: workDay.id });
   }

@@ -181,6 +181,8 @@ export function followDropped(draft: Draft, reading: Reading) {
     // The shipment leaves the route with its day, so its word is kept.
     if (isNews) draft.update(last, { officeCopy: shipments.get(id) });
     // Asking is harmless, since a finished shipment takes no new event.
-    if (own) draft.update(own, { ...REQUEUED, resent: undefined });
+    const isOld = own && isUnanswered(own) && !draft.journal.isCurrent(own);
+    const resent = isOld ? { at: draft.now, seq: draft.lastSeq, reusesPhoto: false } : undefined;
+    if (own) draft.update(own, { ...REQUEUED, resent });
   }
 }
