@@ -144,8 +144,9 @@ export function checkDay(
     isClosed || wasRefused || wasJoined,
     () => `day ${id} is shown as over, and the platform has not ended it`,
   );
+  const isFiled = (key: string) =>
+    mishaps.everHeld()[0]?.days.some(({ settlement }) => settlement?.id === key);
   ledger.undoHandover(
-    (one) =>
-      one.day === id && one.refusals.size > 0 && !pastDays.some((past) => past.id === one.id),
+    (one) => one.day === id && !isFiled(one.id) && !pastDays.some((past) => past.id === one.id),
   );
 }

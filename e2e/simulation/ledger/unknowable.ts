@@ -15,7 +15,7 @@ export function stopIfUnknowable(
   if (kind === 'outcome' && givenUp === 'corrected') {
     throw new OutOfScope('the next day took a late copy of an outcome that was since corrected');
   }
-  if (ledger.ofKind('outcome').every((record) => record.phone === phone)) return;
+  if (ledger.entries.every((entry) => entry.phone === phone)) return;
 
   if (kind === 'outcome' && refusals.has(409)) {
     throw new OutOfScope(

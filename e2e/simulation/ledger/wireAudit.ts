@@ -87,14 +87,20 @@ export class WireAudit implements Wiretap {
         .filter(hasPhoto)
         .some(
           (one) =>
-            (one.appliedAt ?? this.world.now) >=
+            (isApplied(one) ? one.touchedAt : this.world.now) >=
             Math.max(savedAt, one.savedAt + UPLOAD_HOLDS_QUEUE),
         );
     const isInTrouble = (one: Entry) =>
       one.tries >= TRIES_BEFORE_FLAG ||
       one.refusals.size > 0 ||
-      one.photos.some((photo) => photo && (this.faults.lostPhotos.has(photo) || awaitsUpload(one)));
-    // After a mishap, a topic may also wait behind work that is being sent again.
+      one.photos.some(
+        (photo) =>
+          photo &&
+          (this.faults.lostPhotos.has(photo) ||
+            awaitsUpload(one) ||
+            !this.mishaps.isSteadySince(0)),
+      );
+    // After a mishap, a topic may also wait behind work, or a photo, that is being sent again.
     const mayBeResent = ({ appliedAt }: Entry) =>
       appliedAt !== undefined && !this.mishaps.isSteadySince(appliedAt);
     const troubled = new Set(

@@ -1,4 +1,5 @@
 import type { Settlement } from '../../model.ts';
+import { isAccepted } from '../../queue/action.ts';
 import { isoTime, localDate } from '../../time.ts';
 import type { Draft } from '../books.ts';
 import { sumsIn } from '../cash.ts';
@@ -41,7 +42,7 @@ export function repairLastDay(draft: Draft, reading: Reading) {
   const ofDay = journal.actions.filter((one) => journal.dayIdOf(one) === workDayId);
 
   if (settlementOf(reading, workDayId)) {
-    for (const action of ofDay) if (action.resent && !action.missing) confirm(draft, action);
+    for (const action of ofDay) if (action.resent && isAccepted(action)) confirm(draft, action);
     return;
   }
   const work = workOf(reading, workDayId);
