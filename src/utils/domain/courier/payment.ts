@@ -58,7 +58,10 @@ export function paymentOf({ journal, outcomes, shipment, past, courierId }: Sour
   const onShipment = Math.max(...copies.map((copy) => countedOn(copy, courierId)));
   // A shipment shows its cash without a day, so it tells of another day only if today has none.
   const mayHaveArrived = (one: OutcomeAction) =>
-    isUnanswered(one) && onShipment > 0 && cashIn(one.payload) === onShipment;
+    isUnanswered(one) &&
+    !deliveries.some(isAccepted) &&
+    onShipment > 0 &&
+    cashIn(one.payload) === onShipment;
   const isOfToday =
     accepted.length > 0 || deliveries.some((one) => one.missing || mayHaveArrived(one));
   const countedElsewhere = isOfToday
