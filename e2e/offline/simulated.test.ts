@@ -1,6 +1,7 @@
 // Cases that the simulation found, each cut down to its cause.
 import { startShift } from '../../src/store/commands/day';
 import { deleteExpense } from '../../src/store/commands/expenses';
+import { recordOutcome } from '../../src/store/commands/outcomes';
 import { App } from './harness/app';
 import {
   ALWAYS,
@@ -172,4 +173,39 @@ describe('on a full platform', () => {
     await app.sendAll();
     expect([app.queue, app.stop(1)?.status]).toEqual([[], 'delivered']);
   });
+});
+
+test('a delivery with no cash that the settled day lacks is flagged, not lost', async () => {
+  const phone = await App.onShift();
+  await office('backup');
+  await phone.deliver(8);
+  await office('restore');
+  await phone.settle();
+  expect(phone.queue).toMatchObject([{ state: 'flagged', lastError: 'dayClosed' }]);
+
+  await phone.run(startShift());
+  const [flagged] = phone.queue.filter((action) => action.kind === 'recordOutcome');
+  if (!flagged) throw new Error('The flagged delivery is gone');
+  const report = { outcome: 'delivered' } as const;
+  await phone.run(recordOutcome({ shipmentId: 'shipment-8', parcel: flagged.parcel, report }));
+  expect((await arrivals()).events).toMatchObject([{ shipmentId: 'shipment-8' }]);
+});
+
+test("a delivery that another phone put back into a restored platform's other day is not asked for", async () => {
+  const a = await App.signedIn();
+  await office('backup');
+  a.goOffline();
+  await a.run(startShift());
+  await a.deliver(1);
+  const b = await App.onShift();
+  await a.goOnline();
+  await b.retry();
+  await office('restore');
+  await a.retry();
+  await a.settle();
+  await a.run(startShift());
+
+  await b.retry();
+  await b.wait(400);
+  expect([b.collected, b.unaccepted]).toEqual([0, []]);
 });

@@ -57,13 +57,13 @@ const openDay: Request<'openDay'> = async (api, action, journal) => {
 
 const REQUESTS: { [K in Kind]: Request<K> } = {
   openDay,
-  recordOutcome: (api, { id, payload, photoUrl }, journal) =>
-    keep(
-      api(endpoints.recordOutcome, {
-        idempotencyKey: id,
-        body: { ...inOfficeDay(payload, journal), photoUrl: photoUrl ?? payload.photoUrl },
-      }),
-    ),
+  recordOutcome(api, { id, payload, photoUrl, resent }, journal) {
+    const body = { ...inOfficeDay(payload, journal), photoUrl: photoUrl ?? payload.photoUrl };
+    // An event that a day's list lacks may be in another day, where another phone put it back.
+    return keep(api(endpoints.recordOutcome, { idempotencyKey: id, body }), (dayId) =>
+      resent && dayId && dayId !== body.workDayId ? { officeDayId: dayId } : {},
+    );
+  },
   addExpense: (api, action, journal) =>
     keep(api(endpoints.addExpense, expenseCall(action, journal))),
   editExpense: (api, action, journal) =>

@@ -70,7 +70,7 @@ export const endpoints = {
     path: '/delivery-events',
     body: schemas.deliveryEvent,
     answer: z.object({ event: schemas.deliveryEvent, shipment: schemas.shipment }),
-    reader: readers.nothing,
+    reader: readers.bookedDay,
   },
   addExpense: {
     method: 'post',

@@ -250,6 +250,11 @@ export const openedDay = ifTold(
   ]),
 );
 
+/** The id of the day to which the platform booked an event. */
+export const bookedDay = ifTold(
+  z.object({ event: z.object({ workDayId: id }) }).transform(({ event }) => event.workDayId),
+);
+
 export const settledTotals = ifTold<Totals>(totals);
 
 export const writtenShipment = ifTold(shipment);

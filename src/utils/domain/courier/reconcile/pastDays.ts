@@ -1,5 +1,5 @@
 import type { Settlement } from '../../model.ts';
-import { isAccepted } from '../../queue/action.ts';
+import { isAccepted, isQueued } from '../../queue/action.ts';
 import { isoTime, localDate } from '../../time.ts';
 import type { Draft } from '../books.ts';
 import { sumsIn } from '../cash.ts';
@@ -41,15 +41,20 @@ export function repairLastDay(draft: Draft, reading: Reading) {
   const { workDayId } = last;
   const ofDay = journal.actions.filter((one) => journal.dayIdOf(one) === workDayId);
 
+  const work = workOf(reading, workDayId);
+  const listed = new Set(work?.events.map(({ id }) => id));
   if (settlementOf(reading, workDayId)) {
-    for (const action of ofDay) if (action.resent && isAccepted(action)) confirm(draft, action);
+    for (const action of ofDay.filter(isAccepted)) {
+      // An outcome with no cash changes no total, so a day can be settled without it.
+      const isUnlisted = action.kind === 'recordOutcome' && !listed.has(action.id);
+      if (isUnlisted && work?.settlement) resend(draft, action);
+      else if (action.resent && !(isUnlisted && isQueued(action))) confirm(draft, action);
+    }
     return;
   }
-  const work = workOf(reading, workDayId);
   const isShown = showsDay(reading, workDayId);
   const isUnsettled = isShown ? reading.day?.workDay?.state !== 'closed' : reading.settlements;
   if (isUnsettled) {
-    const listed = new Set(work?.events.map(({ id }) => id));
     // The platform joins a lost day to the one that is open, which the old settlement would close.
     const isJoined = !isShown && reading.day?.workDay?.state === 'open';
     const lost = [
