@@ -65,10 +65,19 @@ function verify(draft: Draft, dayId: string) {
   for (const action of [...deliveries, ...expenses]) resend(draft, action);
 }
 
+/** A settlement that carries a parcel's cash answers for a delivery that still waits to go again. */
+function markCarriedAsMissing(draft: Draft, { unacceptedCash }: Settlement) {
+  for (const outcome of outcomesIn(draft.journal).filter(isQueued).filter(isAccepted)) {
+    const isCarried = unacceptedCash.some((one) => one.shipmentId === outcome.payload.shipmentId);
+    if (isCarried) draft.update(outcome, { missing: true });
+  }
+}
+
 function endingWith(draft: Draft, settlement: Settlement): Ending {
   const own = settlementsIn(draft.journal).find(({ id }) => id === settlement.id);
   const state = stateOf(settlement);
   if (!own) {
+    markCarriedAsMissing(draft, settlement);
     draft.adopt(settlement.id, { kind: 'settle', payload: settlement });
     return { id: settlement.id, state, sums: sumsIn(settlement) };
   }
