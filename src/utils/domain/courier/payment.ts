@@ -85,11 +85,13 @@ export function paymentOf({ journal, outcomes, shipment, past, courierId }: Sour
   const expected = queued.filter(
     ({ payload }) => (payload.paidBefore ?? 0) >= total(accepted) + countedElsewhere,
   );
+  const paid = Math.max(settled, highest ? paidWith(highest) : 0);
   return {
-    paid: Math.max(settled, highest ? paidWith(highest) : 0),
+    paid,
     paidAt: highest && cashIn(highest) > 0 ? highest.occurredAt : past?.paidAt,
     settled,
     inTakings: total(accepted) + total(expected),
-    onRecord: settled + total(accepted),
+    // An accepted delivery and a settlement may both account for the same cash.
+    onRecord: Math.min(paid, settled + total(accepted)),
   };
 }
