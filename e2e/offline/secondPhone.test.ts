@@ -76,6 +76,25 @@ describe.each(['full', 'plain'])('on a %s platform, phone B works the day again'
   });
 });
 
+test('on a plain platform, a shift that arrives after the other phone has settled owes nothing', async () => {
+  await office('reset', { mode: 'plain' });
+  a = await signedIn();
+  a.goOffline();
+  await a.run(startShift());
+  await a.deliver(7);
+  await a.deliver(12);
+  const b = await onShift();
+  await b.deliver(7);
+  await b.deliver(12);
+  await b.settle();
+
+  await a.goOnline();
+  await a.relaunch();
+  expect([a.collected, a.takings, a.queue]).toEqual([0, 0, []]);
+  await a.deliver(1);
+  expect(a.toHandOver).toBe(2000);
+});
+
 describe('a shift started with no signal, and closed on another phone', () => {
   beforeEach(async () => {
     a = await signedIn();

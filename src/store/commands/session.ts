@@ -4,6 +4,7 @@ import type { Failure } from '../../utils/api/failure';
 import { reportAs } from '../../utils/report';
 import type { Thunk } from '../makeStore';
 import { actionKeys } from '../persist/actions';
+import { tryWrite } from '../persist/commit';
 import { intakeKeys } from '../persist/intake';
 import { keys, ownerOf } from '../persist/keys';
 import { storeAccount } from '../persist/preferences';
@@ -17,7 +18,6 @@ import { sessionEnded, signedIn, signedOut, workspaceOpened } from '../slices/se
 import type { RefreshProblem } from '../slices/sync';
 import { connect, disconnect, endSession } from '../sync/connection';
 import { problemOf } from '../sync/progress';
-import { tryWrite } from '../persist/commit';
 
 export type SignInProblem =
   'wrongCredentials' | 'disabled' | 'offline' | 'unavailable' | 'storage' | RefreshProblem;

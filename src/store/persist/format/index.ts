@@ -39,6 +39,7 @@ const action = z.object({
   photoUrl: z.string().optional(),
   officeCopy: model.shipment.optional(),
   officeDayId: z.string().optional(),
+  beginsAfter: z.string().optional(),
   officeTotals: model.totals.optional(),
   adopted: flag,
   isInferred: flag,

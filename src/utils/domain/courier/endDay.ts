@@ -1,4 +1,5 @@
 import type { Cents, Settlement, Totals } from '../model.ts';
+import { sumOf } from '../money.ts';
 import { isAccepted, isUnanswered, type Action, type OutcomeAction } from '../queue/action.ts';
 import { isoTime } from '../time.ts';
 import type { Draft } from './books.ts';
@@ -9,7 +10,6 @@ import { wasSettled, type PastDay, type PastParcel } from './history.ts';
 import { outcomesByShipment, outcomesIn } from './journal.ts';
 import { heldOf, NO_PAYMENT } from './payment.ts';
 import { latestOf } from './stops.ts';
-import { sumOf } from '../money.ts';
 
 export type Ending = Pick<PastDay, 'state'> &
   Partial<Pick<PastDay, 'id' | 'sums' | 'officeTotals' | 'payouts'>> & {
@@ -46,7 +46,6 @@ export const stateOf = ({ state }: Settlement): PastDay['state'] =>
 function takingsFor(shipmentId: string, { payments }: Day, ending: Ending): Cents {
   if (!wasSettled(ending)) return 0;
   const payment = payments.get(shipmentId) ?? NO_PAYMENT;
-
   const carried = ending.sums?.unaccepted.filter((line) => line.shipmentId === shipmentId);
   const rest = Math.max(0, heldOf(payment) - sumOf(carried ?? []));
   return ending.approvedAt ? rest : Math.min(payment.onRecord - payment.settled, rest);

@@ -58,6 +58,8 @@ export interface Progress {
   officeCopy?: Shipment;
   /** The platform's id of this action's day, where that is not the id in the payload. */
   officeDayId?: string;
+  /** For an opening that came late: the platform's time of its last delivery before this day. */
+  beginsAfter?: string;
   /** The figures with which the platform accepted a settlement. */
   officeTotals?: Totals;
   /** Learned from the platform: it was done on another phone, or before a reinstall. */

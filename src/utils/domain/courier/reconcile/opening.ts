@@ -4,6 +4,7 @@ import { ACKNOWLEDGED, REQUEUED } from '../../queue/retry.ts';
 import type { Draft } from '../books.ts';
 import { isExpired } from '../history.ts';
 import type { Opening } from '../journal.ts';
+import { isLater } from '../stops.ts';
 import { settlementOf, showsDay, type Reading } from './reading.ts';
 import { confirm, resend } from './resend.ts';
 
@@ -28,7 +29,19 @@ export function followOpening(draft: Draft, reading: Reading) {
     if (!settlementOf(reading, openDayId)) reopen(draft, opening);
   } else if (isNew && !opening.resent && wasWorkedElsewhere(draft, opening, workDay, reading)) {
     draft.update(opening, { ...ACKNOWLEDGED, officeDayId: workDay.id });
+  } else if (!opening.resent && !reading.day.work && workDay?.state !== 'open') {
+    noteEarlierDeliveries(draft, opening, reading);
   }
+}
+
+/** The day will carry the time of its start here, which another phone's closed shift may overlap. */
+function noteEarlierDeliveries(draft: Draft, opening: Opening, { route }: Reading) {
+  const beginsAfter = [...(route?.values() ?? [])]
+    .filter((one) => one.codCollected && isLater(one.updatedAt, opening.payload.openedAt))
+    .map(({ updatedAt }) => updatedAt)
+    .sort()
+    .pop();
+  if (beginsAfter) draft.update(opening, { beginsAfter });
 }
 
 function adoptDay(draft: Draft, { id, date, openedAt, closedAt, state }: WorkDay, isBare: boolean) {

@@ -124,7 +124,10 @@ export function inferDeliveries(draft: Draft, workDay: WorkDay, route: Iterable<
       ?.some((one) => cashIn(one.payload) > 0 && !isDropped(one));
     const past = history.parcels.get(shipmentId);
     const wasHandedOver = past?.last?.outcome === 'delivered' && past.counted + past.carried > 0;
-    const isOfThisDay = Date.parse(updatedAt) >= Date.parse(workDay.openedAt) && !wasHandedOver;
+    const isEarlier =
+      !(Date.parse(updatedAt) >= Date.parse(workDay.openedAt)) ||
+      Date.parse(updatedAt) <= Date.parse(journal.opening?.beginsAfter ?? '');
+    const isOfThisDay = !isEarlier && !wasHandedOver;
     if (codCollected === 0 || isKnown || !isOfThisDay) continue;
 
     const id = draft.newId();

@@ -1,5 +1,4 @@
 import type { DayReading, DayWork, Settlement, Shipment } from '../../model.ts';
-
 import type { History } from '../history.ts';
 
 /** What one refresh learned. Each part loads on its own, and is absent if it did not. */
