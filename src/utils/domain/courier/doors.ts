@@ -1,0 +1,30 @@
+import type { Shipment } from '../model.ts';
+import { findPlace } from '../places.ts';
+import { fold, squeeze } from '../script.ts';
+
+/** Words that people add or drop without meaning another place. */
+const FILLERS = /\b(?:ul|ulica|br|broj)\b/g;
+
+const nameKey = (name: string) => fold(name).split(' ').sort().join(' ');
+
+/** Only the breaks between numbers count, so that 28/12 is never 2/812. */
+const addressKey = (address: string) =>
+  fold(address.replace(/\d+/g, ' $& '))
+    .replace(FILLERS, '')
+    .replace(/\bbul\b/, 'bulevar')
+    .replace(/\d+/g, '($&)')
+    .replace(/ /g, '');
+
+const cityKey = (city: string) => squeeze(findPlace(city) ?? city.replace(/\d{5}/, ''));
+
+/**
+ * Equal for the same recipient at the same address, however they are spelled. A shipment without
+ * a name or an address has a door of its own.
+ */
+export function doorOf(
+  shipment: Pick<Shipment, 'id' | 'recipientName' | 'address' | 'city'>,
+): string {
+  const name = nameKey(shipment.recipientName);
+  const address = addressKey(shipment.address);
+  return name && address ? `${name}|${address}|${cityKey(shipment.city)}` : `#${shipment.id}`;
+}
