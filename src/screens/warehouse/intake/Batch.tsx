@@ -12,9 +12,9 @@ import { isLocked } from '../../../utils/domain/warehouse/intake';
 import { useMessages } from '../../../utils/i18n';
 import type { ScreenProps } from '../../shared/navigation';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';
-import { Scanner } from '../scanner/Scanner';
-import { TypedScan } from '../scanner/TypedScan';
-import { useScanner } from '../scanner/useScanner';
+import { Scanner } from '../../shared/scanner/Scanner';
+import { TypedScan } from '../../shared/scanner/TypedScan';
+import { useScanner } from '../../shared/scanner/useScanner';
 import { BatchList } from './BatchList';
 import { CloseSheet } from './CloseSheet';
 

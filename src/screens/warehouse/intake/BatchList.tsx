@@ -17,7 +17,7 @@ import { useMessages } from '../../../utils/i18n';
 import { LIST_PROPS } from '../../shared/lists';
 import { useFaultText } from '../../shared/useFaultText';
 import { RecordNotices } from '../../shared/notices';
-import { CameraNotice, type CameraState } from '../scanner/CameraNotice';
+import { CameraNotice, type CameraState } from '../../shared/scanner/CameraNotice';
 import { NumberRow } from './NumberRow';
 
 interface Props extends CameraState {

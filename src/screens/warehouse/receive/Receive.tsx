@@ -14,9 +14,9 @@ import { useIsInFront, type ScreenProps } from '../../shared/navigation';
 import { PendingBanner } from '../../shared/PendingBanner';
 import { scanRefusal } from '../../shared/scanRefusal';
 import { useTrouble } from '../../shared/useTrouble';
-import { Scanner } from '../scanner/Scanner';
-import { TypedScan } from '../scanner/TypedScan';
-import { useScanner } from '../scanner/useScanner';
+import { Scanner } from '../../shared/scanner/Scanner';
+import { TypedScan } from '../../shared/scanner/TypedScan';
+import { useScanner } from '../../shared/scanner/useScanner';
 import { ConfirmClear } from './ConfirmClear';
 import { RunningList } from './RunningList';
 

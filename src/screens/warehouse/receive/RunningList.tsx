@@ -10,7 +10,7 @@ import { LIST_PROPS } from '../../shared/lists';
 import { StorageNotices } from '../../shared/notices';
 import { usePullToRefresh } from '../../shared/usePullToRefresh';
 import { renderParcel } from '../ParcelRow';
-import { CameraNotice, type CameraState } from '../scanner/CameraNotice';
+import { CameraNotice, type CameraState } from '../../shared/scanner/CameraNotice';
 
 export const RunningList = memo(function RunningList(camera: CameraState) {
   const t = useMessages();

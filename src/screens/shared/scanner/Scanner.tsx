@@ -4,7 +4,7 @@ import { Viewfinder } from '../../../components/camera/Viewfinder';
 import { useKeyboardShown } from '../../../components/layout/useKeyboardShown';
 import { color } from '../../../components/theme';
 import { useMessages } from '../../../utils/i18n';
-import { useIsInFront } from '../../shared/navigation';
+import { useIsInFront } from '../navigation';
 import type { Scanning } from './useScanner';
 import { VerdictBar } from './VerdictBar';
 

@@ -3,10 +3,10 @@ import { AccessibilityInfo } from 'react-native';
 import type { CameraTrouble } from '../../../components/camera/types';
 import type { Command } from '../../../store/commands/enqueue';
 import { useAppDispatch } from '../../../store/hooks';
-import { watchFrames } from '../../../utils/domain/warehouse/sightings';
+import { watchFrames } from '../../../utils/domain/sightings';
 import { normaliseTrackingNumber } from '../../../utils/domain/tracking';
 import { useMessages } from '../../../utils/i18n';
-import { useDevice } from '../../shared/device';
+import { useDevice } from '../device';
 
 /** The operator's eyes are on the parcel: one buzz, two short ones, or three long ones. */
 const BUZZES = {

@@ -1,4 +1,4 @@
-import { looksLikeNumber, shapeOf } from '../tracking.ts';
+import { looksLikeNumber, shapeOf } from './tracking.ts';
 
 /** A misread lasts a frame, and seldom two. */
 const STEADY_FRAMES = 3;
