@@ -79,7 +79,7 @@ const LONGEST_ENTRY = 200;
 const LONGEST_NAME_IN_WORDS = 3;
 /** What people write around a place's name: a postcode, the country, "municipality", "centre". */
 const SURROUNDINGS =
-  /8\d ?\d{3}(?!\d)|\b(?:crna gora|montenegro|mne|me|cg|opstina|glavni grad|prijestonica|(?:stari )?grad|centar)\b/g;
+  /(?:\bme)?8\d ?\d{3}(?!\d)|\b(?:crna gora|montenegro|mne|me|cg|opstina|glavni grad|prijestonica|(?:stari )?grad|centar)\b/g;
 
 const TOWN_AND_NEIGHBOURHOOD = /^([^,]+)(?:, ?| [-–—] )(\p{L}+(?: \p{L}+){0,2})$/u;
 /** Neighbouring countries have a Petrovac and a Bijela of their own. */

@@ -1,0 +1,54 @@
+import { fold, sortKey, toLowerLatin } from './script.ts';
+
+/** The parts of `Ul. Njegoševa br. 28a, stan 3`, folded. */
+export interface Address {
+  /** `njegoseva` */
+  street: string;
+  /** `28a`. Empty for `bb`, which means "no number". */
+  house: string;
+  /** `stan 3` */
+  rest: string;
+}
+
+/** "Street" and "number", which people write or leave out at will. */
+const FILLER = /\b(?:ul|ulica|br|broj)(?: |$|(?=\d))/g;
+/** A number that is followed by a month or a brigade is part of the name: `Bulevar 21. maja`. */
+const NAMED_BY_NUMBER =
+  '(?:januara|februara|marta|aprila|maja|ju[nl]a|avgusta|\\w+bra|\\w+[cs]ke)\\b';
+const STREET_AND_HOUSE = new RegExp(
+  `^(.*?\\p{L}.*?)(?: b ?b\\b| ?(\\d+)(?!\\d| ?${NAMED_BY_NUMBER})(?: ?(\\p{L})(?!\\S))?)(.*)$`,
+  'u',
+);
+
+/** Folded text without the words that say nothing about where an address is. */
+export const addressWords = (text: string): string => fold(text).replace(FILLER, '').trim();
+
+export function readAddress(text: string): Address {
+  const words = addressWords(text);
+  const [, street = words, number = '', letter = '', rest = ''] =
+    STREET_AND_HOUSE.exec(words) ?? [];
+  return { street, house: number + letter, rest: rest.trim() };
+}
+
+const INITIAL = /^[^\p{L}\d]*(?:ul(?:ica)?[^\p{L}\d]+)?(dž|dj|lj|nj|\p{L})?/u;
+const LAST = '\uffff';
+
+/**
+ * Compared with `<`, these keys go by street and then by house, with `bb` last. Streets are filed
+ * under their initial in the Montenegrin alphabet. Diacritics after it are ignored, so that
+ * Njegoseva and Njegoševa are one street.
+ */
+export function addressKey(text: string): string {
+  const { street, house, rest } = readAddress(text);
+  if (!street) return LAST;
+  const [, initial = ''] = INITIAL.exec(toLowerLatin(text).normalize('NFC')) ?? [];
+  return [initial.replace('dj', 'đ'), street.replace(/ /g, ''), house || LAST, rest]
+    .map(sortKey)
+    .join(' ');
+}
+
+/** For a long list, sort by `addressKey`, which reads each address once. */
+export function compareAddresses(a: string, b: string): number {
+  const [first, second] = [addressKey(a), addressKey(b)];
+  return Number(first > second) - Number(first < second);
+}
