@@ -81,6 +81,7 @@ export const ADDED_FIELDS: Record<string, Record<string, string>> = {
   Shipment: {
     contentsNote: "The shipment's card says what is inside.",
     senderName: 'The sender is kept with the shipment.',
+    sequence: "The route follows the office's order instead of the one that the phone suggests.",
   },
   NewShipment: { trackingNumber: ADDITIONS.labelNumber.buys },
   DeliveryEvent: {

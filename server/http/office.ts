@@ -33,6 +33,7 @@ const change = wire.shipment
     handOverNote: true,
     takeBackNote: true,
     contentsNote: true,
+    sequence: true,
   })
   .partial()
   .extend({ trackingNumber: z.string(), status: z.enum(OUTCOMES).optional() });

@@ -16,6 +16,7 @@ const AMOUNTS = new Set([
 const BEYOND_THE_SPECIFICATION = new Set([
   'contentsNote',
   'senderName',
+  'sequence',
   'unacceptedCash',
   'message',
 ]);

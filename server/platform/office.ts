@@ -39,7 +39,11 @@ export function unassign(platform: Platform, shipment: Shipment): Shipment {
 }
 
 type Changeable =
-  'codAmount' | 'address' | 'recipientPhone' | `${'handOver' | 'takeBack' | 'contents'}Note`;
+  | 'codAmount'
+  | 'address'
+  | 'recipientPhone'
+  | 'sequence'
+  | `${'handOver' | 'takeBack' | 'contents'}Note`;
 
 /** Changes what the courier is told, or finalises the shipment without the courier. */
 export function change(

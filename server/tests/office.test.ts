@@ -88,6 +88,7 @@ test('a change leaves alone what it does not name, and null clears a note', asyn
     recipientPhone: '+38269111222',
     takeBackNote: null,
     contentsNote: 'Obuća',
+    sequence: 3,
   };
   await office('change', { trackingNumber: 'RB100000004ME', ...changes });
   expect((await routeOf('courier'))[3]).toMatchObject({

@@ -188,3 +188,8 @@ test('a new shipment comes back without its sender, and closing a batch is a 204
     await operator('POST /intake-batches/PG-1001/close', { scannedTrackingNumbers: [] }),
   ).toEqual({ status: 204, body: '' });
 });
+
+test("the office's sequence is never sent", async () => {
+  await office('change', { trackingNumber: 'RB100000001ME', sequence: 1 });
+  expect((await route())[0]).not.toHaveProperty('sequence');
+});

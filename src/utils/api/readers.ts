@@ -33,6 +33,7 @@ import {
   ifReadable,
   isRecord,
   listOf,
+  number,
   oneOf,
   orElse,
   remark,
@@ -77,6 +78,7 @@ export const shipment: z.ZodType<Shipment> = z.object({
   neighborhood: text.nullish(),
   lat: ifReadable(degrees(90)),
   lng: ifReadable(degrees(180)),
+  sequence: ifReadable(number),
   // Never assumed to be zero: the courier would hand the parcel over unpaid.
   codAmount: amount,
   codCollected: amount.nullish(),

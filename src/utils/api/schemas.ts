@@ -62,6 +62,12 @@ export const shipment = z
     neighborhood: text,
     lat: z.number().nullish(),
     lng: z.number().nullish(),
+    sequence: z
+      .number()
+      .nullish()
+      .describe(
+        'The lowest is driven to first. Gaps and repeats are fine. An answer may have a string instead.',
+      ),
     codAmount: amount,
     codCollected: amount.nullish(),
     type: z.enum(SHIPMENT_TYPES),

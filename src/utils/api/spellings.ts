@@ -56,6 +56,8 @@ export const amount = z
 const asNumber = (value: unknown) =>
   typeof value === 'string' && value.trim() !== '' ? Number(value) : value;
 
+export const number = z.preprocess(asNumber, z.number());
+
 export const count = z.preprocess(asNumber, z.int().min(0));
 
 export const degrees = (limit: number) => z.preprocess(asNumber, z.number().min(-limit).max(limit));

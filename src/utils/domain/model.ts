@@ -52,6 +52,8 @@ export interface Shipment {
   neighborhood?: string | null;
   lat?: number | null;
   lng?: number | null;
+  /** The place that the office gave it in the route. The lowest is first. */
+  sequence?: number | null;
   codAmount: Cents;
   codCollected?: Cents | null;
   type: ShipmentType;

@@ -39,6 +39,7 @@ export const shipment = z.object({
   neighborhood: text,
   lat: z.number().nullish(),
   lng: z.number().nullish(),
+  sequence: z.number().nullish(),
   codAmount: amount,
   codCollected: amount.nullish(),
   type: z.enum(SHIPMENT_TYPES),
