@@ -4,11 +4,10 @@ import { keepPhoto, locatePhoto, releasePhoto } from '../../store/commands/photo
 import { useAppDispatch } from '../../store/hooks';
 import { useMessages } from '../../utils/i18n';
 
-/** A form's photo on the disk. One that no saved action needs is deleted again. */
-export function useKeptPhoto(initialId?: string) {
+/** The file of a form's photo, whose id the form holds. One that nothing needs is deleted again. */
+export function useKeptPhoto(id: string | null, onKept: (id: string) => void) {
   const t = useMessages();
   const dispatch = useAppDispatch();
-  const [id, setId] = useState(initialId ?? null);
   const [located, setLocated] = useState<{ id: string; uri: string | null }>();
 
   useEffect(() => {
@@ -18,13 +17,11 @@ export function useKeptPhoto(initialId?: string) {
   }, [dispatch, id]);
 
   return {
-    id,
     uri: located?.id === id ? located.uri : null,
-    remove: () => setId(null),
     async keep(capturedUri: string) {
       const kept = await dispatch(keepPhoto(capturedUri));
       if (!kept) return void flash('danger', t.trouble.diskFull);
-      setId(kept);
+      onKept(kept);
       // A toast about an earlier try that failed is no longer true.
       clearFlash();
     },

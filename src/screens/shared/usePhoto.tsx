@@ -4,14 +4,14 @@ import { useIsInFront } from './navigation';
 import { useKeptPhoto } from './useKeptPhoto';
 
 /** A form's photo field, with the camera that fills it. */
-export function usePhoto(initialId: string | undefined) {
+export function usePhoto(id: string | null, onChange: (id: string | null) => void) {
   const isInFront = useIsInFront();
-  const { id, uri, keep, remove } = useKeptPhoto(initialId);
+  const [initialId] = useState(id);
+  const { uri, keep } = useKeptPhoto(id, onChange);
   const [isTaking, setIsTaking] = useState(false);
   const close = () => setIsTaking(false);
 
   return {
-    id,
     /** Shown in place of, or above, the form while it is truthy. */
     camera: isTaking && (
       <PhotoCapture
@@ -25,7 +25,7 @@ export function usePhoto(initialId: string | undefined) {
       isFresh: id !== null && id !== initialId,
       uri,
       onTake: () => setIsTaking(true),
-      onRemove: remove,
+      onRemove: () => onChange(null),
     },
   };
 }

@@ -37,7 +37,8 @@ export function useExpenseForm(existingId: string | undefined) {
   });
   const [draft, setDraft] = useState(opened.draft);
   const [keepsUploaded, setKeepsUploaded] = useState(opened.isUploaded);
-  const photo = usePhoto(opened.photoId);
+  const [photoId, setPhotoId] = useState(opened.photoId ?? null);
+  const photo = usePhoto(photoId, setPhotoId);
 
   const read = readExpenseDraft(draft);
   const found = 'problems' in read ? read.problems : {};
@@ -47,8 +48,8 @@ export function useExpenseForm(existingId: string | undefined) {
     note: found.note && t.form.noteTooLong,
   });
 
-  const attached = photo.id !== null || keepsUploaded;
-  const newPhotoId = photo.id === opened.photoId ? null : photo.id;
+  const attached = photoId !== null || keepsUploaded;
+  const newPhotoId = photoId === opened.photoId ? null : photoId;
   const receipt: Receipt = newPhotoId ? { photoId: newPhotoId } : attached ? 'unchanged' : 'none';
   const hadReceipt = opened.isUploaded || opened.photoId !== undefined;
 

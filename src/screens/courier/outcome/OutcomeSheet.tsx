@@ -46,7 +46,7 @@ export function OutcomeSheet({ shipmentId, parcel, outcome, onClose }: Props) {
   async function submit() {
     if (!report) return problems.show();
     if (form.isAmountFar && !isAsking) return setIsAsking(true);
-    const photoId = photo.id ?? undefined;
+    const photoId = draft.photoId ?? undefined;
     const isSaved = await save(recordOutcome({ shipmentId, parcel, report, photoId }));
     if (!isSaved) return setIsAsking(false);
     flash('success', t.outcome.saved(parcel.recipientName));

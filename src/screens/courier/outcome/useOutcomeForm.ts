@@ -51,13 +51,14 @@ export function useOutcomeForm(shipmentId: string, parcel: Parcel, outcome: Outc
     shallowEqual,
   );
   const [opened] = useState(() => openSheet(t, { outcome, parcel, payment, refused }));
-  const [typed, setTyped] = useState(opened.draft);
+  const [draft, setDraft] = useState(opened.draft);
   // The amount due at the moment when the amount was prefilled, typed or chosen.
   const [knownCod, setKnownCod] = useState(opened.codAmount);
-  const photo = usePhoto(opened.draft.photoId ?? undefined);
+  const photo = usePhoto(draft.photoId, (photoId) =>
+    setDraft((before) => ({ ...before, photoId })),
+  );
 
   const isAmountOutdated = outcome === 'delivered' && knownCod !== parcel.codAmount;
-  const draft = { ...typed, photoId: photo.id };
   const read = readOutcomeDraft(draft, parcel);
   const found = 'problems' in read ? read.problems : {};
   // Until the courier has said which amount it was, no other complaint about it is of use.
@@ -88,7 +89,7 @@ export function useOutcomeForm(shipmentId: string, parcel: Parcel, outcome: Outc
     needsNote: !isAmountOutdated && needsNote(draft, parcel),
     isTouched: !shallowEqual(draft, opened.draft),
     change(changes: Partial<OutcomeDraft>) {
-      setTyped((before) => ({ ...before, ...changes }));
+      setDraft((before) => ({ ...before, ...changes }));
       if ('amount' in changes) setKnownCod(parcel.codAmount);
     },
   };

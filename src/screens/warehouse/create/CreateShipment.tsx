@@ -33,7 +33,8 @@ function saveLabel(t: Messages, details: ShipmentDetails | undefined): string {
 export function CreateShipment({ navigation, route: { params } }: ScreenProps<'CreateShipment'>) {
   const t = useMessages();
   const isInFront = useIsInFront();
-  const photo = useKeptPhoto();
+  const [photoId, setPhotoId] = useState<string | null>(null);
+  const photo = useKeptPhoto(photoId, setPhotoId);
   const reading = useLabelReading(photo.uri);
   const form = useShipmentForm(params, reading);
   const { save, saveError } = useSave();
