@@ -8,13 +8,14 @@ const KINDS = {
   primary: { ink: 'onBrand', ground: 'brand' },
   secondary: { ink: 'brand', ground: 'brandSoft' },
   destructive: { ink: 'danger', ground: 'dangerSoft' },
+  quiet: { ink: 'brand', ground: 'surface' },
   disabled: { ink: 'muted', ground: 'line' },
 } as const satisfies Record<string, { ink: Color; ground: Color }>;
 
 interface Props {
   label: string;
   onPress: () => void;
-  kind?: 'primary' | 'secondary' | 'destructive';
+  kind?: 'primary' | 'secondary' | 'destructive' | 'quiet';
   icon?: IconName;
   disabled?: boolean;
   busy?: boolean;

@@ -33,7 +33,7 @@ const listedAlike = (a: Shipment[], b: Shipment[]) =>
   );
 
 /** Changes only with what grouping and search read, so an outcome regroups nothing. */
-const selectListed = createSelector(
+export const selectListed = createSelector(
   [selectDay],
   (day) => [...day.shipments.values(), ...day.withdrawn.values()],
   { memoizeOptions: { resultEqualityCheck: listedAlike } },

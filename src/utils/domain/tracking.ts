@@ -21,3 +21,6 @@ export const looksLikeNumber = (code: string) =>
 
 /** Two parcels' numbers mostly share a shape, and two codes on one label mostly do not. */
 export const shapeOf = (code: string) => code.replace(/\p{L}/gu, 'A').replace(/\d/g, '0');
+
+/** What a courier reads off a label to tell parcels apart: 0002 of RB100000002ME. */
+export const lastDigits = (number: string) => (number.replace(/\D/g, '') || number).slice(-4);
