@@ -1,7 +1,7 @@
 // Cases that the simulation found, each cut down to its cause.
 import { startShift } from '../../src/store/commands/day';
 import { deleteExpense } from '../../src/store/commands/expenses';
-import { recordOutcome } from '../../src/store/commands/outcomes';
+import { recordOutcomes } from '../../src/store/commands/outcomes';
 import { App } from './harness/app';
 import {
   ALWAYS,
@@ -187,7 +187,7 @@ test('a delivery with no cash that the settled day lacks is flagged, not lost', 
   const [flagged] = phone.queue.filter((action) => action.kind === 'recordOutcome');
   if (!flagged) throw new Error('The flagged delivery is gone');
   const report = { outcome: 'delivered' } as const;
-  await phone.run(recordOutcome({ shipmentId: 'shipment-8', parcel: flagged.parcel, report }));
+  await phone.run(recordOutcomes([{ shipmentId: 'shipment-8', parcel: flagged.parcel, report }]));
   expect((await arrivals()).events).toMatchObject([{ shipmentId: 'shipment-8' }]);
 });
 

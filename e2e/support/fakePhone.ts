@@ -32,6 +32,7 @@ export class FakePhone {
   private believesOnline = true;
   private connectivityListeners = new Set<(online: boolean) => void>();
   private foregroundListeners = new Set<() => void>();
+  private backgroundListeners = new Set<() => void>();
 
   constructor(readonly apiUrl: string) {}
 
@@ -48,6 +49,7 @@ export class FakePhone {
 
   /** Freezes the app's timers, until it returns to the foreground. */
   lockScreen() {
+    this.backgroundListeners.forEach((listener) => listener());
     this.lifecycle.setLocked(true);
   }
 
@@ -128,6 +130,10 @@ export class FakePhone {
         onForeground: (listener) => {
           this.foregroundListeners.add(listener);
           return () => this.foregroundListeners.delete(listener);
+        },
+        onBackground: (listener) => {
+          this.backgroundListeners.add(listener);
+          return () => this.backgroundListeners.delete(listener);
         },
       },
     };

@@ -15,8 +15,9 @@ import { records } from './slices/records';
 import { session } from './slices/session';
 import { settings } from './slices/settings';
 import { sync } from './slices/sync';
+import { undo } from './slices/undo';
 
-const reducer = combineSlices(session, settings, records, outbox, books, intake, sync, disk);
+const reducer = combineSlices(session, settings, records, outbox, books, intake, sync, undo, disk);
 
 export const makeStore = (device: Device) =>
   configureStore({

@@ -2,7 +2,7 @@ import { credentials, standIn } from '../../support/wire/client';
 import { startShift, submitSettlement } from '../../../src/store/commands/day';
 import { saveExpense, type Receipt } from '../../../src/store/commands/expenses';
 import { launch } from '../../../src/store/commands/launch';
-import { recordOutcome } from '../../../src/store/commands/outcomes';
+import { recordOutcomes } from '../../../src/store/commands/outcomes';
 import { discardAction, sendAll, syncNow } from '../../../src/store/commands/pending';
 import { keepPhoto } from '../../../src/store/commands/photos';
 import { signIn } from '../../../src/store/commands/session';
@@ -19,6 +19,7 @@ import {
 import { selectDay } from '../../../src/store/selectors/day';
 import { selectQueue } from '../../../src/store/selectors/outbox';
 import { selectStop } from '../../../src/store/selectors/route';
+import { endUndoWait } from '../../../src/store/sync/undoWait';
 import { wireTotals } from '../../../src/utils/domain/courier/cash';
 import type { OutcomeReport } from '../../../src/utils/domain/courier/outcome';
 import { WatchedPhone } from './watchedPhone';
@@ -79,12 +80,22 @@ export class App {
   takePhoto = async (content: string) => present(await this.run(keepPhoto(content)), 'photo');
 
   /** Stops go by their number in the demo data, where 1 has 20.00 to collect and 2 has 35.50. */
-  deliver(number: number, report: Partial<OutcomeReport> = {}, photoId?: string) {
-    const parcel = present(this.stop(number), `stop ${number}`);
-    const due = { outcome: 'delivered', codCollected: parcel.codAmount } as const;
-    const exchangeTakenBack = parcel.type === 'exchange' || undefined;
-    const input = { shipmentId: parcel.id, parcel, photoId };
-    return this.run(recordOutcome({ ...input, report: { ...due, exchangeTakenBack, ...report } }));
+  save(numbers: number[], report: Partial<OutcomeReport> = {}, photoId?: string) {
+    const inputs = numbers.map((number) => {
+      const parcel = present(this.stop(number), `stop ${number}`);
+      const exchangeTakenBack = parcel.type === 'exchange' || undefined;
+      const due = { outcome: 'delivered', codCollected: parcel.codAmount } as const;
+      const stated = { ...due, exchangeTakenBack, ...report };
+      return { shipmentId: parcel.id, parcel, photoId, report: stated };
+    });
+    return this.run(recordOutcomes(inputs));
+  }
+
+  /** Saves one outcome, and does not wait for Undo. */
+  async deliver(number: number, report: Partial<OutcomeReport> = {}, photoId?: string) {
+    const result = await this.save([number], report, photoId);
+    await this.run(endUndoWait());
+    return result;
   }
 
   async fail(number: number, photo = 'door') {

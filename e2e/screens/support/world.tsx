@@ -4,7 +4,8 @@ import { App } from '../../../src/App';
 import { selectDay } from '../../../src/store/selectors/day';
 import { selectPendingCount } from '../../../src/store/selectors/outbox';
 import { startStore } from '../../../src/store/startStore';
-import type { Fetch } from '../../../src/utils/device/types';
+import type { Device, Fetch } from '../../../src/utils/device/types';
+import { UNDO_WAIT_MS } from '../../../src/utils/domain/queue/retry';
 import { FakePhone } from '../../support/fakePhone';
 import { fakeAppState } from '../../support/native/appState';
 import { resetHardware } from '../../support/native/camera';
@@ -17,6 +18,7 @@ export let phone: FakePhone;
 export let requests: { route: string; body: unknown }[];
 
 const setAppState = fakeAppState();
+let undoTimers: (() => void)[] | undefined;
 let running: ReturnType<typeof startStore> | undefined;
 
 async function closeApp() {
@@ -31,6 +33,7 @@ beforeEach(async () => {
   office = officeAt(standIn.url);
   phone = new FakePhone(`${standIn.url}/api`);
   requests = [];
+  undoTimers = undefined;
 });
 
 afterEach(async () => {
@@ -50,10 +53,26 @@ function logged(send: Fetch): Fetch {
   };
 }
 
+/** The wait for Undo passes at once unless a test holds it. Returns the way to let it pass. */
+export function holdUndoWait() {
+  const timers: (() => void)[] = (undoTimers = []);
+  return () => act(() => timers.splice(0).forEach((run) => run()));
+}
+
+const hurried = (clock: Device['clock']): Device['clock'] => ({
+  now: () => clock.now(),
+  after(ms, run) {
+    if (ms !== UNDO_WAIT_MS) return clock.after(ms, run);
+    if (undoTimers) undoTimers.push(run);
+    else setTimeout(run);
+    return () => undefined;
+  },
+});
+
 /** Starts the real app on the phone, closing it first if it was running. */
 export async function launchApp(device = phone.device()) {
   await closeApp();
-  const watched = { ...device, fetch: logged(device.fetch) };
+  const watched = { ...device, fetch: logged(device.fetch), clock: hurried(device.clock) };
   running = startStore(watched);
   await render(<App device={watched} store={running.store} />);
 }

@@ -1,4 +1,4 @@
-import { recordOutcome } from '../../../src/store/commands/outcomes';
+import { recordOutcomes } from '../../../src/store/commands/outcomes';
 import type { OutcomeReport } from '../../../src/utils/domain/courier/outcome';
 import type { Parcel } from '../../../src/utils/domain/model';
 import { isApplied, type Entry } from '../ledger/entry';
@@ -81,6 +81,6 @@ export async function fillOutcome(
   };
   await hands.save(
     { kind: 'outcome', shipmentId, outcome, takes, states, typed, photo: photo?.capture ?? null },
-    recordOutcome({ shipmentId, parcel, report, photoId: photo?.id }),
+    recordOutcomes([{ shipmentId, parcel, report, photoId: photo?.id }]),
   );
 }

@@ -23,6 +23,7 @@ export class Phone {
   private believesOnline = true;
   private readonly connectivityListeners = new Set<(online: boolean) => void>();
   private readonly foregroundListeners = new Set<() => void>();
+  private readonly backgroundListeners = new Set<() => void>();
 
   constructor(
     readonly name: string,
@@ -48,6 +49,7 @@ export class Phone {
       this.kills += 1;
       this.connectivityListeners.clear();
       this.foregroundListeners.clear();
+      this.backgroundListeners.clear();
       this.disk.excusePhotos();
     });
     this.world.note(`${this.name}: the app starts`);
@@ -57,6 +59,7 @@ export class Phone {
   }
 
   returnToForeground() {
+    this.backgroundListeners.forEach((listener) => listener());
     this.foregroundListeners.forEach((listener) => listener());
   }
 
@@ -103,6 +106,10 @@ export class Phone {
         onForeground: (listener) => {
           this.foregroundListeners.add(listener);
           return () => this.foregroundListeners.delete(listener);
+        },
+        onBackground: (listener) => {
+          this.backgroundListeners.add(listener);
+          return () => this.backgroundListeners.delete(listener);
         },
       },
     };

@@ -9,6 +9,7 @@ import { ownerOf } from '../persist/keys';
 import { selectActions, selectRefused } from '../selectors/outbox';
 import { selectOwner, selectUser } from '../selectors/session';
 import { commit } from '../persist/commit';
+import { beginUndoWait } from '../sync/undoWait';
 
 export type SaveProblem =
   | 'storage'
@@ -17,6 +18,7 @@ export type SaveProblem =
   | 'dayNotLoaded'
   | 'dayAlreadyOpen'
   | 'alreadyRecorded'
+  | 'tooLate'
   | 'expenseSettled'
   | 'queueNotEmpty'
   | 'actionDamaged'
@@ -63,45 +65,56 @@ type Decide = (
   moment: Moment,
 ) => (Intent & Pick<Progress, 'photoUrl' | 'officeDayId'>) | SaveResult;
 
+/** One action to be. */
+export interface Work {
+  subject: string;
+  decide: Decide;
+}
+
 /**
- * The one way that work enters the outbox. It resolves to `saved` only once the action is on disk.
- * `decide` runs when no other write is under way, so what it checks still holds when it is stored.
+ * The one way that work enters the outbox, all of it or none. It resolves to `saved` only once the
+ * actions are on disk. `decide` runs when no other write is under way, so what it checks still
+ * holds when it is stored.
  */
-export const enqueue =
-  (subject: string, decide: Decide): Command =>
+export const enqueueAll =
+  (work: readonly Work[]): Command =>
   async (dispatch, _getState, services) => {
     const { locks } = services;
-    if (locks.has(subject)) return 'ignored';
+    const subjects = work.map(({ subject }) => subject);
+    if (subjects.some((subject) => locks.has(subject))) return 'ignored';
 
-    locks.add(subject);
-    const result = await dispatch(store(subject, decide)).finally(() => locks.delete(subject));
+    subjects.forEach((subject) => locks.add(subject));
+    const unlock = () => subjects.forEach((subject) => locks.delete(subject));
+    const result = await dispatch(store(work)).finally(unlock);
     if (result === 'saved') services.loop?.wake();
     return result;
   };
 
-const store = (subject: string, decide: Decide) =>
-  asCurrentUser((owner, user) => async (dispatch, getState, { device }) => {
-    const state = getState();
-    const [id, now] = [device.newId(), device.clock.now()];
-    const correcting = selectRefused(state, subject);
-    const intent = decide({ state, user, id, now, correcting });
-    if (typeof intent === 'string') return intent;
+export const enqueue = (subject: string, decide: Decide) => enqueueAll([{ subject, decide }]);
 
-    const action: Action = {
-      ...intent,
-      id,
-      seq:
-        correcting && policyOf(correcting).keepsPlace ? correcting.seq : state.outbox.lastSeq + 1,
-      createdAt: isoTime(now),
-      state: 'waiting',
-      attempts: 0,
-    };
-    const superseded = correcting
-      ? selectActions(state)
-          .filter((other) => isOverruled(other, correcting, action))
-          .map((other): Action => ({ ...other, state: 'discarded' }))
-      : [];
-    return (await dispatch(commit(owner, { actions: [action, ...superseded] })))
-      ? 'saved'
-      : 'storage';
+const store = (work: readonly Work[]) =>
+  asCurrentUser((owner, user) => async (dispatch, getState, { device }) => {
+    const [state, now] = [getState(), device.clock.now()];
+    let { lastSeq } = state.outbox;
+    const actions: Action[] = [];
+
+    for (const { subject, decide } of work) {
+      const [id, correcting] = [device.newId(), selectRefused(state, subject)];
+      const intent = decide({ state, user, id, now, correcting });
+      if (typeof intent === 'string') return intent;
+
+      const seq = correcting && policyOf(correcting).keepsPlace ? correcting.seq : ++lastSeq;
+      const createdAt = isoTime(now);
+      const action: Action = { ...intent, id, seq, createdAt, state: 'waiting', attempts: 0 };
+      const overruled = correcting
+        ? selectActions(state).filter((other) => isOverruled(other, correcting, action))
+        : [];
+      actions.push(action, ...overruled.map((other): Action => ({ ...other, state: 'discarded' })));
+    }
+
+    // A correction overwrites the refused action, so deleting it would not bring that one back.
+    const isUndoable = ({ kind, seq }: Action) =>
+      kind === 'recordOutcome' && seq > state.outbox.lastSeq;
+    if (actions.every(isUndoable)) dispatch(beginUndoWait(actions));
+    return (await dispatch(commit(owner, { actions }))) ? 'saved' : 'storage';
   });

@@ -9,6 +9,7 @@ import { sessionEnded, signedIn, workspaceOpened } from '../slices/session';
 import { languageChosen } from '../slices/settings';
 import { connectivityChanged } from '../slices/sync';
 import { disconnect, resumeSession } from '../sync/connection';
+import { endUndoWait } from '../sync/undoWait';
 import { syncNow } from './pending';
 
 /** Restores the stored session and its work. It never waits for the network. */
@@ -39,6 +40,7 @@ export const launch =
     void dispatch(openStorage());
     const subscriptions = [
       signals.onForeground(() => dispatch(syncNow('routine'))),
+      signals.onBackground(() => void dispatch(endUndoWait())),
       signals.onConnectivity((online) => {
         const reconnected = online && !getState().sync.online;
         dispatch(connectivityChanged(online));

@@ -4,9 +4,9 @@ import { shipmentSubject } from '../../utils/domain/queue/kinds';
 import { isoTime } from '../../utils/domain/time';
 import { selectDay } from '../selectors/day';
 import { openDayIn } from './day';
-import { enqueue } from './enqueue';
+import { enqueueAll, type Work } from './enqueue';
 
-interface OutcomeInput {
+export interface OutcomeInput {
   shipmentId: string;
   parcel: Parcel;
   report: OutcomeReport;
@@ -17,8 +17,9 @@ interface OutcomeInput {
  * Also corrects a refused outcome. A shipment that the office changed while the form was open is
  * still recorded: the parcel has been handed over, and its cash must stay in the books.
  */
-export const recordOutcome = ({ shipmentId, parcel, report, photoId }: OutcomeInput) =>
-  enqueue(shipmentSubject(shipmentId), ({ state, user, id, now, correcting }) => {
+const outcomeWork = ({ shipmentId, parcel, report, photoId }: OutcomeInput): Work => ({
+  subject: shipmentSubject(shipmentId),
+  decide({ state, user, id, now, correcting }) {
     const day = openDayIn(state);
     if (typeof day === 'string') return day;
 
@@ -38,4 +39,9 @@ export const recordOutcome = ({ shipmentId, parcel, report, photoId }: OutcomeIn
       parcel: parcelOf(shipment ? { ...shipment, codAmount: parcel.codAmount } : parcel),
       photoId,
     };
-  });
+  },
+});
+
+/** One event for each parcel, saved all or none. */
+export const recordOutcomes = (inputs: readonly OutcomeInput[]) =>
+  enqueueAll(inputs.map(outcomeWork));

@@ -7,6 +7,7 @@ import { commit } from '../persist/commit';
 import { selectQueue } from '../selectors/outbox';
 import type { Reach } from '../services';
 import { reconnect } from '../sync/connection';
+import { endUndoWait } from '../sync/undoWait';
 import { asCurrentUser, type Command } from './enqueue';
 
 const ROUTE_AGE_LIMIT_MS = 60_000;
@@ -71,7 +72,10 @@ const retryWhere =
 /** Tries a flagged action again as it is, also one that the platform refused. */
 export const retry = (id: string) => retryWhere((action) => action.id === id);
 
-export const sendAll = () => retryWhere(() => true);
+export const sendAll = (): Command => (dispatch) => {
+  void dispatch(endUndoWait());
+  return dispatch(retryWhere(() => true));
+};
 
 /**
  * Gives up a flagged action. It stays stored, with any cash, until its day or its list ends. The

@@ -3,6 +3,7 @@ import { DAY, policyOf, subjectOf, subjectsOf } from '../../utils/domain/queue/k
 import { awaitsOpening } from '../../utils/domain/queue/order';
 import { backoffMs, SLOW_RETRY_MS } from '../../utils/domain/queue/retry';
 import type { Thunk } from '../makeStore';
+import { selectAwaitsUndo } from '../selectors/mending';
 import { selectFlaggedCount, selectQueue, selectQueuedOpenings } from '../selectors/outbox';
 import type { Link } from '../services';
 import { createPause, type Pause } from './pause';
@@ -54,6 +55,7 @@ export const createSender =
     }
 
     async function takeTurn(action: Action): Promise<Turn> {
+      if (selectAwaitsUndo(getState(), action.id)) return 'holdsAll';
       if (action.state === 'waiting' && !backoff.isOver()) return 'holdsAll';
       const sent = await attempt(action);
       if (!link.isLive()) return 'holdsAll';

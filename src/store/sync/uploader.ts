@@ -2,6 +2,7 @@ import { endpoints } from '../../utils/api/endpoints';
 import type { Action } from '../../utils/domain/queue/action';
 import { reportAs } from '../../utils/report';
 import type { Thunk } from '../makeStore';
+import { selectQueue } from '../selectors/outbox';
 import type { Link } from '../services';
 import { uploadAdvanced } from '../slices/sync';
 import { createPause, type Pause } from './pause';
@@ -47,6 +48,16 @@ export const createUploader =
       );
     }
 
+    /** Parcels that were delivered together share their photo, which goes up once. */
+    async function noteAddress(action: Action, photoUrl: string) {
+      const sharesPhoto = (other: Action) =>
+        other.id !== action.id && other.photoId === action.photoId && needsUpload(other);
+      for (const other of selectQueue(getState()).filter(sharesPhoto)) {
+        await dispatch(advance(link, other, () => ({ photoUrl })));
+      }
+      return dispatch(advance(link, action, () => ({ photoUrl })));
+    }
+
     const attempt =
       (action: Action, own: Upload): Sending =>
       async () => {
@@ -65,7 +76,7 @@ export const createUploader =
         const { signal } = own.controller;
         const input = { idempotencyKey: photoId, form, signal, onUpload };
         const reply = await link.api(endpoints.uploadPhoto, input);
-        if (reply.ok) return dispatch(advance(link, action, () => ({ photoUrl: reply.data.url })));
+        if (reply.ok) return noteAddress(action, reply.data.url);
         // A restart that the user asked for costs no attempt.
         if (signal.aborted) return { ...action, lastError: undefined };
         const { failure } = reply;

@@ -38,3 +38,13 @@ test('only a return to the front is reported as the foreground', () => {
   setAppState('active');
   expect(listener).toHaveBeenCalledTimes(1);
 });
+
+test('a glance at the notifications is not reported as leaving the app', () => {
+  const setAppState = fakeAppState();
+  const listener = jest.fn();
+  signals.onBackground(listener);
+  setAppState('inactive');
+  expect(listener).not.toHaveBeenCalled();
+  setAppState('background');
+  expect(listener).toHaveBeenCalledTimes(1);
+});

@@ -66,6 +66,8 @@ export interface Signals {
   /** Reports the present state soon after subscribing, then every change. */
   onConnectivity(listener: (online: boolean) => void): Unsubscribe;
   onForeground(listener: () => void): Unsubscribe;
+  /** The user has left the app or locked the screen. The phone may kill the app from now on. */
+  onBackground(listener: () => void): Unsubscribe;
 }
 
 /** Running time for an app that is not in front. It is apart from `Device`: a browser has none. */

@@ -9,7 +9,7 @@ import { PhotoField } from '../../../components/form/PhotoField';
 import { SaveError } from '../../../components/form/SaveError';
 import { Sheet } from '../../../components/layout/Sheet';
 import { Text } from '../../../components/Text';
-import { recordOutcome } from '../../../store/commands/outcomes';
+import { recordOutcomes } from '../../../store/commands/outcomes';
 import {
   FAILURE_REASONS,
   type Outcome,
@@ -47,7 +47,7 @@ export function OutcomeSheet({ shipmentId, parcel, outcome, onClose }: Props) {
     if (!report) return problems.show();
     if (form.isAmountFar && !isAsking) return setIsAsking(true);
     const photoId = draft.photoId ?? undefined;
-    const isSaved = await save(recordOutcome({ shipmentId, parcel, report, photoId }));
+    const isSaved = await save(recordOutcomes([{ shipmentId, parcel, report, photoId }]));
     if (!isSaved) return setIsAsking(false);
     flash('success', t.outcome.saved(parcel.recipientName));
     guard.finish();

@@ -1,6 +1,9 @@
-import { useAppSelector } from '../../../store/hooks';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectDay } from '../../../store/selectors/day';
 import { selectPastDays } from '../../../store/selectors/pastDays';
+import { endUndoWait } from '../../../store/sync/undoWait';
 import { useMessages } from '../../../utils/i18n';
 import { ClosedDay } from '../history/ClosedDay';
 import { HistoryTool } from '../history/HistoryTool';
@@ -14,7 +17,10 @@ export function Settlement() {
   const t = useMessages();
   const { workDay, settling } = useAppSelector(selectDay);
   const [latest] = useAppSelector(selectPastDays);
+  const dispatch = useAppDispatch();
   useSyncOnOpen();
+  // An outcome that waits for Undo would block the settlement.
+  useFocusEffect(useCallback(() => void dispatch(endUndoWait()), [dispatch]));
 
   if (settling) return <Submitted settling={settling} />;
   if (workDay) return <Review />;

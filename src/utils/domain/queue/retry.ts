@@ -5,6 +5,8 @@ import { policyOf } from './kinds.ts';
 const MAX_ATTEMPTS = 5;
 /** The pause between tries while offline, and for a flagged action. */
 export const SLOW_RETRY_MS = 32_000;
+/** How long an outcome waits before its first sending, so that a slip can be undone. */
+export const UNDO_WAIT_MS = 8_000;
 
 const NO_ERROR = { lastError: undefined, errorDetail: undefined };
 

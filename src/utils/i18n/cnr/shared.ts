@@ -62,6 +62,7 @@ export const shared: typeof english = {
     dayNotOpen: 'Nije sačuvano: dan više nije otvoren.',
     dayAlreadyOpen: 'Smjena je već počela.',
     alreadyRecorded: 'Nije sačuvano: ova pošiljka već ima ishod.',
+    tooLate: 'Kasno je za poništavanje. Ishod ostaje.',
     queueNotEmpty: 'Nije predato: neke radnje još čekaju slanje.',
     totalsChanged: 'Iznosi su se promijenili. Pregledajte ih i predajte ponovo.',
     alreadyScanned: 'Već skenirano',

@@ -58,6 +58,7 @@ export const shared = {
     dayNotOpen: 'Not saved: the day is no longer open.',
     dayAlreadyOpen: 'Your shift has already started.',
     alreadyRecorded: 'Not saved: this shipment already has an outcome.',
+    tooLate: 'Too late to undo. The outcome stands.',
     queueNotEmpty: 'Not submitted: some actions are still waiting to be sent.',
     totalsChanged: 'The figures have changed. Review them and submit again.',
     alreadyScanned: 'Already scanned',
