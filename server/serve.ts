@@ -38,6 +38,7 @@ ${site ? `  App     ${url}/\n` : ''}  API     ${url}/api${mode === 'plain' ? ' (
 
   Company code "${DEMO_COMPANY}", password "${DEMO_PASSWORD}". All people and numbers are made up.
     courier@example.com    12 shipments and a payout
+    route@example.com      a courier with a full day
     courier2@example.com   another courier
     operator@example.com   a warehouse operator, with two batches to check
     operator2@example.com  another operator

@@ -31,7 +31,11 @@ export async function playCouriers(seed: number, mode: Mode): Promise<Result> {
   if (plot.isBlindPair) faults.ruleOut('clockJump', 'refusedSettlement');
   const platform = demoPlatform(
     { now: () => world.date, newId: world.newId },
-    { routeSize: world.random.between(3, 8) + (seed % LONG_ROUTE_EVERY === 1 ? PAGE : 0), mode },
+    {
+      routeSize: world.random.between(3, 8) + (seed % LONG_ROUTE_EVERY === 1 ? PAGE : 0),
+      mode,
+      withoutRealisticDay: true,
+    },
   );
   const users = plot.secondPhone ? ([COURIERS[0]] as const) : COURIERS;
   const ledgers = users.map((courier) => new Ledger(courier));

@@ -10,6 +10,7 @@ import {
   standIn,
   useStandIn,
 } from '../../e2e/support/wire/client';
+import { fold } from '../../src/utils/domain/script';
 
 useStandIn();
 
@@ -30,6 +31,18 @@ test('the demo route has twelve stops in several cities, and one of each special
   expect(values('type').filter((type) => type !== 'standard')).toEqual(['exchange', 'return']);
   expect(values('attemptCount').filter(Boolean)).toEqual([1]);
   expect(values('codAmount').slice(0, 2)).toEqual(['20.00', '35.50']);
+});
+
+test('the realistic day has 64 parcels at 59 doors, most with coordinates', async () => {
+  const route = await routeOf('route');
+  const distinct = (field: string) => new Set(route.map((shipment) => shipment[field]));
+  expect(distinct('trackingNumber').size).toBe(64);
+  expect(new Set(route.map(({ recipientName }) => fold(String(recipientName)))).size).toBe(59);
+  expect(route.filter(({ lat }) => lat)).toHaveLength(60);
+  expect(distinct('city')).toEqual(
+    new Set(['Podgorica', '81000 Podgorica', 'Spuž', 'Danilovgrad']),
+  );
+  expect(distinct('type')).toEqual(new Set(['standard', 'exchange', 'return']));
 });
 
 describe('reset', () => {

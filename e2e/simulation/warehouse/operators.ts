@@ -30,7 +30,7 @@ export async function playOperators(seed: number, mode: Mode): Promise<Result> {
   const faults = new Faults(world);
   const platform = demoPlatform(
     { now: () => world.now, newId: world.newId },
-    { routeSize: 1, mode },
+    { routeSize: 1, mode, withoutRealisticDay: true },
   );
   const stock = new Stock(platform);
   const ledgers = OPERATORS.map((operator) => new Ledger(operator));
