@@ -8,7 +8,7 @@ import {
   refuse,
   useStandIn,
 } from './harness/platform';
-import { selectStopIdByNumber } from '../../src/store/selectors/routeList';
+import { selectStopByCode } from '../../src/store/selectors/scan';
 import { jpeg } from '../support/fakePhone';
 import { aShipment } from '../support/aShipment';
 import { App } from './harness/app';
@@ -166,6 +166,6 @@ test('a GS1 code with `]C1` in front finds the stop with the bare number', async
   });
   standIn().platform.shipments.set(gs1.id, gs1);
   await app.retry();
-  expect(selectStopIdByNumber(app.state, ']C100009999991306917902')).toBe('gs1');
-  expect(selectStopIdByNumber(app.state, ']C19999991306917902')).toBeUndefined();
+  expect(selectStopByCode(app.state, ']C100009999991306917902')?.id).toBe('gs1');
+  expect(selectStopByCode(app.state, ']C19999991306917902')).toBeUndefined();
 });

@@ -29,6 +29,7 @@ import {
   back,
   control,
   hears,
+  holdUp,
   sees,
   seesNo,
   showToCamera,
@@ -75,7 +76,7 @@ describe.each(MODES)('against the %s platform', (mode) => {
   test('acceptance check 3: a scanned label opens its card, and an unknown code is not on the route', async () => {
     await startDay();
     await tap('Scan');
-    await showToCamera(['XX999']);
+    await holdUp('XX999');
     await sees('Not on your route');
 
     await showToCamera(['RB100000002ME']);
@@ -87,7 +88,7 @@ describe.each(MODES)('against the %s platform', (mode) => {
     hardware.permission = 'denied';
     await startDay();
     await tap('Scan');
-    await sees('The camera is turned off for this app.');
+    await sees('The camera is turned off for this app. Type the number from the label instead.');
     jest.mocked(Linking.openSettings).mockClear().mockResolvedValue();
     await tap('Open settings');
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);

@@ -17,6 +17,7 @@ import {
   back,
   control,
   hears,
+  holdUp,
   refresh,
   sees,
   seesNo,
@@ -112,7 +113,7 @@ describe('scanning', () => {
   });
 
   test("another courier's shipment can be looked up and read, and enters no total", async () => {
-    await showToCamera(['RB100000021ME']);
+    await holdUp('RB100000021ME');
     await tap('Look it up');
     await sees('Sanja Perović');
     expect(screen.queryByRole('button', { name: 'Delivered' })).toBeNull();
@@ -124,14 +125,14 @@ describe('scanning', () => {
 
   test('looking up a parcel that was assigned a moment ago opens its own card', async () => {
     await office.do('assign', { trackingNumber: 'RB100000031ME' });
-    await showToCamera(['RB100000031ME']);
+    await holdUp('RB100000031ME');
     await tap('Look it up');
     await hears('To collect: 18.00 €');
     await control('Delivered');
   });
 
   test("another company's number is unknown, and offline there is no lookup", async () => {
-    await showToCamera(['RB100000091ME']);
+    await holdUp('RB100000091ME');
     await tap('Look it up');
     await sees('Your company has no shipment with this number.');
     await setAirplaneMode(true);

@@ -69,3 +69,6 @@ export async function showToCamera(...frames: string[][]) {
   await cameraRuns();
   await act(() => frames.forEach((codes) => hardware.show(codes)));
 }
+
+/** Shows a label for long enough that it cannot be a misread. */
+export const holdUp = (code: string) => showToCamera([code], [code], [code]);

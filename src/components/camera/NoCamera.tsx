@@ -9,7 +9,6 @@ import type { CameraTrouble } from './types';
 
 interface Props {
   reason: CameraTrouble;
-  advice?: string;
 }
 
 function remedyFor(t: Messages, reason: CameraTrouble) {
@@ -19,12 +18,12 @@ function remedyFor(t: Messages, reason: CameraTrouble) {
   return reason === 'denied' ? { label: t.camera.openSettings, onPress } : undefined;
 }
 
-export function NoCamera({ reason, advice }: Props) {
+export function NoCamera({ reason }: Props) {
   const t = useMessages();
   const remedy = remedyFor(t, reason);
   return (
     <ScrollArea>
-      <Placeholder icon="camera-off" title={t.camera[reason]} body={advice}>
+      <Placeholder icon="camera-off" title={t.camera[reason]}>
         {remedy && <Button kind="secondary" {...remedy} />}
       </Placeholder>
     </ScrollArea>
@@ -36,7 +35,7 @@ export function NoCameraNotice({
   reason,
   advice,
   onRetry,
-}: Required<Props> & { onRetry: () => void }) {
+}: Props & { advice: string; onRetry: () => void }) {
   const t = useMessages();
   const action = remedyFor(t, reason) ?? { label: t.common.retry, onPress: onRetry };
   return (

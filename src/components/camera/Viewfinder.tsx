@@ -10,8 +10,6 @@ import type { CameraProps, CameraTrouble } from './types';
 import { useCameraAccess } from './useCameraAccess';
 
 export interface ViewfinderProps extends Pick<CameraProps, 'active' | 'onCodes' | 'ref'> {
-  /** What else the user can do when there is no camera. */
-  advice?: string;
   /** For a screen that says in its own way why there is none. Null once there is one. */
   onTrouble?: (reason: CameraTrouble | null) => void;
   /** Drawn over the picture. */
@@ -19,7 +17,7 @@ export interface ViewfinderProps extends Pick<CameraProps, 'active' | 'onCodes' 
 }
 
 /** The camera with its torch, or the reason why there is none. */
-export function Viewfinder({ advice, onTrouble, children, ...camera }: ViewfinderProps) {
+export function Viewfinder({ onTrouble, children, ...camera }: ViewfinderProps) {
   const t = useMessages();
   const access = useCameraAccess();
   const [torch, setTorch] = useState(false);
@@ -31,7 +29,7 @@ export function Viewfinder({ advice, onTrouble, children, ...camera }: Viewfinde
   const report = useEffectEvent(() => onTrouble?.(trouble));
   useEffect(() => report(), [trouble]);
 
-  if (trouble) return !onTrouble && <NoCamera reason={trouble} advice={advice} />;
+  if (trouble) return !onTrouble && <NoCamera reason={trouble} />;
   return (
     <View style={styles.viewfinder}>
       {access === 'granted' && (

@@ -1,5 +1,5 @@
+import { tallyOf } from '../../utils/domain/tally';
 import {
-  countIntake,
   listIntakes,
   numberSet,
   scannedNumbers,
@@ -69,7 +69,7 @@ export const selectScannedElsewhere = createSelector([selectBatch], (batch) =>
 
 export const selectScanned = createSelector([selectScans, selectScannedElsewhere], scannedNumbers);
 
-export const selectIntakeCount = createSelector([selectExpected, selectScanned], countIntake);
+export const selectIntakeCount = createSelector([selectExpected, selectScanned], tallyOf);
 
 /** For every batch at once, since the selectors above remember only one. */
 export const selectProgress = createSelector([selectIntakes, selectAllScans], (intakes, scans) =>
@@ -77,7 +77,7 @@ export const selectProgress = createSelector([selectIntakes, selectAllScans], (i
     const { id, expectedTrackingNumbers, scannedTrackingNumbers } = intake.batch;
     const own = scans.filter(({ batchId }) => batchId === id);
     const scanned = scannedNumbers(own, numberSet(scannedTrackingNumbers));
-    return { intake, count: countIntake(numberSet(expectedTrackingNumbers), scanned) };
+    return { intake, count: tallyOf(numberSet(expectedTrackingNumbers), scanned) };
   }),
 );
 

@@ -2,7 +2,6 @@ import type { Day } from '../../utils/domain/courier/day';
 import { groupRoute } from '../../utils/domain/courier/grouping';
 import { isUnresolved, type Outcome, type Shipment } from '../../utils/domain/model';
 import { searchShipments } from '../../utils/domain/search';
-import { normaliseTrackingNumber } from '../../utils/domain/tracking';
 import type { State } from '../makeStore';
 import { createSelector } from './createSelector';
 import { selectDay } from './day';
@@ -38,16 +37,6 @@ export const selectListed = createSelector(
   (day) => [...day.shipments.values(), ...day.withdrawn.values()],
   { memoizeOptions: { resultEqualityCheck: listedAlike } },
 );
-
-const selectIdsByNumber = createSelector(
-  [selectListed],
-  (listed) =>
-    new Map(listed.map(({ id, trackingNumber }) => [normaliseTrackingNumber(trackingNumber), id])),
-);
-
-/** The camera asks this for every frame that holds a code. */
-export const selectStopIdByNumber = (state: State, raw: string) =>
-  selectIdsByNumber(state).get(normaliseTrackingNumber(raw));
 
 const selectCities = createSelector([selectListed], groupRoute);
 

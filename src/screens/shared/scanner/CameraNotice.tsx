@@ -1,8 +1,8 @@
 import { NoCameraNotice } from '../../../components/camera/NoCamera';
 import { useMessages } from '../../../utils/i18n';
-import type { Scanning } from './useScanner';
+import type { CameraFeed } from './useCamera';
 
-export type CameraState = Pick<Scanning, 'trouble' | 'onTrouble'>;
+export type CameraState = Pick<CameraFeed, 'trouble' | 'onTrouble'>;
 
 export function CameraNotice({ trouble, onTrouble }: CameraState) {
   const t = useMessages();

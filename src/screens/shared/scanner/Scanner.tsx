@@ -5,16 +5,21 @@ import { useKeyboardShown } from '../../../components/layout/useKeyboardShown';
 import { color } from '../../../components/theme';
 import { useMessages } from '../../../utils/i18n';
 import { useIsInFront } from '../navigation';
-import type { Scanning } from './useScanner';
+import type { CameraFeed } from './useCamera';
+import type { Verdict } from './useScanner';
 import { VerdictBar } from './VerdictBar';
 
 /** What the bars, the counts and the number field take. The camera shares the rest with the list. */
 const FIXED_HEIGHT = 340;
 
 interface Props {
-  scanning: Scanning;
+  scanning: CameraFeed & { verdict?: Verdict | null };
   /** A sheet is open, so nothing may be counted behind it. */
-  isPaused: boolean;
+  isPaused?: boolean;
+  /** No list needs the room, so the camera takes it all. */
+  fills?: boolean;
+  /** The screen gives its own answer below, so there is no bar. */
+  isQuiet?: boolean;
   /** Takes the place of a verdict that has been dealt with. */
   prompt?: string;
   /** What to do about the verdict. */
@@ -22,7 +27,7 @@ interface Props {
 }
 
 /** The camera and its verdict. It never scrolls away, since Android detaches what does. */
-export function Scanner({ scanning, isPaused, prompt, children }: Props) {
+export function Scanner({ scanning, isPaused, fills, isQuiet, prompt, children }: Props) {
   const t = useMessages();
   const { verdict, trouble, onCodes, onTrouble } = scanning;
   const isInFront = useIsInFront();
@@ -32,7 +37,7 @@ export function Scanner({ scanning, isPaused, prompt, children }: Props) {
 
   return (
     <>
-      <View style={isShown ? { height } : styles.hidden}>
+      <View style={[fills ? styles.fill : { height }, !isShown && styles.hidden]}>
         {/* A broken camera starts afresh on Retry. A denied one stays, to notice a permission. */}
         {trouble !== 'unavailable' && (
           <Viewfinder
@@ -44,7 +49,7 @@ export function Scanner({ scanning, isPaused, prompt, children }: Props) {
           </Viewfinder>
         )}
       </View>
-      {(isShown || verdict) && (
+      {!isQuiet && (isShown || verdict) && (
         <VerdictBar verdict={prompt ?? verdict ?? t.camera.aim}>{children}</VerdictBar>
       )}
     </>
@@ -52,6 +57,7 @@ export function Scanner({ scanning, isPaused, prompt, children }: Props) {
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   hidden: { display: 'none' },
   centreLine: {
     position: 'absolute',

@@ -20,28 +20,22 @@ interface Props {
 }
 
 export function VerdictBar({ verdict, children }: Props) {
-  const { kind, title, number } =
-    typeof verdict === 'string'
-      ? ({ kind: 'waiting', title: verdict, number: '' } as const)
-      : verdict;
+  const news: Omit<Verdict, 'kind'> & { kind: keyof typeof LOOKS } =
+    typeof verdict === 'string' ? { kind: 'waiting', title: verdict, number: '' } : verdict;
+  const { kind, title, number, lines = number ? [number] : [] } = news;
   const { icon, ink, ground } = LOOKS[kind];
   return (
     <View style={[styles.bar, { backgroundColor: color[ground] }]}>
       <Icon name={icon} size={28} color={ink} />
-      <View
-        accessible
-        role="status"
-        aria-label={number ? `${title}, ${number}` : title}
-        style={styles.words}
-      >
+      <View accessible role="status" aria-label={[title, ...lines].join(', ')} style={styles.words}>
         <Text variant={number ? 'button' : 'bar'} color={ink}>
           {title}
         </Text>
-        {!!number && (
-          <Text variant="bar" color={ink} numberOfLines={1}>
-            {number}
+        {lines.map((line, index) => (
+          <Text key={index} variant="bar" color={ink} numberOfLines={1}>
+            {line}
           </Text>
-        )}
+        ))}
       </View>
       {children}
     </View>

@@ -1,23 +1,14 @@
-import { useCallback, useState } from 'react';
-import { FlatList } from 'react-native';
-import { CountTabs } from '../../../components/CountTabs';
-import { flash } from '../../../components/Flash';
+import { useCallback } from 'react';
 import { Notice } from '../../../components/Notice';
-import { Placeholder } from '../../../components/Placeholder';
 import { removeScan } from '../../../store/commands/intake';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { useAppSelector } from '../../../store/hooks';
 import { selectIntakeCount } from '../../../store/selectors/intake';
-import {
-  INTAKE_COUNTS,
-  isLocked,
-  type Intake,
-  type IntakeCount,
-} from '../../../utils/domain/warehouse/intake';
+import { INTAKE_COUNTS, isLocked, type Intake } from '../../../utils/domain/warehouse/intake';
 import { useMessages } from '../../../utils/i18n';
-import { LIST_PROPS } from '../../shared/lists';
+import type { CameraState } from '../../shared/scanner/CameraNotice';
+import { TallyList } from '../../shared/scanner/TallyList';
+import { useRemoveScan } from '../../shared/scanner/useRemoveScan';
 import { useFaultText } from '../../shared/useFaultText';
-import { RecordNotices } from '../../shared/notices';
-import { CameraNotice, type CameraState } from '../../shared/scanner/CameraNotice';
 import { NumberRow } from './NumberRow';
 
 interface Props extends CameraState {
@@ -28,51 +19,25 @@ interface Props extends CameraState {
 /** The four counts, and the numbers behind the chosen one. */
 export function BatchList({ intake, onRemoved, ...camera }: Props) {
   const t = useMessages();
-  const dispatch = useAppDispatch();
   const batchId = intake.batch.id;
-  const count = useAppSelector((state) => selectIntakeCount(state, batchId));
-  const [shown, setShown] = useState<IntakeCount>('missing');
-
-  const remove = useCallback(
-    async (number: string) => {
-      if ((await dispatch(removeScan(batchId, number))) !== 'saved') return;
-      flash('news', t.intake.removed(number));
-      onRemoved();
-    },
-    [batchId, dispatch, onRemoved, t],
-  );
+  const tally = useAppSelector((state) => selectIntakeCount(state, batchId));
+  const removal = useCallback((number: string) => removeScan(batchId, number), [batchId]);
+  const remove = useRemoveScan(removal, onRemoved);
 
   return (
-    <FlatList
-      {...LIST_PROPS}
-      data={count[shown]}
-      keyExtractor={(number) => number}
-      renderItem={({ item }) => (
+    <TallyList
+      {...camera}
+      tally={tally}
+      tabs={INTAKE_COUNTS}
+      words={t.intake}
+      notices={<ClosingNotice intake={intake} />}
+      renderRow={(number) => (
         <NumberRow
           batchId={batchId}
-          number={item}
+          number={number}
           onRemove={isLocked(intake) ? undefined : remove}
         />
       )}
-      ListHeaderComponent={
-        <>
-          <CountTabs
-            label={t.intake.numbers}
-            tabs={INTAKE_COUNTS.map((name) => ({
-              name,
-              label: t.intake.counts[name],
-              count: count[name].length,
-              isAlarming: name === 'extra',
-            }))}
-            value={shown}
-            onChange={setShown}
-          />
-          <ClosingNotice intake={intake} />
-          <RecordNotices />
-          <CameraNotice {...camera} />
-        </>
-      }
-      ListEmptyComponent={<Placeholder title={t.intake.none[shown]} />}
     />
   );
 }

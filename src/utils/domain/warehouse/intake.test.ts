@@ -1,10 +1,12 @@
-import { countIntake, listIntakes, numberSet } from './intake';
+import { tallyOf } from '../tally';
+import { listIntakes, numberSet } from './intake';
 
 test("the office's spelling and repeats of a number do not change the counts", () => {
   const expected = numberSet(['rb 1-me', 'RB1ME', 'rb2me']);
-  expect(countIntake(expected, numberSet(['RB1ME', 'RB3ME']))).toEqual({
+  expect(tallyOf(expected, numberSet(['RB1ME', 'RB3ME']))).toEqual({
     expected: ['RB1ME', 'RB2ME'],
     scanned: ['RB1ME', 'RB3ME'],
+    found: ['RB1ME'],
     missing: ['RB2ME'],
     extra: ['RB3ME'],
   });

@@ -29,26 +29,12 @@ export interface Intake {
 
 export const INTAKE_COUNTS = ['expected', 'scanned', 'missing', 'extra'] as const;
 
-export type IntakeCount = (typeof INTAKE_COUNTS)[number];
-
 export const numberSet = (numbers: readonly string[]) =>
   new Set(numbers.map(normaliseTrackingNumber));
 
 /** This phone's scans, newest first, and then those that the platform already holds. */
 export const scannedNumbers = (own: readonly BatchScan[], elsewhere: ReadonlySet<string>) =>
   new Set([...own.map(({ trackingNumber }) => trackingNumber).reverse(), ...elsewhere]);
-
-export function countIntake(
-  expected: ReadonlySet<string>,
-  scanned: ReadonlySet<string>,
-): Record<IntakeCount, string[]> {
-  return {
-    expected: [...expected],
-    scanned: [...scanned],
-    missing: [...expected].filter((number) => !scanned.has(number)),
-    extra: [...scanned].filter((number) => !expected.has(number)),
-  };
-}
 
 /** A refused closing gives the batch back, so that it can be corrected. */
 export const isLocked = ({ closing }: Intake) => closing !== undefined && !needsCorrection(closing);

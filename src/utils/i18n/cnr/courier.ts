@@ -74,6 +74,7 @@ export const courier: typeof english = {
   scan: {
     title: 'Skeniraj',
     find: 'Nađi',
+    matches: (n) => (n === 1 ? 'Da li je ova?' : `Izaberite jednu od ${n}`),
     notOnRoute: 'Nije na vašoj ruti',
     lookUp: 'Potraži na serveru',
     connectToLookUp: 'Povežite se da biste je potražili.',

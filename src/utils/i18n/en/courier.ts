@@ -75,6 +75,7 @@ export const courier = {
   scan: {
     title: 'Scan',
     find: 'Find',
+    matches: (n: number) => (n === 1 ? 'Is it this one?' : `Pick one of ${n}`),
     notOnRoute: 'Not on your route',
     lookUp: 'Look it up',
     connectToLookUp: 'Connect to look it up.',
