@@ -7,6 +7,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { clearFlash } from '../components/Flash';
+import { followStack } from '../store/commands/draft';
+import { useAppDispatch } from '../store/hooks';
 import type { Role } from '../utils/domain/model';
 import { Cash } from './courier/Cash';
 import { ExpenseForm } from './courier/expenses/ExpenseForm';
@@ -24,6 +26,7 @@ import { SyncAlerts } from './pending/SyncAlerts';
 import { Unreadable } from './pending/Unreadable';
 import { Settings } from './Settings';
 import type { Routes } from './shared/navigation';
+import { useRestoredStack } from './useRestoredStack';
 import { CreateShipment } from './warehouse/create/CreateShipment';
 import { WarehouseHome } from './warehouse/Home';
 import { Batch } from './warehouse/intake/Batch';
@@ -35,7 +38,9 @@ const Stack = createNativeStackNavigator<Routes>();
 /** A role's navigator holds only its own screens, so no other can be reached. */
 export function Navigator({ role }: { role: Role }) {
   const container = useNavigationContainerRef<Routes>();
-  const depth = useRef(0);
+  const dispatch = useAppDispatch();
+  const initialState = useRestoredStack(container);
+  const depth = useRef((initialState?.routes.length ?? 1) - 1);
 
   function tidyUp(state: NavigationState | undefined) {
     Keyboard.dismiss();
@@ -43,10 +48,16 @@ export function Navigator({ role }: { role: Role }) {
     // A toast about one screen would be misread on top of the next.
     if (index > depth.current) clearFlash();
     depth.current = index;
+    dispatch(followStack(state?.routes ?? []));
   }
 
   return (
-    <NavigationContainer ref={container} documentTitle={{ enabled: false }} onStateChange={tidyUp}>
+    <NavigationContainer
+      ref={container}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+      onStateChange={tidyUp}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle: 'light' }}>
         {role === 'courier' ? (
           <>

@@ -4,10 +4,11 @@ import { FlashHost } from '../components/Flash';
 import { Layer } from '../components/layout/Layer';
 import { TapShield } from '../components/layout/TapShield';
 import { color } from '../components/theme';
-import { useAppSelector } from '../store/hooks';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectOwner, selectUser } from '../store/selectors/session';
+import { draftDropped } from '../store/slices/draft';
 import { LanguageContext } from '../utils/i18n';
-import { reportAs } from '../utils/report';
+import { report } from '../utils/report';
 import { Navigator } from './Navigator';
 import { useDevice } from './shared/device';
 import { SignIn } from './SignIn';
@@ -15,10 +16,18 @@ import { Crashed, NoServerAddress, StorageUnreadable } from './Trouble';
 
 export function Root() {
   const language = useAppSelector((state) => state.settings.language);
+  const dispatch = useAppDispatch();
+
+  function onCrash(error: unknown) {
+    report('render', error);
+    // The draft may be the cause, and every new try would open on it again.
+    dispatch(draftDropped());
+  }
+
   return (
     <LanguageContext value={language}>
       {/* The store and its sync loop live above this, so a crash here leaves the queue running. */}
-      <ErrorBoundary FallbackComponent={Crashed} onError={reportAs('render')}>
+      <ErrorBoundary FallbackComponent={Crashed} onError={onCrash}>
         <TapShield>
           <Gate />
         </TapShield>

@@ -9,6 +9,7 @@ import { languageFor } from '../utils/i18n/language';
 import { createServices, type Services } from './services';
 import { books } from './slices/books';
 import { disk } from './slices/disk';
+import { draft } from './slices/draft';
 import { intake } from './slices/intake';
 import { outbox } from './slices/outbox';
 import { records } from './slices/records';
@@ -17,7 +18,18 @@ import { settings } from './slices/settings';
 import { sync } from './slices/sync';
 import { undo } from './slices/undo';
 
-const reducer = combineSlices(session, settings, records, outbox, books, intake, sync, undo, disk);
+const reducer = combineSlices(
+  session,
+  settings,
+  records,
+  outbox,
+  books,
+  intake,
+  sync,
+  undo,
+  disk,
+  draft,
+);
 
 export const makeStore = (device: Device) =>
   configureStore({

@@ -1,6 +1,7 @@
 import type { Background, Device } from '../utils/device/types';
 import { syncInBackground } from './background';
 import { launch } from './commands/launch';
+import { keepDraft } from './keepDraft';
 import { makeStore } from './makeStore';
 import { keepLog } from './persist/log';
 
@@ -10,6 +11,7 @@ export function startStore(device: Device, background?: Background) {
   const stops = device.apiUrl
     ? [
         keepLog(device),
+        keepDraft(store, device),
         background && syncInBackground(store, device, background),
         store.dispatch(launch()),
       ]

@@ -1,14 +1,20 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { dropForm } from '../../store/commands/draft';
+import { useAppDispatch } from '../../store/hooks';
 
 /**
  * Asks before a form's screen is left with something in it, by whatever gesture or button.
  * `onGone` runs once the guard is down, so that it is free to navigate.
  */
 export function useLeaveGuard(hasDraft: boolean, onGone: (saved: boolean) => void) {
+  const dispatch = useAppDispatch();
   const [stage, setStage] = useState<'editing' | 'asking' | 'saved' | 'abandoned'>('editing');
   const isOver = stage === 'saved' || stage === 'abandoned';
-  const go = useEffectEvent(() => onGone(stage === 'saved'));
+  const go = useEffectEvent(() => {
+    dispatch(dropForm());
+    onGone(stage === 'saved');
+  });
 
   usePreventRemove(hasDraft && !isOver, () => setStage('asking'));
   useEffect(() => {

@@ -1,6 +1,7 @@
 import { createApi } from '../../utils/api/client';
 import { endpoints } from '../../utils/api/endpoints';
 import type { Failure } from '../../utils/api/failure';
+import { neededPhotos } from '../../utils/domain/courier/retention';
 import { reportAs } from '../../utils/report';
 import type { Thunk } from '../makeStore';
 import { actionKeys } from '../persist/actions';
@@ -10,7 +11,7 @@ import { keys, ownerOf } from '../persist/keys';
 import { storeAccount } from '../persist/preferences';
 import { keysUnder } from '../persist/values';
 import { loadWorkspace, sweepPhotos } from '../persist/workspace';
-import { selectNeededPhotos } from '../selectors/books';
+import { selectJournal } from '../selectors/books';
 import { selectSentClosings, selectSentIntake } from '../selectors/intake';
 import { selectAcceptedRows } from '../selectors/runningList';
 import { selectOwner } from '../selectors/session';
@@ -39,7 +40,7 @@ const signInProblem =
     return problem.fault === 'serverError' ? 'unavailable' : problem;
   };
 
-/** The keys of what the present user has stored and the platform has too. */
+/** The keys of what goes when the present user leaves: a draft, and all that the platform has too. */
 const cacheKeys =
   (): Thunk<Promise<string[]>> =>
   async (_, getState, { device }) => {
@@ -49,6 +50,7 @@ const cacheKeys =
     const sent = [...selectSentClosings(state), ...selectAcceptedRows(state)];
     // Deleting may stop half way, and each of these would count again without what follows it.
     return [
+      keys.draft(owner),
       ...keysUnder(keys.cache(owner), await device.storage.getAllKeys()),
       ...intakeKeys(owner, selectSentIntake(state)),
       ...actionKeys(owner, sent),
@@ -60,7 +62,7 @@ const deleteStrayPhotos =
   (): Thunk<Promise<void>> =>
   async (_, getState, { device }) => {
     const [owner, isWhole] = [selectOwner(getState()), getState().disk.damagedKeys.length === 0];
-    if (owner && isWhole) await sweepPhotos(device, owner, selectNeededPhotos(getState()));
+    if (owner && isWhole) await sweepPhotos(device, owner, neededPhotos(selectJournal(getState())));
   };
 
 /** Resolves to what went wrong, or to null once signed in. */

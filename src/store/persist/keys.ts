@@ -17,6 +17,7 @@ export const keys = {
   history: (owner: string) => `${owner}/history/`,
   pastDay: (owner: string, id: string) => keys.history(owner) + safe(id),
   changes: (owner: string) => `${owner}/changes`,
+  draft: (owner: string) => `${owner}/draft`,
   begunBatches: (owner: string) => `${owner}/intake/batches/`,
   begunBatch: (owner: string, id: string) => keys.begunBatches(owner) + safe(id),
   batchScans: (owner: string) => `${owner}/intake/scans/`,

@@ -8,6 +8,7 @@ import type { Action } from '../../utils/domain/queue/action';
 import type { IntakeWork } from '../../utils/domain/warehouse/intake';
 import { reportAs } from '../../utils/report';
 import { loadActions } from './actions';
+import { loadDraft, photoOf, type Drafts } from './draft';
 import { migrateFromFormat1 } from './format/fromFormat1';
 import { loadChanges, loadHistory } from './history';
 import { loadIntake } from './intake';
@@ -23,6 +24,7 @@ export interface Workspace {
   days: PastDay[];
   changes: Change[];
   intake: IntakeWork;
+  drafts: Drafts;
   /** The keys of actions that could not be read. */
   damagedKeys: string[];
   /** How many other values could not be read. */
@@ -45,9 +47,11 @@ export async function loadWorkspace(device: Device, owner: string): Promise<Work
     loadIntake(device, owner, allKeys),
   ]);
   const { days } = history;
+  const draft = await loadDraft(device, owner, allKeys, outbox.actions);
   // A damaged action may be the only one that names a photo.
   if (outbox.damagedKeys.length === 0) {
-    await sweepPhotos(device, owner, neededPhotos(readJournal(outbox.actions, indexHistory(days))));
+    const journal = readJournal(outbox.actions, indexHistory(days));
+    await sweepPhotos(device, owner, neededPhotos(journal, photoOf(draft.drafts.current)));
   }
   return {
     ...outbox,
@@ -57,7 +61,8 @@ export async function loadWorkspace(device: Device, owner: string): Promise<Work
     days,
     changes: news.changes,
     intake: intake.work,
-    unreadable: [cache, history, news, intake].reduce(
+    drafts: draft.drafts,
+    unreadable: [cache, history, news, intake, draft].reduce(
       (sum, one) => sum + one.unreadable,
       unmigrated,
     ),

@@ -3,6 +3,7 @@ import { indexHistory } from '../../utils/domain/courier/history';
 import { readJournal } from '../../utils/domain/courier/journal';
 import { neededPhotos } from '../../utils/domain/courier/retention';
 import type { State } from '../makeStore';
+import { photoOf } from '../persist/draft';
 import { createSelector } from './createSelector';
 import { selectActions } from './outbox';
 import { selectUser } from './session';
@@ -11,7 +12,14 @@ export const selectHistory = createSelector([(state: State) => state.books.days]
 
 export const selectJournal = createSelector([selectActions, selectHistory], readJournal);
 
-export const selectNeededPhotos = createSelector([selectJournal], neededPhotos);
+export const selectNeededPhotos = createSelector(
+  [
+    selectJournal,
+    (state: State) => photoOf(state.draft.current),
+    (state: State) => photoOf(state.draft.stored),
+  ],
+  neededPhotos,
+);
 
 export const selectCourierId = (state: State) => selectUser(state)?.id ?? '';
 

@@ -17,6 +17,7 @@ import { deleteExpense, saveExpense } from '../../../store/commands/expenses';
 import { EXPENSE_CATEGORIES } from '../../../utils/domain/model';
 import { useMessages } from '../../../utils/i18n';
 import type { ScreenProps } from '../../shared/navigation';
+import { RestoredNotice } from '../../shared/RestoredNotice';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';
 import { useSave } from '../../shared/useSave';
 import { useExpenseForm } from './useExpenseForm';
@@ -75,7 +76,14 @@ export function ExpenseForm({ navigation, route: { params } }: ScreenProps<'Expe
         </>
       }
     >
-      <ScrollArea top={form.refusal && <Notice tone="danger">{t.fault[form.refusal]}</Notice>}>
+      <ScrollArea
+        top={
+          <>
+            <RestoredNotice />
+            {form.refusal && <Notice tone="danger">{t.fault[form.refusal]}</Notice>}
+          </>
+        }
+      >
         <Choice
           {...problems.of('category')}
           label={t.expenses.category}

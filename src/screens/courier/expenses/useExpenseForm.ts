@@ -4,41 +4,45 @@ import { useProblems } from '../../../components/form/useProblems';
 import { newSubjectId } from '../../../store/commands/enqueue';
 import type { Receipt } from '../../../store/commands/expenses';
 import { useAppStore } from '../../../store/hooks';
+import type { State } from '../../../store/makeStore';
 import { selectDay } from '../../../store/selectors/day';
 import { selectRefused } from '../../../store/selectors/outbox';
 import { isExpenseAction } from '../../../utils/domain/queue/action';
 import { expenseSubject } from '../../../utils/domain/queue/kinds';
-import { readExpenseDraft, type ExpenseDraft } from '../../../utils/domain/courier/expense';
-import { useMessages } from '../../../utils/i18n';
+import { readExpenseDraft } from '../../../utils/domain/courier/expense';
+import { useMessages, type Messages } from '../../../utils/i18n';
+import { useDraft } from '../../shared/useDraft';
 import { usePhoto } from '../../shared/usePhoto';
+
+function openExpense(t: Messages, state: State, id: string) {
+  const expense = selectDay(state).expenses.get(id);
+  const refused = selectRefused(state, expenseSubject(id));
+  // A refused expense that was deleted since is no longer in the day.
+  const entered = expense ?? (refused && isExpenseAction(refused) ? refused.payload : undefined);
+  return {
+    id,
+    category: entered?.category ?? null,
+    amount: entered ? t.amount(entered.amount) : '',
+    note: entered?.note ?? '',
+    photoId: expense?.photoId ?? null,
+    keepsUploaded: Boolean(expense?.receiptUrl),
+  };
+}
 
 /** The form's draft and what is wrong with it, for a new expense or for the one with this id. */
 export function useExpenseForm(existingId: string | undefined) {
   const t = useMessages();
   const store = useAppStore();
-  const [opened] = useState(() => {
-    const id = existingId ?? store.dispatch(newSubjectId());
-    const expense = selectDay(store.getState()).expenses.get(id);
-    const refused = selectRefused(store.getState(), expenseSubject(id));
-    // A refused expense that was deleted since is no longer in the day.
-    const entered = expense ?? (refused && isExpenseAction(refused) ? refused.payload : undefined);
-    const draft: ExpenseDraft = {
-      category: entered?.category ?? null,
-      amount: entered ? t.amount(entered.amount) : '',
-      note: entered?.note ?? '',
-    };
-    return {
-      id,
-      draft,
-      refusal: refused?.lastError,
-      photoId: expense?.photoId,
-      isUploaded: Boolean(expense?.receiptUrl),
-    };
-  });
-  const [draft, setDraft] = useState(opened.draft);
-  const [keepsUploaded, setKeepsUploaded] = useState(opened.isUploaded);
-  const [photoId, setPhotoId] = useState(opened.photoId ?? null);
-  const photo = usePhoto(photoId, setPhotoId);
+  const [draft, setDraft, opened] = useDraft(
+    'expense',
+    () => openExpense(t, store.getState(), existingId ?? store.dispatch(newSubjectId())),
+    ({ id }) => [expenseSubject(id)],
+  );
+  const { id, photoId, keepsUploaded } = draft;
+  const [refusal] = useState(() => selectRefused(store.getState(), expenseSubject(id))?.lastError);
+  const change = (changes: Partial<typeof draft>) =>
+    setDraft((before) => ({ ...before, ...changes }));
+  const photo = usePhoto(photoId, (taken) => change({ photoId: taken }));
 
   const read = readExpenseDraft(draft);
   const found = 'problems' in read ? read.problems : {};
@@ -51,26 +55,22 @@ export function useExpenseForm(existingId: string | undefined) {
   const attached = photoId !== null || keepsUploaded;
   const newPhotoId = photoId === opened.photoId ? null : photoId;
   const receipt: Receipt = newPhotoId ? { photoId: newPhotoId } : attached ? 'unchanged' : 'none';
-  const hadReceipt = opened.isUploaded || opened.photoId !== undefined;
 
   return {
-    id: opened.id,
-    refusal: opened.refusal,
+    id,
+    refusal,
     draft,
+    change,
     problems,
     receipt,
     camera: photo.camera,
     /** Undefined while anything is wrong. */
     report: 'report' in read ? read.report : undefined,
-    isTouched: !shallowEqual(draft, opened.draft) || newPhotoId !== null || attached !== hadReceipt,
-    change: (changes: Partial<ExpenseDraft>) => setDraft((before) => ({ ...before, ...changes })),
+    isTouched: !shallowEqual(draft, opened),
     photoField: {
       ...photo.field,
       attached,
-      onRemove() {
-        photo.field.onRemove();
-        setKeepsUploaded(false);
-      },
+      onRemove: () => change({ photoId: null, keepsUploaded: false }),
     },
   };
 }

@@ -14,13 +14,14 @@ import { lineShowing } from '../../../utils/domain/label/lineShowing';
 import type { ShipmentDetails } from '../../../utils/domain/model';
 import { useMessages, type Messages } from '../../../utils/i18n';
 import { useIsInFront, type ScreenProps } from '../../shared/navigation';
-import { useKeptPhoto } from '../../shared/useKeptPhoto';
+import { RestoredNotice } from '../../shared/RestoredNotice';
+import { useRestored } from '../../shared/useDraft';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';
 import { useSave } from '../../shared/useSave';
 import { LabelPhoto } from './LabelPhoto';
 import { ReadingNotice } from './ReadingNotice';
 import { ShipmentFields } from './ShipmentFields';
-import { hasFields, useLabelReading } from './useLabelReading';
+import { hasFields } from './useLabelReading';
 import { useShipmentForm } from './useShipmentForm';
 
 /** The amount lies below the fold, and a missed one would be a parcel delivered for free. */
@@ -33,14 +34,13 @@ function saveLabel(t: Messages, details: ShipmentDetails | undefined): string {
 export function CreateShipment({ navigation, route: { params } }: ScreenProps<'CreateShipment'>) {
   const t = useMessages();
   const isInFront = useIsInFront();
-  const [photoId, setPhotoId] = useState<string | null>(null);
-  const photo = useKeptPhoto(photoId, setPhotoId);
-  const reading = useLabelReading(photo.uri);
-  const form = useShipmentForm(params, reading);
+  const form = useShipmentForm(params);
+  const { photo, reading } = form;
+  const isNew = !useRestored('shipment') && !params.id;
   const { save, saveError } = useSave();
   const guard = useLeaveGuard(form.isTouched, () => navigation.goBack());
   // A new shipment starts at the camera, from which Back leaves the screen and not to the form.
-  const [camera, setCamera] = useState<'first' | 'again' | null>(params.id ? null : 'first');
+  const [camera, setCamera] = useState<'first' | 'again' | null>(isNew ? 'first' : null);
   const [trouble, setTrouble] = useState<CameraTrouble | null>(null);
   // Taken on focus, since each letter typed would match another line and move the photo.
   const [checking, setChecking] = useState('');
@@ -94,6 +94,7 @@ export function CreateShipment({ navigation, route: { params } }: ScreenProps<'C
       <ScrollArea
         top={
           <>
+            <RestoredNotice />
             {form.refusal && <Notice tone="danger">{form.refusal}</Notice>}
             {trouble && (
               <NoCameraNotice reason={trouble} advice={t.create.typeInstead} onRetry={openCamera} />

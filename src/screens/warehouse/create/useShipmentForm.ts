@@ -4,6 +4,7 @@ import { useProblems } from '../../../components/form/useProblems';
 import { newSubjectId } from '../../../store/commands/enqueue';
 import { useAppStore } from '../../../store/hooks';
 import { selectRefused } from '../../../store/selectors/outbox';
+import type { Action } from '../../../utils/domain/queue/action';
 import { shipmentSubject } from '../../../utils/domain/queue/kinds';
 import type { ShipmentDetails } from '../../../utils/domain/model';
 import { formatPhone } from '../../../utils/domain/phone';
@@ -16,8 +17,10 @@ import {
 import { spellingOf } from '../../../utils/domain/warehouse/runningList';
 import { useMessages, type Messages } from '../../../utils/i18n';
 import type { Routes } from '../../shared/navigation';
-import type { LabelReading } from './useLabelReading';
+import { useDraft } from '../../shared/useDraft';
 import { useFaultText } from '../../shared/useFaultText';
+import { useKeptPhoto } from '../../shared/useKeptPhoto';
+import { useLabelReading } from './useLabelReading';
 
 /** The fields that are known, as the operator would have typed them. */
 function asTyped(t: Messages, details: Partial<ShipmentDetails>): Partial<ShipmentDraft> {
@@ -53,37 +56,48 @@ function wordProblems(t: Messages, found: ShipmentProblems) {
   };
 }
 
+/** Empty for a new shipment. */
+function refusedDetails(refused: Action | undefined): Partial<ShipmentDetails> {
+  return refused?.kind === 'createShipment'
+    ? { ...refused.payload, trackingNumber: spellingOf(refused) }
+    : {};
+}
+
 /** The draft of a new shipment, or of the refused one with this id, and what is wrong with it. */
-export function useShipmentForm(params: Routes['CreateShipment'], reading: LabelReading | null) {
+export function useShipmentForm(params: Routes['CreateShipment']) {
   const t = useMessages();
   const store = useAppStore();
   const faultText = useFaultText();
-  const [opened] = useState(() => {
-    const id = params.id ?? store.dispatch(newSubjectId());
-    const refused = selectRefused(store.getState(), shipmentSubject(id));
-    const entered =
-      refused?.kind === 'createShipment'
-        ? { ...refused.payload, trackingNumber: spellingOf(refused) }
-        : {};
-    return {
-      id,
-      refused,
-      draft: { ...EMPTY_DRAFT, ...asTyped(t, entered) },
+  const [refused] = useState(() =>
+    params.id ? selectRefused(store.getState(), shipmentSubject(params.id)) : undefined,
+  );
+  const [entered, setEntered, opened] = useDraft(
+    'shipment',
+    () => ({
+      id: params.id ?? store.dispatch(newSubjectId()),
       // What was scanned or checked before counts as typed. A refused number is open to a new photo.
-      given: asTyped(t, { ...entered, trackingNumber: params.trackingNumber }),
-    };
-  });
-  const [typed, setTyped] = useState(opened.given);
+      typed: asTyped(t, { ...refusedDetails(refused), trackingNumber: params.trackingNumber }),
+      photoId: null,
+    }),
+    ({ id }) => [shipmentSubject(id)],
+  );
+  const photo = useKeptPhoto(entered.photoId, (photoId) =>
+    setEntered((before) => ({ ...before, photoId })),
+  );
+  const reading = useLabelReading(photo.uri);
 
+  const blank = { ...EMPTY_DRAFT, ...asTyped(t, refusedDetails(refused)) };
   const read = asTyped(t, { ...reading?.fields, trackingNumber: reading?.trackingNumber });
   // What the operator typed outranks the label, also when the reading ends later.
-  const draft = { ...opened.draft, ...read, ...typed };
+  const draft = { ...blank, ...read, ...entered.typed };
   const checked = readShipmentDraft(draft);
   const problems = useProblems(wordProblems(t, 'problems' in checked ? checked.problems : {}));
 
   return {
     id: opened.id,
-    refusal: faultText(opened.refused),
+    refusal: faultText(refused),
+    photo,
+    reading,
     draft,
     problems,
     /** Undefined while anything is wrong. The number keeps its spelling. */
@@ -91,9 +105,9 @@ export function useShipmentForm(params: Routes['CreateShipment'], reading: Label
       'details' in checked
         ? { ...checked.details, trackingNumber: draft.trackingNumber }
         : undefined,
-    isTouched: !shallowEqual(draft, { ...opened.draft, ...opened.given }),
+    isTouched: !shallowEqual(draft, { ...blank, ...opened.typed }),
     change: (name: keyof ShipmentDraft, text: string) =>
-      setTyped((before) => ({ ...before, [name]: text })),
+      setEntered((before) => ({ ...before, typed: { ...before.typed, [name]: text } })),
   };
 }
 

@@ -48,12 +48,10 @@ export function obsoleteIn(journal: Journal, history: History, day: Day, now: nu
   };
 }
 
-/** A photo stays while it may be sent or looked at, which is until its day ends. */
-export const neededPhotos = ({ actions, isCurrent }: Journal) =>
-  new Set(
-    actions.flatMap((action) =>
-      action.photoId && (isQueued(action) || (isCurrent(action) && action.state !== 'discarded'))
-        ? action.photoId
-        : [],
-    ),
+/** A photo stays while it may be sent or looked at, which is until its day ends, or a form holds it. */
+export function neededPhotos({ actions, isCurrent }: Journal, ...inForms: (string | null)[]) {
+  const shown = actions.filter(
+    (action) => isQueued(action) || (isCurrent(action) && action.state !== 'discarded'),
   );
+  return new Set([...shown.map(({ photoId }) => photoId), ...inForms].flatMap((id) => id ?? []));
+}

@@ -1,6 +1,7 @@
 import type { Messages } from '../en';
 import { formats } from '../format';
 import { courier } from './courier';
+import { draft } from './draft';
 import { shared } from './shared';
 import { warehouse } from './warehouse';
 
@@ -9,4 +10,5 @@ export const cnr: Messages = {
   ...shared,
   ...courier,
   ...warehouse,
+  draft,
 };

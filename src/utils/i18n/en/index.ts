@@ -1,5 +1,6 @@
 import { formats } from '../format';
 import { courier } from './courier';
+import { draft } from './draft';
 import { shared } from './shared';
 import { warehouse } from './warehouse';
 
@@ -8,6 +9,7 @@ export const en = {
   ...shared,
   ...courier,
   ...warehouse,
+  draft,
 };
 
 export type Messages = typeof en;

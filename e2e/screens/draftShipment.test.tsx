@@ -1,0 +1,51 @@
+import {
+  draftAndPhotosAreGone,
+  draftHolds,
+  leaveAndRestart,
+  restart,
+  RESTORED,
+} from './support/kill';
+import { formValues, LABEL, shoot, typeRecipient } from './support/operator';
+import { control, hears, pressAndroidBack, sees, signIn, tap, type } from './support/user';
+import { office, phone } from './support/world';
+
+// The operator's Create shipment through a kill.
+
+beforeEach(async () => {
+  await restart();
+  await signIn('operator@example.com');
+  await tap(/^Create shipment, /);
+});
+
+test('the form comes back with its label and what was typed over it, and is created once', async () => {
+  phone.label = LABEL;
+  await shoot();
+  await sees('Check each field against the photo.');
+  await type('Phone', '069 005 152');
+  await leaveAndRestart();
+
+  await sees(RESTORED);
+  await hears('Photo of the label');
+  await tap('Save with 42.90 € COD');
+  await hears('RB100000051ME, 42.90 €, Milena Vujošević, Podgorica, Created');
+  await draftAndPhotosAreGone();
+  await restart();
+  await control(/^Receive, /);
+  expect((await office.arrivals()).shipments).toMatchObject([{ recipientPhone: '+38269005152' }]);
+});
+
+test('the form comes back on its fields if it was entered by hand', async () => {
+  await tap('Enter by hand');
+  await typeRecipient();
+  await leaveAndRestart();
+  await sees(RESTORED);
+  expect(formValues()).toEqual(['Goran Đurišić', '067/005-252', 'Makedonska 7', 'bar', '', '', '']);
+});
+
+test('the form goes with its photo when it is left with nothing to ask about', async () => {
+  await shoot();
+  await draftHolds('photoId');
+  await pressAndroidBack();
+  await control(/^Receive, /);
+  await draftAndPhotosAreGone();
+});

@@ -1,0 +1,45 @@
+import type { Device } from '../../utils/device/types';
+import { isExpired } from '../../utils/domain/courier/history';
+import type { Action } from '../../utils/domain/queue/action';
+import { isSavedSince } from '../../utils/domain/queue/saveMark';
+import { localDate } from '../../utils/domain/time';
+import { reportAs } from '../../utils/report';
+import { storedDraft, type StoredDraft } from './format/draft';
+import { keys } from './keys';
+import { loadEach } from './values';
+
+export interface Drafts {
+  /** What a launch should come back to. */
+  current: StoredDraft | null;
+  /** What is on disk. It follows `current` within a moment. */
+  stored: StoredDraft | null;
+}
+
+export const photoOf = (draft: StoredDraft | null) => draft?.form?.entered.photoId ?? null;
+
+const isOver = ({ form, keptAt }: StoredDraft, actions: Action[], now: number) =>
+  form
+    ? isSavedSince(form.mark, actions) || isExpired({ endedAt: keptAt }, now)
+    : localDate(Date.parse(keptAt)) !== localDate(now);
+
+/** Never rejects: no draft is worth a launch. */
+export async function loadDraft(
+  device: Device,
+  owner: string,
+  allKeys: string[],
+  actions: Action[],
+): Promise<{ drafts: Drafts; unreadable: number }> {
+  const own = allKeys.filter((key) => key === keys.draft(owner));
+  const { values, unreadable } = await loadEach(device, storedDraft, own).catch(
+    reportAs('draft.read', { values: [], unreadable: own.length }),
+  );
+  const stored = values[0] ?? null;
+  const current = stored && !isOver(stored, actions, device.clock.now()) ? stored : null;
+
+  const photoId = photoOf(current);
+  if (photoId && current?.form) {
+    const onDisk = await device.photos.list(owner).catch(reportAs('photos.list', [photoId]));
+    if (!onDisk.includes(photoId)) current.form.entered.photoId = null;
+  }
+  return { drafts: { current, stored }, unreadable };
+}

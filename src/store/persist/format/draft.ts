@@ -1,0 +1,60 @@
+import * as z from 'zod';
+import { EXPENSE_CATEGORIES } from '../../../utils/domain/model';
+import { stored } from '.';
+
+// What each form holds, as it was typed. A form that is to survive a kill starts with a schema here.
+
+const string = z.string();
+const withPhoto = z.object({ photoId: string.nullable() });
+
+const expense = withPhoto.extend({
+  id: string,
+  category: z.enum(EXPENSE_CATEGORIES).nullable(),
+  amount: string,
+  note: string,
+  /** The receipt that the platform already has stays with the expense. */
+  keepsUploaded: z.boolean(),
+});
+
+const shipment = withPhoto.extend({
+  id: string,
+  /** Only the fields that the operator gave. The others are read from the photo again. */
+  typed: z.record(string, string),
+});
+
+const formOf = <Kind extends string, Value extends z.ZodType>(kind: Kind, value: Value) =>
+  z.object({
+    kind: z.literal(kind),
+    opened: value,
+    entered: value,
+    mark: z.object({ subjects: z.array(string), earlier: z.array(string) }),
+    /** The day that was open at the first entry. */
+    workDayId: string.optional(),
+  });
+
+const form = z.discriminatedUnion('kind', [
+  formOf('expense', expense),
+  formOf('shipment', shipment),
+]);
+
+const screen = z.object({
+  key: string,
+  name: string,
+  params: z.record(string, z.unknown()).optional(),
+});
+
+const draft = z.object({
+  /** From Home up to the screen that was in front. */
+  screens: z.array(screen).min(1),
+  /** Absent for a card that was merely open. */
+  form: form.optional(),
+  keptAt: string,
+});
+
+export const storedDraft = stored(draft);
+
+/** Where the user was, and what they had entered there and not saved. */
+export type StoredDraft = z.output<typeof draft>;
+export type Form = z.output<typeof form>;
+export type FormKind = Form['kind'];
+export type FormValues = { [One in Form as One['kind']]: One['entered'] };
