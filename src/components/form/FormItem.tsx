@@ -23,11 +23,12 @@ export function FormItem({
   children,
 }: FormItemProps & { children: ReactNode }) {
   const item = useRef<ViewHandle>(null);
+  const message = useRef<ViewHandle>(null);
   const reveal = use(RevealContext);
 
   useEffect(() => {
     if (!attention) return;
-    reveal(item.current);
+    reveal(item.current, message.current);
     if (error) AccessibilityInfo.announceForAccessibility(error);
   }, [attention, error, reveal]);
 
@@ -45,7 +46,7 @@ export function FormItem({
       )}
       {children}
       {error && (
-        <View role="alert" style={styles.error}>
+        <View ref={message} collapsable={false} role="alert" style={styles.error}>
           <Icon name="alert-circle" size={20} color="danger" />
           <Text variant="label" color="danger">
             {error}

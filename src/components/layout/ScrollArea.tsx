@@ -4,8 +4,13 @@ import { space } from '../theme';
 
 export type ViewHandle = ComponentRef<typeof View>;
 
-/** Scrolls a part of the content into view, and keeps it there when the keyboard takes room. */
-export const RevealContext = createContext<(part: ViewHandle | null) => void>(() => undefined);
+/**
+ * Scrolls parts of the content into view, and keeps them there when the keyboard takes room.
+ * If they do not all fit, the last one wins.
+ */
+type Reveal = (...parts: (ViewHandle | null)[]) => void;
+
+export const RevealContext = createContext<Reveal>(() => undefined);
 
 interface Props extends Pick<ScrollViewProps, 'refreshControl'> {
   children?: ReactNode;
@@ -17,18 +22,21 @@ export function ScrollArea({ children, top, refreshControl }: Props) {
   const scroll = useRef<ComponentRef<typeof ScrollView>>(null);
   const content = useRef<ViewHandle>(null);
   const viewport = useRef({ offset: 0, height: 0 });
-  const kept = useRef<ViewHandle | null>(null);
+  const kept = useRef<Parameters<Reveal>>([]);
 
-  const reveal = useCallback((part: ViewHandle | null) => {
-    kept.current = part;
+  const reveal = useCallback<Reveal>((...parts) => {
+    kept.current = parts;
     if (!content.current || viewport.current.height === 0) return;
-    part?.measureLayout(content.current, (_x, y, _width, height) => {
-      const showingBottom = y + height + space.sm - viewport.current.height;
-      const showingTop = y - space.sm;
-      const offset = Math.min(Math.max(viewport.current.offset, showingBottom), showingTop);
-      if (offset !== viewport.current.offset)
-        scroll.current?.scrollTo({ y: Math.max(0, offset), animated: false });
-    });
+    for (const part of parts) {
+      part?.measureLayout(content.current, (_x, y, _width, height) => {
+        const showingBottom = y + height + space.sm - viewport.current.height;
+        const showingTop = Math.max(0, y - space.sm);
+        const offset = Math.min(Math.max(viewport.current.offset, showingBottom), showingTop);
+        if (offset === viewport.current.offset) return;
+        viewport.current.offset = offset;
+        scroll.current?.scrollTo({ y: offset, animated: false });
+      });
+    }
   }, []);
 
   return (
@@ -42,7 +50,7 @@ export function ScrollArea({ children, top, refreshControl }: Props) {
       onScroll={({ nativeEvent }) => (viewport.current.offset = nativeEvent.contentOffset.y)}
       onLayout={({ nativeEvent }) => {
         viewport.current.height = nativeEvent.layout.height;
-        reveal(kept.current);
+        reveal(...kept.current);
       }}
       contentContainerStyle={styles.grow}
     >

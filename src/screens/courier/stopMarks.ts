@@ -5,7 +5,11 @@ import { isDetailChange, type ParcelChange } from '../../utils/domain/courier/ch
 import { isUnresolved, type Shipment } from '../../utils/domain/model';
 import type { Messages } from '../../utils/i18n';
 
-const officeMark = (label: string): Mark => ({ icon: 'office-building', tone: 'danger', label });
+export const officeMark = (label: string): Mark => ({
+  icon: 'office-building',
+  tone: 'danger',
+  label,
+});
 
 function changeMarks(t: Messages, stop: Shipment, change: ParcelChange): Mark[] {
   const { kind, amounts } = change;

@@ -1,6 +1,12 @@
+import { shallowEqual } from 'react-redux';
 import { doorOf } from '../../utils/domain/courier/doors';
 import { groupBy } from '../../utils/domain/courier/journal';
+import { isUnresolved } from '../../utils/domain/model';
+import { shipmentSubject } from '../../utils/domain/queue/kinds';
+import type { State } from '../makeStore';
 import { createSelector } from './createSelector';
+import { selectRefused } from './outbox';
+import { selectStop, type Stop } from './route';
 import { selectListed } from './routeList';
 
 /** By shipment id, the ids of all the parcels for its door, itself included. */
@@ -12,3 +18,23 @@ export const selectDoors = createSelector([selectListed], (listed) => {
   }
   return doors;
 });
+
+export const selectStops = (state: State, ids: readonly string[]): Stop[] =>
+  ids.flatMap((id) => selectStop(state, id) ?? []);
+
+/** Compares two lists of stops, which are made anew on every read. */
+export const areSameStops = (a: Stop[], b: Stop[]) =>
+  a.length === b.length && a.every((stop, index) => shallowEqual(stop, b[index]));
+
+/** The courier's parcels for this shipment's door, finished ones too. */
+export const selectDoorStops = (state: State, id: string) =>
+  selectStops(state, selectDoors(state).get(id) ?? []).filter(({ withdrawn }) => !withdrawn);
+
+/** The parcels that can be delivered together with this one. A refused outcome is corrected alone. */
+export function selectDeliverable(state: State, id: string): Stop[] {
+  const isRefused = (one: string) => selectRefused(state, shipmentSubject(one)) !== undefined;
+  if (isRefused(id)) return [];
+  return selectDoorStops(state, id).filter(
+    (stop) => stop.id !== id && isUnresolved(stop) && !isRefused(stop.id),
+  );
+}

@@ -1,34 +1,41 @@
+import { Fragment } from 'react';
 import { Figure } from '../../../components/Figure';
 import { Confirm } from '../../../components/layout/Confirm';
-import { expectedAmount, type EarlierPayment } from '../../../utils/domain/courier/amountDue';
-import type { Cents } from '../../../utils/domain/model';
+import { Text } from '../../../components/Text';
+import { amountOn, cashOn, dueOn } from '../../../utils/domain/courier/outcomeDraft';
 import { useMessages } from '../../../utils/i18n';
+import type { OutcomeForm } from './useOutcomeForm';
 
 interface Props {
-  amount: Cents;
-  codAmount: Cents;
-  earlier: EarlierPayment;
+  form: OutcomeForm;
   onConfirm: () => void;
   onCancel: () => void;
 }
 
-/** The question about an amount that is far from what is due. */
-export function ConfirmAmount({ amount, codAmount, earlier, ...answers }: Props) {
+/** The question about amounts that are far from what is due. */
+export function ConfirmAmount({ form: { far, lines }, ...answers }: Props) {
   const t = useMessages();
-  const isHeld = earlier.paid > earlier.onRecord;
   return (
     <Confirm
       {...answers}
       destructive
       title={t.outcome.farTitle}
-      confirmLabel={t.outcome.farConfirm(t.money(amount))}
+      confirmLabel={t.outcome.farConfirm(t.money(cashOn(far)?.total ?? 0))}
       cancelLabel={t.outcome.farCancel}
     >
-      <Figure color="danger" label={t.outcome.entered} value={t.money(amount)} />
-      <Figure
-        label={isHeld ? t.outcome.expectedWithHeld : t.outcome.expected}
-        value={t.money(expectedAmount(codAmount, earlier))}
-      />
+      {far.map((line) => {
+        const isHeld = line.earlier.paid > line.earlier.onRecord;
+        return (
+          <Fragment key={line.shipmentId}>
+            {lines.length > 1 && <Text variant="heading">{line.parcel.trackingNumber}</Text>}
+            <Figure color="danger" label={t.outcome.entered} value={t.money(amountOn(line) ?? 0)} />
+            <Figure
+              label={isHeld ? t.outcome.expectedWithHeld : t.outcome.expected}
+              value={t.money(dueOn(line))}
+            />
+          </Fragment>
+        );
+      })}
     </Confirm>
   );
 }

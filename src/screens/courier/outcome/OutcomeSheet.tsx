@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { flash } from '../../../components/Flash';
-import { CheckField } from '../../../components/form/CheckField';
 import { Choice } from '../../../components/form/Choice';
 import { ConfirmLeave } from '../../../components/form/ConfirmLeave';
 import { NoteField } from '../../../components/form/NoteField';
@@ -10,91 +9,65 @@ import { SaveError } from '../../../components/form/SaveError';
 import { Sheet } from '../../../components/layout/Sheet';
 import { Text } from '../../../components/Text';
 import { recordOutcomes } from '../../../store/commands/outcomes';
-import {
-  FAILURE_REASONS,
-  type Outcome,
-  type Parcel,
-  type Shipment,
-} from '../../../utils/domain/model';
-import { parseMoney } from '../../../utils/domain/money';
-import { takesCash, takesItemBack } from '../../../utils/domain/courier/outcome';
+import { takesCash, type SheetParcel } from '../../../utils/domain/courier/outcomeDraft';
+import { FAILURE_REASONS, type Outcome } from '../../../utils/domain/model';
 import { useMessages } from '../../../utils/i18n';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';
 import { useSave } from '../../shared/useSave';
-import { Instructions } from '../shipment/Instructions';
-import { AmountFields } from './AmountFields';
+import { Change } from './Change';
 import { ConfirmAmount } from './ConfirmAmount';
-import { useOutcomeForm } from './useOutcomeForm';
+import { Parcels } from './Parcels';
+import { TakenBy } from './TakenBy';
+import { useOutcomeForm, type OutcomeForm } from './useOutcomeForm';
 
 interface Props {
   shipmentId: string;
-  parcel: Parcel & Pick<Shipment, 'handOverNote' | 'takeBackNote'>;
+  parcel: SheetParcel;
   outcome: Outcome;
+  /** No toast after Save, for a screen that names the outcome itself. */
+  isSilent?: boolean;
   onClose: (saved: boolean) => void;
 }
 
-export function OutcomeSheet({ shipmentId, parcel, outcome, onClose }: Props) {
+/** Records one parcel's outcome. A delivery also takes in the other open parcels of its door. */
+export function OutcomeSheet({ shipmentId, parcel, outcome, isSilent, onClose }: Props) {
   const t = useMessages();
   const form = useOutcomeForm(shipmentId, parcel, outcome);
-  const { draft, change, photo, problems, report } = form;
+  const { draft, change, photo, problems, outcomes, cash } = form;
   const { save, saveError } = useSave();
   const guard = useLeaveGuard(form.isTouched, onClose);
   const [isAsking, setIsAsking] = useState(false);
   // The office may change the amount due while the question is open, which makes it another one.
-  if (isAsking && !report) setIsAsking(false);
+  if (isAsking && !outcomes) setIsAsking(false);
 
   async function submit() {
-    if (!report) return problems.show();
-    if (form.isAmountFar && !isAsking) return setIsAsking(true);
-    const photoId = draft.photoId ?? undefined;
-    const isSaved = await save(recordOutcomes([{ shipmentId, parcel, report, photoId }]));
-    if (!isSaved) return setIsAsking(false);
-    flash('success', t.outcome.saved(parcel.recipientName));
+    if (!outcomes) return problems.show();
+    if (form.far.length > 0 && !isAsking) return setIsAsking(true);
+    if (!(await save(recordOutcomes(outcomes)))) return setIsAsking(false);
+    if (!isSilent) flash('success', t.outcome.saved(parcel.recipientName, outcomes.length));
     guard.finish();
   }
 
   if (guard.isAsking) return <ConfirmLeave {...guard.question} />;
   if (photo.camera) return photo.camera;
   if (isAsking) {
-    return (
-      <ConfirmAmount
-        amount={report?.codCollected ?? 0}
-        codAmount={parcel.codAmount}
-        earlier={form.opened.earlier}
-        onConfirm={submit}
-        onCancel={() => setIsAsking(false)}
-      />
-    );
+    return <ConfirmAmount form={form} onConfirm={submit} onCancel={() => setIsAsking(false)} />;
   }
 
-  const hasCash = takesCash(draft, parcel) && !form.isAmountOutdated;
-  const amount = parseMoney(draft.amount ?? '');
-  const saveLabel =
-    hasCash && 'cents' in amount ? t.outcome.saveAmount(t.money(amount.cents)) : t.common.save;
+  const isDelivery = outcome === 'delivered';
   return (
     <Sheet
       title={t.status[outcome]}
       onClose={guard.requestLeave}
-      footer={
-        <>
-          <SaveError message={saveError} />
-          <Button label={saveLabel} onPress={submit} />
-        </>
-      }
+      footer={<SaveFooter form={form} error={saveError} onSave={submit} />}
     >
       <Text variant="heading">{parcel.recipientName}</Text>
-      {/* On a small phone the card's own blocks may have been below the fold. */}
-      {outcome === 'delivered' && parcel.type === 'return' && <Instructions shipment={parcel} />}
-      {outcome === 'delivered' && (
-        <AmountFields shipmentId={shipmentId} parcel={parcel} form={form} />
-      )}
-      {takesItemBack(outcome, parcel) && (
-        <CheckField
-          {...problems.of('takenBack')}
-          label={t.outcome.takenBack}
-          detail={parcel.takeBackNote}
-          checked={draft.takenBack}
-          onChange={(takenBack) => change({ takenBack })}
+      {isDelivery && <Parcels form={form} />}
+      {cash && cash.toTake > 0 && cash.overDue === 0 && (
+        <Change
+          due={cash.toTake}
+          paidWith={draft.paidWith}
+          onChange={(paidWith) => change({ paidWith })}
         />
       )}
       {outcome === 'failed' && (
@@ -118,6 +91,33 @@ export function OutcomeSheet({ shipmentId, parcel, outcome, onClose }: Props) {
         value={draft.note}
         onChangeText={(note) => change({ note })}
       />
+      {isDelivery && <TakenBy value={draft.takenBy} onChange={(takenBy) => change({ takenBy })} />}
     </Sheet>
+  );
+}
+
+interface FooterProps {
+  form: OutcomeForm;
+  error: string | undefined;
+  onSave: () => void;
+}
+
+function SaveFooter({ form: { draft, ticked, cash }, error, onSave }: FooterProps) {
+  const t = useMessages();
+  const namesAmount = cash && draft.outcome === 'delivered' && ticked.some(takesCash);
+  return (
+    <>
+      {/* Here it is in sight also when the keyboard hides the rest of the sheet. */}
+      {cash && cash.overDue > 0 && (
+        <Text role="alert" aria-live="polite" variant="button" color="danger" centered>
+          {t.outcome.overDue(t.money(cash.overDue))}
+        </Text>
+      )}
+      <SaveError message={error} />
+      <Button
+        label={namesAmount ? t.outcome.saveAmount(t.money(cash.total)) : t.common.save}
+        onPress={onSave}
+      />
+    </>
   );
 }

@@ -5,12 +5,15 @@ import { color, radius, space, type Color } from '../../../components/theme';
 import type { Shipment } from '../../../utils/domain/model';
 import { useMessages } from '../../../utils/i18n';
 
-/** What changes hands at the door, for a return or an exchange. */
-export function Instructions({
-  shipment: { type, handOverNote, takeBackNote },
-}: {
+interface Props {
   shipment: Pick<Shipment, 'type' | 'handOverNote' | 'takeBackNote'>;
-}) {
+  /** For the outcome sheet, where a checkbox names what is taken back. */
+  handOverOnly?: boolean;
+}
+
+/** What changes hands at the door, for a return or an exchange. */
+export function Instructions({ shipment, handOverOnly }: Props) {
+  const { type, handOverNote, takeBackNote } = shipment;
   const { shipment: words } = useMessages();
   const unstated = {
     standard: {},
@@ -18,7 +21,7 @@ export function Instructions({
     exchange: { handOver: words.noInstruction, takeBack: words.noInstruction },
   }[type];
   const handOver = handOverNote || unstated.handOver;
-  const takeBack = takeBackNote || unstated.takeBack;
+  const takeBack = !handOverOnly && (takeBackNote || unstated.takeBack);
   if (!handOver && !takeBack) return null;
 
   return (

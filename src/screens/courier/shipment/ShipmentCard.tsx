@@ -7,18 +7,25 @@ import { refreshIfOld } from '../../../store/commands/pending';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectUnaccepted } from '../../../store/selectors/cash';
 import { selectDay, selectIsDayOpen } from '../../../store/selectors/day';
+import { areSameStops, selectDoorStops } from '../../../store/selectors/doors';
 import { selectRefused } from '../../../store/selectors/outbox';
 import { selectStop, type Stop } from '../../../store/selectors/route';
 import { selectStopChanges } from '../../../store/selectors/stopStory';
 import { shipmentSubject } from '../../../utils/domain/queue/kinds';
 import { isUnresolved, type Outcome } from '../../../utils/domain/model';
 import { useMessages } from '../../../utils/i18n';
-import type { ScreenProps } from '../../shared/navigation';
+import type { Routes, ScreenProps } from '../../shared/navigation';
 import { RecordNotices } from '../../shared/notices';
 import { useFaultText } from '../../shared/useFaultText';
 import { OutcomeSheet } from '../outcome/OutcomeSheet';
+import { formerAmount } from '../stopMarks';
+import { OtherParcels } from './Door';
+import { Headline } from './Headline';
 import { OutcomeButtons } from './OutcomeButtons';
 import { ShipmentDetails } from './ShipmentDetails';
+
+/** Save goes back to these lists. From anywhere else it leads to the route and its next stop. */
+const WORK_LISTS: (keyof Routes)[] = ['Settlement', 'Cash', 'Pending'];
 
 /** If a refresh takes the shipment away, the card stays, and with it any open sheet. */
 function useLastingStop(id: string): Stop | undefined {
@@ -52,6 +59,7 @@ export function ShipmentCard({ navigation, route: { params } }: ScreenProps<'Shi
   const dispatch = useAppDispatch();
   const stop = useLastingStop(params.id);
   const changes = useAppSelector((state) => selectStopChanges(state, params.id), shallowEqual);
+  const door = useAppSelector((state) => selectDoorStops(state, params.id), areSameStops);
   const isDayOpen = useAppSelector(selectIsDayOpen);
   const refusal = useFaultText()(
     useAppSelector((state) => selectRefused(state, shipmentSubject(params.id))),
@@ -63,6 +71,10 @@ export function ShipmentCard({ navigation, route: { params } }: ScreenProps<'Shi
   useEffect(() => dispatch(refreshIfOld()), [dispatch]);
   if (!stop) return null;
 
+  const was = formerAmount(changes);
+  const origin = navigation.getState().routes.at(-2)?.name;
+  const isFromList = WORK_LISTS.some((name) => name === origin);
+  const leave = () => (isFromList ? navigation.goBack() : navigation.popTo('Home'));
   const takesOutcome =
     isDayOpen && (refusal !== undefined || (!stop.withdrawn && isUnresolved(stop)));
   return (
@@ -76,7 +88,7 @@ export function ShipmentCard({ navigation, route: { params } }: ScreenProps<'Shi
             shipmentId={stop.id}
             parcel={stop}
             outcome={outcome}
-            onClose={(saved) => (saved ? navigation.goBack() : setOutcome(null))}
+            onClose={(saved) => (saved ? leave() : setOutcome(null))}
           />
         )
       }
@@ -84,7 +96,13 @@ export function ShipmentCard({ navigation, route: { params } }: ScreenProps<'Shi
       <ScrollArea
         top={
           <>
+            <Headline shipment={stop} door={door} />
             <OfficeNotice stop={stop} />
+            {was !== undefined && (
+              <Notice tone="danger" icon="office-building">
+                {t.shipment.amountChanged(t.money(was), t.money(stop.codAmount))}
+              </Notice>
+            )}
             {refusal && (
               <Notice
                 tone="danger"
@@ -102,7 +120,13 @@ export function ShipmentCard({ navigation, route: { params } }: ScreenProps<'Shi
           </>
         }
       >
-        <ShipmentDetails shipment={stop} changes={changes} />
+        <ShipmentDetails shipment={stop} changes={changes}>
+          <OtherParcels
+            id={stop.id}
+            door={door}
+            onOpen={(id) => navigation.replace('Shipment', { id })}
+          />
+        </ShipmentDetails>
       </ScrollArea>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chips } from '../../../components/Chips';
 import { Text } from '../../../components/Text';
@@ -6,8 +7,7 @@ import type { Stop } from '../../../store/selectors/route';
 import type { ParcelChange } from '../../../utils/domain/courier/changes';
 import { isUnresolved, type Shipment } from '../../../utils/domain/model';
 import { useMessages } from '../../../utils/i18n';
-import { formerAmount, stopMarks } from '../stopMarks';
-import { Amount } from './Amount';
+import { stopMarks } from '../stopMarks';
 import { Contact } from './Contact';
 import { Facts } from './Facts';
 import { Instructions } from './Instructions';
@@ -17,9 +17,11 @@ interface Props {
   /** One that is not a stop on the route has no `withdrawn`. */
   shipment: Shipment & Partial<Stop>;
   changes?: ParcelChange[];
+  /** What only a stop on the route has. It stands under the ways to reach the recipient. */
+  children?: ReactNode;
 }
 
-export function ShipmentDetails({ shipment, changes = [] }: Props) {
+export function ShipmentDetails({ shipment, changes = [], children }: Props) {
   const t = useMessages();
   const { id, address, neighborhood, city } = shipment;
   const isOpen = !shipment.withdrawn && isUnresolved(shipment);
@@ -32,20 +34,15 @@ export function ShipmentDetails({ shipment, changes = [] }: Props) {
 
   return (
     <>
-      <View style={styles.recipient}>
-        <Text role="heading" variant="title">
-          {shipment.recipientName}
-        </Text>
-        <Text variant="heading" style={styles.address}>
-          {address}
-        </Text>
+      <View style={styles.place}>
+        <Text variant="heading">{address}</Text>
         <Text color="muted">{[neighborhood, city].filter(Boolean).join(', ')}</Text>
         <Chips marks={marks} />
       </View>
-      <Amount shipment={shipment} was={formerAmount(changes)} />
       {!isOpen && <Recorded id={id} isOpen={false} />}
       <Instructions shipment={shipment} />
       <Contact phone={shipment.recipientPhone} />
+      {children}
       {isOpen && <Recorded id={id} isOpen />}
       <Facts
         facts={[
@@ -59,6 +56,5 @@ export function ShipmentDetails({ shipment, changes = [] }: Props) {
 }
 
 const styles = StyleSheet.create({
-  recipient: { gap: space.xs },
-  address: { fontWeight: '400' },
+  place: { gap: space.xs },
 });

@@ -1,16 +1,13 @@
+import { addressWords } from '../address.ts';
 import type { Shipment } from '../model.ts';
 import { findPlace } from '../places.ts';
 import { fold, squeeze } from '../script.ts';
 
-/** Words that people add or drop without meaning another place. */
-const FILLERS = /\b(?:ul|ulica|br|broj)\b/g;
-
 const nameKey = (name: string) => fold(name).split(' ').sort().join(' ');
 
 /** Only the breaks between numbers count, so that 28/12 is never 2/812. */
-const addressKey = (address: string) =>
-  fold(address.replace(/\d+/g, ' $& '))
-    .replace(FILLERS, '')
+const houseKey = (address: string) =>
+  addressWords(address)
     .replace(/\bbul\b/, 'bulevar')
     .replace(/\d+/g, '($&)')
     .replace(/ /g, '');
@@ -25,6 +22,6 @@ export function doorOf(
   shipment: Pick<Shipment, 'id' | 'recipientName' | 'address' | 'city'>,
 ): string {
   const name = nameKey(shipment.recipientName);
-  const address = addressKey(shipment.address);
+  const address = houseKey(shipment.address);
   return name && address ? `${name}|${address}|${cityKey(shipment.city)}` : `#${shipment.id}`;
 }

@@ -1,5 +1,4 @@
-import type { Cents, DeliveryEvent, FailureReason, Outcome, Parcel, Shipment } from '../model.ts';
-import { parseMoney, type MoneyProblem } from '../money.ts';
+import type { DeliveryEvent, Parcel, Shipment } from '../model.ts';
 import { isNoteTooLong } from '../note.ts';
 
 /** What the courier states about a stop. */
@@ -11,7 +10,7 @@ export type OutcomeReport = Pick<
 export interface OutcomeProblems {
   reason?: 'required';
   photoUrl?: 'required';
-  codCollected?: MoneyProblem | 'onlyWhenDelivered';
+  codCollected?: 'onlyWhenDelivered';
   exchangeTakenBack?: 'required';
   note?: 'tooLong' | 'explainAmount' | 'explainReason';
 }
@@ -41,46 +40,6 @@ export function checkOutcome(
   }
   if (isNoteTooLong(note)) problems.note = 'tooLong';
   return problems;
-}
-
-/** The outcome sheet as typed. */
-export interface OutcomeDraft {
-  outcome: Outcome;
-  reason: FailureReason | null;
-  /** Null if nothing was due when the sheet opened. */
-  amount: string | null;
-  /** What a delivery leaves out of its amount, because it is on record already. */
-  paidBefore?: Cents;
-  takenBack: boolean;
-  note: string;
-  photoId: string | null;
-}
-
-/** Cash that the courier took stays in the draft, also if the office has since cancelled it. */
-export const takesCash = ({ outcome, amount }: OutcomeDraft, parcel: Parcel) =>
-  outcome === 'delivered' && (amount !== null || parcel.codAmount > 0);
-
-export const takesItemBack = (outcome: Outcome, parcel: Parcel) =>
-  outcome === 'delivered' && parcel.type === 'exchange';
-
-export function readOutcomeDraft(
-  draft: OutcomeDraft,
-  parcel: Parcel,
-): { report: OutcomeReport } | { problems: OutcomeProblems } {
-  const { outcome } = draft;
-  const amount = takesCash(draft, parcel) ? parseMoney(draft.amount ?? '') : { cents: undefined };
-  const report: OutcomeReport = {
-    outcome,
-    reason: (outcome === 'failed' && draft.reason) || undefined,
-    note: draft.note.trim() || undefined,
-    // An unreadable amount is its own problem, and asks for no note on top.
-    codCollected: 'cents' in amount ? amount.cents : parcel.codAmount,
-    paidBefore: (outcome === 'delivered' && draft.paidBefore) || undefined,
-    exchangeTakenBack: takesItemBack(outcome, parcel) ? draft.takenBack : undefined,
-  };
-  const problems = checkOutcome(report, parcel, draft.photoId !== null);
-  if ('problem' in amount) problems.codCollected = amount.problem;
-  return Object.keys(problems).length > 0 ? { problems } : { report };
 }
 
 /** The shipment once an outcome is recorded. */

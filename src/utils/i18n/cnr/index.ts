@@ -2,6 +2,7 @@ import type { Messages } from '../en';
 import { formats } from '../format';
 import { courier } from './courier';
 import { draft } from './draft';
+import { door } from './door';
 import { shared } from './shared';
 import { warehouse } from './warehouse';
 
@@ -9,6 +10,7 @@ export const cnr: Messages = {
   ...formats({ decimal: ',', thousands: '.' }),
   ...shared,
   ...courier,
+  ...door,
   ...warehouse,
   draft,
 };

@@ -1,6 +1,7 @@
 import { formats } from '../format';
 import { courier } from './courier';
 import { draft } from './draft';
+import { door } from './door';
 import { shared } from './shared';
 import { warehouse } from './warehouse';
 
@@ -8,6 +9,7 @@ export const en = {
   ...formats({ decimal: '.', thousands: ',' }),
   ...shared,
   ...courier,
+  ...door,
   ...warehouse,
   draft,
 };

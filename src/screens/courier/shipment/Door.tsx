@@ -1,0 +1,93 @@
+import { StyleSheet, View } from 'react-native';
+import { Chips } from '../../../components/Chips';
+import { Icon } from '../../../components/Icon';
+import { statusMark } from '../../../components/marks';
+import { SumLine } from '../../../components/SumLine';
+import { Tappable } from '../../../components/Tappable';
+import { Text } from '../../../components/Text';
+import { color, radius, space } from '../../../components/theme';
+import type { Stop } from '../../../store/selectors/route';
+import { isUnresolved } from '../../../utils/domain/model';
+import { sumOf } from '../../../utils/domain/money';
+import { useMessages } from '../../../utils/i18n';
+import { parcelName } from '../parcelName';
+
+interface Props {
+  /** The shipment whose card this is. */
+  id: string;
+  door: Stop[];
+}
+
+/** Says on the band that the door has more parcels, and what is still to collect for them all. */
+export function DoorTotal({ id, door }: Props) {
+  const t = useMessages();
+  const total = sumOf(door.filter(isUnresolved).map(({ toCollect }) => ({ amount: toCollect })));
+  return (
+    <View style={styles.total}>
+      <View style={styles.place}>
+        <Icon name="package-variant-closed" size={20} color="signal" />
+        <Text variant="label" color="signal">
+          {t.door.place(door.findIndex((stop) => stop.id === id) + 1, door.length)}
+        </Text>
+      </View>
+      {total > 0 && <SumLine color="onBrand" label={t.door.total} value={t.money(total)} />}
+    </View>
+  );
+}
+
+/** Leads to the cards of the door's other parcels. */
+export function OtherParcels({ id, door, onOpen }: Props & { onOpen: (id: string) => void }) {
+  const t = useMessages();
+  const others = door.filter((stop) => stop.id !== id);
+  if (others.length === 0) return null;
+  return (
+    <View>
+      <Text role="heading" variant="label" color="muted">
+        {t.door.others}
+      </Text>
+      {others.map((stop) => (
+        <OtherParcel
+          key={stop.id}
+          name={parcelName(stop, door)}
+          stop={stop}
+          onPress={() => onOpen(stop.id)}
+        />
+      ))}
+    </View>
+  );
+}
+
+function OtherParcel({ name, stop, onPress }: { name: string; stop: Stop; onPress: () => void }) {
+  const t = useMessages();
+  const finished = isUnresolved(stop) ? undefined : statusMark(t, stop.status);
+  const money = stop.toCollect > 0 ? t.money(stop.toCollect) : t.shipment.nothingToCollect;
+  return (
+    <Tappable label={`${name}, ${finished?.label ?? money}`} onPress={onPress} style={styles.row}>
+      <View style={styles.words}>
+        <Text variant="strong">{name}</Text>
+        {finished ? <Chips marks={[finished]} /> : <Text>{money}</Text>}
+      </View>
+      <Icon name="chevron-right" color="muted" />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: {
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+    backgroundColor: color.brandDeep,
+  },
+  place: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+});

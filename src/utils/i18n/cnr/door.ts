@@ -1,0 +1,55 @@
+import { NOTE_LIMIT } from '../../domain/note';
+import type { door as english } from '../en/door';
+import { count } from './count';
+
+const parcels = (n: number) => count(n, 'pošiljka', 'pošiljke', 'pošiljaka');
+
+export const door: typeof english = {
+  outcome: {
+    amount: 'Naplaćeni iznos',
+    due: (money) => `Otkupnina: ${money}`,
+    reason: 'Razlog',
+    takenBack: 'Artikal je preuzet',
+    saveAmount: (money) => `Sačuvaj ${money}`,
+    saved: (name, n = 1) => `Sačuvano: ${name}${n > 1 ? `, ${parcels(n)}` : ''}`,
+    reasonMissing: 'Izaberite razlog.',
+    photoMissing: 'Snimite fotografiju kao dokaz da ste bili na adresi.',
+    takenBackMissing: 'Preuzmite artikal i potvrdite to ovdje.',
+    explainAmount: 'Iznos se razlikuje od otkupnine. Napišite zašto.',
+    explainReason: 'Napišite šta se desilo.',
+    whichAmount: 'Koliko ste naplatili?',
+    whichAmountMissing: 'Izaberite iznos koji ste naplatili ili ga upišite ispod.',
+    takeNothing: 'Ne naplaćujte više ništa.',
+    takeOnly: (money) => `Naplatite samo još ${money}.`,
+    includesHeld: (money) => `Iznos ispod uključuje ${money} koje već imate.`,
+    paidBeforeNote: (money) => `${money} je plaćeno pri ranijem pokušaju.`,
+    farTitle: 'Je li iznos tačan?',
+    entered: 'Upisali ste',
+    expected: 'Za naplatu',
+    expectedWithHeld: 'Otkupnina, s novcem koji već imate',
+    farConfirm: (money) => `Da, naplaćeno je ${money}`,
+    farCancel: 'Ispravi iznos',
+    amountOf: (number) => `Naplaćeni iznos za ${number}`,
+    editAmount: (number) => `Izmijeni iznos za ${number}`,
+    ticked: (n, all) => `Označeno ${n} od ${all}`,
+    noneTicked: 'Označite bar jednu pošiljku.',
+    newForDoor: 'Nova za ovu adresu',
+    noLongerYours: 'Više nije vaša',
+    inHand: 'Već kod vas',
+    banknotes: 'Plaća sa',
+    change: 'Kusur',
+    overDue: (money) => `To je ${money} više od otkupnine.`,
+    giveChange: (money) => `Vrati kusur od ${money}`,
+    someoneElse: 'Preuzima neko drugi',
+    takenBy: 'Preuzeo/la',
+    takenByHint: 'Ime ili ko je to',
+    tooLongWithName: `Napomena i „Preuzeo/la“ zajedno imaju najviše ${NOTE_LIMIT} znakova. Skratite jedno.`,
+    tooLongWithRemark: 'U napomeni nema mjesta za podatak o ranijoj uplati. Skratite je.',
+  },
+  door: {
+    place: (n, all) => `Pošiljka ${n} od ${all} za ovu adresu`,
+    thisParcel: (figure) => `${figure}, ova pošiljka`,
+    total: 'Ukupno na ovoj adresi',
+    others: 'Još za ovu adresu',
+  },
+};
