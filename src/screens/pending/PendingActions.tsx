@@ -14,6 +14,7 @@ import { selectDropped, selectQueue } from '../../store/selectors/outbox';
 import type { Action, OutcomeAction } from '../../utils/domain/queue/action';
 import { useMessages } from '../../utils/i18n';
 import { OutcomeSheet } from '../courier/outcome/OutcomeSheet';
+import { useRestoredSheet, type SheetSubject } from '../courier/outcome/useRestoredSheet';
 import { LIST_PROPS } from '../shared/lists';
 import type { ScreenProps } from '../shared/navigation';
 import { StorageNotices } from '../shared/notices';
@@ -28,11 +29,13 @@ export function PendingActions({ navigation }: ScreenProps<'Pending'>) {
   const { save, saveError } = useSave();
   const queue = useAppSelector(selectQueue);
   const dropped = useAppSelector(selectDropped);
-  const [correcting, setCorrecting] = useState<OutcomeAction | null>(null);
+  const [correcting, setCorrecting] = useState(useRestoredSheet());
   const [discarding, setDiscarding] = useState<Action | null>(null);
 
+  const openSheet = ({ payload: { shipmentId, outcome }, parcel }: OutcomeAction) =>
+    setCorrecting({ shipmentId, parcel, outcome });
   const correct = (action: Action) =>
-    correctionOf(action).start(action, { navigation, save, openSheet: setCorrecting });
+    correctionOf(action).start(action, { navigation, save, openSheet });
 
   async function discard({ id }: Action) {
     await save(discardAction(id));
@@ -40,7 +43,7 @@ export function PendingActions({ navigation }: ScreenProps<'Pending'>) {
   }
 
   const overlay = correcting ? (
-    <Correction action={correcting} onClose={() => setCorrecting(null)} />
+    <Correction {...correcting} onClose={() => setCorrecting(null)} />
   ) : (
     discarding && (
       <ConfirmDiscard
@@ -98,17 +101,9 @@ export function PendingActions({ navigation }: ScreenProps<'Pending'>) {
   );
 }
 
-function Correction({ action, onClose }: { action: OutcomeAction; onClose: () => void }) {
-  const { shipmentId, outcome } = action.payload;
-  const shipment = useAppSelector((state) => selectDay(state).shipments.get(shipmentId));
-  return (
-    <OutcomeSheet
-      shipmentId={shipmentId}
-      parcel={shipment ?? action.parcel}
-      outcome={outcome}
-      onClose={onClose}
-    />
-  );
+function Correction({ parcel, ...sheet }: SheetSubject & { onClose: () => void }) {
+  const shipment = useAppSelector((state) => selectDay(state).shipments.get(sheet.shipmentId));
+  return <OutcomeSheet {...sheet} parcel={shipment ?? parcel} />;
 }
 
 interface DiscardProps {

@@ -12,6 +12,7 @@ import { recordOutcomes } from '../../../store/commands/outcomes';
 import { takesCash, type SheetParcel } from '../../../utils/domain/courier/outcomeDraft';
 import { FAILURE_REASONS, type Outcome } from '../../../utils/domain/model';
 import { useMessages } from '../../../utils/i18n';
+import { RestoredNotice } from '../../shared/RestoredNotice';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';
 import { useSave } from '../../shared/useSave';
 import { Change } from './Change';
@@ -61,6 +62,7 @@ export function OutcomeSheet({ shipmentId, parcel, outcome, isSilent, onClose }:
       onClose={guard.requestLeave}
       footer={<SaveFooter form={form} error={saveError} onSave={submit} />}
     >
+      <RestoredNotice inset />
       <Text variant="heading">{parcel.recipientName}</Text>
       {isDelivery && <Parcels form={form} />}
       {cash && cash.toTake > 0 && cash.overDue === 0 && (

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../../store/hooks';
 import { areSameStops, selectDeliverable, selectStops } from '../../../store/selectors/doors';
@@ -15,6 +14,7 @@ import { NO_PAYMENT } from '../../../utils/domain/courier/payment';
 import type { Outcome } from '../../../utils/domain/model';
 import { shipmentSubject } from '../../../utils/domain/queue/kinds';
 import { useMessages } from '../../../utils/i18n';
+import { useDraft } from '../../shared/useDraft';
 import { openDraft, openParcel } from './openDraft';
 
 export type LineChanges = Partial<Pick<ParcelDraft, 'isTicked' | 'amount' | 'takenBack'>>;
@@ -31,15 +31,17 @@ export function useOutcomeDraft(shipmentId: string, parcel: SheetParcel, outcome
     (state) => (outcome === 'delivered' ? selectDeliverable(state, shipmentId) : []),
     areSameStops,
   );
-  const [opened] = useState(() =>
-    openDraft(
-      t,
-      outcome,
-      [{ ...payment, ...parcel, id: shipmentId }, ...others],
-      refused?.kind === 'recordOutcome' ? refused : undefined,
-    ),
+  const [draft, setDraft, opened] = useDraft(
+    'outcome',
+    () =>
+      openDraft(
+        t,
+        outcome,
+        [{ ...payment, ...parcel, id: shipmentId }, ...others],
+        refused?.kind === 'recordOutcome' ? refused : undefined,
+      ),
+    ({ parcels }) => parcels.map((one) => shipmentSubject(one.shipmentId)),
   );
-  const [draft, setDraft] = useState(opened);
 
   const ids = draft.parcels.map((one) => one.shipmentId);
   const stops = useAppSelector((state) => selectStops(state, ids), areSameStops);

@@ -18,8 +18,10 @@ import type { Routes, ScreenProps } from '../../shared/navigation';
 import { RecordNotices } from '../../shared/notices';
 import { useFaultText } from '../../shared/useFaultText';
 import { OutcomeSheet } from '../outcome/OutcomeSheet';
+import { useRestoredSheet } from '../outcome/useRestoredSheet';
 import { formerAmount } from '../stopMarks';
 import { OtherParcels } from './Door';
+import { GoneShipment } from './GoneShipment';
 import { Headline } from './Headline';
 import { OutcomeButtons } from './OutcomeButtons';
 import { ShipmentDetails } from './ShipmentDetails';
@@ -67,9 +69,11 @@ export function ShipmentCard({ navigation, route: { params } }: ScreenProps<'Shi
   const held = useAppSelector(
     (state) => selectUnaccepted(state).find(({ shipmentId }) => shipmentId === params.id)?.amount,
   );
-  const [outcome, setOutcome] = useState<Outcome | null>(null);
+  const [outcome, setOutcome] = useState<Outcome | null>(useRestoredSheet()?.outcome ?? null);
+  // Decided once, since saving the sheet of a shipment that is gone brings it back as withdrawn.
+  const [isGone] = useState(!stop);
   useEffect(() => dispatch(refreshIfOld()), [dispatch]);
-  if (!stop) return null;
+  if (isGone || !stop) return <GoneShipment />;
 
   const was = formerAmount(changes);
   const origin = navigation.getState().routes.at(-2)?.name;

@@ -1,6 +1,7 @@
 import * as z from 'zod';
-import { EXPENSE_CATEGORIES } from '../../../utils/domain/model';
+import { EXPENSE_CATEGORIES, FAILURE_REASONS, OUTCOMES } from '../../../utils/domain/model';
 import { stored } from '.';
+import * as model from './model';
 
 // What each form holds, as it was typed. A form that is to survive a kill starts with a schema here.
 
@@ -14,6 +15,29 @@ const expense = withPhoto.extend({
   note: string,
   /** The receipt that the platform already has stays with the expense. */
   keepsUploaded: z.boolean(),
+});
+
+const outcome = withPhoto.extend({
+  outcome: z.enum(OUTCOMES),
+  parcels: z.array(
+    z.object({
+      shipmentId: string,
+      /** Enough to record a parcel that has left the route, and no phone or address. */
+      opened: model.parcel.extend(
+        model.shipment.pick({ handOverNote: true, takeBackNote: true, contentsNote: true }).shape,
+      ),
+      earlier: z.object({ paid: model.amount, onRecord: model.amount }),
+      knownCod: model.amount,
+      remark: string,
+      isTicked: z.boolean(),
+      amount: string.nullable(),
+      takenBack: z.boolean(),
+    }),
+  ),
+  reason: z.enum(FAILURE_REASONS).nullable(),
+  paidWith: model.amount.nullable(),
+  takenBy: string.nullable(),
+  note: string,
 });
 
 const shipment = withPhoto.extend({
@@ -34,6 +58,7 @@ const formOf = <Kind extends string, Value extends z.ZodType>(kind: Kind, value:
 
 const form = z.discriminatedUnion('kind', [
   formOf('expense', expense),
+  formOf('outcome', outcome),
   formOf('shipment', shipment),
 ]);
 
