@@ -20,6 +20,7 @@ import { Scan } from './courier/scan/Scan';
 import { Settlement } from './courier/settlement/Settlement';
 import { FoundShipment } from './courier/shipment/FoundShipment';
 import { ShipmentCard } from './courier/shipment/ShipmentCard';
+import { VanCheck } from './courier/van/VanCheck';
 import { Changes } from './pending/Changes';
 import { PendingActions } from './pending/PendingActions';
 import { SyncAlerts } from './pending/SyncAlerts';
@@ -63,6 +64,7 @@ export function Navigator({ role }: { role: Role }) {
           <>
             <Stack.Screen name="Home" component={Home} />
             <Stack.Screen name="Scan" component={Scan} />
+            <Stack.Screen name="VanCheck" component={VanCheck} />
             <Stack.Screen name="Shipment" component={ShipmentCard} />
             <Stack.Screen name="FoundShipment" component={FoundShipment} />
             <Stack.Screen name="Cash" component={Cash} />

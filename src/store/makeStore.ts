@@ -17,6 +17,7 @@ import { session } from './slices/session';
 import { settings } from './slices/settings';
 import { sync } from './slices/sync';
 import { undo } from './slices/undo';
+import { van } from './slices/van';
 
 const reducer = combineSlices(
   session,
@@ -29,6 +30,7 @@ const reducer = combineSlices(
   undo,
   disk,
   draft,
+  van,
 );
 
 export const makeStore = (device: Device) =>

@@ -12,9 +12,13 @@ let now: number;
 /** The phone's time moves only with what the operator does, however slow the test runs. */
 export const passTime = (milliseconds: number) => void (now += milliseconds);
 
-export async function startWork() {
+export function stopClock() {
   now = Date.now();
   phone.clock = { now: () => now, after: phone.clock.after };
+}
+
+export async function startWork() {
+  stopClock();
   await launchApp();
   await signIn('operator@example.com');
   await control(/^Receive, /);

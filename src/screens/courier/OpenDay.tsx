@@ -1,13 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { Blocker } from '../../components/Blocker';
 import { Button } from '../../components/Button';
 import { Figure } from '../../components/Figure';
-import { Band } from '../../components/layout/Band';
+import { Band, BandRow } from '../../components/layout/Band';
 import { Screen } from '../../components/layout/Screen';
-import { ScrollArea } from '../../components/layout/ScrollArea';
 import { Placeholder } from '../../components/Placeholder';
 import { SaveError } from '../../components/form/SaveError';
-import { space } from '../../components/theme';
 import { startShift } from '../../store/commands/day';
 import { useAppSelector } from '../../store/hooks';
 import { selectOutstanding, selectUnresolved } from '../../store/selectors/cash';
@@ -18,6 +16,7 @@ import { useMessages } from '../../utils/i18n';
 import { ChangeList } from '../shared/ChangeList';
 import { Freshness } from '../shared/Freshness';
 import { HomeTools } from '../shared/HomeTools';
+import { LIST_PROPS } from '../shared/lists';
 import { useAppNavigation } from '../shared/navigation';
 import { RecordNotices } from '../shared/notices';
 import { useFaultText } from '../shared/useFaultText';
@@ -25,33 +24,34 @@ import { usePullToRefresh } from '../shared/usePullToRefresh';
 import { useSave } from '../shared/useSave';
 import { DayState } from './history/DayState';
 import { joined } from './history/describeDay';
+import { HistoryTool } from './history/HistoryTool';
 import { useDoubts } from './history/useDoubts';
 import { NotYetReceived } from './settlement/Submitted';
+import { StopRow } from './StopRow';
 import { UnacceptedCash } from './UnacceptedCash';
+import { VanCheckLine } from './van/VanCheckLine';
 
 export function OpenDay() {
   const t = useMessages();
   const navigation = useAppNavigation();
   const { save, saveError } = useSave();
   const refreshControl = usePullToRefresh();
-  const count = useAppSelector((state) => selectUnresolved(state).length);
+  const stops = useAppSelector(selectUnresolved);
   const codTotal = useAppSelector(selectOutstanding);
   const settling = useAppSelector((state) => selectDay(state).settling);
   const [latest] = useAppSelector(selectPastDays);
   const doubts = useDoubts();
   const viewSettlement = () => navigation.navigate('Settlement');
 
-  const outlook =
-    count === 0 ? (
-      <Placeholder icon="package-variant" title={t.route.emptyTitle} body={t.route.emptyBody} />
-    ) : (
-      <Placeholder icon="truck-outline" title={t.openDay.readyTitle} body={t.openDay.readyBody} />
-    );
-
   return (
     <Screen
       title={t.openDay.title}
-      tools={<HomeTools />}
+      tools={
+        <>
+          <HistoryTool />
+          <HomeTools />
+        </>
+      }
       overlay={doubts.question}
       footer={
         <>
@@ -66,25 +66,18 @@ export function OpenDay() {
         </>
       }
     >
-      <ScrollArea
+      <FlatList
+        {...LIST_PROPS}
+        data={stops}
         refreshControl={refreshControl}
-        top={
+        renderItem={({ item }) => <StopRow id={item.id} />}
+        ListHeaderComponent={
           <>
             <Band>
-              <View style={styles.figures}>
-                <Figure
-                  size="display"
-                  color="onBrand"
-                  label={t.openDay.assigned}
-                  value={String(count)}
-                />
-                <Figure
-                  size="display"
-                  color="onBrand"
-                  label={t.openDay.codTotal}
-                  value={t.money(codTotal)}
-                />
-              </View>
+              <BandRow>
+                <Figure color="onBrand" label={t.openDay.assigned} value={String(stops.length)} />
+                <Figure color="onBrand" label={t.openDay.codTotal} value={t.money(codTotal)} />
+              </BandRow>
               <Freshness />
             </Band>
             <RecordNotices />
@@ -100,17 +93,19 @@ export function OpenDay() {
               </>
             )}
             <ChangeList />
+            {!settling && stops.length > 0 && <VanCheckLine />}
           </>
         }
-      >
-        {!settling && outlook}
-        <Button
-          kind="secondary"
-          icon="history"
-          label={t.history.title}
-          onPress={() => navigation.navigate('History')}
-        />
-      </ScrollArea>
+        ListEmptyComponent={
+          settling ? undefined : (
+            <Placeholder
+              icon="package-variant"
+              title={t.route.emptyTitle}
+              body={t.route.emptyBody}
+            />
+          )
+        }
+      />
     </Screen>
   );
 }
@@ -125,5 +120,3 @@ function SettlementFirst({ settling }: { settling: Action }) {
     </Blocker>
   );
 }
-
-const styles = StyleSheet.create({ figures: { gap: space.lg, paddingVertical: space.lg } });

@@ -9,6 +9,7 @@ import type { Shipment } from '../../utils/domain/model';
 export type Routes = {
   Home: undefined;
   Scan: undefined;
+  VanCheck: undefined;
   Shipment: { id: string };
   FoundShipment: { shipment: Shipment };
   Cash: undefined;

@@ -10,7 +10,7 @@ import type { ScreenProps } from '../shared/navigation';
 import { StorageNotices } from '../shared/notices';
 import { Job } from './Job';
 import { renderParcel } from './ParcelRow';
-import { useSelectorInFront } from './useSelectorInFront';
+import { useSelectorInFront } from '../shared/useSelectorInFront';
 
 export function WarehouseHome({ navigation }: ScreenProps<'Home'>) {
   const t = useMessages();

@@ -24,6 +24,7 @@ export type SaveProblem =
   | 'actionDamaged'
   | 'totalsChanged'
   | 'alreadyScanned'
+  | 'notANumber'
   | 'numberTooLong'
   | 'numberTaken'
   | 'batchClosed';

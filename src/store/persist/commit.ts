@@ -1,20 +1,25 @@
 import { Draft } from '../../utils/domain/courier/books';
 import { obsoleteIn } from '../../utils/domain/courier/retention';
+import type { VanScan } from '../../utils/domain/courier/vanCheck';
 import type { Action } from '../../utils/domain/queue/action';
+import { localDate } from '../../utils/domain/time';
 import type { IntakeWork } from '../../utils/domain/warehouse/intake';
 import { report, reportAs } from '../../utils/report';
 import type { Thunk } from '../makeStore';
 import { selectBooks, selectHistory, selectJournal, selectNeededPhotos } from '../selectors/books';
 import { selectDay } from '../selectors/day';
 import { selectSentIntake } from '../selectors/intake';
+import { selectStaleVanScans } from '../selectors/van';
 import { daysDeleted } from '../slices/books';
 import { writeFailed } from '../slices/disk';
 import { intakeDeleted } from '../slices/intake';
 import { actionsDeleted, written } from '../slices/outbox';
+import { vanScansDeleted } from '../slices/van';
 import { actionKeys } from './actions';
 import { entriesOf, type Write } from './entries';
 import { pastDayKeys } from './history';
 import { intakeKeys } from './intake';
+import { vanScanKey } from './van';
 
 // These change the disk and only then the state. Call them while holding the write lock.
 
@@ -78,6 +83,19 @@ export const forgetIntake =
     return deleted;
   };
 
+export const forgetVanScans =
+  (owner: string, scans: VanScan[]): Attempt =>
+  async (dispatch) => {
+    const deleted = await dispatch(remove(scans.map((scan) => vanScanKey(owner, scan))));
+    if (deleted && scans.length > 0) dispatch(vanScansDeleted(scans));
+    return deleted;
+  };
+
+export const forgetStaleVanScans =
+  (owner: string): Attempt =>
+  (dispatch, getState, { device }) =>
+    dispatch(forgetVanScans(owner, selectStaleVanScans(getState(), localDate(device.clock.now()))));
+
 /** A batch's scans go before its closing, which is the only proof that they were sent. */
 export const forgetClosings =
   (owner: string, closings: Action[]): Attempt =>
@@ -89,6 +107,7 @@ export const forgetClosings =
 export const forgetOldWork =
   (owner: string): Thunk<Promise<void>> =>
   async (dispatch, getState, { device }) => {
+    await dispatch(forgetStaleVanScans(owner));
     const state = getState();
     const [journal, history] = [selectJournal(state), selectHistory(state)];
     const { actions, days } = obsoleteIn(journal, history, selectDay(state), device.clock.now());

@@ -3,6 +3,7 @@ import type { Change } from '../../utils/domain/courier/changes';
 import { indexHistory, type PastDay } from '../../utils/domain/courier/history';
 import { readJournal } from '../../utils/domain/courier/journal';
 import { neededPhotos } from '../../utils/domain/courier/retention';
+import type { VanScan } from '../../utils/domain/courier/vanCheck';
 import type { Records } from '../../utils/domain/model';
 import type { Action } from '../../utils/domain/queue/action';
 import type { IntakeWork } from '../../utils/domain/warehouse/intake';
@@ -15,6 +16,7 @@ import { loadIntake } from './intake';
 import { keys } from './keys';
 import { loadRecords } from './records';
 import { keysUnder } from './values';
+import { loadVanScans } from './van';
 
 /** All that the phone holds for one user. */
 export interface Workspace {
@@ -25,6 +27,7 @@ export interface Workspace {
   changes: Change[];
   intake: IntakeWork;
   drafts: Drafts;
+  vanScans: VanScan[];
   /** The keys of actions that could not be read. */
   damagedKeys: string[];
   /** How many other values could not be read. */
@@ -39,12 +42,13 @@ export async function loadWorkspace(device: Device, owner: string): Promise<Work
     unmigrated = await migrateFromFormat1(device, owner, allKeys);
     allKeys = await device.storage.getAllKeys();
   }
-  const [outbox, cache, history, news, intake] = await Promise.all([
+  const [outbox, cache, history, news, intake, van] = await Promise.all([
     loadActions(device, owner, allKeys),
     loadRecords(device, owner, allKeys),
     loadHistory(device, owner, allKeys),
     loadChanges(device, owner, allKeys),
     loadIntake(device, owner, allKeys),
+    loadVanScans(device, owner, allKeys),
   ]);
   const { days } = history;
   const draft = await loadDraft(device, owner, allKeys, outbox.actions);
@@ -62,7 +66,8 @@ export async function loadWorkspace(device: Device, owner: string): Promise<Work
     changes: news.changes,
     intake: intake.work,
     drafts: draft.drafts,
-    unreadable: [cache, history, news, intake, draft].reduce(
+    vanScans: van.scans,
+    unreadable: [cache, history, news, intake, draft, van].reduce(
       (sum, one) => sum + one.unreadable,
       unmigrated,
     ),

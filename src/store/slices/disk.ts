@@ -2,6 +2,7 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { intakeStored } from './intake';
 import { written } from './outbox';
 import { signedOut, workspaceOpened } from './session';
+import { vanScanStored } from './van';
 
 interface DiskState {
   phase: 'opening' | 'open' | 'failed';
@@ -48,7 +49,7 @@ export const disk = createSlice({
         state.damagedKeys = payload.damagedKeys;
       })
       .addCase(signedOut, ({ phase }) => ({ ...initialState, phase }))
-      .addMatcher(isAnyOf(written, intakeStored), (state) => {
+      .addMatcher(isAnyOf(written, intakeStored, vanScanStored), (state) => {
         state.writeFailed = false;
       }),
 });

@@ -4,6 +4,7 @@ import { useKeyboardShown } from '../../../components/layout/useKeyboardShown';
 import type { StatusFilter } from '../../../store/selectors/routeList';
 import { useMessages } from '../../../utils/i18n';
 import { HomeTools } from '../../shared/HomeTools';
+import { VanCheckTool } from '../van/VanCheckTool';
 import { RouteList } from './RouteList';
 import { RouteMenu } from './RouteMenu';
 import { SearchBar } from './SearchBar';
@@ -22,7 +23,16 @@ export function Route() {
   }, [clear]);
 
   return (
-    <Screen title={t.route.title} tools={<HomeTools />} footer={!isTyping && <RouteMenu />}>
+    <Screen
+      title={t.route.title}
+      tools={
+        <>
+          <VanCheckTool />
+          <HomeTools />
+        </>
+      }
+      footer={!isTyping && <RouteMenu />}
+    >
       <SearchBar {...search} />
       <RouteList query={search.query} filter={filter} onFilter={setFilter} onShowAll={showAll} />
     </Screen>

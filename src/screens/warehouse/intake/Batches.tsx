@@ -18,7 +18,7 @@ import { useAppNavigation, type ScreenProps } from '../../shared/navigation';
 import { NotLoaded, TryAgain } from '../../shared/NotLoaded';
 import { RecordNotices } from '../../shared/notices';
 import { usePullToRefresh } from '../../shared/usePullToRefresh';
-import { useSelectorInFront } from '../useSelectorInFront';
+import { useSelectorInFront } from '../../shared/useSelectorInFront';
 
 export function Batches({ navigation }: ScreenProps<'Batches'>) {
   const t = useMessages();

@@ -84,6 +84,15 @@ export const storedBatchScan = stored(
   z.object({ batchId: z.string(), trackingNumber: z.string(), spelling, order: z.int() }),
 );
 
+export const storedVanScan = stored(
+  z.object({
+    trackingNumber: z.string(),
+    order: z.int(),
+    date: z.string(),
+    after: z.string().optional(),
+  }),
+);
+
 export const storedTime = stored(z.string());
 
 export const storedPayouts = stored(

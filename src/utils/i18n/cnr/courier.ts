@@ -7,8 +7,6 @@ export const courier: typeof english = {
     assigned: 'Dodijeljene pošiljke',
     codTotal: 'Ukupna otkupnina',
     start: 'Započni smjenu',
-    readyTitle: 'Sve je spremno',
-    readyBody: 'Početkom smjene preuzimate sve ove pošiljke odjednom.',
     connectFirst: 'Povežite se da pošaljete razduženje. Tek tada može početi nova smjena.',
     sendFirst: 'Nova smjena može početi kada kancelarija primi razduženje.',
   },

@@ -4,6 +4,7 @@ import { courier } from './courier';
 import { draft } from './draft';
 import { door } from './door';
 import { shared } from './shared';
+import { van } from './van';
 import { warehouse } from './warehouse';
 
 export const cnr: Messages = {
@@ -11,6 +12,7 @@ export const cnr: Messages = {
   ...shared,
   ...courier,
   ...door,
+  ...van,
   ...warehouse,
   draft,
 };

@@ -66,6 +66,7 @@ export const shared: typeof english = {
     queueNotEmpty: 'Nije predato: neke radnje još čekaju slanje.',
     totalsChanged: 'Iznosi su se promijenili. Pregledajte ih i predajte ponovo.',
     alreadyScanned: 'Već skenirano',
+    notANumber: 'Nije broj. Skenirajte bar-kod.',
     numberTooLong: `Nije broj: preko ${NUMBER_LIMIT} znakova`,
     numberTaken: 'Pošiljka s ovim brojem već postoji.',
     batchClosed: 'Ova tura je već zatvorena.',

@@ -6,8 +6,6 @@ export const courier = {
     assigned: 'Assigned shipments',
     codTotal: 'COD total',
     start: 'Start shift',
-    readyTitle: 'Ready when you are',
-    readyBody: 'Starting the shift takes over all of these shipments at once.',
     connectFirst: 'Connect to send your settlement. Then a new shift can start.',
     sendFirst: 'A new shift can start once the office has your settlement.',
   },

@@ -3,6 +3,7 @@ import { courier } from './courier';
 import { draft } from './draft';
 import { door } from './door';
 import { shared } from './shared';
+import { van } from './van';
 import { warehouse } from './warehouse';
 
 export const en = {
@@ -10,6 +11,7 @@ export const en = {
   ...shared,
   ...courier,
   ...door,
+  ...van,
   ...warehouse,
   draft,
 };

@@ -62,6 +62,7 @@ export const shared = {
     queueNotEmpty: 'Not submitted: some actions are still waiting to be sent.',
     totalsChanged: 'The figures have changed. Review them and submit again.',
     alreadyScanned: 'Already scanned',
+    notANumber: 'Not a number. Scan the barcode.',
     numberTooLong: `Not a number: over ${NUMBER_LIMIT} characters`,
     numberTaken: 'A shipment with this number already exists.',
     batchClosed: 'This batch is already closed.',

@@ -1,0 +1,129 @@
+import { useState } from 'react';
+import { Button } from '../../../components/Button';
+import { flash } from '../../../components/Flash';
+import { SaveError } from '../../../components/form/SaveError';
+import { IconButton } from '../../../components/IconButton';
+import { Confirm } from '../../../components/layout/Confirm';
+import { Screen } from '../../../components/layout/Screen';
+import { Text } from '../../../components/Text';
+import { removeFromVan, restartVanCheck } from '../../../store/commands/van';
+import { useAppSelector, useAppStore } from '../../../store/hooks';
+import { selectStopByCode, selectStopsHolding } from '../../../store/selectors/scan';
+import { selectVanTally } from '../../../store/selectors/van';
+import type { Shipment } from '../../../utils/domain/model';
+import { useMessages } from '../../../utils/i18n';
+import { useToday } from '../../shared/device';
+import type { ScreenProps } from '../../shared/navigation';
+import { Scanner } from '../../shared/scanner/Scanner';
+import { TallyList } from '../../shared/scanner/TallyList';
+import { AddNumber, useTypedNumber } from '../../shared/scanner/TypedScan';
+import { useRemoveScan } from '../../shared/scanner/useRemoveScan';
+import { useSave } from '../../shared/useSave';
+import { Matches } from '../scan/Matches';
+import { answerText, useLookup } from '../scan/useLookup';
+import { useVanScanner } from './useVanScanner';
+import { VanRow } from './VanRow';
+
+const TABS = ['found', 'missing', 'extra'] as const;
+
+export function VanCheck({ navigation }: ScreenProps<'VanCheck'>) {
+  const t = useMessages();
+  const store = useAppStore();
+  const today = useToday();
+  const tally = useAppSelector((state) => selectVanTally(state, today));
+  const scanning = useVanScanner(today);
+  const { verdict, take, dismiss } = scanning;
+  const remove = useRemoveScan(removeFromVan, dismiss);
+  const typed = useTypedNumber(take);
+  const matches = useAppSelector((state) => selectStopsHolding(state, typed.text));
+  const [isRestarting, setIsRestarting] = useState(false);
+
+  /** A part of a number waits for its stop to be picked. */
+  function enter() {
+    if (matches.length === 0 || selectStopByCode(store.getState(), typed.text))
+      void typed.onEnter();
+  }
+
+  function pick({ trackingNumber }: Shipment) {
+    typed.onChangeText('');
+    void take(trackingNumber);
+  }
+
+  return (
+    <Screen
+      title={t.van.title}
+      onBack={navigation.goBack}
+      tools={
+        tally.scanned.length > 0 && (
+          <IconButton icon="restart" label={t.van.restart} onPress={() => setIsRestarting(true)} />
+        )
+      }
+      footer={<AddNumber {...typed} onEnter={enter} />}
+      overlay={
+        isRestarting && (
+          <ConfirmRestart
+            count={tally.scanned.length}
+            onRestarted={dismiss}
+            onClose={() => setIsRestarting(false)}
+          />
+        )
+      }
+    >
+      <Scanner scanning={scanning} isPaused={isRestarting} isQuiet={matches.length > 0}>
+        {verdict?.isUnknown && <LookUp key={verdict.number} number={verdict.number} />}
+      </Scanner>
+      {matches.length > 0 ? (
+        <Matches stops={matches} onPick={pick} />
+      ) : (
+        <TallyList
+          tally={tally}
+          tabs={TABS}
+          words={t.van}
+          trouble={scanning.trouble}
+          onTrouble={scanning.onTrouble}
+          renderRow={(number) => <VanRow number={number} today={today} onRemove={remove} />}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function LookUp({ number }: { number: string }) {
+  const t = useMessages();
+  const { isOnline, isAsking, lookUp } = useLookup(number, (answer) =>
+    flash(answer === 'yours' ? 'news' : 'danger', answerText(t, answer)),
+  );
+  return (
+    isOnline && <Button kind="secondary" label={t.scan.lookUp} busy={isAsking} onPress={lookUp} />
+  );
+}
+
+interface RestartProps {
+  count: number;
+  onRestarted: () => void;
+  onClose: () => void;
+}
+
+function ConfirmRestart({ count, onRestarted, onClose }: RestartProps) {
+  const t = useMessages();
+  const { save, saveError } = useSave();
+
+  async function restart() {
+    if (!(await save(restartVanCheck()))) return;
+    onRestarted();
+    onClose();
+  }
+
+  return (
+    <Confirm
+      destructive
+      title={t.van.restartTitle}
+      confirmLabel={t.van.restart}
+      onConfirm={restart}
+      onCancel={onClose}
+    >
+      <SaveError message={saveError} />
+      <Text>{t.van.restartBody(count)}</Text>
+    </Confirm>
+  );
+}

@@ -1,0 +1,24 @@
+import type { van as english } from '../en/van';
+import { count } from './count';
+
+export const van: typeof english = {
+  van: {
+    title: 'Provjera utovara',
+    offer: 'Skenirajte pošiljke dok ih tovarite',
+    counts: { found: 'Utovareno', missing: 'Nedostaje', extra: 'Nije moje' },
+    none: {
+      found: 'Još ništa nije skenirano',
+      missing: 'Ništa ne nedostaje',
+      extra: 'Nema tuđih pošiljaka',
+    },
+    lastLoaded: 'Sve je utovareno',
+    loaded: (loaded, all) => `Utovareno ${loaded} od ${all}`,
+    missing: (n) => `nedostaje ${n}`,
+    notMine: (n) => count(n, 'tuđa', 'tuđe', 'tuđih'),
+    recordedAs: (status) => `Upisano: ${status}`,
+    restart: 'Počni ispočetka',
+    restartTitle: 'Početi provjeru ispočetka?',
+    restartBody: (n) =>
+      `Brišete ${count(n, 'skeniranje', 'skeniranja', 'skeniranja')}. Vaše pošiljke ostaju kakve jesu.`,
+  },
+};

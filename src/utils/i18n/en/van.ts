@@ -1,0 +1,23 @@
+import { count } from './count';
+
+export const van = {
+  van: {
+    title: 'Van check',
+    offer: 'Scan the parcels as you load them',
+    counts: { found: 'Loaded', missing: 'Missing', extra: 'Not mine' },
+    none: {
+      found: 'Nothing scanned yet',
+      missing: 'Nothing is missing',
+      extra: 'No stray parcels',
+    },
+    lastLoaded: 'All loaded',
+    loaded: (loaded: number, all: number) => `${loaded} of ${all} loaded`,
+    missing: (n: number) => `${n} missing`,
+    notMine: (n: number) => `${n} not mine`,
+    recordedAs: (status: string) => `Recorded as: ${status}`,
+    restart: 'Start again',
+    restartTitle: 'Start the check again?',
+    restartBody: (n: number) =>
+      `This clears ${count(n, 'scan', 'scans')}. Your shipments stay as they are.`,
+  },
+};
