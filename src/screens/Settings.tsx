@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { displayName } from '../../app.json';
 import { Button } from '../components/Button';
-import { flash } from '../components/Flash';
 import { Choice } from '../components/form/Choice';
 import { Confirm } from '../components/layout/Confirm';
 import { Screen } from '../components/layout/Screen';
@@ -24,6 +23,7 @@ import { readLog } from '../utils/report';
 import { useDevice } from './shared/device';
 import type { ScreenProps } from './shared/navigation';
 import { StorageNotices } from './shared/notices';
+import { useOpenApp } from './shared/useOpenApp';
 
 // Each in its own language, so that it can be found from the other.
 const LANGUAGES: { value: Language; label: string }[] = [
@@ -34,6 +34,7 @@ const LANGUAGES: { value: Language; label: string }[] = [
 export function Settings({ navigation }: ScreenProps<'Settings'>) {
   const t = useMessages();
   const dispatch = useAppDispatch();
+  const openApp = useOpenApp();
   const { appVersion } = useDevice();
   const account = useAppSelector((state) => state.session.account);
   const language = useAppSelector((state) => state.settings.language);
@@ -46,7 +47,7 @@ export function Settings({ navigation }: ScreenProps<'Settings'>) {
 
   async function shareLog() {
     const log = `${displayName} ${appVersion}\n${readLog() || t.settings.logEmpty}`;
-    if (!(await share(log))) flash('danger', t.trouble.linkFailed);
+    await openApp(share(log));
   }
 
   return (

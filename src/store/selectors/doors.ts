@@ -38,3 +38,9 @@ export function selectDeliverable(state: State, id: string): Stop[] {
     (stop) => stop.id !== id && isUnresolved(stop) && !isRefused(stop.id),
   );
 }
+
+/** What the parcels that are still to be delivered at this door come to. Null if there are none. */
+export function selectDueAtDoor(state: State, id: string) {
+  const open = selectDoorStops(state, id).filter(isUnresolved);
+  return open.length > 0 ? open.reduce((sum, { toCollect }) => sum + toCollect, 0) : null;
+}

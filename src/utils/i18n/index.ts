@@ -5,7 +5,7 @@ import type { Language } from './language';
 
 export type { Messages };
 
-const MESSAGES: Record<Language, Messages> = { cnr, en };
+export const MESSAGES: Record<Language, Messages> = { cnr, en };
 
 export const LanguageContext = createContext<Language>('en');
 

@@ -41,7 +41,7 @@ export function ShipmentDetails({ shipment, changes = [], children }: Props) {
       </View>
       {!isOpen && <Recorded id={id} isOpen={false} />}
       <Instructions shipment={shipment} />
-      <Contact phone={shipment.recipientPhone} />
+      <Contact shipment={shipment} />
       {children}
       {isOpen && <Recorded id={id} isOpen />}
       <Facts

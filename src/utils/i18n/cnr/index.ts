@@ -1,5 +1,6 @@
 import type { Messages } from '../en';
 import { formats } from '../format';
+import { contact } from './contact';
 import { courier } from './courier';
 import { draft } from './draft';
 import { door } from './door';
@@ -11,6 +12,7 @@ export const cnr: Messages = {
   ...formats({ decimal: ',', thousands: '.' }),
   ...shared,
   ...courier,
+  contact,
   ...door,
   ...van,
   ...warehouse,

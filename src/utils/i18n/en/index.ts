@@ -1,4 +1,5 @@
 import { formats } from '../format';
+import { contact } from './contact';
 import { courier } from './courier';
 import { draft } from './draft';
 import { door } from './door';
@@ -10,6 +11,7 @@ export const en = {
   ...formats({ decimal: '.', thousands: ',' }),
   ...shared,
   ...courier,
+  contact,
   ...door,
   ...van,
   ...warehouse,
