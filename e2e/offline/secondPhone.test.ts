@@ -200,3 +200,17 @@ describe('with a shift open on phone A', () => {
     });
   });
 });
+
+test('cash that a new phone knows only from the shipment is not handed over twice', async () => {
+  const old = await App.onShift();
+  await old.deliver(1);
+  await old.settle();
+  await old.run(startShift());
+  await office('change', { ...parcel(1), status: 'failed' });
+  await office('assign', parcel(1));
+
+  const fresh = await App.signedIn();
+  expect(fresh.stop(1)).toMatchObject({ toCollect: 0, onRecord: 2000 });
+  await fresh.deliver(1, { codCollected: 0, paidBefore: 2000, note: 'Paid earlier' });
+  expect(fresh.collected).toBe(0);
+});

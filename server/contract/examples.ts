@@ -87,6 +87,11 @@ export function playExamples() {
   courier('listShipments', undefined, { scope: 'today' });
   courier('listPayouts', undefined, { workDayId });
   courier('uploadPhoto');
+  const slip = { workDayId, shipmentId: 'shipment-2', occurredAt: AT };
+  const eventId = newId();
+  const delivery = { courierId: 'courier', outcome: 'delivered', codCollected: 3550 } as const;
+  courier('recordOutcome', { ...slip, ...delivery, id: eventId });
+  courier('reopen', { ...slip, id: newId(), eventId, reason: 'wrong_outcome', cashHeld: true });
   courier('recordOutcome', {
     id: newId(),
     workDayId,

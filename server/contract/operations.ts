@@ -108,6 +108,15 @@ export const OPERATIONS: Record<Operation, OperationText> = {
       409: "`reassigned` (not this courier's) or else `finalised` (already has an outcome), both with `shipment`. Optional, after those: `day_closed`.",
     },
   },
+  reopen: {
+    summary: 'Reopen an outcome',
+    optional:
+      "Withdraws the event: it leaves its day's `events` and takings, and its shipment is `out_for_delivery` again. The app offers it only if the current day's `offers` has `reopenings`.",
+    optionalErrors: {
+      404: '`not_found`: the platform has no such event of this courier, so there is nothing to withdraw.',
+      409: '`reassigned`, or else `finalised` (received, sent out again or finalised by the office), both with `shipment`. After those: `day_closed`.',
+    },
+  },
   addExpense: {
     summary: 'Add an expense',
     required: "Stores the expense under the app's `id`.",

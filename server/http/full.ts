@@ -13,6 +13,7 @@ import { deleteExpense, saveExpense } from '../platform/expenses';
 import { storePhoto } from '../platform/photos';
 import { invalid } from '../platform/refusal';
 import { refusedDeliveries } from '../platform/refusedCash';
+import { recentlyReopened, reopen } from '../platform/reopenings';
 import { recentSettlements, settle } from '../platform/settlements';
 import { findShipment, recordOutcome, todaysShipments } from '../platform/shipments';
 import type { Photo, Platform } from '../platform/state';
@@ -55,16 +56,19 @@ const handlers: { [R in Route]: Handler<R, AnswerOf<(typeof endpoints)[R]>> } = 
     findShipment(platform, user.companyId, param('trackingNumber')),
   currentDay(platform, { user }) {
     const refused = refusedDeliveries(platform, user);
+    const reopened = recentlyReopened(platform, user);
     return {
       ...currentDay(platform, user),
       ...(refused.length > 0 && { refused }),
-      offers: ['settlements'],
+      ...(reopened.length > 0 && { reopened }),
+      offers: ['settlements', 'reopenings'],
     };
   },
   listPayouts: (platform, { user, param }) => ownDay(platform, user, param('workDayId')).payouts,
   listSettlements: (platform, { user }) => recentSettlements(platform, user),
   openDay: (platform, { user, body }) => openDay(platform, user, body),
   recordOutcome: (platform, { user, body }) => recordOutcome(platform, user, body),
+  reopen: (platform, { user, body }) => reopen(platform, user, body),
   addExpense: (platform, { user, body }) => saveExpense(platform, user, body),
   editExpense(platform, { user, body, param }) {
     if (body.id !== param('id')) throw invalid('id', 'Expected the id in the path');

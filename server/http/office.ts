@@ -43,6 +43,7 @@ const batch = wire.intakeBatch.pick({ id: true, expectedTrackingNumbers: true })
 const arrivals = z.object({
   workDays: z.array(wire.workDay),
   events: z.array(wire.deliveryEvent),
+  reopenings: z.array(wire.reopening),
   expenses: z.array(wire.expense),
   settlements: z.array(wire.settlement),
   photos: z.array(z.string()),

@@ -57,6 +57,10 @@ function requireExpense(platform: Platform, { user, param }: Call) {
   if (!dayHolding(platform, user, param('id'))) throw notFound('expense');
 }
 
+function noSuchRoute(): never {
+  throw notFound('route');
+}
+
 const handlers: Dialect['handlers'] = {
   ...full.handlers,
   listShipments: (platform, { user }) =>
@@ -66,9 +70,8 @@ const handlers: Dialect['handlers'] = {
     if (!day) throw notFound('work day');
     return day.workDay;
   },
-  listSettlements() {
-    throw notFound('route');
-  },
+  listSettlements: noSuchRoute,
+  reopen: noSuchRoute,
   openDay: (platform, { user, body }) =>
     unclosedDay(platform, user)?.workDay ??
     openDay(platform, user, { ...body, id: platform.newId() }),

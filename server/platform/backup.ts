@@ -20,6 +20,7 @@ export function snapshot(data: Snapshot): Snapshot {
     lastSerials: new Map(data.lastSerials),
     handled: new Set(data.handled),
     failedBeforeReceipt: new Set(data.failedBeforeReceipt),
+    finalisedByOffice: new Set(data.finalisedByOffice),
     batches: new Map(
       [...data.batches].map(([key, book]) => [key, { ...book, notes: new Set(book.notes) }]),
     ),
@@ -28,6 +29,7 @@ export function snapshot(data: Snapshot): Snapshot {
     daysByName: new Map([...data.daysByName].map(([name, day]) => [name, days.get(day) ?? day])),
     events: new Map(data.events),
     refusedEvents: new Map(data.refusedEvents),
+    reopened: new Map(data.reopened),
     photos: new Map(data.photos),
     answers: new Map(data.answers),
   };

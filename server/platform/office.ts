@@ -21,6 +21,7 @@ function requireUndelivered(shipment: Shipment): void {
 /** Assigns, reassigns, or sends out again after a failure. */
 export function assign(platform: Platform, shipment: Shipment, { user }: Account): Shipment {
   requireUndelivered(shipment);
+  platform.finalisedByOffice.delete(shipment.id);
   const hasFailed =
     platform.failedBeforeReceipt.delete(shipment.id) || shipment.status === 'failed';
   return updateShipment(platform, {
@@ -53,6 +54,7 @@ export function change(
 ): Shipment {
   const former = platform.formerAmounts.get(shipment.id) ?? [];
   platform.formerAmounts.set(shipment.id, [...former, shipment.codAmount]);
+  if (changes.status) platform.finalisedByOffice.add(shipment.id);
   const given = Object.entries(changes).filter(([, value]) => value !== undefined);
   return updateShipment(platform, { ...shipment, ...Object.fromEntries(given) });
 }
@@ -109,9 +111,18 @@ export function expireTokens(platform: Platform): void {
 }
 
 /** All that the phones have sent, and every batch, whether they have closed it or not. */
-export const arrivals = ({ days, events, photos, shipments, handled, batches }: Platform) => ({
+export const arrivals = ({
+  days,
+  events,
+  reopened,
+  photos,
+  shipments,
+  handled,
+  batches,
+}: Platform) => ({
   workDays: days.map(({ workDay }) => workDay),
   events: [...events.values()],
+  reopenings: [...reopened.values()].map(({ reopening }) => reopening),
   expenses: days.flatMap(({ expenses }) => [...expenses.values()]),
   settlements: days.flatMap(({ settlement }) => settlement ?? []),
   photos: [...photos.values()].map(({ url }) => url),

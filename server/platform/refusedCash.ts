@@ -16,6 +16,19 @@ export function rememberRefused(platform: Platform, event: DeliveryEvent): void 
   platform.refusedEvents.set(`${event.courierId}/${event.id}`, event);
 }
 
+export const refusedEvent = (platform: Platform, courier: User, id: string) =>
+  platform.refusedEvents.get(`${courier.id}/${id}`);
+
+export function forgetRefused(
+  { refusedEvents }: Platform,
+  courier: User,
+  isVoid: (event: DeliveryEvent) => boolean,
+): void {
+  for (const [key, event] of refusedEvents) {
+    if (event.courierId === courier.id && isVoid(event)) refusedEvents.delete(key);
+  }
+}
+
 /** What the platform had counted or been told of by the courier's latest settled day. */
 function settledCash(platform: Platform, courier: User): ShipmentCash[] {
   const days = daysOf(platform, courier);

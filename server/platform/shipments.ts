@@ -43,7 +43,7 @@ export function recordOutcome(platform: Platform, courier: User, reported: Deliv
   const shipment = companyShipment(platform, courier, reported.shipmentId);
   if (reported.courierId !== courier.id) throw invalid('courierId', 'Expected the signed-in user');
 
-  const known = platform.events.get(reported.id);
+  const known = platform.events.get(reported.id) ?? platform.reopened.get(reported.id)?.event;
   if (known?.courierId === courier.id && known.shipmentId === shipment.id) {
     return { event: known, shipment };
   }
@@ -64,10 +64,11 @@ export function recordOutcome(platform: Platform, courier: User, reported: Deliv
   return { event, shipment: updateShipment(platform, withOutcome(shipment, event)) };
 }
 
+export const reassigned = (shipment: Shipment) =>
+  new Refusal(409, 'reassigned', 'The shipment is with another courier.', shipment);
+
 function conflictOver(shipment: Shipment, courier: User): Refusal | undefined {
-  if (shipment.courierId !== courier.id) {
-    return new Refusal(409, 'reassigned', 'The shipment is with another courier.', shipment);
-  }
+  if (shipment.courierId !== courier.id) return reassigned(shipment);
   if (isUnresolved(shipment)) return undefined;
   return new Refusal(409, 'finalised', 'The shipment already has an outcome.', shipment);
 }

@@ -4,6 +4,7 @@ import type {
   Expense,
   IntakeBatch,
   Payout,
+  ReopenedEvent,
   Settlement,
   Shipment,
   User,
@@ -23,6 +24,7 @@ export interface Account {
 /** A work day with everything booked to it. */
 export interface DayBook {
   workDay: WorkDay;
+  /** Without those that were reopened. */
   events: DeliveryEvent[];
   expenses: Map<string, Expense>;
   payouts: Payout[];
@@ -58,6 +60,8 @@ export interface Data {
   handled: Set<string>;
   /** The shipments whose failed attempt no longer shows in their status. */
   failedBeforeReceipt: Set<string>;
+  /** The shipments whose status the office set, which no courier can reopen. */
+  finalisedByOffice: Set<string>;
   /** By company and id. */
   batches: Map<string, BatchBook>;
   /** By shipment, the amounts that were due before the office changed them. */
@@ -69,6 +73,8 @@ export interface Data {
   events: Map<string, DeliveryEvent>;
   /** Deliveries with cash that were refused with a 409, by courier and id. */
   refusedEvents: Map<string, DeliveryEvent>;
+  /** By the event's id. */
+  reopened: Map<string, ReopenedEvent>;
   photos: Map<string, Photo>;
   /** The first successful answer to each write, by user, route and idempotency key. */
   answers: Map<string, string>;
@@ -100,12 +106,14 @@ export const emptyData = (): Data => ({
   lastSerials: new Map(),
   handled: new Set(),
   failedBeforeReceipt: new Set(),
+  finalisedByOffice: new Set(),
   batches: new Map(),
   formerAmounts: new Map(),
   days: [],
   daysByName: new Map(),
   events: new Map(),
   refusedEvents: new Map(),
+  reopened: new Map(),
   photos: new Map(),
   answers: new Map(),
 });

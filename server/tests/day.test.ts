@@ -40,7 +40,7 @@ describe('before the first shift', () => {
       events: [],
       expenses: [],
       settlement: null,
-      offers: ['settlements'],
+      offers: ['settlements', 'reopenings'],
     });
     expect(await report(delivery())).toEqual(refusal(404, 'not_found'));
   });

@@ -53,6 +53,7 @@ describe('reset', () => {
     expect(await arrivals()).toEqual({
       workDays: [],
       events: [],
+      reopenings: [],
       expenses: [],
       settlements: [],
       photos: [],

@@ -5,6 +5,7 @@ import { launch } from '../../../src/store/commands/launch';
 import { recordOutcomes } from '../../../src/store/commands/outcomes';
 import { discardAction, sendAll, syncNow } from '../../../src/store/commands/pending';
 import { keepPhoto } from '../../../src/store/commands/photos';
+import { reopenOutcome } from '../../../src/store/commands/reopen';
 import { signIn } from '../../../src/store/commands/session';
 import { makeStore, type Store, type Thunk } from '../../../src/store/makeStore';
 import { selectHistory, selectUnseenChanges } from '../../../src/store/selectors/books';
@@ -17,6 +18,7 @@ import {
   selectUnaccepted,
 } from '../../../src/store/selectors/cash';
 import { selectDay } from '../../../src/store/selectors/day';
+import { selectMending } from '../../../src/store/selectors/mending';
 import { selectQueue } from '../../../src/store/selectors/outbox';
 import { selectStop } from '../../../src/store/selectors/route';
 import { endUndoWait } from '../../../src/store/sync/undoWait';
@@ -103,6 +105,11 @@ export class App {
     return this.deliver(number, report, await this.takePhoto(photo));
   }
 
+  reopen(number: number, { cashHeld = false } = {}) {
+    const outcome = present(this.day.outcomes.get(`shipment-${number}`), 'outcome');
+    return this.run(reopenOutcome(outcome, { reason: 'wrong_outcome', cashHeld }));
+  }
+
   spend = (id: string, amount: number, receipt: Receipt = 'unchanged') =>
     this.run(saveExpense(id, { category: 'fuel', amount }, receipt));
 
@@ -112,6 +119,7 @@ export class App {
   settle = (review = this.review()) => this.run(submitSettlement(review));
 
   stop = (number: number) => selectStop(this.state, `shipment-${number}`);
+  mending = (number: number) => selectMending(this.state, `shipment-${number}`)?.way;
   attemptsAt = (route: string) => this.phone.attempts.filter((one) => one.route === route);
 
   get state() {

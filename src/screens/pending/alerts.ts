@@ -1,7 +1,12 @@
 import type { State } from '../../store/makeStore';
 import { selectUnseenChanges } from '../../store/selectors/books';
 import { selectFlaggedCount } from '../../store/selectors/outbox';
-import { isDetailChange, isParcelChange, type Change } from '../../utils/domain/courier/changes';
+import {
+  isDetailChange,
+  isParcelChange,
+  isRefusal,
+  type Change,
+} from '../../utils/domain/courier/changes';
 import type { Action } from '../../utils/domain/queue/action';
 import type { Messages } from '../../utils/i18n';
 import { scanRefusal } from '../shared/scanRefusal';
@@ -25,8 +30,6 @@ export const troubleAlert = (t: Messages, action: Action): Alert => ({
     return refusal && `${refusal.title}, ${refusal.number}`;
   },
 });
-
-const isRefusal = ({ kind }: Change) => kind === 'refused' || kind === 'expenseSettled';
 
 function headline(t: Messages, lead: Change, count: number): string {
   if (!isParcelChange(lead)) {

@@ -22,9 +22,12 @@ const inExpenseForm: Correction<'addExpense' | 'editExpense'> = {
   start: ({ payload: { id } }, { navigation }) => navigation.navigate('Expense', { id }),
 };
 
+const byRetry: Correction<Kind> = { hasForm: false, start: ({ id }, { save }) => save(retry(id)) };
+
 const CORRECTIONS: { [K in Kind]: Correction<K> } = {
   openDay: { hasForm: false, start: (_, { save }) => save(startShift()) },
   recordOutcome: { hasForm: true, start: (action, { openSheet }) => openSheet(action) },
+  reopen: byRetry,
   addExpense: inExpenseForm,
   editExpense: inExpenseForm,
   deleteExpense: {
@@ -32,7 +35,7 @@ const CORRECTIONS: { [K in Kind]: Correction<K> } = {
     start: ({ payload }, { save }) => save(deleteExpense(payload.id)),
   },
   settle: { hasForm: true, start: (_, { navigation }) => navigation.navigate('Settlement') },
-  receive: { hasForm: false, start: ({ id }, { save }) => save(retry(id)) },
+  receive: byRetry,
   createShipment: {
     hasForm: true,
     start: ({ payload: { id } }, { navigation }) => navigation.navigate('CreateShipment', { id }),

@@ -26,6 +26,7 @@ const DESCRIPTIONS: { [K in Kind]: (t: Messages, intent: Intent<K>) => Descripti
     amount: payload.codCollected == null ? undefined : t.money(payload.codCollected),
     onDiscard: cashIn(payload) > 0 ? t.pending.discardCash(t.money(cashIn(payload))) : undefined,
   }),
+  reopen: (t, { parcel }) => ({ title: titled(t.pending.reopen, parcel.recipientName) }),
   addExpense: (t, { payload }) => ({
     ...ofExpense(t, t.expenses.add, payload),
     onDiscard: t.pending.discardEdits,

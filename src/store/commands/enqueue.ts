@@ -19,6 +19,7 @@ export type SaveProblem =
   | 'dayAlreadyOpen'
   | 'alreadyRecorded'
   | 'tooLate'
+  | 'notReopenable'
   | 'expenseSettled'
   | 'queueNotEmpty'
   | 'actionDamaged'

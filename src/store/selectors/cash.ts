@@ -1,6 +1,6 @@
 import { cashToHandOver } from '../../utils/domain/courier/cash';
 import { cashLines, sumsOf, toCollect } from '../../utils/domain/courier/day';
-import { outcomesIn } from '../../utils/domain/courier/journal';
+import { recordedIn } from '../../utils/domain/courier/journal';
 import { heldOf } from '../../utils/domain/courier/payment';
 import { isUnresolved, type Parcel } from '../../utils/domain/model';
 import { sumOf } from '../../utils/domain/money';
@@ -44,15 +44,22 @@ export const selectOutstanding = (state: State) => sumOf(selectOutstandingLines(
 
 /** Cash that the office did not accept and does not list, so that no other phone knows of it. */
 export function selectCashOnlyHere(state: State) {
-  const outcomes = outcomesIn(selectJournal(state));
-  const isOnRecord = (id: string) =>
-    outcomes.filter(({ payload }) => payload.shipmentId === id).pop()?.isCashOnRecord;
+  const journal = selectJournal(state);
+  function isOnRecord(id: string) {
+    const last = journal.actions
+      .filter((action) => action.kind === 'recordOutcome' || action.kind === 'reopen')
+      .filter(({ payload }) => payload.shipmentId === id)
+      .pop();
+    return last?.kind === 'reopen'
+      ? last.syncedAt && journal.isCurrent(last)
+      : last?.isCashOnRecord;
+  }
   return sumOf(selectUnaccepted(state).filter(({ shipmentId }) => !isOnRecord(shipmentId)));
 }
 
 export const selectActedOn = createSelector(
   [selectJournal],
-  (journal) => new Map(outcomesIn(journal).map((one) => [one.payload.shipmentId, one.parcel])),
+  (journal) => new Map(recordedIn(journal).map((one) => [one.payload.shipmentId, one.parcel])),
 );
 
 /** Names a line of cash, also when its shipment has left the route. */

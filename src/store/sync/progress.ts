@@ -1,11 +1,17 @@
 import type { Failure } from '../../utils/api/failure';
 import { rejectionOf } from '../../utils/domain/courier/changes';
 import { endDay, endingBy } from '../../utils/domain/courier/endDay';
+import { reopenedIn } from '../../utils/domain/courier/journal';
 import type { Shipment } from '../../utils/domain/model';
-import { isQueued, type Action, type Progress } from '../../utils/domain/queue/action';
+import {
+  isQueued,
+  needsCorrection,
+  type Action,
+  type Progress,
+} from '../../utils/domain/queue/action';
 import type { Fault } from '../../utils/domain/queue/fault';
 import { afterFault } from '../../utils/domain/queue/retry';
-import type { Thunk } from '../makeStore';
+import type { State, Thunk } from '../makeStore';
 import { commit, draftBooks } from '../persist/commit';
 import type { Write } from '../persist/entries';
 import { selectJournal } from '../selectors/books';
@@ -14,12 +20,16 @@ import type { Link } from '../services';
 /** The action as it now stands, or null if the session ended or the disk refused the result. */
 export type Sending = Thunk<Promise<Action | null>>;
 
+const isReopened = (state: State, { id }: Action) =>
+  reopenedIn(selectJournal(state)).some(({ outcome }) => outcome.id === id);
+
 /** An answer and what follows from it are stored together: the end of the day, or a notice. */
 const writeFor =
   (next: Action): Thunk<Write> =>
   (dispatch, getState) => {
     const endsDay = next.kind === 'settle' && next.state === 'acknowledged';
-    const news = next.state === 'rejected' ? rejectionOf(next) : [];
+    const isNews = next.state === 'rejected' && !isReopened(getState(), next);
+    const news = isNews ? rejectionOf(next) : [];
     if (!endsDay && news.length === 0) return { actions: [next] };
 
     const draft = dispatch(draftBooks());
@@ -51,19 +61,27 @@ export const advance =
       return link.isLive() ? next : null;
     });
 
-export const recordFault = (
-  link: Link,
-  action: Action,
-  fault: Fault,
-  { detail, shipment }: { detail?: string; shipment?: Shipment } = {},
-) =>
-  advance(link, action, (current) => {
-    if (!isQueued(current)) return null;
-    const progress = afterFault(current, fault, detail);
-    if (progress.state === 'rejected') return { ...progress, officeCopy: shipment };
-    const keys = Object.keys(progress) as (keyof Progress)[];
-    return keys.some((key) => progress[key] !== current[key]) ? progress : null;
-  });
+export const recordFault =
+  (
+    link: Link,
+    action: Action,
+    fault: Fault,
+    { detail, shipment }: { detail?: string; shipment?: Shipment } = {},
+  ): Sending =>
+  (dispatch, getState) =>
+    dispatch(
+      advance(link, action, (current) => {
+        if (!isQueued(current)) return null;
+        const progress = afterFault(current, fault, detail);
+        if (progress.state === 'rejected') return { ...progress, officeCopy: shipment };
+        // Nobody should have to correct an outcome that they have since withdrawn.
+        if (needsCorrection({ ...current, ...progress }) && isReopened(getState(), current)) {
+          return { ...progress, state: 'discarded' };
+        }
+        const keys = Object.keys(progress) as (keyof Progress)[];
+        return keys.some((key) => progress[key] !== current[key]) ? progress : null;
+      }),
+    );
 
 /** What to tell the user of a failure. Without a connection, no silence is the platform's doing. */
 export const problemOf =

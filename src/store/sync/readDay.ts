@@ -1,7 +1,7 @@
 import { endpoints } from '../../utils/api/endpoints';
 import type { Reply } from '../../utils/api/failure';
 import type { Day } from '../../utils/domain/courier/day';
-import { outcomesIn } from '../../utils/domain/courier/journal';
+import { outcomesIn, reopenedIn } from '../../utils/domain/courier/journal';
 import type {
   DayReading,
   Records,
@@ -59,8 +59,13 @@ async function readPayouts({ api }: Link, state: State, day: Replies['day']) {
 async function lookUpHeldParcels({ api, isLive }: Link, state: State, route: RouteReading) {
   const held = new Set(selectUnaccepted(state).map(({ shipmentId }) => shipmentId));
   for (const { id } of route.shipments) held.delete(id);
+  const journal = selectJournal(state);
+  const unaccepted = [
+    ...outcomesIn(journal).filter(isDropped),
+    ...reopenedIn(journal).map(({ outcome }) => outcome),
+  ];
   const found: Shipment[] = [];
-  for (const { payload, parcel } of outcomesIn(selectJournal(state)).filter(isDropped)) {
+  for (const { payload, parcel } of unaccepted) {
     if (!isLive() || !held.delete(payload.shipmentId)) continue;
     const params = { trackingNumber: parcel.trackingNumber };
     const reply = await api(endpoints.findShipment, { params });

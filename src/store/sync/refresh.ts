@@ -57,7 +57,9 @@ export const refreshDay =
         fetchedAt: problem && known ? known.fetchedAt : isoTime(device.clock.now()),
       };
       const base = renewed ?? known;
-      const records: Records | null = base && payouts ? { ...base, payouts } : base;
+      // An optional route is of use only with the lists that show what it did.
+      const offered = day && { offers: day.work ? day.offers : [] };
+      const records: Records | null = base && { ...base, ...offered, ...(payouts && { payouts }) };
 
       const reading = {
         day,

@@ -64,6 +64,11 @@ const REQUESTS: { [K in Kind]: Request<K> } = {
       resent && dayId && dayId !== body.workDayId ? { officeDayId: dayId } : {},
     );
   },
+  reopen: (api, { id, payload }, journal) =>
+    keep(
+      api(endpoints.reopen, { idempotencyKey: id, body: inOfficeDay(payload, journal) }),
+      (syncedAt) => ({ syncedAt: syncedAt ?? undefined }),
+    ),
   addExpense: (api, action, journal) =>
     keep(api(endpoints.addExpense, expenseCall(action, journal))),
   editExpense: (api, action, journal) =>

@@ -72,6 +72,13 @@ export const endpoints = {
     answer: z.object({ event: schemas.deliveryEvent, shipment: schemas.shipment }),
     reader: readers.bookedDay,
   },
+  reopen: {
+    method: 'post',
+    path: '/reopenings',
+    body: schemas.reopening,
+    answer: z.object({ reopening: schemas.reopening, shipment: schemas.shipment }),
+    reader: readers.reopenedAt,
+  },
   addExpense: {
     method: 'post',
     path: '/expenses',

@@ -183,6 +183,16 @@ const event = z.object({
   syncedAt: ifReadable(time),
 });
 
+const reopening = z.object({
+  id,
+  eventId: id,
+  reason: remark().pipe(z.string().min(1)).catch('other'),
+  note,
+  cashHeld: flag,
+  occurredAt: time,
+  syncedAt: ifReadable(time),
+});
+
 const expense = z.object({
   id,
   workDayId: id.nullish(),
@@ -199,9 +209,10 @@ const dayWithWork = z
     expenses: recordsOf(expense),
     settlement: settlement.extend({ workDayId: id.nullish() }).nullish(),
     refused: listOf(z.object({ event, shipment })),
+    reopened: listOf(z.object({ event, reopening })),
     offers: z.array(id).max(100).catch([]),
   })
-  .transform(({ workDay, events, expenses, settlement, refused, offers }): DayReading => {
+  .transform(({ workDay, events, expenses, settlement, refused, reopened, offers }): DayReading => {
     const onDay = <T extends { workDayId?: string | null }>(record: T) => ({
       ...record,
       workDayId: record.workDayId ?? workDay?.id ?? UNSTATED_ID,
@@ -215,6 +226,11 @@ const dayWithWork = z
       expenses: expenses.map(onDay),
       settlement: settlement ? onDay(settlement) : null,
       refused: refused.map((entry) => ({ ...entry, event: byCourier(entry.event) })),
+      reopened: reopened.map((entry) => {
+        const event = byCourier(entry.event);
+        const { workDayId, shipmentId } = event;
+        return { event, reopening: { ...entry.reopening, workDayId, shipmentId } };
+      }),
     };
     return { workDay, work, offers };
   });
@@ -255,6 +271,11 @@ export const openedDay = ifTold(
 /** The id of the day to which the platform booked an event. */
 export const bookedDay = ifTold(
   z.object({ event: z.object({ workDayId: id }) }).transform(({ event }) => event.workDayId),
+);
+
+/** The platform's time of a reopening. */
+export const reopenedAt = ifTold(
+  z.object({ reopening: z.object({ syncedAt: time }) }).transform((one) => one.reopening.syncedAt),
 );
 
 export const settledTotals = ifTold<Totals>(totals);

@@ -5,6 +5,7 @@ import {
   EXPENSE_CATEGORIES,
   FAILURE_REASONS,
   OUTCOMES,
+  REOPEN_REASONS,
   ROLES,
   SETTLEMENT_STATES,
   SHIPMENT_STATUSES,
@@ -154,6 +155,24 @@ export const deliveryEvent = z
   })
   .meta({ id: 'DeliveryEvent' });
 
+export const reopening = z
+  .object({
+    id,
+    workDayId: id,
+    eventId: id.describe('The delivery event that is withdrawn.'),
+    shipmentId: id,
+    reason: z
+      .string()
+      .min(1)
+      .describe(`The app sends one of: ${REOPEN_REASONS.join(', ')}.`),
+    note,
+    cashHeld: z
+      .boolean()
+      .describe("Whether the courier still has the event's cash. False if it had none."),
+    ...deliveryEvent.pick({ occurredAt: true, syncedAt: true }).shape,
+  })
+  .meta({ id: 'Reopening' });
+
 export const expense = z
   .object({
     id,
@@ -205,10 +224,14 @@ export const currentDay = z
       .describe(
         'Refused deliveries whose cash no settlement covers yet, with each shipment as it is now.',
       ),
+    reopened: z
+      .array(z.object({ event: deliveryEvent, reopening }))
+      .nullish()
+      .describe("The courier's withdrawn events of the last 7 days, oldest first."),
     offers: z
       .array(z.string())
       .nullish()
-      .describe('The optional routes that the platform has: `settlements`.'),
+      .describe('The optional routes that the platform has: `settlements`, `reopenings`.'),
   })
   .meta({ id: 'CurrentDay' });
 

@@ -20,6 +20,13 @@ export const FAILURE_REASONS = [
   'postponed',
   'other',
 ] as const;
+export const REOPEN_REASONS = [
+  'wrong_parcel',
+  'wrong_outcome',
+  'wrong_amount',
+  'recipient_came',
+  'other',
+] as const;
 export const EXPENSE_CATEGORIES = ['fuel', 'parking', 'toll', 'other'] as const;
 export const DAY_STATES = ['open', 'settling', 'closed'] as const;
 export const SETTLEMENT_STATES = ['draft', 'submitted', 'confirmed'] as const;
@@ -30,6 +37,7 @@ export type ShipmentType = (typeof SHIPMENT_TYPES)[number];
 export type Outcome = (typeof OUTCOMES)[number];
 export type ShipmentStatus = (typeof SHIPMENT_STATUSES)[number];
 export type FailureReason = (typeof FAILURE_REASONS)[number];
+export type ReopenReason = (typeof REOPEN_REASONS)[number];
 export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
 
 export interface User {
@@ -120,6 +128,27 @@ export interface DeliveryEvent {
   syncedAt?: string | null;
 }
 
+/** The courier withdraws an outcome, and its parcel is out for delivery again. */
+export interface Reopening {
+  id: string;
+  workDayId: string;
+  eventId: string;
+  shipmentId: string;
+  /** The app sends a `ReopenReason`. */
+  reason: string;
+  note?: string | null;
+  /** Whether the courier still has the withdrawn delivery's cash, so that the parcel stays paid. */
+  cashHeld: boolean;
+  occurredAt: string;
+  syncedAt?: string | null;
+}
+
+export interface ReopenedEvent {
+  /** It has no `syncedAt` if the platform had refused it. */
+  event: DeliveryEvent;
+  reopening: Reopening;
+}
+
 export interface Expense {
   id: string;
   workDayId: string;
@@ -167,10 +196,13 @@ export interface RefusedDelivery {
 
 /** All that the platform has booked to a day. */
 export interface DayWork {
+  /** Without those that were reopened. */
   events: DeliveryEvent[];
   expenses: Expense[];
   settlement: Settlement | null;
   refused: RefusedDelivery[];
+  /** Of earlier days too, for a phone that missed their end. */
+  reopened: ReopenedEvent[];
 }
 
 /** The platform's answer about the current day. */
@@ -204,6 +236,8 @@ export interface Records {
   unreadable: UnreadableShipment[];
   payouts: { workDayId: string; list: Payout[] } | null;
   batches: IntakeBatch[];
+  /** The optional routes that the platform announces. */
+  offers?: string[];
   fetchedAt: string;
 }
 

@@ -4,3 +4,7 @@ import moment from 'moment';
 export const localDate = (time: number) => moment(time).format(moment.HTML5_FMT.DATE);
 
 export const isoTime = (time: number) => new Date(time).toISOString();
+
+/** False if either time is unknown. */
+export const isLater = (time: string | null | undefined, than: string | null | undefined) =>
+  Date.parse(time ?? '') > Date.parse(than ?? '');

@@ -40,6 +40,7 @@ const action = z.object({
   officeCopy: model.shipment.optional(),
   officeDayId: z.string().optional(),
   beginsAfter: z.string().optional(),
+  syncedAt: z.string().optional(),
   officeTotals: model.totals.optional(),
   adopted: flag,
   isInferred: flag,
@@ -58,6 +59,7 @@ export const storedAction = stored(
       payload: model.deliveryEvent.omit({ id: true }),
       parcel: model.parcel,
     }),
+    action.extend({ kind: z.literal('reopen'), payload: model.reopening, parcel: model.parcel }),
     action.extend({
       kind: z.enum(['addExpense', 'editExpense', 'deleteExpense']),
       payload: model.expense,
@@ -94,6 +96,8 @@ export const storedVanScan = stored(
 );
 
 export const storedTime = stored(z.string());
+
+export const storedOffers = stored(z.array(z.string()));
 
 export const storedPayouts = stored(
   z.object({ workDayId: z.string(), list: z.array(model.payout) }).nullable(),

@@ -90,6 +90,17 @@ export const deliveryEvent = z.object({
   occurredAt: string,
 });
 
+export const reopening = z.object({
+  id: string,
+  workDayId: string,
+  eventId: string,
+  shipmentId: string,
+  reason: string,
+  note: text,
+  cashHeld: z.boolean(),
+  occurredAt: string,
+});
+
 export const expense = z.object({
   id: string,
   workDayId: string,

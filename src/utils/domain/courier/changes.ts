@@ -10,6 +10,9 @@ export const PARCEL_CHANGES = [
   'sentOutAgain',
   'refused',
   'overruled',
+  /** On another phone. */
+  'reopened',
+  'reopenRefused',
   ...DETAIL_CHANGES,
 ] as const;
 export const EXPENSE_CHANGES = [
@@ -92,7 +95,9 @@ export function stopChanges(before: Day, after: Day, unreadable: ReadonlySet<str
   for (const [id, shipment] of new Map([...before.shipments, ...after.shipments])) {
     const [was, now] = [before.shipments.get(id), after.shipments.get(id)];
     if (was === now || unreadable.has(id) || unreadable.has(shipment.trackingNumber)) continue;
-    const kind = statusChange(was, now, after);
+    const visit = before.outcomes.get(id);
+    const isReopened = after.reopened.get(id)?.some(({ outcome }) => outcome.id === visit?.id);
+    const kind = isReopened ? 'reopened' : statusChange(was, now, after);
     if (kind) changes.push(parcelChange(kind, id, shipment));
     if (was && now) changes.push(...detailChanges(was, now));
   }
@@ -108,17 +113,24 @@ export function expenseChanges(before: Day, after: Day): Change[] {
   });
 }
 
+export const reopeningRefusal = ({ payload, parcel }: Action<'reopen'>) =>
+  parcelChange('reopenRefused', payload.shipmentId, parcel);
+
 /** What the courier is told of an action that the platform has rejected. */
 export function rejectionOf(action: Action): Change[] {
   if (action.kind === 'recordOutcome') {
     return [parcelChange('refused', action.payload.shipmentId, action.parcel)];
   }
+  if (action.kind === 'reopen') return [reopeningRefusal(action)];
   return isExpenseAction(action) ? [expenseChange('expenseSettled', action.payload)] : [];
 }
 
+export const isRefusal = ({ kind }: Change) =>
+  kind === 'refused' || kind === 'reopenRefused' || kind === 'expenseSettled';
+
 /** A refusal and each detail have a line of their own. All other news of a subject shares one. */
 const lineOf = (change: Change) =>
-  `${change.id} ${isDetailChange(change) || change.kind === 'refused' ? change.kind : ''}`;
+  `${change.id} ${isDetailChange(change) || isRefusal(change) ? change.kind : ''}`;
 
 /** Adds news to the list. A newer change replaces the older one on its line. */
 export function withChanges(listed: Change[], news: readonly Change[]): Change[] {

@@ -4,17 +4,26 @@ import { isQueued, type Action, type OutcomeAction } from '../queue/action.ts';
 import type { Sums } from './cash.ts';
 import { deriveExpenses, type ExpenseEntry } from './expenseList.ts';
 import type { History } from './history.ts';
-import { outcomesByShipment, settlementsIn, type Journal } from './journal.ts';
+import {
+  outcomesByShipment,
+  recordedIn,
+  reopenedByShipment,
+  settlementsIn,
+  type Journal,
+  type Reopened,
+} from './journal.ts';
 import { viewOf } from './parcelView.ts';
 import { heldOf, NO_PAYMENT, unacceptedOf, type Payment } from './payment.ts';
 
 /** What the screens show: the platform's records with the journal applied on top. */
 export interface Day {
-  shipments: Map<string, Shipment>;
+  shipments: Map<string, RouteShipment>;
   /** Shipments that the office took away after the courier had acted on them. */
   withdrawn: Map<string, Shipment>;
   /** By shipment, the outcome that stands in the open day. */
   outcomes: Map<string, OutcomeAction>;
+  /** By shipment, the outcomes that the courier has withdrawn, oldest first. */
+  reopened: Map<string, Reopened[]>;
   /** Null while no day is open on this phone. */
   workDay: { id: string; date: string; state: 'open' | 'settling' } | null;
   /** By shipment. One that nobody has paid for may be absent. */
@@ -26,33 +35,37 @@ export interface Day {
   settling: Action<'settle'> | undefined;
 }
 
+/** One list for every parcel that has none, so that its view is not derived again. */
+const NONE: never[] = [];
+
 function deriveParcels(
   route: RouteShipment[],
   journal: Journal,
   history: History,
   courierId: string,
 ) {
-  const parcels: Pick<Day, 'shipments' | 'withdrawn' | 'outcomes' | 'payments'> = {
+  const outcomesOf = outcomesByShipment(journal);
+  const unplaced = new Set(recordedIn(journal).map(({ payload }) => payload.shipmentId));
+  const parcels: Pick<Day, 'shipments' | 'withdrawn' | 'outcomes' | 'reopened' | 'payments'> = {
     shipments: new Map(),
     withdrawn: new Map(),
     outcomes: new Map(),
-    payments: new Map(),
+    reopened: reopenedByShipment(journal),
+    // Cash is listed in the order in which it was taken.
+    payments: new Map([...unplaced].map((id) => [id, NO_PAYMENT])),
   };
-  function enter(id: string, read: RouteShipment | undefined, outcomes: readonly OutcomeAction[]) {
-    const view = viewOf({ read, outcomes, past: history.parcels.get(id), journal, courierId });
+  function enter(id: string, read?: RouteShipment) {
+    const [outcomes, reopened] = [outcomesOf.get(id) ?? NONE, parcels.reopened.get(id) ?? NONE];
+    const past = history.parcels.get(id);
+    const view = viewOf({ read, outcomes, reopened, past, journal, courierId });
     if (view.shipment) parcels[view.isWithdrawn ? 'withdrawn' : 'shipments'].set(id, view.shipment);
     if (view.outcome) parcels.outcomes.set(id, view.outcome);
     if (view.payment) parcels.payments.set(id, view.payment);
+    unplaced.delete(id);
   }
 
-  const unplaced = outcomesByShipment(journal);
-  // Cash is listed in the order in which it was taken.
-  for (const id of unplaced.keys()) parcels.payments.set(id, NO_PAYMENT);
-  for (const shipment of route) {
-    enter(shipment.id, shipment, unplaced.get(shipment.id) ?? []);
-    unplaced.delete(shipment.id);
-  }
-  for (const [id, outcomes] of unplaced) enter(id, undefined, outcomes);
+  for (const shipment of route) enter(shipment.id, shipment);
+  for (const id of [...unplaced]) enter(id);
   return parcels;
 }
 

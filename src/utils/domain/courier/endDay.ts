@@ -7,7 +7,7 @@ import { cashIn, sameTotals, sumsIn, wireTotals, type Sums } from './cash.ts';
 import { expenseChange, isDetailChange } from './changes.ts';
 import type { Day } from './day.ts';
 import { wasSettled, type PastDay, type PastParcel } from './history.ts';
-import { outcomesByShipment, outcomesIn } from './journal.ts';
+import { groupBy, outcomesIn, recordedIn } from './journal.ts';
 import { heldOf, NO_PAYMENT } from './payment.ts';
 import { latestOf } from './stops.ts';
 
@@ -75,10 +75,15 @@ export function endDay(draft: Draft, ending: Ending) {
   const day = draft.deriveDay(approvedAt);
   const isSettled = wasSettled(ending);
   const carried = new Set(ending.sums?.unaccepted.map(({ shipmentId }) => shipmentId));
-  const parcels = [...outcomesByShipment(journal)].flatMap(([shipmentId, outcomes]) => {
+  const [recorded, standing] = [recordedIn(journal), new Set(outcomesIn(journal))];
+  const byShipment = groupBy(recorded, ({ payload }) => payload.shipmentId);
+  const parcels = [...byShipment].flatMap(([shipmentId, outcomes]) => {
     const holdsCash = carried.has(shipmentId) || takingsFor(shipmentId, day, ending) > 0;
-    const withCash = holdsCash && outcomes.filter(({ payload }) => cashIn(payload));
-    const outcome = latestOf(withCash || []) ?? day.outcomes.get(shipmentId);
+    const withCash = holdsCash ? outcomes.filter(({ payload }) => cashIn(payload)) : [];
+    const outcome =
+      latestOf(withCash.filter((one) => standing.has(one))) ??
+      withCash.pop() ??
+      day.outcomes.get(shipmentId);
     return outcome ? pastParcel(outcome, day, ending) : [];
   });
   const accepted = new Set(
@@ -111,7 +116,7 @@ export function endDay(draft: Draft, ending: Ending) {
   });
   draft.changes = draft.changes.filter((change) => !isDetailChange(change) && !change.seen);
 
-  for (const outcome of outcomesIn(journal).filter(journal.isCurrent)) {
+  for (const outcome of [...standing].filter(journal.isCurrent)) {
     const isLeftOut = !isSettled || (outcome.seq > approvedAt && !outcome.adopted);
     if (isLeftOut && (isAccepted(outcome) || isUnanswered(outcome)))
       draft.update(outcome, { missing: true });
@@ -122,7 +127,7 @@ export function endDay(draft: Draft, ending: Ending) {
 /** A day that seemed to have no settlement had one, so its cash is no longer in the pocket. */
 export function settleAfterAll(draft: Draft, day: PastDay, ending: Omit<Ending, 'id'>) {
   const { journal } = draft;
-  for (const outcome of outcomesIn(journal)) {
+  for (const outcome of recordedIn(journal)) {
     if (journal.dayIdOf(outcome) === day.workDayId) draft.update(outcome, { missing: undefined });
   }
   draft.file({ ...day, ...ending });

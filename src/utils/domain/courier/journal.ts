@@ -1,4 +1,4 @@
-import type { Action } from '../queue/action.ts';
+import { stands, type Action, type OutcomeAction } from '../queue/action.ts';
 import { dayNameOf } from '../queue/kinds.ts';
 import type { History } from './history.ts';
 
@@ -48,8 +48,34 @@ export function readJournal(actions: readonly Action[], history: History): Journ
   };
 }
 
-export const outcomesIn = ({ actions }: Journal) =>
+/** An outcome that the courier has withdrawn. */
+export interface Reopened {
+  outcome: OutcomeAction;
+  reopening: Action<'reopen'>;
+}
+
+/** Every outcome, reopened or not. */
+export const recordedIn = ({ actions }: Journal) =>
   actions.filter((action) => action.kind === 'recordOutcome');
+
+/** An outcome counts again if its reopening fails, unless the outcome has failed as well. */
+export function reopenedIn(journal: Journal): Reopened[] {
+  const reopenings = journal.actions.filter((action) => action.kind === 'reopen');
+  const byEvent = groupBy(reopenings, ({ payload }) => payload.eventId);
+  return recordedIn(journal).flatMap((outcome) => {
+    const reopening = byEvent
+      .get(outcome.id)
+      ?.filter((one) => stands(one) || !stands(outcome))
+      .pop();
+    return reopening ? { outcome, reopening } : [];
+  });
+}
+
+/** Without the reopened ones, which count for nothing but the cash that the courier kept. */
+export function outcomesIn(journal: Journal) {
+  const withdrawn = new Set(reopenedIn(journal).map(({ outcome }) => outcome));
+  return recordedIn(journal).filter((outcome) => !withdrawn.has(outcome));
+}
 
 export const settlementsIn = ({ actions }: Journal) =>
   actions.filter((action) => action.kind === 'settle');
@@ -66,3 +92,6 @@ export function groupBy<T>(items: readonly T[], keyOf: (item: T) => string): Map
 
 export const outcomesByShipment = (journal: Journal) =>
   groupBy(outcomesIn(journal), ({ payload }) => payload.shipmentId);
+
+export const reopenedByShipment = (journal: Journal) =>
+  groupBy(reopenedIn(journal), ({ outcome }) => outcome.payload.shipmentId);

@@ -4,10 +4,10 @@ import { placeStop, type ParcelFacts, type Placing } from './stops.ts';
 export type ParcelView = Placing & { payment: Payment | undefined };
 
 function derive(facts: ParcelFacts): ParcelView {
-  const { read, outcomes, past } = facts;
+  const { read, outcomes, reopened, past } = facts;
   // The copy of a shipment that has left the route may show cash that the platform has since lost.
   const shipment = read?.offRoute ? undefined : read;
-  const mayBePaid = outcomes.length > 0 || past || shipment?.codCollected;
+  const mayBePaid = outcomes.length + reopened.length > 0 || past || shipment?.codCollected;
   return {
     ...placeStop(facts),
     payment: mayBePaid ? paymentOf({ ...facts, shipment }) : undefined,
@@ -19,6 +19,7 @@ type Remembered = Omit<ParcelFacts, 'journal'> & { dayNames: string; view: Parce
 
 const areSame = (a: Remembered, b: ParcelFacts) =>
   a.read === b.read &&
+  a.reopened === b.reopened &&
   a.past === b.past &&
   a.courierId === b.courierId &&
   a.dayNames === b.journal.dayNames &&

@@ -1,8 +1,9 @@
 import type { Cents, DeliveryEvent, Shipment } from '../model.ts';
-import { isAccepted, isQueued, isUnanswered, type OutcomeAction } from '../queue/action.ts';
+import { isAccepted, isQueued, isUnanswered, stands, type OutcomeAction } from '../queue/action.ts';
 import { cashIn } from './cash.ts';
 import type { ParcelPast } from './history.ts';
-import type { Journal } from './journal.ts';
+import type { Journal, Reopened } from './journal.ts';
+import { asReopened } from './reopening.ts';
 
 /** Where one parcel's cash stands. It belongs to the parcel, not to a day or a phone. */
 export interface Payment {
@@ -43,55 +44,94 @@ interface Sources {
   journal: Journal;
   /** The journal's outcomes for this parcel. */
   outcomes: readonly OutcomeAction[];
+  reopened: readonly Reopened[];
   shipment: Shipment | undefined;
   past: ParcelPast | undefined;
   courierId: string;
 }
 
-export function paymentOf({ journal, outcomes, shipment, past, courierId }: Sources): Payment {
-  const deliveries = outcomes.filter(({ payload }) => payload.outcome === 'delivered');
-  const accepted = deliveries.filter((one) => isAccepted(one) && journal.isCurrent(one));
+export const reopenedWithCash = (reopened: readonly Reopened[]) =>
+  reopened.filter(({ outcome }) => cashIn(outcome.payload) > 0);
 
+/** The part of the parcel's cash that other days account for. */
+function settledOf(deliveries: OutcomeAction[], sources: Sources) {
+  const { journal, reopened, shipment, past, courierId } = sources;
   // The stored route may show a delivery of this journal's own, so only a refusal's copy is asked.
-  const copies =
-    deliveries.length > 0 ? deliveries.map(({ officeCopy }) => officeCopy) : [shipment];
-  const onShipment = Math.max(...copies.map((copy) => countedOn(copy, courierId)));
+  const recorded = [...deliveries, ...reopenedWithCash(reopened).map(({ outcome }) => outcome)];
+  const copies = recorded.length > 0 ? recorded.map(({ officeCopy }) => officeCopy) : [shipment];
+  const onShipment = Math.max(
+    ...copies.map((copy) => countedOn(asReopened(copy, reopened, journal), courierId)),
+  );
+
   // A shipment shows its cash without a day, so it tells of another day only if today has none.
+  const accepted = deliveries.filter(isAccepted);
   const mayHaveArrived = (one: OutcomeAction) =>
     isUnanswered(one) &&
-    !deliveries.some(isAccepted) &&
+    accepted.length === 0 &&
     onShipment > 0 &&
     cashIn(one.payload) === onShipment;
   const isOfToday =
-    accepted.length > 0 || deliveries.some((one) => one.missing || mayHaveArrived(one));
-  const countedElsewhere = isOfToday
-    ? 0
-    : Math.max(total(deliveries.filter(isAccepted)), onShipment);
+    accepted.some(journal.isCurrent) ||
+    deliveries.some((one) => one.missing || mayHaveArrived(one));
+  const countedElsewhere = isOfToday ? 0 : Math.max(total(accepted), onShipment);
+
   const { carried = 0, counted = 0 } = past ?? {};
   // The platform may have accepted the very cash that a settlement carried as not accepted.
-  const settled = carried + Math.max(counted, countedElsewhere === carried ? 0 : countedElsewhere);
+  const known = carried + Math.max(counted, countedElsewhere === carried ? 0 : countedElsewhere);
+  // A new phone learns of earlier cash from the shipment, which its own delivery then overwrites.
+  const paidBefore = recorded.map(({ payload }) => payload.paidBefore ?? 0);
+  const beforeAllRecords = recorded.length > 0 ? Math.min(...paidBefore) : 0;
+  return { settled: Math.max(known, beforeAllRecords), countedElsewhere };
+}
 
-  // This phone's latest word replaces its earlier ones. Of two phones, the higher amount stands.
-  const recorded = deliveries.filter(({ adopted }) => !adopted);
+/** This phone's last delivery of the parcel, as a list of one or none. */
+function lastOwn(deliveries: OutcomeAction[]) {
   // A correction keeps its place, ahead of the queued records that it made void.
   const isVoid = (one: OutcomeAction) => one.state === 'discarded' && one.resent && !one.lastError;
-  const own = recorded.filter((one, index) => index === 0 || !isVoid(one)).slice(-1);
-  const [highest] = [...own, ...deliveries.filter((one) => one.adopted || isAccepted(one))]
-    .map(({ payload }) => payload)
-    .sort((a, b) => paidWith(b) - paidWith(a));
+  return deliveries
+    .filter(({ adopted }) => !adopted)
+    .filter((one, index) => index === 0 || !isVoid(one))
+    .slice(-1);
+}
 
-  const queued = own.filter((one) => isQueued(one) && !isAccepted(one) && journal.isCurrent(one));
-  // The platform will refuse a second record of a delivery that it already counts.
-  const expected = queued.filter(
-    ({ payload }) => (payload.paidBefore ?? 0) >= total(accepted) + countedElsewhere,
+/** This phone's latest amount replaces its earlier ones. Other phones' amounts stand beside it. */
+const statedIn = (deliveries: OutcomeAction[]) =>
+  [...lastOwn(deliveries), ...deliveries.filter((one) => one.adopted || isAccepted(one))].map(
+    ({ payload }) => payload,
   );
+
+/** A reopening says what the courier holds for the parcel, until the next delivery does. */
+function statedSince({ outcome, reopening }: Reopened, deliveries: OutcomeAction[]) {
+  const isNewer = (one: OutcomeAction) => one.seq > reopening.seq;
+  const wasUnknownToIt = (one: OutcomeAction) => reopening.adopted && !one.adopted;
+  const others = deliveries.filter((one) => isNewer(one) || stands(one) || wasUnknownToIt(one));
+  if (others.some((one) => isNewer(one) && (!one.adopted || stands(one)))) return statedIn(others);
+
+  const held = reopening.payload.cashHeld ? cashIn(outcome.payload) : 0;
+  return [...statedIn(others), { ...outcome.payload, codCollected: held }];
+}
+
+export function paymentOf(sources: Sources): Payment {
+  const { journal, outcomes, reopened, past } = sources;
+  const deliveries = outcomes.filter(({ payload }) => payload.outcome === 'delivered');
+  const { settled, countedElsewhere } = settledOf(deliveries, sources);
+
+  const lastReopened = reopenedWithCash(reopened).pop();
+  const stated = lastReopened ? statedSince(lastReopened, deliveries) : statedIn(deliveries);
+  const [highest] = stated.sort((a, b) => paidWith(b) - paidWith(a));
   const paid = Math.max(settled, highest ? paidWith(highest) : 0);
+
+  const accepted = total(deliveries.filter((one) => isAccepted(one) && journal.isCurrent(one)));
+  const queued = lastOwn(deliveries)
+    .filter((one) => isQueued(one) && !isAccepted(one) && journal.isCurrent(one))
+    // The platform will refuse a second record of a delivery that it already counts.
+    .filter(({ payload }) => (payload.paidBefore ?? 0) >= accepted + countedElsewhere);
   return {
     paid,
     paidAt: highest && cashIn(highest) > 0 ? highest.occurredAt : past?.paidAt,
     settled,
-    inTakings: total(accepted) + total(expected),
+    inTakings: accepted + total(queued),
     // An accepted delivery and a settlement may both account for the same cash.
-    onRecord: Math.min(paid, settled + total(accepted)),
+    onRecord: Math.min(paid, settled + accepted),
   };
 }

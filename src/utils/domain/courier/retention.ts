@@ -2,7 +2,7 @@ import { isAccepted, isQueued, type Action } from '../queue/action.ts';
 import { dayNameOf } from '../queue/kinds.ts';
 import type { Day } from './day.ts';
 import { isExpired, type History, type PastDay } from './history.ts';
-import { outcomesIn, type Journal } from './journal.ts';
+import { recordedIn, type Journal } from './journal.ts';
 import { heldOf, NO_PAYMENT } from './payment.ts';
 
 /** The last ended day whose work is still in the journal, in case the platform loses it. */
@@ -16,7 +16,7 @@ export function obsoleteIn(journal: Journal, history: History, day: Day, now: nu
   const last = lastPastDay(journal, history);
   const keptDayId = last && !isExpired(last, now) ? last.workDayId : undefined;
   const holdsCash = (action: Action) =>
-    action.kind === 'recordOutcome' &&
+    (action.kind === 'recordOutcome' || action.kind === 'reopen') &&
     heldOf(day.payments.get(action.payload.shipmentId) ?? NO_PAYMENT) > 0;
   // Its day's opening may be damaged, and come back with a later read.
   const isOrphan = (action: Action) =>
@@ -33,7 +33,7 @@ export function obsoleteIn(journal: Journal, history: History, day: Day, now: nu
   const unneeded = journal.actions.filter((action) => !isNeeded(action));
   // An old day may hold the part of a parcel's cash that has already been handed over.
   const unsettled = new Set(
-    outcomesIn(journal).flatMap((action) => (holdsCash(action) ? action.payload.shipmentId : [])),
+    recordedIn(journal).flatMap((action) => (holdsCash(action) ? action.payload.shipmentId : [])),
   );
   const isConsulted = ({ workDayId, parcels, sums }: PastDay) =>
     neededDays.has(workDayId) ||

@@ -1,12 +1,11 @@
 import { isUnresolved, type Parcel, type RouteShipment, type Shipment } from '../model.ts';
-import { isAccepted, isQueued, type OutcomeAction } from '../queue/action.ts';
+import { isAccepted, isQueued, stands, type OutcomeAction } from '../queue/action.ts';
+import { isLater } from '../time.ts';
 import { cashIn } from './cash.ts';
 import type { ParcelPast } from './history.ts';
-import type { Journal } from './journal.ts';
+import type { Journal, Reopened } from './journal.ts';
 import { withOutcome } from './outcome.ts';
-
-export const isLater = (time: string | undefined, than: string | undefined) =>
-  Date.parse(time ?? '') > Date.parse(than ?? '');
+import { asReopened } from './reopening.ts';
 
 /** Whether the platform has touched the shipment since the courier saw it as this parcel. */
 export const hasChangedSince = (shipment: Shipment, parcel: Parcel) =>
@@ -29,9 +28,6 @@ export const latestOf = (outcomes: readonly OutcomeAction[]) =>
     return isOlder ? latest : next;
   }, undefined);
 
-/** Neither refused, given up nor lost by the platform. */
-export const stands = (outcome: OutcomeAction) => isQueued(outcome) || isAccepted(outcome);
-
 /** A read that lags, or a platform that lost the outcome, must not reopen a finished stop. */
 function withOwnOutcome(shipment: Shipment, outcome: OutcomeAction | undefined): Shipment {
   if (!outcome) return shipment;
@@ -45,6 +41,7 @@ export interface ParcelFacts {
   read: RouteShipment | undefined;
   /** The journal's outcomes for it. */
   outcomes: readonly OutcomeAction[];
+  reopened: readonly Reopened[];
   past: ParcelPast | undefined;
   journal: Journal;
   courierId: string;
@@ -52,7 +49,7 @@ export interface ParcelFacts {
 
 /** With no shipment, the parcel is not shown. */
 export interface Placing {
-  shipment?: Shipment;
+  shipment?: RouteShipment;
   /** The office took it away after the courier had acted on it. */
   isWithdrawn?: boolean;
   /** The outcome that stands in the open day. */
@@ -60,16 +57,18 @@ export interface Placing {
 }
 
 /** A parcel as the courier sees it: the platform's shipment with the journal applied on top. */
-export function placeStop({ read, outcomes, past, journal, courierId }: ParcelFacts): Placing {
+export function placeStop(facts: ParcelFacts): Placing {
+  const { read, outcomes, reopened, past, journal, courierId } = facts;
   const { opening, isCurrent } = journal;
   const outcome = latestOf(outcomes.filter((one) => isCurrent(one) && stands(one)));
 
-  const copy = outcomes.filter(({ officeCopy }) => officeCopy).pop()?.officeCopy;
+  const visits = [...reopened.map((one) => one.outcome), ...outcomes];
+  const copy = visits.filter(({ officeCopy }) => officeCopy).pop()?.officeCopy;
   const isOnRoute = read !== undefined && !read.offRoute;
   const isCopyNewer = copy && (!isOnRoute || isLater(copy.updatedAt, read.updatedAt));
-  const known = isCopyNewer ? copy : read;
+  const known = asReopened(isCopyNewer ? copy : read, reopened, journal);
   const isGone = !isOnRoute || (isCopyNewer && copy.courierId !== courierId);
-  if (!known || (isGone && outcomes.length === 0)) return { outcome };
+  if (!known || (isGone && visits.length === 0)) return { outcome };
   if (isGone && !outcome) return { outcome, shipment: known, isWithdrawn: true };
 
   // The stored route may still show a stop as open that was finished on an earlier day.
@@ -82,7 +81,7 @@ export function placeStop({ read, outcomes, past, journal, courierId }: ParcelFa
   const shipment = withOwnOutcome(known, outcome ?? (isStale ? earlier : undefined));
 
   if (!isUnresolved(shipment)) {
-    const isOfToday = outcome || (opening && (outcomes.some(isCurrent) || !past));
+    const isOfToday = outcome || (opening && (visits.some(isCurrent) || !past));
     return isOfToday ? { outcome, shipment } : { outcome };
   }
   if (isGone) return { outcome, shipment, isWithdrawn: true };

@@ -7,6 +7,7 @@ import type {
   NewShipment,
   Parcel,
   Payout,
+  Reopening,
   SettlementRequest,
   Shipment,
   Totals,
@@ -27,6 +28,7 @@ export const ACTION_STATES = [
 interface Contents {
   openDay: { payload: DayOpening };
   recordOutcome: { payload: DeliveryEvent; parcel: Parcel };
+  reopen: { payload: Reopening; parcel: Parcel };
   addExpense: { payload: Expense };
   editExpense: { payload: Expense };
   deleteExpense: { payload: Expense };
@@ -60,6 +62,8 @@ export interface Progress {
   officeDayId?: string;
   /** For an opening that came late: the platform's time of its last delivery before this day. */
   beginsAfter?: string;
+  /** When the platform accepted a reopening, by its own clock. */
+  syncedAt?: string;
   /** The figures with which the platform accepted a settlement. */
   officeTotals?: Totals;
   /** Learned from the platform: it was done on another phone, or before a reinstall. */
@@ -105,6 +109,9 @@ export const isDropped = ({ state }: Progress) => state === 'rejected' || state 
 export const isAccepted = (action: Progress) =>
   !action.missing &&
   (action.state === 'acknowledged' || (isQueued(action) && action.resent !== undefined));
+
+/** Neither refused, given up nor lost by the platform. */
+export const stands = (action: Progress) => isQueued(action) || isAccepted(action);
 
 /** The platform may have this, though it has said neither yes nor no. A discard does not undo that. */
 export const isUnanswered = ({ state, lastError, photoId, photoUrl }: Action) =>

@@ -51,6 +51,17 @@ const POLICIES: { [K in Kind]: Policy<K> } = {
     keepsPlace: true,
     refreshWhen: ['rejected', 'flagged'],
   },
+  reopen: {
+    subjects: ({ payload }) => [shipmentSubject(payload.shipmentId)],
+    dayName: ofItsDay,
+    // There is nothing in it to correct: the outcome stands, and only the office can change it.
+    rejectedBy: 'anyRefusal',
+    // The platform never accepted the outcome.
+    fulfilledBy: ['notFound'],
+    discards: 'itself',
+    keepsPlace: true,
+    refreshWhen: ['acknowledged', 'rejected'],
+  },
   addExpense: {
     subjects: ofItsExpense,
     dayName: ofItsDay,

@@ -17,6 +17,8 @@ export const changes: typeof english = {
     sentOutAgain: 'Ponovo na dostavi',
     refused: 'Vaš ishod je odbijen',
     overruled: 'Vaš ishod je poništen',
+    reopened: 'Ponovo otvoreno na drugom telefonu',
+    reopenRefused: 'Nije ponovo otvoreno: ishod i otkupnina ostaju. Javite se kancelariji',
     amount: 'Otkupnina je promijenjena',
     address: 'Adresa je promijenjena',
     phone: 'Telefon je promijenjen',

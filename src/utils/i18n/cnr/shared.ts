@@ -63,6 +63,7 @@ export const shared: typeof english = {
     dayAlreadyOpen: 'Smjena je već počela.',
     alreadyRecorded: 'Nije sačuvano: ova pošiljka već ima ishod.',
     tooLate: 'Kasno je za poništavanje. Ishod ostaje.',
+    notReopenable: 'Nije ponovo otvoreno: pošiljka se u međuvremenu promijenila.',
     queueNotEmpty: 'Nije predato: neke radnje još čekaju slanje.',
     totalsChanged: 'Iznosi su se promijenili. Pregledajte ih i predajte ponovo.',
     alreadyScanned: 'Već skenirano',
@@ -136,6 +137,7 @@ export const shared: typeof english = {
     returned_to_warehouse: 'Vraćeno u magacin',
   },
   pending: {
+    reopen: 'Ponovno otvaranje',
     title: 'Na čekanju',
     count: (n) => `${n} na čekanju`,
     emptyTitle: 'Ništa ne čeka slanje',

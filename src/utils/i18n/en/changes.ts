@@ -15,6 +15,8 @@ export const changes = {
     sentOutAgain: 'Sent out again',
     refused: 'Your outcome was refused',
     overruled: 'Your outcome was overruled',
+    reopened: 'Reopened on another phone',
+    reopenRefused: 'Not reopened: the outcome stands, with any cash. Ask the office',
     amount: 'COD changed',
     address: 'Address changed',
     phone: 'Phone changed',

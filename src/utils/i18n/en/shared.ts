@@ -59,6 +59,7 @@ export const shared = {
     dayAlreadyOpen: 'Your shift has already started.',
     alreadyRecorded: 'Not saved: this shipment already has an outcome.',
     tooLate: 'Too late to undo. The outcome stands.',
+    notReopenable: 'Not reopened: this shipment has changed meanwhile.',
     queueNotEmpty: 'Not submitted: some actions are still waiting to be sent.',
     totalsChanged: 'The figures have changed. Review them and submit again.',
     alreadyScanned: 'Already scanned',
@@ -132,6 +133,7 @@ export const shared = {
     returned_to_warehouse: 'Returned to warehouse',
   },
   pending: {
+    reopen: 'Reopen',
     title: 'Pending actions',
     count: (n: number) => `${n} pending`,
     emptyTitle: 'Nothing is waiting to be sent',

@@ -2,15 +2,15 @@ import type { Settlement, WorkDay } from '../../model.ts';
 import { isAccepted, isQueued, isUnanswered } from '../../queue/action.ts';
 import { sendable } from '../../queue/order.ts';
 import { REQUEUED } from '../../queue/retry.ts';
-import { localDate } from '../../time.ts';
+import { isLater, localDate } from '../../time.ts';
 import type { Draft } from '../books.ts';
 import { cashIn, sameTotals, sumsIn } from '../cash.ts';
 import { sumsOf } from '../day.ts';
 import { endDay, endingBy, ifDifferent, stateOf, type Ending } from '../endDay.ts';
 import { outcomesIn, settlementsIn, type Journal, type Opening } from '../journal.ts';
-import { isLater } from '../stops.ts';
 import { unlistedExpenses } from './expenses.ts';
 import { settlementOf, showsDay, workOf, type Reading } from './reading.ts';
+import { lostReopenings } from './reopenings.ts';
 import { confirm, refusalsSince, resend } from './resend.ts';
 
 const MINUTE_MS = 60_000;
@@ -47,7 +47,7 @@ function stateWithoutSettlement(draft: Draft, opening: Opening, reading: Reading
     !settlements &&
     opening.resent &&
     current?.date === opening.payload.date &&
-    Date.parse(current.openedAt) > Date.parse(opening.payload.openedAt) &&
+    isLater(current.openedAt, opening.payload.openedAt) &&
     !draft.history.days.some(({ workDayId }) => workDayId === current.id);
   if (isSucceeded) return 'settledElsewhere';
 
@@ -62,7 +62,8 @@ function verify(draft: Draft, dayId: string) {
     (one) => journal.isCurrent(one) && cashIn(one.payload) > 0,
   );
   const expenses = unlistedExpenses(journal, dayId, undefined);
-  for (const action of [...deliveries, ...expenses]) resend(draft, action);
+  const reopenings = lostReopenings(journal, dayId, undefined);
+  for (const action of [...deliveries, ...expenses, ...reopenings]) resend(draft, action);
 }
 
 /** A settlement that carries a parcel's cash answers for a delivery that still waits to go again. */

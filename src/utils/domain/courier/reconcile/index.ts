@@ -2,13 +2,14 @@ import type { Records, RouteReading, RouteShipment } from '../../model.ts';
 import { isQueued } from '../../queue/action.ts';
 import type { Draft } from '../books.ts';
 import { expenseChanges, stopChanges } from '../changes.ts';
-import { outcomesIn, type Journal } from '../journal.ts';
+import { recordedIn, type Journal } from '../journal.ts';
 import { followEnding } from './ending.ts';
 import { mergeExpenses, unlistedExpenses } from './expenses.ts';
 import { followOpening } from './opening.ts';
 import * as outcomes from './outcomes.ts';
 import { followSettlement, repairLastDay } from './pastDays.ts';
 import { showsDay, submittedSettlements, withOwnDays, workOf, type Reading } from './reading.ts';
+import { chaseReopenings, mergeReopened } from './reopenings.ts';
 import { confirm, resend } from './resend.ts';
 
 export type { Reading };
@@ -17,7 +18,7 @@ export type { Reading };
 export function mergeRoute(before: RouteShipment[], read: RouteReading, journal: Journal) {
   const listed = new Set(read.shipments.map(({ id }) => id));
   const visited = new Set(
-    outcomesIn(journal).flatMap((one) => (journal.isCurrent(one) ? one.payload.shipmentId : [])),
+    recordedIn(journal).flatMap((one) => (journal.isCurrent(one) ? one.payload.shipmentId : [])),
   );
   const kept = before.filter(({ id }) => visited.has(id) && !listed.has(id));
   if (kept.length === 0) return read.shipments;
@@ -35,6 +36,7 @@ function mergeOpenDay(draft: Draft, reading: Reading): boolean {
     outcomes.mergeEvents(draft, work.events, route);
     const awaited = [
       outcomes.chaseUnlisted(draft, work, isClosed),
+      chaseReopenings(draft, openDayId, work),
       mergeExpenses(draft, work.expenses, isClosed),
     ];
     return awaited.includes(true);
@@ -67,6 +69,7 @@ export function reconcile(draft: Draft, read: Reading, records: Records | null):
   for (const one of settlements) if (!workOf(reading, one.workDayId)) followSettlement(draft, one);
 
   followOpening(draft, reading);
+  if (reading.day?.work) mergeReopened(draft, reading.day.work, reading.route);
   if (reading.day) outcomes.followDropped(draft, reading);
   const isAwaiting = mergeOpenDay(draft, reading);
   if (reading.day?.work) outcomes.mergeRefused(draft, reading.day.work);

@@ -1,10 +1,10 @@
 import { isUnresolved, type WorkDay } from '../../model.ts';
 import { isExpenseAction, isQueued, needsCorrection } from '../../queue/action.ts';
 import { ACKNOWLEDGED, REQUEUED } from '../../queue/retry.ts';
+import { isLater } from '../../time.ts';
 import type { Draft } from '../books.ts';
 import { isExpired } from '../history.ts';
 import type { Opening } from '../journal.ts';
-import { isLater } from '../stops.ts';
 import { settlementOf, showsDay, type Reading } from './reading.ts';
 import { confirm, resend } from './resend.ts';
 
@@ -26,7 +26,7 @@ export function followOpening(draft: Draft, reading: Reading) {
   } else if (showsDay(reading, openDayId)) {
     confirm(draft, opening);
   } else if (!isQueued(opening)) {
-    if (!settlementOf(reading, openDayId)) reopen(draft, opening);
+    if (!settlementOf(reading, openDayId)) resendOpening(draft, opening);
   } else if (isNew && !opening.resent && wasWorkedElsewhere(draft, opening, workDay, reading)) {
     draft.update(opening, { ...ACKNOWLEDGED, officeDayId: workDay.id });
   } else if (!opening.resent && !reading.day.work && workDay?.state !== 'open') {
@@ -53,7 +53,7 @@ function adoptDay(draft: Draft, { id, date, openedAt, closedAt, state }: WorkDay
 }
 
 /** The platform may have lost the day, and with it the reason why it refused the day's work. */
-function reopen(draft: Draft, opening: Opening) {
+function resendOpening(draft: Draft, opening: Opening) {
   if (opening.resent) return;
   const { actions, isCurrent } = draft.journal;
   resend(draft, opening);
@@ -68,7 +68,7 @@ function reopen(draft: Draft, opening: Opening) {
 function wasWorkedElsewhere(draft: Draft, opening: Opening, closed: WorkDay, { route }: Reading) {
   const { date, openedAt } = opening.payload;
   if (!route || closed.date !== date) return false;
-  if (!(Date.parse(openedAt) < Date.parse(closed.closedAt ?? ''))) return false;
+  if (!isLater(closed.closedAt, openedAt)) return false;
 
   // Work that the other phone did not do still needs an open day.
   const { actions, isCurrent } = draft.journal;

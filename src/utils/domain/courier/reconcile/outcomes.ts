@@ -15,10 +15,12 @@ import {
   type OutcomeAction,
 } from '../../queue/action.ts';
 import { REQUEUED } from '../../queue/retry.ts';
+import { isLater } from '../../time.ts';
 import type { Draft } from '../books.ts';
 import { cashIn } from '../cash.ts';
-import { outcomesByShipment, outcomesIn } from '../journal.ts';
-import { countedOn, paidWith } from '../payment.ts';
+import { outcomesByShipment, outcomesIn, recordedIn, reopenedByShipment } from '../journal.ts';
+import { countedOn, paidWith, reopenedWithCash } from '../payment.ts';
+import { asReopened } from '../reopening.ts';
 import { hasChangedSince, isOutAgain, latestOf } from '../stops.ts';
 import { shipmentsIn, type Reading } from './reading.ts';
 import { BRIEF_PATIENCE_MS, confirm, isLost, LONG_PATIENCE_MS, resend } from './resend.ts';
@@ -32,7 +34,7 @@ const UNKNOWN_PARCEL: Parcel = {
   type: 'standard',
 };
 
-const outcomeOf = (event: DeliveryEvent, shipment: Shipment | undefined) =>
+export const outcomeOf = (event: DeliveryEvent, shipment: Shipment | undefined) =>
   ({
     kind: 'recordOutcome',
     payload: { ...event, syncedAt: undefined },
@@ -51,17 +53,17 @@ function chase(draft: Draft, outcome: OutcomeAction, patienceMs: number): boolea
 /** Enters the events that the platform lists for the open day. */
 export function mergeEvents(draft: Draft, events: DeliveryEvent[], route: Route | undefined) {
   const { journal } = draft;
-  const known = new Map(outcomesIn(journal).map((outcome) => [outcome.id, outcome]));
+  const known = new Map(recordedIn(journal).map((outcome) => [outcome.id, outcome]));
   for (const event of events) {
     const [outcome, shipment] = [known.get(event.id), route?.get(event.shipmentId)];
     // Both times are the platform's, so a route that lags behind the event is not mistaken for this.
-    const isReopened =
+    const isSentOutAgain =
       shipment &&
       isUnresolved(shipment) &&
       (event.syncedAt
-        ? Date.parse(shipment.updatedAt) >= Date.parse(event.syncedAt)
+        ? !isLater(event.syncedAt, shipment.updatedAt)
         : outcome && hasChangedSince(shipment, outcome.parcel));
-    const news = isReopened ? { sentOutAgain: true } : {};
+    const news = isSentOutAgain ? { sentOutAgain: true } : {};
     if (!outcome) {
       draft.adopt(event.id, outcomeOf(event, shipment), news);
       continue;
@@ -124,9 +126,9 @@ export function inferDeliveries(draft: Draft, workDay: WorkDay, route: Iterable<
       ?.some((one) => cashIn(one.payload) > 0 && !isDropped(one));
     const past = history.parcels.get(shipmentId);
     const wasHandedOver = past?.last?.outcome === 'delivered' && past.counted + past.carried > 0;
+    const beginsAfter = journal.opening?.beginsAfter;
     const isEarlier =
-      !(Date.parse(updatedAt) >= Date.parse(workDay.openedAt)) ||
-      Date.parse(updatedAt) <= Date.parse(journal.opening?.beginsAfter ?? '');
+      isLater(workDay.openedAt, updatedAt) || (beginsAfter && !isLater(updatedAt, beginsAfter));
     const isOfThisDay = !isEarlier && !wasHandedOver;
     if (codCollected === 0 || isKnown || !isOfThisDay) continue;
 
@@ -143,7 +145,7 @@ export function inferDeliveries(draft: Draft, workDay: WorkDay, route: Iterable<
 
 /** Enters the refused deliveries whose cash the platform remembers. */
 export function mergeRefused(draft: Draft, { refused }: DayWork) {
-  const known = new Map(outcomesIn(draft.journal).map((outcome) => [outcome.id, outcome]));
+  const known = new Map(recordedIn(draft.journal).map((outcome) => [outcome.id, outcome]));
   for (const { event, shipment } of refused) {
     const outcome = known.get(event.id);
     const past = draft.history.parcels.get(event.shipmentId);
@@ -163,18 +165,23 @@ export function mergeRefused(draft: Draft, { refused }: DayWork) {
 const isConflict = ({ state, lastError }: OutcomeAction) =>
   state === 'rejected' || lastError === 'dayClosed';
 
-/** Follows what the shipments say of parcels whose every delivery was refused or discarded. */
+/** Follows what the shipments say of parcels whose every delivery was refused or given up. */
 export function followDropped(draft: Draft, reading: Reading) {
+  const { journal, courierId } = draft;
+  const [outcomesOf, reopenedOf] = [outcomesByShipment(journal), reopenedByShipment(journal)];
   const shipments = shipmentsIn(reading);
-  for (const [id, recorded] of outcomesByShipment(draft.journal)) {
-    const counted = countedOn(shipments.get(id), draft.courierId);
-    const deliveries = recorded.filter(({ payload }) => payload.outcome === 'delivered');
-    const last = deliveries.at(-1);
+  for (const id of new Set([...outcomesOf.keys(), ...reopenedOf.keys()])) {
+    const [outcomes = [], reopened = []] = [outcomesOf.get(id), reopenedOf.get(id)];
+    const countedIn = (copy?: Shipment) =>
+      countedOn(asReopened(copy, reopened, journal), courierId);
+    const counted = countedIn(shipments.get(id));
+    const deliveries = outcomes.filter(({ payload }) => payload.outcome === 'delivered');
+    const recorded = [...reopenedWithCash(reopened).map(({ outcome }) => outcome), ...deliveries];
+    const last = recorded.at(-1);
     if (!last || !counted || !deliveries.every((one) => isDropped(one) || needsCorrection(one)))
       continue;
 
-    const kept = deliveries.map(({ officeCopy }) => countedOn(officeCopy, draft.courierId));
-    const isNews = counted > Math.max(...kept);
+    const isNews = counted > Math.max(...recorded.map(({ officeCopy }) => countedIn(officeCopy)));
     // A late copy of a request may be accepted after the first one met a closed day or a conflict.
     const own = deliveries.find(
       (one) =>
@@ -184,7 +191,7 @@ export function followDropped(draft: Draft, reading: Reading) {
     // The shipment leaves the route with its day, so its word is kept.
     if (isNews) draft.update(last, { officeCopy: shipments.get(id) });
     // Asking is harmless, since a finished shipment takes no new event.
-    const isOld = own && isUnanswered(own) && !draft.journal.isCurrent(own);
+    const isOld = own && isUnanswered(own) && !journal.isCurrent(own);
     const resent = isOld ? { at: draft.now, seq: draft.lastSeq, reusesPhoto: false } : undefined;
     if (own) draft.update(own, { ...REQUEUED, resent });
   }

@@ -11,6 +11,7 @@ import { hasChangedSince, latestOf } from '../stops.ts';
 import { unlistedExpenses } from './expenses.ts';
 import { readsAsUnvisited } from './outcomes.ts';
 import { settlementOf, showsDay, workOf, type Reading } from './reading.ts';
+import { lostReopenings } from './reopenings.ts';
 import { confirm, resend } from './resend.ts';
 
 /** Follows the office's word on a settlement, and files one that another phone made. */
@@ -42,7 +43,8 @@ export function repairLastDay(draft: Draft, reading: Reading) {
   const ofDay = journal.actions.filter((one) => journal.dayIdOf(one) === workDayId);
 
   const work = workOf(reading, workDayId);
-  const listed = new Set(work?.events.map(({ id }) => id));
+  const events = work ? [...work.events, ...work.reopened.map(({ event }) => event)] : [];
+  const listed = new Set(events.map(({ id }) => id));
   if (settlementOf(reading, workDayId)) {
     for (const action of ofDay.filter(isAccepted)) {
       // An outcome with no cash changes no total, so a day can be settled without it.
@@ -62,6 +64,7 @@ export function repairLastDay(draft: Draft, reading: Reading) {
         kind === 'settle' ? !isJoined : kind === 'openDay' && !isShown,
       ),
       ...outcomesIn(journal).filter((one) => ofDay.includes(one) && !listed.has(one.id)),
+      ...lostReopenings(journal, workDayId, work),
       ...unlistedExpenses(journal, workDayId, work?.expenses),
     ];
     return lost.forEach((action) => resend(draft, action));

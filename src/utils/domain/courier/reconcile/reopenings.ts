@@ -1,0 +1,84 @@
+import type { DayWork } from '../../model.ts';
+import { isAccepted, type Action } from '../../queue/action.ts';
+import { REQUEUED } from '../../queue/retry.ts';
+import type { Draft } from '../books.ts';
+import { reopeningRefusal } from '../changes.ts';
+import { outcomesIn, recordedIn, reopenedIn, type Journal, type Reopened } from '../journal.ts';
+import { outcomeOf } from './outcomes.ts';
+import type { Reading } from './reading.ts';
+import { confirm, LONG_PATIENCE_MS, refusalsSince, resend } from './resend.ts';
+
+/** Enters the reopenings that the platform lists, for the open day or for an outcome known here. */
+export function mergeReopened(draft: Draft, { reopened }: DayWork, route: Reading['route']) {
+  for (const { event, reopening } of reopened) {
+    const { journal } = draft;
+    const known = recordedIn(journal).find(({ id }) => id === event.id);
+    if (!known && event.workDayId !== journal.openDayId) continue;
+
+    const intent = outcomeOf(event, route?.get(event.shipmentId));
+    const wasRefused = !event.syncedAt;
+    if (!known) draft.adopt(event.id, intent, wasRefused ? { state: 'rejected' } : {});
+    else if (!wasRefused) confirm(draft, known);
+
+    const { syncedAt, ...payload } = reopening;
+    const progress = { syncedAt: syncedAt ?? undefined };
+    const own = journal.actions.find(({ id }) => id === reopening.id);
+    if (own) {
+      confirm(draft, own);
+      draft.update(own, progress);
+    } else {
+      const { parcel } = known ?? intent;
+      draft.adopt(reopening.id, { kind: 'reopen', payload, parcel }, progress);
+    }
+  }
+}
+
+const unlisted = (journal: Journal, dayId: string, work: DayWork | undefined) =>
+  reopenedIn(journal).filter(
+    ({ outcome, reopening }) =>
+      journal.dayIdOf(reopening) === dayId &&
+      isAccepted(outcome) &&
+      isAccepted(reopening) &&
+      !work?.reopened.some(({ event }) => event.id === outcome.id),
+  );
+
+const isCounted = ({ outcome }: Reopened, work: DayWork | undefined) =>
+  work?.events.some(({ id }) => id === outcome.id) ?? false;
+
+/** The day's reopenings that its list lacks, each with its outcome if that is lacking too. */
+export const lostReopenings = (journal: Journal, dayId: string, work: DayWork | undefined) =>
+  unlisted(journal, dayId, work).flatMap((one): Action[] =>
+    isCounted(one, work) ? [one.reopening] : [one.outcome, one.reopening],
+  );
+
+/** A platform that had lost the reopening refused the parcel's next outcome as a second one. */
+function requeueRefusedAfter(draft: Draft, { seq, payload }: Reopened['reopening']) {
+  const next = outcomesIn(draft.journal)
+    .filter((one) => one.payload.shipmentId === payload.shipmentId && one.seq > seq)
+    .pop();
+  if (next?.state === 'rejected' && next.lastError === 'finalised' && !next.adopted) {
+    draft.update(next, { ...REQUEUED, officeCopy: undefined });
+  }
+}
+
+/** Sends again what the open day's list lacks, and says whether any of it is still awaited. */
+export function chaseReopenings(draft: Draft, dayId: string, work: DayWork): boolean {
+  const { journal, now } = draft;
+  const stillCounted = unlisted(journal, dayId, work).filter((one) => isCounted(one, work));
+  for (const action of lostReopenings(journal, dayId, work)) resend(draft, action);
+
+  for (const { reopening } of stillCounted) {
+    const { resent, state } = reopening;
+    if (!resent) requeueRefusedAfter(draft, reopening);
+    // Giving up changes the cash to hand over, so a read that merely lags is never enough.
+    const blocksSettlement =
+      resent &&
+      Math.abs(now - resent.at) >= LONG_PATIENCE_MS &&
+      refusalsSince(journal, reopening).length > 0;
+    if (state === 'acknowledged' && blocksSettlement) {
+      draft.update(reopening, { missing: true });
+      draft.announce([reopeningRefusal(reopening)]);
+    }
+  }
+  return stillCounted.length > 0;
+}

@@ -1,0 +1,34 @@
+import type { Reopening, ReopenReason, Shipment } from '../model.ts';
+import { isNoteTooLong } from '../note.ts';
+import { isQueued, isUnanswered } from '../queue/action.ts';
+import { isLater } from '../time.ts';
+import type { Journal, Reopened } from './journal.ts';
+
+/** What the courier states when withdrawing an outcome. */
+export type ReopeningReport = Pick<Reopening, 'note' | 'cashHeld'> & { reason: ReopenReason };
+
+/** The rule of a reopening's note, for the form and the platform alike. */
+export function checkReopeningNote({ reason, note }: Pick<Reopening, 'reason' | 'note'>) {
+  if (isNoteTooLong(note?.trim() ?? '')) return 'tooLong';
+  return reason === 'other' && !note?.trim() ? 'explainReason' : undefined;
+}
+
+/** Whether this copy of a shipment dates from between an outcome and its reopening. */
+function stillShows(shipment: Shipment, { outcome, reopening }: Reopened, journal: Journal) {
+  const mayHaveArrived = outcome.state === 'acknowledged' || isUnanswered(outcome);
+  if (!mayHaveArrived || shipment.status !== outcome.payload.outcome) return false;
+  if (isQueued(reopening)) return true;
+  // Both times are the platform's.
+  const { syncedAt } = reopening;
+  return syncedAt ? isLater(syncedAt, shipment.updatedAt) : journal.isCurrent(reopening);
+}
+
+/** The shipment without an outcome that the courier has withdrawn since this copy was made. */
+export const asReopened = <S extends Shipment>(
+  shipment: S | undefined,
+  reopened: readonly Reopened[],
+  journal: Journal,
+): S | undefined =>
+  shipment && reopened.some((one) => stillShows(shipment, one, journal))
+    ? { ...shipment, status: 'out_for_delivery', codCollected: null }
+    : shipment;
