@@ -9,12 +9,25 @@ IN_LATIN.set('ð', 'đ');
 export const toLowerLatin = (text: string): string =>
   text.toLowerCase().replace(/[ð\u0430-\u045f]/g, (letter) => IN_LATIN.get(letter) ?? letter);
 
+/** Letters that Unicode does not take apart into a plain letter and a mark, as people type them. */
+const TYPED_AS: Record<string, string> = {
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  þ: 'th',
+  ħ: 'h',
+};
+
 /** One spelling for every way of typing the same words: Đurović, djurovic, durovic, Ђуровић. */
 export const fold = (text: string): string =>
   toLowerLatin(text)
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/đ|dj/g, 'd')
+    .replace(/[ıłøßæœþħ]/g, (letter) => TYPED_AS[letter] ?? letter)
     .replace(/[^\p{L}\d]+/gu, ' ')
     .trim();
 

@@ -46,6 +46,78 @@ test.each(['a ', '1', 'marko '])('a huge paste of %j finds nothing', (unit) => {
   expect(searchShipments(route, unit.repeat(200_000))).toEqual([]);
 });
 
+describe('addresses and untidy fields', () => {
+  const street = [
+    ['h20', 'Milena Bošković', '+38267010114', 'Hercegovačka 20', 'RB700800901ME'],
+    ['h20a', 'Vuk Brajović', '+38269555222', 'Ul. Hercegovačka br. 20a', 'RB700000671ME'],
+    ['h120', 'Sanja Kalezić', '+38267202020', 'Hercegovačka 120', 'RB700000020ME'],
+    ['h2', 'Emre Yılmaz', '+905321234567', 'Hercegovačka 2/20', 'RB720000000ME'],
+    ['slobode', 'Łukasz Weiß', '+381641230011', 'Slobode 74, stan 3', 'RB700000002ME'],
+    ['j4', 'Søren Holm', '067 555 010 / 069 555 030', '4. jula 13', 'RB700000003ME'],
+    ['j13', 'Iva Šoć', 'posle 16h 068 444 040', '13. jula 4', 'RB700000004ME'],
+    ['j44', 'Iva Femić', '067 99 88', '4. jula 4', 'RB700000005ME'],
+  ].map(([id, recipientName, recipientPhone, address, trackingNumber]) =>
+    aShipment({ id, recipientName, recipientPhone, address, trackingNumber, city: 'Podgorica' }),
+  );
+  const find = (query: string) => idsOf(searchShipments(street, query));
+
+  test.each([
+    ['Hercegovačka 20', ['h20', 'h20a']],
+    ['20 herceg', ['h20', 'h20a']],
+    ['hercegovacka20', ['h20', 'h20a']],
+    ['br. 20', ['h20', 'h20a']],
+    ['podgorica 20', ['h20', 'h20a']],
+    ['Hercegovačka 20a', ['h20a']],
+    ['Hercegovačka 2', ['h2']],
+    ['Hercegovačka 2/20', ['h2']],
+    ['Hercegovačka 67', []],
+    ['Hercegovačka 700', []],
+    ['Hercegovačka 20/20', []],
+    ['slobode 3', []],
+    ['slobode 74 stan 3', ['slobode']],
+    ['4. jula', ['j4', 'j13', 'j44']],
+    ['4. jula 13', ['j4']],
+    ['13. jula 4', ['j13']],
+  ])('a house number matches only that house: %j', (query, ids) => {
+    expect(find(query)).toEqual(ids);
+  });
+
+  test.each([
+    ['slobode', ['ul. Slobode 74', 'Ulica Slobode br. 74', 'slobode broj 74', 'Ул. Слободе бр.74']],
+    ['slobode', ['064 123', '064/123-0011', '+381 64 123', 'lukasz weiss', 'WEIẞ']],
+    ['h2', ['yilmaz', 'YILMAZ', 'Yılmaz', '0532 123']],
+    ['h120', ['Hercegovačka 2020', 'Hercegovačka 067 20', 'hercegovacka 0020me', 'sanja 202']],
+    ['j4', ['soren', '067 555 010', '069 555 030', '+382 69 555 03', '5030']],
+    ['j13', ['068 444', '+382 68 444 040']],
+    ['j44', ['067 99 88']],
+    ['h20a', ['br', 'hercegovacka br']],
+  ])('%s is found by each of %j', (id, queries) => {
+    expect(queries.map(find)).toEqual(queries.map(() => [id]));
+  });
+
+  test.each(['0100 69', '16068'])(
+    '%j, which spans two things in a field, finds nothing',
+    (query) => {
+      expect(find(query)).toEqual([]);
+    },
+  );
+
+  test.each([
+    ['slobode', 'Slobode broj ', '74'],
+    ['h120', 'sanja 067 202 020', ''],
+    ['h20', 'milena 0114', ''],
+    ['h120', 'kalezic 2020', ''],
+    ['slobode', 'weiss +381 64 123 0011', ''],
+    ['h20', 'RB 700 800 901 ME', ''],
+  ])('%s stays in view while %j is typed', (id, query, house) => {
+    for (let length = 1; length <= query.length; length++) {
+      const typed = query.slice(0, length);
+      expect([typed, find(typed)]).toEqual([typed, expect.arrayContaining([id])]);
+    }
+    expect(find(query + house)).toEqual([id]);
+  });
+});
+
 describe('on a route of 1,500', () => {
   const FIRST_NAMES = ['Balša', 'Ksenija', 'Lazar', 'Sara', 'Željko'];
   /** Each with the ways that people type it. */
@@ -73,12 +145,13 @@ describe('on a route of 1,500', () => {
       recipientName: `${first} ${surname[0]}`,
       recipientPhone: `+382${network}${line}`,
       trackingNumber: `RB${serial}ME`,
-      address: `Njegoševa ${index % 140}`,
+      address: `Njegoševa ${1 + (Number(serial) % 140)}`,
       city: 'Podgorica',
     }),
   );
 
   type Person = (typeof people)[number];
+  const houseOf = ({ serial }: Person) => 1 + (Number(serial) % 140);
   const holds = (part: string) => (one: Person) =>
     `0${one.network}${one.line} ${one.serial}`.includes(part);
 
@@ -102,6 +175,13 @@ describe('on a route of 1,500', () => {
       ({ network, line }) => [
         [`0${network} ${line.slice(0, 3)}`],
         holds(`0${network}${line.slice(0, 3)}`),
+      ],
+    ],
+    [
+      'the street and the house',
+      (wanted) => [
+        ['Njegoševa ', 'ul. njegoseva br. '].map((street) => `${street}${houseOf(wanted)}`),
+        (one) => houseOf(one) === houseOf(wanted),
       ],
     ],
     ['the end of the phone number', ({ line }) => [[line.slice(-4)], holds(line.slice(-4))]],
