@@ -27,11 +27,11 @@ function Option({ icon, title, detail, onPress }: OptionProps) {
     >
       <Icon name={icon} color="brand" />
       <View style={styles.words}>
-        <Text variant="strong" color="brand">
+        <Text variant="button" color="brand">
           {title}
         </Text>
         {detail && (
-          <Text variant="small" color="muted">
+          <Text variant="small" color="muted" numberOfLines={3}>
             {detail}
           </Text>
         )}
