@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { version } from '../../package.json';
+import { color } from '../../src/components/theme';
+import { cnr } from '../../src/utils/i18n/cnr';
 import { deliver, open, startDay, takePhoto } from './support/courier';
 import {
   back,
@@ -28,6 +30,37 @@ test.each([
   await signIn(email, password);
   await sees(message);
   expect(await field('Password')).toHaveDisplayValue(password);
+});
+
+const passwordBorder = async () => (await field('Password')).parent;
+
+test('only a refusal of what was typed turns the password red, until it is typed again', async () => {
+  const red = { borderColor: color.danger };
+  await launchApp();
+  await signIn('courier@example.com', 'wrong');
+  await sees('Wrong company code, email or password.');
+  expect(await passwordBorder()).toHaveStyle(red);
+  await type('Password', 'demo');
+  expect(await passwordBorder()).not.toHaveStyle(red);
+
+  await signIn('disabled@example.com');
+  await sees('This account is disabled. Ask your office.');
+  expect(await passwordBorder()).not.toHaveStyle(red);
+
+  await setAirplaneMode(true);
+  await signIn();
+  await sees('Connect to sign in');
+  expect(await passwordBorder()).not.toHaveStyle(red);
+});
+
+test('the language is chosen before signing in, keeps what was typed, and outlasts a restart', async () => {
+  await launchApp();
+  await type('Company code', 'demo');
+  await tap('Crnogorski', 'radio');
+  expect(await field(cnr.signIn.companyCode)).toHaveDisplayValue('demo');
+  await launchApp();
+  expect(await control('Crnogorski', 'radio')).toBeChecked();
+  await sees(cnr.signIn.lead);
 });
 
 test('the first sign-in needs a connection', async () => {

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { displayName } from '../../app.json';
 import { Button } from '../components/Button';
-import { Choice } from '../components/form/Choice';
 import { Confirm } from '../components/layout/Confirm';
 import { Screen } from '../components/layout/Screen';
 import { ScrollArea } from '../components/layout/ScrollArea';
@@ -10,7 +9,6 @@ import { Notice } from '../components/Notice';
 import { Text } from '../components/Text';
 import { space } from '../components/theme';
 import { signOut } from '../store/commands/session';
-import { chooseLanguage } from '../store/commands/settings';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectCashOnlyHere } from '../store/selectors/cash';
 import { selectUnclosedCount } from '../store/selectors/intake';
@@ -18,18 +16,12 @@ import { selectPendingCount } from '../store/selectors/outbox';
 import { selectSentCreationCount } from '../store/selectors/runningList';
 import { share } from '../utils/device/links';
 import { useMessages } from '../utils/i18n';
-import type { Language } from '../utils/i18n/language';
 import { readLog } from '../utils/report';
 import { useDevice } from './shared/device';
+import { LanguageChoice } from './shared/LanguageChoice';
 import type { ScreenProps } from './shared/navigation';
 import { StorageNotices } from './shared/notices';
 import { useOpenApp } from './shared/useOpenApp';
-
-// Each in its own language, so that it can be found from the other.
-const LANGUAGES: { value: Language; label: string }[] = [
-  { value: 'cnr', label: 'Crnogorski' },
-  { value: 'en', label: 'English' },
-];
 
 export function Settings({ navigation }: ScreenProps<'Settings'>) {
   const t = useMessages();
@@ -37,7 +29,6 @@ export function Settings({ navigation }: ScreenProps<'Settings'>) {
   const openApp = useOpenApp();
   const { appVersion } = useDevice();
   const account = useAppSelector((state) => state.session.account);
-  const language = useAppSelector((state) => state.settings.language);
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function leave() {
@@ -82,12 +73,7 @@ export function Settings({ navigation }: ScreenProps<'Settings'>) {
           <Text variant="title">{account?.user.displayName}</Text>
           <Text color="muted">{account?.email}</Text>
         </View>
-        <Choice
-          label={t.settings.language}
-          options={LANGUAGES}
-          value={language}
-          onChange={(chosen) => dispatch(chooseLanguage(chosen))}
-        />
+        <LanguageChoice />
         <View style={styles.log}>
           <Button
             kind="secondary"

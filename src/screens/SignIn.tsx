@@ -19,6 +19,7 @@ import { signIn, type SignInProblem } from '../store/commands/session';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { renewalCancelled } from '../store/slices/session';
 import { useMessages } from '../utils/i18n';
+import { LanguageChoice } from './shared/LanguageChoice';
 import { StorageNotices } from './shared/notices';
 import { problemText } from './shared/useProblemText';
 
@@ -64,7 +65,11 @@ export function SignIn() {
     ...problems.of(name),
     label: t.signIn[name],
     value: form[name],
-    onChangeText: (text: string) => setForm((typed) => ({ ...typed, [name]: text })),
+    onChangeText(text: string) {
+      setForm((typed) => ({ ...typed, [name]: text }));
+      // The refusal was of what had been typed before.
+      if (isMistyped) setProblem(undefined);
+    },
     autoCapitalize: 'none' as const,
     autoCorrect: false,
     submitBehavior: 'submit' as const,
@@ -141,6 +146,7 @@ export function SignIn() {
             />
           }
         />
+        <LanguageChoice />
       </ScrollArea>
     </Screen>
   );
