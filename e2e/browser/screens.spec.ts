@@ -4,6 +4,7 @@ import type { Handset } from './support/person';
 import { expect, test } from './support/test';
 import { booksTour } from './support/booksTour';
 import { courierTour } from './support/courierTour';
+import { doorTour } from './support/doorTour';
 import { mishapTour } from './support/mishapTour';
 import { operatorTour } from './support/operatorTour';
 
@@ -51,6 +52,9 @@ for (const [name, handset] of Object.entries(HANDSETS)) {
 
     test("a courier's every screen is accessible and fits", ({ courier, office }) =>
       courierTour(courier, office, inspect(courier.page)));
+
+    test('a door with several parcels is accessible and fits', ({ courier }) =>
+      doorTour(courier, inspect(courier.page)));
 
     test("a courier's books are accessible and fit", ({ courier, office }) =>
       booksTour(courier, office, inspect(courier.page)));

@@ -158,6 +158,7 @@ test("a return's sheet repeats what to take back", async () => {
   await tap('Delivered');
   await control('Save');
   await sees('Mikser sa kablom');
+  await sees('Potvrda o povratu');
 });
 
 test('the reason "Other" needs a note', async () => {

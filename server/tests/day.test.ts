@@ -97,6 +97,7 @@ describe('during a shift', () => {
     ['delivered', {}],
     ['delivered', { codCollected: '15.00', note: 'Popust' }],
     ['delivered', { shipmentId: 'shipment-4', codCollected: null, exchangeTakenBack: true }],
+    ['delivered', { shipmentId: 'shipment-5', codCollected: null }],
     ['returned_to_warehouse', { codCollected: null }],
   ])('%s with %j answers with the event and the shipment', async (outcome, fields) => {
     const event = delivery({ outcome, ...fields });

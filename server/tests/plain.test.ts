@@ -34,6 +34,11 @@ test('with no day, the current one is a 404 and an event a 409', async () => {
   expect(await report()).toEqual(DAY_CLOSED);
 });
 
+test('a return is taken without the confirmation that earlier releases did not send', async () => {
+  await open();
+  expect((await report({ shipmentId: 'shipment-5', codCollected: null })).status).toBeLessThan(300);
+});
+
 test("a shipment has only the specification's fields, and its amount is a number", async () => {
   expect((await route())[1]).toEqual({
     id: 'shipment-2',

@@ -9,13 +9,14 @@ const KINDS = {
   secondary: { ink: 'brand', ground: 'brandSoft' },
   destructive: { ink: 'danger', ground: 'dangerSoft' },
   quiet: { ink: 'brand', ground: 'surface' },
+  neutral: { ink: 'muted', ground: 'ground' },
   disabled: { ink: 'muted', ground: 'line' },
 } as const satisfies Record<string, { ink: Color; ground: Color }>;
 
 interface Props {
   label: string;
   onPress: () => void;
-  kind?: 'primary' | 'secondary' | 'destructive' | 'quiet';
+  kind?: Exclude<keyof typeof KINDS, 'disabled'>;
   icon?: IconName;
   disabled?: boolean;
   busy?: boolean;

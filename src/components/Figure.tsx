@@ -13,7 +13,7 @@ interface Props {
 export function Figure({ label, value, size = 'figure', color = 'ink' }: Props) {
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`}>
-      <Text variant="label" color={color === 'onBrand' ? 'onBrandMuted' : 'muted'}>
+      <Text variant="label" color={color.startsWith('onBrand') ? 'onBrandMuted' : 'muted'}>
         {label}
       </Text>
       <Text variant={size} color={color}>

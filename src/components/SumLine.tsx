@@ -6,14 +6,15 @@ interface Props {
   label: string;
   value: string;
   color?: Color;
+  size?: 'heading' | 'figure';
 }
 
 /** One line of a sum, as on a till receipt. */
-export function SumLine({ label, value, color }: Props) {
+export function SumLine({ label, value, color, size = 'heading' }: Props) {
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.line}>
       <Text color={color}>{label}</Text>
-      <Text variant="heading" color={color} style={styles.value}>
+      <Text variant={size} color={color} style={styles.value}>
         {value}
       </Text>
     </View>

@@ -20,6 +20,12 @@ function changeMarks(t: Messages, stop: Shipment, change: ParcelChange): Mark[] 
   return [{ ...officeMark(label), tone: isDetailChange(change) ? 'danger' : 'brand' }];
 }
 
+export function typeMarks(t: Messages, { type }: Pick<Shipment, 'type'>): Mark[] {
+  if (type === 'standard') return [];
+  const icon = type === 'exchange' ? 'swap-horizontal-bold' : 'arrow-u-left-top-bold';
+  return [{ icon, tone: 'signal', label: t.shipment[type] }];
+}
+
 /** What a row and a card say about a stop besides its address. */
 export function stopMarks(
   t: Messages,
@@ -29,10 +35,7 @@ export function stopMarks(
   const marks: Mark[] = [];
   // The status of a withdrawn shipment is some other courier's.
   if (!stop.withdrawn) marks.push(statusMark(t, stop.status));
-  if (stop.type !== 'standard') {
-    const icon = stop.type === 'exchange' ? 'swap-horizontal-bold' : 'arrow-u-left-top-bold';
-    marks.push({ icon, tone: 'signal', label: t.shipment[stop.type] });
-  }
+  marks.push(...typeMarks(t, stop));
   if (stop.attemptCount > 0) {
     marks.push({
       icon: 'repeat',

@@ -17,6 +17,7 @@ import { useLeaveGuard } from '../../shared/useLeaveGuard';
 import { useSave } from '../../shared/useSave';
 import { Change } from './Change';
 import { ConfirmAmount } from './ConfirmAmount';
+import { OnlyParcel } from './OnlyParcel';
 import { Parcels } from './Parcels';
 import { TakenBy } from './TakenBy';
 import { useOutcomeForm, type OutcomeForm } from './useOutcomeForm';
@@ -64,7 +65,7 @@ export function OutcomeSheet({ shipmentId, parcel, outcome, isSilent, onClose }:
     >
       <RestoredNotice inset />
       <Text variant="heading">{parcel.recipientName}</Text>
-      {isDelivery && <Parcels form={form} />}
+      {isDelivery ? <Parcels form={form} /> : <OnlyParcel id={shipmentId} parcel={parcel} />}
       {cash && cash.toTake > 0 && cash.overDue === 0 && (
         <Change
           due={cash.toTake}

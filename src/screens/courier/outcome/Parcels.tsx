@@ -38,7 +38,7 @@ export function Parcels({ form }: { form: OutcomeForm }) {
         <SumLine label={t.outcome.inHand} value={t.money(cash.toTake - cash.total)} />
       )}
       {cash && cash.total > 0 && (
-        <SumLine label={t.shipment.toCollect} value={t.money(cash.toTake)} />
+        <SumLine size="figure" label={t.common.total} value={t.money(cash.toTake)} />
       )}
     </FormItem>
   );

@@ -7,16 +7,16 @@ import { isDelivered } from '../stopMarks';
 
 interface Props {
   shipment: Shipment & Partial<Stop>;
-  /** The door's total stands nearby, so this amount says whose it is. */
-  isOneOfSeveral: boolean;
+  /** The parcel's name, where its amount stands beside its door's total. */
+  name: string | undefined;
 }
 
-/** A card's money, on the band. A parcel that was paid for is never "To collect". */
-export function Amount({ shipment, isOneOfSeveral }: Props) {
+/** A card's money. Only what is still to collect is large and bright, and a paid parcel never is. */
+export function Amount({ shipment, name }: Props) {
   const t = useMessages();
   const { codAmount, paidAt, toCollect = 0, paid = shipment.codCollected ?? 0 } = shipment;
   const isDue = shipment.withdrawn === false && isUnresolved(shipment);
-  const named = (label: string) => (isOneOfSeveral ? t.door.thisParcel(label) : label);
+  const named = (label: string) => (name ? t.door.thisParcel(label, name) : label);
 
   const nothingDue = (
     <Figure color="onBrand" label={named(t.shipment.cod)} value={t.shipment.nothingToCollect} />
@@ -26,7 +26,7 @@ export function Amount({ shipment, isOneOfSeveral }: Props) {
     return (
       <Figure
         size={isDue ? 'display' : 'figure'}
-        color="onBrand"
+        color={isDue ? 'onBrand' : 'onBrandMuted'}
         label={named(isDue ? t.shipment.toCollect : t.shipment.cod)}
         value={t.money(codAmount)}
       />
@@ -47,8 +47,8 @@ export function Amount({ shipment, isOneOfSeveral }: Props) {
       )}
       <Figure
         // On an open stop, the largest figure is the one that a hurried courier asks for.
-        size={isDue ? 'heading' : 'display'}
-        color="onBrand"
+        size={isDue ? 'heading' : 'figure'}
+        color="onBrandMuted"
         label={named(isCollected ? t.cash.collected : t.shipment.alreadyPaid)}
         value={t.money(paid)}
       />

@@ -11,6 +11,7 @@ import { isUnresolved } from '../../../utils/domain/model';
 import { sumOf } from '../../../utils/domain/money';
 import { useMessages } from '../../../utils/i18n';
 import { parcelName } from '../parcelName';
+import { typeMarks } from '../stopMarks';
 
 interface Props {
   /** The shipment whose card this is. */
@@ -59,13 +60,18 @@ export function OtherParcels({ id, door, onOpen }: Props & { onOpen: (id: string
 
 function OtherParcel({ name, stop, onPress }: { name: string; stop: Stop; onPress: () => void }) {
   const t = useMessages();
-  const finished = isUnresolved(stop) ? undefined : statusMark(t, stop.status);
-  const money = stop.toCollect > 0 ? t.money(stop.toCollect) : t.shipment.nothingToCollect;
+  const isOpen = isUnresolved(stop);
+  const marks = isOpen ? typeMarks(t, stop) : [statusMark(t, stop.status)];
+  const money = isOpen && stop.toCollect > 0 && t.money(stop.toCollect);
+  const label = [name, money, ...marks.map((mark) => mark.label)].filter(Boolean).join(', ');
   return (
-    <Tappable label={`${name}, ${finished?.label ?? money}`} onPress={onPress} style={styles.row}>
+    <Tappable label={label} onPress={onPress} style={styles.row}>
       <View style={styles.words}>
-        <Text variant="strong">{name}</Text>
-        {finished ? <Chips marks={[finished]} /> : <Text>{money}</Text>}
+        <Text variant="strong" style={styles.name}>
+          {name}
+        </Text>
+        <Chips marks={marks} />
+        {money && <Text>{money}</Text>}
       </View>
       <Icon name="chevron-right" color="muted" />
     </Tappable>
@@ -87,7 +93,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.md,
+    columnGap: space.sm,
   },
+  name: { flexGrow: 1 },
 });

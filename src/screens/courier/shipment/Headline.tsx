@@ -2,6 +2,7 @@ import { Band } from '../../../components/layout/Band';
 import { Text } from '../../../components/Text';
 import type { Stop } from '../../../store/selectors/route';
 import type { Shipment } from '../../../utils/domain/model';
+import { parcelName } from '../parcelName';
 import { Amount } from './Amount';
 import { DoorTotal } from './Door';
 
@@ -18,7 +19,7 @@ export function Headline({ shipment, door = [] }: Props) {
       <Text role="heading" variant="title" color="onBrand">
         {shipment.recipientName}
       </Text>
-      <Amount shipment={shipment} isOneOfSeveral={isOneOfSeveral} />
+      <Amount shipment={shipment} name={isOneOfSeveral ? parcelName(shipment, door) : undefined} />
       {isOneOfSeveral && <DoorTotal id={shipment.id} door={door} />}
     </Band>
   );

@@ -16,7 +16,7 @@ export function OutcomeButtons({ onChoose }: { onChoose: (outcome: Outcome) => v
           style={styles.button}
         />
         <Button
-          kind="quiet"
+          kind="neutral"
           label={status.returned_to_warehouse}
           onPress={() => onChoose('returned_to_warehouse')}
           style={styles.button}

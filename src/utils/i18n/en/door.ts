@@ -45,8 +45,9 @@ export const door = {
   },
   door: {
     place: (n: number, all: number) => `${n} of ${all} parcels for this door`,
-    thisParcel: (figure: string) => `${figure} for this parcel`,
+    thisParcel: (figure: string, number: string) => `${figure} for parcel ${number}`,
     total: 'To collect at this door',
+    only: (number: string) => `Only parcel ${number}`,
     others: 'Also for this door',
   },
 };

@@ -1,0 +1,72 @@
+import { parcel } from '../support/office';
+import type { Person } from './support/person';
+import { expect, test } from './support/test';
+
+test.use({ handset: { language: 'cnr', width: 320, height: 568, textScale: 2 } });
+
+// Line boxes end on fractions of a pixel.
+const WHOLE = { ratio: 0.98 };
+
+async function saveIsRefusedInView(person: Person, error: string) {
+  await person.save();
+  await expect(person.text(error)).toBeInViewport(WHOLE);
+}
+
+test.describe("a courier's", () => {
+  test.beforeEach(async ({ courier }) => {
+    await courier.signIn();
+    await courier.startShift();
+  });
+
+  test("card shows its amount, whatever the notices and the address's length", async ({
+    courier,
+    courier: { t },
+    office,
+  }) => {
+    const address = 'Bulevar Svetog Petra Cetinjskog 130, ulaz 4, sprat 7, stan 52';
+    await office.do('change', { ...parcel(6), codAmount: '142.00', address });
+    await courier.tap(new RegExp(`^${t.common.refresh}`));
+    await courier.tap(t.common.ok);
+    await courier.open('Stefan Popović');
+    await expect(courier.figure(t.shipment.toCollect, t.money(14_200))).toBeInViewport(WHOLE);
+  });
+
+  test('outcome sheet shows each error that stops it', async ({ courier, courier: { t } }) => {
+    await courier.open('Ana Đurović');
+    await courier.tap(t.status.failed);
+    await saveIsRefusedInView(courier, t.outcome.reasonMissing);
+    await courier.tap(t.reason.other, 'radio');
+    await saveIsRefusedInView(courier, t.outcome.photoMissing);
+    await courier.takePhoto();
+    await saveIsRefusedInView(courier, t.outcome.explainReason);
+  });
+
+  test('expense form shows each error that stops it', async ({ courier, courier: { t } }) => {
+    await courier.tap(t.expenses.title);
+    await courier.tap(t.expenses.add);
+    await saveIsRefusedInView(courier, t.expenses.categoryMissing);
+    await courier.tap(t.category.fuel, 'radio');
+    await courier.field(t.expenses.amount).fill('1.234');
+    await saveIsRefusedInView(courier, t.moneyProblem.ambiguous);
+  });
+
+  test('Scan says that the number is missing', async ({ courier, courier: { t } }) => {
+    await courier.page.context().clearPermissions();
+    await courier.tap(t.scan.title);
+    await courier.tap(t.scan.find);
+    await expect(courier.text(t.form.numberMissing)).toBeInViewport(WHOLE);
+  });
+});
+
+test('sign-in shows why it was refused', async ({ courier, courier: { t } }) => {
+  await courier.signIn('courier@example.com', 'wrong');
+  await expect(courier.text(t.signIn.wrongCredentials)).toBeInViewport(WHOLE);
+});
+
+test('a new shipment shows the error that stops it', async ({ operator, operator: { t } }) => {
+  await operator.page.context().clearPermissions();
+  await operator.signIn('operator@example.com');
+  await operator.tap(new RegExp(`^${t.create.title}`));
+  await operator.save();
+  await expect(operator.page.getByRole('alert').first()).toBeInViewport(WHOLE);
+});
