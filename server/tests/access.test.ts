@@ -5,6 +5,7 @@ import {
   mediaRoute,
   onShift,
   opening,
+  prepare,
   settlement,
   upload,
   WAREHOUSE_WRITES,
@@ -92,6 +93,8 @@ test('every route of the contract but sign-in is checked here', () => {
 });
 
 describe.each(ROUTES)('$route', ({ route, body, allowed, refused }) => {
+  beforeEach(() => prepare(courier, route));
+
   const callAs = (user: Client) =>
     user(route.includes('{id}') ? mediaRoute(photoUrl) : route, body);
 

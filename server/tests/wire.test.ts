@@ -5,6 +5,8 @@ import {
   onShift,
   opening,
   photo,
+  prepare,
+  reopening,
   settlement,
   upload,
   WAREHOUSE_WRITES,
@@ -103,6 +105,7 @@ describe('idempotency', () => {
   ])('of $route', ({ name, route, body }) => {
     let user: Client;
     beforeEach(async () => void (user = await signedIn(name)));
+    beforeEach(() => prepare(courier, route));
 
     test('needs a key', async () => {
       expect(await user(route, body, { 'Idempotency-Key': '' })).toEqual(
@@ -186,6 +189,12 @@ describe('a 422 names the field and changes nothing', () => {
       ['note', 'the reason "other"', failure('url', { reason: 'other' })],
       ['photoUrl', 'a failure with no photo', failure()],
       ['photoUrl', 'a photo never uploaded', failure('file:///photo.jpg')],
+    ],
+    'POST /reopenings': [
+      ['eventId', 'no event', reopening({ eventId: undefined })],
+      ['reason', 'an empty reason', reopening({ reason: '' })],
+      ['cashHeld', 'no word on the cash', reopening({ cashHeld: undefined })],
+      ['note', '501 characters', reopening({ note: 'a'.repeat(501) })],
     ],
     'POST /expenses': [
       ['category', 'an unknown category', expense({ category: 'lunch' })],

@@ -18,6 +18,18 @@ export const delivery = (fields: object = {}) => ({
 export const failure = (photoUrl?: string, fields: object = {}) =>
   delivery({ outcome: 'failed', reason: 'refused', codCollected: null, photoUrl, ...fields });
 
+/** Withdraws `delivery()`. */
+export const reopening = (fields: object = {}) => ({
+  id: 'reopening',
+  workDayId: 'day',
+  eventId: 'event',
+  shipmentId: 'shipment-1',
+  reason: 'wrong_outcome',
+  cashHeld: false,
+  occurredAt: AT,
+  ...fields,
+});
+
 export const expense = (fields: object = {}) => ({
   id: 'fuel',
   workDayId: 'day',
@@ -49,16 +61,22 @@ export const upload = async (user: Client) =>
 
 export const mediaRoute = (url: string) => `GET ${url.slice(url.indexOf('/media/'))}`;
 
-/** Each of a courier's writes, with a body that succeeds on a day just opened. */
+/** Each of a courier's writes, with a body that succeeds on a day just opened and `prepare`d. */
 export const WRITES: [route: string, body: unknown][] = [
   ['POST /workdays/open', opening()],
   ['POST /delivery-events', delivery()],
+  ['POST /reopenings', reopening()],
   ['POST /expenses', expense()],
   ['PUT /expenses/fuel', expense({ amount: '6.00' })],
   ['DELETE /expenses/fuel', undefined],
   ['POST /settlements', settlement()],
   ['POST /media', photo()],
 ];
+
+/** Does the work that a route's body builds on. */
+export async function prepare(courier: Client, route: string) {
+  if (route === 'POST /reopenings') await must(courier('POST /delivery-events', delivery()));
+}
 
 export const newShipment = (fields: object = {}) => ({
   id: 'parcel',
