@@ -28,6 +28,8 @@ const rest = () => waitFor(() => expect(app.store.getState().sync.refreshing).to
 
 const passSeconds = (seconds: number) => clock.advance(seconds * 1000, async () => undefined);
 
+const passUndoWait = () => act(() => passSeconds(8));
+
 const expectScheduled = (isScheduled: boolean) =>
   waitFor(() => expect(phone.lifecycle.isScheduled).toBe(isScheduled));
 
@@ -99,6 +101,8 @@ test('a run sends beneath an open form, which keeps its text and saves afterward
   await act(() => phone.returnToForeground());
   expect(await field(/^Note/)).toHaveDisplayValue('Kod komšije');
   await tap(/^Save/);
+  await sees('1 pending');
+  await passUndoWait();
   await waitFor(async () =>
     expect((await office.arrivals()).events).toMatchObject([
       { shipmentId: 'shipment-1' },
@@ -110,6 +114,7 @@ test('a run sends beneath an open form, which keeps its text and saves afterward
 test('a retry that the locked screen froze goes out during a run', async () => {
   await office.do('faults', { path: '/delivery-events', status: 503, times: 2 });
   await deliver('Marko Petrović');
+  await passUndoWait();
   await waitFor(() => expect([...phone.storage.values()].join()).toContain('serverError'));
   phone.lockScreen();
   await passSeconds(600);
@@ -201,6 +206,7 @@ test('a failing native module is reported, costs nothing, and is asked again in 
   expect(phone.lifecycle.isScheduled).toBe(true);
 
   phone.lifecycle.moduleFails = true;
+  await passUndoWait();
   await setAirplaneMode(false);
   await expectPhotoAndOutcome();
   await waitFor(() => expect(places).toContain('background.end'));
