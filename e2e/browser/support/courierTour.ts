@@ -26,6 +26,16 @@ async function morning({ courier, courier: { t }, office, look }: Tour) {
   await look('not-loaded', t.trouble.notLoadedTitle);
   await courier.tap(t.common.tryAgain);
   await look('open-day', t.openDay.assigned);
+  await courier.tap(new RegExp(`^${t.van.title}`));
+  await look('van-check', 'Centar, Njegoševa 28/12');
+  await courier.field(t.form.enterNumber).fill('001');
+  await look('van-check-typed', t.scan.matches(4));
+  await courier.field(t.form.enterNumber).fill('RB100000021ME');
+  await courier.tap(t.warehouse.add);
+  await courier.tap(`${t.van.counts.extra} 1`, 'radio');
+  await look('van-check-not-mine', 'RB100000021ME');
+  await courier.back();
+  await look('open-day-checked', t.van.loaded(1, 12));
   await courier.startShift();
   await look('route', t.route.finished);
   await courier.field(t.route.search).fill('xyz');

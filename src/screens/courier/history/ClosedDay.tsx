@@ -1,28 +1,29 @@
 import type { ReactNode } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { SectionList } from 'react-native';
 import { Entry } from '../../../components/Entry';
 import { Figure } from '../../../components/Figure';
-import { flash } from '../../../components/Flash';
 import { IconButton } from '../../../components/IconButton';
+import { Band } from '../../../components/layout/Band';
 import { Screen } from '../../../components/layout/Screen';
 import { statusMark } from '../../../components/marks';
 import { Notice } from '../../../components/Notice';
 import { Placeholder } from '../../../components/Placeholder';
 import { SectionHeading } from '../../../components/SectionHeading';
-import { space } from '../../../components/theme';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPastDays } from '../../../store/selectors/pastDays';
 import { selectUser } from '../../../store/selectors/session';
 import { share } from '../../../utils/device/links';
-import type { PastDay, PastParcel } from '../../../utils/domain/courier/history';
+import type { GoodBack, PastDay, PastParcel } from '../../../utils/domain/courier/history';
 import { useMessages } from '../../../utils/i18n';
 import { LIST_PROPS } from '../../shared/lists';
 import { useAppNavigation, type ScreenProps } from '../../shared/navigation';
 import { RecordNotices } from '../../shared/notices';
+import { useOpenApp } from '../../shared/useOpenApp';
 import { usePullToRefresh } from '../../shared/usePullToRefresh';
 import { unacceptedMarks } from '../CashLine';
 import { reasonText } from '../reasonText';
-import { Sum } from '../settlement/Sum';
+import { GoodRow } from '../settlement/GoodRow';
+import { ResultBand, Sum } from '../settlement/Sum';
 import { DayState } from './DayState';
 import {
   dayAsText,
@@ -55,6 +56,7 @@ interface Props {
 export function ClosedDay({ day, title, tools, notices }: Props) {
   const t = useMessages();
   const navigation = useAppNavigation();
+  const openApp = useOpenApp();
   const refreshControl = usePullToRefresh();
   const courierName = useAppSelector((state) => selectUser(state)?.displayName);
   const doubts = useDoubts(day?.id);
@@ -66,16 +68,14 @@ export function ClosedDay({ day, title, tools, notices }: Props) {
     );
   }
 
+  const { goodsBack = [] } = day;
   const sections = [
+    { key: t.goodsBack.title(goodsBack.length), data: goodsBack },
     { key: t.history.parcels, data: day.parcels },
     { key: t.expenses.title, data: day.expenses },
   ].filter(({ data }) => data.length > 0);
 
-  const shareDay = async () => {
-    if (!(await share(dayAsText(t, day, courierName)))) {
-      flash('danger', t.trouble.linkFailed);
-    }
-  };
+  const shareDay = () => openApp(share(dayAsText(t, day, courierName)));
 
   return (
     <Screen
@@ -89,26 +89,23 @@ export function ClosedDay({ day, title, tools, notices }: Props) {
         </>
       }
     >
-      <SectionList<PastParcel | PastDay['expenses'][number]>
+      <SectionList<Line>
         {...LIST_PROPS}
         sections={sections}
         refreshControl={refreshControl}
         keyExtractor={(item) => ('id' in item ? item.id : item.shipmentId)}
         renderSectionHeader={({ section }) => <SectionHeading>{section.key ?? ''}</SectionHeading>}
-        renderItem={({ item }) =>
-          'category' in item ? (
-            <Entry
-              title={t.category[item.category]}
-              amount={t.money(item.amount)}
-              detail={item.note ?? undefined}
-            />
-          ) : (
-            <ParcelRow day={day} parcel={item} />
-          )
-        }
+        renderItem={({ item }) => <Row day={day} line={item} />}
         ListEmptyComponent={<Placeholder title={t.history.noParcels} />}
         ListHeaderComponent={
           <>
+            {hasSettlement(day) ? (
+              <ResultBand sums={day.sums} payouts={day.payouts} />
+            ) : (
+              <Band>
+                <Figure {...leadingFigure(t, day)} color="onBrand" />
+              </Band>
+            )}
             {doubts.days.length > 0 ? doubts.notices : <DayState day={day} />}
             {day.officeTotals && (
               <Notice tone="danger" icon="office-building" title={t.history.otherFigures}>
@@ -117,17 +114,26 @@ export function ClosedDay({ day, title, tools, notices }: Props) {
             )}
             {notices}
             <RecordNotices />
-            {hasSettlement(day) ? (
-              <Sum sums={day.sums} payouts={day.payouts} />
-            ) : (
-              <View style={styles.figure}>
-                <Figure {...leadingFigure(t, day)} />
-              </View>
-            )}
+            {hasSettlement(day) && <Sum sums={day.sums} payouts={day.payouts} />}
           </>
         }
       />
     </Screen>
+  );
+}
+
+type Line = GoodBack | PastParcel | PastDay['expenses'][number];
+
+function Row({ day, line }: { day: PastDay; line: Line }) {
+  const t = useMessages();
+  if ('why' in line) return <GoodRow good={line} />;
+  if ('outcome' in line) return <ParcelRow day={day} parcel={line} />;
+  return (
+    <Entry
+      title={t.category[line.category]}
+      amount={t.money(line.amount)}
+      detail={line.note ?? undefined}
+    />
   );
 }
 
@@ -144,5 +150,3 @@ function ParcelRow({ day, parcel }: { day: PastDay; parcel: PastParcel }) {
     />
   );
 }
-
-const styles = StyleSheet.create({ figure: { padding: space.lg } });

@@ -34,11 +34,13 @@ export const joined = (parts: (string | false | null | undefined)[], by = ', ') 
   parts.filter(Boolean).join(by);
 
 /** A parcel that another phone recorded may have no name or number here. */
-export const nameOf = (t: Messages, { recipientName }: PastParcel) =>
+export const nameOf = (t: Messages, { recipientName }: Pick<PastParcel, 'recipientName'>) =>
   recipientName || t.shipment.title;
 
-export const numberOf = ({ trackingNumber, shipmentId }: PastParcel) =>
-  trackingNumber || shipmentId;
+export const numberOf = ({
+  trackingNumber,
+  shipmentId,
+}: Pick<PastParcel, 'trackingNumber' | 'shipmentId'>) => trackingNumber || shipmentId;
 
 export const unacceptedIn = ({ sums }: PastDay, { shipmentId }: PastParcel) =>
   sums.unaccepted.find((line) => line.shipmentId === shipmentId)?.amount;

@@ -11,7 +11,9 @@ import { submitSettlement } from '../../../store/commands/day';
 import { useAppSelector } from '../../../store/hooks';
 import { selectKnownSums, selectUnresolved } from '../../../store/selectors/cash';
 import { selectDay, selectRefusedSettlement } from '../../../store/selectors/day';
+import { selectGoodsBack } from '../../../store/selectors/goodsBack';
 import { sumsIn, type Sums } from '../../../utils/domain/courier/cash';
+import type { GoodBack } from '../../../utils/domain/courier/history';
 import type { Shipment, ShipmentCash } from '../../../utils/domain/model';
 import type { Action } from '../../../utils/domain/queue/action';
 import { useMessages } from '../../../utils/i18n';
@@ -26,9 +28,17 @@ import { CashLine } from '../CashLine';
 import { HistoryTool } from '../history/HistoryTool';
 import { useDoubts } from '../history/useDoubts';
 import { StopRow } from '../StopRow';
-import { Result, Sum } from './Sum';
+import { GoodRow } from './GoodRow';
+import { Result, ResultBand, Sum } from './Sum';
 import { useBlockers } from './useBlockers';
 import { WhatChanged } from './WhatChanged';
+
+type Line = ShipmentCash | GoodBack | Shipment;
+
+function renderLine({ item }: { item: Line }) {
+  if ('id' in item) return <StopRow id={item.id} />;
+  return 'why' in item ? <GoodRow good={item} /> : <CashLine {...item} />;
+}
 
 export function Review() {
   const t = useMessages();
@@ -37,6 +47,7 @@ export function Review() {
   const refreshControl = usePullToRefresh();
   const sums = useAppSelector(selectKnownSums);
   const unresolved = useAppSelector(selectUnresolved);
+  const goods = useAppSelector(selectGoodsBack);
   const payouts = useAppSelector((state) => selectDay(state).payouts);
   const refused = useAppSelector(selectRefusedSettlement);
   const blockers = useBlockers();
@@ -61,6 +72,7 @@ export function Review() {
     >
       <Result sums={reviewed} />
       <WhatChanged inset before={before} now={reviewed} />
+      {goods.length > 0 && <Text variant="strong">{t.goodsBack.reminder(goods.length)}</Text>}
       <Text>
         {unresolved.length > 0 && `${t.settlement.stillUnresolved(unresolved.length)} `}
         {t.settlement.confirmBody}
@@ -70,6 +82,7 @@ export function Review() {
 
   const sections = [
     { key: 'unaccepted', title: t.cash.unaccepted, data: sums.unaccepted },
+    { key: 'goods', title: t.goodsBack.title(goods.length), data: goods },
     { key: 'unresolved', title: t.settlement.unresolved(unresolved.length), data: unresolved },
   ].filter(({ data }) => data.length > 0);
 
@@ -90,17 +103,16 @@ export function Review() {
         </>
       }
     >
-      <SectionList<ShipmentCash | Shipment, { title: string }>
+      <SectionList<Line, { title: string }>
         {...LIST_PROPS}
         sections={sections}
         refreshControl={refreshControl}
         keyExtractor={(item) => ('id' in item ? item.id : item.shipmentId)}
         renderSectionHeader={({ section }) => <SectionHeading>{section.title}</SectionHeading>}
-        renderItem={({ item }) =>
-          'id' in item ? <StopRow id={item.id} /> : <CashLine {...item} />
-        }
+        renderItem={renderLine}
         ListHeaderComponent={
           <>
+            <ResultBand sums={sums} payouts={payouts} />
             {refused && <Refusal action={refused} />}
             {payouts && <WhatChanged before={before} now={sums} />}
             <RecordNotices />

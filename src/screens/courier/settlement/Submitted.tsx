@@ -1,23 +1,29 @@
+import { FlatList } from 'react-native';
 import { Screen } from '../../../components/layout/Screen';
-import { ScrollArea } from '../../../components/layout/ScrollArea';
 import { Notice } from '../../../components/Notice';
+import { SectionHeading } from '../../../components/SectionHeading';
 import { useAppSelector } from '../../../store/hooks';
 import { selectDay } from '../../../store/selectors/day';
+import { selectGoodsBack } from '../../../store/selectors/goodsBack';
 import { sumsIn } from '../../../utils/domain/courier/cash';
 import type { Action } from '../../../utils/domain/queue/action';
 import { useMessages } from '../../../utils/i18n';
+import { LIST_PROPS } from '../../shared/lists';
 import { useAppNavigation } from '../../shared/navigation';
 import { RecordNotices } from '../../shared/notices';
 import { PendingBanner } from '../../shared/PendingBanner';
 import { usePullToRefresh } from '../../shared/usePullToRefresh';
-import { Sum } from './Sum';
+import { GoodRow } from './GoodRow';
+import { ResultBand, Sum } from './Sum';
 
 /** The settlement as it was submitted, while it is on its way. */
 export function Submitted({ settling }: { settling: Action<'settle'> }) {
   const t = useMessages();
   const navigation = useAppNavigation();
   const refreshControl = usePullToRefresh();
-  const payouts = useAppSelector((state) => selectDay(state).payouts);
+  const payouts = useAppSelector((state) => selectDay(state).payouts) ?? [];
+  const goods = useAppSelector(selectGoodsBack);
+  const sums = sumsIn(settling.payload, settling.settledEarlier);
 
   return (
     <Screen
@@ -25,13 +31,19 @@ export function Submitted({ settling }: { settling: Action<'settle'> }) {
       onBack={navigation.goBack}
       tools={<PendingBanner iconOnly />}
     >
-      <ScrollArea
+      <FlatList
+        {...LIST_PROPS}
+        data={goods}
         refreshControl={refreshControl}
-        top={
+        keyExtractor={({ shipmentId }) => shipmentId}
+        renderItem={({ item }) => <GoodRow good={item} />}
+        ListHeaderComponent={
           <>
+            <ResultBand sums={sums} payouts={payouts} />
             <NotYetReceived />
             <RecordNotices />
-            <Sum sums={sumsIn(settling.payload, settling.settledEarlier)} payouts={payouts ?? []} />
+            <Sum sums={sums} payouts={payouts} />
+            {goods.length > 0 && <SectionHeading>{t.goodsBack.title(goods.length)}</SectionHeading>}
           </>
         }
       />

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { Figure } from '../../../components/Figure';
+import { Band } from '../../../components/layout/Band';
 import { SumLine, SumRule } from '../../../components/SumLine';
 import { Text } from '../../../components/Text';
-import { space } from '../../../components/theme';
-import type { Sums } from '../../../utils/domain/courier/cash';
+import { space, type Color } from '../../../components/theme';
+import { cashToHandOver, type Sums } from '../../../utils/domain/courier/cash';
 import type { Payout } from '../../../utils/domain/model';
 import { useMessages } from '../../../utils/i18n';
 import { resultOf, sumLines } from './sumLines';
@@ -14,17 +15,31 @@ interface Props {
   payouts: Payout[] | null;
 }
 
+/** The result leads the screen, where no notice or large text can push it out of view. */
+export function ResultBand({ sums, payouts }: Props) {
+  const t = useMessages();
+  return (
+    <Band>
+      {payouts ? (
+        <Result sums={sums} color="onBrand" />
+      ) : (
+        <Figure label={t.settlement.cashToHandOver} value={t.settlement.unknown} color="onBrand" />
+      )}
+    </Band>
+  );
+}
+
 /** The day's arithmetic, line by line as the cashier will check it. */
 export function Sum({ sums, payouts }: Props) {
   const t = useMessages();
-  const { unknown } = t.settlement;
+  const ifKnown = (cents: number) => (payouts ? t.money(cents) : t.settlement.unknown);
   return (
     <View style={styles.sum}>
       {sumLines(t, sums).map(({ label, cents }) => (
         <SumLine
           key={label}
           label={label}
-          value={label === t.settlement.payouts && !payouts ? unknown : t.money(cents)}
+          value={label === t.settlement.payouts ? ifKnown(cents) : t.money(cents)}
         />
       ))}
       {payouts?.map(({ id, description, amount }) => (
@@ -33,23 +48,19 @@ export function Sum({ sums, payouts }: Props) {
         </Text>
       ))}
       <SumRule />
-      {payouts ? (
-        <Result sums={sums} />
-      ) : (
-        <Figure label={t.settlement.cashToHandOver} value={unknown} color="muted" />
-      )}
+      <SumLine label={t.common.total} value={ifKnown(cashToHandOver(sums))} />
     </View>
   );
 }
 
-/** The largest figure is always the one that changes hands. */
-export function Result({ sums }: { sums: Sums }) {
+/** The first and largest figure is always the one that changes hands. */
+export function Result({ sums, color }: { sums: Sums; color?: Color }) {
   const t = useMessages();
   const { isOwed, ...result } = resultOf(t, sums);
   return (
     <View style={styles.result}>
-      {isOwed && <SumLine label={t.settlement.cashToHandOver} value={t.money(0)} />}
-      <Figure {...result} size="display" color={isOwed ? 'success' : 'brand'} />
+      <Figure {...result} size="display" color={color ?? (isOwed ? 'success' : 'brand')} />
+      {isOwed && <SumLine label={t.settlement.cashToHandOver} value={t.money(0)} color={color} />}
     </View>
   );
 }

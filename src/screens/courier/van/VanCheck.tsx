@@ -1,11 +1,13 @@
 import { useState } from 'react';
-import { Button } from '../../../components/Button';
+import { ActivityIndicator } from 'react-native';
 import { flash } from '../../../components/Flash';
 import { SaveError } from '../../../components/form/SaveError';
 import { IconButton } from '../../../components/IconButton';
 import { Confirm } from '../../../components/layout/Confirm';
 import { Screen } from '../../../components/layout/Screen';
+import { useKeyboardShown } from '../../../components/layout/useKeyboardShown';
 import { Text } from '../../../components/Text';
+import { color } from '../../../components/theme';
 import { removeFromVan, restartVanCheck } from '../../../store/commands/van';
 import { useAppSelector, useAppStore } from '../../../store/hooks';
 import { selectStopByCode, selectStopsHolding } from '../../../store/selectors/scan';
@@ -29,6 +31,7 @@ const TABS = ['found', 'missing', 'extra'] as const;
 export function VanCheck({ navigation }: ScreenProps<'VanCheck'>) {
   const t = useMessages();
   const store = useAppStore();
+  const isTyping = useKeyboardShown();
   const today = useToday();
   const tally = useAppSelector((state) => selectVanTally(state, today));
   const scanning = useVanScanner(today);
@@ -69,7 +72,7 @@ export function VanCheck({ navigation }: ScreenProps<'VanCheck'>) {
         )
       }
     >
-      <Scanner scanning={scanning} isPaused={isRestarting} isQuiet={matches.length > 0}>
+      <Scanner scanning={scanning} isPaused={isRestarting} isQuiet={isTyping && matches.length > 0}>
         {verdict?.isUnknown && <LookUp key={verdict.number} number={verdict.number} />}
       </Scanner>
       {matches.length > 0 ? (
@@ -93,8 +96,9 @@ function LookUp({ number }: { number: string }) {
   const { isOnline, isAsking, lookUp } = useLookup(number, (answer) =>
     flash(answer === 'yours' ? 'news' : 'danger', answerText(t, answer)),
   );
+  if (isAsking) return <ActivityIndicator aria-hidden color={color.onBrand} />;
   return (
-    isOnline && <Button kind="secondary" label={t.scan.lookUp} busy={isAsking} onPress={lookUp} />
+    isOnline && <IconButton icon="cloud-search-outline" label={t.scan.lookUp} onPress={lookUp} />
   );
 }
 

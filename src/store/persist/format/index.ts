@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { EXPENSE_CHANGES, PARCEL_CHANGES } from '../../../utils/domain/courier/changes';
-import { PAST_DAY_STATES } from '../../../utils/domain/courier/history';
+import { GOING_BACK, PAST_DAY_STATES } from '../../../utils/domain/courier/history';
 import { ACTION_STATES } from '../../../utils/domain/queue/action';
 import { FAULTS } from '../../../utils/domain/queue/fault';
 import { LANGUAGES } from '../../../utils/i18n/language';
@@ -122,6 +122,7 @@ export const changeEntry = z.union([
     kind: z.enum(PARCEL_CHANGES),
     id: z.string(),
     amounts: z.object({ was: model.amount, now: model.amount }).optional(),
+    isInVan: flag,
     seen: z.boolean(),
   }),
   model.expense
@@ -132,6 +133,12 @@ export const changeEntry = z.union([
 export const pastParcelEntry = model.deliveryEvent
   .pick({ shipmentId: true, outcome: true, reason: true, note: true, occurredAt: true })
   .extend({ ...model.parcelName.shape, amount: model.amount, inTakings: model.amount });
+
+const goodBack = model.parcelName.extend({
+  shipmentId: z.string(),
+  why: z.enum(GOING_BACK),
+  item: z.string().optional(),
+});
 
 /** Without its parcels, which are a list of their own. */
 export const storedPastDay = stored(
@@ -146,6 +153,7 @@ export const storedPastDay = stored(
       .omit({ cashToHandOver: true })
       .extend({ unaccepted: model.cashLines, settledEarlier: z.int() }),
     officeTotals: model.totals.optional(),
+    goodsBack: z.array(goodBack).optional(),
     expenses: z.array(model.expense.pick({ id: true, category: true, amount: true, note: true })),
     payouts: z.array(model.payout),
   }),

@@ -31,6 +31,8 @@ export interface ParcelChange extends Pick<Parcel, 'trackingNumber' | 'recipient
   id: string;
   /** For a change of amount. */
   amounts?: { was: Cents; now: Cents };
+  /** A removed parcel that the courier still carries. Its change is kept until the day ends. */
+  isInVan?: boolean;
   seen: boolean;
 }
 
@@ -46,6 +48,9 @@ export const isParcelChange = (change: Change): change is ParcelChange =>
   PARCEL_CHANGES.some((kind) => kind === change.kind);
 
 export const isDetailChange = ({ kind }: Change) => DETAIL_CHANGES.some((one) => one === kind);
+
+export const isInVan = (change: Change): change is ParcelChange =>
+  isParcelChange(change) && change.isInVan === true;
 
 const parcelChange = (
   kind: ParcelChange['kind'],
@@ -98,7 +103,8 @@ export function stopChanges(before: Day, after: Day, unreadable: ReadonlySet<str
     const visit = before.outcomes.get(id);
     const isReopened = after.reopened.get(id)?.some(({ outcome }) => outcome.id === visit?.id);
     const kind = isReopened ? 'reopened' : statusChange(was, now, after);
-    if (kind) changes.push(parcelChange(kind, id, shipment));
+    const isCarried = (kind === 'removed' && now?.status !== 'delivered') || undefined;
+    if (kind) changes.push({ ...parcelChange(kind, id, shipment), isInVan: isCarried });
     if (was && now) changes.push(...detailChanges(was, now));
   }
   return changes;
@@ -153,5 +159,11 @@ export function withChanges(listed: Change[], news: readonly Change[]): Change[]
 export const withSeen = (listed: readonly Change[], shown: ReadonlySet<Change>): Change[] =>
   listed.flatMap((change) => {
     if (!shown.has(change)) return change;
-    return isDetailChange(change) ? { ...change, seen: true } : [];
+    return isDetailChange(change) || isInVan(change) ? { ...change, seen: true } : [];
   });
+
+/** Only unseen news outlasts its day, and by then the van has been emptied. */
+export const afterDayEnd = (listed: readonly Change[]): Change[] =>
+  listed
+    .filter((change) => !isDetailChange(change) && !change.seen)
+    .map((change) => (isInVan(change) ? { ...change, isInVan: undefined } : change));

@@ -4,8 +4,9 @@ import { isAccepted, isUnanswered, type Action, type OutcomeAction } from '../qu
 import { isoTime } from '../time.ts';
 import type { Draft } from './books.ts';
 import { cashIn, sameTotals, sumsIn, wireTotals, type Sums } from './cash.ts';
-import { expenseChange, isDetailChange } from './changes.ts';
+import { afterDayEnd, expenseChange } from './changes.ts';
 import type { Day } from './day.ts';
+import { goodsBack } from './goodsBack.ts';
 import { wasSettled, type PastDay, type PastParcel } from './history.ts';
 import { groupBy, outcomesIn, recordedIn } from './journal.ts';
 import { heldOf, NO_PAYMENT } from './payment.ts';
@@ -111,10 +112,11 @@ export function endDay(draft: Draft, ending: Ending) {
     endedAt: isoTime(draft.now),
     lastSeq: draft.lastSeq,
     parcels,
+    goodsBack: goodsBack(day, journal, draft.changes),
     expenses: expenses.map(({ id, category, amount, note }) => ({ id, category, amount, note })),
     payouts,
   });
-  draft.changes = draft.changes.filter((change) => !isDetailChange(change) && !change.seen);
+  draft.changes = afterDayEnd(draft.changes);
 
   for (const outcome of [...standing].filter(journal.isCurrent)) {
     const isLeftOut = !isSettled || (outcome.seq > approvedAt && !outcome.adopted);

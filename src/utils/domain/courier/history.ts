@@ -31,6 +31,19 @@ export interface PastParcel {
   inTakings: Cents;
 }
 
+/** Why something goes back to the warehouse, in the order of the list. */
+export const GOING_BACK = ['failed', 'returned_to_warehouse', 'withdrawn', 'takenBack'] as const;
+
+/** Something in the van that the warehouse gets at the end of the day. */
+export interface GoodBack extends Pick<
+  PastParcel,
+  'shipmentId' | 'trackingNumber' | 'recipientName'
+> {
+  why: (typeof GOING_BACK)[number];
+  /** What was taken back, if the office said. */
+  item?: string;
+}
+
 export interface PastDay {
   /** The settlement's id, or else the day's. */
   id: string;
@@ -46,6 +59,8 @@ export interface PastDay {
   /** Only if the platform settled with other figures. */
   officeTotals?: Totals;
   parcels: PastParcel[];
+  /** What was left in the van when the day ended. */
+  goodsBack?: GoodBack[];
   expenses: Pick<Expense, 'id' | 'category' | 'amount' | 'note'>[];
   payouts: Payout[];
 }

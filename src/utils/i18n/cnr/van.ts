@@ -4,7 +4,7 @@ import { count } from './count';
 export const van: typeof english = {
   van: {
     title: 'Provjera utovara',
-    offer: 'Skenirajte pošiljke dok ih tovarite',
+    offer: 'Skenirajte dok tovarite',
     counts: { found: 'Utovareno', missing: 'Nedostaje', extra: 'Nije moje' },
     none: {
       found: 'Još ništa nije skenirano',
@@ -20,5 +20,11 @@ export const van: typeof english = {
     restartTitle: 'Početi provjeru ispočetka?',
     restartBody: (n) =>
       `Brišete ${count(n, 'skeniranje', 'skeniranja', 'skeniranja')}. Vaše pošiljke ostaju kakve jesu.`,
+  },
+  goodsBack: {
+    title: (n) => `Nazad u magacin (${n})`,
+    reminder: (n) => `${count(n, 'stavka ide', 'stavke idu', 'stavki ide')} nazad u magacin.`,
+    withdrawn: 'Povukla kancelarija',
+    takenBack: 'Preuzeto',
   },
 };

@@ -20,4 +20,10 @@ export const van = {
     restartBody: (n: number) =>
       `This clears ${count(n, 'scan', 'scans')}. Your shipments stay as they are.`,
   },
+  goodsBack: {
+    title: (n: number) => `Back to the warehouse (${n})`,
+    reminder: (n: number) => `${count(n, 'item goes', 'items go')} back to the warehouse.`,
+    withdrawn: 'Withdrawn by the office',
+    takenBack: 'Taken back',
+  },
 };
