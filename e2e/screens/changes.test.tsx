@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { FakePhone } from '../support/fakePhone';
 import { parcel } from '../support/office';
-import { addExpense, deliver, open, settle, startDay } from './support/courier';
+import { backOnRoute, addExpense, deliver, open, settle, startDay } from './support/courier';
 import { back, control, hears, refresh, sees, seesNo, signIn, tap, type } from './support/user';
 import {
   launchApp,
@@ -64,7 +64,7 @@ test('a parcel that is sent out again and an overruled outcome are listed', asyn
   await open('Ana Đurović');
   await tap('Returned to warehouse');
   await tap('Save');
-  await tap('Clear search');
+  await backOnRoute();
   await deliver('Jelena Vuković');
   await waitUntilInStep();
   await office.do('assign', parcel(2));

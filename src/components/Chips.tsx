@@ -10,13 +10,20 @@ export interface Mark {
 }
 
 /** Each mark is an icon and a word, so that none depends on colour. */
-export function Chips({ marks }: { marks: Mark[] }) {
+export function Chips({ marks, compact }: { marks: Mark[]; compact?: boolean }) {
   return (
     <View style={styles.chips}>
       {marks.map(({ icon, label, tone }) => (
-        <View key={label} style={[styles.chip, { backgroundColor: color[tones[tone].ground] }]}>
-          <Icon name={icon} size={16} color={tones[tone].ink} />
-          <Text variant="label" color={tones[tone].ink}>
+        <View
+          key={label}
+          style={[
+            styles.chip,
+            compact && styles.compact,
+            { backgroundColor: color[tones[tone].ground] },
+          ]}
+        >
+          <Icon name={icon} size={compact ? 14 : 16} color={tones[tone].ink} />
+          <Text variant={compact ? 'caption' : 'label'} color={tones[tone].ink}>
             {label}
           </Text>
         </View>
@@ -36,4 +43,5 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     borderRadius: radius.sm,
   },
+  compact: { paddingHorizontal: space.xs + 2 },
 });

@@ -10,11 +10,13 @@ interface Props {
   flagged: boolean;
   /** For a bar with no room for the count. */
   iconOnly?: boolean;
+  /** For a bar with room for the number, but not for its word. */
+  isBrief?: boolean;
   onPress: () => void;
 }
 
 /** It sits inside the top bar, so the list never moves under the thumb when it comes and goes. */
-export function SyncBanner({ pending, flagged, iconOnly, onPress }: Props) {
+export function SyncBanner({ pending, flagged, iconOnly, isBrief, onPress }: Props) {
   const t = useMessages();
   if (pending === 0) return null;
 
@@ -26,7 +28,7 @@ export function SyncBanner({ pending, flagged, iconOnly, onPress }: Props) {
         <Icon name={flagged ? 'alert' : 'cloud-upload-outline'} size={18} color={ink} />
         {!iconOnly && (
           <Text variant="bar" color={ink}>
-            {count}
+            {isBrief ? pending : count}
           </Text>
         )}
       </View>

@@ -57,6 +57,7 @@ export const type = {
   body: font(16, 22, '400', 2),
   label: font(14, 20, '700', 2),
   small: font(14, 20, '400', 2),
+  caption: font(12, 16, '700', 1.7),
   /** In bars that never scroll away. */
   bar: font(13, 16, '700', 1.15),
 };

@@ -12,6 +12,7 @@ import { disk } from './slices/disk';
 import { draft } from './slices/draft';
 import { intake } from './slices/intake';
 import { outbox } from './slices/outbox';
+import { plan } from './slices/plan';
 import { records } from './slices/records';
 import { session } from './slices/session';
 import { settings } from './slices/settings';
@@ -25,6 +26,7 @@ const reducer = combineSlices(
   records,
   outbox,
   books,
+  plan,
   intake,
   sync,
   undo,

@@ -33,15 +33,17 @@ export class Courier extends Person {
     }).toPass({ intervals: [0], timeout: 60_000 });
   }
 
-  clearSearch() {
-    return this.tap(this.t.route.clearSearch);
+  /** Save clears the search too, so there may be nothing left to clear. */
+  async clearSearch() {
+    await this.field(this.t.route.search).fill('');
+    await this.field(this.t.route.search).blur();
   }
 
   async deliver(recipient: string) {
     await this.open(recipient);
     await this.tap(this.t.status.delivered);
     await this.save();
-    await this.clearSearch();
+    await expect(this.field(this.t.route.search)).toHaveValue('');
   }
 
   async takePhoto() {

@@ -28,11 +28,15 @@ export async function open(recipient: string) {
   await tap(new RegExp(`^${recipient}`));
 }
 
+/** Save closes the card and clears the search. */
+export const backOnRoute = () =>
+  waitFor(() => expect(screen.getByLabelText('Search')).toHaveDisplayValue(''));
+
 export async function deliver(recipient: string) {
   await open(recipient);
   await tap('Delivered');
   await tap(/^Save/);
-  await tap('Clear search');
+  await backOnRoute();
 }
 
 export async function takePhoto() {
@@ -81,7 +85,7 @@ export async function deliverFor(recipient: string, amount: string, note: string
   await type('Amount collected', amount);
   await type(/^Note/, note);
   await tap(/^Save/);
-  await tap('Clear search');
+  await backOnRoute();
 }
 
 export async function fail(recipient: string, reason: string, note = '') {
@@ -91,7 +95,7 @@ export async function fail(recipient: string, reason: string, note = '') {
   await type(/^Note/, note);
   await takePhoto();
   await tap('Save');
-  await tap('Clear search');
+  await backOnRoute();
 }
 
 /** From the route to Open day. */

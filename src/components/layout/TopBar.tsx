@@ -9,24 +9,24 @@ import { color, space } from '../theme';
 export interface TopBarProps {
   title: string;
   onBack?: () => void;
+  /** A line of small figures under the title. */
+  summary?: ReactNode;
   /** Controls at the right. */
   tools?: ReactNode;
 }
 
-export function TopBar({ title, onBack, tools }: TopBarProps) {
+export function TopBar({ title, onBack, summary, tools }: TopBarProps) {
   const t = useMessages();
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.bar, { paddingTop: top + space.xs }]}>
       {onBack && <IconButton icon="arrow-left" label={t.common.back} onPress={onBack} />}
-      <Text
-        role="heading"
-        variant="title"
-        color="onBrand"
-        style={[styles.title, !onBack && styles.first]}
-      >
-        {title}
-      </Text>
+      <View style={[styles.words, !summary && styles.alone, !onBack && styles.first]}>
+        <Text role="heading" variant="title" color="onBrand">
+          {title}
+        </Text>
+        {summary}
+      </View>
       {tools}
     </View>
   );
@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
     padding: space.xs,
     backgroundColor: color.brand,
   },
-  title: { flex: 1, paddingVertical: 10 },
+  words: { flex: 1 },
+  alone: { paddingVertical: 10 },
   first: { paddingLeft: space.md },
 });

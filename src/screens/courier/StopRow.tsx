@@ -1,38 +1,63 @@
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { Entry } from '../../components/Entry';
-import { useAppSelector } from '../../store/hooks';
-import { selectStop, type Stop } from '../../store/selectors/route';
-import { selectStopChanges } from '../../store/selectors/stopStory';
-import { isUnresolved } from '../../utils/domain/model';
-import { useMessages, type Messages } from '../../utils/i18n';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { color, space } from '../../components/theme';
 import { useAppNavigation } from '../shared/navigation';
-import { isDelivered, stopMarks } from './stopMarks';
+import { StopFacts } from './StopFacts';
+import { useStopSummary } from './useStopSummary';
 
-/** What a delivery brought in, or else what is still unpaid. */
-function amountOf(t: Messages, stop: Stop): string | undefined {
-  const { paid, codAmount, toCollect } = stop;
-  if (!isDelivered(stop)) return toCollect > 0 ? t.money(toCollect) : undefined;
-  if (paid !== codAmount) return t.shipment.partOf(t.amount(paid), t.money(codAmount));
-  return paid > 0 ? t.money(paid) : undefined;
+export interface StopProps {
+  id: string;
+  /** The other open parcels for its door, for a row that stands for all of them. */
+  sameDoor?: readonly string[];
 }
 
-/** Reads its own stop, so that an outcome renders this row and no other. */
-export const StopRow = memo(function StopRow({ id }: { id: string }) {
-  const t = useMessages();
-  const navigation = useAppNavigation();
-  const stop = useAppSelector((state) => selectStop(state, id), shallowEqual);
-  const changes = useAppSelector((state) => selectStopChanges(state, id), shallowEqual);
-  if (!stop) return null;
+const LOOKS = { open: { variant: 'strong' }, finished: { color: 'muted' } } as const;
 
+export const isSameStop = (a: StopProps, b: StopProps) =>
+  a.id === b.id && shallowEqual(a.sameDoor, b.sameDoor);
+
+/** Reads its own stop, so that an outcome renders this row and no other. */
+export const StopRow = memo(function StopRow({ id, sameDoor = [] }: StopProps) {
+  const navigation = useAppNavigation();
+  const summary = useStopSummary([id, ...sameDoor]);
+  if (!summary) return null;
+
+  const { stop, label, amount, isFinished } = summary;
+  const look = LOOKS[isFinished ? 'finished' : 'open'];
   return (
-    <Entry
-      title={stop.recipientName}
-      detail={stop.address}
-      amount={amountOf(t, stop)}
-      marks={stopMarks(t, stop, changes)}
-      receded={stop.withdrawn || !isUnresolved(stop)}
+    <Tappable
+      label={label}
       onPress={() => navigation.navigate('Shipment', { id })}
-    />
+      style={styles.row}
+    >
+      <View style={styles.headline}>
+        <Text {...look} style={styles.address}>
+          {stop.address}
+        </Text>
+        {amount && (
+          <Text {...look} style={styles.amount}>
+            {amount}
+          </Text>
+        )}
+      </View>
+      <StopFacts summary={summary} />
+    </Tappable>
   );
+}, isSameStop);
+
+const styles = StyleSheet.create({
+  row: {
+    gap: 2,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    backgroundColor: color.surface,
+    borderBottomWidth: 1,
+    borderColor: color.line,
+  },
+  headline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  address: { flexGrow: 1, flexBasis: '60%' },
+  amount: { marginLeft: 'auto' },
 });

@@ -2,6 +2,7 @@ import type { Mark } from '../../components/Chips';
 import { statusMark, unsentMark } from '../../components/marks';
 import type { Stop } from '../../store/selectors/route';
 import { isDetailChange, type ParcelChange } from '../../utils/domain/courier/changes';
+import type { LaterDetails } from '../../utils/domain/courier/plan/plan';
 import { isUnresolved, type Shipment } from '../../utils/domain/model';
 import type { Messages } from '../../utils/i18n';
 
@@ -53,6 +54,12 @@ export function stopMarks(
   if (stop.unsent) marks.push(unsentMark(t, stop.unsent));
   return marks;
 }
+
+export const laterMark = (t: Messages, { time }: LaterDetails): Mark => ({
+  icon: 'clock-outline',
+  tone: 'warning',
+  label: time ? t.later.at(time) : t.later.title,
+});
 
 /** On this courier's route, which a shipment from a lookup is not. */
 export const isDelivered = ({ status, withdrawn }: Shipment & Partial<Stop>) =>

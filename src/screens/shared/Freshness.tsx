@@ -5,11 +5,12 @@ import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { syncNow } from '../../store/commands/pending';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { localDate } from '../../utils/domain/time';
 import { useMessages } from '../../utils/i18n';
 import { useToday } from './device';
 
 /** How old the list is. Tapping it refreshes, for those who cannot pull. */
-export function Freshness() {
+export function Freshness({ compact }: { compact?: boolean }) {
   const t = useMessages();
   const dispatch = useAppDispatch();
   const today = useToday();
@@ -18,22 +19,25 @@ export function Freshness() {
   if (!fetchedAt) return null;
 
   const updated = t.common.updated(t.time(fetchedAt, today));
+  const shortTime =
+    localDate(Date.parse(fetchedAt)) === today ? t.hour(fetchedAt) : t.date(fetchedAt).slice(0, 6);
   return (
     <Tappable
       label={`${t.common.refresh}. ${updated}`}
       aria-busy={refreshing}
       onPress={() => dispatch(syncNow())}
-      style={styles.freshness}
+      style={compact ? styles.compact : styles.freshness}
     >
       <Icon name={refreshing ? 'timer-sand' : 'refresh'} size={18} color="onBrandMuted" />
-      <Text variant="small" color="onBrandMuted">
-        {updated}
+      <Text variant={compact ? 'bar' : 'small'} color="onBrandMuted">
+        {compact ? shortTime : updated}
       </Text>
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
+  compact: { alignItems: 'center' },
   freshness: {
     flexDirection: 'row',
     flexShrink: 1,

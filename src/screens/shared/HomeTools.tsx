@@ -3,12 +3,12 @@ import { useMessages } from '../../utils/i18n';
 import { useAppNavigation } from './navigation';
 import { PendingBanner } from './PendingBanner';
 
-export function HomeTools() {
+export function HomeTools({ isBrief }: { isBrief?: boolean }) {
   const t = useMessages();
   const navigation = useAppNavigation();
   return (
     <>
-      <PendingBanner />
+      <PendingBanner isBrief={isBrief} />
       <IconButton
         icon="cog-outline"
         label={t.settings.title}

@@ -3,7 +3,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectFlaggedCount, selectPendingCount } from '../../store/selectors/outbox';
 import { useAppNavigation } from './navigation';
 
-export function PendingBanner({ iconOnly }: { iconOnly?: boolean }) {
+export function PendingBanner(look: { iconOnly?: boolean; isBrief?: boolean }) {
   const navigation = useAppNavigation();
   const pending = useAppSelector(selectPendingCount);
   const flagged = useAppSelector((state) => selectFlaggedCount(state) > 0);
@@ -11,7 +11,7 @@ export function PendingBanner({ iconOnly }: { iconOnly?: boolean }) {
     <SyncBanner
       pending={pending}
       flagged={flagged}
-      iconOnly={iconOnly}
+      {...look}
       onPress={() => navigation.navigate('Pending')}
     />
   );

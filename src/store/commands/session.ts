@@ -48,10 +48,13 @@ const cacheKeys =
     if (!owner) return [];
     const state = getState();
     const sent = [...selectSentClosings(state), ...selectAcceptedRows(state)];
+    const allKeys = await device.storage.getAllKeys();
     // Deleting may stop half way, and each of these would count again without what follows it.
     return [
       keys.draft(owner),
-      ...keysUnder(keys.cache(owner), await device.storage.getAllKeys()),
+      ...keysUnder(keys.cache(owner), allKeys),
+      // The day's plan goes with its route, since a note in it may hold a phone or an address.
+      ...keysUnder(keys.plan(owner), allKeys),
       ...intakeKeys(owner, selectSentIntake(state)),
       ...actionKeys(owner, sent),
     ];

@@ -44,7 +44,8 @@ export const commit =
   (owner: string, write: Write): Attempt =>
   async (dispatch, getState, { device }) => {
     const before = getState();
-    const entries = entriesOf(owner, write, { ...before.books, records: before.records });
+    const { books, records, plan } = before;
+    const entries = entriesOf(owner, write, { ...books, records, plan });
     if (!(await dispatch(tryWrite(() => device.storage.setMany(entries))))) return false;
     dispatch(written(write));
 

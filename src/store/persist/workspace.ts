@@ -2,6 +2,7 @@ import type { Device } from '../../utils/device/types';
 import type { Change } from '../../utils/domain/courier/changes';
 import { indexHistory, type PastDay } from '../../utils/domain/courier/history';
 import { readJournal } from '../../utils/domain/courier/journal';
+import type { Plan } from '../../utils/domain/courier/plan/plan';
 import { neededPhotos } from '../../utils/domain/courier/retention';
 import type { VanScan } from '../../utils/domain/courier/vanCheck';
 import type { Records } from '../../utils/domain/model';
@@ -14,6 +15,7 @@ import { migrateFromFormat1 } from './format/fromFormat1';
 import { loadChanges, loadHistory } from './history';
 import { loadIntake } from './intake';
 import { keys } from './keys';
+import { loadPlan } from './plan';
 import { loadRecords } from './records';
 import { keysUnder } from './values';
 import { loadVanScans } from './van';
@@ -25,6 +27,7 @@ export interface Workspace {
   lastSeq: number;
   days: PastDay[];
   changes: Change[];
+  plan: Plan;
   intake: IntakeWork;
   drafts: Drafts;
   vanScans: VanScan[];
@@ -42,11 +45,12 @@ export async function loadWorkspace(device: Device, owner: string): Promise<Work
     unmigrated = await migrateFromFormat1(device, owner, allKeys);
     allKeys = await device.storage.getAllKeys();
   }
-  const [outbox, cache, history, news, intake, van] = await Promise.all([
+  const [outbox, cache, history, news, planning, intake, van] = await Promise.all([
     loadActions(device, owner, allKeys),
     loadRecords(device, owner, allKeys),
     loadHistory(device, owner, allKeys),
     loadChanges(device, owner, allKeys),
+    loadPlan(device, owner, allKeys),
     loadIntake(device, owner, allKeys),
     loadVanScans(device, owner, allKeys),
   ]);
@@ -64,10 +68,11 @@ export async function loadWorkspace(device: Device, owner: string): Promise<Work
     records: cache.records,
     days,
     changes: news.changes,
+    plan: planning.plan,
     intake: intake.work,
     drafts: draft.drafts,
     vanScans: van.scans,
-    unreadable: [cache, history, news, intake, draft, van].reduce(
+    unreadable: [cache, history, news, planning, intake, draft, van].reduce(
       (sum, one) => sum + one.unreadable,
       unmigrated,
     ),

@@ -1,19 +1,11 @@
 import type { Day } from '../../utils/domain/courier/day';
-import { groupRoute } from '../../utils/domain/courier/grouping';
 import { isUnresolved, type Outcome, type Shipment } from '../../utils/domain/model';
 import { searchShipments } from '../../utils/domain/search';
 import type { State } from '../makeStore';
 import { createSelector } from './createSelector';
 import { selectDay } from './day';
 
-export type StatusFilter = 'all' | 'unresolved' | Outcome;
-
-export interface RouteSection {
-  key: string;
-  city: string;
-  stopCount: number;
-  data: ({ stopId: string } | { neighborhood: string | null; key: string })[];
-}
+export type StatusFilter = 'all' | 'unresolved' | 'later' | Outcome;
 
 const LISTED_BY = [
   'id',
@@ -23,6 +15,7 @@ const LISTED_BY = [
   'recipientName',
   'recipientPhone',
   'trackingNumber',
+  'sequence',
 ] as const;
 
 const listedAlike = (a: Shipment[], b: Shipment[]) =>
@@ -31,24 +24,22 @@ const listedAlike = (a: Shipment[], b: Shipment[]) =>
     (one, index) => one === b[index] || LISTED_BY.every((key) => one[key] === b[index]?.[key]),
   );
 
-/** Changes only with what grouping and search read, so an outcome regroups nothing. */
+/** Changes only with what ordering and search read, so an outcome regroups nothing. */
 export const selectListed = createSelector(
   [selectDay],
   (day) => [...day.shipments.values(), ...day.withdrawn.values()],
   { memoizeOptions: { resultEqualityCheck: listedAlike } },
 );
 
-const selectCities = createSelector([selectListed], groupRoute);
-
-const idsOf = (shipments: Shipment[]) => new Set(shipments.map(({ id }) => id));
-
-const selectFound = createSelector(
+/** The ids that match a search, or null while there is none. */
+export const selectFound = createSelector(
   [selectListed, (_: State, query: string) => query],
-  (listed, query) => (query.trim() ? idsOf(searchShipments(listed, query)) : null),
+  (listed, query) =>
+    query.trim() ? new Set(searchShipments(listed, query).map(({ id }) => id)) : null,
 );
 
 /** A parcel that the warehouse has since received stays under what the courier recorded. */
-function filterOf(shipment: Shipment, outcomes: Day['outcomes']) {
+export function filterOf(shipment: Shipment, { outcomes }: Day) {
   if (isUnresolved(shipment)) return 'unresolved';
   return (
     (shipment.status === 'in_warehouse' && outcomes.get(shipment.id)?.payload.outcome) ||
@@ -56,38 +47,19 @@ function filterOf(shipment: Shipment, outcomes: Day['outcomes']) {
   );
 }
 
-const selectFiltered = createSelector(
-  [selectDay, (_: State, _query: string, filter: StatusFilter) => filter],
-  ({ shipments, outcomes }, filter) =>
-    filter === 'all'
-      ? null
-      : idsOf([...shipments.values()].filter((one) => filterOf(one, outcomes) === filter)),
-);
+export type StatusCounts = Partial<Record<StatusFilter, number>>;
 
-export const selectRouteSections = createSelector(
-  [selectCities, selectFound, selectFiltered],
-  (cities, found, filtered): RouteSection[] =>
-    cities.flatMap(({ name: city, neighborhoods }) => {
-      const section: RouteSection = { key: `city:${city}`, city, stopCount: 0, data: [] };
-      for (const { name, shipments } of neighborhoods) {
-        const shown = shipments.filter(
-          ({ id }) => (found?.has(id) ?? true) && (filtered?.has(id) ?? true),
-        );
-        if (shown.length === 0) continue;
-        if (name || neighborhoods.length > 1)
-          section.data.push({ neighborhood: name, key: `area:${name}` });
-        section.data.push(...shown.map(({ id }) => ({ stopId: id })));
-        section.stopCount += shown.length;
-      }
-      return section.stopCount > 0 ? section : [];
-    }),
-);
-
-export const selectStatusCounts = createSelector([selectDay], ({ shipments, outcomes }) => {
-  const counts: Partial<Record<string, number>> = { all: shipments.size };
-  for (const shipment of shipments.values()) {
-    const filter = filterOf(shipment, outcomes);
+export function countByStatus(day: Day, found: ReadonlySet<string> | null): StatusCounts {
+  const counts: Partial<Record<string, number>> = {};
+  let all = 0;
+  for (const shipment of day.shipments.values()) {
+    if (found && !found.has(shipment.id)) continue;
+    const filter = filterOf(shipment, day);
     counts[filter] = (counts[filter] ?? 0) + 1;
+    all++;
   }
-  return counts as Partial<Record<StatusFilter, number>>;
-});
+  return { ...counts, all };
+}
+
+/** Of the whole route, whatever is being searched for. */
+export const selectStatusCounts = createSelector([selectDay], (day) => countByStatus(day, null));

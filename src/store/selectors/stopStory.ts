@@ -16,7 +16,7 @@ const selectChangesByStop = createSelector([(state: State) => state.books.change
 export const selectStopChanges = (state: State, id: string) =>
   selectChangesByStop(state).get(id) ?? NO_CHANGES;
 
-const selectOutcomesByStop = createSelector([selectJournal], outcomesByShipment);
+export const selectOutcomesByStop = createSelector([selectJournal], outcomesByShipment);
 
 /** This phone's latest outcome, and another phone's if that is the one that stands. Compare it shallowly. */
 export function selectRecorded(state: State, id: string): OutcomeAction[] {

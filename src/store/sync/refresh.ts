@@ -6,6 +6,7 @@ import { isQueued } from '../../utils/domain/queue/action';
 import { isoTime } from '../../utils/domain/time';
 import type { Thunk } from '../makeStore';
 import { commit, draftBooks, forgetClosings, forgetOldWork } from '../persist/commit';
+import { keepPlan } from '../persist/keepPlan';
 import { selectJournal } from '../selectors/books';
 import { selectSentClosings } from '../selectors/intake';
 import type { Link } from '../services';
@@ -73,6 +74,7 @@ export const refreshDay =
       if (!(await dispatch(commit(link.owner, write)))) return NOT_STORED;
       // Until the route is renewed, a refused action may hold the newer copy of its shipment.
       if (route) await dispatch(forgetOldWork(link.owner));
+      await dispatch(keepPlan(link.owner));
       return { problem, isAwaiting, hasQueued: amendment.actions.some(isQueued) };
     });
 

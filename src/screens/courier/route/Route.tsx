@@ -1,26 +1,44 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Screen } from '../../../components/layout/Screen';
 import { useKeyboardShown } from '../../../components/layout/useKeyboardShown';
 import type { StatusFilter } from '../../../store/selectors/routeList';
 import { useMessages } from '../../../utils/i18n';
 import { HomeTools } from '../../shared/HomeTools';
 import { VanCheckTool } from '../van/VanCheckTool';
+import { OrderSheet } from './OrderSheet';
+import { ProgressFigures, ProgressLine } from './Progress';
 import { RouteList } from './RouteList';
 import { RouteMenu } from './RouteMenu';
+import { SavedBar } from './SavedBar';
 import { SearchBar } from './SearchBar';
+import { useMovedOn } from './useMovedOn';
 import { useSearch } from './useSearch';
+
+/** On a narrower phone the pending banner's word would leave no room for the figures beside it. */
+const ROOMY_WIDTH = 380;
 
 export function Route() {
   const t = useMessages();
   const search = useSearch();
   const [filter, setFilter] = useState<StatusFilter>('all');
+  const [isArranging, setIsArranging] = useState(false);
   const isTyping = useKeyboardShown();
+  const isNarrow = useWindowDimensions().width < ROOMY_WIDTH;
+  const movedOn = useMovedOn();
   const { clear } = search;
 
   const showAll = useCallback(() => {
     clear();
     setFilter('all');
   }, [clear]);
+  const arrange = useCallback(() => setIsArranging(true), []);
+
+  // Neither a search nor a filter may hide the next stop when the courier comes back for it.
+  useEffect(() => {
+    clear();
+    setFilter((chosen) => (chosen === 'unresolved' ? chosen : 'all'));
+  }, [movedOn, clear]);
 
   return (
     <Screen
@@ -28,13 +46,24 @@ export function Route() {
       tools={
         <>
           <VanCheckTool />
-          <HomeTools />
+          <HomeTools isBrief={isNarrow} />
         </>
       }
+      summary={<ProgressFigures />}
       footer={!isTyping && <RouteMenu />}
+      overlay={isArranging && <OrderSheet onClose={() => setIsArranging(false)} />}
     >
       <SearchBar {...search} />
-      <RouteList query={search.query} filter={filter} onFilter={setFilter} onShowAll={showAll} />
+      <ProgressLine />
+      <RouteList
+        query={search.query}
+        filter={filter}
+        movedOn={movedOn}
+        onFilter={setFilter}
+        onShowAll={showAll}
+        onArrange={arrange}
+      />
+      <SavedBar />
     </Screen>
   );
 }

@@ -1,112 +1,94 @@
-import { memo, useEffect, useRef, type ComponentRef } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { memo, useCallback, useEffect, useRef } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Placeholder } from '../../../components/Placeholder';
-import { SectionHeading } from '../../../components/SectionHeading';
-import { Text } from '../../../components/Text';
-import { color, space } from '../../../components/theme';
 import { useAppSelector } from '../../../store/hooks';
-import {
-  selectRouteSections,
-  type RouteSection,
-  type StatusFilter,
-} from '../../../store/selectors/routeList';
+import type { StatusFilter } from '../../../store/selectors/routeList';
+import { selectRouteRows, type RouteRow } from '../../../store/selectors/routeRows';
 import { useMessages } from '../../../utils/i18n';
 import { LIST_PROPS } from '../../shared/lists';
 import { RecordNotices } from '../../shared/notices';
 import { usePullToRefresh } from '../../shared/usePullToRefresh';
 import { StopRow } from '../StopRow';
-import { Progress } from './Progress';
+import { GroupHeading } from './GroupHeading';
+import { ListTools } from './ListTools';
+import { NextStop } from './NextStop';
 import { RouteNotices } from './RouteNotices';
-import { StatusFilters } from './StatusFilters';
-
-type Item = RouteSection['data'][number];
+import { SAVED_BAR_ROOM } from './SavedBar';
+import { useNextInView } from './useNextInView';
 
 interface Props {
   query: string;
   filter: StatusFilter;
+  /** Each change brings the next stop into view. */
+  movedOn: number;
   onFilter: (filter: StatusFilter) => void;
   onShowAll: () => void;
+  onArrange: () => void;
 }
 
-export const RouteList = memo(function RouteList({ query, filter, onFilter, onShowAll }: Props) {
+export const RouteList = memo(function RouteList(props: Props) {
+  const { query, filter, movedOn, onFilter, onShowAll, onArrange } = props;
   const t = useMessages();
-  const list = useRef<ComponentRef<typeof SectionList<Item, RouteSection>>>(null);
-  const sections = useAppSelector((state) => selectRouteSections(state, query, filter));
+  const list = useRef<FlatList<RouteRow>>(null);
+  const rows = useAppSelector((state) => selectRouteRows(state, query, filter));
   const refreshControl = usePullToRefresh();
+  const { frame, nextStop } = useNextInView(list, movedOn);
 
   useEffect(() => {
-    list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+    list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
+  const renderItem = useCallback(
+    ({ item }: { item: RouteRow }) => {
+      if (item.kind === 'heading') return <GroupHeading heading={item} />;
+      const [id, ...sameDoor] = item.ids;
+      if (item.kind === 'stop') return <StopRow id={id} sameDoor={sameDoor} />;
+      return (
+        <View ref={nextStop} collapsable={false}>
+          <NextStop id={id} sameDoor={sameDoor} />
+        </View>
+      );
+    },
+    [nextStop],
+  );
+
   return (
-    <SectionList
-      {...LIST_PROPS}
-      ref={list}
-      sections={sections}
-      stickySectionHeadersEnabled
-      refreshControl={refreshControl}
-      keyExtractor={keyOf}
-      renderItem={renderItem}
-      renderSectionHeader={renderCity}
-      ListHeaderComponent={
-        <>
-          {/* Above the keyboard there is only room for the results. */}
-          {!query && <Progress />}
-          <RecordNotices />
-          <RouteNotices />
-          <StatusFilters value={filter} onChange={onFilter} />
-        </>
-      }
-      ListEmptyComponent={
-        query || filter !== 'all' ? (
-          <Placeholder icon="magnify" title={t.route.noMatch}>
-            <Button kind="secondary" label={t.route.showAll} onPress={onShowAll} />
-          </Placeholder>
-        ) : (
-          <Placeholder icon="package-variant" title={t.route.emptyTitle} body={t.route.emptyBody} />
-        )
-      }
-    />
+    <View ref={frame} collapsable={false} style={styles.frame}>
+      <FlatList
+        {...LIST_PROPS}
+        ref={list}
+        data={rows}
+        refreshControl={refreshControl}
+        renderItem={renderItem}
+        ListHeaderComponent={
+          <>
+            {/* Above the keyboard there is only room for the results. */}
+            {!query && <RecordNotices />}
+            {!query && <RouteNotices />}
+            <ListTools query={query} value={filter} onChange={onFilter} onArrange={onArrange} />
+          </>
+        }
+        ListFooterComponent={<View style={styles.underBar} />}
+        ListEmptyComponent={
+          query || filter !== 'all' ? (
+            <Placeholder icon="magnify" title={t.route.noMatch}>
+              <Button kind="secondary" label={t.route.showAll} onPress={onShowAll} />
+            </Placeholder>
+          ) : (
+            <Placeholder
+              icon="package-variant"
+              title={t.route.emptyTitle}
+              body={t.route.emptyBody}
+            />
+          )
+        }
+      />
+    </View>
   );
 });
 
-const keyOf = (item: Item) => ('stopId' in item ? item.stopId : item.key);
-
-const renderItem = ({ item }: { item: Item }) =>
-  'stopId' in item ? <StopRow id={item.stopId} /> : <Neighborhood name={item.neighborhood} />;
-
-const renderCity = ({ section }: { section: RouteSection }) => (
-  <City name={section.city} stopCount={section.stopCount} />
-);
-
-function Neighborhood({ name }: { name: string | null }) {
-  const t = useMessages();
-  return <SectionHeading>{name ?? t.route.otherAreas}</SectionHeading>;
-}
-
-function City({ name, stopCount }: { name: string; stopCount: number }) {
-  const t = useMessages();
-  return (
-    <View style={styles.city}>
-      <Text role="heading" variant="button" color="onBrand">
-        {name || t.route.noCity}
-      </Text>
-      <Text variant="button" color="onBrandMuted" style={styles.count}>
-        {stopCount}
-      </Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  city: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    backgroundColor: color.ink,
-  },
-  count: { flexShrink: 0 },
+  frame: { flex: 1 },
+  underBar: { height: SAVED_BAR_ROOM },
 });

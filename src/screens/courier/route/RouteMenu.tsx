@@ -34,7 +34,7 @@ export const RouteMenu = memo(function RouteMenu() {
         onPress={() => navigation.navigate('Scan')}
         style={styles.scan}
       >
-        <Icon name="barcode-scan" color="onBrand" size={28} />
+        <Icon name="barcode-scan" color="onBrand" />
         <Text variant="bar" color="onBrand">
           {t.scan.title}
         </Text>
@@ -44,12 +44,12 @@ export const RouteMenu = memo(function RouteMenu() {
 });
 
 const styles = StyleSheet.create({
-  menu: { flexDirection: 'row', gap: space.sm, marginLeft: -space.sm, marginVertical: -space.xs },
+  menu: { flexDirection: 'row', gap: space.sm, marginLeft: -space.sm, marginVertical: -space.sm },
   place: { flexGrow: 1, alignItems: 'center' },
   scan: {
     flexGrow: 4,
     alignItems: 'center',
-    minHeight: 60,
+    minHeight: 52,
     paddingHorizontal: space.sm,
     borderRadius: radius.md,
     backgroundColor: color.brand,

@@ -3,21 +3,29 @@ import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
 import { color, radius, space } from '../../../components/theme';
 import { useAppSelector } from '../../../store/hooks';
-import { selectStatusCounts, type StatusFilter } from '../../../store/selectors/routeList';
+import type { StatusFilter } from '../../../store/selectors/routeList';
+import { selectFilterCounts } from '../../../store/selectors/routeRows';
 import { OUTCOMES } from '../../../utils/domain/model';
 import { useMessages } from '../../../utils/i18n';
 
-const FILTERS: StatusFilter[] = ['all', 'unresolved', ...OUTCOMES];
+const FILTERS: StatusFilter[] = ['all', 'unresolved', 'later', ...OUTCOMES];
 
-interface Props {
+export interface FilterProps {
+  query: string;
   value: StatusFilter;
   onChange: (filter: StatusFilter) => void;
 }
 
-export function StatusFilters({ value, onChange }: Props) {
+export function StatusFilters({ query, value, onChange }: FilterProps) {
   const t = useMessages();
-  const counts = useAppSelector(selectStatusCounts);
-  const names = { ...t.status, all: t.route.all, unresolved: t.route.toDeliver };
+  const counts = useAppSelector((state) => selectFilterCounts(state, query));
+  const names = {
+    ...t.status,
+    all: t.route.all,
+    unresolved: t.route.toDeliver,
+    later: t.later.title,
+  };
+  const offered = FILTERS.filter((one) => one !== 'later' || one === value || counts.later);
   return (
     <ScrollView
       horizontal
@@ -25,7 +33,7 @@ export function StatusFilters({ value, onChange }: Props) {
       keyboardShouldPersistTaps="handled"
     >
       <View role="radiogroup" aria-label={t.route.filter} style={styles.filters}>
-        {FILTERS.map((filter) => {
+        {offered.map((filter) => {
           const label = `${names[filter]} ${counts[filter] ?? 0}`;
           const chosen = filter === value;
           return (
@@ -53,12 +61,11 @@ const styles = StyleSheet.create({
   filters: {
     flexDirection: 'row',
     gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.xs,
+    paddingHorizontal: space.md,
   },
   pill: {
     paddingHorizontal: space.md,
-    paddingVertical: space.sm,
+    paddingVertical: space.sm - 2,
     borderRadius: radius.round,
     backgroundColor: color.ground,
   },

@@ -19,6 +19,9 @@ import { RecordNotices } from '../../shared/notices';
 import { useFaultText } from '../../shared/useFaultText';
 import { OutcomeSheet } from '../outcome/OutcomeSheet';
 import { useRestoredSheet } from '../outcome/useRestoredSheet';
+import { LaterNotice } from '../plan/LaterNotice';
+import { LaterSheet } from '../plan/LaterSheet';
+import { PlanButtons } from '../plan/PlanButtons';
 import { formerAmount } from '../stopMarks';
 import { OtherParcels } from './Door';
 import { GoneShipment } from './GoneShipment';
@@ -70,6 +73,7 @@ export function ShipmentCard({ navigation, route: { params } }: ScreenProps<'Shi
     (state) => selectUnaccepted(state).find(({ shipmentId }) => shipmentId === params.id)?.amount,
   );
   const [outcome, setOutcome] = useState<Outcome | null>(useRestoredSheet()?.outcome ?? null);
+  const [isPostponing, setIsPostponing] = useState(false);
   // Decided once, since saving the sheet of a shipment that is gone brings it back as withdrawn.
   const [isGone] = useState(!stop);
   useEffect(() => dispatch(refreshIfOld()), [dispatch]);
@@ -87,13 +91,22 @@ export function ShipmentCard({ navigation, route: { params } }: ScreenProps<'Shi
       onBack={navigation.goBack}
       footer={takesOutcome && <OutcomeButtons onChoose={setOutcome} />}
       overlay={
-        outcome && (
+        outcome ? (
           <OutcomeSheet
             shipmentId={stop.id}
             parcel={stop}
             outcome={outcome}
+            isSilent={!isFromList && !refusal}
             onClose={(saved) => (saved ? leave() : setOutcome(null))}
           />
+        ) : (
+          isPostponing && (
+            <LaterSheet
+              id={stop.id}
+              recipient={stop.recipientName}
+              onClose={(saved) => (saved ? leave() : setIsPostponing(false))}
+            />
+          )
         )
       }
     >
@@ -101,6 +114,7 @@ export function ShipmentCard({ navigation, route: { params } }: ScreenProps<'Shi
         top={
           <>
             <Headline shipment={stop} door={door} />
+            <LaterNotice id={stop.id} />
             <OfficeNotice stop={stop} />
             {was !== undefined && (
               <Notice tone="danger" icon="office-building">
@@ -125,6 +139,7 @@ export function ShipmentCard({ navigation, route: { params } }: ScreenProps<'Shi
         }
       >
         <ShipmentDetails shipment={stop} changes={changes}>
+          <PlanButtons id={stop.id} onLater={() => setIsPostponing(true)} onMadeNext={leave} />
           <OtherParcels
             id={stop.id}
             door={door}

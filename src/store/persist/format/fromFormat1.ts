@@ -7,6 +7,7 @@ import { indexHistory, type History } from '../../../utils/domain/courier/histor
 import { outcomesIn, readJournal, settlementsIn } from '../../../utils/domain/courier/journal';
 import { mergeEvents } from '../../../utils/domain/courier/reconcile/outcomes';
 import { confirm } from '../../../utils/domain/courier/reconcile/resend';
+import { NO_PLAN } from '../../../utils/domain/courier/plan/plan';
 import { DAY_STATES, SETTLEMENT_STATES, type Records } from '../../../utils/domain/model';
 import { isExpenseAction, isQueued, type Action } from '../../../utils/domain/queue/action';
 import { dayNameOf } from '../../../utils/domain/queue/kinds';
@@ -165,7 +166,9 @@ export async function migrateFromFormat1(device: Device, owner: string, allKeys:
     await storage.removeMany(actionKeys(owner, spent));
     const kept = actions.filter((action) => !spent.includes(action));
     const write = convert(old, kept, lastSeq, device);
-    await storage.setMany(entriesOf(owner, write, { days: [], changes: [], records: null }));
+    await storage.setMany(
+      entriesOf(owner, write, { days: [], changes: [], records: null, plan: NO_PLAN }),
+    );
   }
   await storage.removeMany(oldKeys);
   return 0;

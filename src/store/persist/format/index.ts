@@ -95,6 +95,26 @@ export const storedVanScan = stored(
   }),
 );
 
+/** Without its order, which is a list of its own. */
+export const storedDayPlan = stored(
+  z.object({
+    dayId: z.string().nullable(),
+    marks: z.array(
+      z.object({
+        kind: z.enum(['next', 'later']),
+        shipmentId: z.string(),
+        outcomeCount: z.int(),
+        time: z.string().optional(),
+        note: z.string().optional(),
+      }),
+    ),
+    folded: z.array(z.string()),
+    isRearranged: z.boolean(),
+  }),
+);
+
+export const storedAreaOrder = stored(z.array(z.string()));
+
 export const storedTime = stored(z.string());
 
 export const storedOffers = stored(z.array(z.string()));
@@ -113,6 +133,12 @@ export const unreadableEntry = z.object({
   id: z.string().optional(),
   trackingNumber: z.string().optional(),
   field: z.string(),
+});
+
+export const placedEntry = z.object({
+  id: z.string(),
+  area: z.string(),
+  sequence: z.number().optional(),
 });
 
 export const batchEntry = model.intakeBatch;

@@ -1,4 +1,5 @@
 import type { Shipment } from '../model.ts';
+import { findPlace } from '../places.ts';
 import { squeeze, sortKey, toLowerLatin } from '../script.ts';
 
 export interface Neighborhood {
@@ -12,7 +13,16 @@ export interface City {
   neighborhoods: Neighborhood[];
 }
 
-function sortBy<T>(items: T[], keyOf: (item: T) => string): T[] {
+/** A neighbourhood of a city. The stops of one share one object. */
+export interface Area {
+  /** The same from day to day, however the names are spelled. */
+  key: string;
+  city: string;
+  neighborhood: string | null;
+  isWholeCity: boolean;
+}
+
+export function sortBy<T>(items: readonly T[], keyOf: (item: T) => string): T[] {
   return items
     .map((item) => ({ item, key: keyOf(item) }))
     .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
@@ -31,14 +41,19 @@ function tidy(spelling: string): string {
 const fullness = (name: string) => name.replace(/[^čćđšž ]/gi, '').length;
 
 /** Groups by a place however it is spelled, under its fullest spelling. The nameless come last. */
-function groupByPlace(shipments: readonly Shipment[], placeOf: (shipment: Shipment) => string) {
+function groupByPlace(
+  shipments: readonly Shipment[],
+  placeOf: (shipment: Shipment) => string,
+  nameOf: (spelling: string) => string,
+) {
   const groups = new Map<string, { name: string; shipments: Shipment[] }>();
   const bySpelling = new Map<string, Shipment[]>();
 
   for (const shipment of shipments) {
     const spelling = placeOf(shipment);
     if (!bySpelling.has(spelling)) {
-      const [key, name] = [squeeze(spelling), tidy(spelling)];
+      const name = nameOf(spelling);
+      const key = squeeze(name);
       const group = groups.get(key) ?? { name: key && name, shipments: [] };
       if (key && fullness(name) > fullness(group.name)) group.name = name;
       groups.set(key, group);
@@ -49,15 +64,39 @@ function groupByPlace(shipments: readonly Shipment[], placeOf: (shipment: Shipme
   return sortBy([...groups.values()], ({ name }) => (name ? sortKey(name) : '\uffff'));
 }
 
-/** The route by city, then neighbourhood, then address, so that one street's stops are adjacent. */
+const cityName = (spelling: string) => findPlace(spelling) ?? tidy(spelling.replace(/\d{5}/, ''));
+
+/** The route by city and neighbourhood, both in alphabetical order. */
 export function groupRoute(shipments: readonly Shipment[]): City[] {
-  return groupByPlace(shipments, ({ city }) => city).map((city) => ({
+  return groupByPlace(shipments, ({ city }) => city, cityName).map((city) => ({
     name: city.name,
-    neighborhoods: groupByPlace(city.shipments, ({ neighborhood }) => neighborhood ?? '').map(
-      (area) => ({
-        name: area.name || null,
-        shipments: sortBy(area.shipments, ({ address }) => sortKey(address)),
-      }),
+    neighborhoods: groupByPlace(city.shipments, ({ neighborhood }) => neighborhood ?? '', tidy).map(
+      (area) => ({ ...area, name: area.name || null }),
     ),
   }));
+}
+
+/** By shipment id, in the order of `groupRoute`. */
+export function areasOf(shipments: readonly Shipment[]): Map<string, Area> {
+  const areas = new Map<string, Area>();
+  for (const { name: city, neighborhoods } of groupRoute(shipments)) {
+    for (const { name, shipments: inArea } of neighborhoods) {
+      const key = `${squeeze(city)}/${squeeze(name ?? '')}`;
+      const isWholeCity = !name && neighborhoods.length === 1;
+      const area = { key, city, neighborhood: name, isWholeCity };
+      for (const { id } of inArea) areas.set(id, area);
+    }
+  }
+  return areas;
+}
+
+/** Cuts a list wherever the key changes, so that one key may have several runs. */
+export function runsOf<T>(items: readonly T[], keyOf: (item: T) => unknown): [T, ...T[]][] {
+  const runs: [T, ...T[]][] = [];
+  for (const item of items) {
+    const run = runs.at(-1);
+    if (run && keyOf(run[0]) === keyOf(item)) run.push(item);
+    else runs.push([item]);
+  }
+  return runs;
 }

@@ -4,6 +4,7 @@ import { contact } from './contact';
 import { courier } from './courier';
 import { draft } from './draft';
 import { door } from './door';
+import { route } from './route';
 import { shared } from './shared';
 import { van } from './van';
 import { warehouse } from './warehouse';
@@ -13,6 +14,7 @@ export const cnr: Messages = {
   ...shared,
   ...courier,
   contact,
+  ...route,
   ...door,
   ...van,
   ...warehouse,

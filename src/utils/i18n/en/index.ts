@@ -3,6 +3,7 @@ import { contact } from './contact';
 import { courier } from './courier';
 import { draft } from './draft';
 import { door } from './door';
+import { route } from './route';
 import { shared } from './shared';
 import { van } from './van';
 import { warehouse } from './warehouse';
@@ -12,6 +13,7 @@ export const en = {
   ...shared,
   ...courier,
   contact,
+  ...route,
   ...door,
   ...van,
   ...warehouse,

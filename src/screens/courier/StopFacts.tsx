@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import { Chips } from '../../components/Chips';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { space } from '../../components/theme';
+import type { StopSummary } from './useStopSummary';
+
+/** The lines of a row under its address. */
+export function StopFacts({ summary }: { summary: StopSummary }) {
+  const { stop, digits, hasNote, status, marks, laterNote, isFinished } = summary;
+  return (
+    <>
+      <View style={styles.line}>
+        <View style={styles.who}>
+          <Text variant="small" color={isFinished ? 'muted' : 'ink'}>
+            {stop.recipientName}
+          </Text>
+          <Text variant="small" color="muted" style={styles.digits}>
+            {digits}
+          </Text>
+          {hasNote && <Icon name="note-text-outline" size={16} color="brand" />}
+        </View>
+        {status && <Chips compact marks={[isFinished ? status : { ...status, tone: 'neutral' }]} />}
+      </View>
+      {marks.length > 0 && <Chips compact marks={marks} />}
+      {!!laterNote && (
+        <Text variant="small" color="warning" numberOfLines={2}>
+          {laterNote}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  who: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: space.xs + 2 },
+  digits: { flexShrink: 0 },
+});

@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { Button } from '../../../components/Button';
+import { flash } from '../../../components/Flash';
+import { ConfirmLeave } from '../../../components/form/ConfirmLeave';
+import { Field } from '../../../components/form/Field';
+import { NoteField } from '../../../components/form/NoteField';
+import { SaveError } from '../../../components/form/SaveError';
+import { useProblems } from '../../../components/form/useProblems';
+import { Sheet } from '../../../components/layout/Sheet';
+import { Text } from '../../../components/Text';
+import { leaveForLater } from '../../../store/commands/plan';
+import { useAppSelector } from '../../../store/hooks';
+import { selectLater } from '../../../store/selectors/plan';
+import { parseTimeOfDay } from '../../../utils/domain/courier/plan/timeOfDay';
+import { isNoteTooLong } from '../../../utils/domain/note';
+import { useMessages } from '../../../utils/i18n';
+import { useLeaveGuard } from '../../shared/useLeaveGuard';
+import { useSave } from '../../shared/useSave';
+import { laterMark } from '../stopMarks';
+
+interface Props {
+  id: string;
+  recipient: string;
+  onClose: (saved: boolean) => void;
+}
+
+export function LaterSheet({ id, recipient, onClose }: Props) {
+  const t = useMessages();
+  const marked = useAppSelector((state) => selectLater(state, id));
+  const [opened] = useState({ time: marked?.time ?? '', note: marked?.note ?? '' });
+  const [typedTime, setTypedTime] = useState(opened.time);
+  const [note, setNote] = useState(opened.note);
+  const { save, saveError } = useSave();
+  const guard = useLeaveGuard(typedTime !== opened.time || note !== opened.note, onClose);
+
+  const time = parseTimeOfDay(typedTime) ?? undefined;
+  const errors = {
+    time: typedTime.trim() && !time ? t.later.badTime : undefined,
+    note: isNoteTooLong(note) ? t.form.noteTooLong : undefined,
+  };
+  const problems = useProblems(errors);
+
+  async function submit() {
+    if (errors.time || errors.note) return problems.show();
+    if (!(await save(leaveForLater(id, { time, note: note.trim() || undefined })))) return;
+    flash('success', `${laterMark(t, { time }).label} · ${recipient}`);
+    guard.finish();
+  }
+
+  if (guard.isAsking) return <ConfirmLeave {...guard.question} />;
+  return (
+    <Sheet
+      title={t.later.title}
+      onClose={guard.requestLeave}
+      footer={
+        <>
+          <SaveError message={saveError} />
+          <Button label={t.common.save} onPress={submit} />
+        </>
+      }
+    >
+      <Field
+        {...problems.of('time')}
+        label={t.form.optional(t.later.time)}
+        hint={time}
+        inputMode="decimal"
+        value={typedTime}
+        onChangeText={setTypedTime}
+      />
+      <NoteField {...problems.of('note')} value={note} onChangeText={setNote} />
+      <Text variant="small" color="muted">
+        {t.later.onlyHere}
+      </Text>
+    </Sheet>
+  );
+}

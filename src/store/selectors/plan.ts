@@ -1,0 +1,101 @@
+import type { Day } from '../../utils/domain/courier/day';
+import { areasOf } from '../../utils/domain/courier/grouping';
+import {
+  fitsRoute,
+  planOn,
+  reviseOrder,
+  type Plan,
+  type StopMark,
+} from '../../utils/domain/courier/plan/plan';
+import { groupsOf, sortStops } from '../../utils/domain/courier/plan/stops';
+import { isUnresolved } from '../../utils/domain/model';
+import type { State } from '../makeStore';
+import { selectJournal } from './books';
+import { createSelector, KEEP_IF_EQUAL } from './createSelector';
+import { selectDay } from './day';
+import { selectDoors } from './doors';
+import { selectListed } from './routeList';
+import { selectOutcomesByStop } from './stopStory';
+
+export function isOpenIn({ shipments }: Day, id: string) {
+  const shipment = shipments.get(id);
+  return shipment !== undefined && isUnresolved(shipment);
+}
+
+const selectDayId = (state: State) => selectDay(state).workDay?.id ?? null;
+
+const selectStoredPlan = createSelector([(state: State) => state.plan, selectDayId], planOn);
+
+const selectAreas = createSelector([selectListed], areasOf);
+
+const selectFitsRoute = createSelector(
+  [(state: State) => selectStoredPlan(state).order, selectListed, selectAreas],
+  fitsRoute,
+);
+
+const selectRevisedOrder = createSelector(
+  [selectStoredPlan, selectListed, selectDay],
+  (plan, listed, day) => {
+    const postponed = plan.marks.filter(({ kind }) => kind === 'later');
+    const isAhead = (id: string) =>
+      isOpenIn(day, id) && !postponed.some(({ shipmentId }) => shipmentId === id);
+    return reviseOrder(plan, listed, isAhead);
+  },
+);
+
+/** Worked out only between a change of the route and the write that follows it. */
+const selectOrder = (state: State) =>
+  selectFitsRoute(state) ? selectStoredPlan(state).order : selectRevisedOrder(state);
+
+/** The plan for today's route, whether it has been stored yet or not. */
+export const selectPlan = createSelector(
+  [selectStoredPlan, selectDayId, selectOrder],
+  (plan, dayId, order): Plan => ({ ...plan, dayId, order }),
+);
+
+/** The id of every shipment on the route, finished or not, also before the shift starts. */
+export const selectDrivingOrder = createSelector([selectOrder], (order) =>
+  order.map(({ id }) => id),
+);
+
+export const selectOutcomeCount = (state: State, id: string) =>
+  selectOutcomesByStop(state).get(id)?.filter(selectJournal(state).isCurrent).length ?? 0;
+
+/** A mark ends with its parcel's next outcome, and is back if that outcome is undone. */
+const selectStandingMarks = createSelector(
+  [(state: State) => state],
+  (state) =>
+    selectStoredPlan(state).marks.filter(
+      ({ shipmentId, outcomeCount }) =>
+        isOpenIn(selectDay(state), shipmentId) &&
+        selectOutcomeCount(state, shipmentId) <= outcomeCount,
+    ),
+  KEEP_IF_EQUAL,
+);
+
+const selectMarks = createSelector(
+  [selectStandingMarks],
+  (marks) => new Map(marks.map((mark) => [mark.shipmentId, mark])),
+);
+
+/** The Later mark of an open parcel's door. */
+export function selectLater(state: State, id: string): StopMark | undefined {
+  const marks = selectMarks(state);
+  if (marks.size === 0 || !isOpenIn(selectDay(state), id)) return undefined;
+  const atDoor = selectDoors(state).get(id) ?? [];
+  return atDoor.map((one) => marks.get(one)).find((mark) => mark?.kind === 'later');
+}
+
+export const selectRouteStops = createSelector(
+  [selectDrivingOrder, selectAreas, selectDoors, selectMarks, selectDay],
+  (order, areas, doors, marks, day) =>
+    sortStops({ order, areas, doors, marks, isOpen: (id) => isOpenIn(day, id) }),
+);
+
+export function selectNextStop(state: State) {
+  const { chosen, ahead } = selectRouteStops(state);
+  return chosen ?? ahead[0];
+}
+
+/** The groups that are still to drive, as the courier can move them. */
+export const selectGroups = createSelector([selectRouteStops], ({ ahead }) => groupsOf(ahead));

@@ -1,0 +1,102 @@
+import type { Shipment } from '../../model.ts';
+import type { Area } from '../grouping.ts';
+import { inAreaOrder } from './areaOrder.ts';
+import { slotIn } from './slotIn.ts';
+import { inSequence, suggestOrder } from './suggest.ts';
+import { visitsOf, type Visit } from './visits.ts';
+
+/** A shipment in the driving order, with what it was placed by. */
+export interface Placed {
+  id: string;
+  area: string;
+  sequence?: number;
+}
+
+export interface LaterDetails {
+  /** `HH:mm` */
+  time?: string;
+  note?: string;
+}
+
+/** Puts a stop before all others, or after them. */
+export interface StopMark extends LaterDetails {
+  kind: 'next' | 'later';
+  shipmentId: string;
+  /** How many outcomes the parcel had that day. One more ends the mark, with nothing to write. */
+  outcomeCount: number;
+}
+
+/** How the courier means to drive. It stays on the phone, and only `areaOrder` outlasts the day. */
+export interface Plan {
+  /** Null for a plan made before the shift, which that shift then takes over. */
+  dayId: string | null;
+  order: Placed[];
+  marks: StopMark[];
+  /** The keys of the folded groups. */
+  folded: string[];
+  /** Whether the courier has moved a group on this day. */
+  isRearranged: boolean;
+  /** The keys of areas, as the courier last ordered them. */
+  areaOrder: string[];
+}
+
+export const NO_PLAN: Plan = {
+  dayId: null,
+  order: [],
+  marks: [],
+  folded: [],
+  isRearranged: false,
+  areaOrder: [],
+};
+
+/** What is left of a stored plan on the day that is open, or while none is. */
+export const planOn = (plan: Plan, dayId: string | null): Plan =>
+  plan.dayId === null || plan.dayId === dayId ? plan : { ...NO_PLAN, areaOrder: plan.areaOrder };
+
+/** Whether an order holds just these shipments, each in the area and sequence that it was placed by. */
+export function fitsRoute(
+  order: readonly Placed[],
+  shipments: readonly Shipment[],
+  areas: ReadonlyMap<string, Area>,
+): boolean {
+  const placed = new Map(order.map((entry) => [entry.id, entry]));
+  return (
+    order.length === shipments.length &&
+    shipments.every(({ id, sequence }) => {
+      const entry = placed.get(id);
+      return entry?.area === areas.get(id)?.key && entry?.sequence === (sequence ?? undefined);
+    })
+  );
+}
+
+/** The plan's order for the route as it is now. Only a new sequence moves what was placed before. */
+export function reviseOrder(
+  plan: Plan,
+  shipments: readonly Shipment[],
+  isAhead: (id: string) => boolean,
+): Placed[] {
+  const visits = visitsOf(shipments);
+  const byId = new Map(visits.map((visit) => [visit.id, visit]));
+  const kept = plan.order.flatMap(({ id, area }) => {
+    const visit = byId.get(id);
+    return visit?.area.key === area ? visit : [];
+  });
+  const isKept = new Set(kept);
+  const added = visits.filter((visit) => !isKept.has(visit));
+
+  // A few parcels left from yesterday are no route to slot the morning's load into.
+  const isNewRoute = kept.length === 0 || (plan.dayId === null && added.length > kept.length);
+  const placed = new Map(isNewRoute ? [] : plan.order.map((entry) => [entry.id, entry]));
+  const isRenumbered = ({ id, area, sequence }: Visit) =>
+    sequence !== undefined &&
+    (sequence !== placed.get(id)?.sequence || area.key !== placed.get(id)?.area);
+
+  let order = isNewRoute
+    ? suggestOrder(visits, plan.areaOrder)
+    : slotIn(kept, suggestOrder(added, plan.areaOrder), isAhead, plan.areaOrder);
+  if (visits.some(isRenumbered)) {
+    order = inSequence(order);
+    if (plan.isRearranged) order = inAreaOrder(order, plan.areaOrder);
+  }
+  return order.map(({ id, area, sequence }) => ({ id, area: area.key, sequence }));
+}

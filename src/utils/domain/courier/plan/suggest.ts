@@ -1,0 +1,92 @@
+import { shortestPath, type Point } from '../../stopOrder.ts';
+import { runsOf, sortBy } from '../grouping.ts';
+import { groupBy } from '../journal.ts';
+import { inAreaOrder } from './areaOrder.ts';
+import { indexByAddress } from './slotIn.ts';
+import { centreOf, distance, type Visit } from './visits.ts';
+
+/** Where a stretch of the route is entered from and left for, as far as that is known. */
+interface Ends {
+  from?: Point;
+  to?: Point;
+}
+
+/** The items that have a point, along a short path between the two ends. */
+function alongPath<T>(
+  items: T[],
+  pointOf: (item: T) => Point | undefined,
+  { from, to }: Ends,
+): T[] {
+  const located = items.flatMap((item) => {
+    const point = pointOf(item);
+    return point ? { item, point } : [];
+  });
+  const points = located.map(({ point }) => point);
+  const startingAt = (start?: Point) =>
+    shortestPath(points, start).flatMap((index) => located[index] ?? []);
+  const lengthOf = (path: typeof located) =>
+    [...path.map(({ point }) => point), to].reduce(
+      (sum, point, index) => sum + distance(path[index - 1]?.point ?? from, point),
+      0,
+    );
+
+  // A path can be tied down at one end only, so each end is tried.
+  const forwards = startingAt(from);
+  const backwards = to ? startingAt(to).reverse() : forwards;
+  return (lengthOf(backwards) < lengthOf(forwards) ? backwards : forwards).map(({ item }) => item);
+}
+
+/** Those without coordinates come last, as they were. */
+const orderGroups = (groups: Visit[][], ends: Ends) => [
+  ...alongPath(groups, centreOf, ends),
+  ...groups.filter((group) => !centreOf(group)),
+];
+
+/** Orders the inside of each group, from where the last one ended towards the next. */
+function throughEach(groups: Visit[][], order: (group: Visit[], ends: Ends) => Visit[]): Visit[] {
+  let from: Point | undefined;
+  return groups.flatMap((group, index) => {
+    const ordered = order(group, { from, to: centreOf(groups[index + 1] ?? []) });
+    from = ordered.filter(({ point }) => point).pop()?.point ?? from;
+    return ordered;
+  });
+}
+
+function orderStops(area: Visit[], ends: Ends): Visit[] {
+  const byAddress = sortBy(area, ({ address, door, id }) => `${address}\n${door}\n${id}`);
+  const path = alongPath(byAddress, ({ point }) => point, ends);
+  if (path.length === 0) return byAddress;
+  for (const visit of byAddress) {
+    if (!visit.point) path.splice(indexByAddress(path, visit), 0, visit);
+  }
+  return path;
+}
+
+const areasIn = (visits: readonly Visit[]) => runsOf(visits, ({ area }) => area);
+
+/** A short order of cities, of areas within each, and of stops within those. It takes `visitsOf`. */
+export function suggestOrder(visits: readonly Visit[], areaOrder: readonly string[]): Visit[] {
+  const cities = orderGroups(
+    runsOf(visits, ({ area }) => area.city),
+    {},
+  );
+  const byArea = throughEach(cities, (city, ends) => orderGroups(areasIn(city), ends).flat());
+  return throughEach(areasIn(inAreaOrder(byArea, areaOrder)), orderStops);
+}
+
+/** The office's order. A visit that it did not number follows its door, or else its area, or all. */
+export function inSequence(order: readonly Visit[]): Visit[] {
+  const numbered = order
+    .filter(({ sequence }) => sequence !== undefined)
+    .sort((a, b) => (a.sequence ?? 0) - (b.sequence ?? 0));
+  const lastAtDoor = new Map(numbered.map(({ door, id }) => [door, id]));
+  const lastInArea = new Map(numbered.map(({ area, id }) => [area, id]));
+  const followers = groupBy(
+    order.filter(({ sequence }) => sequence === undefined),
+    ({ door, area }) => lastAtDoor.get(door) ?? lastInArea.get(area) ?? '',
+  );
+  return [
+    ...numbered.flatMap((visit) => [visit, ...(followers.get(visit.id) ?? [])]),
+    ...(followers.get('') ?? []),
+  ];
+}
