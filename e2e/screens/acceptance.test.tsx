@@ -8,6 +8,7 @@ import {
   open,
   rowNames,
   scrollThroughList,
+  seesFinished,
   settle,
   startDay,
   takePhoto,
@@ -114,7 +115,7 @@ describe.each(MODES)('against the %s platform', (mode) => {
 
     await takePhoto();
     await tap('Save');
-    await control(/^Marko Petrović.*Failed$/);
+    await seesFinished('Marko Petrović', 'Failed');
     const { events, photos } = await office.arrivals();
     expect(photos).toHaveLength(1);
     expect(events).toMatchObject([
@@ -183,7 +184,7 @@ describe.each(MODES)('against the %s platform', (mode) => {
 
     await tap(/^I took the item back/, 'checkbox');
     await tap('Save');
-    await control(/^Nikola Radović.*Delivered, Exchange$/);
+    await seesFinished('Nikola Radović', 'Delivered, Exchange');
     expect((await office.arrivals()).events).toMatchObject([{ exchangeTakenBack: true }]);
   });
 });

@@ -60,14 +60,14 @@ test('saving an outcome renders its own row again and no other, also after a ref
   await scrollThroughList();
   await waitFor(() => expect(rowNames()).toHaveLength(12));
   await waitUntilSent();
-  await tap(/^Amra Hodžić/);
+  await tap(/^Petar Čelebić/);
   await tap('Delivered');
 
   const drawn = jest.spyOn(marks, 'stopMarks');
-  await tap('Save 124.00 €');
-  await control(/^Amra Hodžić.*Delivered$/);
+  await tap('Save 60.00 €');
+  await control(/^Petar Čelebić.*Delivered$/);
   expect(new Set(drawn.mock.calls.map(([, stop]) => stop.recipientName))).toEqual(
-    new Set(['Amra Hodžić']),
+    new Set(['Petar Čelebić']),
   );
   drawn.mockRestore();
 });

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { version } from '../../package.json';
 import { color } from '../../src/components/theme';
 import { cnr } from '../../src/utils/i18n/cnr';
-import { deliver, open, startDay, takePhoto } from './support/courier';
+import { deliver, open, seesFinished, startDay, takePhoto } from './support/courier';
 import {
   back,
   control,
@@ -202,7 +202,7 @@ describe('when the session expires under an open form', () => {
     expect(await field(/^Note/)).toHaveDisplayValue('Zvono ne radi');
     await tap('Unreachable', 'radio');
     await tap('Save');
-    await control(/^Ana Đurović.*Failed$/);
+    await seesFinished('Ana Đurović', 'Failed');
     expect((await office.arrivals()).events).toMatchObject([
       { codCollected: '20.00' },
       { note: 'Zvono ne radi', photoUrl: expect.any(String) },

@@ -1,6 +1,6 @@
 import { receive } from '../../server/platform/warehouse';
 import type { Fetch } from '../../src/utils/device/types';
-import { deliver, open, startDay, takePhoto } from './support/courier';
+import { deliver, open, seesFinished, startDay, takePhoto } from './support/courier';
 import {
   bodiesSent,
   expectScansSent,
@@ -112,7 +112,7 @@ test("a failed parcel that the warehouse receives stays under the courier's Fail
   await tap('Not at home', 'radio');
   await takePhoto();
   await tap('Save');
-  await control(/^Ana Đurović.*Failed$/);
+  await seesFinished('Ana Đurović', 'Failed');
   await waitUntilSent();
 
   const { platform } = standIn;
@@ -126,7 +126,7 @@ test("a failed parcel that the warehouse receives stays under the courier's Fail
 
   await tap('Failed 1', 'radio');
   await seesNo('Amra Hodžić');
-  await control(/^Ana Đurović.*In warehouse$/);
+  await seesFinished('Ana Đurović', 'In warehouse');
   await tap('Cash');
   await hears('Collected: 20.00 €');
   await hears('Outstanding: 253.39 €');

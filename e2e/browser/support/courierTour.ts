@@ -37,7 +37,7 @@ async function morning({ courier, courier: { t }, office, look }: Tour) {
   await courier.back();
   await look('open-day-checked', t.van.loaded(1, 12));
   await courier.startShift();
-  await look('route', t.route.finished);
+  await look('route', t.route.next);
   await courier.field(t.route.search).fill('xyz');
   await look('route-no-match', t.route.noMatch);
   await courier.tap(t.route.showAll);
@@ -105,7 +105,8 @@ async function trouble({ courier, courier: { t }, office, look }: Tour) {
   await courier.setOffline(true);
   await courier.deliver('Amra Hodžić');
   await courier.deliver('Petar Čelebić');
-  await look('route-offline', t.pending.count(2));
+  await expect(courier.control(t.pending.count(2))).toBeVisible();
+  await look('route-offline', t.route.title);
   await courier.tap(t.settlement.title);
   await look('settlement-blocked', t.settlement.blocked(2));
   await courier.tap(t.common.view);

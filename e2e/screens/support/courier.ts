@@ -32,6 +32,14 @@ export async function open(recipient: string) {
 export const backOnRoute = () =>
   waitFor(() => expect(screen.getByLabelText('Search')).toHaveDisplayValue(''));
 
+/** After Save, finds a stop by search, since a finished one is further down than the list draws. */
+export async function seesFinished(recipient: string, status: string) {
+  await backOnRoute();
+  await type('Search', recipient);
+  await control(new RegExp(`^${recipient}.*${status}$`));
+  await tap('Clear search');
+}
+
 export async function deliver(recipient: string) {
   await open(recipient);
   await tap('Delivered');

@@ -15,8 +15,8 @@ export function StopFacts({ summary }: { summary: StopSummary }) {
           <Text variant="small" color={isFinished ? 'muted' : 'ink'}>
             {stop.recipientName}
           </Text>
-          <Text variant="small" color="muted" style={styles.digits}>
-            {digits}
+          <Text variant="small" color="muted">
+            …{digits}
           </Text>
           {hasNote && <Icon name="note-text-outline" size={16} color="brand" />}
         </View>
@@ -40,6 +40,11 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.sm,
   },
-  who: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: space.xs + 2 },
-  digits: { flexShrink: 0 },
+  who: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+    columnGap: space.xs,
+  },
 });

@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
   },
   pill: {
+    marginVertical: space.xs,
     paddingHorizontal: space.md,
     paddingVertical: space.sm - 2,
     borderRadius: radius.round,

@@ -36,11 +36,17 @@ function alongPath<T>(
   return (lengthOf(backwards) < lengthOf(forwards) ? backwards : forwards).map(({ item }) => item);
 }
 
-/** Those without coordinates come last, as they were. */
-const orderGroups = (groups: Visit[][], ends: Ends) => [
-  ...alongPath(groups, centreOf, ends),
-  ...groups.filter((group) => !centreOf(group)),
-];
+/** Groups without coordinates come last, in the order that they had. */
+const unlocated = (groups: Visit[][]) => groups.filter((group) => !centreOf(group));
+
+/** The van most likely sets out from where most of the stops are, so that end comes first. */
+function fromBusyEnd(groups: Visit[][]): Visit[][] {
+  const path = alongPath(groups, centreOf, {});
+  const centre = centreOf(groups.flat());
+  const remoteness = (group: Visit[] = []) => distance(centre, centreOf(group));
+  if (remoteness(path.at(-1)) < remoteness(path[0])) path.reverse();
+  return [...path, ...unlocated(groups)];
+}
 
 /** Orders the inside of each group, from where the last one ended towards the next. */
 function throughEach(groups: Visit[][], order: (group: Visit[], ends: Ends) => Visit[]): Visit[] {
@@ -64,13 +70,14 @@ function orderStops(area: Visit[], ends: Ends): Visit[] {
 
 const areasIn = (visits: readonly Visit[]) => runsOf(visits, ({ area }) => area);
 
+function orderAreas(city: Visit[], ends: Ends): Visit[] {
+  const areas = areasIn(city);
+  return [...alongPath(areas, centreOf, ends), ...unlocated(areas)].flat();
+}
+
 /** A short order of cities, of areas within each, and of stops within those. It takes `visitsOf`. */
 export function suggestOrder(visits: readonly Visit[], areaOrder: readonly string[]): Visit[] {
-  const cities = orderGroups(
-    runsOf(visits, ({ area }) => area.city),
-    {},
-  );
-  const byArea = throughEach(cities, (city, ends) => orderGroups(areasIn(city), ends).flat());
+  const byArea = throughEach(fromBusyEnd(runsOf(visits, ({ area }) => area.city)), orderAreas);
   return throughEach(areasIn(inAreaOrder(byArea, areaOrder)), orderStops);
 }
 

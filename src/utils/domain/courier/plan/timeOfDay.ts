@@ -1,6 +1,6 @@
 /** 16, 16h, 16:30, 16.30, 16,30, 16h30, 1630, 4 pm, with or without a word such as "posle" before. */
 const TIME =
-  /^(?:\p{L}+\.? ?)?(\d\d?)(?: ?[:.,h-]? ?(\d\d))?\.? ?(?:([ap])\.?m\.?|h|č|sat[ai]?)?$/u;
+  /^(?:(?:u|oko|od|iza|nakon|posle|poslije|at|around|after|from) ?)?(\d\d?)(?: ?[:.,h]? ?(\d\d))?\.? ?(?:([ap])\.?m\.?|h|č|sat[ai]?)?$/u;
 /** Nobody delivers before this hour, so "at 4" is in the afternoon. */
 const FIRST_HOUR = 7;
 
