@@ -1,3 +1,4 @@
+import { INTAKE_COUNTS } from '../../../../src/utils/domain/warehouse/intake';
 import { insist, insistEqual } from '../../ledger/violation';
 import type { BatchView, Screen } from '../screen';
 import { describe, isTally, sorted } from './entry';
@@ -73,7 +74,7 @@ function checkBatch(ledger: Ledger, batch: BatchView, stock: Stock) {
   );
   insistEqual(
     `the progress of ${id}`,
-    Object.values(batch.progress).map(sorted),
+    INTAKE_COUNTS.map((name) => sorted(batch.progress[name])),
     [book.expected, counted, missing, extra].map(sorted),
   );
 }
