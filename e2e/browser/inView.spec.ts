@@ -67,6 +67,5 @@ test('a new shipment shows the error that stops it', async ({ operator, operator
   await operator.page.context().clearPermissions();
   await operator.signIn('operator@example.com');
   await operator.tap(new RegExp(`^${t.create.title}`));
-  await operator.save();
-  await expect(operator.page.getByRole('alert').first()).toBeInViewport(WHOLE);
+  await saveIsRefusedInView(operator, t.create.missing.recipientName);
 });

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { parcel } from '../support/office';
-import { startShift, takePhoto } from './support/courier';
+import { sentEvents, startShift, takePhoto } from './support/courier';
 import {
   back,
   control,
@@ -13,7 +13,7 @@ import {
   tap,
   type,
 } from './support/user';
-import { launchApp, office, phone, setAirplaneMode, waitUntilInStep } from './support/world';
+import { launchApp, office, phone, setAirplaneMode, standIn } from './support/world';
 
 // Milena Bošković has three parcels: …0101 for 24.90, …0111 for 9.90 and …0138 for 18.50.
 
@@ -35,17 +35,10 @@ async function officeDoes(command: string, body: object) {
   await act(() => phone.returnToForeground());
 }
 
-async function sentEvents() {
-  await field('Search');
-  await waitUntilInStep();
-  return (await office.arrivals()).events;
-}
-
 async function sentCash() {
   const events = await sentEvents();
-  const { shipments } = await office.arrivals();
   return events.map(({ shipmentId, codCollected }) => {
-    const number = shipments.find(({ id }) => id === shipmentId)?.trackingNumber;
+    const number = standIn.platform.shipments.get(shipmentId)?.trackingNumber;
     return `${number?.slice(-6, -2)} ${codCollected ?? 'no cash'}`;
   });
 }

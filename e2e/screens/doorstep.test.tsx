@@ -5,6 +5,7 @@ import {
   discardFlagged,
   fail,
   open,
+  sentEvents,
   startDay,
   startShift,
   switchToNewPhone,
@@ -12,7 +13,6 @@ import {
 import {
   back,
   control,
-  field,
   hears,
   openFlagged,
   refresh,
@@ -37,12 +37,6 @@ const IVANA = { trackingNumber: 'RB100000007ME' };
 const AMRA = { trackingNumber: 'RB100000009ME' };
 
 const refuseNextOutcome = () => office.do('faults', { path: '/delivery-events', status: 422 });
-
-async function sentEvents() {
-  await field('Search');
-  await waitUntilInStep();
-  return (await office.arrivals()).events;
-}
 
 beforeEach(startDay);
 

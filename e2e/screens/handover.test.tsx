@@ -1,15 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { open, startDay } from './support/courier';
+import { open, sentEvents, startDay } from './support/courier';
 import { back, control, field, hears, openFlagged, sees, seesNo, tap, type } from './support/user';
-import { office, waitUntilInStep } from './support/world';
+import { office } from './support/world';
 
 // The change, who took the parcel, and a return that is collected.
-
-async function sentEvents() {
-  await field('Search');
-  await waitUntilInStep();
-  return (await office.arrivals()).events;
-}
 
 describe('delivering for 35.50', () => {
   beforeEach(async () => {

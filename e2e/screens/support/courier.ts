@@ -12,7 +12,7 @@ import {
   tap,
   type,
 } from './user';
-import { launchApp, phone, waitUntilInStep } from './world';
+import { launchApp, office, phone, waitUntilInStep } from './world';
 
 // What a courier does, by the English names of the controls.
 
@@ -45,6 +45,13 @@ export async function deliver(recipient: string) {
   await tap('Delivered');
   await tap(/^Save/);
   await backOnRoute();
+}
+
+/** What has reached the office, once the route is back and nothing is queued. */
+export async function sentEvents() {
+  await field('Search');
+  await waitUntilInStep();
+  return (await office.arrivals()).events;
 }
 
 export async function takePhoto() {

@@ -50,7 +50,7 @@ export const door: typeof english = {
     place: (n, all) => `Pošiljka ${n} od ${all} za ovu adresu`,
     thisParcel: (figure, number) => `${figure}, ${number}`,
     total: 'Ukupno naplatiti',
-    only: (number) => `Samo pošiljka ${number}`,
+    only: (number) => `Samo za ${number}`,
     others: 'Još za ovu adresu',
   },
 };
