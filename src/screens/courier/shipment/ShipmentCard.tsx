@@ -2,11 +2,9 @@ import { useEffect, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollArea } from '../../../components/layout/ScrollArea';
-import { Notice } from '../../../components/Notice';
 import { refreshIfOld } from '../../../store/commands/pending';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectUnaccepted } from '../../../store/selectors/cash';
-import { selectDay, selectIsDayOpen } from '../../../store/selectors/day';
+import { selectIsDayOpen } from '../../../store/selectors/day';
 import { areSameStops, selectDoorStops } from '../../../store/selectors/doors';
 import { selectRefused } from '../../../store/selectors/outbox';
 import { selectStop, type Stop } from '../../../store/selectors/route';
@@ -15,19 +13,17 @@ import { shipmentSubject } from '../../../utils/domain/queue/kinds';
 import { isUnresolved, type Outcome } from '../../../utils/domain/model';
 import { useMessages } from '../../../utils/i18n';
 import type { Routes, ScreenProps } from '../../shared/navigation';
-import { RecordNotices } from '../../shared/notices';
-import { useFaultText } from '../../shared/useFaultText';
 import { OutcomeSheet } from '../outcome/OutcomeSheet';
 import { useRestoredSheet } from '../outcome/useRestoredSheet';
 import { LaterNotice } from '../plan/LaterNotice';
 import { LaterSheet } from '../plan/LaterSheet';
 import { PlanButtons } from '../plan/PlanButtons';
-import { formerAmount } from '../stopMarks';
 import { OtherParcels } from './Door';
 import { GoneShipment } from './GoneShipment';
 import { Headline } from './Headline';
 import { OutcomeButtons } from './OutcomeButtons';
 import { ShipmentDetails } from './ShipmentDetails';
+import { StopNotices } from './StopNotices';
 
 /** Save goes back to these lists. From anywhere else it leads to the route and its next stop. */
 const WORK_LISTS: (keyof Routes)[] = ['Settlement', 'Cash', 'Pending'];
@@ -40,25 +36,6 @@ function useLastingStop(id: string): Stop | undefined {
   return stop ?? (lastSeen && { ...lastSeen, withdrawn: true });
 }
 
-/** Why the card shows something other than what the courier recorded, if it does. */
-function OfficeNotice({ stop }: { stop: Stop }) {
-  const { shipment: words } = useMessages();
-  const recorded = useAppSelector((state) => selectDay(state).outcomes.get(stop.id));
-  const own = recorded?.payload.outcome;
-  // The warehouse takes in a parcel that was not delivered, and the office may send it out again.
-  const isNextStep = own !== 'delivered' && (stop.status === 'in_warehouse' || isUnresolved(stop));
-  const text =
-    (stop.withdrawn && words.withdrawn) ||
-    (stop.changedByOffice && words.overruled) ||
-    (own && own !== stop.status && !isNextStep && words.statusChanged);
-  if (!text) return null;
-  return (
-    <Notice tone="danger" icon="office-building" title={words.changedByOffice}>
-      {text}
-    </Notice>
-  );
-}
-
 export function ShipmentCard({ navigation, route: { params } }: ScreenProps<'Shipment'>) {
   const t = useMessages();
   const dispatch = useAppDispatch();
@@ -66,12 +43,7 @@ export function ShipmentCard({ navigation, route: { params } }: ScreenProps<'Shi
   const changes = useAppSelector((state) => selectStopChanges(state, params.id), shallowEqual);
   const door = useAppSelector((state) => selectDoorStops(state, params.id), areSameStops);
   const isDayOpen = useAppSelector(selectIsDayOpen);
-  const refusal = useFaultText()(
-    useAppSelector((state) => selectRefused(state, shipmentSubject(params.id))),
-  );
-  const held = useAppSelector(
-    (state) => selectUnaccepted(state).find(({ shipmentId }) => shipmentId === params.id)?.amount,
-  );
+  const refused = useAppSelector((state) => selectRefused(state, shipmentSubject(params.id)));
   const [outcome, setOutcome] = useState<Outcome | null>(useRestoredSheet()?.outcome ?? null);
   const [isPostponing, setIsPostponing] = useState(false);
   // Decided once, since saving the sheet of a shipment that is gone brings it back as withdrawn.
@@ -79,12 +51,11 @@ export function ShipmentCard({ navigation, route: { params } }: ScreenProps<'Shi
   useEffect(() => dispatch(refreshIfOld()), [dispatch]);
   if (isGone || !stop) return <GoneShipment />;
 
-  const was = formerAmount(changes);
   const origin = navigation.getState().routes.at(-2)?.name;
   const isFromList = WORK_LISTS.some((name) => name === origin);
   const leave = () => (isFromList ? navigation.goBack() : navigation.popTo('Home'));
   const takesOutcome =
-    isDayOpen && (refusal !== undefined || (!stop.withdrawn && isUnresolved(stop)));
+    isDayOpen && (refused !== undefined || (!stop.withdrawn && isUnresolved(stop)));
   return (
     <Screen
       title={t.shipment.title}
@@ -96,7 +67,7 @@ export function ShipmentCard({ navigation, route: { params } }: ScreenProps<'Shi
             shipmentId={stop.id}
             parcel={stop}
             outcome={outcome}
-            isSilent={!isFromList && !refusal}
+            isSilent={!isFromList && !refused}
             onClose={(saved) => (saved ? leave() : setOutcome(null))}
           />
         ) : (
@@ -115,26 +86,7 @@ export function ShipmentCard({ navigation, route: { params } }: ScreenProps<'Shi
           <>
             <Headline shipment={stop} door={door} />
             <LaterNotice id={stop.id} />
-            <OfficeNotice stop={stop} />
-            {was !== undefined && (
-              <Notice tone="danger" icon="office-building">
-                {t.shipment.amountChanged(t.money(was), t.money(stop.codAmount))}
-              </Notice>
-            )}
-            {refusal && (
-              <Notice
-                tone="danger"
-                action={{ label: t.common.view, onPress: () => navigation.navigate('Pending') }}
-              >
-                {refusal}
-              </Notice>
-            )}
-            {held !== undefined && (
-              <Notice tone="warning" icon="hand-coin">
-                {t.shipment.cashHeld(t.money(held))}
-              </Notice>
-            )}
-            <RecordNotices />
+            <StopNotices stop={stop} changes={changes} refused={refused} />
           </>
         }
       >
