@@ -81,6 +81,7 @@ describe('a Failed sheet', () => {
     expect(await sentEvents()).toMatchObject([
       { reason: 'not_at_home', note: 'Zvono ne radi', photoUrl: expect.any(String) },
     ]);
+    expect([keysWritten.filter(isDraft), storedDrafts()]).toEqual([[], []]);
     await restart();
     await expectRoute();
   });

@@ -1,9 +1,9 @@
 import type { Messages } from '../en';
 
 export const draft: Messages['draft'] = {
-  restored: (time) => `Vraćen je unos od ${time}.`,
+  restored: (time) => `Vraćen unos od ${time}.`,
   day: {
-    same: 'Još nije sačuvan.',
+    same: 'Nije sačuvan.',
     ended: 'Taj dan je završen, pa se ne može sačuvati. Javite kancelariji.',
     another: 'Taj dan je završen. Ako ga sačuvate, ulazi u dan koji je sada otvoren.',
   },
