@@ -25,7 +25,7 @@ import {
   tap,
   type,
 } from './support/user';
-import { office, phone, setAirplaneMode, waitUntilInStep } from './support/world';
+import { holdUndoWait, office, phone, setAirplaneMode, waitUntilInStep } from './support/world';
 
 // The outcome sheet and the card through a kill.
 
@@ -104,6 +104,15 @@ describe('a Failed sheet', () => {
     await restart();
     await tap('Save');
     await sees(/^Take a photo/);
+  });
+
+  test('does not come back after Undo', async () => {
+    holdUndoWait();
+    await tap('Save');
+    await tap('Undo');
+    await draftAndPhotosAreGone();
+    await restart();
+    expect(await sentEvents()).toEqual([]);
   });
 
   test('does not come back if the kill falls between its save and its removal', async () => {
