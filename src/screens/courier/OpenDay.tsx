@@ -8,9 +8,10 @@ import { Placeholder } from '../../components/Placeholder';
 import { SaveError } from '../../components/form/SaveError';
 import { startShift } from '../../store/commands/day';
 import { useAppSelector } from '../../store/hooks';
-import { selectOutstanding, selectUnresolved } from '../../store/selectors/cash';
+import { selectOutstanding } from '../../store/selectors/cash';
 import { selectDay } from '../../store/selectors/day';
 import { selectPastDays } from '../../store/selectors/pastDays';
+import { selectOpenInOrder } from '../../store/selectors/plan';
 import type { Action } from '../../utils/domain/queue/action';
 import { useMessages } from '../../utils/i18n';
 import { ChangeList } from '../shared/ChangeList';
@@ -36,7 +37,7 @@ export function OpenDay() {
   const navigation = useAppNavigation();
   const { save, saveError } = useSave();
   const refreshControl = usePullToRefresh();
-  const stops = useAppSelector(selectUnresolved);
+  const stops = useAppSelector(selectOpenInOrder);
   const codTotal = useAppSelector(selectOutstanding);
   const settling = useAppSelector((state) => selectDay(state).settling);
   const [latest] = useAppSelector(selectPastDays);
@@ -70,7 +71,8 @@ export function OpenDay() {
         {...LIST_PROPS}
         data={stops}
         refreshControl={refreshControl}
-        renderItem={({ item }) => <StopRow id={item.id} />}
+        keyExtractor={(id) => id}
+        renderItem={({ item }) => <StopRow id={item} />}
         ListHeaderComponent={
           <>
             <Band>

@@ -58,6 +58,10 @@ export const selectDrivingOrder = createSelector([selectOrder], (order) =>
   order.map(({ id }) => id),
 );
 
+export const selectOpenInOrder = createSelector([selectDrivingOrder, selectDay], (order, day) =>
+  order.filter((id) => isOpenIn(day, id)),
+);
+
 export const selectOutcomeCount = (state: State, id: string) =>
   selectOutcomesByStop(state).get(id)?.filter(selectJournal(state).isCurrent).length ?? 0;
 
