@@ -12,13 +12,12 @@ export interface Address {
 
 /** "Street" and "number", which people write or leave out at will. */
 const FILLER = /\b(?:ul|ulica|br|broj)(?: |$|(?=\d))/g;
-/** A number that is followed by a month or a brigade is part of the name: `Bulevar 21. maja`. */
-const NAMED_BY_NUMBER =
-  '(?:januara|februara|marta|aprila|maja|ju[nl]a|avgusta|\\w+bra|\\w+[cs]ke)\\b';
-const STREET_AND_HOUSE = new RegExp(
-  `^(.*?\\p{L}.*?)(?: b ?b\\b| ?(\\d+)(?!\\d| ?${NAMED_BY_NUMBER})(?: ?(\\p{L})(?!\\S))?)(.*)$`,
-  'u',
-);
+/**
+ * The street's name, then `bb` or a number with its letter, then the rest. A number before a month
+ * or a brigade is part of the name: `Bulevar 21. maja`, `Put 8. crnogorske`.
+ */
+const STREET_AND_HOUSE =
+  /^(.*?\p{L}.*?)(?: b ?b\b| ?(\d+)(?!\d| ?(?:\w+uara|marta|aprila|maja|ju[nl]a|avgusta|\w+bra|\w+[cs]ke)\b)(?: ?(\p{L})(?!\S))?)(.*)$/u;
 
 /** Folded text without the words that say nothing about where an address is. */
 export const addressWords = (text: string): string => fold(text).replace(FILLER, '').trim();
