@@ -19,6 +19,19 @@ test('a point is where the path sets out from, and is no stop itself', () => {
   expect(shortestPath([at(3), at(0), at(7)], at(9))).toEqual([2, 0, 1]);
 });
 
+test('a grid of 100 stops takes no longer than its best closed tour, which is 100 steps', () => {
+  const grid = Array.from({ length: 100 }, (_, index) => (index * 37) % 100).map((cell) => ({
+    lat: 0.001 * (cell % 10),
+    lng: 0.001 * Math.floor(cell / 10),
+  }));
+  const path = shortestPath(grid).flatMap((index) => grid[index] ?? []);
+  const steps = path.reduce((sum, { lat, lng }, index) => {
+    const last = path[index - 1] ?? { lat, lng };
+    return sum + 1000 * Math.hypot(lat - last.lat, lng - last.lng);
+  }, 0);
+  expect(steps).toBeLessThanOrEqual(100);
+});
+
 test('a degree east is shorter than a degree north', () => {
   expect(shortestPath([at(0, 1), at(1.2, 0)], at(0, 0))).toEqual([1, 0]);
 });
