@@ -19,7 +19,12 @@ export function Amount({ shipment, name }: Props) {
   const named = (label: string) => (name ? t.door.thisParcel(label, name) : label);
 
   const nothingDue = (
-    <Figure color="onBrand" label={named(t.shipment.cod)} value={t.shipment.nothingToCollect} />
+    <Figure
+      size={name ? 'heading' : 'figure'}
+      color="onBrand"
+      label={named(t.shipment.cod)}
+      value={t.shipment.nothingToCollect}
+    />
   );
   if (paid === 0 && codAmount === 0) return nothingDue;
   if (paid === 0 && !isDelivered(shipment)) {

@@ -23,6 +23,8 @@ interface Props {
 export function DoorTotal({ id, door }: Props) {
   const t = useMessages();
   const total = sumOf(door.filter(isUnresolved).map(({ toCollect }) => ({ amount: toCollect })));
+  // The total leads when this parcel costs nothing, or a hurried courier would ask for no money.
+  const isFree = door.some((stop) => stop.id === id && stop.toCollect === 0);
   return (
     <View style={styles.total}>
       <View style={styles.place}>
@@ -31,7 +33,14 @@ export function DoorTotal({ id, door }: Props) {
           {t.door.place(door.findIndex((stop) => stop.id === id) + 1, door.length)}
         </Text>
       </View>
-      {total > 0 && <SumLine color="onBrand" label={t.door.total} value={t.money(total)} />}
+      {total > 0 && (
+        <SumLine
+          size={isFree ? 'figure' : 'heading'}
+          color="onBrand"
+          label={t.door.total}
+          value={t.money(total)}
+        />
+      )}
     </View>
   );
 }
