@@ -9,7 +9,7 @@ const isOneDoor = (first: Partial<Shipment>, second: Partial<Shipment>) =>
   doorOf(aShipment({ ...HOME, id: 'second', ...second }));
 
 describe('one door', () => {
-  it.each([
+  test.each([
     { recipientName: 'DJORDJE  PETROVIC ' },
     { recipientName: 'Petrović, Đorđe' },
     { recipientName: 'Ђорђе Петровић' },
@@ -23,7 +23,7 @@ describe('one door', () => {
     expect(isOneDoor({}, spelling)).toBe(true);
   });
 
-  it.each([
+  test.each([
     [{ address: '4. jula bb' }, { address: '4 Jula b.b.' }],
     [{ address: 'Slobode 7a' }, { address: 'Slobode 7 A' }],
     [{ address: 'Bul. Revolucije 5' }, { address: 'Bulevar revolucije 5' }],
@@ -34,7 +34,7 @@ describe('one door', () => {
 });
 
 describe('another door', () => {
-  it.each([
+  test.each([
     { recipientName: 'Ana Petrović' },
     { recipientName: 'Đ. Petrović' },
     { address: 'Njegoševa 28/13' },
@@ -48,7 +48,7 @@ describe('another door', () => {
     expect(isOneDoor({}, difference)).toBe(false);
   });
 
-  it.each([{ recipientName: ' ' }, { recipientName: '-' }, { address: '' }, { address: 'Ul.' }])(
+  test.each([{ recipientName: ' ' }, { recipientName: '-' }, { address: '' }, { address: 'Ul.' }])(
     'is every shipment with %j',
     (blank) => {
       expect(isOneDoor(blank, blank)).toBe(false);
