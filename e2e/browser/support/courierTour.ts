@@ -41,6 +41,19 @@ async function morning({ courier, courier: { t }, office, look }: Tour) {
   await courier.field(t.route.search).fill('xyz');
   await look('route-no-match', t.route.noMatch);
   await courier.tap(t.route.showAll);
+  await courier.tap(t.order.open);
+  await look('driving-order', t.order.title);
+  await courier.tap(t.common.ok);
+  await courier.open('Petar Čelebić');
+  await courier.tap(t.later.title);
+  await courier.field(t.form.optional(t.later.time)).fill('16h');
+  await look('later', t.later.onlyHere);
+  await courier.save();
+  await courier.open('Petar Čelebić');
+  await look('card-later', t.later.takeOff);
+  await courier.tap(t.later.takeOff);
+  await courier.back();
+  await courier.clearSearch();
 }
 
 async function doorsteps({ courier, courier: { t }, look }: Tour) {

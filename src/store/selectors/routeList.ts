@@ -15,6 +15,8 @@ const LISTED_BY = [
   'recipientName',
   'recipientPhone',
   'trackingNumber',
+  'lat',
+  'lng',
   'sequence',
 ] as const;
 

@@ -38,6 +38,8 @@ export function SavedBar() {
   const undo = async () => {
     const result = await dispatch(undoSave(save.id));
     if (result === 'saved') flash('news', t.route.undone(saved));
+    // The usual "Not saved" would read as if the outcome were lost.
+    else if (result === 'storage') flash('danger', t.route.notUndone);
     else if (result !== 'ignored') flash('danger', t.saveProblem[result]);
   };
 

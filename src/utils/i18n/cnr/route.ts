@@ -28,6 +28,7 @@ export const route: typeof english = {
     parcels: (n) => count(n, 'pošiljka', 'pošiljke', 'pošiljaka'),
     hasNote: 'Ima napomenu',
     undo: 'Poništi',
+    notUndone: 'Nije poništeno: memorija telefona je puna ili u kvaru.',
     undone: (what) => `Poništeno: ${what}`,
   },
   order: {

@@ -27,6 +27,7 @@ export const route = {
     parcels: (n: number) => count(n, 'parcel', 'parcels'),
     hasNote: 'Has a note',
     undo: 'Undo',
+    notUndone: "Not undone: the phone's storage is full or failing.",
     undone: (what: string) => `Undone: ${what}`,
   },
   order: {
