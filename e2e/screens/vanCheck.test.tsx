@@ -34,6 +34,15 @@ beforeEach(async () => {
 test('Open day lists the shipments under their count and total', async () => {
   await hears('Assigned shipments: 12');
   await hears('COD total: 308.89 €');
+  const headings = screen.getAllByRole('heading').map(({ children }) => children.join(''));
+  expect(headings.slice(0, 6)).toEqual([
+    'Open day',
+    'Bar',
+    'Topolica',
+    'Budva',
+    'Podkošljun',
+    'Rozino',
+  ]);
   await tap(/Amra Hodžić/);
   await hears('To collect: 124.00 €');
   expect(screen.queryByRole('button', { name: 'Delivered' })).toBeNull();

@@ -10,8 +10,8 @@ import { startShift } from '../../store/commands/day';
 import { useAppSelector } from '../../store/hooks';
 import { selectOutstanding } from '../../store/selectors/cash';
 import { selectDay } from '../../store/selectors/day';
+import { selectOpenDayRows } from '../../store/selectors/openDay';
 import { selectPastDays } from '../../store/selectors/pastDays';
-import { selectOpenInOrder } from '../../store/selectors/plan';
 import type { Action } from '../../utils/domain/queue/action';
 import { useMessages } from '../../utils/i18n';
 import { ChangeList } from '../shared/ChangeList';
@@ -27,6 +27,7 @@ import { DayState } from './history/DayState';
 import { joined } from './history/describeDay';
 import { HistoryTool } from './history/HistoryTool';
 import { useDoubts } from './history/useDoubts';
+import { GroupHeading } from './route/GroupHeading';
 import { NotYetReceived } from './settlement/Submitted';
 import { StopRow } from './StopRow';
 import { UnacceptedCash } from './UnacceptedCash';
@@ -37,7 +38,7 @@ export function OpenDay() {
   const navigation = useAppNavigation();
   const { save, saveError } = useSave();
   const refreshControl = usePullToRefresh();
-  const stops = useAppSelector(selectOpenInOrder);
+  const stops = useAppSelector(selectOpenDayRows);
   const codTotal = useAppSelector(selectOutstanding);
   const settling = useAppSelector((state) => selectDay(state).settling);
   const [latest] = useAppSelector(selectPastDays);
@@ -50,7 +51,7 @@ export function OpenDay() {
       tools={
         <>
           <HistoryTool />
-          <HomeTools />
+          <HomeTools isBrief />
         </>
       }
       overlay={doubts.question}
@@ -71,8 +72,12 @@ export function OpenDay() {
         {...LIST_PROPS}
         data={stops}
         refreshControl={refreshControl}
-        keyExtractor={(id) => id}
-        renderItem={({ item }) => <StopRow id={item} />}
+        renderItem={({ item: { id, heading } }) => (
+          <>
+            {heading && <GroupHeading heading={heading} />}
+            <StopRow id={id} />
+          </>
+        )}
         ListHeaderComponent={
           <>
             <Band>

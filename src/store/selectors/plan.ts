@@ -26,7 +26,7 @@ const selectDayId = (state: State) => selectDay(state).workDay?.id ?? null;
 
 const selectStoredPlan = createSelector([(state: State) => state.plan, selectDayId], planOn);
 
-const selectAreas = createSelector([selectListed], areasOf);
+export const selectAreas = createSelector([selectListed], areasOf);
 
 const selectFitsRoute = createSelector(
   [(state: State) => selectStoredPlan(state).order, selectListed, selectAreas],
@@ -56,10 +56,6 @@ export const selectPlan = createSelector(
 /** The id of every shipment on the route, finished or not, also before the shift starts. */
 export const selectDrivingOrder = createSelector([selectOrder], (order) =>
   order.map(({ id }) => id),
-);
-
-export const selectOpenInOrder = createSelector([selectDrivingOrder, selectDay], (order, day) =>
-  order.filter((id) => isOpenIn(day, id)),
 );
 
 export const selectOutcomeCount = (state: State, id: string) =>

@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { flash } from '../../../components/Flash';
-import { SaveError } from '../../../components/form/SaveError';
 import { IconButton } from '../../../components/IconButton';
-import { Confirm } from '../../../components/layout/Confirm';
 import { Screen } from '../../../components/layout/Screen';
 import { useKeyboardShown } from '../../../components/layout/useKeyboardShown';
 import { Text } from '../../../components/Text';
@@ -14,13 +12,13 @@ import { selectStopByCode, selectStopsHolding } from '../../../store/selectors/s
 import { selectVanTally } from '../../../store/selectors/van';
 import type { Shipment } from '../../../utils/domain/model';
 import { useMessages } from '../../../utils/i18n';
+import { ConfirmCommand } from '../../shared/ConfirmCommand';
 import { useToday } from '../../shared/device';
 import type { ScreenProps } from '../../shared/navigation';
 import { Scanner } from '../../shared/scanner/Scanner';
 import { TallyList } from '../../shared/scanner/TallyList';
 import { AddNumber, useTypedNumber } from '../../shared/scanner/TypedScan';
 import { useRemoveScan } from '../../shared/scanner/useRemoveScan';
-import { useSave } from '../../shared/useSave';
 import { Matches } from '../scan/Matches';
 import { answerText, useLookup } from '../scan/useLookup';
 import { useVanScanner } from './useVanScanner';
@@ -64,11 +62,15 @@ export function VanCheck({ navigation }: ScreenProps<'VanCheck'>) {
       footer={<AddNumber {...typed} onEnter={enter} />}
       overlay={
         isRestarting && (
-          <ConfirmRestart
-            count={tally.scanned.length}
-            onRestarted={dismiss}
+          <ConfirmCommand
+            title={t.van.restartTitle}
+            confirmLabel={t.van.restart}
+            command={restartVanCheck()}
+            onDone={dismiss}
             onClose={() => setIsRestarting(false)}
-          />
+          >
+            <Text>{t.van.restartBody(tally.scanned.length)}</Text>
+          </ConfirmCommand>
         )
       }
     >
@@ -99,35 +101,5 @@ function LookUp({ number }: { number: string }) {
   if (isAsking) return <ActivityIndicator aria-hidden color={color.onBrand} />;
   return (
     isOnline && <IconButton icon="cloud-search-outline" label={t.scan.lookUp} onPress={lookUp} />
-  );
-}
-
-interface RestartProps {
-  count: number;
-  onRestarted: () => void;
-  onClose: () => void;
-}
-
-function ConfirmRestart({ count, onRestarted, onClose }: RestartProps) {
-  const t = useMessages();
-  const { save, saveError } = useSave();
-
-  async function restart() {
-    if (!(await save(restartVanCheck()))) return;
-    onRestarted();
-    onClose();
-  }
-
-  return (
-    <Confirm
-      destructive
-      title={t.van.restartTitle}
-      confirmLabel={t.van.restart}
-      onConfirm={restart}
-      onCancel={onClose}
-    >
-      <SaveError message={saveError} />
-      <Text>{t.van.restartBody(count)}</Text>
-    </Confirm>
   );
 }

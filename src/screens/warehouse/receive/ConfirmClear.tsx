@@ -1,6 +1,4 @@
 import { useState } from 'react';
-import { SaveError } from '../../../components/form/SaveError';
-import { Confirm } from '../../../components/layout/Confirm';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { clearList } from '../../../store/commands/parcels';
@@ -12,7 +10,7 @@ import {
 } from '../../../store/selectors/runningList';
 import { isRejectedScan } from '../../../utils/domain/queue/action';
 import { useMessages } from '../../../utils/i18n';
-import { useSave } from '../../shared/useSave';
+import { ConfirmCommand } from '../../shared/ConfirmCommand';
 
 interface Props {
   onCleared: () => void;
@@ -22,26 +20,19 @@ interface Props {
 export function ConfirmClear({ onCleared, onClose }: Props) {
   const t = useMessages();
   const store = useAppStore();
-  const { save, saveError } = useSave();
   const [asked] = useState(() => ({
     answered: selectClearable(store.getState()),
     flagged: selectRowGroups(store.getState()).flagged.filter(isRejectedScan).length,
     created: selectSentCreationCount(store.getState()),
   }));
 
-  async function clear() {
-    if (!(await save(clearList(asked.answered)))) return;
-    onCleared();
-    onClose();
-  }
-
   return (
-    <Confirm
-      destructive
+    <ConfirmCommand
       title={t.receive.clearTitle}
       confirmLabel={t.receive.clear}
-      onConfirm={clear}
-      onCancel={onClose}
+      command={clearList(asked.answered)}
+      onDone={onCleared}
+      onClose={onClose}
     >
       {asked.flagged > 0 && (
         <Notice inset tone="danger">
@@ -54,7 +45,6 @@ export function ConfirmClear({ onCleared, onClose }: Props) {
         </Notice>
       )}
       <Text>{t.receive.clearBody}</Text>
-      <SaveError message={saveError} />
-    </Confirm>
+    </ConfirmCommand>
   );
 }
