@@ -51,7 +51,7 @@ export function OpenDay() {
       tools={
         <>
           <HistoryTool />
-          <HomeTools isBrief />
+          <HomeTools isCrowded />
         </>
       }
       overlay={doubts.question}

@@ -1,14 +1,19 @@
+import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { useMessages } from '../../utils/i18n';
 import { useAppNavigation } from './navigation';
 import { PendingBanner } from './PendingBanner';
 
-export function HomeTools({ isBrief }: { isBrief?: boolean }) {
+/** On a narrower phone the pending banner's word would leave no room in a crowded bar. */
+const ROOMY_WIDTH = 380;
+
+export function HomeTools({ isCrowded }: { isCrowded?: boolean }) {
+  const isNarrow = useWindowDimensions().width < ROOMY_WIDTH;
   const t = useMessages();
   const navigation = useAppNavigation();
   return (
     <>
-      <PendingBanner isBrief={isBrief} />
+      <PendingBanner isBrief={isCrowded && isNarrow} />
       <IconButton
         icon="cog-outline"
         label={t.settings.title}

@@ -1,5 +1,4 @@
 import { useCallback, useEffect, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Screen } from '../../../components/layout/Screen';
 import { useKeyboardShown } from '../../../components/layout/useKeyboardShown';
 import type { StatusFilter } from '../../../store/selectors/routeList';
@@ -15,16 +14,12 @@ import { SearchBar } from './SearchBar';
 import { useMovedOn } from './useMovedOn';
 import { useSearch } from './useSearch';
 
-/** On a narrower phone the pending banner's word would leave no room for the figures beside it. */
-const ROOMY_WIDTH = 380;
-
 export function Route() {
   const t = useMessages();
   const search = useSearch();
   const [filter, setFilter] = useState<StatusFilter>('all');
   const [isArranging, setIsArranging] = useState(false);
   const isTyping = useKeyboardShown();
-  const isNarrow = useWindowDimensions().width < ROOMY_WIDTH;
   const movedOn = useMovedOn();
   const { clear } = search;
 
@@ -46,7 +41,7 @@ export function Route() {
       tools={
         <>
           <VanCheckTool />
-          <HomeTools isBrief={isNarrow} />
+          <HomeTools isCrowded />
         </>
       }
       summary={<ProgressFigures />}

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { NumberEntry } from '../../../components/form/NumberEntry';
 import { Screen } from '../../../components/layout/Screen';
+import { ScrollArea } from '../../../components/layout/ScrollArea';
 import { useKeyboardShown } from '../../../components/layout/useKeyboardShown';
 import { useAppSelector, useAppStore } from '../../../store/hooks';
 import { selectStopByCode, selectStopsHolding } from '../../../store/selectors/scan';
@@ -85,7 +86,9 @@ export function Scan({ navigation }: ScreenProps<'Scan'>) {
         fills={!isPicking}
         isQuiet={isMissed || isPicking}
       />
-      {!isMissed && !isPicking && <CameraNotice {...camera} />}
+      {camera.trouble && !isMissed && !isPicking && (
+        <ScrollArea top={<CameraNotice {...camera} />} />
+      )}
       {isMissed && <NotOnRoute key={unknown} number={unknown} />}
       {isPicking && <Matches stops={matches} onPick={open} />}
     </Screen>
