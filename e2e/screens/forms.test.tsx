@@ -1,5 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { addExpense, open, startDay, takePhoto } from './support/courier';
+import {
+  addExpense,
+  backOnRoute,
+  open,
+  seesFinished,
+  startDay,
+  takePhoto,
+} from './support/courier';
 import {
   back,
   control,
@@ -17,7 +24,7 @@ import { office, phone, setAirplaneMode, waitUntilInStep } from './support/world
 beforeEach(startDay);
 
 async function sentEvents() {
-  await control(/^Ana Đurović.*, (Delivered|Failed|Returned to warehouse)$/);
+  await seesFinished('Ana Đurović', ', (Delivered|Failed|Returned to warehouse)');
   return (await office.arrivals()).events;
 }
 
@@ -128,6 +135,8 @@ describe('the outcome sheet', () => {
     await tap('35.50 €', 'radio');
     await type('Note', 'Naplaćeno prije izmjene');
     await tap('Save 35.50 €');
+    await backOnRoute();
+    await type('Search', 'Ana Đurović');
     await control(
       /^Ana Đurović, 35\.50 of 0\.00\s€, .*, Delivered, Amount changed, was 35\.50\s€$/,
     );
