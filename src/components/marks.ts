@@ -18,6 +18,12 @@ export const statusMark = (t: Messages, status: ShipmentStatus): Mark => ({
   label: t.status[status],
 });
 
+export const reopenedMark = (t: Messages): Mark => ({
+  icon: 'restore',
+  tone: 'brand',
+  label: t.mend.reopened,
+});
+
 export const unsentMark = (t: Messages, unsent: 'waiting' | 'flagged'): Mark =>
   unsent === 'waiting'
     ? { icon: 'cloud-upload-outline', tone: 'warning', label: t.pending.waiting }

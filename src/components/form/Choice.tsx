@@ -8,15 +8,16 @@ import { FormItem, type FormItemProps } from './FormItem';
 
 interface Props<T> extends FormItemProps {
   label: string;
-  options: { value: T; label: string; icon?: IconName }[];
+  /** A `detail` says what follows from choosing that option. */
+  options: readonly { value: T; label: string; detail?: string; icon?: IconName }[];
   value: T | null;
   onChange: (value: T) => void;
 }
 
-/** Every option is in sight and one tap away, two to a line unless text is large. */
+/** Every option is in sight and one tap away, two to a line unless text is large or long. */
 export function Choice<T extends string>({ options, value, onChange, ...item }: Props<T>) {
   const isTextLarge = useWindowDimensions().fontScale * textScale > 1.2;
-  const flexBasis = isTextLarge ? '100%' : '45%';
+  const flexBasis = isTextLarge || options.some(({ detail }) => detail) ? '100%' : '45%';
   return (
     <FormItem {...item}>
       <View role="radiogroup" aria-label={item.label} style={styles.options}>
@@ -28,7 +29,7 @@ export function Choice<T extends string>({ options, value, onChange, ...item }: 
               key={option.value}
               role="radio"
               aria-checked={chosen}
-              label={option.label}
+              label={[option.label, option.detail].filter(Boolean).join('. ')}
               onPress={() => onChange(option.value)}
               style={[styles.option, { flexBasis }, chosen && styles.chosen]}
             >
@@ -37,9 +38,16 @@ export function Choice<T extends string>({ options, value, onChange, ...item }: 
                 size={20}
                 color={ink}
               />
-              <Text variant="label" color={ink}>
-                {option.label}
-              </Text>
+              <View style={styles.words}>
+                <Text variant="label" color={ink}>
+                  {option.label}
+                </Text>
+                {option.detail && (
+                  <Text variant="small" color={ink}>
+                    {option.detail}
+                  </Text>
+                )}
+              </View>
             </Tappable>
           );
         })}
@@ -61,5 +69,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     backgroundColor: color.ground,
   },
+  words: { flexShrink: 1, paddingVertical: space.xs },
   chosen: { backgroundColor: color.brand },
 });

@@ -1,5 +1,5 @@
 import type { Mark } from '../../components/Chips';
-import { statusMark, unsentMark } from '../../components/marks';
+import { reopenedMark, statusMark, unsentMark } from '../../components/marks';
 import type { Stop } from '../../store/selectors/route';
 import { isDetailChange, type ParcelChange } from '../../utils/domain/courier/changes';
 import type { LaterDetails } from '../../utils/domain/courier/plan/plan';
@@ -15,6 +15,8 @@ export const officeMark = (label: string): Mark => ({
 function changeMarks(t: Messages, stop: Shipment, change: ParcelChange): Mark[] {
   const { kind, amounts } = change;
   if (amounts) return [officeMark(t.shipment.amountWas(t.money(amounts.was)))];
+  if (kind === 'reopenRefused') return [officeMark(t.mend.notReopened)];
+  if (kind === 'reopened' && isUnresolved(stop)) return [reopenedMark(t)];
   const labels: Partial<Record<ParcelChange['kind'], string>> = t.shipment.changed;
   const label = isUnresolved(stop) && labels[kind];
   if (!label) return [];

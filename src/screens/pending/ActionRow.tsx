@@ -6,7 +6,7 @@ import { isDropped, needsCorrection, type Action } from '../../utils/domain/queu
 import { canDiscard } from '../../utils/domain/queue/kinds';
 import { useMessages } from '../../utils/i18n';
 import { correctionOf } from './corrections';
-import { describeAction } from './describeAction';
+import { useDescription } from './useDescription';
 import { useStanding } from './useStanding';
 
 interface Props {
@@ -19,7 +19,7 @@ interface Props {
 export function ActionRow({ action, onRetry, onCorrect, onDiscard }: Props) {
   const t = useMessages();
   const standing = useStanding(action);
-  const { title, amount } = describeAction(t, action);
+  const { title, amount, remark } = useDescription(action);
   const [isRefused, { hasForm }] = [needsCorrection(action), correctionOf(action)];
   const retry = isRefused && !hasForm ? onCorrect : onRetry;
 
@@ -27,7 +27,7 @@ export function ActionRow({ action, onRetry, onCorrect, onDiscard }: Props) {
     <Entry
       title={title}
       amount={amount}
-      detail={standing}
+      detail={remark ? `${standing} ${remark}` : standing}
       marks={action.state === 'flagged' ? [unsentMark(t, 'flagged')] : []}
       receded={isDropped(action)}
     >

@@ -10,7 +10,8 @@ import { Text } from '../../components/Text';
 import { discardAction, retry, sendAll } from '../../store/commands/pending';
 import { useAppSelector } from '../../store/hooks';
 import { selectDay } from '../../store/selectors/day';
-import { selectDropped, selectQueue } from '../../store/selectors/outbox';
+import { selectSetbacks } from '../../store/selectors/mending';
+import { selectQueue } from '../../store/selectors/outbox';
 import type { Action, OutcomeAction } from '../../utils/domain/queue/action';
 import { useMessages } from '../../utils/i18n';
 import { OutcomeSheet } from '../courier/outcome/OutcomeSheet';
@@ -22,13 +23,13 @@ import { SignInOffer } from '../shared/SignInOffer';
 import { useSave } from '../shared/useSave';
 import { ActionRow } from './ActionRow';
 import { correctionOf } from './corrections';
-import { describeAction } from './describeAction';
+import { useDescription } from './useDescription';
 
 export function PendingActions({ navigation }: ScreenProps<'Pending'>) {
   const t = useMessages();
   const { save, saveError } = useSave();
   const queue = useAppSelector(selectQueue);
-  const dropped = useAppSelector(selectDropped);
+  const dropped = useAppSelector(selectSetbacks);
   const [correcting, setCorrecting] = useState(useRestoredSheet());
   const [discarding, setDiscarding] = useState<Action | null>(null);
 
@@ -114,7 +115,7 @@ interface DiscardProps {
 
 function ConfirmDiscard({ action, ...answers }: DiscardProps) {
   const t = useMessages();
-  const { title, onDiscard } = describeAction(t, action);
+  const { title, onDiscard } = useDescription(action);
   return (
     <Confirm
       destructive

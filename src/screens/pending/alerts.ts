@@ -35,17 +35,20 @@ function headline(t: Messages, lead: Change, count: number): string {
   if (!isParcelChange(lead)) {
     return isRefusal(lead) ? t.changes.kind[lead.kind] : t.changes.expensesChanged;
   }
+  if (lead.kind === 'reopenRefused') return `${t.mend.notReopened}: ${lead.recipientName}`;
   if (isRefusal(lead)) return `${t.shipment.changedByOffice}: ${lead.recipientName}`;
-  return count === 1 && isDetailChange(lead)
+  return lead.kind === 'reopened' || (count === 1 && isDetailChange(lead))
     ? `${t.changes.kind[lead.kind]}: ${lead.recipientName}`
     : t.changes.routeChanged;
 }
+
+const isOfficeChange = (change: Change) => isParcelChange(change) && change.kind !== 'reopened';
 
 /** For the changes that are unseen now and were not listed before, if there are any. */
 export function changeAlert(t: Messages, before: Change[], now: Change[]): Alert | undefined {
   const known = new Set(before);
   const news = now.filter((change) => !known.has(change));
-  const lead = news.find(isRefusal) ?? news.find(isParcelChange) ?? news[0];
+  const lead = news.find(isRefusal) ?? news.find(isOfficeChange) ?? news[0];
   return (
     lead && {
       kind: isRefusal(lead) ? 'danger' : 'news',

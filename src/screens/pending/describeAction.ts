@@ -4,9 +4,11 @@ import type { Intent, Kind } from '../../utils/domain/queue/action';
 import type { Messages } from '../../utils/i18n';
 import { resultOf } from '../courier/settlement/sumLines';
 
-interface Description {
+export interface Description {
   title: string;
   amount?: string;
+  /** What it means beside the other actions on its parcel. */
+  remark?: string;
   /** What else follows from discarding it. */
   onDiscard?: string;
 }

@@ -1,4 +1,5 @@
 import { useAppSelector } from '../../store/hooks';
+import { selectAwaitsUndo } from '../../store/selectors/mending';
 import { isQueued, isTransient, type Action } from '../../utils/domain/queue/action';
 import { useMessages } from '../../utils/i18n';
 import { useFaultText } from '../shared/useFaultText';
@@ -10,6 +11,7 @@ export function useStanding(action: Action): string {
   const fault = useFaultText()(action);
   const hold = useHoldText();
   const online = useAppSelector(({ sync }) => sync.online);
+  const awaitsUndo = useAppSelector((state) => selectAwaitsUndo(state, action.id));
   const uploaded = useAppSelector(({ sync: { upload } }) =>
     upload?.actionId === action.id ? upload.fraction : undefined,
   );
@@ -24,6 +26,7 @@ export function useStanding(action: Action): string {
     if (uploaded !== undefined)
       return t.pending.uploading(Math.min(Math.round(uploaded * 100), 99));
     if (lastError && !isTransient(lastError)) return fault;
+    if (awaitsUndo) return t.mend.awaitsUndo;
     if (!online) return t.fault.offline;
     if (hold) return hold;
     return !lastError || lastError === 'offline'

@@ -1,6 +1,6 @@
 import { Notice } from '../../components/Notice';
 import { useAppSelector } from '../../store/hooks';
-import { selectDropped } from '../../store/selectors/outbox';
+import { selectSetbacks } from '../../store/selectors/mending';
 import type { Action } from '../../utils/domain/queue/action';
 import { useMessages } from '../../utils/i18n';
 import { useAppNavigation } from './navigation';
@@ -12,7 +12,7 @@ const isRefusal = ({ state, kind }: Action) => state === 'rejected' && kind !== 
 export function RefusalsNotice() {
   const t = useMessages();
   const navigation = useAppNavigation();
-  const refusals = useAppSelector((state) => selectDropped(state).filter(isRefusal).length);
+  const refusals = useAppSelector((state) => selectSetbacks(state).filter(isRefusal).length);
   if (refusals === 0) return null;
   return (
     <Notice

@@ -20,6 +20,7 @@ export function useFaultText(): (action: Action | undefined) => string | undefin
   return (action) => {
     if (!action?.lastError) return undefined;
     const { lastError: fault, errorDetail: detail } = action;
+    if (action.kind === 'reopen' && fault === 'finalised') return t.mend.movedOn;
     if (fault !== 'dayClosed' || !canDiscard(action)) {
       return withDetail(t, t.fault[fault], { fault, detail });
     }

@@ -15,7 +15,12 @@ export interface Drafts {
   stored: StoredDraft | null;
 }
 
-export const photoOf = (draft: StoredDraft | null) => draft?.form?.entered.photoId ?? null;
+function withPhoto(draft: StoredDraft | null) {
+  const entered = draft?.form?.entered;
+  return entered && 'photoId' in entered ? entered : undefined;
+}
+
+export const photoOf = (draft: StoredDraft | null) => withPhoto(draft)?.photoId ?? null;
 
 const isOver = ({ form, keptAt }: StoredDraft, actions: Action[], now: number) =>
   form
@@ -36,10 +41,11 @@ export async function loadDraft(
   const stored = values[0] ?? null;
   const current = stored && !isOver(stored, actions, device.clock.now()) ? stored : null;
 
-  const photoId = photoOf(current);
-  if (photoId && current?.form) {
+  const entered = withPhoto(current);
+  if (entered?.photoId) {
+    const { photoId } = entered;
     const onDisk = await device.photos.list(owner).catch(reportAs('photos.list', [photoId]));
-    if (!onDisk.includes(photoId)) current.form.entered.photoId = null;
+    if (!onDisk.includes(photoId)) entered.photoId = null;
   }
   return { drafts: { current, stored }, unreadable };
 }

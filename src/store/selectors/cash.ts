@@ -1,4 +1,4 @@
-import { cashToHandOver } from '../../utils/domain/courier/cash';
+import { cashIn, cashToHandOver } from '../../utils/domain/courier/cash';
 import { cashLines, sumsOf, toCollect } from '../../utils/domain/courier/day';
 import { recordedIn } from '../../utils/domain/courier/journal';
 import { heldOf } from '../../utils/domain/courier/payment';
@@ -49,6 +49,7 @@ export function selectCashOnlyHere(state: State) {
     const last = journal.actions
       .filter((action) => action.kind === 'recordOutcome' || action.kind === 'reopen')
       .filter(({ payload }) => payload.shipmentId === id)
+      .filter((one) => (one.kind === 'reopen' ? one.payload.cashHeld : cashIn(one.payload) > 0))
       .pop();
     return last?.kind === 'reopen'
       ? last.syncedAt && journal.isCurrent(last)

@@ -1,10 +1,12 @@
+import { recordedIn, reopenedIn, type Reopened } from '../../utils/domain/courier/journal';
 import { isUnresolved } from '../../utils/domain/model';
-import type { OutcomeAction } from '../../utils/domain/queue/action';
+import { stands, type Action, type OutcomeAction } from '../../utils/domain/queue/action';
 import { shipmentSubject } from '../../utils/domain/queue/kinds';
 import type { State } from '../makeStore';
+import { selectJournal } from './books';
 import { createSelector } from './createSelector';
 import { selectDay, selectIsDayOpen } from './day';
-import { selectQueue, selectRefused } from './outbox';
+import { selectDropped, selectQueue, selectRefused } from './outbox';
 
 export interface UndoableSave {
   id: string;
@@ -28,6 +30,10 @@ export const selectUndoableSaves = createSelector(
 
 export const selectLastSave = (state: State) => selectUndoableSaves(state).at(-1);
 
+const selectFailedReopenings = createSelector([selectJournal], ({ actions }) =>
+  actions.filter((action) => action.kind === 'reopen').filter((action) => !stands(action)),
+);
+
 export type Mending =
   { way: 'undo'; save: UndoableSave } | { way: 'reopen' | 'askOffice'; outcome: OutcomeAction };
 
@@ -44,6 +50,64 @@ export function selectMending(state: State, shipmentId: string): Mending | undef
     return undefined;
   }
   const isUntouched = shipment.status === outcome.payload.outcome && !shipment.offRoute;
-  const isOffered = state.records?.offers?.includes('reopenings');
-  return { way: isOffered && isUntouched ? 'reopen' : 'askOffice', outcome };
+  // The platform does not know the id of an outcome that was pieced together here.
+  const isOffered = state.records?.offers?.includes('reopenings') && !outcome.isInferred;
+  const wasRefused = selectFailedReopenings(state).some(
+    (one) => one.payload.eventId === outcome.id && one.state === 'rejected',
+  );
+  return { way: isOffered && isUntouched && !wasRefused ? 'reopen' : 'askOffice', outcome };
 }
+
+export const selectOutcome = (state: State, eventId: string) =>
+  recordedIn(selectJournal(state)).find(({ id }) => id === eventId);
+
+/** By the id of each withdrawn outcome. */
+export const selectReopenings = createSelector(
+  [selectJournal],
+  (journal) =>
+    new Map(reopenedIn(journal).map(({ outcome, reopening }) => [outcome.id, reopening])),
+);
+
+/** What has come between since the courier began to reopen this outcome, if anything has. */
+export function selectReopenObstacle(state: State, { id, payload }: OutcomeAction) {
+  const reopening = selectReopenings(state).get(id);
+  if (reopening) return reopening.adopted ? 'reopenedElsewhere' : undefined;
+  if (!selectIsDayOpen(state)) return 'dayNotOpen';
+  const mending = selectMending(state, payload.shipmentId);
+  return mending?.way === 'reopen' && mending.outcome.id === id ? undefined : 'changed';
+}
+
+const NONE: Reopened[] = [];
+
+/** Oldest first. */
+export const selectReopened = (state: State, shipmentId: string) =>
+  selectDay(state).reopened.get(shipmentId) ?? NONE;
+
+/** Today's reopening of a stop that has had no outcome since. */
+export function selectFreshReopening(state: State, shipmentId: string) {
+  const { shipments, outcomes } = selectDay(state);
+  const shipment = shipments.get(shipmentId);
+  const reopening = selectReopened(state, shipmentId).at(-1)?.reopening;
+  if (!shipment || !reopening || !isUnresolved(shipment)) return undefined;
+  const isOvertaken = (outcomes.get(shipmentId)?.seq ?? 0) > reopening.seq;
+  return selectJournal(state).isCurrent(reopening) && !isOvertaken ? reopening : undefined;
+}
+
+/** The outcome of a finished stop, if it stands although the courier tried to withdraw it. */
+export function selectNotReopened(state: State, shipmentId: string) {
+  const { shipments, outcomes } = selectDay(state);
+  const [shipment, outcome] = [shipments.get(shipmentId), outcomes.get(shipmentId)];
+  const hasFailed = selectFailedReopenings(state).some(
+    (one) => one.payload.eventId === outcome?.id,
+  );
+  return hasFailed && !(shipment && isUnresolved(shipment)) ? outcome : undefined;
+}
+
+const eventIdOf = (action: Action) =>
+  action.kind === 'reopen' ? action.payload.eventId : action.id;
+
+/** The dropped actions that matter. A withdrawn outcome needs nothing, whatever became of it. */
+export const selectSetbacks = createSelector(
+  [selectDropped, selectReopenings],
+  (dropped, reopenings) => dropped.filter((action) => !reopenings.has(eventIdOf(action))),
+);

@@ -6,6 +6,7 @@ import type { Shipment } from '../../utils/domain/model';
 import {
   isQueued,
   needsCorrection,
+  stands,
   type Action,
   type Progress,
 } from '../../utils/domain/queue/action';
@@ -20,15 +21,18 @@ import type { Link } from '../services';
 /** The action as it now stands, or null if the session ended or the disk refused the result. */
 export type Sending = Thunk<Promise<Action | null>>;
 
-const isReopened = (state: State, { id }: Action) =>
-  reopenedIn(selectJournal(state)).some(({ outcome }) => outcome.id === id);
+/** Whether it is a withdrawn outcome, or the withdrawal of one that has itself been dropped. */
+const isMoot = (state: State, { id }: Action) =>
+  reopenedIn(selectJournal(state)).some(
+    ({ outcome, reopening }) => outcome.id === id || (reopening.id === id && !stands(outcome)),
+  );
 
 /** An answer and what follows from it are stored together: the end of the day, or a notice. */
 const writeFor =
   (next: Action): Thunk<Write> =>
   (dispatch, getState) => {
     const endsDay = next.kind === 'settle' && next.state === 'acknowledged';
-    const isNews = next.state === 'rejected' && !isReopened(getState(), next);
+    const isNews = next.state === 'rejected' && !isMoot(getState(), next);
     const news = isNews ? rejectionOf(next) : [];
     if (!endsDay && news.length === 0) return { actions: [next] };
 
@@ -75,7 +79,7 @@ export const recordFault =
         const progress = afterFault(current, fault, detail);
         if (progress.state === 'rejected') return { ...progress, officeCopy: shipment };
         // Nobody should have to correct an outcome that they have since withdrawn.
-        if (needsCorrection({ ...current, ...progress }) && isReopened(getState(), current)) {
+        if (needsCorrection({ ...current, ...progress }) && isMoot(getState(), current)) {
           return { ...progress, state: 'discarded' };
         }
         const keys = Object.keys(progress) as (keyof Progress)[];

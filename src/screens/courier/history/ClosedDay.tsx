@@ -5,7 +5,6 @@ import { Figure } from '../../../components/Figure';
 import { IconButton } from '../../../components/IconButton';
 import { Band } from '../../../components/layout/Band';
 import { Screen } from '../../../components/layout/Screen';
-import { statusMark } from '../../../components/marks';
 import { Notice } from '../../../components/Notice';
 import { Placeholder } from '../../../components/Placeholder';
 import { SectionHeading } from '../../../components/SectionHeading';
@@ -20,7 +19,6 @@ import { useAppNavigation, type ScreenProps } from '../../shared/navigation';
 import { RecordNotices } from '../../shared/notices';
 import { useOpenApp } from '../../shared/useOpenApp';
 import { usePullToRefresh } from '../../shared/usePullToRefresh';
-import { unacceptedMarks } from '../CashLine';
 import { reasonText } from '../reasonText';
 import { GoodRow } from '../settlement/GoodRow';
 import { ResultBand, Sum } from '../settlement/Sum';
@@ -29,11 +27,12 @@ import {
   dayAsText,
   hasSettlement,
   joined,
+  keptIn,
   leadingFigure,
   nameOf,
   numberOf,
   officeFigures,
-  unacceptedIn,
+  parcelMarks,
 } from './describeDay';
 import { useDoubts } from './useDoubts';
 
@@ -114,7 +113,9 @@ export function ClosedDay({ day, title, tools, notices }: Props) {
             )}
             {notices}
             <RecordNotices />
-            {hasSettlement(day) && <Sum sums={day.sums} payouts={day.payouts} />}
+            {hasSettlement(day) && (
+              <Sum keptIds={keptIn(day)} sums={day.sums} payouts={day.payouts} />
+            )}
           </>
         }
       />
@@ -139,14 +140,14 @@ function Row({ day, line }: { day: PastDay; line: Line }) {
 
 function ParcelRow({ day, parcel }: { day: PastDay; parcel: PastParcel }) {
   const t = useMessages();
-  const { occurredAt, outcome, reason, note, amount } = parcel;
+  const { occurredAt, reason, note, amount } = parcel;
   const when = `${t.time(occurredAt, day.date)} · ${numberOf(parcel)}`;
   return (
     <Entry
       title={nameOf(t, parcel)}
       amount={amount > 0 ? t.money(amount) : undefined}
       detail={joined([when, reasonText(t, reason), note], '\n')}
-      marks={[statusMark(t, outcome), ...unacceptedMarks(t, unacceptedIn(day, parcel), amount)]}
+      marks={parcelMarks(t, day, parcel)}
     />
   );
 }

@@ -1,8 +1,14 @@
 import type { Mark } from '../../../components/Chips';
-import type { PastDay, PastParcel } from '../../../utils/domain/courier/history';
+import { reopenedMark, statusMark } from '../../../components/marks';
+import {
+  endedReopened,
+  type PastDay,
+  type PastParcel,
+} from '../../../utils/domain/courier/history';
 import type { Totals } from '../../../utils/domain/model';
 import { sumOf } from '../../../utils/domain/money';
 import type { Messages } from '../../../utils/i18n';
+import { unacceptedMarks } from '../CashLine';
 import { reasonText } from '../reasonText';
 import { resultOf, sumLines } from '../settlement/sumLines';
 
@@ -42,18 +48,30 @@ export const numberOf = ({
   shipmentId,
 }: Pick<PastParcel, 'trackingNumber' | 'shipmentId'>) => trackingNumber || shipmentId;
 
-export const unacceptedIn = ({ sums }: PastDay, { shipmentId }: PastParcel) =>
+const unacceptedIn = ({ sums }: PastDay, { shipmentId }: PastParcel) =>
   sums.unaccepted.find((line) => line.shipmentId === shipmentId)?.amount;
+
+export const keptIn = ({ parcels }: PastDay) =>
+  parcels.flatMap(({ shipmentId, keptSince }) => (keptSince ? shipmentId : []));
+
+const outcomeMark = (t: Messages, parcel: PastParcel) =>
+  endedReopened(parcel) ? reopenedMark(t) : statusMark(t, parcel.outcome);
+
+export const parcelMarks = (t: Messages, day: PastDay, parcel: PastParcel) => [
+  outcomeMark(t, parcel),
+  ...unacceptedMarks(t, unacceptedIn(day, parcel), parcel.amount, Boolean(parcel.keptSince)),
+];
 
 function parcelLine(t: Messages, day: PastDay, parcel: PastParcel) {
   const unaccepted = unacceptedIn(day, parcel);
+  const cause = parcel.keptSince ? t.mend.kept : t.cash.unacceptedMark;
   return joined([
     `${t.time(parcel.occurredAt, day.date)} ${numberOf(parcel)}`,
     parcel.recipientName,
-    t.status[parcel.outcome],
+    outcomeMark(t, parcel).label,
     reasonText(t, parcel.reason),
     parcel.amount > 0 && t.money(parcel.amount),
-    unaccepted !== undefined && `${t.cash.unacceptedMark}: ${t.money(unaccepted)}`,
+    unaccepted !== undefined && `${cause}: ${t.money(unaccepted)}`,
     parcel.note,
   ]);
 }
@@ -61,7 +79,7 @@ function parcelLine(t: Messages, day: PastDay, parcel: PastParcel) {
 /** The day as a message to the office. */
 export function dayAsText(t: Messages, day: PastDay, courierName: string | undefined): string {
   const { label, value } = leadingFigure(t, day);
-  const lines = hasSettlement(day) ? sumLines(t, day.sums) : [];
+  const lines = hasSettlement(day) ? sumLines(t, day.sums, keptIn(day)) : [];
   const list = (title: string, rows: string[]) => rows.length > 0 && [title, ...rows].join('\n');
   return joined(
     [

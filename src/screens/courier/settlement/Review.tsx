@@ -12,6 +12,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectKnownSums, selectUnresolved } from '../../../store/selectors/cash';
 import { selectDay, selectRefusedSettlement } from '../../../store/selectors/day';
 import { selectGoodsBack } from '../../../store/selectors/goodsBack';
+import { selectKeptIds } from '../../../store/selectors/keptCash';
 import { sumsIn, type Sums } from '../../../utils/domain/courier/cash';
 import type { GoodBack } from '../../../utils/domain/courier/history';
 import type { Shipment, ShipmentCash } from '../../../utils/domain/model';
@@ -28,6 +29,7 @@ import { CashLine } from '../CashLine';
 import { HistoryTool } from '../history/HistoryTool';
 import { useDoubts } from '../history/useDoubts';
 import { StopRow } from '../StopRow';
+import { unacceptedParts } from '../unacceptedParts';
 import { GoodRow } from './GoodRow';
 import { Result, ResultBand, Sum } from './Sum';
 import { useBlockers } from './useBlockers';
@@ -47,6 +49,7 @@ export function Review() {
   const refreshControl = usePullToRefresh();
   const sums = useAppSelector(selectKnownSums);
   const unresolved = useAppSelector(selectUnresolved);
+  const keptIds = useAppSelector(selectKeptIds);
   const goods = useAppSelector(selectGoodsBack);
   const payouts = useAppSelector((state) => selectDay(state).payouts);
   const refused = useAppSelector(selectRefusedSettlement);
@@ -81,7 +84,7 @@ export function Review() {
   );
 
   const sections = [
-    { key: 'unaccepted', title: t.cash.unaccepted, data: sums.unaccepted },
+    ...unacceptedParts(t, sums.unaccepted, keptIds).map((part) => ({ ...part, key: part.title })),
     { key: 'goods', title: t.goodsBack.title(goods.length), data: goods },
     { key: 'unresolved', title: t.settlement.unresolved(unresolved.length), data: unresolved },
   ].filter(({ data }) => data.length > 0);
@@ -117,7 +120,7 @@ export function Review() {
             {payouts && <WhatChanged before={before} now={sums} />}
             <RecordNotices />
             {doubts.notices}
-            <Sum sums={sums} payouts={payouts} />
+            <Sum keptIds={keptIds} sums={sums} payouts={payouts} />
             <ChangeList />
           </>
         }

@@ -5,6 +5,7 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { useAppSelector } from '../../../store/hooks';
 import { selectDay } from '../../../store/selectors/day';
 import { selectGoodsBack } from '../../../store/selectors/goodsBack';
+import { selectKeptIds } from '../../../store/selectors/keptCash';
 import { sumsIn } from '../../../utils/domain/courier/cash';
 import type { Action } from '../../../utils/domain/queue/action';
 import { useMessages } from '../../../utils/i18n';
@@ -22,6 +23,7 @@ export function Submitted({ settling }: { settling: Action<'settle'> }) {
   const navigation = useAppNavigation();
   const refreshControl = usePullToRefresh();
   const payouts = useAppSelector((state) => selectDay(state).payouts) ?? [];
+  const keptIds = useAppSelector(selectKeptIds);
   const goods = useAppSelector(selectGoodsBack);
   const sums = sumsIn(settling.payload, settling.settledEarlier);
 
@@ -42,7 +44,7 @@ export function Submitted({ settling }: { settling: Action<'settle'> }) {
             <ResultBand sums={sums} payouts={payouts} />
             <NotYetReceived />
             <RecordNotices />
-            <Sum sums={sums} payouts={payouts} />
+            <Sum keptIds={keptIds} sums={sums} payouts={payouts} />
             {goods.length > 0 && <SectionHeading>{t.goodsBack.title(goods.length)}</SectionHeading>}
           </>
         }

@@ -30,12 +30,12 @@ export function ResultBand({ sums, payouts }: Props) {
 }
 
 /** The day's arithmetic, line by line as the cashier will check it. */
-export function Sum({ sums, payouts }: Props) {
+export function Sum({ sums, payouts, keptIds }: Props & { keptIds: readonly string[] }) {
   const t = useMessages();
   const ifKnown = (cents: number) => (payouts ? t.money(cents) : t.settlement.unknown);
   return (
     <View style={styles.sum}>
-      {sumLines(t, sums).map(({ label, cents }) => (
+      {sumLines(t, sums, keptIds).map(({ label, cents }) => (
         <SumLine
           key={label}
           label={label}

@@ -4,26 +4,48 @@ import { Photo } from '../../../components/Photo';
 import { locatePhoto } from '../../../store/commands/photos';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectHistory } from '../../../store/selectors/books';
+import { selectReopened } from '../../../store/selectors/mending';
 import { selectRecorded } from '../../../store/selectors/stopStory';
 import { cashIn } from '../../../utils/domain/courier/cash';
-import type { PastParcel } from '../../../utils/domain/courier/history';
+import { endedReopened, type PastParcel } from '../../../utils/domain/courier/history';
 import type { OutcomeAction } from '../../../utils/domain/queue/action';
 import { useMessages } from '../../../utils/i18n';
 import { useToday } from '../../shared/device';
+import { Reopenings } from '../mend/Reopenings';
 import { reasonText } from '../reasonText';
 import { Facts } from './Facts';
 
+interface Props {
+  id: string;
+  isOpen: boolean;
+}
+
 /** What this courier recorded for a stop. For one that is open again, that is the last attempt. */
-export function Recorded({ id, isOpen }: { id: string; isOpen: boolean }) {
-  const { recorded: words } = useMessages();
+export function Recorded({ id, isOpen }: Props) {
+  return (
+    <>
+      {isOpen && <Reopenings id={id} />}
+      <Outcomes id={id} isOpen={isOpen} />
+      {!isOpen && <Reopenings id={id} />}
+    </>
+  );
+}
+
+function Outcomes({ id, isOpen }: Props) {
+  const { recorded: words, mend } = useMessages();
   const outcomes = useAppSelector((state) => selectRecorded(state, id), shallowEqual);
   const past = useAppSelector((state) => selectHistory(state).parcels.get(id)?.last);
+  const hasReopenings = useAppSelector((state) => selectReopened(state, id).length > 0);
   const title = isOpen ? words.lastAttempt : words.title;
 
   const isPastLatest = outcomes.every(
     ({ payload }) => Date.parse(payload.occurredAt) < Date.parse(past?.occurredAt ?? ''),
   );
-  if (past && isPastLatest) return <Attempt title={title} attempt={past} />;
+  if (past && isPastLatest) {
+    if (!endedReopened(past)) return <Attempt title={title} attempt={past} />;
+    // The journal tells of a reopening in full for as long as it has it.
+    return !hasReopenings && <Attempt title={mend.story.title} attempt={past} />;
+  }
 
   const titles: Partial<Record<OutcomeAction['state'], string>> = words.dropped;
   return outcomes.map(({ seq, state, payload, photoId, photoUrl }) => (

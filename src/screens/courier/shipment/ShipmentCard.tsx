@@ -6,6 +6,7 @@ import { refreshIfOld } from '../../../store/commands/pending';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectIsDayOpen } from '../../../store/selectors/day';
 import { areSameStops, selectDoorStops } from '../../../store/selectors/doors';
+import { selectMending } from '../../../store/selectors/mending';
 import { selectRefused } from '../../../store/selectors/outbox';
 import { selectStop, type Stop } from '../../../store/selectors/route';
 import { selectStopChanges } from '../../../store/selectors/stopStory';
@@ -13,6 +14,9 @@ import { shipmentSubject } from '../../../utils/domain/queue/kinds';
 import { isUnresolved, type Outcome } from '../../../utils/domain/model';
 import { useMessages } from '../../../utils/i18n';
 import type { Routes, ScreenProps } from '../../shared/navigation';
+import { MendBar } from '../mend/MendBar';
+import { ReopenSheet } from '../mend/ReopenSheet';
+import { useRestoredReopening } from '../mend/useReopenForm';
 import { OutcomeSheet } from '../outcome/OutcomeSheet';
 import { useRestoredSheet } from '../outcome/useRestoredSheet';
 import { LaterNotice } from '../plan/LaterNotice';
@@ -44,6 +48,8 @@ export function ShipmentCard({ navigation, route: { params } }: ScreenProps<'Shi
   const door = useAppSelector((state) => selectDoorStops(state, params.id), areSameStops);
   const isDayOpen = useAppSelector(selectIsDayOpen);
   const refused = useAppSelector((state) => selectRefused(state, shipmentSubject(params.id)));
+  const mending = useAppSelector((state) => selectMending(state, params.id), shallowEqual);
+  const [reopening, setReopening] = useState(useRestoredReopening());
   const [outcome, setOutcome] = useState<Outcome | null>(useRestoredSheet()?.outcome ?? null);
   const [isPostponing, setIsPostponing] = useState(false);
   // Decided once, since saving the sheet of a shipment that is gone brings it back as withdrawn.
@@ -60,7 +66,13 @@ export function ShipmentCard({ navigation, route: { params } }: ScreenProps<'Shi
     <Screen
       title={t.shipment.title}
       onBack={navigation.goBack}
-      footer={takesOutcome && <OutcomeButtons onChoose={setOutcome} />}
+      footer={
+        takesOutcome ? (
+          <OutcomeButtons onChoose={setOutcome} />
+        ) : (
+          mending && <MendBar mending={mending} onReopen={setReopening} />
+        )
+      }
       overlay={
         outcome ? (
           <OutcomeSheet
@@ -70,6 +82,8 @@ export function ShipmentCard({ navigation, route: { params } }: ScreenProps<'Shi
             isSilent={!isFromList && !refused}
             onClose={(saved) => (saved ? leave() : setOutcome(null))}
           />
+        ) : reopening ? (
+          <ReopenSheet outcome={reopening} onClose={() => setReopening(undefined)} />
         ) : (
           isPostponing && (
             <LaterSheet

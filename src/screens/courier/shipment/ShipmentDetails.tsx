@@ -13,6 +13,8 @@ import { Facts } from './Facts';
 import { Instructions } from './Instructions';
 import { Recorded } from './Recorded';
 
+const SAID_IN_FULL: ParcelChange['kind'][] = ['amount', 'overruled', 'reopened', 'reopenRefused'];
+
 interface Props {
   /** One that is not a stop on the route has no `withdrawn`. */
   shipment: Shipment & Partial<Stop>;
@@ -29,7 +31,7 @@ export function ShipmentDetails({ shipment, changes = [], children }: Props) {
   const marks = stopMarks(
     t,
     { ...shipment, paid: 0, changedByOffice: false },
-    changes.filter(({ kind }) => kind !== 'amount' && kind !== 'overruled'),
+    changes.filter(({ kind }) => !SAID_IN_FULL.includes(kind)),
   );
 
   return (

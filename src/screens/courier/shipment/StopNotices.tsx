@@ -10,6 +10,7 @@ import { useMessages } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/navigation';
 import { RecordNotices } from '../../shared/notices';
 import { useFaultText } from '../../shared/useFaultText';
+import { ReopenNotice } from '../mend/ReopenNotice';
 import { formerAmount } from '../stopMarks';
 
 interface Props {
@@ -31,6 +32,7 @@ export function StopNotices({ stop, changes, refused }: Props) {
   return (
     <>
       <OfficeNotice stop={stop} />
+      <ReopenNotice id={stop.id} />
       {was !== undefined && (
         <Notice tone="danger" icon="office-building">
           {t.shipment.amountChanged(t.money(was), t.money(stop.codAmount))}

@@ -1,5 +1,11 @@
 import * as z from 'zod';
-import { EXPENSE_CATEGORIES, FAILURE_REASONS, OUTCOMES } from '../../../utils/domain/model';
+import { CASH_ANSWERS } from '../../../utils/domain/courier/reopeningDraft';
+import {
+  EXPENSE_CATEGORIES,
+  FAILURE_REASONS,
+  OUTCOMES,
+  REOPEN_REASONS,
+} from '../../../utils/domain/model';
 import { stored } from '.';
 import * as model from './model';
 
@@ -40,6 +46,13 @@ const outcome = withPhoto.extend({
   note: string,
 });
 
+const reopening = z.object({
+  eventId: string,
+  reason: z.enum(REOPEN_REASONS).nullable(),
+  cash: z.enum(CASH_ANSWERS).nullable(),
+  note: string,
+});
+
 const shipment = withPhoto.extend({
   id: string,
   /** Only the fields that the operator gave. The others are read from the photo again. */
@@ -59,6 +72,7 @@ const formOf = <Kind extends string, Value extends z.ZodType>(kind: Kind, value:
 const form = z.discriminatedUnion('kind', [
   formOf('expense', expense),
   formOf('outcome', outcome),
+  formOf('reopening', reopening),
   formOf('shipment', shipment),
 ]);
 

@@ -158,7 +158,12 @@ export const changeEntry = z.union([
 
 export const pastParcelEntry = model.deliveryEvent
   .pick({ shipmentId: true, outcome: true, reason: true, note: true, occurredAt: true })
-  .extend({ ...model.parcelName.shape, amount: model.amount, inTakings: model.amount });
+  .extend({
+    ...model.parcelName.shape,
+    amount: model.amount,
+    inTakings: model.amount,
+    keptSince: z.string().optional(),
+  });
 
 const goodBack = model.parcelName.extend({
   shipmentId: z.string(),

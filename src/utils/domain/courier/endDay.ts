@@ -81,11 +81,12 @@ export function endDay(draft: Draft, ending: Ending) {
   const parcels = [...byShipment].flatMap(([shipmentId, outcomes]) => {
     const holdsCash = carried.has(shipmentId) || takingsFor(shipmentId, day, ending) > 0;
     const withCash = holdsCash ? outcomes.filter(({ payload }) => cashIn(payload)) : [];
-    const outcome =
-      latestOf(withCash.filter((one) => standing.has(one))) ??
-      withCash.pop() ??
-      day.outcomes.get(shipmentId);
-    return outcome ? pastParcel(outcome, day, ending) : [];
+    const paid = latestOf(withCash.filter((one) => standing.has(one)));
+    const kept = paid ? undefined : withCash.pop();
+    const outcome = paid ?? day.outcomes.get(shipmentId) ?? kept;
+    if (!outcome) return [];
+    const cash = kept && { amount: cashIn(kept.payload), keptSince: kept.payload.occurredAt };
+    return { ...pastParcel(outcome, day, ending), ...cash };
   });
   const accepted = new Set(
     journal.actions.flatMap((action) =>

@@ -29,7 +29,13 @@ export interface PastParcel {
   amount: Cents;
   /** The part of it that was handed over as this day's takings. */
   inTakings: Cents;
+  /** Set if the cash is that of a reopened delivery: the time of that delivery. */
+  keptSince?: string;
 }
+
+/** Its delivery was withdrawn, and no other outcome followed that day. */
+export const endedReopened = ({ outcome, keptSince, occurredAt }: PastParcel) =>
+  outcome === 'delivered' && keptSince === occurredAt;
 
 /** Why something goes back to the warehouse, in the order of the list. */
 export const GOING_BACK = ['failed', 'returned_to_warehouse', 'withdrawn', 'takenBack'] as const;
@@ -107,7 +113,7 @@ export function indexHistory(unsorted: readonly PastDay[]): History {
       const past = pastOf(parcel.shipmentId);
       past.counted += parcel.inTakings;
       past.last = parcel;
-      if (parcel.amount > 0) past.paidAt = parcel.occurredAt;
+      if (parcel.amount > 0) past.paidAt = parcel.keptSince ?? parcel.occurredAt;
     }
     for (const { shipmentId, amount } of day.sums.unaccepted) {
       const past = pastOf(shipmentId);

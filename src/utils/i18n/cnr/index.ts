@@ -5,6 +5,7 @@ import { courier } from './courier';
 import { draft } from './draft';
 import { door } from './door';
 import { route } from './route';
+import { mend } from './mend';
 import { shared } from './shared';
 import { van } from './van';
 import { warehouse } from './warehouse';
@@ -19,4 +20,5 @@ export const cnr: Messages = {
   ...van,
   ...warehouse,
   draft,
+  mend,
 };

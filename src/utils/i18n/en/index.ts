@@ -4,6 +4,7 @@ import { courier } from './courier';
 import { draft } from './draft';
 import { door } from './door';
 import { route } from './route';
+import { mend } from './mend';
 import { shared } from './shared';
 import { van } from './van';
 import { warehouse } from './warehouse';
@@ -18,6 +19,7 @@ export const en = {
   ...van,
   ...warehouse,
   draft,
+  mend,
 };
 
 export type Messages = typeof en;

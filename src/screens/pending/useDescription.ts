@@ -1,0 +1,44 @@
+import { shallowEqual } from 'react-redux';
+import { useAppSelector } from '../../store/hooks';
+import type { State } from '../../store/makeStore';
+import { selectOutcome, selectReopenings } from '../../store/selectors/mending';
+import { selectQueue } from '../../store/selectors/outbox';
+import { isDropped, stands, type Action } from '../../utils/domain/queue/action';
+import { subjectOf } from '../../utils/domain/queue/kinds';
+import { useMessages, type Messages } from '../../utils/i18n';
+import { outcomeText, standsText } from '../courier/mend/outcomeText';
+import { describeAction, type Description } from './describeAction';
+
+function ofReopening(t: Messages, state: State, action: Action<'reopen'>): Partial<Description> {
+  const outcome = selectOutcome(state, action.payload.eventId);
+  if (!outcome || !stands(outcome)) return {};
+  if (isDropped(action)) return { remark: standsText(t, outcome) };
+
+  const text = outcomeText(t, outcome);
+  const hasNext = selectQueue(state).some(
+    (one) => one.seq > action.seq && subjectOf(one) === subjectOf(action),
+  );
+  return {
+    remark: `${t.mend.withdraws(text)}.`,
+    onDiscard: hasNext
+      ? `${t.mend.discard(text)} ${t.mend.discardBeforeNext}`
+      : t.mend.discard(text),
+  };
+}
+
+/** An action in the user's words, with what a reopening makes of it. */
+export function useDescription(action: Action): Description {
+  const t = useMessages();
+  return useAppSelector((state) => {
+    const description = describeAction(t, action);
+    if (action.kind === 'reopen') return { ...description, ...ofReopening(t, state, action) };
+
+    const reopening = selectReopenings(state).get(action.id);
+    if (!reopening) return description;
+    const { title } = description;
+    return {
+      ...(reopening.payload.cashHeld ? description : { title }),
+      remark: t.mend.reopenedSince,
+    };
+  }, shallowEqual);
+}
