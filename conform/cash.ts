@@ -45,8 +45,15 @@ export async function spend(shift: Shift): Promise<Expense[]> {
 const inWords = ({ takings, expensesTotal, payoutsTotal, cashToHandOver }: Totals) =>
   `takings ${formatAmount(takings)}, expenses ${formatAmount(expensesTotal)}, payouts ${formatAmount(payoutsTotal)} and ${formatAmount(cashToHandOver)} to hand over`;
 
-/** `areWhole` says that the totals cover all of the day's work, and not only this run's. */
-export async function settle(shift: Shift, totals: Totals, areWhole: boolean) {
+/**
+ * `areWhole` says that the totals cover all of the day's work, and not only this run's. Returns how
+ * the platform's own sums compare with them, if it has shown that.
+ */
+export async function settle(
+  shift: Shift,
+  totals: Totals,
+  areWhole: boolean,
+): Promise<'agree' | 'differ' | undefined> {
   const { findings, workDayId } = shift;
   const request = (sums: Totals) => ({
     body: { ...sums, id: randomUUID(), workDayId, unacceptedCash: [] },
@@ -59,19 +66,21 @@ export async function settle(shift: Shift, totals: Totals, areWhole: boolean) {
   const input = trial.ok ? off : request(totals);
   if (!trial.ok && !areWhole) {
     const attempt = await send(shift, endpoints.settle, input);
-    if (!attempt.ok)
-      return findings.skip(
+    if (!attempt.ok) {
+      findings.skip(
         SETTLED,
         "The day's payouts or its earlier work could not be read. Close the day in the office and run this again.",
       );
+      return undefined;
+    }
   }
   const result = await sendTwice(shift, SETTLED, endpoints.settle, input);
-  if (!result.ok) return;
+  if (!result.ok) return isRefused(result, 'totalsChanged') ? 'differ' : undefined;
 
   const own = trial.ok ? trial.data : (result.data ?? totals);
+  const isTold = own && !sameTotals(own, off.body);
   if (!areWhole) findings.skip(OWN_SUMS, 'Not all of the day could be read.');
-  else if (!own || sameTotals(own, off.body))
-    findings.skip(OWN_SUMS, 'The platform tells no sums of its own.');
+  else if (!isTold) findings.skip(OWN_SUMS, 'The platform tells no sums of its own.');
   else
     findings.require(
       OWN_SUMS,
@@ -85,4 +94,6 @@ export async function settle(shift: Shift, totals: Totals, areWhole: boolean) {
   );
   const late = await send(shift, endpoints.addExpense, { body: newExpense(shift, 0) });
   findings.option('dayClosed', isRefused(late, 'dayClosed'));
+  if (!areWhole || !isTold) return undefined;
+  return sameTotals(own, totals) ? 'agree' : 'differ';
 }

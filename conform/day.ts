@@ -3,10 +3,11 @@ import moment from 'moment';
 import { endpoints } from '../src/utils/api/endpoints';
 import { collectedIn, totalsOf } from '../src/utils/domain/courier/cash';
 import type { DayWork } from '../src/utils/domain/model';
-import { sumOf } from '../src/utils/domain/money';
+import { formatAmount, sumOf } from '../src/utils/domain/money';
 import { settle, spend } from './cash';
 import { checkReassigned, REASSIGNED, recordOutcomes, type Stop } from './outcomes';
 import { checkDay } from './reads';
+import { checkReopening } from './reopening';
 import { readRoute, type Session } from './session';
 import { now, send, sendTwice } from './write';
 
@@ -81,7 +82,11 @@ export async function workADay(session: Session, stops: Stop[], reassigned?: str
     return findings.skip('Outcomes, photos, expenses and the settlement', 'They need an open day.');
 
   const shift = { ...session, workDayId: day.workDay.id };
-  const events = [...(day.work?.events ?? []), ...(await recordOutcomes(shift, stops))];
+  const recorded = await recordOutcomes(shift, stops);
+  const { events: standing, withdrawn } = day.offers.includes('reopenings')
+    ? await checkReopening(shift, stops, recorded)
+    : { events: recorded, withdrawn: 0 };
+  const events = [...(day.work?.events ?? []), ...standing];
   if (reassigned) await checkReassigned(shift, reassigned);
   else findings.skip(REASSIGNED, 'Name such a shipment with --reassigned.');
   const expenses = [...(day.work?.expenses ?? []), ...(await spend(shift))];
@@ -94,5 +99,12 @@ export async function workADay(session: Session, stops: Stop[], reassigned?: str
     );
 
   const areWhole = payouts !== undefined && (!wasOpen || day.work !== null);
-  await settle(shift, totalsOf(collectedIn(events), expenses, payouts ?? []), areWhole);
+  const totals = totalsOf(collectedIn(events), expenses, payouts ?? []);
+  const sums = await settle(shift, totals, areWhole);
+  if (withdrawn > 0 && sums)
+    findings.require(
+      "A reopened delivery's cash leaves the takings",
+      sums === 'differ' &&
+        `The platform's sums are not the app's. It may still count the ${formatAmount(withdrawn)} that was withdrawn.`,
+    );
 }

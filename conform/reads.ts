@@ -86,6 +86,7 @@ export async function checkDay({ call, findings }: Session, { isOnlyLook = false
   if (workDay || work || isOnlyLook) {
     findings.option('dayWork', work !== null);
     findings.option('settlements', offers.includes('settlements'));
+    findings.option('reopenings', offers.includes('reopenings'));
     if (!work) findings.option('refusedCash', false);
   }
   if (offers.includes('settlements')) {

@@ -18,6 +18,7 @@ function plan({ courier, operator }: Sessions, stops: Stop[], { reassigned, batc
   const asCourier = [
     "opens the courier's day, or uses the open one",
     ...stops.map(({ shipment, outcome }) => `records ${shipment.trackingNumber} as ${outcome}`),
+    'reopens that delivery and records it again, if the platform offers `reopenings`',
     'uploads small photos and leaves an expense of 1.50',
     'settles the day, and tries that first with takings that are one cent too high',
     ...(reassigned ? [`tries to record ${reassigned} as returned_to_warehouse`] : []),

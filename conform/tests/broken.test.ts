@@ -32,6 +32,23 @@ function forgetful({ body, headers, pass }: Exchange) {
   return pass({ ...body, id: randomUUID() });
 }
 
+/** Lists a reopening as it should, and puts the cash back in time for the settlement. */
+const countingReopened = on('POST /settlements', ({ platform }) => {
+  for (const { event } of platform.reopened.values()) {
+    const day = platform.daysByName.get(event.workDayId);
+    if (day && !day.events.includes(event)) day.events.push(event);
+  }
+  return undefined;
+});
+
+/** Reopens, and then undoes a part of that. */
+const reopeningBut = (spoil: (platform: Exchange['platform']) => void) =>
+  on('POST /reopenings', async ({ pass, platform }) => {
+    const answer = await pass();
+    spoil(platform);
+    return answer;
+  });
+
 type Case = [what: string, defect: Defect, words: string, mode?: Mode];
 
 test.each<Case>([
@@ -157,6 +174,34 @@ test.each<Case>([
     'an unknown parcel received',
     on('POST /warehouse', () => json({})),
     'Receiving an unknown number is a 404',
+  ],
+  [
+    'an announced reopening with no route',
+    on('POST /reopenings', () => json({}, 404)),
+    'An outcome can be reopened',
+  ],
+  [
+    'a reopening that is ignored',
+    on('POST /reopenings', () => json({})),
+    'It is still among the `events`',
+  ],
+  [
+    'reopened cash that is still counted',
+    countingReopened,
+    'may still count the 20.00 that was withdrawn',
+  ],
+  [
+    'reopened cash left on the shipment',
+    reopeningBut(({ shipments }) => {
+      const shipment = shipments.get('shipment-1');
+      if (shipment) shipments.set(shipment.id, { ...shipment, codCollected: 2000 });
+    }),
+    'still has the withdrawn `codCollected`',
+  ],
+  [
+    'reopenings with no finished stops',
+    route((all) => json(all.filter((one) => 'status' in one && one.status !== 'delivered'))),
+    'the app would not offer Reopen',
   ],
   ['a batch left open', on('POST /intake', () => json({})), 'PG-1001 is still open'],
 ])('writing finds %s', async (...[, defect, words, mode = 'full']) => {

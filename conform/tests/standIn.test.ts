@@ -32,12 +32,15 @@ describe.each(['full', 'plain'] as const)('the stand-in in %s mode', (mode) => {
         'records RB100000006ME as returned_to_warehouse',
       ]),
     );
+    const reopened = mode === 'full' ? [{ shipmentId: 'shipment-1' }] : [];
     expect(arrivals(platform)).toMatchObject({
       events: [
         { shipmentId: 'shipment-1' },
         { shipmentId: 'shipment-2' },
         { shipmentId: 'shipment-6' },
+        ...reopened,
       ],
+      reopenings: reopened,
       expenses: [{ amount: 150 }],
       settlements: [{ takings: 2000, cashToHandOver: 850 }],
       shipments: [{ status: 'created' }, { status: 'in_warehouse' }],
@@ -73,6 +76,7 @@ test("plain mode's absent options come with what they buy", async () => {
     'Reads have an `ETag`, and answer `If-None-Match` with 304',
     'The current day comes with its `events`, `expenses` and `settlement`',
     '`GET /settlements`, announced in `offers`',
+    '`POST /reopenings`, announced in `offers`',
     'The current day lists `refused` deliveries',
   ]);
   expect(section('Optional and absent')).toContain('History shows a confirmation');

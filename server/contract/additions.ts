@@ -17,6 +17,10 @@ export const ADDITIONS = {
     what: '`GET /settlements`, announced in `offers`',
     buys: 'History shows a confirmation that comes after the next shift has begun.',
   },
+  reopenings: {
+    what: '`POST /reopenings`, announced in `offers`',
+    buys: 'A courier withdraws a wrong outcome, or serves a recipient who turns up after a failure, without calling the office.',
+  },
   finishedStops: {
     what: "Finished shipments stay on the day's route, with `codCollected`",
     buys: 'A second phone shows the finished stops and their cash.',
@@ -97,7 +101,8 @@ export const ADDED_FIELDS: Record<string, Record<string, string>> = {
     expenses: 'The app reads `events` and `expenses` only if both are there.',
     settlement: "A second phone shows the day's settlement and its confirmation.",
     refused: ADDITIONS.refusedCash.buys,
-    offers: ADDITIONS.settlements.buys,
+    reopened: 'A second phone learns of a reopening, and whether its cash is still held.',
+    offers: 'The app uses an optional route only if it is named here.',
   },
   Error: { message: ADDITIONS.messages.buys },
 };

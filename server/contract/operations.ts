@@ -1,4 +1,5 @@
 import type { Operation } from '../../src/utils/api/endpoints';
+import { UNDO_WAIT_MS } from '../../src/utils/domain/queue/retry';
 import { NUMBER_LIMIT } from '../../src/utils/domain/tracking';
 import { LINE_LIMIT } from '../../src/utils/domain/warehouse/shipmentForm';
 import { ADDITIONS } from './additions';
@@ -70,9 +71,11 @@ export const OPERATIONS: Record<Operation, OperationText> = {
   currentDay: {
     summary: "The courier's day",
     required: 'The open `WorkDay`. With none, answer null, 204 or 404.',
-    optional: `Answer with \`CurrentDay\`: the unclosed day, else the latest, with all its events and expenses under the ids that they were sent with. It must show every write that was already answered. ${ADDITIONS.dayWork.buys}
+    optional: `Answer with \`CurrentDay\`: the unclosed day, else the latest, with all its events and expenses under the ids that they were sent with, except the events that were reopened. It must show every write that was already answered. ${ADDITIONS.dayWork.buys}
 
-\`refused\` lists the courier's deliveries with cash that got a 409 \`reassigned\` or \`finalised\`, each \`id\` once, on whichever day is current. One leaves the list when it is accepted after all, or when a settlement covers it: its \`paidBefore\` and \`codCollected\` together are at most the \`codCollected\` of this courier's accepted deliveries of that shipment plus the \`unacceptedCash\` for it in all this courier's settlements. ${ADDITIONS.refusedCash.buys}`,
+\`refused\` lists the courier's deliveries with cash that got a 409 \`reassigned\` or \`finalised\`, each \`id\` once, on whichever day is current. One leaves the list when it is accepted after all, when it is reopened, or when a settlement covers it: its \`paidBefore\` and \`codCollected\` together are at most the \`codCollected\` of this courier's accepted deliveries of that shipment plus the \`unacceptedCash\` for it in all this courier's settlements. ${ADDITIONS.refusedCash.buys}
+
+\`reopened\` lists this courier's reopenings of the last 7 days, on whichever day is current, each with its \`event\` as that was first stored. The event keeps its \`syncedAt\`, and has none if it had been refused. A platform that offers \`reopenings\` must list them: the app sends again one that is lacking.`,
     errors: { 404: '`not_found`: there is no open day. This is no fault.' },
   },
   listPayouts: {
@@ -95,13 +98,14 @@ export const OPERATIONS: Record<Operation, OperationText> = {
   },
   recordOutcome: {
     summary: 'Record an outcome',
-    required:
-      "Stores the event and sets the shipment's status and `codCollected`. Only `delivered` carries cash, and an absent `codCollected` is 0.00.",
+    required: `Stores the event and sets the shipment's status and \`codCollected\`. Only \`delivered\` carries cash, and an absent \`codCollected\` is 0.00.
+
+The app holds an outcome for ${UNDO_WAIT_MS / 1000} s after Save, so that the courier can undo it. One that is undone is never sent.`,
     optional: `Check what the app checks, so that no other client can break these rules:
 
 - \`failed\` needs a \`reason\` and a \`photoUrl\`. The reason \`other\` needs a \`note\`.
 - An amount other than the one due needs a \`note\`. An amount that was due before the office changed it needs none, since the phone may have been offline.
-- An exchange is \`delivered\` only with \`exchangeTakenBack: true\`.
+- An exchange is \`delivered\` only with \`exchangeTakenBack: true\`. The app sends that for a collected return too. Do not require it there, since versions before 0.4.0 leave it out.
 - \`courierId\` is the signed-in user.`,
     errors: {
       404: "`not_found`: the day is not this courier's, or the shipment is not this company's.",
@@ -110,11 +114,22 @@ export const OPERATIONS: Record<Operation, OperationText> = {
   },
   reopen: {
     summary: 'Reopen an outcome',
-    optional:
-      "Withdraws the event: it leaves its day's `events` and takings, and its shipment is `out_for_delivery` again. The app offers it only if the current day's `offers` has `reopenings`.",
+    optional: `Withdraws an event while its day is open. Keep both records. ${ADDITIONS.reopenings.buys}
+
+The app offers Reopen only if the current day's \`offers\` has \`reopenings\`, and only for a finished shipment that is still on the route. So a platform that announces it answers with \`CurrentDay\`, keeps finished shipments on the route, and follows all of these rules:
+
+- The event leaves its day's \`events\` and its takings, whatever \`cashHeld\` says, and is listed in \`reopened\`. Cash that is still held comes with the shipment's next delivery, or else in the settlement's \`unacceptedCash\`.
+- The shipment is \`out_for_delivery\` again, with the \`codCollected\` that it had before the event, a new \`updatedAt\` and the same \`attemptCount\`.
+- A second reopening of one event, under whichever \`id\`, changes nothing and answers with the first. Look for that before any 409.
+- A repeat of the event succeeds, and the event stays withdrawn.
+- An event that is remembered in \`refused\` can be reopened too, with no 409. It moves to \`reopened\`, and the shipment does not change.
+- If the event had cash and \`cashHeld\` is false, all of this courier's entries for that shipment leave \`refused\`.
+- The reason \`other\` needs a \`note\`, and \`shipmentId\` is the event's.
+
+A 404 tells the app that there was nothing to withdraw. After any other refusal the event counts again, with its cash, and the courier is told.`,
     optionalErrors: {
       404: '`not_found`: the platform has no such event of this courier, so there is nothing to withdraw.',
-      409: '`reassigned`, or else `finalised` (received, sent out again or finalised by the office), both with `shipment`. After those: `day_closed`.',
+      409: '`reassigned`, or else `finalised` (received, sent out again, given a later outcome or finalised by the office), both with `shipment`. After those: `day_closed`.',
     },
   },
   addExpense: {
@@ -135,7 +150,7 @@ export const OPERATIONS: Record<Operation, OperationText> = {
   settle: {
     summary: 'Settle and close the day',
     required:
-      "Closes the day. `takings` is the sum of `codCollected` over the day's delivered events. `cashToHandOver` is takings less expenses less payouts, and not below 0.00. The settlement is `submitted` until the office confirms it. A platform that settles with other sums answers with all four, and the app shows both.",
+      "Closes the day. `takings` is the sum of `codCollected` over the day's delivered events, without any that were reopened. `cashToHandOver` is takings less expenses less payouts, and not below 0.00. The settlement is `submitted` until the office confirms it. A platform that settles with other sums answers with all four, and the app shows both.",
     optional:
       'Store `unacceptedCash` as sent and show it to the office, since the courier hands that cash over too. It enters no sum, and is never a reason to refuse.',
     errors: { 404: NO_DAY },

@@ -209,7 +209,40 @@ describe('the current day', () => {
     expect(() => encodeJson(schemas.deliveryEvent.array(), work?.events ?? [])).not.toThrow();
   });
 
+  const reopening = { id: 5, eventId: 'e1', cashHeld: 1, occurredAt: '2026-03-02T09:00:00' };
+  const withReopened = (fields: object = {}) => ({
+    ...{ workDay: day, events: [], expenses: [] },
+    reopened: [{ event: { ...event, workDayId: 40 }, reopening: { ...reopening, ...fields } }],
+  });
+
+  test("gives a reopening its event's day and shipment, and can store it", async () => {
+    const [entry] = (await read(endpoints.currentDay, withReopened())).work?.reopened ?? [];
+    expect(entry?.event.syncedAt).toBeUndefined();
+    expect(entry?.reopening).toMatchObject({
+      ...{ id: '5', workDayId: '40', shipmentId: '1', reason: 'other', cashHeld: true },
+      occurredAt: '2026-03-02T09:00:00.000Z',
+    });
+    expect(() => entry && encodeJson(schemas.reopening, entry.reopening)).not.toThrow();
+  });
+
+  test.each([undefined, null])('reads `reopened` %p as none', async (reopened) => {
+    const { work } = await read(endpoints.currentDay, { ...withReopened(), reopened });
+    expect(work?.reopened).toEqual([]);
+  });
+
   test.each([
+    [json(200, { reopening: { syncedAt: '2026-03-02T09:00:00' } }), '2026-03-02T09:00:00.000Z'],
+    [json(201, {}), null],
+    [raw(204, ''), null],
+  ])("takes a reopening's time from its answer, if that tells it (%#)", async (respond, data) => {
+    expect(await ask({ ...endpoints.reopen, body: undefined }, respond)).toEqual({
+      ok: true,
+      data,
+    });
+  });
+
+  test.each([
+    [withReopened({ cashHeld: undefined }), 'reopened[0].reopening.cashHeld'],
     [{ ...day, state: 'paused' }, 'state'],
     [{ ...day, openedAt: '2026-13-02T07:00:00' }, 'openedAt'],
     [

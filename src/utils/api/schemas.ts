@@ -149,7 +149,10 @@ export const deliveryEvent = z
       .describe(
         'Paid on an earlier attempt and already accounted for. `codCollected` is the rest.',
       ),
-    exchangeTakenBack: z.boolean().nullish(),
+    exchangeTakenBack: z
+      .boolean()
+      .nullish()
+      .describe('The courier took the item back: sent for a delivered exchange or return.'),
     occurredAt: time.describe("By the phone's clock, which may be wrong. Never order by it."),
     syncedAt: time.nullish().describe('Set by the platform.'),
   })
