@@ -31,6 +31,7 @@ async function doubtfulAmounts({ courier, courier: { t, page }, office, look }: 
   await courier.tap(t.outcome.farCancel);
   await courier.field(t.outcome.amount).fill('15');
   await courier.save();
+  await courier.field(t.route.search).fill('Marko Petrović');
   await look('route-short', t.shipment.partOf(t.amount(1500), t.money(2000)));
 
   await courier.open('Amra Hodžić');

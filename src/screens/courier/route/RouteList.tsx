@@ -7,7 +7,6 @@ import type { StatusFilter } from '../../../store/selectors/routeList';
 import { selectRouteRows, type RouteRow } from '../../../store/selectors/routeRows';
 import { useMessages } from '../../../utils/i18n';
 import { LIST_PROPS } from '../../shared/lists';
-import { RecordNotices } from '../../shared/notices';
 import { usePullToRefresh } from '../../shared/usePullToRefresh';
 import { StopRow } from '../StopRow';
 import { GroupHeading } from './GroupHeading';
@@ -63,13 +62,16 @@ export const RouteList = memo(function RouteList(props: Props) {
         renderItem={renderItem}
         ListHeaderComponent={
           <>
-            {/* Above the keyboard there is only room for the results. */}
-            {!query && <RecordNotices />}
             {!query && <RouteNotices />}
             <ListTools query={query} value={filter} onChange={onFilter} onArrange={onArrange} />
           </>
         }
-        ListFooterComponent={<View style={styles.underBar} />}
+        ListFooterComponent={
+          <View style={styles.underBar}>
+            {/* During a search the results come first, since the keyboard leaves little room. */}
+            {!!query && <RouteNotices />}
+          </View>
+        }
         ListEmptyComponent={
           query || filter !== 'all' ? (
             <Placeholder icon="magnify" title={t.route.noMatch}>
@@ -90,5 +92,5 @@ export const RouteList = memo(function RouteList(props: Props) {
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  underBar: { height: SAVED_BAR_ROOM },
+  underBar: { paddingBottom: SAVED_BAR_ROOM },
 });

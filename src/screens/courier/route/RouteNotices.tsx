@@ -5,6 +5,7 @@ import { selectStatusCounts } from '../../../store/selectors/routeList';
 import { useMessages } from '../../../utils/i18n';
 import { ChangeList } from '../../shared/ChangeList';
 import { useToday } from '../../shared/device';
+import { RecordNotices } from '../../shared/notices';
 import { settlementRefusal } from '../../shared/settlementRefusal';
 
 export function RouteNotices() {
@@ -19,6 +20,7 @@ export function RouteNotices() {
 
   return (
     <>
+      <RecordNotices />
       {refusal && <Notice tone="danger">{refusal}</Notice>}
       {date && date < today && <Notice tone="warning">{t.route.oldDay(t.date(date))}</Notice>}
       <ChangeList />
