@@ -19,7 +19,10 @@ export interface Device {
   appVersion: string;
 }
 
-/** `setMany` happens whole or rejects. A long `removeMany` may stop part of the way, in order. */
+/**
+ * `setMany` happens whole or rejects, and so does a `removeMany` of up to 999 keys. A longer one
+ * may stop part of the way, in order.
+ */
 export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;

@@ -1,4 +1,4 @@
-import { stands, type Action, type OutcomeAction } from '../queue/action.ts';
+import { isDropped, stands, type Action, type OutcomeAction } from '../queue/action.ts';
 import { dayNameOf } from '../queue/kinds.ts';
 import type { History } from './history.ts';
 
@@ -58,14 +58,16 @@ export interface Reopened {
 export const recordedIn = ({ actions }: Journal) =>
   actions.filter((action) => action.kind === 'recordOutcome');
 
-/** An outcome counts again if its reopening fails, unless the outcome has failed as well. */
+export const reopeningsIn = ({ actions }: Journal) =>
+  actions.filter((action) => action.kind === 'reopen');
+
+/** An outcome counts again if its reopening fails, unless it was itself refused or given up. */
 export function reopenedIn(journal: Journal): Reopened[] {
-  const reopenings = journal.actions.filter((action) => action.kind === 'reopen');
-  const byEvent = groupBy(reopenings, ({ payload }) => payload.eventId);
+  const byEvent = groupBy(reopeningsIn(journal), ({ payload }) => payload.eventId);
   return recordedIn(journal).flatMap((outcome) => {
     const reopening = byEvent
       .get(outcome.id)
-      ?.filter((one) => stands(one) || !stands(outcome))
+      ?.filter((one) => stands(one) || isDropped(outcome))
       .pop();
     return reopening ? { outcome, reopening } : [];
   });

@@ -1,5 +1,12 @@
 import type { Cents, DeliveryEvent, Shipment } from '../model.ts';
-import { isAccepted, isQueued, isUnanswered, stands, type OutcomeAction } from '../queue/action.ts';
+import {
+  isAccepted,
+  isDropped,
+  isQueued,
+  isUnanswered,
+  stands,
+  type OutcomeAction,
+} from '../queue/action.ts';
 import { cashIn } from './cash.ts';
 import type { ParcelPast } from './history.ts';
 import type { Journal, Reopened } from './journal.ts';
@@ -94,30 +101,39 @@ function lastOwn(deliveries: OutcomeAction[]) {
     .slice(-1);
 }
 
-/** This phone's latest amount replaces its earlier ones. Other phones' amounts stand beside it. */
-const statedIn = (deliveries: OutcomeAction[]) =>
-  [...lastOwn(deliveries), ...deliveries.filter((one) => one.adopted || isAccepted(one))].map(
-    ({ payload }) => payload,
-  );
+const isDelivery = ({ payload }: OutcomeAction) => payload.outcome === 'delivered';
 
-/** A reopening says what the courier holds for the parcel, until the next delivery does. */
-function statedSince({ outcome, reopening }: Reopened, deliveries: OutcomeAction[]) {
-  const isNewer = (one: OutcomeAction) => one.seq > reopening.seq;
-  const wasUnknownToIt = (one: OutcomeAction) => reopening.adopted && !one.adopted;
-  const others = deliveries.filter((one) => isNewer(one) || stands(one) || wasUnknownToIt(one));
-  if (others.some((one) => isNewer(one) && (!one.adopted || stands(one)))) return statedIn(others);
+/** The deliveries whose amounts the courier may still hold. The highest of them stands. */
+function stillStated(deliveries: OutcomeAction[], reopened: readonly Reopened[]) {
+  const withdrawn = reopened.filter(({ outcome }) => isDelivery(outcome));
+  const all = [...deliveries, ...withdrawn.map(({ outcome }) => outcome)];
+  const [latest] = lastOwn(all.sort((a, b) => a.seq - b.seq));
+  const givenBack = reopenedWithCash(reopened)
+    .map(({ reopening }) => reopening)
+    .filter(({ payload }) => !payload.cashHeld);
 
-  const held = reopening.payload.cashHeld ? cashIn(outcome.payload) : 0;
-  return [...statedIn(others), { ...outcome.payload, codCollected: held }];
+  // This phone's latest amount replaces its earlier ones. Other phones' amounts stand beside it.
+  const isStated = (one: OutcomeAction) => one === latest || one.adopted || isAccepted(one);
+  // Refused cash goes back with the rest, unless the phone that gave it back could not know of it.
+  const wentBack = (one: OutcomeAction) =>
+    !stands(one) &&
+    givenBack.some(({ seq, adopted }) => seq > one.seq && (one.adopted || !adopted));
+  // A reopened delivery's cash is held until it is given back or the next delivery states it anew.
+  const restatements = [...givenBack, ...all.filter((one) => !(one.adopted && isDropped(one)))];
+  const isHeld = ({ reopening }: Reopened) => restatements.every(({ seq }) => seq < reopening.seq);
+
+  return [
+    ...deliveries.filter((one) => isStated(one) && !wentBack(one)),
+    ...withdrawn.filter(isHeld).map(({ outcome }) => outcome),
+  ];
 }
 
 export function paymentOf(sources: Sources): Payment {
   const { journal, outcomes, reopened, past } = sources;
-  const deliveries = outcomes.filter(({ payload }) => payload.outcome === 'delivered');
+  const deliveries = outcomes.filter(isDelivery);
   const { settled, countedElsewhere } = settledOf(deliveries, sources);
 
-  const lastReopened = reopenedWithCash(reopened).pop();
-  const stated = lastReopened ? statedSince(lastReopened, deliveries) : statedIn(deliveries);
+  const stated = stillStated(deliveries, reopened).map(({ payload }) => payload);
   const [highest] = stated.sort((a, b) => paidWith(b) - paidWith(a));
   const paid = Math.max(settled, highest ? paidWith(highest) : 0);
 

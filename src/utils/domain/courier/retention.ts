@@ -1,5 +1,5 @@
 import { isAccepted, isQueued, type Action } from '../queue/action.ts';
-import { dayNameOf } from '../queue/kinds.ts';
+import { dayNameOf, subjectOf } from '../queue/kinds.ts';
 import type { Day } from './day.ts';
 import { isExpired, type History, type PastDay } from './history.ts';
 import { recordedIn, type Journal } from './journal.ts';
@@ -18,16 +18,28 @@ export function obsoleteIn(journal: Journal, history: History, day: Day, now: nu
   const holdsCash = (action: Action) =>
     (action.kind === 'recordOutcome' || action.kind === 'reopen') &&
     heldOf(day.payments.get(action.payload.shipmentId) ?? NO_PAYMENT) > 0;
+  const isRecent = ({ createdAt }: Action) => !isExpired({ endedAt: createdAt }, now);
   // Its day's opening may be damaged, and come back with a later read.
   const isOrphan = (action: Action) =>
     !history.days.some(({ workDayId }) => workDayId === journal.dayIdOf(action)) &&
-    !isExpired({ endedAt: action.createdAt }, now);
-  const isNeeded = (action: Action) =>
+    isRecent(action);
+  const isInUse = (action: Action) =>
     dayNameOf(action) === undefined ||
     isQueued(action) ||
     journal.isCurrent(action) ||
     holdsCash(action) ||
     (isAccepted(action) && (journal.dayIdOf(action) === keptDayId || isOrphan(action)));
+  // Cash that a reopening kept would count again without the records that came after it.
+  const keptCash = new Set(
+    journal.actions
+      .filter((action) => action.kind === 'reopen' && action.payload.cashHeld && isInUse(action))
+      .map(subjectOf),
+  );
+  // A platform that never took a reopening may go on listing the cash that was given back.
+  const isUntold = (action: Action) =>
+    action.kind === 'reopen' && !action.syncedAt && !action.officeCopy && isRecent(action);
+  const isNeeded = (action: Action) =>
+    isInUse(action) || keptCash.has(subjectOf(action)) || isUntold(action);
 
   const neededDays = new Set(journal.actions.filter(isNeeded).map(journal.dayIdOf));
   const unneeded = journal.actions.filter((action) => !isNeeded(action));

@@ -56,13 +56,13 @@ function stateWithoutSettlement(draft: Draft, opening: Opening, reading: Reading
 }
 
 /** Sends the open day's cash again where no list shows whether the platform has it. */
-function verify(draft: Draft, dayId: string) {
+function verify(draft: Draft, dayId: string, reading: Reading) {
   const { journal } = draft;
   const deliveries = outcomesIn(journal).filter(
     (one) => journal.isCurrent(one) && cashIn(one.payload) > 0,
   );
   const expenses = unlistedExpenses(journal, dayId, undefined);
-  const reopenings = lostReopenings(journal, dayId, undefined);
+  const reopenings = lostReopenings(journal, dayId, reading);
   for (const action of [...deliveries, ...expenses, ...reopenings]) resend(draft, action);
 }
 
@@ -111,7 +111,7 @@ export function followEnding(draft: Draft, reading: Reading) {
     const isInDispute = settlement
       ? settlement.takings !== takings || settlement.expensesTotal !== expensesTotal
       : refusalsSince(draft.journal, opening).length > 0;
-    if (isInDispute) verify(draft, openDayId);
+    if (isInDispute) verify(draft, openDayId, reading);
     // Deliveries that only a lagging read lacked are in a settlement with higher takings.
     if (settlement && settlement.takings > takings) {
       for (const one of outcomesIn(draft.journal).filter(draft.journal.isCurrent)) {

@@ -36,7 +36,7 @@ function mergeOpenDay(draft: Draft, reading: Reading): boolean {
     outcomes.mergeEvents(draft, work.events, route);
     const awaited = [
       outcomes.chaseUnlisted(draft, work, isClosed),
-      chaseReopenings(draft, openDayId, work),
+      chaseReopenings(draft, openDayId, reading),
       mergeExpenses(draft, work.expenses, isClosed),
     ];
     return awaited.includes(true);

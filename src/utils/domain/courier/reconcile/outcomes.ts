@@ -18,7 +18,13 @@ import { REQUEUED } from '../../queue/retry.ts';
 import { isLater } from '../../time.ts';
 import type { Draft } from '../books.ts';
 import { cashIn } from '../cash.ts';
-import { outcomesByShipment, outcomesIn, recordedIn, reopenedByShipment } from '../journal.ts';
+import {
+  outcomesByShipment,
+  outcomesIn,
+  recordedIn,
+  reopenedByShipment,
+  reopeningsIn,
+} from '../journal.ts';
 import { countedOn, paidWith, reopenedWithCash } from '../payment.ts';
 import { asReopened } from '../reopening.ts';
 import { hasChangedSince, isOutAgain, latestOf } from '../stops.ts';
@@ -146,12 +152,13 @@ export function inferDeliveries(draft: Draft, workDay: WorkDay, route: Iterable<
 /** Enters the refused deliveries whose cash the platform remembers. */
 export function mergeRefused(draft: Draft, { refused }: DayWork) {
   const known = new Map(recordedIn(draft.journal).map((outcome) => [outcome.id, outcome]));
+  const withdrawn = new Set(reopeningsIn(draft.journal).map(({ payload }) => payload.eventId));
   for (const { event, shipment } of refused) {
     const outcome = known.get(event.id);
     const past = draft.history.parcels.get(event.shipmentId);
     const counted = Math.max(past?.counted ?? 0, countedOn(shipment, draft.courierId));
     if (outcome) draft.update(outcome, { isCashOnRecord: true });
-    else if (paidWith(event) > counted + (past?.carried ?? 0)) {
+    else if (!withdrawn.has(event.id) && paidWith(event) > counted + (past?.carried ?? 0)) {
       draft.adopt(event.id, outcomeOf(event, shipment), {
         state: 'rejected',
         lastError: shipment.courierId === draft.courierId ? 'finalised' : 'reassigned',

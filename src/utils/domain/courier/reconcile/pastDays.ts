@@ -64,7 +64,7 @@ export function repairLastDay(draft: Draft, reading: Reading) {
         kind === 'settle' ? !isJoined : kind === 'openDay' && !isShown,
       ),
       ...outcomesIn(journal).filter((one) => ofDay.includes(one) && !listed.has(one.id)),
-      ...lostReopenings(journal, workDayId, work),
+      ...lostReopenings(journal, workDayId, reading),
       ...unlistedExpenses(journal, workDayId, work?.expenses),
     ];
     return lost.forEach((action) => resend(draft, action));

@@ -33,22 +33,23 @@ export function mergeReopened(draft: Draft, { reopened }: DayWork, route: Readin
   }
 }
 
-const unlisted = (journal: Journal, dayId: string, work: DayWork | undefined) =>
+/** The platform lists the recent reopenings of every day, whichever day it shows. */
+const unlisted = (journal: Journal, dayId: string, { day }: Reading) =>
   reopenedIn(journal).filter(
     ({ outcome, reopening }) =>
       journal.dayIdOf(reopening) === dayId &&
       isAccepted(outcome) &&
       isAccepted(reopening) &&
-      !work?.reopened.some(({ event }) => event.id === outcome.id),
+      !day?.work?.reopened.some(({ event }) => event.id === outcome.id),
   );
 
-const isCounted = ({ outcome }: Reopened, work: DayWork | undefined) =>
-  work?.events.some(({ id }) => id === outcome.id) ?? false;
+const isCounted = ({ outcome }: Reopened, { day }: Reading) =>
+  day?.work?.events.some(({ id }) => id === outcome.id) ?? false;
 
 /** The day's reopenings that its list lacks, each with its outcome if that is lacking too. */
-export const lostReopenings = (journal: Journal, dayId: string, work: DayWork | undefined) =>
-  unlisted(journal, dayId, work).flatMap((one): Action[] =>
-    isCounted(one, work) ? [one.reopening] : [one.outcome, one.reopening],
+export const lostReopenings = (journal: Journal, dayId: string, reading: Reading) =>
+  unlisted(journal, dayId, reading).flatMap((one): Action[] =>
+    isCounted(one, reading) ? [one.reopening] : [one.outcome, one.reopening],
   );
 
 /** A platform that had lost the reopening refused the parcel's next outcome as a second one. */
@@ -62,10 +63,10 @@ function requeueRefusedAfter(draft: Draft, { seq, payload }: Reopened['reopening
 }
 
 /** Sends again what the open day's list lacks, and says whether any of it is still awaited. */
-export function chaseReopenings(draft: Draft, dayId: string, work: DayWork): boolean {
+export function chaseReopenings(draft: Draft, dayId: string, reading: Reading): boolean {
   const { journal, now } = draft;
-  const stillCounted = unlisted(journal, dayId, work).filter((one) => isCounted(one, work));
-  for (const action of lostReopenings(journal, dayId, work)) resend(draft, action);
+  const stillCounted = unlisted(journal, dayId, reading).filter((one) => isCounted(one, reading));
+  for (const action of lostReopenings(journal, dayId, reading)) resend(draft, action);
 
   for (const { reopening } of stillCounted) {
     const { resent, state } = reopening;
