@@ -23,7 +23,10 @@ const LONG_ROUTE_EVERY = 100;
 const PAGE = 200;
 
 /** Two couriers share a phone, or one has two phones: days of work under faults, then calm. */
-export async function playCouriers(seed: number, mode: Mode): Promise<Result> {
+export async function playCouriers(
+  seed: number,
+  mode: Mode,
+): Promise<Result & Pick<World, 'moves'>> {
   const world = new World(seed);
   const plot = drawPlot(world.random, mode);
   world.note(`plot: ${describePlot(plot)}`);
@@ -38,7 +41,7 @@ export async function playCouriers(seed: number, mode: Mode): Promise<Result> {
     },
   );
   const users = plot.secondPhone ? ([COURIERS[0]] as const) : COURIERS;
-  const ledgers = users.map((courier) => new Ledger(courier));
+  const ledgers = users.map((courier) => new Ledger(courier, platform));
   const mishaps = new Mishaps(world, faults, platform, plot);
   const wiretap = new WireAudit(world, faults, ledgers, platform, mishaps);
   const network = new Network(world, faults, new Gateway(world, faults, platform, wiretap));
@@ -59,9 +62,13 @@ export async function playCouriers(seed: number, mode: Mode): Promise<Result> {
     await finish(last, stages);
   }
   const failure = await play(world, story, () => stages.forEach(({ audit }) => audit.check()));
+  for (const { givenUp } of ledgers.flatMap((ledger) => ledger.ofKind('reopening'))) {
+    if (givenUp) world.count(`Reopen ${givenUp}`);
+  }
   return {
     actions: ledgers.flatMap(({ entries }) => entries).length,
     kills: stages.reduce((kills, { phone }) => kills + phone.kills, 0),
+    moves: world.moves,
     trace: world.trace,
     wasCutShort: world.wasCutShort,
     failure: failure && `${failure} (${describePlot(plot)})`,

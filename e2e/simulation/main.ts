@@ -36,11 +36,15 @@ function report({ seed, failure, trace }: Run, lines: number, mode: Arguments['m
 
 async function main({ seeds, from, jobs, mode }: Arguments) {
   let [started, actions, kills, cutShort, failures] = [0, 0, 0, 0, 0];
+  const moves = new Map<string, number>();
   const nextSeed = () => (started < seeds ? from + started++ : undefined);
   function onRun(run: Run) {
     actions += run.actions;
     kills += run.kills;
     cutShort += Number(run.wasCutShort);
+    for (const [move, times] of Object.entries(run.moves)) {
+      moves.set(move, (moves.get(move) ?? 0) + times);
+    }
     if (run.failure === undefined) return;
     failures += 1;
     report(run, seeds === 1 ? Infinity : failures <= TRACES_SHOWN ? TRACE_TAIL : 0, mode);
@@ -49,6 +53,7 @@ async function main({ seeds, from, jobs, mode }: Arguments) {
   await Promise.all(
     Array.from({ length: Math.min(jobs, seeds) }, () => employWorker(nextSeed, onRun)),
   );
+  for (const move of [...moves.keys()].sort()) console.log(`${move}: ${moves.get(move)}`);
   console.log(
     `${seeds} seeds, ${actions} actions, ${kills} kills, ${cutShort} cut short, ${failures} failures`,
   );

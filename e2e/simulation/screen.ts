@@ -8,6 +8,7 @@ import {
   selectUnresolved,
 } from '../../src/store/selectors/cash';
 import { selectDay, selectExpenses } from '../../src/store/selectors/day';
+import { selectMending, selectUndoableSaves } from '../../src/store/selectors/mending';
 import { selectActions, selectQueue } from '../../src/store/selectors/outbox';
 import { selectStop } from '../../src/store/selectors/route';
 import { selectUser } from '../../src/store/selectors/session';
@@ -33,7 +34,7 @@ export const readSession = (state: State) => ({
 
 /** What the screens would show. The courier and the checks know the app through this alone. */
 export function readScreen(state: State) {
-  const { workDay, payments, payouts } = selectDay(state);
+  const { workDay, outcomes, payments, payouts } = selectDay(state);
   return {
     ...readSession(state),
 
@@ -41,6 +42,9 @@ export function readScreen(state: State) {
     openStops: selectUnresolved(state).flatMap(({ id }) => selectStop(state, id) ?? []),
     /** What a parcel's sheet says was paid, also once the parcel has left the route. */
     paymentFor: (shipmentId: string) => payments.get(shipmentId) ?? NO_PAYMENT,
+    /** What the cards of the finished stops offer. */
+    mendings: () => [...outcomes.keys()].flatMap((id) => selectMending(state, id) ?? []),
+    undoable: selectUndoableSaves(state),
     ownActions: selectActions(state).filter(({ adopted }) => !adopted),
     queue: selectQueue(state),
     collected: selectCollected(state),

@@ -5,6 +5,7 @@ import { playOperators } from './warehouse/operators';
 
 export interface Run extends Result {
   seed: number;
+  moves: Record<string, number>;
 }
 
 const modeOf = (seed: number): Mode => (seed % 3 === 0 ? 'plain' : 'full');
@@ -16,6 +17,7 @@ export async function simulate(seed: number, mode = modeOf(seed)): Promise<Run> 
   const warehouse = await playOperators(seed, mode);
   return {
     seed,
+    moves: road.moves,
     actions: road.actions + warehouse.actions,
     kills: road.kills + warehouse.kills,
     // Each run has a world of its own, so the first says nothing about a failure in the second.

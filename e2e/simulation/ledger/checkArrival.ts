@@ -1,7 +1,7 @@
 import type { Platform } from '../../../server/platform/state';
 import type { Plot } from '../plot';
 import { describe, euros, isApplied, total, type Entry } from './entry';
-import type { Ledger } from './ledger';
+import { collectedIn, type Ledger } from './ledger';
 import { insist, insistEqual } from './violation';
 
 const JPEG_SIGNATURE_LENGTH = 3;
@@ -32,6 +32,14 @@ export function checkArrival(ledger: Ledger, entry: Entry, platform: Platform) {
         [[entry.shipmentId, entry.outcome, entry.typed]],
       );
       return checkPhoto(events[0]?.photoUrl);
+    }
+    case 'reopening': {
+      const { event, reopening } = platform.reopened.get(entry.eventId) ?? {};
+      const isCounted = days.some(({ events }) => events.some(({ id }) => id === entry.eventId));
+      insist(event && !isCounted, () => `${name} did not leave both records, and no takings`);
+      // The first of two reopenings of one outcome stands.
+      if (reopening?.id !== entry.id) return;
+      return insistEqual(`whether ${name} holds its cash`, reopening.cashHeld, entry.cashHeld);
     }
     case 'expense': {
       // A plain platform knows an expense's creation by its id, and answers a second as a repeat.
@@ -77,8 +85,16 @@ export function checkOffice(
     insist(wasSentAgain, () => `${describe(record)} was lost in a restore, and not sent again`);
   }
 
+  for (const entry of mustResend ? ledger.ofKind('reopening') : []) {
+    const isCounted = platform.events.has(entry.eventId) && !platform.reopened.has(entry.eventId);
+    insist(
+      !isCounted || entry.givenUp,
+      () => `${describe(entry)} was lost in a restore, and not sent again`,
+    );
+  }
+
   const booked = daysOf(ledger, platform).flatMap(({ events, settlement }) => [
-    ...events.map(({ shipmentId, codCollected }) => ({ shipmentId, amount: codCollected ?? 0 })),
+    ...collectedIn(events),
     ...(settlement?.unacceptedCash ?? []),
   ]);
   // A restore may take the record of a handover, or on a plain platform of a delivery, unnoticed.

@@ -11,16 +11,24 @@ const range = (least: number, most: number) =>
 export function checkFigure(view: View, screen: Screen) {
   const { collected, figure, expenses, payouts, pastDays } = screen;
   const [least, most] = view.cashRange(screen);
+  const suspects = () =>
+    [...view.ledger.paid].flatMap(([id, paid]) => {
+      const shown = screen.paymentFor(id);
+      const text = `${id} shows ${euros(shown.paid)} of ${euros(paid)}, ${euros(shown.settled)} settled`;
+      return shown.paid === paid ? [] : `; ${text}`;
+    });
   insist(
     least <= collected && collected <= most,
-    () => `Collected shows ${euros(collected)}, and the pocket holds ${range(least, most)}`,
+    () =>
+      `Collected shows ${euros(collected)}, and the pocket holds ${range(least, most)}${suspects().join('')}`,
   );
 
   // Work that is being sent again may yet be refused as another phone's.
   for (const [id, paid] of screen.queue.length === 0 ? view.ledger.paid : []) {
     const { inTakings } = screen.paymentFor(id);
+    // Until the phone hears of a reopening, the takings may count both deliveries.
     insist(
-      inTakings <= paid,
+      inTakings <= paid || view.mayMissReopening(id),
       () => `the takings count ${euros(inTakings)} for ${id}, which brought ${euros(paid)}`,
     );
   }
@@ -82,7 +90,7 @@ export function checkStops(view: View, screen: Screen) {
     day !== screen.day?.id && !ledger.handovers.some(({ settlement }) => settlement.day === day);
   for (const { id, courierId, codAmount, toCollect } of open) {
     insist(courierId === ledger.courier, () => `${ledger.courier} is shown ${courierId}'s ${id}`);
-    const least = Math.max(0, codAmount - ledger.paidFor(id));
+    const least = Math.max(0, codAmount - view.mostPaid(id));
     const known = view.mayHaveForgotten(id)
       ? 0
       : view.leastPaid(id, (one) => view.knowsPayment(one));
@@ -96,7 +104,11 @@ export function checkStops(view: View, screen: Screen) {
       .filter((one) => one.kind === 'outcome' && one.shipmentId === id)
       .pop();
     const stands =
-      last?.kind === 'outcome' && last.typed > 0 && !last.givenUp && !last.refusals.size;
+      last?.kind === 'outcome' &&
+      last.typed > 0 &&
+      !last.givenUp &&
+      !last.refusals.size &&
+      ledger.reopeningsOf(last).length === 0;
     insist(
       !stands || hasLapsed(last.day) || !view.mishaps.isSteadySince(last.savedAt),
       () => `${last && describe(last)} shows as open again`,

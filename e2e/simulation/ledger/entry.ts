@@ -15,13 +15,24 @@ export type Deed =
       kind: 'outcome';
       shipmentId: string;
       outcome: Outcome;
-      /** What goes into the pocket at this door. Below zero, a correction gives some back. */
+      /** What goes into the pocket at this door. Below zero, some is given back. */
       takes: number;
       /** What the record says that the recipient has paid in all. */
       states: number;
       /** The part of that which is typed as collected. */
       typed: number;
       photo: string | null;
+    }
+  | {
+      kind: 'reopening';
+      shipmentId: string;
+      /** The outcome that it withdraws. */
+      eventId: string;
+      cashHeld: boolean;
+      /** Below zero if the cash goes back to the recipient. */
+      takes: number;
+      /** What it says that the recipient has paid in all, unless its outcome was no delivery. */
+      states: number | undefined;
     }
   | { kind: 'expense'; expenseId: string; amount: number; photo: string | null | typeof SAME_PHOTO }
   | { kind: 'deletion'; expenseId: string }
@@ -47,6 +58,8 @@ export type Entry = Deed & {
   appliedAt?: number;
   /** When it was last saved, sent or answered. */
   touchedAt: number;
+  /** Whether it must still be kept from the wire, so that it can be undone. */
+  awaitsUndo(): boolean;
   /** The courier has tapped Discard, and may not know yet whether that was stored. */
   isDiscarding: boolean;
   /** Why it left the pending list before the platform had it. */
@@ -57,8 +70,12 @@ export type EntryOf<Kind extends Deed['kind']> = Extract<Entry, { kind: Kind }>;
 
 export const isApplied = ({ appliedAt }: Entry) => appliedAt !== undefined;
 
+/** What a record or a reopening says that the recipient has paid, if it says anything. */
+export const statedBy = (deed: EntryOf<'outcome' | 'reopening'>) =>
+  deed.kind === 'reopening' || deed.outcome === 'delivered' ? deed.states : undefined;
+
 export function topicOf(deed: Deed): string {
-  if (deed.kind === 'outcome') return deed.shipmentId;
+  if ('shipmentId' in deed) return deed.shipmentId;
   return 'expenseId' in deed ? `expense ${deed.expenseId}` : deed.kind;
 }
 
@@ -76,6 +93,8 @@ export function describe(deed: Deed | Entry): string {
     'id' in deed && deed.id,
     topicOf(deed),
     deed.kind === 'outcome' && `${deed.outcome} ${cashOf(deed)}`,
+    deed.kind === 'reopening' &&
+      `reopens ${deed.eventId}, ${deed.cashHeld ? 'holding its cash' : `taking ${euros(deed.takes)}`}`,
     deed.kind === 'expense' && euros(deed.amount),
     deed.kind === 'deletion' && 'deleted',
     deed.kind === 'settlement' && euros(deed.figure),

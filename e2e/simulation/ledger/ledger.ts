@@ -1,6 +1,8 @@
+import type { DayBook, Platform } from '../../../server/platform/state';
 import {
   isApplied,
   SAME_PHOTO,
+  statedBy,
   topicOf,
   total,
   type Deduction,
@@ -13,6 +15,8 @@ import {
 export interface Handover {
   settlement: EntryOf<'settlement'>;
   cash: number;
+  /** By reopened parcel, what the office has settled for it, whatever the courier gave back. */
+  charged: Map<string, number>;
 }
 
 /** What these expenses and payouts take off a figure. Each comes off only once. */
@@ -25,14 +29,28 @@ export function deductedBy(deductions: readonly Deduction[], earlier: readonly H
   return total(deductions.map(({ id, amount }) => amount - (before.get(id) ?? 0)));
 }
 
+export const collectedIn = (events: DayBook['events']) =>
+  events.map(({ shipmentId, codCollected }) => ({ shipmentId, amount: codCollected ?? 0 }));
+
 /** One courier's pocket, counted at the doors and at the office, with none of the app's rules. */
 export class Ledger {
   readonly entries: Entry[] = [];
-  /** By shipment, what its recipient has paid this courier. No refusal gives it back. */
-  readonly paid = new Map<string, number>();
+  /** They have left `entries`, as if they had never been saved. */
+  readonly undone: Entry[] = [];
   handovers: Handover[] = [];
 
-  constructor(readonly courier: string) {}
+  /** By shipment, what has changed hands at its door. No refusal gives it back. */
+  private readonly taken = new Map<string, number>();
+
+  constructor(
+    readonly courier: string,
+    private readonly platform: Platform,
+  ) {}
+
+  /** By shipment, what the courier answers for. */
+  get paid() {
+    return new Map([...this.taken.keys()].map((id) => [id, this.paidFor(id)]));
+  }
 
   find(id: string) {
     return this.entries.find((entry) => entry.id === id);
@@ -51,12 +69,53 @@ export class Ledger {
     return this.ofKind('outcome').filter((entry) => entry.shipmentId === shipmentId);
   }
 
+  /** A parcel's outcomes and reopenings, in the order in which they were saved. */
+  storyOf(shipmentId: string) {
+    return this.entries.filter(
+      (entry): entry is EntryOf<'outcome' | 'reopening'> =>
+        'shipmentId' in entry && entry.shipmentId === shipmentId,
+    );
+  }
+
+  reopeningsOf({ id }: Entry) {
+    return this.ofKind('reopening').filter(({ eventId }) => eventId === id);
+  }
+
+  /** The platform counts this outcome, and the courier has been told that reopening it failed. */
+  standsAfterAll(record: Entry) {
+    const reopenings = this.reopeningsOf(record);
+    // A 404 only says that the platform had no such outcome, which leaves nothing to tell.
+    const hasFailed = ({ givenUp, refusals }: Entry) =>
+      givenUp === 'refused' ? [...refusals].some((status) => status !== 404) : givenUp;
+    return (
+      reopenings.length > 0 &&
+      reopenings.every(hasFailed) &&
+      this.platform.days.some(({ events }) => events.some(({ id }) => id === record.id))
+    );
+  }
+
   changesTo(expenseId: string) {
     return this.onTopicOf({ kind: 'deletion', expenseId });
   }
 
+  takenFor(shipmentId: string) {
+    return this.taken.get(shipmentId) ?? 0;
+  }
+
+  /** What was taken at the door. Cash that went back is made good if the office counts it still. */
   paidFor(shipmentId: string) {
-    return this.paid.get(shipmentId) ?? 0;
+    const story = this.storyOf(shipmentId);
+    if (story.every(({ kind }) => kind === 'outcome')) return this.takenFor(shipmentId);
+    // A reopening that fails leaves all as it was, with any refused cash that it gave back too.
+    const last = story.filter((one) => statedBy(one) !== undefined).pop();
+    const isVoid =
+      last?.kind === 'reopening' &&
+      story.some((one) => one.id === last.eventId && this.standsAfterAll(one));
+    return Math.max(
+      this.takenFor(shipmentId) - (isVoid ? last.takes : 0),
+      ...story.map((one) => (this.standsAfterAll(one) && one.states) || 0),
+      ...this.handovers.map(({ charged }) => charged.get(shipmentId) ?? 0),
+    );
   }
 
   /** The recipients' cash that the pocket holds after these handovers. */
@@ -66,13 +125,13 @@ export class Ledger {
 
   enter(
     deed: Deed,
-    facts: Pick<Entry, 'id' | 'phone' | 'day' | 'savedAt'>,
+    facts: Pick<Entry, 'id' | 'phone' | 'day' | 'savedAt' | 'awaitsUndo'>,
     isSteady: boolean,
   ): Entry {
     const entry: Entry = {
       ...deed,
       ...facts,
-      place: this.entries.length,
+      place: this.entries.length + this.undone.length,
       photos: this.photosOf(deed, facts.phone, isSteady),
       tries: 0,
       wasSent: false,
@@ -81,17 +140,45 @@ export class Ledger {
       isDiscarding: false,
     };
     this.entries.push(entry);
-    if (deed.kind === 'outcome') {
-      this.paid.set(deed.shipmentId, this.paidFor(deed.shipmentId) + deed.takes);
-    }
+    if ('takes' in deed) this.take(deed.shipmentId, deed.takes);
     return entry;
+  }
+
+  undo(entry: EntryOf<'outcome'>) {
+    this.undone.push(...this.entries.splice(this.entries.indexOf(entry), 1));
+    this.take(entry.shipmentId, -entry.takes);
+  }
+
+  private take(shipmentId: string, amount: number) {
+    this.taken.set(shipmentId, this.takenFor(shipmentId) + amount);
   }
 
   /** The figure that the courier approved changes hands when the platform accepts it. */
   handOver(settlement: EntryOf<'settlement'>) {
     this.undoHandover((earlier) => earlier.day === settlement.day);
     const cash = settlement.figure + deductedBy(settlement.deductions, this.handovers);
-    this.handovers.push({ settlement, cash });
+    const reopened = this.ofKind('reopening').map(({ shipmentId }) => shipmentId);
+    const charged = new Map(reopened.map((id) => [id, this.chargedFor(id, settlement)]));
+    this.handovers.push({ settlement, cash, charged });
+  }
+
+  /**
+   * A settlement makes its day's deliveries final, reopened or not. It may also carry cash that
+   * was given back while the other phone was in hand.
+   */
+  private chargedFor(shipmentId: string, { id, phone }: Entry) {
+    const story = this.storyOf(shipmentId);
+    const { days } = this.platform;
+    const events = days.find(({ settlement }) => settlement?.id === id)?.events ?? [];
+    const counted = story.filter((one) => events.some((event) => event.id === one.id));
+    const inTakings = Math.max(0, ...counted.map(({ states = 0 }) => states));
+    if (!story.some((one) => one.takes < 0 && one.phone !== phone)) return inTakings;
+
+    const booked = days.flatMap(({ events, settlement }) =>
+      settlement ? [...collectedIn(events), ...settlement.unacceptedCash] : [],
+    );
+    const inAll = total(booked.map((line) => (line.shipmentId === shipmentId ? line.amount : 0)));
+    return Math.min(inAll, Math.max(...story.map(({ states = 0 }) => states)));
   }
 
   /** A restore can undo a settlement before its phone hears of it. No cash has moved then. */

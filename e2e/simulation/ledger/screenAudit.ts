@@ -4,6 +4,7 @@ import type { PhotoFile } from '../world/disk';
 import type { Faults } from '../world/faults';
 import type { Phone } from '../world/phone';
 import { MINUTE, type World } from '../world/world';
+import { checkReopened, followUndo } from './checkMending';
 import {
   checkDay,
   checkExpenses,
@@ -12,7 +13,7 @@ import {
   checkRoute,
   checkStops,
 } from './checkMoney';
-import { checkPendingList, enterNewAction } from './checkPendingList';
+import { checkPendingList, enterNewActions } from './checkPendingList';
 import { describe, isApplied } from './entry';
 import type { View } from './view';
 import { insist } from './violation';
@@ -47,18 +48,20 @@ export class ScreenAudit {
   private checkScreen(screen: Screen) {
     const view = this.views.find(({ ledger }) => ledger.courier === screen.user);
     if (!view) return;
-    checkPendingList(view, screen, enterNewAction(view, screen, this.world));
+    followUndo(view, screen, this.world);
+    checkPendingList(view, screen, enterNewActions(view, screen, this.world), this.faults);
     this.checkMissingPhotos(view, screen);
     if (screen.loaded) {
       for (const check of [
         checkDay,
         checkRoute,
         checkStops,
+        checkReopened,
         checkExpenses,
         checkPayouts,
         checkFigure,
       ]) {
-        check(view, screen);
+        check(view, screen, this.faults);
       }
     }
     view.screen = screen;

@@ -1,7 +1,7 @@
 import type { DayBook, Platform } from '../../../server/platform/state';
 import type { Screen } from '../screen';
 import type { Mishaps } from '../world/mishaps';
-import { isApplied, total, type Deed, type Entry } from './entry';
+import { isApplied, statedBy, total, type Deed, type Entry, type EntryOf } from './entry';
 import type { Handover, Ledger } from './ledger';
 
 /** An expense's amount, or undefined for no such expense. */
@@ -21,10 +21,14 @@ const versionOf = (entry?: Entry): Version =>
  *   do while this phone is asking the courier about a day that was settled there.
  * - An expense may show in any of its versions, or be absent, once both phones have touched it or
  *   the platform has lagged or been restored. After catching up it is as the platform has it.
+ * - A reopened delivery may count or not until the phone has caught up, if its reopening was made
+ *   on the other phone, or failed where the platform's word was late, lost or untrue.
  */
 export class View {
   /** The save under way. If the app is killed it stays in doubt until the courier looks again. */
-  saving: { deed: Deed; inDoubt: boolean } | null = null;
+  saving: { deeds: Deed[]; awaitsUndo(): boolean; inDoubt: boolean } | null = null;
+  /** The same for an Undo. */
+  undoing: { records: EntryOf<'outcome'>[]; inDoubt: boolean } | null = null;
   /** The screen as it was last checked. */
   screen: Screen | undefined;
 
@@ -73,6 +77,9 @@ export class View {
   private isToldOf(entry: Entry, since: number, shown: DayBook | undefined) {
     const settledSince = this.settledBefore(since);
     if (entry.kind === 'settlement') return settledSince.some((one) => one.settlement === entry);
+    if (entry.kind === 'reopening') {
+      return entry.touchedAt < since && this.platform.reopened.has(entry.eventId);
+    }
     if (entry.kind !== 'outcome') return false;
     // Cash that was both taken and handed over elsewhere leaves this phone's figure as it is.
     const wasHandedOver = settledSince.some(
@@ -107,11 +114,52 @@ export class View {
 
   /** The least that the phone must know a recipient to have paid. */
   leastPaid(shipmentId: string, isKnown = (record: Entry) => this.knows(record)) {
-    const stated = this.ledger
-      .recordsOf(shipmentId)
-      .filter(isKnown)
-      .map(({ states, givenUp }) => (givenUp === 'corrected' ? 0 : states));
-    return Math.min(this.ledger.paidFor(shipmentId), Math.max(0, ...stated));
+    const { ledger, mishaps } = this;
+    const story = ledger.storyOf(shipmentId);
+    const stated = story.map((deed, place) => {
+      const mayBeUnknown = deed.kind === 'reopening' && deed.phone !== this.phone;
+      if (mayBeUnknown || !isKnown(deed) || deed.givenUp === 'corrected') return 0;
+      const isSure = !deed.givenUp && mishaps.isSteadySince(deed.savedAt);
+      if (isSure && ledger.standsAfterAll(deed)) return deed.states ?? 0;
+      // From a reopening on, each amount may replace the earlier ones.
+      const next = story.findIndex(({ kind }, index) => index >= place && kind === 'reopening');
+      const later = next < 0 ? [] : story.slice(next);
+      return Math.min(deed.states ?? 0, ...later.flatMap((one) => statedBy(one) ?? []));
+    });
+    const charged = ledger.handovers.map(({ settlement, charged }) =>
+      this.knows(settlement) ? (charged.get(shipmentId) ?? 0) : 0,
+    );
+    return Math.min(ledger.paidFor(shipmentId), Math.max(0, ...stated, ...charged));
+  }
+
+  /** The most that the phone may take a recipient to have paid. */
+  mostPaid(shipmentId: string) {
+    const story = this.ledger.storyOf(shipmentId);
+    const mayMissRestatement = (deed: (typeof story)[number]) =>
+      deed.takes < 0 && deed.phone !== this.phone && !(this.heard.has(deed) && isApplied(deed));
+    const mayBeBehind =
+      this.mayMissReopening(shipmentId) ||
+      (story.some(({ kind }) => kind === 'reopening') && story.some(mayMissRestatement));
+    const stated = mayBeBehind ? story.map(({ states = 0 }) => states) : [];
+    return Math.max(this.ledger.paidFor(shipmentId), ...stated);
+  }
+
+  mayMissReopening(shipmentId: string) {
+    return this.ledger
+      .storyOf(shipmentId)
+      .some((deed) => deed.kind === 'reopening' && this.mayCountOutcomeOf(deed));
+  }
+
+  private mayCountOutcomeOf(reopening: EntryOf<'reopening'>) {
+    const { ledger, mishaps } = this;
+    if (this.heard.has(reopening) && mishaps.isSteadySince(this.caughtUp.at)) return false;
+    if (reopening.phone !== this.phone) return true;
+    // The app stops trusting a reopening that the reads lack once it stands in a settlement's way.
+    const mayBeDoubted =
+      !mishaps.isSteadySince(reopening.savedAt) &&
+      ledger.ofKind('settlement').some((one) => one.place > reopening.place && one.refusals.size);
+    const record = ledger.find(reopening.eventId);
+    return record && isApplied(record) && (reopening.givenUp || mayBeDoubted);
   }
 
   /** The handovers that the figure on this screen must allow for, and those that it may. */
@@ -142,7 +190,11 @@ export class View {
       const elsewhere = ledger.recordsOf(id).filter((one) => !this.knows(one));
       return Math.min(paid, paid - this.leastPaid(id) + total(elsewhere.map(({ typed }) => typed)));
     });
-    return [Math.max(0, ledger.cashAfter(may) - total(unheard)), ledger.cashAfter(must)];
+    const givenBack = [...ledger.paid].map(([id, paid]) => this.mostPaid(id) - paid);
+    return [
+      Math.max(0, ledger.cashAfter(may) - total(unheard)),
+      ledger.cashAfter(must) + total(givenBack),
+    ];
   }
 
   /** How an expense may show on this screen. */

@@ -35,15 +35,22 @@ export class WireAudit implements Wiretap {
   ) {}
 
   sent(write: Write) {
-    const { ledger, entry } = this.identify(write);
+    const { ledger, entry, sharers } = this.identify(write);
+    insist(!entry.awaitsUndo(), () => `${describe(entry)} was sent while it could be undone`);
+    insist(
+      entry.kind !== 'reopening' || this.platform.mode === 'full',
+      () => `${describe(entry)} was sent to a platform that does not offer it`,
+    );
     insist(
       ledger.courier === write.sender,
       () => `${ledger.courier}'s ${describe(entry)} was sent with ${write.sender}'s token`,
     );
     if (!this.mishaps.lost) this.payloads.enter(write);
     this.payloadsOverRestore.enter({ ...write, content: write.content.replace(REISSUED, '') });
-    entry.tries += 1;
-    entry.touchedAt = this.world.now;
+    for (const one of sharers) {
+      one.tries += 1;
+      one.touchedAt = this.world.now;
+    }
     if (isUpload(write) || entry.wasSent) return;
     entry.wasSent = true;
     if (entry.kind !== 'opening') this.checkOrder(ledger, entry);
@@ -52,6 +59,8 @@ export class WireAudit implements Wiretap {
   applied(write: Write) {
     if (isUpload(write)) return;
     const { ledger, entry } = this.identify(write);
+    // A late copy of an outcome that was refused and then reopened is answered as a repeat.
+    if (this.platform.reopened.has(entry.id)) return;
     entry.appliedAt = entry.touchedAt = this.world.now;
     stopIfUnknowable(ledger, entry, write, this.platform);
     if (entry.kind === 'settlement') ledger.handOver(entry);
@@ -59,17 +68,22 @@ export class WireAudit implements Wiretap {
   }
 
   refused(write: Write, status: number) {
-    const { entry } = this.identify(write);
-    entry.refusals.add(status);
-    entry.touchedAt = this.world.now;
+    for (const entry of this.identify(write).sharers) {
+      entry.refusals.add(status);
+      entry.touchedAt = this.world.now;
+    }
   }
 
+  /** A photo goes up for all the outcomes that share it. */
   private identify(write: Write) {
+    const isFor = ({ id, photos }: Entry) =>
+      isUpload(write) ? photos.includes(write.content) : id === write.key;
     const [found] = this.ledgers.flatMap((ledger) => {
-      const entry = isUpload(write)
-        ? ledger.entries.filter(({ photos }) => photos.includes(write.content)).pop()
-        : ledger.find(write.key);
-      return entry ? [{ ledger, entry }] : [];
+      const undone = ledger.undone.find(isFor);
+      insist(!undone, () => `${undone && describe(undone)} was undone, and sent all the same`);
+      const entries = ledger.entries.filter(isFor);
+      const entry = entries.at(-1);
+      return entry ? { ledger, entry, sharers: entry.kind === 'outcome' ? entries : [entry] } : [];
     });
     insist(
       found,

@@ -2,7 +2,7 @@ import { confirmHandedOver } from '../../../src/store/commands/books';
 import { startShift, submitSettlement } from '../../../src/store/commands/day';
 import { newSubjectId } from '../../../src/store/commands/enqueue';
 import { deleteExpense, saveExpense } from '../../../src/store/commands/expenses';
-import { discardAction, syncNow } from '../../../src/store/commands/pending';
+import { discardAction } from '../../../src/store/commands/pending';
 import { EXPENSE_CATEGORIES } from '../../../src/utils/domain/model';
 import { needsNewPhoto, type Action } from '../../../src/utils/domain/queue/action';
 import { isApplied, SAME_PHOTO } from '../ledger/entry';
@@ -57,8 +57,7 @@ const awaitsOtherPhone = ({ ledger, view, stage }: Hands) =>
 
 export async function reviewAndSettle(hands: Hands) {
   if (awaitsOtherPhone(hands)) return void (await hands.catchUp());
-  hands.note('opens the settlement');
-  hands.tap(syncNow());
+  hands.openSettlement();
   await hands.linger();
   const { sums, figure, expenses, payouts, queue, day } = hands.screen;
   if (settledDayInDoubt(hands)) return answerDoubt(hands);
@@ -80,7 +79,11 @@ export function correct(hands: Hands, action: Action) {
       const [capture] = refused?.photos ?? [];
       const kept =
         id && capture && !needsNewPhoto(action) ? hands.hold({ id, capture }) : undefined;
-      return fillOutcome(hands, payload.shipmentId, parcel, refused && { refused, kept });
+      return fillOutcome(
+        hands,
+        [{ ...parcel, id: payload.shipmentId }],
+        refused && { refused, kept },
+      );
     }
     case 'addExpense':
     case 'editExpense':

@@ -1,8 +1,9 @@
 import type { Platform } from '../../../server/platform/state';
 import type { SaveResult } from '../../../src/store/commands/enqueue';
-import { syncNow } from '../../../src/store/commands/pending';
+import { sendAll, syncNow } from '../../../src/store/commands/pending';
 import { keepPhoto, releasePhoto } from '../../../src/store/commands/photos';
 import type { Thunk } from '../../../src/store/makeStore';
+import { endUndoWait } from '../../../src/store/sync/undoWait';
 import { needsCorrection } from '../../../src/utils/domain/queue/action';
 import { describe, total, type Deed } from '../ledger/entry';
 import type { Ledger } from '../ledger/ledger';
@@ -16,6 +17,8 @@ import { attempt, Gestures, type Post } from './gestures';
 
 /** The app gives an expense that it has sent again this long to show in a read. */
 const RESEND_TIME = 12 * SECOND;
+
+export const UNDO_WAIT = 8 * SECOND;
 
 /** One phone on the road. */
 export interface Stage extends Post {
@@ -56,6 +59,10 @@ export class Hands extends Gestures<Stage> {
     return this.session.loaded;
   }
 
+  get isAlive() {
+    return this.app.process.alive;
+  }
+
   isRefused(id: string) {
     return this.screen.queue.some((action) => action.id === id && needsCorrection(action));
   }
@@ -82,6 +89,18 @@ export class Hands extends Gestures<Stage> {
     return true;
   }
 
+  sendNow() {
+    this.stage.phone.endWaits();
+    return this.tapAndWait(sendAll());
+  }
+
+  openSettlement() {
+    this.note('opens the settlement');
+    this.stage.phone.endWaits();
+    void this.tap(endUndoWait());
+    this.tap(syncNow());
+  }
+
   /** Null if the app could not keep it. */
   async takePhoto(): Promise<Photo | null> {
     const capture = `photo-${this.stage.world.newId()}`;
@@ -97,37 +116,44 @@ export class Hands extends Gestures<Stage> {
 
   override closeForm() {
     this.stage.audit.photosInForm.clear();
-    if (this.app.process.alive) this.photos.forEach(({ id }) => void this.tap(releasePhoto(id)));
+    if (this.isAlive) this.photos.forEach(({ id }) => void this.tap(releasePhoto(id)));
     this.photos = [];
   }
 
   /** Taps Save, and once more after being told that the disk refused it. */
-  async save(deed: Deed, command: Thunk<Promise<SaveResult>>) {
-    if ((await this.saveOnce(deed, command)) !== 'storage') return;
+  async save(deed: Deed | Deed[], command: Thunk<Promise<SaveResult>>) {
+    const result = await this.saveOnce([deed].flat(), command);
+    if (result !== 'storage') return result;
     await this.linger();
-    await this.saveOnce(deed, command);
+    return this.saveOnce([deed].flat(), command);
   }
 
-  private async saveOnce(deed: Deed, command: Thunk<Promise<SaveResult>>) {
+  private async saveOnce(deeds: Deed[], command: Thunk<Promise<SaveResult>>) {
     const { ledger, view } = this;
-    const entriesBefore = ledger.entries.length;
-    const saving = { deed, inDoubt: false };
-    const isDouble = this.stage.faults.strikes('doubleTap');
+    const { world, phone, faults, audit } = this.stage;
+    const [entriesBefore, tappedAt] = [ledger.entries.length, world.now];
+    const awaitsUndo = () =>
+      deeds.every(({ kind }) => kind === 'outcome') &&
+      world.now < tappedAt + UNDO_WAIT &&
+      phone.waitsEndedAt < tappedAt;
+    const saving = { deeds, awaitsUndo, inDoubt: false };
+    const isDouble = faults.strikes('doubleTap');
+    const name = deeds.map(describe).join(' ');
     view.saving = saving;
-    this.note(`${isDouble ? 'double-taps' : 'taps'} Save on ${describe(deed)}`);
+    this.note(`${isDouble ? 'double-taps' : 'taps'} Save on ${name}`);
 
     const taps = isDouble ? [command, command] : [command];
     const [result, second] = await Promise.all(taps.map((tap) => this.tapAndWait(tap))).finally(
-      () => (saving.inDoubt = !this.app.process.alive),
+      () => (saving.inDoubt = !this.isAlive),
     );
-    this.stage.audit.check();
+    audit.check();
     view.saving = null;
     if (result !== 'saved') this.note(`is told ${result}`);
 
     const made = ledger.entries.length - entriesBefore;
     insist(
-      made === Number(result === 'saved'),
-      () => `saving ${describe(deed)} answered "${result}" and made ${made} actions`,
+      made === (result === 'saved' ? deeds.length : 0),
+      () => `saving ${name} answered "${result}" and made ${made} actions`,
     );
     insist(!second || second === 'ignored', () => `a second tap answered "${second}"`);
     return result;

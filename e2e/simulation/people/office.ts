@@ -20,6 +20,7 @@ export function staffOffice(world: World, faults: Faults, platform: Platform) {
 
   function handOut(shipment: Shipment, account = anyCourier()) {
     world.note(`office: ${shipment.id} (${shipment.status}) goes to ${account.user.id}`);
+    if (platform.shipments.has(shipment.id)) faults.movedParcels.add(shipment.id);
     assign(platform, shipment, account);
   }
 
@@ -53,6 +54,7 @@ export function staffOffice(world: World, faults: Faults, platform: Platform) {
         ? { codAmount: anyAmount() }
         : { status: random.oneOf(['delivered', 'failed', 'returned_to_warehouse'] as const) };
     world.note(`office: ${shipment.id} gets ${JSON.stringify(changes)}`);
+    if (decision === 'finalise') faults.movedParcels.add(shipment.id);
     change(platform, shipment, changes);
   }
 

@@ -1,10 +1,10 @@
-import { retry, sendAll } from '../../../src/store/commands/pending';
+import { retry } from '../../../src/store/commands/pending';
 import { signOut } from '../../../src/store/commands/session';
 
 import { needsCorrection, type Action } from '../../../src/utils/domain/queue/action';
 import { canDiscard } from '../../../src/utils/domain/queue/kinds';
 import { MINUTE, SECOND } from '../world/world';
-import { fillOutcome, mayVisit } from './doorstep';
+import { fillOutcome, mayVisit, nextDoor } from './doorstep';
 import {
   answerDoubt,
   correct,
@@ -17,6 +17,7 @@ import {
 } from './forms';
 import { when } from './gestures';
 import { withApp, type Hands, type Stage } from './hands';
+import { mayUndo, reopen, undo } from './mending';
 
 /** Couriers go about their days while everything goes wrong. Resolves to the phone last in hand. */
 export async function work([first, second]: readonly [Stage, ...Stage[]]) {
@@ -56,17 +57,21 @@ function swapPhones({ phone, world }: Stage, { phone: spare }: Stage) {
 async function makeMove(hands: Hands) {
   const { random, screen, stage } = hands;
   const isOpen = screen.day?.state === 'open';
-  const stop = random.oneOf(screen.openStops.filter(({ id }) => mayVisit(hands, id)));
+  const stops = screen.openStops.filter(({ id }) => mayVisit(hands, id));
+  const save = random.oneOf(screen.undoable.filter((one) => mayUndo(hands, one)));
+  const finished = random.oneOf(screen.mendings().filter((one) => one.way !== 'undo'));
   const expense = random.oneOf(screen.expenses);
   const flagged = random.oneOf(screen.queue.filter(({ state }) => state === 'flagged'));
 
   const move = random.weighted({
     openDay: when(!screen.day, 30),
-    visit: when(isOpen && stop, 10),
+    visit: when(isOpen && stops.length > 0, 10),
+    undo: when(save, 5),
+    reopen: when(finished, finished?.way === 'reopen' ? 6 : 1),
     addExpense: when(isOpen && !stage.plot.isBlindPair, 3),
     editExpense: when(isOpen && expense, 4),
     removeExpense: when(isOpen && expense, 1),
-    settle: when(isOpen && screen.queue.length === 0, 6),
+    settle: when(isOpen, screen.queue.length === 0 ? 6 : when(save, 2)),
     attend: when(flagged, 14),
     wait: when(screen.queue.length > 0, 2),
     foreground: 1,
@@ -81,7 +86,11 @@ async function makeMove(hands: Hands) {
     case 'openDay':
       return openDay(hands);
     case 'visit':
-      return stop && fillOutcome(hands, stop.id, stop);
+      return fillOutcome(hands, nextDoor(hands, stops));
+    case 'undo':
+      return save && undo(hands, save);
+    case 'reopen':
+      return finished && reopen(hands, finished);
     case 'addExpense':
       return fillExpense(hands);
     case 'editExpense':
@@ -111,6 +120,7 @@ async function makeMove(hands: Hands) {
 
 async function handOver(hands: Hands) {
   if (!(await hands.hurryToSignOut())) return;
+  hands.stage.phone.endWaits();
   await hands.tapAndWait(signOut());
   await hands.reachHome();
 }
@@ -123,5 +133,5 @@ export async function attend(hands: Hands, action: Action) {
     return discard(hands, action);
   if (needsCorrection(action) && hands.random.chance(0.8)) return correct(hands, action);
   hands.note(`retries ${action.id}`);
-  await hands.tapAndWait(hands.random.chance(0.5) ? retry(action.id) : sendAll());
+  await (hands.random.chance(0.5) ? hands.tapAndWait(retry(action.id)) : hands.sendNow());
 }

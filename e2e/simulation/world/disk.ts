@@ -4,6 +4,9 @@ import type { Fault, Faults } from './faults';
 import type { Process } from './process';
 import { SECOND, type World } from './world';
 
+/** A phone removes 999 keys at once. Far fewer here, so that a day's work can be cut in two. */
+export const REMOVED_AT_ONCE = 3;
+
 export interface PhotoFile {
   owner: string;
   id: string;
@@ -87,7 +90,10 @@ export class Disk {
             for (const [key, text] of Object.entries(entries)) values.set(key, text);
           }),
         removeMany: async (keys) => {
-          const split = this.world.random.between(0, keys.length);
+          const split = this.world.random.between(
+            Math.min(REMOVED_AT_ONCE, keys.length),
+            keys.length,
+          );
           for (const batch of [keys.slice(0, split), keys.slice(split)]) {
             if (batch.length === 0) continue;
             await write(`deleting ${batch.join(' ')}`, () =>

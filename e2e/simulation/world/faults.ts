@@ -61,6 +61,8 @@ export class Faults {
   stopped = false;
   /** Captures whose files vanished through no fault of the app. */
   readonly lostPhotos = new Set<string>();
+  /** Shipments that the office has finalised, reassigned or sent out again. */
+  readonly movedParcels = new Set<string>();
 
   private readonly strength = new Map<string, number>();
 

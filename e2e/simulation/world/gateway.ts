@@ -89,8 +89,9 @@ export class Gateway {
     ) {
       const { random } = this.world;
       const conflicts = isSettlement && random.chance(0.5);
-      // To an edit or a deletion, a 404 would be the lie that there is no such expense.
-      const refusal = method === 'POST' && random.chance(0.3) ? NOT_FOUND : random.oneOf(REFUSALS);
+      // To an edit, a deletion or a reopening, a 404 would be the lie that there is no such record.
+      const isNew = method === 'POST' && path !== '/reopenings';
+      const refusal = isNew && random.chance(0.3) ? NOT_FOUND : random.oneOf(REFUSALS);
       this.refusedKeys.set(key, conflicts ? TOTALS_CHANGED : refusal);
     }
     return this.refusedKeys.get(key);

@@ -33,6 +33,15 @@ export class Mishaps {
     return this.lost ? [this.platform, this.lost] : [this.platform];
   }
 
+  /** A restore may take a shipment away, and midnight takes the finished ones off the route. */
+  mayHaveLeftRoute(shipmentId: string, day = '') {
+    const { shipments, daysByName } = this.platform;
+    return (
+      !shipments.has(shipmentId) ||
+      (this.world.nights > 0 && daysByName.get(day)?.pastMidnight !== false)
+    );
+  }
+
   /** The end of the faults is also the end of any lag. */
   catchUp() {
     if (!this.platform.replica) return;

@@ -18,6 +18,8 @@ export class Phone {
   kills = 0;
   /** It has no connection, whatever the network does for other phones. */
   isCutOff = false;
+  /** When something last happened on it that ends the wait for Undo. */
+  waitsEndedAt = -Infinity;
 
   private clockError = 0;
   private believesOnline = true;
@@ -47,6 +49,7 @@ export class Phone {
     const process = new Process(this.name, this.world, this.faults, () => {
       this.app = null;
       this.kills += 1;
+      this.endWaits();
       this.connectivityListeners.clear();
       this.foregroundListeners.clear();
       this.backgroundListeners.clear();
@@ -58,7 +61,12 @@ export class Phone {
     return this.app;
   }
 
+  endWaits() {
+    this.waitsEndedAt = this.world.now;
+  }
+
   returnToForeground() {
+    this.endWaits();
     this.backgroundListeners.forEach((listener) => listener());
     this.foregroundListeners.forEach((listener) => listener());
   }

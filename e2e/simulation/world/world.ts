@@ -17,6 +17,8 @@ interface Event {
 export class World {
   readonly random: Random;
   readonly trace: string[] = [];
+  /** How often each of the rarer moves was made. */
+  readonly moves: Record<string, number> = {};
   now: number;
   /** The nights that the calendar has skipped, with no time passing for anyone. */
   nights = 0;
@@ -44,6 +46,10 @@ export class World {
 
   note(text: string) {
     this.trace.push(`${((this.now - this.start) / SECOND).toFixed(3).padStart(10)}  ${text}`);
+  }
+
+  count(move: string) {
+    this.moves[move] = (this.moves[move] ?? 0) + 1;
   }
 
   cutShort(reason: string) {
