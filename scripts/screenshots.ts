@@ -5,6 +5,7 @@ import { launchOptions } from '../e2e/browser/support/chromium';
 import { booksTour } from '../e2e/browser/support/booksTour';
 import { Courier } from '../e2e/browser/support/courier';
 import { courierTour } from '../e2e/browser/support/courierTour';
+import { mendTour } from '../e2e/browser/support/mendTour';
 import { mishapTour } from '../e2e/browser/support/mishapTour';
 import { Operator } from '../e2e/browser/support/operator';
 import { operatorTour } from '../e2e/browser/support/operatorTour';
@@ -46,7 +47,7 @@ async function main(folder: string | undefined) {
 
     const mishaps: typeof courierTour = (courier, _, visit) =>
       mishapTour(courier, office, standIn, visit);
-    for (const tour of folder ? [courierTour, booksTour, mishaps] : [courierTour]) {
+    for (const tour of folder ? [courierTour, booksTour, mendTour, mishaps] : [courierTour]) {
       const courier = await openHandset(Courier, browser, standIn.url, handset);
       await courier.launch();
       await tour(courier, office, shoot(courier));

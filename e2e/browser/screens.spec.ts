@@ -5,6 +5,7 @@ import { expect, test } from './support/test';
 import { booksTour } from './support/booksTour';
 import { courierTour } from './support/courierTour';
 import { doorTour } from './support/doorTour';
+import { mendTour } from './support/mendTour';
 import { mishapTour } from './support/mishapTour';
 import { operatorTour } from './support/operatorTour';
 
@@ -58,6 +59,9 @@ for (const [name, handset] of Object.entries(HANDSETS)) {
 
     test("a courier's books are accessible and fit", ({ courier, office }) =>
       booksTour(courier, office, inspect(courier.page)));
+
+    test('reopening an outcome is accessible and fits', ({ courier, office }) =>
+      mendTour(courier, office, inspect(courier.page)));
 
     test('every notice and pending row is accessible and fits', ({ courier, office, standIn }) =>
       mishapTour(courier, office, standIn, inspect(courier.page)));

@@ -53,8 +53,7 @@ export const mend: typeof english = {
   cashCounts: 'Taj novac se računa kao naplaćen.',
   movedOn: 'Magacin je primio ovu pošiljku ili joj je kancelarija promijenila status.',
   discard: (outcome) => `Pošiljka se ne otvara ponovo. Ostaje ono što ste upisali: ${outcome}.`,
-  discardBeforeNext:
-    'Kancelarija će odbiti ishod koji ste sačuvali poslije ovoga. Njegov novac ostaje u vašem razduženju.',
+  discardBeforeNext: 'Kancelarija će odbiti ishod koji ste sačuvali poslije ovoga.',
   reopenedSince: 'U međuvremenu povučeno. Kancelarija dobija oba zapisa.',
   story: {
     title: 'Upisano, pa povučeno',

@@ -26,7 +26,7 @@ export const mend = {
   }),
   ofAnotherParcel: (money: string) => ({
     label: 'No, this one was not paid for',
-    detail: `${money} comes off your cash, and is still to collect. Money for another parcel goes on that one.`,
+    detail: `${money} comes off your cash, and this parcel is still to be paid for. Save other money on its own parcel.`,
   }),
   anotherAmount: (money: string) => ({
     label: 'No, I took another amount',
@@ -50,8 +50,7 @@ export const mend = {
   cashCounts: 'That cash counts as collected.',
   movedOn: 'The warehouse has received this parcel, or the office has changed its status.',
   discard: (outcome: string) => `The parcel is not reopened. What you recorded stands: ${outcome}.`,
-  discardBeforeNext:
-    'The office will refuse the outcome that you saved after this. Its cash stays in your settlement.',
+  discardBeforeNext: 'The office will refuse the outcome that you saved after this.',
   reopenedSince: 'Reopened since. The office gets both records.',
   story: {
     title: 'Recorded, then reopened',
