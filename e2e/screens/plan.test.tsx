@@ -68,8 +68,8 @@ describe('on the demo route', () => {
 
   test('a group, or a whole city, is moved, and the suggested order comes back', async () => {
     await tap('Order');
-    await tap('Move to the top: All of Podgorica');
-    await tap('Move down: Blok V');
+    await tap('Move to the top: All of Podgorica, 6 stops');
+    await tap('Move down: Blok V, Podgorica · 1 stop');
     await tap('OK');
     await seesFirst('Marko Petrović', 'Ana Đurović', 'Jelena Vuković', 'Milica Šćepanović');
     await tap('Order');

@@ -50,7 +50,7 @@ function GroupRow({ name, detail, stops, past, isCity, save }: RowProps) {
               key={move}
               icon={icon}
               color="brand"
-              label={t.order[move](name)}
+              label={t.order[move](`${name}, ${detail}`)}
               onPress={() => save(moveGroup(stops, side, neighbor))}
             />
           ) : (

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Screen } from '../../../components/layout/Screen';
 import { useKeyboardShown } from '../../../components/layout/useKeyboardShown';
 import type { StatusFilter } from '../../../store/selectors/routeList';
@@ -19,8 +19,8 @@ export function Route() {
   const search = useSearch();
   const [filter, setFilter] = useState<StatusFilter>('all');
   const [isArranging, setIsArranging] = useState(false);
+  const [movedOn, setMovedOn] = useState(0);
   const isTyping = useKeyboardShown();
-  const movedOn = useMovedOn();
   const { clear } = search;
 
   const showAll = useCallback(() => {
@@ -30,10 +30,11 @@ export function Route() {
   const arrange = useCallback(() => setIsArranging(true), []);
 
   // Neither a search nor a filter may hide the next stop when the courier comes back for it.
-  useEffect(() => {
+  useMovedOn(() => {
     clear();
-    setFilter((chosen) => (chosen === 'unresolved' ? chosen : 'all'));
-  }, [movedOn, clear]);
+    if (filter !== 'unresolved') setFilter('all');
+    setMovedOn((times) => times + 1);
+  });
 
   return (
     <Screen

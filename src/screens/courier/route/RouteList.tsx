@@ -56,6 +56,8 @@ export const RouteList = memo(function RouteList(props: Props) {
     <View ref={frame} collapsable={false} style={styles.frame}>
       <FlatList
         {...LIST_PROPS}
+        // A screen holds twice as many of these rows as of other lists'.
+        windowSize={5}
         ref={list}
         data={rows}
         refreshControl={refreshControl}

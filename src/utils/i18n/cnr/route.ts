@@ -34,7 +34,7 @@ export const route: typeof english = {
   order: {
     open: 'Redosljed',
     title: 'Redosljed vožnje',
-    hint: 'Vaš redosljed se pamti za naredne dane.',
+    hint: 'Vaš redosljed se pamti za naredne dane, osim ako kancelarija odredi svoj.',
     first: (group) => `Pomjeri na vrh: ${group}`,
     up: (group) => `Pomjeri gore: ${group}`,
     down: (group) => `Pomjeri dolje: ${group}`,

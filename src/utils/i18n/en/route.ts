@@ -33,7 +33,7 @@ export const route = {
   order: {
     open: 'Order',
     title: 'Driving order',
-    hint: 'Your order is kept for the next days.',
+    hint: 'Your order is kept for the next days, unless the office sets one.',
     first: (group: string) => `Move to the top: ${group}`,
     up: (group: string) => `Move up: ${group}`,
     down: (group: string) => `Move down: ${group}`,
