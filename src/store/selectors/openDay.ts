@@ -1,4 +1,4 @@
-import { runsOf } from '../../utils/domain/courier/grouping';
+import { runsOf } from '../../utils/domain/lists';
 import { createSelector } from './createSelector';
 import { selectDay } from './day';
 import { isOpenIn, selectAreas, selectDrivingOrder } from './plan';

@@ -1,4 +1,5 @@
-import { compareAddresses, readAddress } from './address.ts';
+import { addressKey, readAddress } from './address.ts';
+import { sortBy } from './lists.ts';
 
 test.each([
   ['Njegoševa 28', 'njegoseva', '28', ''],
@@ -48,12 +49,12 @@ test('addresses go by street in Montenegrin order, then by house as a number', (
     'Ulcinjska 1',
     '',
   ];
-  expect([...inOrder].reverse().sort(compareAddresses)).toEqual(inOrder);
+  expect(sortBy([...inOrder].reverse(), addressKey)).toEqual(inOrder);
 });
 
 test.each(['Ul. Slobode br. 74', ' slobode,  74 ', 'Улица Слободе 74'])(
   '%j is the same address as Slobode 74',
   (text) => {
-    expect(compareAddresses(text, 'Slobode 74')).toBe(0);
+    expect(addressKey(text)).toBe(addressKey('Slobode 74'));
   },
 );

@@ -17,7 +17,7 @@ const FILLER = /\b(?:ul|ulica|br|broj)(?: |$|(?=\d))/g;
  * or a brigade is part of the name: `Bulevar 21. maja`, `Put 8. crnogorske`.
  */
 const STREET_AND_HOUSE =
-  /^(.*?\p{L}.*?)(?: b ?b\b| ?(\d+)(?!\d| ?(?:\w+uara|marta|aprila|maja|ju[nl]a|avgusta|\w+bra|\w+[cs]ke)\b)(?: ?(\p{L})(?!\S))?)(.*)$/u;
+  /^(\P{L}*\p{L}.*?)(?: b ?b\b| ?(\d+)(?!\d| ?(?:\w+uara|marta|aprila|maja|ju[nl]a|avgusta|\w+bra|\w+[cs]ke)\b)(?: ?(\p{L})(?!\S))?)(.*)$/u;
 
 /** Folded text without the words that say nothing about where an address is. */
 export const addressWords = (text: string): string => fold(text).replace(FILLER, '').trim();
@@ -44,10 +44,4 @@ export function addressKey(text: string): string {
   return [initial.replace('dj', 'đ'), street.replace(/ /g, ''), house || LAST, rest]
     .map(sortKey)
     .join(' ');
-}
-
-/** For a long list, sort by `addressKey`, which reads each address once. */
-export function compareAddresses(a: string, b: string): number {
-  const [first, second] = [addressKey(a), addressKey(b)];
-  return Number(first > second) - Number(first < second);
 }

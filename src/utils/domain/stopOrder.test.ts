@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { pointOf, shortestPath, type Point } from './stopOrder.ts';
+import { pointOf } from './points.ts';
+import { shortestPath, type Point } from './stopOrder.ts';
 
 /** Points in hundredths of a degree east and north of Podgorica. */
 const at = (east: number, north = 0): Point => ({

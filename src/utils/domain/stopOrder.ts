@@ -1,15 +1,8 @@
-import type { Shipment } from './model.ts';
+import type { Point } from './points.ts';
 import { shorten } from './stopOrder/shorten.ts';
-import { distance, sitesOf, type Point, type Site } from './stopOrder/sites.ts';
+import { distance, sitesOf, type Site } from './stopOrder/sites.ts';
 
 export type { Point };
-
-const isDegrees = (value: unknown, limit: number): value is number =>
-  typeof value === 'number' && Math.abs(value) <= limit && value !== 0;
-
-/** A shipment's coordinates, if they are real. Platforms write 0 for one that they do not know. */
-export const pointOf = ({ lat, lng }: Pick<Shipment, 'lat' | 'lng'>): Point | undefined =>
-  isDegrees(lat, 90) && isDegrees(lng, 180) ? { lat, lng } : undefined;
 
 /** A first path, which always goes on to the nearest site that is left. */
 function nearestFirst(sites: Site[], first: Site): Site[] {

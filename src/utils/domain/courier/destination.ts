@@ -1,6 +1,6 @@
 import type { Shipment } from '../model.ts';
 import { findPlace } from '../places.ts';
-import { pointOf } from '../stopOrder.ts';
+import { pointOf } from '../points.ts';
 
 export type Located = Pick<Shipment, 'address' | 'city' | 'lat' | 'lng'>;
 

@@ -1,7 +1,7 @@
 import { addressWords } from '../address.ts';
 import type { Shipment } from '../model.ts';
-import { findPlace } from '../places.ts';
 import { fold, squeeze } from '../script.ts';
+import { cityName } from './grouping.ts';
 
 const nameKey = (name: string) => fold(name).split(' ').sort().join(' ');
 
@@ -12,8 +12,6 @@ const houseKey = (address: string) =>
     .replace(/\d+/g, '($&)')
     .replace(/ /g, '');
 
-const cityKey = (city: string) => squeeze(findPlace(city) ?? city.replace(/\d{5}/, ''));
-
 /**
  * Equal for the same recipient at the same address, however they are spelled. A shipment without
  * a name or an address has a door of its own.
@@ -23,5 +21,6 @@ export function doorOf(
 ): string {
   const name = nameKey(shipment.recipientName);
   const address = houseKey(shipment.address);
-  return name && address ? `${name}|${address}|${cityKey(shipment.city)}` : `#${shipment.id}`;
+  const city = squeeze(cityName(shipment.city));
+  return name && address ? `${name}|${address}|${city}` : `#${shipment.id}`;
 }

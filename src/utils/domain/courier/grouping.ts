@@ -1,3 +1,4 @@
+import { sortBy } from '../lists.ts';
 import type { Shipment } from '../model.ts';
 import { findPlace } from '../places.ts';
 import { squeeze, sortKey, toLowerLatin } from '../script.ts';
@@ -20,13 +21,6 @@ export interface Area {
   city: string;
   neighborhood: string | null;
   isWholeCity: boolean;
-}
-
-export function sortBy<T>(items: readonly T[], keyOf: (item: T) => string): T[] {
-  return items
-    .map((item) => ({ item, key: keyOf(item) }))
-    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
-    .map(({ item }) => item);
 }
 
 /** Keeps a name typed with care, and tidies one in capitals, lower case or Cyrillic. */
@@ -64,7 +58,9 @@ function groupByPlace(
   return sortBy([...groups.values()], ({ name }) => (name ? sortKey(name) : '\uffff'));
 }
 
-const cityName = (spelling: string) => findPlace(spelling) ?? tidy(spelling.replace(/\d{5}/, ''));
+/** One name for a city, with or without its postcode. */
+export const cityName = (spelling: string) =>
+  findPlace(spelling) ?? tidy(spelling.replace(/\d{5}/, ''));
 
 /** The route by city and neighbourhood, both in alphabetical order. */
 export function groupRoute(shipments: readonly Shipment[]): City[] {
@@ -88,15 +84,4 @@ export function areasOf(shipments: readonly Shipment[]): Map<string, Area> {
     }
   }
   return areas;
-}
-
-/** Cuts a list wherever the key changes, so that one key may have several runs. */
-export function runsOf<T>(items: readonly T[], keyOf: (item: T) => unknown): [T, ...T[]][] {
-  const runs: [T, ...T[]][] = [];
-  for (const item of items) {
-    const run = runs.at(-1);
-    if (run && keyOf(run[0]) === keyOf(item)) run.push(item);
-    else runs.push([item]);
-  }
-  return runs;
 }

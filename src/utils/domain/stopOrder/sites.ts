@@ -1,9 +1,6 @@
-export interface Point {
-  lat: number;
-  lng: number;
-}
+import { longitudeScaleAt, type Point } from '../points.ts';
 
-/** A place to call at, on a flat map. Points that coincide share one. */
+/** A point on a flat map, which makes its many distances cheap. Points that coincide share one. */
 export interface Site {
   x: number;
   y: number;
@@ -24,13 +21,12 @@ export function distance(a: Site | undefined, b: Site | undefined): number {
 
 /** The sites in the order of their first points, linked from west to east. */
 export function sitesOf(points: readonly Point[]): Site[] {
-  // A degree of longitude shrinks with the latitude. Over one day's drive the earth is flat enough.
   const latitude = points.reduce((sum, { lat }) => sum + lat, 0) / points.length;
-  const shrink = Math.cos((latitude * Math.PI) / 180);
+  const scale = longitudeScaleAt(latitude);
   const sites = new Map<string, Site>();
   points.forEach(({ lat, lng }, index) => {
     const key = `${lat} ${lng}`;
-    const site = sites.get(key) ?? { x: lng * shrink, y: lat, indexes: [], position: 0 };
+    const site = sites.get(key) ?? { x: lng * scale, y: lat, indexes: [], position: 0 };
     site.indexes.push(index);
     sites.set(key, site);
   });

@@ -1,4 +1,5 @@
-import { distance, type Visit } from './visits.ts';
+import { distance } from '../../points.ts';
+import type { Visit } from './visits.ts';
 
 /** The place in a list between two visits. `index` is that of `after`. */
 interface Gap {

@@ -1,4 +1,5 @@
-import { runsOf, type Area } from '../grouping.ts';
+import { runsOf, sortBy } from '../../lists.ts';
+import type { Area } from '../grouping.ts';
 import { rememberAreas } from './areaOrder.ts';
 import type { Plan, StopMark } from './plan.ts';
 
@@ -44,8 +45,8 @@ export function sortStops({ order, areas, doors, marks, isOpen }: Route) {
     else ahead.push(stop);
     if (mark?.kind === 'next') chosen = stop;
   }
-  later.sort((a, b) => Number(a.time > b.time) - Number(a.time < b.time));
-  return { chosen, ahead, later: later.map(({ stop }) => stop), finished };
+  const byTime = sortBy(later, ({ time }) => time).map(({ stop }) => stop);
+  return { chosen, ahead, later: byTime, finished };
 }
 
 export const groupsOf = (stops: readonly RouteStop[]) => runsOf(stops, ({ area }) => area);

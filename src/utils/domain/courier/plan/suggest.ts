@@ -1,9 +1,10 @@
-import { shortestPath, type Point } from '../../stopOrder.ts';
-import { runsOf, sortBy } from '../grouping.ts';
+import { runsOf, sortBy } from '../../lists.ts';
+import { distance, type Point } from '../../points.ts';
+import { shortestPath } from '../../stopOrder.ts';
 import { groupBy } from '../journal.ts';
 import { inAreaOrder } from './areaOrder.ts';
 import { indexByAddress } from './slotIn.ts';
-import { centreOf, distance, type Visit } from './visits.ts';
+import { centreOf, type Visit } from './visits.ts';
 
 /** Where a stretch of the route is entered from and left for, as far as that is known. */
 interface Ends {

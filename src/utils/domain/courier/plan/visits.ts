@@ -1,8 +1,9 @@
 import { addressKey, readAddress } from '../../address.ts';
+import { runsOf } from '../../lists.ts';
 import type { Shipment } from '../../model.ts';
-import { pointOf, type Point } from '../../stopOrder.ts';
+import { distance, pointOf, type Point } from '../../points.ts';
 import { doorOf } from '../doors.ts';
-import { areasOf, runsOf, type Area } from '../grouping.ts';
+import { areasOf, type Area } from '../grouping.ts';
 
 /** What the driving order needs to know of a shipment. */
 export interface Visit {
@@ -27,12 +28,6 @@ export function centreOf(visits: readonly Visit[]): Point | undefined {
   const points = visits.flatMap(({ point }) => point ?? []);
   if (points.length === 0) return undefined;
   return { lat: median(points.map(({ lat }) => lat)), lng: median(points.map(({ lng }) => lng)) };
-}
-
-/** By straight line, in degrees of latitude. A leg with an end missing costs nothing. */
-export function distance(a: Point | undefined, b: Point | undefined): number {
-  if (!a || !b) return 0;
-  return Math.hypot(a.lat - b.lat, (a.lng - b.lng) * Math.cos((a.lat * Math.PI) / 180));
 }
 
 function withoutStrayPoints(visits: Visit[], radius: number): Visit[] {
