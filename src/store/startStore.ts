@@ -1,8 +1,8 @@
 import type { Background, Device } from '../utils/device/types';
 import { syncInBackground } from './background';
 import { launch } from './commands/launch';
-import { keepDraft } from './keepDraft';
 import { makeStore } from './makeStore';
+import { keepDraft } from './persist/keepDraft';
 import { keepLog } from './persist/log';
 
 /** Call it once per process: two stores would number their actions alike. */

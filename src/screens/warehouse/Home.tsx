@@ -8,9 +8,9 @@ import { HomeTools } from '../shared/HomeTools';
 import { LIST_PROPS } from '../shared/lists';
 import type { ScreenProps } from '../shared/navigation';
 import { StorageNotices } from '../shared/notices';
+import { useSelectorInFront } from '../shared/useSelectorInFront';
 import { Job } from './Job';
 import { renderParcel } from './ParcelRow';
-import { useSelectorInFront } from '../shared/useSelectorInFront';
 
 export function WarehouseHome({ navigation }: ScreenProps<'Home'>) {
   const t = useMessages();

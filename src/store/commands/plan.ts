@@ -2,9 +2,9 @@ import {
   reviseOrder,
   type LaterDetails,
   type Plan,
-  type StopMark,
+  type PlanMark,
 } from '../../utils/domain/courier/plan/plan';
-import { moveStops, type RouteStop } from '../../utils/domain/courier/plan/stops';
+import { moveStops, type RouteStop } from '../../utils/domain/courier/plan/routeStops';
 import type { State } from '../makeStore';
 import { commit } from '../persist/commit';
 import { selectDay } from '../selectors/day';
@@ -23,10 +23,10 @@ const changePlan = (change: (plan: Plan, state: State) => Plan) =>
     return (await dispatch(commit(owner, { plan }))) ? 'saved' : 'storage';
   });
 
-const withoutChoice = (marks: StopMark[]) => marks.filter(({ kind }) => kind !== 'next');
+const withoutChoice = (marks: PlanMark[]) => marks.filter(({ kind }) => kind !== 'next');
 
 /** Replaces the mark of every parcel for this shipment's door. */
-const markDoor = (id: string, mark?: Pick<StopMark, 'kind' | 'time' | 'note'>) =>
+const markDoor = (id: string, mark?: Pick<PlanMark, 'kind' | 'time' | 'note'>) =>
   changePlan((plan, state) => {
     const atDoor = selectDoors(state).get(id) ?? [];
     const others = plan.marks.filter(({ shipmentId }) => !atDoor.includes(shipmentId));

@@ -5,9 +5,9 @@ import {
   planOn,
   reviseOrder,
   type Plan,
-  type StopMark,
+  type PlanMark,
 } from '../../utils/domain/courier/plan/plan';
-import { groupsOf, sortStops } from '../../utils/domain/courier/plan/stops';
+import { groupsOf, sortStops } from '../../utils/domain/courier/plan/routeStops';
 import { isUnresolved } from '../../utils/domain/model';
 import type { State } from '../makeStore';
 import { selectJournal } from './books';
@@ -79,7 +79,7 @@ const selectMarks = createSelector(
 );
 
 /** The Later mark of an open parcel's door. */
-export function selectLater(state: State, id: string): StopMark | undefined {
+export function selectLater(state: State, id: string): PlanMark | undefined {
   const marks = selectMarks(state);
   if (marks.size === 0 || !isOpenIn(selectDay(state), id)) return undefined;
   const atDoor = selectDoors(state).get(id) ?? [];

@@ -1,6 +1,6 @@
 import type { Day } from '../../utils/domain/courier/day';
 import type { Area } from '../../utils/domain/courier/grouping';
-import { groupsOf, type RouteStop } from '../../utils/domain/courier/plan/stops';
+import { groupsOf, type RouteStop } from '../../utils/domain/courier/plan/routeStops';
 import type { State } from '../makeStore';
 import { createSelector } from './createSelector';
 import { selectDay } from './day';

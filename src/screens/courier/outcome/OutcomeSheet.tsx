@@ -15,7 +15,7 @@ import { useMessages } from '../../../utils/i18n';
 import { RestoredNotice } from '../../shared/RestoredNotice';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';
 import { useSave } from '../../shared/useSave';
-import { Change } from './Change';
+import { Banknotes } from './Banknotes';
 import { ConfirmAmount } from './ConfirmAmount';
 import { OnlyParcel } from './OnlyParcel';
 import { Parcels } from './Parcels';
@@ -67,7 +67,7 @@ export function OutcomeSheet({ shipmentId, parcel, outcome, isSilent, onClose }:
       <Text variant="heading">{parcel.recipientName}</Text>
       {isDelivery ? <Parcels form={form} /> : <OnlyParcel id={shipmentId} parcel={parcel} />}
       {cash && cash.toTake > 0 && cash.overDue === 0 && (
-        <Change
+        <Banknotes
           due={cash.toTake}
           paidWith={draft.paidWith}
           onChange={(paidWith) => change({ paidWith })}

@@ -10,7 +10,7 @@ import { color, space, TOUCH_TARGET } from '../../../components/theme';
 import { moveGroup, restoreSuggestedOrder } from '../../../store/commands/plan';
 import { useAppSelector } from '../../../store/hooks';
 import { selectGroups, selectPlan } from '../../../store/selectors/plan';
-import type { RouteStop } from '../../../utils/domain/courier/plan/stops';
+import type { RouteStop } from '../../../utils/domain/courier/plan/routeStops';
 import { runsOf } from '../../../utils/domain/lists';
 import { useMessages } from '../../../utils/i18n';
 import { useSave } from '../../shared/useSave';

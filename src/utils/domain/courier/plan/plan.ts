@@ -19,7 +19,7 @@ export interface LaterDetails {
 }
 
 /** Puts a stop before all others, or after them. */
-export interface StopMark extends LaterDetails {
+export interface PlanMark extends LaterDetails {
   kind: 'next' | 'later';
   shipmentId: string;
   /** How many outcomes the parcel had that day. One more ends the mark, with nothing to write. */
@@ -31,7 +31,7 @@ export interface Plan {
   /** Null for a plan made before the shift, which that shift then takes over. */
   dayId: string | null;
   order: Placed[];
-  marks: StopMark[];
+  marks: PlanMark[];
   /** The keys of the folded groups. */
   folded: string[];
   /** Whether the courier has moved a group on this day. */

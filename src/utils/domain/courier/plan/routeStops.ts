@@ -1,7 +1,7 @@
 import { runsOf, sortBy } from '../../lists.ts';
 import type { Area } from '../grouping.ts';
 import { rememberAreas } from './areaOrder.ts';
-import type { Plan, StopMark } from './plan.ts';
+import type { Plan, PlanMark } from './plan.ts';
 
 /** One call of the van: the open parcels for a door, or one finished parcel. */
 export interface RouteStop {
@@ -15,7 +15,7 @@ interface Route {
   /** By shipment id, the ids of all the parcels for its door. */
   doors: ReadonlyMap<string, readonly string[]>;
   /** By shipment id, the marks that still apply. */
-  marks: ReadonlyMap<string, StopMark>;
+  marks: ReadonlyMap<string, PlanMark>;
   isOpen: (id: string) => boolean;
 }
 

@@ -15,7 +15,7 @@ interface Props {
 }
 
 /** The banknotes that the recipient may hold out, and the change for the one that is tapped. */
-export function Change({ due, paidWith, onChange }: Props) {
+export function Banknotes({ due, paidWith, onChange }: Props) {
   const t = useMessages();
   const chosen = paidWith !== null && paidWith > due ? paidWith : undefined;
   const payments = [...new Set([...likelyPayments(due), ...(chosen ? [chosen] : [])])];

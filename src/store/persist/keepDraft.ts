@@ -1,13 +1,13 @@
-import type { Device, Unsubscribe } from '../utils/device/types';
-import { reportAs } from '../utils/report';
-import type { Store, Thunk } from './makeStore';
-import { deleteUnusedPhoto, tryWrite } from './persist/commit';
-import { photoOf } from './persist/draft';
-import { storedDraft } from './persist/format/draft';
-import { keys } from './persist/keys';
-import { pack } from './persist/values';
-import { selectOwner } from './selectors/session';
-import { draftStored } from './slices/draft';
+import type { Device, Unsubscribe } from '../../utils/device/types';
+import { reportAs } from '../../utils/report';
+import type { Store, Thunk } from '../makeStore';
+import { deleteUnusedPhoto, tryWrite } from './commit';
+import { photoOf } from './draft';
+import { storedDraft } from './format/draft';
+import { keys } from './keys';
+import { pack } from './values';
+import { selectOwner } from '../selectors/session';
+import { draftStored } from '../slices/draft';
 
 const TYPING_MS = 400;
 
