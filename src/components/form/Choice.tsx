@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { textScale } from '../../utils/device/textScale';
+import { joined } from '../../utils/i18n/joined';
 import { Icon, type IconName } from '../Icon';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -29,7 +30,7 @@ export function Choice<T extends string>({ options, value, onChange, ...item }: 
               key={option.value}
               role="radio"
               aria-checked={chosen}
-              label={[option.label, option.detail].filter(Boolean).join('. ')}
+              label={joined([option.label, option.detail], '. ')}
               onPress={() => onChange(option.value)}
               style={[styles.option, { flexBasis }, chosen && styles.chosen]}
             >

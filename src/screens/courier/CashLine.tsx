@@ -1,7 +1,7 @@
 import type { Mark } from '../../components/Chips';
 import { Entry } from '../../components/Entry';
 import { useAppSelector } from '../../store/hooks';
-import { selectParcel, selectUnaccepted } from '../../store/selectors/cash';
+import { selectParcel, selectUnacceptedFor } from '../../store/selectors/cash';
 import { selectKeptIds } from '../../store/selectors/keptCash';
 import { selectStop } from '../../store/selectors/route';
 import type { Cents, ShipmentCash } from '../../utils/domain/model';
@@ -30,9 +30,7 @@ export function CashLine({ shipmentId, amount, marksUnaccepted }: Props) {
   const name = useAppSelector((state) => selectParcel(state, shipmentId)?.recipientName);
   const number = useAppSelector((state) => selectParcel(state, shipmentId)?.trackingNumber);
   const hasCard = useAppSelector((state) => selectStop(state, shipmentId) !== undefined);
-  const unaccepted = useAppSelector(
-    (state) => selectUnaccepted(state).find((line) => line.shipmentId === shipmentId)?.amount,
-  );
+  const unaccepted = useAppSelector((state) => selectUnacceptedFor(state, shipmentId));
   const isKept = useAppSelector((state) => selectKeptIds(state).includes(shipmentId));
   return (
     <Entry

@@ -1,19 +1,24 @@
 import { shallowEqual } from 'react-redux';
 import type { Mark } from '../../components/Chips';
 import { useAppSelector } from '../../store/hooks';
-import { areSameStops, selectStops } from '../../store/selectors/doors';
 import { selectLater } from '../../store/selectors/plan';
-import type { Stop } from '../../store/selectors/route';
+import {
+  areSameStops,
+  isOpenStop,
+  selectStops,
+  totalToCollect,
+  type Stop,
+} from '../../store/selectors/route';
 import { selectStopChanges } from '../../store/selectors/stopStory';
-import { isUnresolved } from '../../utils/domain/model';
 import { lastDigits } from '../../utils/domain/tracking';
 import { useMessages, type Messages } from '../../utils/i18n';
+import { joined } from '../../utils/i18n/joined';
 import { isDelivered, laterMark, stopMarks } from './stopMarks';
 
 /** What a delivery brought in, or else what is still unpaid at the door. */
 function amountOf(t: Messages, first: Stop, parcels: Stop[]): string | undefined {
   if (!isDelivered(first)) {
-    const total = parcels.reduce((sum, { toCollect }) => sum + toCollect, 0);
+    const total = totalToCollect(parcels);
     return total > 0 ? t.money(total) : undefined;
   }
   const { paid, codAmount } = first;
@@ -52,11 +57,14 @@ export function useStopSummary(ids: readonly string[]) {
 
   const amount = amountOf(t, stop, parcels);
   const hasNote = parcels.some(({ contentsNote }) => contentsNote?.trim());
-  const label = [stop.recipientName, amount, stop.address, hasNote && t.route.hasNote]
-    .concat([status, ...marks].map((mark) => mark?.label))
-    .concat(later?.note)
-    .filter(Boolean)
-    .join(', ');
+  const label = joined([
+    stop.recipientName,
+    amount,
+    stop.address,
+    hasNote && t.route.hasNote,
+    ...[status, ...marks].map((mark) => mark?.label),
+    later?.note,
+  ]);
   return {
     stop,
     label,
@@ -66,7 +74,7 @@ export function useStopSummary(ids: readonly string[]) {
     status,
     marks,
     laterNote: later?.note,
-    isFinished: stop.withdrawn || !isUnresolved(stop),
+    isFinished: !isOpenStop(stop),
   };
 }
 

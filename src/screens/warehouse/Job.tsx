@@ -4,6 +4,7 @@ import { Icon, type IconName } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { color, radius, space } from '../../components/theme';
+import { joined } from '../../utils/i18n/joined';
 
 interface Props {
   icon: IconName;
@@ -18,7 +19,7 @@ interface Props {
 export function Job({ icon, title, detail, mark, isMain, onPress }: Props) {
   return (
     <Tappable
-      label={[title, detail, mark?.label].filter(Boolean).join(', ')}
+      label={joined([title, detail, mark?.label])}
       onPress={onPress}
       style={[styles.job, isMain && styles.main]}
     >

@@ -1,3 +1,4 @@
+import { isOpenIn } from '../../utils/domain/courier/day';
 import {
   reviseOrder,
   type LaterDetails,
@@ -9,7 +10,7 @@ import type { State } from '../makeStore';
 import { commit } from '../persist/commit';
 import { selectDay } from '../selectors/day';
 import { selectDoors } from '../selectors/doors';
-import { isOpenIn, selectOutcomeCount, selectPlan, selectRouteStops } from '../selectors/plan';
+import { selectOutcomeCount, selectPlan, selectRouteStops } from '../selectors/plan';
 import { selectListed } from '../selectors/routeList';
 import { openDayIn } from './day';
 import { asCurrentUser } from './enqueue';

@@ -21,6 +21,9 @@ export const selectTakings = (state: State) => selectKnownSums(state).takings;
 
 export const selectUnaccepted = (state: State) => selectKnownSums(state).unaccepted;
 
+export const selectUnacceptedFor = (state: State, id: string) =>
+  selectUnaccepted(state).find(({ shipmentId }) => shipmentId === id)?.amount;
+
 /** Null while the day's payouts are unknown: a guess of 0.00 would be a wrong figure. */
 export const selectSums = (state: State) => selectDay(state).payouts && selectKnownSums(state);
 

@@ -1,4 +1,3 @@
-import { shallowEqual } from 'react-redux';
 import { doorOf } from '../../utils/domain/courier/doors';
 import { groupBy } from '../../utils/domain/courier/journal';
 import { isUnresolved } from '../../utils/domain/model';
@@ -6,7 +5,7 @@ import { shipmentSubject } from '../../utils/domain/queue/kinds';
 import type { State } from '../makeStore';
 import { createSelector } from './createSelector';
 import { selectRefused } from './outbox';
-import { selectStop, type Stop } from './route';
+import { selectStops, totalToCollect, type Stop } from './route';
 import { selectListed } from './routeList';
 
 /** By shipment id, the ids of all the parcels for its door, itself included. */
@@ -18,13 +17,6 @@ export const selectDoors = createSelector([selectListed], (listed) => {
   }
   return doors;
 });
-
-export const selectStops = (state: State, ids: readonly string[]): Stop[] =>
-  ids.flatMap((id) => selectStop(state, id) ?? []);
-
-/** Compares two lists of stops, which are made anew on every read. */
-export const areSameStops = (a: Stop[], b: Stop[]) =>
-  a.length === b.length && a.every((stop, index) => shallowEqual(stop, b[index]));
 
 /** The courier's parcels for this shipment's door, finished ones too. */
 export const selectDoorStops = (state: State, id: string) =>
@@ -42,5 +34,5 @@ export function selectDeliverable(state: State, id: string): Stop[] {
 /** What the parcels that are still to be delivered at this door come to. Null if there are none. */
 export function selectDueAtDoor(state: State, id: string) {
   const open = selectDoorStops(state, id).filter(isUnresolved);
-  return open.length > 0 ? open.reduce((sum, { toCollect }) => sum + toCollect, 0) : null;
+  return open.length > 0 ? totalToCollect(open) : null;
 }

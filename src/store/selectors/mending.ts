@@ -1,3 +1,4 @@
+import { isOpenIn } from '../../utils/domain/courier/day';
 import { recordedIn, reopenedIn, type Reopened } from '../../utils/domain/courier/journal';
 import { isUnresolved } from '../../utils/domain/model';
 import { stands, type Action, type OutcomeAction } from '../../utils/domain/queue/action';
@@ -50,7 +51,7 @@ export function selectMending(state: State, shipmentId: string): Mending | undef
     return undefined;
   }
   const isUntouched = shipment.status === outcome.payload.outcome && !shipment.offRoute;
-  // The platform does not know the id of an outcome that was pieced together here.
+  // An outcome that was inferred from its shipment has an id that the platform does not know.
   const isOffered = state.records?.offers?.includes('reopenings') && !outcome.isInferred;
   const wasRefused = selectFailedReopenings(state).some(
     (one) => one.payload.eventId === outcome.id && one.state === 'rejected',
@@ -61,7 +62,7 @@ export function selectMending(state: State, shipmentId: string): Mending | undef
 export const selectOutcome = (state: State, eventId: string) =>
   recordedIn(selectJournal(state)).find(({ id }) => id === eventId);
 
-/** By the id of each withdrawn outcome. */
+/** By the id of each reopened outcome. */
 export const selectReopenings = createSelector(
   [selectJournal],
   (journal) =>
@@ -85,28 +86,27 @@ export const selectReopened = (state: State, shipmentId: string) =>
 
 /** Today's reopening of a stop that has had no outcome since. */
 export function selectFreshReopening(state: State, shipmentId: string) {
-  const { shipments, outcomes } = selectDay(state);
-  const shipment = shipments.get(shipmentId);
+  const day = selectDay(state);
   const reopening = selectReopened(state, shipmentId).at(-1)?.reopening;
-  if (!shipment || !reopening || !isUnresolved(shipment)) return undefined;
-  const isOvertaken = (outcomes.get(shipmentId)?.seq ?? 0) > reopening.seq;
+  if (!reopening || !isOpenIn(day, shipmentId)) return undefined;
+  const isOvertaken = (day.outcomes.get(shipmentId)?.seq ?? 0) > reopening.seq;
   return selectJournal(state).isCurrent(reopening) && !isOvertaken ? reopening : undefined;
 }
 
-/** The outcome of a finished stop, if it stands although the courier tried to withdraw it. */
+/** The outcome of a finished stop, if it stands although the courier tried to reopen it. */
 export function selectNotReopened(state: State, shipmentId: string) {
-  const { shipments, outcomes } = selectDay(state);
-  const [shipment, outcome] = [shipments.get(shipmentId), outcomes.get(shipmentId)];
+  const day = selectDay(state);
+  const outcome = day.outcomes.get(shipmentId);
   const hasFailed = selectFailedReopenings(state).some(
     (one) => one.payload.eventId === outcome?.id,
   );
-  return hasFailed && !(shipment && isUnresolved(shipment)) ? outcome : undefined;
+  return hasFailed && !isOpenIn(day, shipmentId) ? outcome : undefined;
 }
 
 const eventIdOf = (action: Action) =>
   action.kind === 'reopen' ? action.payload.eventId : action.id;
 
-/** The dropped actions that matter. A withdrawn outcome needs nothing, whatever became of it. */
+/** The dropped actions that matter. A reopened outcome needs nothing, whatever became of it. */
 export const selectSetbacks = createSelector(
   [selectDropped, selectReopenings],
   (dropped, reopenings) => dropped.filter((action) => !reopenings.has(eventIdOf(action))),

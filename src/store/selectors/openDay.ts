@@ -1,7 +1,8 @@
+import { isOpenIn } from '../../utils/domain/courier/day';
 import { runsOf } from '../../utils/domain/lists';
 import { createSelector } from './createSelector';
 import { selectDay } from './day';
-import { isOpenIn, selectAreas, selectDrivingOrder } from './plan';
+import { selectAreas, selectDrivingOrder } from './plan';
 import type { HeadingRow } from './routeRows';
 
 /** One row for each open parcel, in driving order. The first of a group carries its heading. */

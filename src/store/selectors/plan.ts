@@ -1,4 +1,4 @@
-import type { Day } from '../../utils/domain/courier/day';
+import { isOpenIn } from '../../utils/domain/courier/day';
 import { areasOf } from '../../utils/domain/courier/grouping';
 import {
   fitsRoute,
@@ -8,7 +8,6 @@ import {
   type PlanMark,
 } from '../../utils/domain/courier/plan/plan';
 import { groupsOf, sortStops } from '../../utils/domain/courier/plan/routeStops';
-import { isUnresolved } from '../../utils/domain/model';
 import type { State } from '../makeStore';
 import { selectJournal } from './books';
 import { createSelector, KEEP_IF_EQUAL } from './createSelector';
@@ -16,11 +15,6 @@ import { selectDay } from './day';
 import { selectDoors } from './doors';
 import { selectListed } from './routeList';
 import { selectOutcomesByStop } from './stopStory';
-
-export function isOpenIn({ shipments }: Day, id: string) {
-  const shipment = shipments.get(id);
-  return shipment !== undefined && isUnresolved(shipment);
-}
 
 const selectDayId = (state: State) => selectDay(state).workDay?.id ?? null;
 

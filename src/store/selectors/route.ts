@@ -1,7 +1,8 @@
+import { shallowEqual } from 'react-redux';
 import { toCollect } from '../../utils/domain/courier/day';
 import { outcomesIn } from '../../utils/domain/courier/journal';
 import { NO_PAYMENT, type Payment } from '../../utils/domain/courier/payment';
-import type { Cents, Shipment } from '../../utils/domain/model';
+import { isUnresolved, type Cents, type Shipment } from '../../utils/domain/model';
 import { shipmentSubject } from '../../utils/domain/queue/kinds';
 import type { State } from '../makeStore';
 import { selectJournal } from './books';
@@ -43,3 +44,16 @@ export function selectStop(state: State, id: string): Stop | undefined {
     }
   );
 }
+
+export const selectStops = (state: State, ids: readonly string[]): Stop[] =>
+  ids.flatMap((id) => selectStop(state, id) ?? []);
+
+/** Compares two lists of stops, which are made anew on every read. */
+export const areSameStops = (a: Stop[], b: Stop[]) =>
+  a.length === b.length && a.every((stop, index) => shallowEqual(stop, b[index]));
+
+/** Still this courier's to deliver. */
+export const isOpenStop = (stop: Shipment & Partial<Stop>) => !stop.withdrawn && isUnresolved(stop);
+
+export const totalToCollect = (stops: readonly Stop[]): Cents =>
+  stops.reduce((sum, stop) => sum + stop.toCollect, 0);

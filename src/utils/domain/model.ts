@@ -137,7 +137,7 @@ export interface Reopening {
   /** The app sends a `ReopenReason`. */
   reason: string;
   note?: string | null;
-  /** Whether the courier still has the withdrawn delivery's cash, so that the parcel stays paid. */
+  /** Whether the courier still has the reopened delivery's cash, so that the parcel stays paid. */
   cashHeld: boolean;
   occurredAt: string;
   syncedAt?: string | null;

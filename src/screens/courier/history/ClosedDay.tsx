@@ -14,6 +14,7 @@ import { selectUser } from '../../../store/selectors/session';
 import { share } from '../../../utils/device/links';
 import type { GoodBack, PastDay, PastParcel } from '../../../utils/domain/courier/history';
 import { useMessages } from '../../../utils/i18n';
+import { joined } from '../../../utils/i18n/joined';
 import { LIST_PROPS } from '../../shared/lists';
 import { useAppNavigation, type ScreenProps } from '../../shared/navigation';
 import { RecordNotices } from '../../shared/notices';
@@ -26,7 +27,6 @@ import { DayState } from './DayState';
 import {
   dayAsText,
   hasSettlement,
-  joined,
   keptIn,
   leadingFigure,
   nameOf,

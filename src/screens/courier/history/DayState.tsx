@@ -1,7 +1,8 @@
 import { Notice } from '../../../components/Notice';
 import type { PastDay } from '../../../utils/domain/courier/history';
 import { useMessages } from '../../../utils/i18n';
-import { hasSettlement, joined, STATE_LOOKS } from './describeDay';
+import { joined } from '../../../utils/i18n/joined';
+import { hasSettlement, STATE_LOOKS } from './describeDay';
 
 /** How a day ended, and how far the office has come with its settlement. */
 export function DayState({ day, onView }: { day: PastDay; onView?: () => void }) {

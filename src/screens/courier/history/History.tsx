@@ -6,12 +6,13 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectPastDays } from '../../../store/selectors/pastDays';
 import { HISTORY_DAYS, type PastDay } from '../../../utils/domain/courier/history';
 import { useMessages } from '../../../utils/i18n';
+import { joined } from '../../../utils/i18n/joined';
 import { LIST_PROPS } from '../../shared/lists';
 import { useAppNavigation } from '../../shared/navigation';
 import { RecordNotices } from '../../shared/notices';
 import { usePullToRefresh } from '../../shared/usePullToRefresh';
 import { useSyncOnOpen } from '../useSyncOnOpen';
-import { joined, leadingFigure, STATE_LOOKS } from './describeDay';
+import { leadingFigure, STATE_LOOKS } from './describeDay';
 
 export function History() {
   const t = useMessages();

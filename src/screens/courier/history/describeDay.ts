@@ -8,6 +8,7 @@ import {
 import type { Totals } from '../../../utils/domain/model';
 import { sumOf } from '../../../utils/domain/money';
 import type { Messages } from '../../../utils/i18n';
+import { joined } from '../../../utils/i18n/joined';
 import { unacceptedMarks } from '../CashLine';
 import { reasonText } from '../reasonText';
 import { resultOf, sumLines } from '../settlement/sumLines';
@@ -35,9 +36,6 @@ export const officeFigures = (t: Messages, totals: Totals) =>
     `${t.settlement.payouts}: ${t.money(-totals.payoutsTotal)}`,
     `${t.history.officeResult}: ${t.money(totals.cashToHandOver)}`,
   ].join('\n');
-
-export const joined = (parts: (string | false | null | undefined)[], by = ', ') =>
-  parts.filter(Boolean).join(by);
 
 /** A parcel that another phone recorded may have no name or number here. */
 export const nameOf = (t: Messages, { recipientName }: Pick<PastParcel, 'recipientName'>) =>

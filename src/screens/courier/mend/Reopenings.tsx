@@ -5,18 +5,19 @@ import type { Reopened } from '../../../utils/domain/courier/journal';
 import { REOPEN_REASONS } from '../../../utils/domain/model';
 import { isAccepted, isQueued } from '../../../utils/domain/queue/action';
 import { useMessages } from '../../../utils/i18n';
+import { joined } from '../../../utils/i18n/joined';
 import { useToday } from '../../shared/device';
 import { reasonText } from '../reasonText';
 import { Facts } from '../shipment/Facts';
 import { outcomeText } from './outcomeText';
 
-/** The outcomes that were withdrawn at a stop, the latest first. */
+/** The outcomes that were reopened at a stop, the latest first. */
 export function Reopenings({ id }: { id: string }) {
   const reopened = useAppSelector((state) => selectReopened(state, id));
   return [...reopened].reverse().map((one) => <Story key={one.outcome.id} {...one} />);
 }
 
-const lines = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join('\n');
+const lines = (...parts: Parameters<typeof joined>[0]) => joined(parts, '\n');
 
 function Story({ outcome, reopening }: Reopened) {
   const t = useMessages();

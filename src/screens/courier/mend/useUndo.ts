@@ -4,6 +4,7 @@ import { useAppDispatch } from '../../../store/hooks';
 import type { UndoableSave } from '../../../store/selectors/mending';
 import { cashIn } from '../../../utils/domain/courier/cash';
 import { useMessages, type Messages } from '../../../utils/i18n';
+import { joined } from '../../../utils/i18n/joined';
 
 /** Such as "Delivered · Ana Petrović · 20.00 €". */
 export function saveText(t: Messages, { outcomes }: UndoableSave): string {
@@ -11,7 +12,7 @@ export function saveText(t: Messages, { outcomes }: UndoableSave): string {
   if (!first) return '';
   const cash = outcomes.reduce((sum, { payload }) => sum + cashIn(payload), 0);
   const whose = outcomes.length > 1 ? t.route.parcels(outcomes.length) : first.parcel.recipientName;
-  return [t.status[first.payload.outcome], whose, ...(cash > 0 ? [t.money(cash)] : [])].join(' · ');
+  return joined([t.status[first.payload.outcome], whose, cash > 0 && t.money(cash)], ' · ');
 }
 
 /** Undoes a save, and says in a toast whether that worked. */

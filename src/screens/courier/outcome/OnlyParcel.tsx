@@ -1,6 +1,7 @@
 import { Notice } from '../../../components/Notice';
 import { useAppSelector } from '../../../store/hooks';
-import { areSameStops, selectDoorStops } from '../../../store/selectors/doors';
+import { selectDoorStops } from '../../../store/selectors/doors';
+import { areSameStops } from '../../../store/selectors/route';
 import type { Parcel } from '../../../utils/domain/model';
 import { useMessages } from '../../../utils/i18n';
 import { parcelName } from '../parcelName';

@@ -18,6 +18,7 @@ import {
 } from '../../../utils/domain/courier/outcomeDraft';
 import { isUnresolved } from '../../../utils/domain/model';
 import { useMessages } from '../../../utils/i18n';
+import { joined } from '../../../utils/i18n/joined';
 import { parcelName } from '../parcelName';
 import { Instructions } from '../shipment/Instructions';
 import { officeMark } from '../stopMarks';
@@ -55,7 +56,7 @@ export function ParcelLine({ line, form }: { line: SheetLine; form: OutcomeForm 
     <View style={styles.line}>
       <View style={styles.row}>
         <CheckRow
-          label={[name, money, parcel.contentsNote, mark?.label].filter(Boolean).join(', ')}
+          label={joined([name, money, parcel.contentsNote, mark?.label])}
           checked={isTicked}
           onChange={(checked) => form.changeLine(line, { isTicked: checked })}
           style={styles.check}

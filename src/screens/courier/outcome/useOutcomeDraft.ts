@@ -1,8 +1,8 @@
 import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../../store/hooks';
-import { areSameStops, selectDeliverable, selectStops } from '../../../store/selectors/doors';
+import { selectDeliverable } from '../../../store/selectors/doors';
 import { selectRefused } from '../../../store/selectors/outbox';
-import { selectStop } from '../../../store/selectors/route';
+import { areSameStops, selectStop, selectStops } from '../../../store/selectors/route';
 import {
   isTouched,
   type OutcomeDraft,

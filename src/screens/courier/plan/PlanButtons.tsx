@@ -4,7 +4,8 @@ import { Row } from '../../../components/layout/Row';
 import { makeNext } from '../../../store/commands/plan';
 import { useAppSelector } from '../../../store/hooks';
 import { selectDay, selectIsDayOpen } from '../../../store/selectors/day';
-import { isOpenIn, selectNextStop } from '../../../store/selectors/plan';
+import { selectNextStop } from '../../../store/selectors/plan';
+import { isOpenIn } from '../../../utils/domain/courier/day';
 import { useMessages } from '../../../utils/i18n';
 import { useSave } from '../../shared/useSave';
 

@@ -7,6 +7,7 @@ import { setFolded } from '../../../store/commands/plan';
 import { useAppDispatch } from '../../../store/hooks';
 import type { HeadingRow } from '../../../store/selectors/routeRows';
 import { useMessages } from '../../../utils/i18n';
+import { joined } from '../../../utils/i18n/joined';
 import { areaNames } from './areaNames';
 
 /** A control that folds its group, or a slim label where there is nothing to fold. */
@@ -41,7 +42,7 @@ export function GroupHeading({ heading }: { heading: HeadingRow }) {
   const stops = t.route.stops(stopCount);
   return (
     <Tappable
-      label={[name, neighborhood, stops].filter(Boolean).join(', ')}
+      label={joined([name, neighborhood, stops])}
       aria-expanded={!fold.isFolded}
       onPress={() => dispatch(setFolded(fold.key, !fold.isFolded))}
       style={[styles.heading, fold.isFolded && styles.folded]}

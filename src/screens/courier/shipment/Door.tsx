@@ -6,10 +6,10 @@ import { SumLine } from '../../../components/SumLine';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
 import { color, radius, space } from '../../../components/theme';
-import type { Stop } from '../../../store/selectors/route';
+import { totalToCollect, type Stop } from '../../../store/selectors/route';
 import { isUnresolved } from '../../../utils/domain/model';
-import { sumOf } from '../../../utils/domain/money';
 import { useMessages } from '../../../utils/i18n';
+import { joined } from '../../../utils/i18n/joined';
 import { parcelName } from '../parcelName';
 import { typeMarks } from '../stopMarks';
 
@@ -22,7 +22,7 @@ interface Props {
 /** Says on the band that the door has more parcels, and what is still to collect for them all. */
 export function DoorTotal({ id, door }: Props) {
   const t = useMessages();
-  const total = sumOf(door.filter(isUnresolved).map(({ toCollect }) => ({ amount: toCollect })));
+  const total = totalToCollect(door.filter(isUnresolved));
   // The total leads when this parcel costs nothing, or a hurried courier would ask for no money.
   const isFree = door.some((stop) => stop.id === id && stop.toCollect === 0);
   return (
@@ -72,7 +72,7 @@ function OtherParcel({ name, stop, onPress }: { name: string; stop: Stop; onPres
   const isOpen = isUnresolved(stop);
   const marks = isOpen ? typeMarks(t, stop) : [statusMark(t, stop.status)];
   const money = isOpen && stop.toCollect > 0 && t.money(stop.toCollect);
-  const label = [name, money, ...marks.map((mark) => mark.label)].filter(Boolean).join(', ');
+  const label = joined([name, money, ...marks.map((mark) => mark.label)]);
   return (
     <Tappable label={label} onPress={onPress} style={styles.row}>
       <View style={styles.words}>

@@ -9,6 +9,7 @@ import { selectRecorded } from '../../../store/selectors/stopStory';
 import { cashIn } from '../../../utils/domain/courier/cash';
 import { endedReopened, type PastParcel } from '../../../utils/domain/courier/history';
 import type { OutcomeAction } from '../../../utils/domain/queue/action';
+import { isLater } from '../../../utils/domain/time';
 import { useMessages } from '../../../utils/i18n';
 import { useToday } from '../../shared/device';
 import { Reopenings } from '../mend/Reopenings';
@@ -38,8 +39,8 @@ function Outcomes({ id, isOpen }: Props) {
   const hasReopenings = useAppSelector((state) => selectReopened(state, id).length > 0);
   const title = isOpen ? words.lastAttempt : words.title;
 
-  const isPastLatest = outcomes.every(
-    ({ payload }) => Date.parse(payload.occurredAt) < Date.parse(past?.occurredAt ?? ''),
+  const isPastLatest = outcomes.every(({ payload }) =>
+    isLater(past?.occurredAt, payload.occurredAt),
   );
   if (past && isPastLatest) {
     if (!endedReopened(past)) return <Attempt title={title} attempt={past} />;

@@ -5,13 +5,13 @@ import { ScrollArea } from '../../../components/layout/ScrollArea';
 import { refreshIfOld } from '../../../store/commands/pending';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectIsDayOpen } from '../../../store/selectors/day';
-import { areSameStops, selectDoorStops } from '../../../store/selectors/doors';
+import { selectDoorStops } from '../../../store/selectors/doors';
 import { selectMending } from '../../../store/selectors/mending';
 import { selectRefused } from '../../../store/selectors/outbox';
-import { selectStop, type Stop } from '../../../store/selectors/route';
+import { areSameStops, isOpenStop, selectStop, type Stop } from '../../../store/selectors/route';
 import { selectStopChanges } from '../../../store/selectors/stopStory';
 import { shipmentSubject } from '../../../utils/domain/queue/kinds';
-import { isUnresolved, type Outcome } from '../../../utils/domain/model';
+import type { Outcome } from '../../../utils/domain/model';
 import { useMessages } from '../../../utils/i18n';
 import type { Routes, ScreenProps } from '../../shared/navigation';
 import { MendBar } from '../mend/MendBar';
@@ -60,8 +60,7 @@ export function ShipmentCard({ navigation, route: { params } }: ScreenProps<'Shi
   const origin = navigation.getState().routes.at(-2)?.name;
   const isFromList = WORK_LISTS.some((name) => name === origin);
   const leave = () => (isFromList ? navigation.goBack() : navigation.popTo('Home'));
-  const takesOutcome =
-    isDayOpen && (refused !== undefined || (!stop.withdrawn && isUnresolved(stop)));
+  const takesOutcome = isDayOpen && (refused !== undefined || isOpenStop(stop));
   return (
     <Screen
       title={t.shipment.title}

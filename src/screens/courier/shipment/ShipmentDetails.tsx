@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Chips } from '../../../components/Chips';
 import { Text } from '../../../components/Text';
 import { space } from '../../../components/theme';
-import type { Stop } from '../../../store/selectors/route';
+import { isOpenStop, type Stop } from '../../../store/selectors/route';
 import type { ParcelChange } from '../../../utils/domain/courier/changes';
-import { isUnresolved, type Shipment } from '../../../utils/domain/model';
+import type { Shipment } from '../../../utils/domain/model';
 import { useMessages } from '../../../utils/i18n';
+import { joined } from '../../../utils/i18n/joined';
 import { stopMarks } from '../stopMarks';
 import { Contact } from './Contact';
 import { Facts } from './Facts';
@@ -26,7 +27,7 @@ interface Props {
 export function ShipmentDetails({ shipment, changes = [], children }: Props) {
   const t = useMessages();
   const { id, address, neighborhood, city } = shipment;
-  const isOpen = !shipment.withdrawn && isUnresolved(shipment);
+  const isOpen = isOpenStop(shipment);
   // The card says the amounts and the office's word in full, so they need no marks.
   const marks = stopMarks(
     t,
@@ -38,7 +39,7 @@ export function ShipmentDetails({ shipment, changes = [], children }: Props) {
     <>
       <View style={styles.place}>
         <Text variant="heading">{address}</Text>
-        <Text color="muted">{[neighborhood, city].filter(Boolean).join(', ')}</Text>
+        <Text color="muted">{joined([neighborhood, city])}</Text>
         <Chips marks={marks} />
       </View>
       {!isOpen && <Recorded id={id} isOpen={false} />}

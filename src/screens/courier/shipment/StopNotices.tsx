@@ -1,6 +1,6 @@
 import { Notice } from '../../../components/Notice';
 import { useAppSelector } from '../../../store/hooks';
-import { selectUnaccepted } from '../../../store/selectors/cash';
+import { selectUnacceptedFor } from '../../../store/selectors/cash';
 import { selectDay } from '../../../store/selectors/day';
 import type { Stop } from '../../../store/selectors/route';
 import type { ParcelChange } from '../../../utils/domain/courier/changes';
@@ -24,9 +24,7 @@ export function StopNotices({ stop, changes, refused }: Props) {
   const t = useMessages();
   const navigation = useAppNavigation();
   const refusal = useFaultText()(refused);
-  const held = useAppSelector(
-    (state) => selectUnaccepted(state).find(({ shipmentId }) => shipmentId === stop.id)?.amount,
-  );
+  const held = useAppSelector((state) => selectUnacceptedFor(state, stop.id));
   const was = formerAmount(changes);
 
   return (

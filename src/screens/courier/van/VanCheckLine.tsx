@@ -6,10 +6,10 @@ import { color, space, tones } from '../../../components/theme';
 import { selectScannedInVan, selectVanTally } from '../../../store/selectors/van';
 import type { Tally } from '../../../utils/domain/tally';
 import { useMessages, type Messages } from '../../../utils/i18n';
+import { joined } from '../../../utils/i18n/joined';
 import { useToday } from '../../shared/device';
 import { useAppNavigation } from '../../shared/navigation';
 import { useSelectorInFront } from '../../shared/useSelectorInFront';
-import { joined } from '../history/describeDay';
 
 function resultOf(t: Messages, tally: Tally | false) {
   if (!tally) return { tone: 'brand', icon: 'barcode-scan', text: t.van.offer } as const;

@@ -3,8 +3,8 @@ import { useAppSelector, useAppStore } from '../../../store/hooks';
 import { selectStopsByNumber } from '../../../store/selectors/scan';
 import { selectExpectedInVan, selectVanTally } from '../../../store/selectors/van';
 import { useMessages } from '../../../utils/i18n';
+import { joined } from '../../../utils/i18n/joined';
 import { useScanner } from '../../shared/scanner/useScanner';
-import { joined } from '../history/describeDay';
 
 /** Answers each scan with whose parcel it is and where it goes. */
 export function useVanScanner(today: string) {

@@ -1,4 +1,12 @@
-import type { Cents, Payout, Records, RouteShipment, Shipment, ShipmentCash } from '../model.ts';
+import {
+  isUnresolved,
+  type Cents,
+  type Payout,
+  type Records,
+  type RouteShipment,
+  type Shipment,
+  type ShipmentCash,
+} from '../model.ts';
 import { sumOf } from '../money.ts';
 import { isQueued, type Action, type OutcomeAction } from '../queue/action.ts';
 import type { Sums } from './cash.ts';
@@ -22,7 +30,7 @@ export interface Day {
   withdrawn: Map<string, Shipment>;
   /** By shipment, the outcome that stands in the open day. */
   outcomes: Map<string, OutcomeAction>;
-  /** By shipment, the outcomes that the courier has withdrawn, oldest first. */
+  /** By shipment, the outcomes that the courier has reopened, oldest first. */
   reopened: Map<string, Reopened[]>;
   /** Null while no day is open on this phone. */
   workDay: { id: string; date: string; state: 'open' | 'settling' } | null;
@@ -87,6 +95,12 @@ export function deriveDay(
     payouts: records?.payouts?.workDayId === openDayId ? (records?.payouts?.list ?? null) : null,
     settling,
   };
+}
+
+/** Whether the parcel is this courier's and still to be delivered. */
+export function isOpenIn({ shipments }: Day, id: string) {
+  const shipment = shipments.get(id);
+  return shipment !== undefined && isUnresolved(shipment);
 }
 
 /** What the recipient still owes. A parcel that was paid for is never asked for again. */

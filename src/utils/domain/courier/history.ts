@@ -33,7 +33,7 @@ export interface PastParcel {
   keptSince?: string;
 }
 
-/** Its delivery was withdrawn, and no other outcome followed that day. */
+/** Its delivery was reopened, and no other outcome followed that day. */
 export const endedReopened = ({ outcome, keptSince, occurredAt }: PastParcel) =>
   outcome === 'delivered' && keptSince === occurredAt;
 

@@ -4,7 +4,7 @@ import { isQueued, isUnanswered } from '../queue/action.ts';
 import { isLater } from '../time.ts';
 import type { Journal, Reopened } from './journal.ts';
 
-/** What the courier states when withdrawing an outcome. */
+/** What the courier states when reopening an outcome. */
 export type ReopeningReport = Pick<Reopening, 'note' | 'cashHeld'> & { reason: ReopenReason };
 
 /** The rule of a reopening's note, for the form and the platform alike. */
@@ -23,7 +23,7 @@ function stillShows(shipment: Shipment, { outcome, reopening }: Reopened, journa
   return syncedAt ? isLater(syncedAt, shipment.updatedAt) : journal.isCurrent(reopening);
 }
 
-/** The shipment without an outcome that the courier has withdrawn since this copy was made. */
+/** The shipment without an outcome that the courier has reopened since this copy was made. */
 export const asReopened = <S extends Shipment>(
   shipment: S | undefined,
   reopened: readonly Reopened[],
