@@ -1,4 +1,5 @@
 import { expect, type Locator } from '@playwright/test';
+import { UNDO_WAIT_MS } from '../../../src/utils/domain/queue/retry';
 import { Person } from './person';
 
 export class Courier extends Person {
@@ -14,6 +15,30 @@ export class Courier extends Person {
     await this.control(new RegExp(`^${recipient}`))
       .first()
       .click();
+  }
+
+  nextStop() {
+    return this.page.getByRole('group', { name: this.t.route.next });
+  }
+
+  openNext() {
+    return this.nextStop().getByRole('button').first().click();
+  }
+
+  /** Later saves can be undone until the returned function is called, however slow the machine. */
+  async holdUndoWait() {
+    const letPass = await this.page.evaluateHandle((wait) => {
+      const { setTimeout } = window;
+      const held: (() => void)[] = [];
+      const holding = (run: () => void, delay?: number, ...rest: unknown[]) =>
+        delay === wait ? void held.push(run) : setTimeout(run, delay, ...rest);
+      Object.assign(window, { setTimeout: holding });
+      return () => {
+        Object.assign(window, { setTimeout });
+        held.forEach((run) => run());
+      };
+    }, UNDO_WAIT_MS);
+    return () => letPass.evaluate((run) => run());
   }
 
   /** The stops that the list has drawn, which are those near the screen. */

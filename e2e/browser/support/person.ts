@@ -3,6 +3,8 @@ import { cnr } from '../../../src/utils/i18n/cnr';
 import { en, type Messages } from '../../../src/utils/i18n/en';
 import { openRelay, type Relay } from './relay';
 
+export const TIME_ZONE = 'Europe/Podgorica';
+
 export interface Handset {
   language?: 'en' | 'cnr';
   width?: number;
@@ -24,7 +26,7 @@ export async function openHandset<Role extends Person>(
   const context = await browser.newContext({
     viewport: { width, height },
     locale: language === 'en' ? 'en-GB' : 'sr-Latn-ME',
-    timezoneId: 'Europe/Podgorica',
+    timezoneId: TIME_ZONE,
     permissions: ['camera'],
     ...options,
   });
@@ -73,12 +75,16 @@ export class Person {
     return this.page.getByRole('group', { name: `${label}: ${value}`, exact: true });
   }
 
-  async signIn(email = 'courier@example.com', password = 'demo') {
+  async fillSignIn(email = 'courier@example.com', password = 'demo') {
     const words = this.t.signIn;
     await this.field(words.companyCode).fill('demo');
     await this.field(words.email).fill(email);
     await this.field(words.password).fill(password);
-    await this.tap(words.title);
+  }
+
+  async signIn(email?: string, password?: string) {
+    await this.fillSignIn(email, password);
+    await this.tap(this.t.signIn.title);
   }
 
   waitUntilSent() {
