@@ -3,19 +3,16 @@ import { selectActions } from '../../src/store/selectors/outbox';
 // Phones hold data like this, written by 0.1.0. Every later release must pass these tests with the
 // fixture unchanged: a new format gets a migration and a fixture of its own.
 import { alreadySent, phone } from './fixtures/format1.json';
-import { App } from './harness/app';
-import { arrivals, office, parcel, standIn, stopsReported, useStandIn } from './harness/platform';
+import type { App } from './harness/app';
+import { honourToken, phoneWith } from './harness/fixture';
+import { arrivals, office, parcel, stopsReported, useStandIn } from './harness/platform';
 
 useStandIn();
 
 let app: App;
 
 beforeEach(async () => {
-  app = new App();
-  app.phone.storage = new Map(Object.entries(phone.storage));
-  app.phone.photos = new Map(Object.entries(phone.photos));
-  app.phone.credentials = phone.credentials;
-  app.goOffline();
+  app = phoneWith(phone);
   await app.relaunch();
 });
 
@@ -27,9 +24,7 @@ async function restorePlatform() {
   for (const expense of alreadySent.expenses) await must(courier('POST /expenses', expense));
   await office('reassign', parcel(9));
   await office('payouts', { amount: '2.00' });
-
-  const { tokens } = standIn().platform;
-  for (const account of [...tokens.values()]) tokens.set(phone.credentials.token, account);
+  honourToken(phone);
 }
 
 test('format 1 opens offline with its session, language, route and cash', () => {

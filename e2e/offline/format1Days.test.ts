@@ -3,21 +3,14 @@ import { cashToHandOver } from '../../src/utils/domain/courier/cash';
 // Three couriers' phones as 0.2.0 left them. Every later release must pass these tests with the
 // fixture unchanged.
 import phones from './fixtures/format1-days.json';
-import { App } from './harness/app';
+import type { App } from './harness/app';
+import { phoneWith } from './harness/fixture';
 import { useStandIn } from './harness/platform';
 
 useStandIn();
 
-function upgraded(name: keyof typeof phones) {
-  const app = new App();
-  app.phone.storage = new Map(Object.entries(phones[name].storage));
-  app.phone.credentials = phones[name].credentials;
-  app.goOffline();
-  return app;
-}
-
 test('a settled day becomes the first of the history, and its paid parcel is not asked for', async () => {
-  const app = upgraded('settled');
+  const app = phoneWith(phones.settled);
   await app.relaunch();
   expect([app.day.workDay, app.collected, app.stop(7)?.toCollect]).toEqual([null, 0, 0]);
   expect(app.pastDays.map(({ state, sums }) => [state, cashToHandOver(sums)])).toEqual([
@@ -26,7 +19,7 @@ test('a settled day becomes the first of the history, and its paid parcel is not
 });
 
 test('a shift that the records do not show yet keeps its work apart from the settled day', async () => {
-  const app = upgraded('nextShift');
+  const app = phoneWith(phones.nextShift);
   await app.relaunch();
   expect([app.day.workDay?.state, app.takings, app.collected]).toEqual(['open', 8440, 8440]);
   expect([[...app.day.expenses.keys()], app.queue.length]).toEqual([['toll'], 1]);
@@ -34,7 +27,7 @@ test('a shift that the records do not show yet keeps its work apart from the set
 });
 
 test("work under the phone's own name for the day counts with another phone's", async () => {
-  const app = upgraded('sharedDay');
+  const app = phoneWith(phones.sharedDay);
   await app.relaunch();
   expect([app.takings, app.unaccepted, app.queue.length]).toEqual([5550, [], 1]);
 });
@@ -46,7 +39,7 @@ test.each([
     (app: App, fails: boolean) => (app.phone.undeletable = fails ? /records\/0$/ : undefined),
   ],
 ])('a migration that fails at %s loses nothing, and is finished later', async (_, hinder) => {
-  const app = upgraded('nextShift');
+  const app = phoneWith(phones.nextShift);
   hinder(app, true);
   await app.relaunch();
   expect(app.state.disk.phase).toBe('failed');

@@ -7,18 +7,16 @@ import { numberOf, stateOf } from '../../src/utils/domain/warehouse/runningList'
 // Operators' phones hold data like this, written by 0.2.0. Every later release must pass these
 // tests with the fixture unchanged.
 import { alreadySent, phone } from './fixtures/format1-warehouse.json';
-import { App } from './harness/app';
-import { arrivals, office, standIn, useStandIn } from './harness/platform';
+import type { App } from './harness/app';
+import { honourToken, phoneWith } from './harness/fixture';
+import { arrivals, office, useStandIn } from './harness/platform';
 
 useStandIn();
 
 let app: App;
 
 beforeEach(async () => {
-  app = new App();
-  app.phone.storage = new Map(Object.entries(phone.storage));
-  app.phone.credentials = phone.credentials;
-  app.goOffline();
+  app = phoneWith(phone);
   await app.relaunch();
 });
 
@@ -28,9 +26,7 @@ async function restorePlatform() {
   for (const batch of alreadySent.batches) await office('batches', batch);
   for (const scan of alreadySent.scans) await must(operator('POST /warehouse/receive', scan));
   for (const shipment of alreadySent.shipments) await must(operator('POST /shipments', shipment));
-
-  const { tokens } = standIn().platform;
-  for (const account of [...tokens.values()]) tokens.set(phone.credentials.token, account);
+  honourToken(phone);
 }
 
 test("an operator's format 1 opens offline with its session and running list", () => {
