@@ -1,9 +1,12 @@
 import { undoSave } from '../../src/store/commands/undo';
+import { selectUnseenChanges } from '../../src/store/selectors/books';
+import { selectGoodsBack } from '../../src/store/selectors/goodsBack';
 import { selectLastSave } from '../../src/store/selectors/mending';
 import { App } from './harness/app';
 import {
   arrivals,
   office,
+  parcel,
   refuse,
   SEND_EVENT,
   stopsReported,
@@ -80,6 +83,18 @@ test('an Undo that the disk refuses says so, and the outcome is sent', async () 
   expect(await app.run(undoSave(lastSaveId()))).toBe('storage');
   await app.wait(8);
   expect(await stopsReported()).toEqual([1]);
+});
+
+test('Undo tells of a parcel that the office took away meanwhile, which is still in the van', async () => {
+  await app.save([1, 2]);
+  await office('reassign', parcel(1));
+  await app.retry();
+  await app.run(undoSave(lastSaveId()));
+  await app.relaunch();
+  expect(selectUnseenChanges(app.state)).toMatchObject([{ id: 'shipment-1', kind: 'removed' }]);
+  expect(selectGoodsBack(app.state)).toMatchObject([
+    { shipmentId: 'shipment-1', why: 'withdrawn' },
+  ]);
 });
 
 test('a correction is sent at once', async () => {

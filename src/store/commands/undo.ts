@@ -1,4 +1,6 @@
-import { deleteUnusedPhoto, forgetActions } from '../persist/commit';
+import { removalsAmong, withChanges } from '../../utils/domain/courier/changes';
+import { commit, deleteUnusedPhoto, forgetActions } from '../persist/commit';
+import { selectDay } from '../selectors/day';
 import { selectUndoableSaves } from '../selectors/mending';
 import { asCurrentUser } from './enqueue';
 
@@ -10,6 +12,10 @@ export const undoSave = (saveId: string) =>
     if (!save) return getState().undo.some(({ id }) => id === saveId) ? 'ignored' : 'tooLate';
     if (!(await dispatch(forgetActions(owner, save.outcomes)))) return 'storage';
 
+    const removals = removalsAmong(save.outcomes, selectDay(getState()));
+    if (removals.length > 0) {
+      await dispatch(commit(owner, { changes: withChanges(getState().books.changes, removals) }));
+    }
     for (const { photoId } of save.outcomes) {
       if (photoId) await dispatch(deleteUnusedPhoto(owner, photoId));
     }

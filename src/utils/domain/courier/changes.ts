@@ -1,5 +1,5 @@
 import { isUnresolved, type Cents, type Expense, type Parcel, type Shipment } from '../model.ts';
-import { isExpenseAction, type Action } from '../queue/action.ts';
+import { isExpenseAction, type Action, type OutcomeAction } from '../queue/action.ts';
 import type { Day } from './day.ts';
 
 /** The changes to a stop's details. Their marks stay on the stop after they were seen. */
@@ -100,8 +100,8 @@ export function stopChanges(before: Day, after: Day, unreadable: ReadonlySet<str
   for (const [id, shipment] of new Map([...before.shipments, ...after.shipments])) {
     const [was, now] = [before.shipments.get(id), after.shipments.get(id)];
     if (was === now || unreadable.has(id) || unreadable.has(shipment.trackingNumber)) continue;
-    const visit = before.outcomes.get(id);
-    const isReopened = after.reopened.get(id)?.some(({ outcome }) => outcome.id === visit?.id);
+    const recorded = before.outcomes.get(id);
+    const isReopened = after.reopened.get(id)?.some(({ outcome }) => outcome.id === recorded?.id);
     const kind = isReopened ? 'reopened' : statusChange(was, now, after);
     const isCarried = (kind === 'removed' && now?.status !== 'delivered') || undefined;
     if (kind) changes.push({ ...parcelChange(kind, id, shipment), isInVan: isCarried });
@@ -118,6 +118,15 @@ export function expenseChanges(before: Day, after: Day): Change[] {
     return isSame ? [] : expenseChange('expenseChanged', now);
   });
 }
+
+/** The parcels of these undone outcomes that the office took away while they looked finished. */
+export const removalsAmong = (undone: readonly OutcomeAction[], day: Day): Change[] =>
+  undone
+    .filter(({ payload }) => !day.shipments.has(payload.shipmentId))
+    .map(({ payload, parcel }) => ({
+      ...parcelChange('removed', payload.shipmentId, parcel),
+      isInVan: true,
+    }));
 
 export const reopeningRefusal = ({ payload, parcel }: Action<'reopen'>) =>
   parcelChange('reopenRefused', payload.shipmentId, parcel);
