@@ -1,4 +1,5 @@
 import { cashIn } from '../../src/utils/domain/courier/cash';
+import { paidWith } from '../../src/utils/domain/courier/payment';
 import { checkReopeningNote } from '../../src/utils/domain/courier/reopening';
 import type { DeliveryEvent, ReopenedEvent, Reopening, User } from '../../src/utils/domain/model';
 import { ownDay, stillOpen } from './days';
@@ -49,10 +50,11 @@ export function reopen(platform: Platform, courier: User, reported: Reopening) {
   };
   if (!known) {
     platform.reopened.set(event.id, { event, reopening });
-    const holdsNoCash = cashIn(event) > 0 && !reopening.cashHeld;
-    forgetRefused(platform, courier, ({ id, shipmentId }) =>
-      holdsNoCash ? shipmentId === event.shipmentId : id === event.id,
-    );
+    const wentBack = cashIn(event) > 0 && !reopening.cashHeld;
+    // An accepted delivery had stated the cash of the refused ones again.
+    const isVoid = (refused: DeliveryEvent) =>
+      wentBack || (accepted ? paidWith(refused) <= paidWith(event) : refused.id === event.id);
+    forgetRefused(platform, courier, (one) => one.shipmentId === event.shipmentId && isVoid(one));
   }
   return { reopening, shipment: companyShipment(platform, courier, event.shipmentId) };
 }

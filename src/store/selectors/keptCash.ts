@@ -1,4 +1,4 @@
-import { reopenedWithCash } from '../../utils/domain/courier/payment';
+import { reopenedWithCash } from '../../utils/domain/courier/statedCash';
 import { outcomesIn } from '../../utils/domain/courier/journal';
 import { selectJournal } from './books';
 import { createSelector } from './createSelector';

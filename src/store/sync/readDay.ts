@@ -66,7 +66,7 @@ async function lookUpHeldParcels({ api, isLive }: Link, state: State, route: Rou
   ];
   const found: Shipment[] = [];
   for (const { payload, parcel } of unaccepted) {
-    if (!isLive() || !held.delete(payload.shipmentId)) continue;
+    if (!isLive() || !parcel.trackingNumber || !held.delete(payload.shipmentId)) continue;
     const params = { trackingNumber: parcel.trackingNumber };
     const reply = await api(endpoints.findShipment, { params });
     if (reply.ok) found.push(reply.data);

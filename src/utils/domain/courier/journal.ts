@@ -65,10 +65,8 @@ export const reopeningsIn = ({ actions }: Journal) =>
 export function reopenedIn(journal: Journal): Reopened[] {
   const byEvent = groupBy(reopeningsIn(journal), ({ payload }) => payload.eventId);
   return recordedIn(journal).flatMap((outcome) => {
-    const reopening = byEvent
-      .get(outcome.id)
-      ?.filter((one) => stands(one) || isDropped(outcome))
-      .pop();
+    const tries = byEvent.get(outcome.id) ?? [];
+    const reopening = tries.find(stands) ?? (isDropped(outcome) ? tries.at(-1) : undefined);
     return reopening ? { outcome, reopening } : [];
   });
 }

@@ -1,16 +1,11 @@
-import type { Cents, DeliveryEvent, Shipment } from '../model.ts';
-import {
-  isAccepted,
-  isDropped,
-  isQueued,
-  isUnanswered,
-  stands,
-  type OutcomeAction,
-} from '../queue/action.ts';
+import { isUnresolved, type Cents, type DeliveryEvent, type Shipment } from '../model.ts';
+import { isAccepted, isQueued, isUnanswered, type OutcomeAction } from '../queue/action.ts';
+import { isLater } from '../time.ts';
 import { cashIn } from './cash.ts';
 import type { ParcelPast } from './history.ts';
 import type { Journal, Reopened } from './journal.ts';
 import { asReopened } from './reopening.ts';
+import { isDelivery, lastOwn, reopenedWithCash, stillStated } from './statedCash.ts';
 
 /** Where one parcel's cash stands. It belongs to the parcel, not to a day or a phone. */
 export interface Payment {
@@ -47,6 +42,9 @@ export const countedOn = (shipment: Shipment | undefined, courierId: string): Ce
 const total = (actions: OutcomeAction[]) =>
   actions.reduce((sum, { payload }) => sum + cashIn(payload), 0);
 
+const newer = (a: Shipment | undefined, b: Shipment | undefined) =>
+  !a || isLater(b?.updatedAt, a.updatedAt) ? b : a;
+
 interface Sources {
   journal: Journal;
   /** The journal's outcomes for this parcel. */
@@ -57,18 +55,15 @@ interface Sources {
   courierId: string;
 }
 
-export const reopenedWithCash = (reopened: readonly Reopened[]) =>
-  reopened.filter(({ outcome }) => cashIn(outcome.payload) > 0);
-
 /** The part of the parcel's cash that other days account for. */
 function settledOf(deliveries: OutcomeAction[], sources: Sources) {
   const { journal, reopened, shipment, past, courierId } = sources;
-  // The stored route may show a delivery of this journal's own, so only a refusal's copy is asked.
   const recorded = [...deliveries, ...reopenedWithCash(reopened).map(({ outcome }) => outcome)];
-  const copies = recorded.length > 0 ? recorded.map(({ officeCopy }) => officeCopy) : [shipment];
-  const onShipment = Math.max(
-    ...copies.map((copy) => countedOn(asReopened(copy, reopened, journal), courierId)),
-  );
+  // A finished stop on the stored route may show one of these very deliveries, so it is not asked.
+  const mayBeOwn = recorded.length > 0 && shipment && !isUnresolved(shipment);
+  const copies = recorded.map((one) => one.officeCopy);
+  const officeCopy = copies.reduce(newer, mayBeOwn ? undefined : shipment);
+  const onShipment = countedOn(asReopened(officeCopy, reopened, journal), courierId);
 
   // A shipment shows its cash without a day, so it tells of another day only if today has none.
   const accepted = deliveries.filter(isAccepted);
@@ -88,52 +83,15 @@ function settledOf(deliveries: OutcomeAction[], sources: Sources) {
   // A new phone learns of earlier cash from the shipment, which its own delivery then overwrites.
   const paidBefore = recorded.map(({ payload }) => payload.paidBefore ?? 0);
   const beforeAllRecords = recorded.length > 0 ? Math.min(...paidBefore) : 0;
-  return { settled: Math.max(known, beforeAllRecords), countedElsewhere };
-}
-
-/** This phone's last delivery of the parcel, as a list of one or none. */
-function lastOwn(deliveries: OutcomeAction[]) {
-  // A correction keeps its place, ahead of the queued records that it made void.
-  const isVoid = (one: OutcomeAction) => one.state === 'discarded' && one.resent && !one.lastError;
-  return deliveries
-    .filter(({ adopted }) => !adopted)
-    .filter((one, index) => index === 0 || !isVoid(one))
-    .slice(-1);
-}
-
-const isDelivery = ({ payload }: OutcomeAction) => payload.outcome === 'delivered';
-
-/** The deliveries whose amounts the courier may still hold. The highest of them stands. */
-function stillStated(deliveries: OutcomeAction[], reopened: readonly Reopened[]) {
-  const withdrawn = reopened.filter(({ outcome }) => isDelivery(outcome));
-  const all = [...deliveries, ...withdrawn.map(({ outcome }) => outcome)];
-  const [latest] = lastOwn(all.sort((a, b) => a.seq - b.seq));
-  const givenBack = reopenedWithCash(reopened)
-    .map(({ reopening }) => reopening)
-    .filter(({ payload }) => !payload.cashHeld);
-
-  // This phone's latest amount replaces its earlier ones. Other phones' amounts stand beside it.
-  const isStated = (one: OutcomeAction) => one === latest || one.adopted || isAccepted(one);
-  // Refused cash goes back with the rest, unless the phone that gave it back could not know of it.
-  const wentBack = (one: OutcomeAction) =>
-    !stands(one) &&
-    givenBack.some(({ seq, adopted }) => seq > one.seq && (one.adopted || !adopted));
-  // A reopened delivery's cash is held until it is given back or the next delivery states it anew.
-  const restatements = [...givenBack, ...all.filter((one) => !(one.adopted && isDropped(one)))];
-  const isHeld = ({ reopening }: Reopened) => restatements.every(({ seq }) => seq < reopening.seq);
-
-  return [
-    ...deliveries.filter((one) => isStated(one) && !wentBack(one)),
-    ...withdrawn.filter(isHeld).map(({ outcome }) => outcome),
-  ];
+  return { settled: Math.max(known, beforeAllRecords), countedElsewhere, officeCopy };
 }
 
 export function paymentOf(sources: Sources): Payment {
-  const { journal, outcomes, reopened, past } = sources;
+  const { journal, outcomes, past } = sources;
   const deliveries = outcomes.filter(isDelivery);
-  const { settled, countedElsewhere } = settledOf(deliveries, sources);
+  const { settled, countedElsewhere, officeCopy } = settledOf(deliveries, sources);
 
-  const stated = stillStated(deliveries, reopened).map(({ payload }) => payload);
+  const stated = stillStated(deliveries, sources, officeCopy).map(({ payload }) => payload);
   const [highest] = stated.sort((a, b) => paidWith(b) - paidWith(a));
   const paid = Math.max(settled, highest ? paidWith(highest) : 0);
 

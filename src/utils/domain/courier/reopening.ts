@@ -1,6 +1,6 @@
 import type { Reopening, ReopenReason, Shipment } from '../model.ts';
 import { isNoteTooLong } from '../note.ts';
-import { isQueued, isUnanswered } from '../queue/action.ts';
+import { isAccepted, isQueued, isUnanswered } from '../queue/action.ts';
 import { isLater } from '../time.ts';
 import type { Journal, Reopened } from './journal.ts';
 
@@ -15,7 +15,8 @@ export function checkReopeningNote({ reason, note }: Pick<Reopening, 'reason' | 
 
 /** Whether this copy of a shipment dates from between an outcome and its reopening. */
 function stillShows(shipment: Shipment, { outcome, reopening }: Reopened, journal: Journal) {
-  const mayHaveArrived = outcome.state === 'acknowledged' || isUnanswered(outcome);
+  const mayHaveArrived =
+    outcome.state === 'acknowledged' || isAccepted(outcome) || isUnanswered(outcome);
   if (!mayHaveArrived || shipment.status !== outcome.payload.outcome) return false;
   if (isQueued(reopening)) return true;
   // Both times are the platform's.

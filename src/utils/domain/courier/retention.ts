@@ -2,7 +2,7 @@ import { isAccepted, isQueued, type Action } from '../queue/action.ts';
 import { dayNameOf, subjectOf } from '../queue/kinds.ts';
 import type { Day } from './day.ts';
 import { isExpired, type History, type PastDay } from './history.ts';
-import { recordedIn, type Journal } from './journal.ts';
+import { recordedIn, reopenedIn, type Journal } from './journal.ts';
 import { heldOf, NO_PAYMENT } from './payment.ts';
 
 /** The last ended day whose work is still in the journal, in case the platform loses it. */
@@ -28,12 +28,14 @@ export function obsoleteIn(journal: Journal, history: History, day: Day, now: nu
     isQueued(action) ||
     journal.isCurrent(action) ||
     holdsCash(action) ||
-    (isAccepted(action) && (journal.dayIdOf(action) === keptDayId || isOrphan(action)));
+    (isAccepted(action) &&
+      !action.officeCopy &&
+      (journal.dayIdOf(action) === keptDayId || isOrphan(action)));
   // Cash that a reopening kept would count again without the records that came after it.
   const keptCash = new Set(
-    journal.actions
-      .filter((action) => action.kind === 'reopen' && action.payload.cashHeld && isInUse(action))
-      .map(subjectOf),
+    reopenedIn(journal)
+      .filter(({ outcome, reopening }) => reopening.payload.cashHeld && isInUse(outcome))
+      .map(({ outcome }) => subjectOf(outcome)),
   );
   // A platform that never took a reopening may go on listing the cash that was given back.
   const isUntold = (action: Action) =>

@@ -69,7 +69,7 @@ export function reconcile(draft: Draft, read: Reading, records: Records | null):
   for (const one of settlements) if (!workOf(reading, one.workDayId)) followSettlement(draft, one);
 
   followOpening(draft, reading);
-  if (reading.day?.work) mergeReopened(draft, reading.day.work, reading.route);
+  mergeReopened(draft, reading);
   if (reading.day) outcomes.followDropped(draft, reading);
   const isAwaiting = mergeOpenDay(draft, reading);
   if (reading.day?.work) outcomes.mergeRefused(draft, reading.day.work);

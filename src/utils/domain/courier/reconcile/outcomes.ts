@@ -25,8 +25,9 @@ import {
   reopenedByShipment,
   reopeningsIn,
 } from '../journal.ts';
-import { countedOn, paidWith, reopenedWithCash } from '../payment.ts';
+import { countedOn, paidWith } from '../payment.ts';
 import { asReopened } from '../reopening.ts';
+import { reopenedWithCash } from '../statedCash.ts';
 import { hasChangedSince, isOutAgain, latestOf } from '../stops.ts';
 import { shipmentsIn, type Reading } from './reading.ts';
 import { BRIEF_PATIENCE_MS, confirm, isLost, LONG_PATIENCE_MS, resend } from './resend.ts';

@@ -1,24 +1,29 @@
-import type { DayWork } from '../../model.ts';
 import { isAccepted, type Action } from '../../queue/action.ts';
 import { REQUEUED } from '../../queue/retry.ts';
 import type { Draft } from '../books.ts';
 import { reopeningRefusal } from '../changes.ts';
 import { outcomesIn, recordedIn, reopenedIn, type Journal, type Reopened } from '../journal.ts';
 import { outcomeOf } from './outcomes.ts';
-import type { Reading } from './reading.ts';
+import { showsDay, type Reading } from './reading.ts';
 import { confirm, LONG_PATIENCE_MS, refusalsSince, resend } from './resend.ts';
 
+const REFUSED = { state: 'rejected', lastError: 'finalised', resent: undefined } as const;
+
 /** Enters the reopenings that the platform lists, for the open day or for an outcome known here. */
-export function mergeReopened(draft: Draft, { reopened }: DayWork, route: Reading['route']) {
-  for (const { event, reopening } of reopened) {
+export function mergeReopened(draft: Draft, reading: Reading) {
+  for (const { event, reopening } of reading.day?.work?.reopened ?? []) {
     const { journal } = draft;
     const known = recordedIn(journal).find(({ id }) => id === event.id);
-    if (!known && event.workDayId !== journal.openDayId) continue;
+    // Without the day's other events, nothing would tell of a delivery that followed.
+    const isInSight = event.workDayId === journal.openDayId && showsDay(reading, event.workDayId);
+    if (!known && !isInSight) continue;
 
-    const intent = outcomeOf(event, route?.get(event.shipmentId));
-    const wasRefused = !event.syncedAt;
-    if (!known) draft.adopt(event.id, intent, wasRefused ? { state: 'rejected' } : {});
-    else if (!wasRefused) confirm(draft, known);
+    const intent = outcomeOf(event, reading.route?.get(event.shipmentId));
+    // The list also has the deliveries that the platform had refused, which it never dated.
+    const verdict = event.syncedAt ? undefined : REFUSED;
+    if (!known) draft.adopt(event.id, intent, verdict);
+    else if (!verdict) confirm(draft, known);
+    else if (isAccepted(known)) draft.update(known, verdict);
 
     const { syncedAt, ...payload } = reopening;
     const progress = { syncedAt: syncedAt ?? undefined };
@@ -48,9 +53,12 @@ const isCounted = ({ outcome }: Reopened, { day }: Reading) =>
 
 /** The day's reopenings that its list lacks, each with its outcome if that is lacking too. */
 export const lostReopenings = (journal: Journal, dayId: string, reading: Reading) =>
-  unlisted(journal, dayId, reading).flatMap((one): Action[] =>
-    isCounted(one, reading) ? [one.reopening] : [one.outcome, one.reopening],
-  );
+  unlisted(journal, dayId, reading).flatMap((one): Action[] => {
+    const { outcome, reopening } = one;
+    if (isCounted(one, reading)) return [reopening];
+    // An outcome never goes again without its reopening, even if that has had its second try.
+    return [outcome, { ...reopening, resent: outcome.resent && reopening.resent }];
+  });
 
 /** A platform that had lost the reopening refused the parcel's next outcome as a second one. */
 function requeueRefusedAfter(draft: Draft, { seq, payload }: Reopened['reopening']) {

@@ -22,7 +22,8 @@ export const confirm = (draft: Draft, action: Action) =>
     ...ACKNOWLEDGED,
     resent: undefined,
     missing: undefined,
-    officeCopy: undefined,
+    // The copy that came with a refusal is void, but not one that a later read left.
+    officeCopy: action.state === 'acknowledged' ? action.officeCopy : undefined,
   });
 
 /** The open day's settlements that the platform refused after this action was sent again. */
