@@ -1,7 +1,7 @@
 import type { Platform } from '../../../server/platform/state';
 import type { Plot } from '../plot';
-import { describe, euros, isApplied, total, type Entry } from './entry';
-import { collectedIn, type Ledger } from './ledger';
+import { describe, euros, isApplied, type Entry } from './entry';
+import { bookedFor, type Ledger } from './ledger';
 import { insist, insistEqual } from './violation';
 
 const JPEG_SIGNATURE_LENGTH = 3;
@@ -93,10 +93,6 @@ export function checkOffice(
     );
   }
 
-  const booked = daysOf(ledger, platform).flatMap(({ events, settlement }) => [
-    ...collectedIn(events),
-    ...(settlement?.unacceptedCash ?? []),
-  ]);
   // A restore may take the record of a handover, or on a plain platform of a delivery, unnoticed.
   const filed = new Set(platform.days.map(({ settlement }) => settlement?.id));
   const lost = ledger.handovers.find(({ settlement }) => !filed.has(settlement.id))?.settlement;
@@ -105,7 +101,7 @@ export function checkOffice(
     (platform.mode === 'plain' && isApplied(record) && !platform.events.has(record.id));
   for (const [id, paid] of ledger.paid) {
     if (ledger.recordsOf(id).some(isLostForGood)) continue;
-    const found = total(booked.map(({ shipmentId, amount }) => (shipmentId === id ? amount : 0)));
+    const found = bookedFor(id, daysOf(ledger, platform));
     insist(found >= paid, () => `the office has ${euros(found)} of the ${euros(paid)} for ${id}`);
   }
 }

@@ -1,7 +1,7 @@
 import type { Screen } from '../screen';
 import type { Faults } from '../world/faults';
 import type { World } from '../world/world';
-import { describe, type EntryOf } from './entry';
+import { describe, type Entry, type EntryOf } from './entry';
 import type { View } from './view';
 import { insist } from './violation';
 
@@ -22,13 +22,17 @@ export function followUndo(view: View, { ownActions }: Screen, world: World) {
 }
 
 /** Whether only this phone's courier has decided anything about a parcel, and nothing failed. */
-function isUndisputed({ ledger, phone, mishaps }: View, reopening: EntryOf<'reopening'>) {
+function isUndisputed(view: View, reopening: EntryOf<'reopening'>) {
+  const { ledger, phone, mishaps } = view;
   const { shipmentId, eventId, day } = reopening;
+  const isMended = (one: Entry) =>
+    one.phone === phone &&
+    !one.givenUp &&
+    (one.kind === 'reopening' || ledger.reopeningsOf(one).length > 0);
   return (
+    !view.mayCountOutcomeOf(reopening) &&
     !mishaps.mayHaveLeftRoute(shipmentId, day) &&
-    ledger
-      .storyOf(shipmentId)
-      .every((one) => one.id === eventId || (one.phone === phone && !one.givenUp))
+    ledger.storyOf(shipmentId).every((one) => one.id === eventId || isMended(one))
   );
 }
 

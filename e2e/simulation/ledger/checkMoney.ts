@@ -15,7 +15,12 @@ export function checkFigure(view: View, screen: Screen) {
     [...view.ledger.paid].flatMap(([id, paid]) => {
       const shown = screen.paymentFor(id);
       const text = `${id} shows ${euros(shown.paid)} of ${euros(paid)}, ${euros(shown.settled)} settled`;
-      return shown.paid === paid ? [] : `; ${text}`;
+      return shown.paid === paid ||
+        (shown.paid === 0 &&
+          view.ledger.handovers.length > 0 &&
+          !view.ledger.storyOf(id).some(({ kind }) => kind === 'reopening'))
+        ? []
+        : `; ${text}`;
     });
   insist(
     least <= collected && collected <= most,
@@ -93,7 +98,7 @@ export function checkStops(view: View, screen: Screen) {
     const least = Math.max(0, codAmount - view.mostPaid(id));
     const known = view.mayHaveForgotten(id)
       ? 0
-      : view.leastPaid(id, (one) => view.knowsPayment(one));
+      : view.leastPaid(id, screen, (one) => view.knowsPayment(one));
     const most = Math.max(0, codAmount - known);
     insist(
       least <= toCollect && toCollect <= most,

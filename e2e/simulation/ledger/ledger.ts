@@ -15,7 +15,7 @@ import {
 export interface Handover {
   settlement: EntryOf<'settlement'>;
   cash: number;
-  /** By reopened parcel, what the office has settled for it, whatever the courier gave back. */
+  /** By shipment, what the office has settled for it, whatever the courier gave back. */
   charged: Map<string, number>;
 }
 
@@ -29,8 +29,16 @@ export function deductedBy(deductions: readonly Deduction[], earlier: readonly H
   return total(deductions.map(({ id, amount }) => amount - (before.get(id) ?? 0)));
 }
 
-export const collectedIn = (events: DayBook['events']) =>
-  events.map(({ shipmentId, codCollected }) => ({ shipmentId, amount: codCollected ?? 0 }));
+/** The cash that these days have for a parcel, in their takings or carried beside them. */
+export const bookedFor = (id: string, days: readonly DayBook[]) =>
+  total(
+    days.flatMap(({ events, settlement }) => [
+      ...events.map(({ shipmentId, codCollected }) => (shipmentId === id && codCollected) || 0),
+      ...(settlement?.unacceptedCash ?? []).map((line) =>
+        line.shipmentId === id ? line.amount : 0,
+      ),
+    ]),
+  );
 
 /** One courier's pocket, counted at the doors and at the office, with none of the app's rules. */
 export class Ledger {
@@ -81,14 +89,13 @@ export class Ledger {
     return this.ofKind('reopening').filter(({ eventId }) => eventId === id);
   }
 
-  /** The platform counts this outcome, and the courier has been told that reopening it failed. */
+  /** The platform counts this outcome, and the courier has been told of any reopening that it failed. */
   standsAfterAll(record: Entry) {
     const reopenings = this.reopeningsOf(record);
     // A 404 only says that the platform had no such outcome, which leaves nothing to tell.
     const hasFailed = ({ givenUp, refusals }: Entry) =>
       givenUp === 'refused' ? [...refusals].some((status) => status !== 404) : givenUp;
     return (
-      reopenings.length > 0 &&
       reopenings.every(hasFailed) &&
       this.platform.days.some(({ events }) => events.some(({ id }) => id === record.id))
     );
@@ -157,28 +164,29 @@ export class Ledger {
   handOver(settlement: EntryOf<'settlement'>) {
     this.undoHandover((earlier) => earlier.day === settlement.day);
     const cash = settlement.figure + deductedBy(settlement.deductions, this.handovers);
-    const reopened = this.ofKind('reopening').map(({ shipmentId }) => shipmentId);
-    const charged = new Map(reopened.map((id) => [id, this.chargedFor(id, settlement)]));
+    const charged = new Map(
+      [...this.taken.keys()].map((id) => [id, this.chargedFor(id, settlement)]),
+    );
     this.handovers.push({ settlement, cash, charged });
   }
 
   /**
-   * A settlement makes its day's deliveries final, reopened or not. It may also carry cash that
-   * was given back while the other phone was in hand.
+   * What a settlement makes final for a parcel: its day's delivery, reopened or not, and the cash
+   * that it carries. That may since have gone back, or while the other phone was in hand.
    */
-  private chargedFor(shipmentId: string, { id, phone }: Entry) {
+  private chargedFor(shipmentId: string, { id, phone, savedAt }: Entry) {
     const story = this.storyOf(shipmentId);
-    const { days } = this.platform;
-    const events = days.find(({ settlement }) => settlement?.id === id)?.events ?? [];
-    const counted = story.filter((one) => events.some((event) => event.id === one.id));
-    const inTakings = Math.max(0, ...counted.map(({ states = 0 }) => states));
-    if (!story.some((one) => one.takes < 0 && one.phone !== phone)) return inTakings;
-
-    const booked = days.flatMap(({ events, settlement }) =>
-      settlement ? [...collectedIn(events), ...settlement.unacceptedCash] : [],
+    const settled = this.platform.days.filter(
+      ({ settlement, workDay }) => settlement && workDay.courierId === this.courier,
     );
-    const inAll = total(booked.map((line) => (line.shipmentId === shipmentId ? line.amount : 0)));
-    return Math.min(inAll, Math.max(...story.map(({ states = 0 }) => states)));
+    const events = settled.find(({ settlement }) => settlement?.id === id)?.events ?? [];
+    const mayBeOutdated = story.some(
+      (one) => one.takes < 0 && (one.phone !== phone || one.savedAt > savedAt),
+    );
+    const stated = story
+      .filter((one) => mayBeOutdated || events.some((event) => event.id === one.id))
+      .map(({ states = 0 }) => states);
+    return Math.min(bookedFor(shipmentId, settled), Math.max(this.paidFor(shipmentId), ...stated));
   }
 
   /** A restore can undo a settlement before its phone hears of it. No cash has moved then. */

@@ -1,8 +1,21 @@
 import type { Platform } from '../../../server/platform/state';
 import { OutOfScope } from '../play';
 import type { Write } from '../world/gateway';
-import { isApplied, type Entry } from './entry';
+import { isApplied, statedBy, type Entry } from './entry';
 import type { Ledger } from './ledger';
+
+/** Phones know only the order of arrival, in which this amount seems to replace the held one. */
+export function stopIfOvertaken(ledger: Ledger, late: Entry) {
+  if (late.kind !== 'outcome' && late.kind !== 'reopening') return;
+  const story = ledger.storyOf(late.shipmentId);
+  const isOvertaken = story
+    .slice(story.indexOf(late))
+    .filter((one) => one.kind === 'reopening' && one.phone !== late.phone && isApplied(one))
+    .some(({ states = 0 }) => states > (statedBy(late) ?? Infinity));
+  if (isOvertaken) {
+    throw new OutOfScope("a lower amount arrived after the other phone's later reopening");
+  }
+}
 
 /** Ends the story where no read of a plain platform could tell a phone what became of cash. */
 export function stopIfUnknowable(

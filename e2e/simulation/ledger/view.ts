@@ -78,7 +78,11 @@ export class View {
     const settledSince = this.settledBefore(since);
     if (entry.kind === 'settlement') return settledSince.some((one) => one.settlement === entry);
     if (entry.kind === 'reopening') {
-      return entry.touchedAt < since && this.platform.reopened.has(entry.eventId);
+      const event = this.platform.reopened.get(entry.eventId)?.event;
+      const isInSight =
+        event?.workDayId === shown?.workDay.id ||
+        this.ledger.find(entry.eventId)?.phone === this.phone;
+      return entry.touchedAt < since && event !== undefined && isInSight;
     }
     if (entry.kind !== 'outcome') return false;
     // Cash that was both taken and handed over elsewhere leaves this phone's figure as it is.
@@ -102,18 +106,20 @@ export class View {
     );
   }
 
-  /** A phone forgets a refused record with its day, and a lagging route may then show the stop. */
+  /**
+   * A phone forgets a refused record with its day. A lagging route may then show the stop, and so
+   * may one on which the other phone has reopened it, in a day that this one never saw.
+   */
   mayHaveForgotten(shipmentId: string) {
+    const mayShowAgain = (one: Entry) =>
+      one.kind === 'reopening' ? !this.heard.has(one) : !this.mishaps.isSteadySince(one.savedAt);
     return this.ledger
-      .recordsOf(shipmentId)
-      .some(
-        (one) =>
-          one.phone !== this.phone && isApplied(one) && !this.mishaps.isSteadySince(one.savedAt),
-      );
+      .storyOf(shipmentId)
+      .some((one) => one.phone !== this.phone && isApplied(one) && mayShowAgain(one));
   }
 
   /** The least that the phone must know a recipient to have paid. */
-  leastPaid(shipmentId: string, isKnown = (record: Entry) => this.knows(record)) {
+  leastPaid(shipmentId: string, screen: Screen, isKnown = (record: Entry) => this.knows(record)) {
     const { ledger, mishaps } = this;
     const story = ledger.storyOf(shipmentId);
     const stated = story.map((deed, place) => {
@@ -126,9 +132,9 @@ export class View {
       const later = next < 0 ? [] : story.slice(next);
       return Math.min(deed.states ?? 0, ...later.flatMap((one) => statedBy(one) ?? []));
     });
-    const charged = ledger.handovers.map(({ settlement, charged }) =>
-      this.knows(settlement) ? (charged.get(shipmentId) ?? 0) : 0,
-    );
+    const isReopened = story.some(({ kind }) => kind === 'reopening');
+    const known = isReopened ? this.handovers(screen).must : [];
+    const charged = known.map((handover) => handover.charged.get(shipmentId) ?? 0);
     return Math.min(ledger.paidFor(shipmentId), Math.max(0, ...stated, ...charged));
   }
 
@@ -150,7 +156,7 @@ export class View {
       .some((deed) => deed.kind === 'reopening' && this.mayCountOutcomeOf(deed));
   }
 
-  private mayCountOutcomeOf(reopening: EntryOf<'reopening'>) {
+  mayCountOutcomeOf(reopening: EntryOf<'reopening'>) {
     const { ledger, mishaps } = this;
     if (this.heard.has(reopening) && mishaps.isSteadySince(this.caughtUp.at)) return false;
     if (reopening.phone !== this.phone) return true;
@@ -188,7 +194,10 @@ export class View {
     const { may, must } = this.handovers(screen);
     const unheard = [...ledger.paid].map(([id, paid]) => {
       const elsewhere = ledger.recordsOf(id).filter((one) => !this.knows(one));
-      return Math.min(paid, paid - this.leastPaid(id) + total(elsewhere.map(({ typed }) => typed)));
+      return Math.min(
+        paid,
+        paid - this.leastPaid(id, screen) + total(elsewhere.map(({ typed }) => typed)),
+      );
     });
     const givenBack = [...ledger.paid].map(([id, paid]) => this.mostPaid(id) - paid);
     return [

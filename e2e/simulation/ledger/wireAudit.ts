@@ -6,7 +6,7 @@ import { SECOND, type World } from '../world/world';
 import { checkArrival } from './checkArrival';
 import { describe, isApplied, topicOf, type Entry } from './entry';
 import type { Ledger } from './ledger';
-import { stopIfUnknowable } from './unknowable';
+import { stopIfOvertaken, stopIfUnknowable } from './unknowable';
 import { insist } from './violation';
 import { checkRole, Payloads } from './wireRules';
 
@@ -62,6 +62,7 @@ export class WireAudit implements Wiretap {
     // A late copy of an outcome that was refused and then reopened is answered as a repeat.
     if (this.platform.reopened.has(entry.id)) return;
     entry.appliedAt = entry.touchedAt = this.world.now;
+    stopIfOvertaken(ledger, entry);
     stopIfUnknowable(ledger, entry, write, this.platform);
     if (entry.kind === 'settlement') ledger.handOver(entry);
     checkArrival(ledger, entry, this.platform);

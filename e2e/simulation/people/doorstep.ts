@@ -23,6 +23,24 @@ export const isStatedElsewhere = ({ ledger, stage }: Hands, shipmentId: string, 
     return one !== record && one.phone !== stage.phone.name && one.states > 0 && !isWithdrawn;
   });
 
+/** Whether a lower amount would stand beside another phone's, where the higher of the two counts. */
+function isStatedTwice(hands: Hands, shipmentId: string) {
+  const { ledger, stage } = hands;
+  const isListedAsRefused = (one: Entry) =>
+    one.refusals.has(409) && !ledger.reopeningsOf(one).some(isApplied);
+  const isReopenedTwice = (one: Entry) =>
+    new Set(ledger.reopeningsOf(one).map(({ phone }) => phone)).size > 1;
+  // A correction keeps its place, ahead of what the phone has learned since.
+  const isBeingCorrected = (one: Entry) =>
+    hands.isRefused(one.id) && ledger.storyOf(shipmentId).some(({ phone }) => phone !== one.phone);
+  const isInDispute = (one: Entry) =>
+    isListedAsRefused(one) || isReopenedTwice(one) || isBeingCorrected(one);
+  return (
+    isStatedElsewhere(hands, shipmentId) ||
+    (stage.plot.secondPhone && ledger.recordsOf(shipmentId).some(isInDispute))
+  );
+}
+
 /**
  * What a delivery states, and what the courier then holds for the parcel. They remember who has
  * paid, and never take it from them again.
@@ -37,12 +55,14 @@ function cashAtDoor(hands: Hands, { id, codAmount }: Stop, isRestated: boolean) 
 
   const story = ledger.storyOf(id);
   const last = story.filter((one) => statedBy(one) !== undefined).pop();
-  const isReopened = last?.kind === 'reopening' && shown === paid && !isStatedElsewhere(hands, id);
+  const isReopened = last?.kind === 'reopening' && shown === paid && !isStatedTwice(hands, id);
   if (paid === 0 || isRestated || isReopened) {
     const states = random.chance(isReopened ? 0.5 : 0.8)
       ? codAmount
       : random.between(0, codAmount + 500);
-    return inAll(Math.max(states, onRecord));
+    // A phone that misses the day cannot tell a delivery with no cash from the office's.
+    const least = isReopened && paid > onRecord && stage.plot.secondPhone ? onRecord + 1 : onRecord;
+    return inAll(Math.max(states, least));
   }
   const isShared = ledger
     .recordsOf(id)
@@ -107,7 +127,14 @@ export async function fillOutcome(
   const { random, ledger, stage } = hands;
   const areSeveral = parcels.length > 1;
   const isRestated = correction !== undefined && mayRestate(hands, correction.refused);
-  const staysPaid = correction && !isRestated && parcels.some(({ id }) => ledger.paidFor(id) > 0);
+  const staysPaid =
+    correction &&
+    !isRestated &&
+    parcels.some(
+      ({ id }) =>
+        ledger.paidFor(id) > 0 ||
+        ledger.storyOf(id).some((one) => 'cashHeld' in one && one.cashHeld),
+    );
   const outcome =
     staysPaid || areSeveral
       ? 'delivered'

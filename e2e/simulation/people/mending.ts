@@ -1,7 +1,7 @@
 import { reopenOutcome } from '../../../src/store/commands/reopen';
 import { undoSave } from '../../../src/store/commands/undo';
 import type { Mending, UndoableSave } from '../../../src/store/selectors/mending';
-import { describe, isApplied, statedBy, type EntryOf } from '../ledger/entry';
+import { describe, isApplied, statedBy, type Entry, type EntryOf } from '../ledger/entry';
 import { insist } from '../ledger/violation';
 import { SECOND } from '../world/world';
 import { isStatedElsewhere } from './doorstep';
@@ -70,12 +70,26 @@ export async function undo(hands: Hands, save: UndoableSave) {
   if (first.photo) world.count('Undo with a photo');
 }
 
+const reopeningElsewhere = ({ ledger, stage }: Hands, record: Entry) =>
+  ledger
+    .reopeningsOf(record)
+    .find((one) => one.phone !== stage.phone.name && (isApplied(one) || !one.givenUp));
+
+/** That answer would be untrue once cash has gone back since, or was taken with this phone in hand. */
+function isAnswerOutdated(hands: Hands, record: EntryOf<'outcome'>) {
+  const first = reopeningElsewhere(hands, record);
+  const story = hands.ledger.storyOf(record.shipmentId);
+  const since = first ? story.slice(story.indexOf(first)) : [];
+  return since.some(
+    (one) =>
+      (one.phone === hands.stage.phone.name && statedBy(one)) || (one !== first && one.takes < 0),
+  );
+}
+
 /** Cash that the courier does not hold goes back, but for what other days have settled. */
 function cashAfterReopening(hands: Hands, record: EntryOf<'outcome'>) {
   const { shipmentId, typed } = record;
-  const [first] = hands.ledger
-    .reopeningsOf(record)
-    .filter((one) => one.phone !== hands.stage.phone.name && (isApplied(one) || !one.givenUp));
+  const first = reopeningElsewhere(hands, record);
   // The platform keeps the first answer about an outcome, so the courier sticks to it.
   if (first) return { cashHeld: first.cashHeld, states: undefined, takes: 0 };
 
@@ -101,7 +115,7 @@ export async function reopen(hands: Hands, { way, outcome }: Exclude<Mending, { 
   const { shipmentId } = outcome.payload;
   const record = ledger.recordsOf(shipmentId).find(({ id }) => id === outcome.id);
   insist(way !== 'reopen' || stage.plot.mode === 'full', () => 'a plain platform offers Reopen');
-  if (!record || isUnderstated(hands, shipmentId)) return;
+  if (!record || isUnderstated(hands, shipmentId) || isAnswerOutdated(hands, record)) return;
   await hands.linger();
 
   const { cashHeld, states, takes } = cashAfterReopening(hands, record);

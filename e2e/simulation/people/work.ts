@@ -120,8 +120,8 @@ async function makeMove(hands: Hands) {
 
 async function handOver(hands: Hands) {
   if (!(await hands.hurryToSignOut())) return;
-  hands.stage.phone.endWaits();
   await hands.tapAndWait(signOut());
+  if (hands.session.needsSignIn) hands.stage.phone.endWaits();
   await hands.reachHome();
 }
 

@@ -33,13 +33,11 @@ export class Mishaps {
     return this.lost ? [this.platform, this.lost] : [this.platform];
   }
 
-  /** A restore may take a shipment away, and midnight takes the finished ones off the route. */
-  mayHaveLeftRoute(shipmentId: string, day = '') {
-    const { shipments, daysByName } = this.platform;
-    return (
-      !shipments.has(shipmentId) ||
-      (this.world.nights > 0 && daysByName.get(day)?.pastMidnight !== false)
-    );
+  /** A restore may take a shipment away, and the finished ones leave the route with their day. */
+  mayHaveLeftRoute(shipmentId: string, dayName = '') {
+    const day = this.platform.daysByName.get(dayName);
+    const isOver = day ? day.hidden || day.workDay.state === 'closed' : this.world.nights > 0;
+    return isOver || !this.platform.shipments.has(shipmentId);
   }
 
   /** The end of the faults is also the end of any lag. */
