@@ -5,7 +5,6 @@ import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { syncNow } from '../../store/commands/pending';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { localDate } from '../../utils/domain/time';
 import { useMessages } from '../../utils/i18n';
 import { useToday } from './device';
 
@@ -19,8 +18,6 @@ export function Freshness({ compact }: { compact?: boolean }) {
   if (!fetchedAt) return null;
 
   const updated = t.common.updated(t.time(fetchedAt, today));
-  const shortTime =
-    localDate(Date.parse(fetchedAt)) === today ? t.hour(fetchedAt) : t.date(fetchedAt).slice(0, 6);
   return (
     <Tappable
       label={`${t.common.refresh}. ${updated}`}
@@ -30,7 +27,7 @@ export function Freshness({ compact }: { compact?: boolean }) {
     >
       <Icon name={refreshing ? 'timer-sand' : 'refresh'} size={18} color="onBrandMuted" />
       <Text variant={compact ? 'bar' : 'small'} color="onBrandMuted">
-        {compact ? shortTime : updated}
+        {compact ? t.shortTime(fetchedAt, today) : updated}
       </Text>
     </Tappable>
   );

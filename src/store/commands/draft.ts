@@ -30,7 +30,7 @@ export const keepForm =
     dispatch(keep(stack, { ...form, mark, workDayId } as Form));
   };
 
-/** For a screen with nothing entered, which is worth coming back to all the same. */
+/** Keeps the stack alone, so that a launch returns to a screen with nothing entered. */
 export const keepPlace =
   (stack: Stack): Thunk =>
   (dispatch, getState) => {
@@ -41,7 +41,7 @@ export const dropForm = (): Thunk => (dispatch, getState) => {
   if (getState().draft.current?.form) dispatch(draftDropped());
 };
 
-/** A draft goes with its screen. */
+/** Drops the draft once its screen has left the stack. */
 export const followStack =
   (stack: Stack): Thunk =>
   (dispatch, getState) => {

@@ -67,7 +67,7 @@ type Decide = (
   moment: Moment,
 ) => (Intent & Pick<Progress, 'photoUrl' | 'officeDayId'>) | SaveResult;
 
-/** One action to be. */
+/** The subject to lock, and how to make its action. */
 export interface Work {
   subject: string;
   decide: Decide;
@@ -114,7 +114,7 @@ const store = (work: readonly Work[]) =>
       actions.push(action, ...overruled.map((other): Action => ({ ...other, state: 'discarded' })));
     }
 
-    // A correction overwrites the refused action, so deleting it would not bring that one back.
+    // A correction has no Undo: it overwrites the refused action, which could not be brought back.
     const isUndoable = ({ kind, seq }: Action) =>
       kind === 'recordOutcome' && seq > state.outbox.lastSeq;
     if (actions.every(isUndoable)) dispatch(beginUndoWait(actions));

@@ -6,7 +6,7 @@ import { selectDay } from '../selectors/day';
 import { openDayIn } from './day';
 import { enqueueAll, type Work } from './enqueue';
 
-export interface OutcomeInput {
+interface OutcomeInput {
   shipmentId: string;
   parcel: Parcel;
   report: OutcomeReport;

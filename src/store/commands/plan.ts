@@ -24,7 +24,7 @@ const changePlan = (change: (plan: Plan, state: State) => Plan) =>
     return (await dispatch(commit(owner, { plan }))) ? 'saved' : 'storage';
   });
 
-const withoutChoice = (marks: PlanMark[]) => marks.filter(({ kind }) => kind !== 'next');
+const withoutNext = (marks: PlanMark[]) => marks.filter(({ kind }) => kind !== 'next');
 
 /** Replaces the mark of every parcel for this shipment's door. */
 const markDoor = (id: string, mark?: Pick<PlanMark, 'kind' | 'time' | 'note'>) =>
@@ -40,7 +40,7 @@ const markDoor = (id: string, mark?: Pick<PlanMark, 'kind' | 'time' | 'note'>) =
         shipmentId,
         outcomeCount: selectOutcomeCount(state, shipmentId),
       }));
-    const kept = mark.kind === 'next' ? withoutChoice(others) : others;
+    const kept = mark.kind === 'next' ? withoutNext(others) : others;
     return { ...plan, marks: [...kept, ...added] };
   });
 
@@ -66,16 +66,16 @@ export const moveGroup = (
 ) =>
   changePlan((plan, state) => {
     const moved = moveStops(plan, leadingIds(group), side, leadingIds(neighbor));
-    // A new first group is a later word than the stop that was made next.
+    // Choosing another first group overrides an earlier Make next.
     const first = selectRouteStops(state).ahead[0]?.ids[0] ?? '';
     const changesFirst = leadingIds([...group, ...neighbor]).has(first);
-    return changesFirst ? { ...moved, marks: withoutChoice(plan.marks) } : moved;
+    return changesFirst ? { ...moved, marks: withoutNext(plan.marks) } : moved;
   });
 
 /** Forgets the courier's order, of today and of earlier days. */
 export const restoreSuggestedOrder = () =>
   changePlan((plan, state) => {
-    const marks = withoutChoice(plan.marks);
+    const marks = withoutNext(plan.marks);
     const blank = { ...plan, order: [], areaOrder: [], isRearranged: false, marks };
     return { ...blank, order: reviseOrder(blank, selectListed(state), () => true) };
   });

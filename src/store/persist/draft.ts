@@ -27,7 +27,7 @@ const isOver = ({ form, keptAt }: StoredDraft, actions: Action[], now: number) =
     ? isSavedSince(form.mark, actions) || isExpired({ endedAt: keptAt }, now)
     : localDate(Date.parse(keptAt)) !== localDate(now);
 
-/** Never rejects: no draft is worth a launch. */
+/** Never rejects, so that a draft that cannot be read does not fail the launch. */
 export async function loadDraft(
   device: Device,
   owner: string,

@@ -1,13 +1,13 @@
 import type { Device, Unsubscribe } from '../../utils/device/types';
 import { reportAs } from '../../utils/report';
 import type { Store, Thunk } from '../makeStore';
+import { selectOwner } from '../selectors/session';
+import { draftStored } from '../slices/draft';
 import { deleteUnusedPhoto, tryWrite } from './commit';
 import { photoOf } from './draft';
 import { storedDraft } from './format/draft';
 import { keys } from './keys';
 import { pack } from './values';
-import { selectOwner } from '../selectors/session';
-import { draftStored } from '../slices/draft';
 
 const TYPING_MS = 400;
 
@@ -40,10 +40,11 @@ export function keepDraft(store: Store, { clock, signals }: Device): Unsubscribe
   }
 
   function follow() {
-    const [was, { draft, outbox }] = [before, (before = store.getState())];
-    const { current, stored } = draft;
+    const [was, now] = [before, store.getState()];
+    before = now;
+    const { current, stored } = now.draft;
     // A write that failed is tried again with the next entry, or the next change to the outbox.
-    if (current === stored || (current === was.draft.current && outbox === was.outbox)) return;
+    if (current === stored || (current === was.draft.current && now.outbox === was.outbox)) return;
     const isOnlyText = current?.form && photoOf(current) === photoOf(stored);
     if (isOnlyText) cancelWait ??= clock.after(TYPING_MS, storeNow);
     else storeNow();

@@ -37,7 +37,7 @@ const selectRevisedOrder = createSelector(
   },
 );
 
-/** Worked out only between a change of the route and the write that follows it. */
+/** The stored order, or a revised one from a change of the route until `keepPlan` stores that. */
 const selectOrder = (state: State) =>
   selectFitsRoute(state) ? selectStoredPlan(state).order : selectRevisedOrder(state);
 

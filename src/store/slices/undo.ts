@@ -7,14 +7,15 @@ export interface Save {
   actionIds: string[];
 }
 
-/** The saves that are not sent yet, so that they can be undone. A restart ends every wait. */
+/** The saves that the sender holds back, so that they can be undone. A restart ends every wait. */
 export const undo = createSlice({
   name: 'undo',
   initialState: [] as Save[],
   reducers: {
     waitBegan: (saves, { payload }: PayloadAction<Save>) => [...saves, payload],
+    /** Without an id, every wait has ended. */
     waitEnded: (saves, { payload }: PayloadAction<string | undefined>) =>
-      saves.filter(({ id }) => payload !== undefined && id !== payload),
+      payload ? saves.filter(({ id }) => id !== payload) : [],
   },
   extraReducers: (on) => on.addMatcher(isAnyOf(workspaceOpened, signedOut), () => []),
 });

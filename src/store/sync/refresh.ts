@@ -58,7 +58,7 @@ export const refreshDay =
         fetchedAt: problem && known ? known.fetchedAt : isoTime(device.clock.now()),
       };
       const base = renewed ?? known;
-      // An optional route is of use only with the lists that show what it did.
+      // Without the day's lists of work, the phone could not follow a reopening, so it offers none.
       const offered = day && { offers: day.work ? day.offers : [] };
       const records: Records | null = base && { ...base, ...offered, ...(payouts && { payouts }) };
 

@@ -12,4 +12,7 @@ export const formats = (marks: { decimal: string; thousands: string }) => ({
   /** The time alone on the day `today`, and with its date on any other. */
   time: (iso: string, today: string) =>
     moment(iso).format(moment(iso).isSame(today, 'day') ? 'HH:mm' : 'DD.MM.YYYY HH:mm'),
+  /** The time alone on the day `today`, and the day and month alone on any other. */
+  shortTime: (iso: string, today: string) =>
+    moment(iso).format(moment(iso).isSame(today, 'day') ? 'HH:mm' : 'DD.MM.'),
 });

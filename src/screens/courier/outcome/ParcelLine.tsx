@@ -9,11 +9,11 @@ import { color, space, TOUCH_TARGET } from '../../../components/theme';
 import { useAppSelector } from '../../../store/hooks';
 import { selectDay } from '../../../store/selectors/day';
 import { selectStopChanges } from '../../../store/selectors/stopStory';
+import { takesItemBack } from '../../../utils/domain/courier/outcome';
 import {
   amountOn,
   dueOn,
   takesCash,
-  takesItemBack,
   type SheetLine,
 } from '../../../utils/domain/courier/outcomeDraft';
 import { isUnresolved } from '../../../utils/domain/model';

@@ -1,5 +1,6 @@
 import { CheckField } from '../../../components/form/CheckField';
-import { takesItemBack, type SheetLine } from '../../../utils/domain/courier/outcomeDraft';
+import { takesItemBack } from '../../../utils/domain/courier/outcome';
+import type { SheetLine } from '../../../utils/domain/courier/outcomeDraft';
 import { useMessages } from '../../../utils/i18n';
 import type { OutcomeForm } from './useOutcomeForm';
 

@@ -13,11 +13,9 @@ import {
   type Outcome,
 } from '../../../utils/domain/model';
 import { needsNewPhoto, type OutcomeAction } from '../../../utils/domain/queue/action';
-import type { Messages } from '../../../utils/i18n';
-import { cnr } from '../../../utils/i18n/cnr';
-import { en } from '../../../utils/i18n/en';
+import { MESSAGES, type Messages } from '../../../utils/i18n';
 
-const TAKEN_BY_CAPTIONS = [en, cnr].map(({ outcome }) => outcome.takenBy);
+const TAKEN_BY_CAPTIONS = Object.values(MESSAGES).map(({ outcome }) => outcome.takenBy);
 
 type PaidParcel = SheetParcel & Payment & { id: string };
 

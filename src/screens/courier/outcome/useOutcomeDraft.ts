@@ -17,7 +17,7 @@ import { useMessages } from '../../../utils/i18n';
 import { useDraft } from '../../shared/useDraft';
 import { openDraft, openParcel } from './openDraft';
 
-export type LineChanges = Partial<Pick<ParcelDraft, 'isTicked' | 'amount' | 'takenBack'>>;
+type LineChanges = Partial<Pick<ParcelDraft, 'isTicked' | 'amount' | 'takenBack'>>;
 
 /** What the courier has entered, and a line for each parcel as the office has it now. */
 export function useOutcomeDraft(shipmentId: string, parcel: SheetParcel, outcome: Outcome) {

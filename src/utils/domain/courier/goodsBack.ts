@@ -4,6 +4,7 @@ import { isInVan, type Change } from './changes.ts';
 import type { Day } from './day.ts';
 import { GOING_BACK, type GoodBack } from './history.ts';
 import { outcomesByShipment, type Journal } from './journal.ts';
+import { takesItemBack } from './outcome.ts';
 import { latestOf } from './stops.ts';
 
 type Why = GoodBack['why'];
@@ -12,8 +13,9 @@ type Named = Pick<Parcel, 'trackingNumber' | 'recipientName'>;
 const isDelivery = (outcome: OutcomeAction | undefined): outcome is OutcomeAction =>
   outcome?.payload.outcome === 'delivered';
 
+/** A return that was recorded before 0.4.0 has no `exchangeTakenBack`. */
 const tookBack = ({ parcel, payload }: OutcomeAction) =>
-  parcel.type !== 'standard' && payload.exchangeTakenBack !== false;
+  takesItemBack(parcel) && payload.exchangeTakenBack !== false;
 
 /** The office clears the courier when it calls a parcel in, and a receipt leaves the courier on it. */
 const isReceived = ({ status, courierId }: Shipment) => status === 'in_warehouse' && !!courierId;
@@ -36,11 +38,11 @@ function whyUndelivered(id: string, day: Day, isTakenAway: boolean): Why | undef
  */
 export function goodsBack(day: Day, journal: Journal, changes: readonly Change[]): GoodBack[] {
   const takenAway = new Map(changes.filter(isInVan).map((change) => [change.id, change]));
-  const visits = new Map<string, OutcomeAction[]>();
+  const todaysOutcomes = new Map<string, OutcomeAction[]>();
   const parcels = new Map<string, Named>(takenAway);
   for (const [id, outcomes] of outcomesByShipment(journal)) {
     const today = outcomes.filter(journal.isCurrent);
-    visits.set(id, today);
+    todaysOutcomes.set(id, today);
     for (const { parcel } of today) parcels.set(id, parcel);
   }
   for (const [id, shipment] of day.shipments)
@@ -49,7 +51,7 @@ export function goodsBack(day: Day, journal: Journal, changes: readonly Change[]
   const goods: GoodBack[] = [];
   for (const [shipmentId, { trackingNumber, recipientName }] of parcels) {
     const good = { shipmentId, trackingNumber, recipientName };
-    const today = visits.get(shipmentId) ?? [];
+    const today = todaysOutcomes.get(shipmentId) ?? [];
     const delivery = [day.outcomes.get(shipmentId), latestOf(today)].find(isDelivery);
     if (!delivery) {
       const why = whyUndelivered(shipmentId, day, takenAway.has(shipmentId));

@@ -42,6 +42,9 @@ export function checkOutcome(
   return problems;
 }
 
+/** An exchange or a return. The app asks to confirm both, and `checkOutcome` only the exchange. */
+export const takesItemBack = ({ type }: Parcel) => type !== 'standard';
+
 /** The shipment once an outcome is recorded. */
 export const withOutcome = (shipment: Shipment, report: OutcomeReport): Shipment => ({
   ...shipment,

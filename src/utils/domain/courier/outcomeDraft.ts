@@ -3,7 +3,12 @@ import { parseMoney, type MoneyProblem } from '../money.ts';
 import { isNoteTooLong } from '../note.ts';
 import { expectedAmount, isFarFromDue, type EarlierPayment } from './amountDue.ts';
 import { needsChange } from './banknotes.ts';
-import { checkOutcome, type OutcomeProblems, type OutcomeReport } from './outcome.ts';
+import {
+  checkOutcome,
+  takesItemBack,
+  type OutcomeProblems,
+  type OutcomeReport,
+} from './outcome.ts';
 import { takenByLine } from './takenBy.ts';
 
 /** All that the outcome sheet needs to know of a shipment. */
@@ -48,9 +53,6 @@ export interface LineProblems extends Omit<OutcomeProblems, 'codCollected' | 'no
 
 /** Cash that the courier took stays in the draft, also if the office has since cancelled it. */
 export const takesCash = ({ amount, parcel }: SheetLine) => amount !== null || parcel.codAmount > 0;
-
-/** The platform asks this of an exchange only, since earlier releases did not confirm a return. */
-export const takesItemBack = ({ type }: Parcel) => type !== 'standard';
 
 /** The office changed the amount due after the courier's was entered. */
 export const isOutdated = ({ knownCod, parcel }: SheetLine) => knownCod !== parcel.codAmount;

@@ -2,7 +2,7 @@ import type { Visit } from './visits.ts';
 
 const REMEMBERED_AREAS = 200;
 
-/** In the courier's order of areas. One that it lacks follows the rest of its city, or else all. */
+/** Sorts by the courier's order of areas. An area not in it ends its city, or else the route. */
 export function inAreaOrder(visits: readonly Visit[], areaOrder: readonly string[]): Visit[] {
   const ranks = new Map(areaOrder.map((key, rank) => [key, rank]));
   const cityEnds = new Map<string, number>();
@@ -15,7 +15,7 @@ export function inAreaOrder(visits: readonly Visit[], areaOrder: readonly string
   return [...visits].sort((a, b) => rankOf(a) - rankOf(b));
 }
 
-/** Today's order of areas. While there is room, one of an earlier day stays behind the same area. */
+/** Today's order of areas, with each area of earlier days kept behind the one that it followed. */
 export function rememberAreas(today: readonly string[], earlier: readonly string[]): string[] {
   const keys = [...new Set(today)].slice(0, REMEMBERED_AREAS);
   // What the courier has just put first stays first.

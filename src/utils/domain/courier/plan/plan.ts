@@ -81,10 +81,10 @@ export function reviseOrder(
     const visit = byId.get(id);
     return visit?.area.key === area ? visit : [];
   });
-  const isKept = new Set(kept);
-  const added = visits.filter((visit) => !isKept.has(visit));
+  const keptIds = new Set(kept.map(({ id }) => id));
+  const added = visits.filter(({ id }) => !keptIds.has(id));
 
-  // A few parcels left from yesterday are no route to slot the morning's load into.
+  // Before the shift, a load that outnumbers yesterday's leftovers is ordered from scratch.
   const isNewRoute = kept.length === 0 || (plan.dayId === null && added.length > kept.length);
   const placed = new Map(isNewRoute ? [] : plan.order.map((entry) => [entry.id, entry]));
   const isRenumbered = ({ id, area, sequence }: Visit) =>

@@ -76,13 +76,13 @@ function orderAreas(city: Visit[], ends: Ends): Visit[] {
   return [...alongPath(areas, centreOf, ends), ...unlocated(areas)].flat();
 }
 
-/** A short order of cities, of areas within each, and of stops within those. It takes `visitsOf`. */
+/** Orders cities, then areas, then stops. It takes the visits as `visitsOf` groups them. */
 export function suggestOrder(visits: readonly Visit[], areaOrder: readonly string[]): Visit[] {
   const byArea = throughEach(fromBusyEnd(runsOf(visits, ({ area }) => area.city)), orderAreas);
   return throughEach(areasIn(inAreaOrder(byArea, areaOrder)), orderStops);
 }
 
-/** The office's order. A visit that it did not number follows its door, or else its area, or all. */
+/** The office's order. A visit that it did not number follows its door or area, or is last. */
 export function inSequence(order: readonly Visit[]): Visit[] {
   const numbered = order
     .filter(({ sequence }) => sequence !== undefined)
