@@ -71,12 +71,14 @@ describe('at a door with several parcels', () => {
 
   test("each card tells its own amount from the door's, and leads to the others", async () => {
     await openByNumber(101);
-    await sees('1 of 3 parcels for this door');
-    await hears('To collect for parcel …0101: 24.90 €');
+    await sees('3 parcels for this door');
+    await hears('This one, …0101: 24.90 €');
     await hears('To collect at this door: 53.30 €');
     await tap('…0138, 18.50 €');
-    await sees('3 of 3 parcels for this door');
-    await hears('To collect for parcel …0138: 18.50 €');
+    await sees('3 parcels for this door');
+    await hears('This one, …0138: 18.50 €');
+    // The row's mark for a note may be for another of its parcels.
+    await control('…0101, 24.90 €, Kozmetika');
     await tap('Delivered');
     await tap('Save 53.30 €');
     expect(await sentEvents()).toHaveLength(3);
@@ -90,10 +92,19 @@ describe('at a door with several parcels', () => {
 
     await openByNumber(111);
     await hears('To collect at this door: 9.90 €');
-    await control('…0101, Delivered');
+    await control('…0101, Delivered, Kozmetika');
     await tap('Delivered');
     await field('Amount collected');
     await control('Save 9.90 €');
+  });
+
+  test('Pending tells the outcomes for one door apart', async () => {
+    await setAirplaneMode(true);
+    await openSheet();
+    await tap('Save 53.30 €');
+    await tap('3 pending');
+    await sees('Delivered: Milena Bošković …0101');
+    await sees('Delivered: Milena Bošković …0138');
   });
 
   test('nothing ticked cannot be saved', async () => {

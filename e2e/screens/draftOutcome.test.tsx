@@ -62,6 +62,21 @@ test('a plain delivery writes no draft', async () => {
   expect(keysWritten.filter(isDraft)).toEqual([]);
 });
 
+test('a Later sheet comes back with its time and note, and not once it is saved', async () => {
+  await startDayAs();
+  await open('Ana Đurović');
+  await tap('Later');
+  await type(/^Time/, '16');
+  await type(/^Note/, 'Kod komšije');
+  await leaveAndRestart();
+  await sees(RESTORED);
+  await tap('Save');
+  await expectRoute();
+  await leaveAndRestart();
+  await tap('Later 1', 'radio');
+  await control(/^Ana Đurović.*Later, 16:00, Kod komšije$/);
+});
+
 describe('a Failed sheet', () => {
   beforeEach(async () => {
     await startDayAs();

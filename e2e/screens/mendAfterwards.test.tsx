@@ -10,7 +10,8 @@ import { holdUndoWait, office, setAirplaneMode, standIn, waitUntilInStep } from 
 
 // What the other screens say of a reopening. Marko has 20.00 to pay and Ana 35.50.
 
-const STANDS = /What you recorded stands: Delivered, 35.50.€\. That cash counts as collected\.$/;
+const STANDS =
+  /Your outcome stays on record: Delivered, 35.50.€\. That cash counts as collected\.$/;
 
 async function openPastDay() {
   await tap('History');

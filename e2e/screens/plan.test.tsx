@@ -1,4 +1,4 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import {
   backOnRoute,
@@ -16,6 +16,7 @@ import {
   hears,
   sees,
   seesNo,
+  setKeyboardShown,
   showToCamera,
   signIn,
   tap,
@@ -104,7 +105,7 @@ describe('on the demo route', () => {
     await tap('Later 1', 'radio');
     await tap(/^Amra Hodžić.*Out for delivery, Later, 16:00, Kod komšije$/);
     await sees('Kod komšije');
-    await tap('Take off');
+    await tap('Back on route');
     await seesNo('Kod komšije');
     await back();
     await seesNext('Amra Hodžić');
@@ -119,6 +120,23 @@ describe('on the demo route', () => {
     await type('Search', 'budva');
     await control('Delivered 0', 'radio');
     await hears('Finished: 1 of 12');
+  });
+
+  test('a new sequence from the office says why the next stop is another', async () => {
+    await office.do('change', { trackingNumber: 'RB100000007ME', sequence: 1 });
+    await tap(/^Refresh/);
+    await seesNext('Ivana Kovačević');
+    await sees('The office changed the driving order.');
+  });
+
+  test('the results of a search get the room that the keyboard leaves', async () => {
+    await type('Search', 'Bajova');
+    await control('All 1', 'radio');
+    await act(() => setKeyboardShown(true));
+    expect(screen.queryByRole('radio', { name: 'All 1' })).toBeNull();
+    await control(/^Petar Čelebić/);
+    await act(() => setKeyboardShown(false));
+    await control('All 1', 'radio');
   });
 
   test('after Save a bar names the outcome, and Undo says what it took back', async () => {
@@ -178,7 +196,7 @@ describe('on a realistic day', () => {
     await tap('Milena Bošković, 53.30 €, Hercegovačka 20, Has a note, Out for delivery, 3 parcels');
     await tap('Delivered');
     await tap('Save 53.30 €');
-    await sees('Delivered · 3 parcels · 53.30 €');
+    await sees('Delivered · Milena Bošković · 3 parcels · 53.30 €');
   });
 
   test("a search for one of a door's numbers leads with that parcel, and keeps the total", async () => {

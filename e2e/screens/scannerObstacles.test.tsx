@@ -1,14 +1,18 @@
 import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 import { hardware } from '../support/native/camera';
 import { startDay } from './support/courier';
 import { openReceive } from './support/operator';
-import { cameraRuns, field, sees, seesNo, showToCamera, tap, type } from './support/user';
-
-const setKeyboardShown = (isShown: boolean) =>
-  DeviceEventEmitter.emit(isShown ? 'keyboardDidShow' : 'keyboardDidHide', {
-    endCoordinates: { screenX: 0, screenY: 500, width: 390, height: 300 },
-  });
+import {
+  cameraRuns,
+  field,
+  sees,
+  seesNo,
+  setKeyboardShown,
+  showToCamera,
+  tap,
+  type,
+} from './support/user';
 
 async function openScan() {
   await startDay();

@@ -6,15 +6,18 @@ interface Props {
   label: string;
   value: string;
   color?: Color;
-  size?: 'heading' | 'figure';
+  size?: 'aside' | 'heading' | 'figure';
 }
 
 /** One line of a sum, as on a till receipt. */
 export function SumLine({ label, value, color, size = 'heading' }: Props) {
+  const isAside = size === 'aside';
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.line}>
-      <Text color={color}>{label}</Text>
-      <Text variant={size} color={color} style={styles.value}>
+      <Text variant={isAside ? 'aside' : 'body'} color={color}>
+        {label}
+      </Text>
+      <Text variant={isAside ? 'asideStrong' : size} color={color} style={styles.value}>
         {value}
       </Text>
     </View>

@@ -57,6 +57,9 @@ export const type = {
   body: font(16, 22, '400', 2),
   label: font(14, 20, '700', 2),
   small: font(14, 20, '400', 2),
+  /** Beside something that matters more, which it must not push off a small screen. */
+  aside: font(15, 20, '400', 1.3),
+  asideStrong: font(15, 20, '700', 1.3),
   caption: font(12, 16, '700', 1.7),
   /** In bars that never scroll away. */
   bar: font(13, 16, '700', 1.15),

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, DeviceEventEmitter } from 'react-native';
 import { hardware } from '../../support/native/camera';
 
 // What any user does, by the English names of the controls.
@@ -30,6 +30,11 @@ export const waitUntilSent = () => seesNo(/^\d+ pending$/);
 export const refresh = () => tap(/^Refresh/);
 
 export const back = () => tap('Back');
+
+export const setKeyboardShown = (isShown: boolean) =>
+  DeviceEventEmitter.emit(isShown ? 'keyboardDidShow' : 'keyboardDidHide', {
+    endCoordinates: { screenX: 0, screenY: 500, width: 390, height: 300 },
+  });
 
 const backListeners = jest.spyOn(BackHandler, 'addEventListener');
 const backHandlers: Parameters<typeof BackHandler.addEventListener>[1][] = [];

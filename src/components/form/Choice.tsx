@@ -43,7 +43,8 @@ export function Choice<T extends string>({ options, value, onChange, ...item }: 
                 <Text variant="label" color={ink}>
                   {option.label}
                 </Text>
-                {option.detail && (
+                {/* Large text leaves room to compare the options only without their details. */}
+                {option.detail && (chosen || !isTextLarge) && (
                   <Text variant="small" color={ink}>
                     {option.detail}
                   </Text>

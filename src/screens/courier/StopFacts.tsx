@@ -1,9 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { Chips } from '../../components/Chips';
+import { Chips, type Mark } from '../../components/Chips';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import type { StopSummary } from './useStopSummary';
+
+/** A finished stop has nothing left to take back, so it loses its signal yellow. */
+const receded = (mark: Mark): Mark =>
+  mark.tone === 'signal' ? { ...mark, tone: 'neutral' } : mark;
 
 /** The lines of a row under its address. */
 export function StopFacts({ summary }: { summary: StopSummary }) {
@@ -22,7 +26,7 @@ export function StopFacts({ summary }: { summary: StopSummary }) {
         </View>
         {status && <Chips compact marks={[isFinished ? status : { ...status, tone: 'neutral' }]} />}
       </View>
-      {marks.length > 0 && <Chips compact marks={marks} />}
+      {marks.length > 0 && <Chips compact marks={isFinished ? marks.map(receded) : marks} />}
       {!!laterNote && (
         <Text variant="small" color="warning" numberOfLines={2}>
           {laterNote}

@@ -11,8 +11,15 @@ export function saveText(t: Messages, { outcomes }: UndoableSave): string {
   const [first] = outcomes;
   if (!first) return '';
   const cash = outcomes.reduce((sum, { payload }) => sum + cashIn(payload), 0);
-  const whose = outcomes.length > 1 ? t.route.parcels(outcomes.length) : first.parcel.recipientName;
-  return joined([t.status[first.payload.outcome], whose, cash > 0 && t.money(cash)], ' · ');
+  return joined(
+    [
+      t.status[first.payload.outcome],
+      first.parcel.recipientName,
+      outcomes.length > 1 && t.route.parcels(outcomes.length),
+      cash > 0 && t.money(cash),
+    ],
+    ' · ',
+  );
 }
 
 /** Undoes a save, and says in a toast whether that worked. */

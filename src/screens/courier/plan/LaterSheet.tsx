@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { flash } from '../../../components/Flash';
 import { ConfirmLeave } from '../../../components/form/ConfirmLeave';
@@ -13,7 +13,10 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectLater } from '../../../store/selectors/plan';
 import { parseTimeOfDay } from '../../../utils/domain/courier/plan/timeOfDay';
 import { isNoteTooLong } from '../../../utils/domain/note';
+import { shipmentSubject } from '../../../utils/domain/queue/kinds';
 import { useMessages } from '../../../utils/i18n';
+import { RestoredNotice } from '../../shared/RestoredNotice';
+import { useDraft } from '../../shared/useDraft';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';
 import { useSave } from '../../shared/useSave';
 import { laterMark } from '../stopMarks';
@@ -27,11 +30,16 @@ interface Props {
 export function LaterSheet({ id, recipient, onClose }: Props) {
   const t = useMessages();
   const marked = useAppSelector((state) => selectLater(state, id));
-  const [opened] = useState({ time: marked?.time ?? '', note: marked?.note ?? '' });
-  const [typedTime, setTypedTime] = useState(opened.time);
-  const [note, setNote] = useState(opened.note);
+  const [draft, setDraft, opened] = useDraft(
+    'later',
+    () => ({ time: marked?.time ?? '', note: marked?.note ?? '' }),
+    () => [shipmentSubject(id)],
+  );
+  const { time: typedTime, note } = draft;
+  const change = (changes: Partial<typeof draft>) =>
+    setDraft((before) => ({ ...before, ...changes }));
   const { save, saveError } = useSave();
-  const guard = useLeaveGuard(typedTime !== opened.time || note !== opened.note, onClose);
+  const guard = useLeaveGuard(!shallowEqual(draft, opened), onClose);
 
   const time = parseTimeOfDay(typedTime) ?? undefined;
   const errors = {
@@ -59,15 +67,22 @@ export function LaterSheet({ id, recipient, onClose }: Props) {
         </>
       }
     >
+      <RestoredNotice inset />
+      <Text variant="heading">{recipient}</Text>
       <Field
         {...problems.of('time')}
         label={t.form.optional(t.later.time)}
         hint={time}
+        placeholder={t.later.timeHint}
         inputMode="decimal"
         value={typedTime}
-        onChangeText={setTypedTime}
+        onChangeText={(text) => change({ time: text })}
       />
-      <NoteField {...problems.of('note')} value={note} onChangeText={setNote} />
+      <NoteField
+        {...problems.of('note')}
+        value={note}
+        onChangeText={(text) => change({ note: text })}
+      />
       <Text variant="small" color="muted">
         {t.later.onlyHere}
       </Text>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
+import { useKeyboardShown } from '../../../components/layout/useKeyboardShown';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
 import { color, space } from '../../../components/theme';
@@ -11,6 +12,9 @@ import { StatusFilters, type FilterProps } from './StatusFilters';
 export function ListTools({ onArrange, ...filters }: FilterProps & { onArrange: () => void }) {
   const t = useMessages();
   const canArrange = useAppSelector((state) => selectGroups(state).length > 1);
+  const isTyping = useKeyboardShown();
+  // The keyboard leaves little room, and the results need it. A filter that narrows them stays.
+  if (isTyping && filters.query && filters.value === 'all') return null;
   return (
     <View style={styles.tools}>
       <StatusFilters {...filters} />

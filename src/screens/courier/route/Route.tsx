@@ -12,6 +12,7 @@ import { RouteMenu } from './RouteMenu';
 import { SavedBar } from './SavedBar';
 import { SearchBar } from './SearchBar';
 import { useMovedOn } from './useMovedOn';
+import { useResequencedAlert } from './useResequencedAlert';
 import { useSearch } from './useSearch';
 
 export function Route() {
@@ -29,6 +30,7 @@ export function Route() {
   }, [clear]);
   const arrange = useCallback(() => setIsArranging(true), []);
 
+  useResequencedAlert();
   // Neither a search nor a filter may hide the next stop when the courier comes back for it.
   useMovedOn(() => {
     clear();

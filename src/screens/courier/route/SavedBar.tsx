@@ -4,16 +4,16 @@ import { Icon } from '../../../components/Icon';
 import { statusMark } from '../../../components/marks';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
-import { color, radius, space, TOUCH_TARGET } from '../../../components/theme';
+import { color, space, TOUCH_TARGET } from '../../../components/theme';
 import { useAppSelector } from '../../../store/hooks';
 import { selectLastSave } from '../../../store/selectors/mending';
 import { useMessages } from '../../../utils/i18n';
 import { saveText, useUndo } from '../mend/useUndo';
 
 /** How much of the list's lower end the bar covers. */
-export const SAVED_BAR_ROOM = TOUCH_TARGET + 2 * space.md;
+export const SAVED_BAR_ROOM = TOUCH_TARGET + 2 * space.sm;
 
-/** It floats above the menu, and so above the place where Save was: a second tap misses Undo. */
+/** It stands on the menu, and so above the place where Save was: a second tap misses Undo. */
 export function SavedBar() {
   const t = useMessages();
   const undo = useUndo();
@@ -42,15 +42,15 @@ export function SavedBar() {
 const styles = StyleSheet.create({
   bar: {
     position: 'absolute',
-    left: space.sm,
-    right: space.sm,
-    bottom: space.md,
+    left: 0,
+    right: 0,
+    bottom: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingLeft: space.md,
+    paddingLeft: space.lg,
+    paddingVertical: space.sm,
     backgroundColor: color.ink,
-    borderRadius: radius.md,
   },
   words: { flex: 1 },
   undo: { paddingHorizontal: space.lg },

@@ -7,8 +7,8 @@ import { isDelivered } from '../stopMarks';
 
 interface Props {
   shipment: Shipment & Partial<Stop>;
-  /** The parcel's name, where its amount stands beside its door's total. */
-  name: string | undefined;
+  /** The parcel's name, where it is one of several for its door. */
+  name?: string;
 }
 
 /** A card's money. Only what is still to collect is large and bright, and a paid parcel never is. */
@@ -19,12 +19,7 @@ export function Amount({ shipment, name }: Props) {
   const named = (label: string) => (name ? t.door.thisParcel(label, name) : label);
 
   const nothingDue = (
-    <Figure
-      size={name ? 'heading' : 'figure'}
-      color="onBrand"
-      label={named(t.shipment.cod)}
-      value={t.shipment.nothingToCollect}
-    />
+    <Figure color="onBrand" label={named(t.shipment.cod)} value={t.shipment.nothingToCollect} />
   );
   if (paid === 0 && codAmount === 0) return nothingDue;
   if (paid === 0 && !isDelivered(shipment)) {

@@ -31,7 +31,7 @@ function Option({ icon, title, detail, onPress }: OptionProps) {
           {title}
         </Text>
         {detail && (
-          <Text variant="small" color="muted" numberOfLines={3}>
+          <Text variant="aside" color="muted">
             {detail}
           </Text>
         )}

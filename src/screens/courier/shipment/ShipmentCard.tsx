@@ -14,6 +14,7 @@ import { shipmentSubject } from '../../../utils/domain/queue/kinds';
 import type { Outcome } from '../../../utils/domain/model';
 import { useMessages } from '../../../utils/i18n';
 import type { Routes, ScreenProps } from '../../shared/navigation';
+import { useRestored } from '../../shared/useDraft';
 import { MendBar } from '../mend/MendBar';
 import { ReopenSheet } from '../mend/ReopenSheet';
 import { useRestoredReopening } from '../mend/useReopenForm';
@@ -22,9 +23,9 @@ import { useRestoredSheet } from '../outcome/useRestoredSheet';
 import { LaterNotice } from '../plan/LaterNotice';
 import { LaterSheet } from '../plan/LaterSheet';
 import { PlanButtons } from '../plan/PlanButtons';
-import { OtherParcels } from './Door';
 import { GoneShipment } from './GoneShipment';
 import { Headline } from './Headline';
+import { OtherParcels } from './OtherParcels';
 import { OutcomeButtons } from './OutcomeButtons';
 import { ShipmentDetails } from './ShipmentDetails';
 import { StopNotices } from './StopNotices';
@@ -51,7 +52,7 @@ export function ShipmentCard({ navigation, route: { params } }: ScreenProps<'Shi
   const mending = useAppSelector((state) => selectMending(state, params.id), shallowEqual);
   const [reopening, setReopening] = useState(useRestoredReopening());
   const [outcome, setOutcome] = useState<Outcome | null>(useRestoredSheet()?.outcome ?? null);
-  const [isPostponing, setIsPostponing] = useState(false);
+  const [isPostponing, setIsPostponing] = useState(useRestored('later') !== undefined);
   // Decided once, since saving the sheet of a shipment that is gone brings it back as withdrawn.
   const [isGone] = useState(!stop);
   useEffect(() => dispatch(refreshIfOld()), [dispatch]);

@@ -10,6 +10,7 @@ import { useMessages } from '../../../utils/i18n';
 import { joined } from '../../../utils/i18n/joined';
 import { stopMarks } from '../stopMarks';
 import { Contact } from './Contact';
+import { ContentsNote } from './ContentsNote';
 import { Facts } from './Facts';
 import { Instructions } from './Instructions';
 import { Recorded } from './Recorded';
@@ -44,13 +45,13 @@ export function ShipmentDetails({ shipment, changes = [], children }: Props) {
       </View>
       {!isOpen && <Recorded id={id} isOpen={false} />}
       <Instructions shipment={shipment} />
+      <ContentsNote note={shipment.contentsNote} />
       <Contact shipment={shipment} />
       {children}
       {isOpen && <Recorded id={id} isOpen />}
       <Facts
         facts={[
           [t.shipment.trackingNumber, shipment.trackingNumber],
-          [t.shipment.contents, shipment.contentsNote],
           [t.shipment.sender, shipment.senderName],
         ]}
       />

@@ -53,6 +53,8 @@ const reopening = z.object({
   note: string,
 });
 
+const later = z.object({ time: string, note: string });
+
 const shipment = withPhoto.extend({
   id: string,
   /** Only the fields that the operator gave. The others are read from the photo again. */
@@ -73,6 +75,7 @@ const form = z.discriminatedUnion('kind', [
   formOf('expense', expense),
   formOf('outcome', outcome),
   formOf('reopening', reopening),
+  formOf('later', later),
   formOf('shipment', shipment),
 ]);
 

@@ -47,9 +47,10 @@ export const door: typeof english = {
     tooLongWithRemark: 'U napomeni nema mjesta za podatak o ranijoj uplati. Skratite je.',
   },
   door: {
-    place: (n, all) => `Pošiljka ${n} od ${all} za ovu adresu`,
+    count: (n) => `${parcels(n)} za ovu adresu`,
+    thisOne: (number) => `Ova, ${number}`,
     thisParcel: (figure, number) => `${figure}, ${number}`,
-    total: 'Ukupno naplatiti',
+    total: 'Ukupno za naplatu',
     only: (number) => `Samo za ${number}`,
     others: 'Još za ovu adresu',
   },

@@ -49,7 +49,7 @@ export const mend: typeof english = {
     amount: 'Ne naplaćujte dvaput. Sačuvajte „Uručeno“ s iznosom koji ste stvarno uzeli.',
   },
   notReopened: 'Nije ponovo otvoreno',
-  stands: (outcome) => `Ostaje ono što ste upisali: ${outcome}.`,
+  stands: (outcome) => `Vaš ishod ostaje upisan: ${outcome}.`,
   cashCounts: 'Taj novac se računa kao naplaćen.',
   movedOn: 'Magacin je primio ovu pošiljku ili joj je kancelarija promijenila status.',
   discard: (outcome) => `Pošiljka se ne otvara ponovo. Ostaje ono što ste upisali: ${outcome}.`,

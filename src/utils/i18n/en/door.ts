@@ -44,7 +44,8 @@ export const door = {
     tooLongWithRemark: 'The note leaves no room to mention the earlier payment. Shorten it.',
   },
   door: {
-    place: (n: number, all: number) => `${n} of ${all} parcels for this door`,
+    count: (n: number) => `${count(n, 'parcel', 'parcels')} for this door`,
+    thisOne: (number: string) => `This one, ${number}`,
     thisParcel: (figure: string, number: string) => `${figure} for parcel ${number}`,
     total: 'To collect at this door',
     only: (number: string) => `Only parcel ${number}`,

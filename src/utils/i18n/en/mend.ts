@@ -46,7 +46,7 @@ export const mend = {
     amount: 'Do not collect twice. Save Delivered with what you really took.',
   },
   notReopened: 'Not reopened',
-  stands: (outcome: string) => `What you recorded stands: ${outcome}.`,
+  stands: (outcome: string) => `Your outcome stays on record: ${outcome}.`,
   cashCounts: 'That cash counts as collected.',
   movedOn: 'The warehouse has received this parcel, or the office has changed its status.',
   discard: (outcome: string) => `The parcel is not reopened. What you recorded stands: ${outcome}.`,

@@ -38,14 +38,16 @@ export const route = {
     up: (group: string) => `Move up: ${group}`,
     down: (group: string) => `Move down: ${group}`,
     wholeCity: (city: string) => `All of ${city}`,
+    resequenced: 'The office changed the driving order.',
     reset: 'Use the suggested order',
   },
   later: {
     title: 'Later',
     at: (time: string) => `Later, ${time}`,
     time: 'Time',
+    timeHint: 'Such as 16 or 16.30',
     badTime: 'Type a time such as 16 or 16:30.',
     onlyHere: 'Only you see this. The shipment stays open.',
-    takeOff: 'Take off',
+    takeOff: 'Back on route',
   },
 };

@@ -2,11 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { Chips } from '../../../components/Chips';
 import { Icon } from '../../../components/Icon';
 import { statusMark } from '../../../components/marks';
-import { SumLine } from '../../../components/SumLine';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
-import { color, radius, space } from '../../../components/theme';
-import { totalToCollect, type Stop } from '../../../store/selectors/route';
+import { space } from '../../../components/theme';
+import type { Stop } from '../../../store/selectors/route';
 import { isUnresolved } from '../../../utils/domain/model';
 import { useMessages } from '../../../utils/i18n';
 import { joined } from '../../../utils/i18n/joined';
@@ -17,36 +16,11 @@ interface Props {
   /** The shipment whose card this is. */
   id: string;
   door: Stop[];
-}
-
-/** Says on the band that the door has more parcels, and what is still to collect for them all. */
-export function DoorTotal({ id, door }: Props) {
-  const t = useMessages();
-  const total = totalToCollect(door.filter(isUnresolved));
-  // The total leads when this parcel costs nothing, or a hurried courier would ask for no money.
-  const isFree = door.some((stop) => stop.id === id && stop.toCollect === 0);
-  return (
-    <View style={styles.total}>
-      <View style={styles.place}>
-        <Icon name="package-variant-closed" size={20} color="signal" />
-        <Text variant="label" color="signal">
-          {t.door.place(door.findIndex((stop) => stop.id === id) + 1, door.length)}
-        </Text>
-      </View>
-      {total > 0 && (
-        <SumLine
-          size={isFree ? 'figure' : 'heading'}
-          color="onBrand"
-          label={t.door.total}
-          value={t.money(total)}
-        />
-      )}
-    </View>
-  );
+  onOpen: (id: string) => void;
 }
 
 /** Leads to the cards of the door's other parcels. */
-export function OtherParcels({ id, door, onOpen }: Props & { onOpen: (id: string) => void }) {
+export function OtherParcels({ id, door, onOpen }: Props) {
   const t = useMessages();
   const others = door.filter((stop) => stop.id !== id);
   if (others.length === 0) return null;
@@ -72,7 +46,8 @@ function OtherParcel({ name, stop, onPress }: { name: string; stop: Stop; onPres
   const isOpen = isUnresolved(stop);
   const marks = isOpen ? typeMarks(t, stop) : [statusMark(t, stop.status)];
   const money = isOpen && stop.toCollect > 0 && t.money(stop.toCollect);
-  const label = joined([name, money, ...marks.map((mark) => mark.label)]);
+  const note = stop.contentsNote?.trim();
+  const label = joined([name, money, ...marks.map((mark) => mark.label), note]);
   return (
     <Tappable label={label} onPress={onPress} style={styles.row}>
       <View style={styles.words}>
@@ -81,6 +56,11 @@ function OtherParcel({ name, stop, onPress }: { name: string; stop: Stop; onPres
         </Text>
         <Chips marks={marks} />
         {money && <Text>{money}</Text>}
+        {!!note && (
+          <Text variant="small" color="muted" style={styles.note}>
+            {note}
+          </Text>
+        )}
       </View>
       <Icon name="chevron-right" color="muted" />
     </Tappable>
@@ -88,14 +68,6 @@ function OtherParcel({ name, stop, onPress }: { name: string; stop: Stop; onPres
 }
 
 const styles = StyleSheet.create({
-  total: {
-    gap: space.xs,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.md,
-    backgroundColor: color.brandDeep,
-  },
-  place: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: {
     flex: 1,
@@ -105,4 +77,5 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
   },
   name: { flexGrow: 1 },
+  note: { flexBasis: '100%' },
 });
