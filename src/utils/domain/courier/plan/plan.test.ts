@@ -40,6 +40,12 @@ describe('the suggested order', () => {
     expect(suggested([...LINE.slice(0, 5), stop('f', 'Danilovgrad', -15)])).toBe('e d c b a f');
   });
 
+  test('starts in the city with most of a long day, also without coordinates', () => {
+    const inCapital = [...'cdefghijklm'].map((id) => stop(id, 'Podgorica'));
+    const route = [stop('a', 'Bar'), stop('b', 'Budva'), ...inCapital, stop('n', 'Tivat')];
+    expect(suggested(route)).toBe('c d e f g h i j k l m a b n');
+  });
+
   test('keeps a neighbourhood together where a shorter path would leave it', () => {
     const route = [stop('a', 'Bar/X', 0), stop('b', 'Bar/Y', 1), stop('c', 'Bar/X', 2)];
     expect(suggested([...route, stop('d', 'Bar/Y', 5)])).toBe('a c b d');

@@ -40,13 +40,21 @@ function alongPath<T>(
 /** Groups without coordinates come last, in the order that they had. */
 const unlocated = (groups: Visit[][]) => groups.filter((group) => !centreOf(group));
 
+/** About a screenful. With no more stops than this in any city, the alphabet serves as well. */
+const MANY_STOPS = 10;
+
 /** The van most likely sets out from where most of the stops are, so that end comes first. */
 function fromBusyEnd(groups: Visit[][]): Visit[][] {
   const path = alongPath(groups, centreOf, {});
   const centre = centreOf(groups.flat());
   const remoteness = (group: Visit[] = []) => distance(centre, centreOf(group));
   if (remoteness(path.at(-1)) < remoteness(path[0])) path.reverse();
-  return [...path, ...unlocated(groups)];
+  const cities = [...path, ...unlocated(groups)];
+
+  // The busiest city has no place on the path without coordinates, and the day still starts there.
+  const [busiest] = [...cities].sort((a, b) => b.length - a.length);
+  if (!busiest || centreOf(busiest) || busiest.length <= MANY_STOPS) return cities;
+  return [busiest, ...cities.filter((city) => city !== busiest)];
 }
 
 /** Orders the inside of each group, from where the last one ended towards the next. */
