@@ -4,7 +4,7 @@ import { Band } from '../../../components/layout/Band';
 import { SumLine, SumRule } from '../../../components/SumLine';
 import { Text } from '../../../components/Text';
 import { space, type Color } from '../../../components/theme';
-import { cashToHandOver, type Sums } from '../../../utils/domain/courier/cash';
+import type { Sums } from '../../../utils/domain/courier/cash';
 import type { Payout } from '../../../utils/domain/model';
 import { useMessages } from '../../../utils/i18n';
 import { resultOf, sumLines } from './sumLines';
@@ -33,6 +33,9 @@ export function ResultBand({ sums, payouts }: Props) {
 export function Sum({ sums, payouts, keptIds }: Props & { keptIds: readonly string[] }) {
   const t = useMessages();
   const ifKnown = (cents: number) => (payouts ? t.money(cents) : t.settlement.unknown);
+  const result = payouts
+    ? resultOf(t, sums)
+    : { label: t.settlement.cashToHandOver, value: t.settlement.unknown };
   return (
     <View style={styles.sum}>
       {sumLines(t, sums, keptIds).map(({ label, cents }) => (
@@ -48,7 +51,10 @@ export function Sum({ sums, payouts, keptIds }: Props & { keptIds: readonly stri
         </Text>
       ))}
       <SumRule />
-      <SumLine label={t.common.total} value={ifKnown(cashToHandOver(sums))} />
+      {/* A screen reader has had this figure from the band. */}
+      <View aria-hidden>
+        <SumLine label={result.label} value={result.value} />
+      </View>
     </View>
   );
 }
@@ -60,7 +66,14 @@ export function Result({ sums, color }: { sums: Sums; color?: Color }) {
   return (
     <View style={styles.result}>
       <Figure {...result} size="display" color={color ?? (isOwed ? 'success' : 'brand')} />
-      {isOwed && <SumLine label={t.settlement.cashToHandOver} value={t.money(0)} color={color} />}
+      {isOwed && (
+        <SumLine
+          size="aside"
+          label={t.settlement.cashToHandOver}
+          value={t.money(0)}
+          color={color}
+        />
+      )}
     </View>
   );
 }
