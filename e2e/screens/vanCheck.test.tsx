@@ -63,14 +63,31 @@ test('parcels are counted offline with no tap between, a repeat once, and nothin
   await seesCounts('Loaded 2', 'Missing 10', 'Not mine 1');
   await shows('Not mine 1', [`${STRANGER}, Not mine`]);
   await shows('Loaded 2', [
-    `${ANA}, Ana Đurović, Slobode 74, Loaded`,
-    `${MARKO}, Marko Petrović, Njegoševa 28/12, Loaded`,
+    `Ana Đurović, ${ANA} · Slobode 74, Loaded`,
+    `Marko Petrović, ${MARKO} · Njegoševa 28/12, Loaded`,
   ]);
   await setAirplaneMode(false);
   await back();
   await control('Van check, 2 of 12 loaded, 10 missing, 1 not mine');
   const writes = requests.map(({ route }) => route).filter((route) => !route.startsWith('GET'));
   expect(writes).toEqual(['POST /auth/sign-in']);
+});
+
+test("a stranger's parcel is not mine however often it is scanned", async () => {
+  await openCheck();
+  await scan(STRANGER);
+  await scan(MARKO);
+  await scan(STRANGER);
+  await hears(`Not mine, ${STRANGER}`);
+  await seesCounts('Loaded 1', 'Missing 11', 'Not mine 1');
+});
+
+test('what is missing is listed in driving order', async () => {
+  await openCheck();
+  const names = screen
+    .getAllByLabelText(/, RB\d+ME · /)
+    .map(({ props }) => String(props['aria-label']).split(',')[0]);
+  expect(names.slice(0, 3)).toEqual(['Amra Hodžić', 'Tijana Lakić', 'Vasilije Marković']);
 });
 
 test('the last parcel says that all are loaded', async () => {
@@ -101,7 +118,7 @@ test('a parcel assigned after its scan becomes loaded, and one taken away not mi
   await office.do('reassign', { trackingNumber: MARKO });
   await tap('Look it up');
   await sees('Point at the barcode or QR code');
-  await shows('Loaded 1', [`${IN_WAREHOUSE}, Maša Ivanović, Moskovska 63, Loaded`]);
+  await shows('Loaded 1', [`Maša Ivanović, ${IN_WAREHOUSE} · Moskovska 63, Loaded`]);
   await shows('Not mine 1', [`${MARKO}, Not mine`]);
 });
 

@@ -8,7 +8,7 @@ import { selectDay } from './day';
 /** An outcome replaces one shipment, so the other numbers are not normalised again. */
 const normalised = new WeakMap<Shipment, string>();
 
-function entryOf(shipment: Shipment) {
+export function numbered(shipment: Shipment) {
   const number = normalised.get(shipment) ?? normaliseTrackingNumber(shipment.trackingNumber);
   normalised.set(shipment, number);
   return [number, shipment] as const;
@@ -17,7 +17,7 @@ function entryOf(shipment: Shipment) {
 /** Every stop that has a card, by its normalised number. */
 export const selectStopsByNumber = createSelector(
   [selectDay],
-  (day) => new Map([...day.withdrawn.values(), ...day.shipments.values()].map(entryOf)),
+  (day) => new Map([...day.withdrawn.values(), ...day.shipments.values()].map(numbered)),
 );
 
 /** The camera asks this for every frame that holds a code. */

@@ -4,7 +4,8 @@ import type { State } from '../makeStore';
 import { createSelector } from './createSelector';
 import { selectDay } from './day';
 import { selectPastDays } from './pastDays';
-import { selectStopsByNumber } from './scan';
+import { selectDrivingOrder } from './plan';
+import { numbered } from './scan';
 
 // Each takes the phone's date, so that a check is out of sight as soon as it is stale.
 
@@ -26,8 +27,14 @@ export const selectScannedInVan = createSelector(
     new Set(scans.flatMap((one) => (belongsTo(one, loading) ? one.trackingNumber : [])).reverse()),
 );
 
+/** In driving order, which is the order that the courier knows them in from Open day and Route. */
+const selectStopsToLoad = createSelector(
+  [selectDrivingOrder, selectDay],
+  (order, { shipments }) => new Map(order.flatMap((id) => shipments.get(id) ?? []).map(numbered)),
+);
+
 export const selectExpectedInVan = createSelector(
-  [selectStopsByNumber, selectDay, selectScannedInVan],
+  [selectStopsToLoad, selectDay, selectScannedInVan],
   expectedInVan,
 );
 

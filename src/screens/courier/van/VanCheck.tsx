@@ -56,7 +56,12 @@ export function VanCheck({ navigation }: ScreenProps<'VanCheck'>) {
       onBack={navigation.goBack}
       tools={
         tally.scanned.length > 0 && (
-          <IconButton icon="restart" label={t.van.restart} onPress={() => setIsRestarting(true)} />
+          <IconButton
+            icon="restart"
+            label={t.van.restart}
+            caption={t.van.again}
+            onPress={() => setIsRestarting(true)}
+          />
         )
       }
       footer={<AddNumber {...typed} onEnter={enter} />}
@@ -100,6 +105,13 @@ function LookUp({ number }: { number: string }) {
   );
   if (isAsking) return <ActivityIndicator aria-hidden color={color.onBrand} />;
   return (
-    isOnline && <IconButton icon="cloud-search-outline" label={t.scan.lookUp} onPress={lookUp} />
+    isOnline && (
+      <IconButton
+        icon="cloud-search-outline"
+        label={t.scan.lookUp}
+        caption={t.van.lookUp}
+        onPress={lookUp}
+      />
+    )
   );
 }

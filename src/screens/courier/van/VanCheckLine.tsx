@@ -12,7 +12,7 @@ import { useAppNavigation } from '../../shared/navigation';
 import { useSelectorInFront } from '../../shared/useSelectorInFront';
 
 function resultOf(t: Messages, tally: Tally | false) {
-  if (!tally) return { tone: 'brand', icon: 'barcode-scan', text: t.van.offer } as const;
+  if (!tally) return { tone: 'brand', icon: 'truck-check-outline', text: t.van.offer } as const;
   const { found, expected, missing, extra } = tally;
   const text = joined([
     t.van.loaded(found.length, expected.length),

@@ -21,7 +21,8 @@ export const VanRow = memo(function VanRow({ number, today, onRemove }: Props) {
   return (
     <TallyRow
       number={number}
-      detail={stop && `${stop.recipientName}, ${stop.address}`}
+      title={stop?.recipientName}
+      detail={stop && `${stop.trackingNumber} · ${stop.address}`}
       standing={standing}
       // Without a mark, more of what is still to find fits under the camera.
       label={standing === 'missing' ? undefined : t.van.counts[standing]}

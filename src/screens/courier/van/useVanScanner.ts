@@ -26,6 +26,8 @@ export function useVanScanner(today: string) {
       const isLast = selectVanTally(getState(), today).missing.length === 0;
       return { kind: 'accepted', title: isLast ? t.van.lastLoaded : t.van.counts.found };
     },
+    // "Already scanned" would let a stranger's parcel pass for a loaded one.
+    repeatsAlarms: true,
     describe(number) {
       const stop = stopOf(number);
       return stop && [stop.recipientName, joined([stop.neighborhood || stop.city, stop.address])];

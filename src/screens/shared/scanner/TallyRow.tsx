@@ -1,5 +1,8 @@
+import { StyleSheet } from 'react-native';
 import { Entry } from '../../../components/Entry';
-import { IconButton } from '../../../components/IconButton';
+import { Tappable } from '../../../components/Tappable';
+import { Text } from '../../../components/Text';
+import { space } from '../../../components/theme';
 import type { Standing } from '../../../utils/domain/tally';
 import { useMessages } from '../../../utils/i18n';
 
@@ -11,6 +14,8 @@ const LOOKS = {
 
 interface Props {
   number: string;
+  /** Leads the row in place of the number. */
+  title?: string;
   detail?: string;
   standing: Standing;
   /** The word for the standing. Without it the row has no mark. */
@@ -18,24 +23,29 @@ interface Props {
   onRemove?: (number: string) => void;
 }
 
-export function TallyRow({ number, detail, standing, label, onRemove }: Props) {
+export function TallyRow({ number, title = number, detail, standing, label, onRemove }: Props) {
   const t = useMessages();
   return (
     <Entry
-      title={number}
+      title={title}
       detail={detail}
       marks={label ? [{ ...LOOKS[standing], label }] : []}
       tool={
         onRemove &&
         standing !== 'missing' && (
-          <IconButton
-            icon="trash-can-outline"
-            color="danger"
+          <Tappable
             label={t.intake.remove(number)}
             onPress={() => onRemove(number)}
-          />
+            style={styles.remove}
+          >
+            <Text variant="asideStrong" color="brand">
+              {t.camera.remove}
+            </Text>
+          </Tappable>
         )
       }
     />
   );
 }
+
+const styles = StyleSheet.create({ remove: { paddingHorizontal: space.sm } });

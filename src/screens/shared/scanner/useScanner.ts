@@ -29,11 +29,13 @@ interface Job {
   isKnown(number: string): boolean;
   /** The verdict on a number that was saved. */
   judge(number: string): Omit<Verdict, 'number'>;
+  /** A number that is an alarm stays one when it is scanned again. */
+  repeatsAlarms?: boolean;
   describe?(number: string): Verdict['lines'];
 }
 
 /** Scanning with no tap between parcels, from the camera and the keyboard alike. */
-export function useScanner({ save, isKnown, judge, describe }: Job) {
+export function useScanner({ save, isKnown, judge, repeatsAlarms, describe }: Job) {
   const t = useMessages();
   const dispatch = useAppDispatch();
   const { vibrate } = useDevice();
@@ -54,7 +56,8 @@ export function useScanner({ save, isKnown, judge, describe }: Job) {
 
     const isRepeat = result === 'alreadyScanned';
     const parcel = { number, lines: describe?.(number) };
-    if (result === 'saved') announce({ ...judge(number), ...parcel });
+    const isAlarmAgain = isRepeat && repeatsAlarms && judge(number).kind === 'alarm';
+    if (result === 'saved' || isAlarmAgain) announce({ ...judge(number), ...parcel });
     else {
       const title = result === 'storage' ? t.warehouse.notSaved : t.saveProblem[result];
       announce({ kind: isRepeat ? 'repeated' : 'alarm', title, ...parcel });

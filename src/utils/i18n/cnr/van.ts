@@ -16,8 +16,10 @@ export const van: typeof english = {
     missing: (n) => `nedostaje ${n}`,
     notMine: (n) => count(n, 'tuđa', 'tuđe', 'tuđih'),
     recordedAs: (status) => `Upisano: ${status}`,
-    restart: 'Počni ispočetka',
-    restartTitle: 'Početi provjeru ispočetka?',
+    lookUp: 'Potraži',
+    restart: 'Počni iznova',
+    again: 'Iznova',
+    restartTitle: 'Početi provjeru iznova?',
     restartBody: (n) =>
       `Brišete ${count(n, 'skeniranje', 'skeniranja', 'skeniranja')}. Vaše pošiljke ostaju kakve jesu.`,
   },

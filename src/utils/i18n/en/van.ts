@@ -15,7 +15,9 @@ export const van = {
     missing: (n: number) => `${n} missing`,
     notMine: (n: number) => `${n} not mine`,
     recordedAs: (status: string) => `Recorded as: ${status}`,
+    lookUp: 'Look it up',
     restart: 'Start again',
+    again: 'Start again',
     restartTitle: 'Start the check again?',
     restartBody: (n: number) =>
       `This clears ${count(n, 'scan', 'scans')}. Your shipments stay as they are.`,
