@@ -56,6 +56,17 @@ test('a parcel that the office adds slots in, one that it takes goes, and a rest
   expect(listed()).toEqual(order);
 });
 
+test('a failed parcel that the office sends out again does not displace the next stop', async () => {
+  await app.fail(9);
+  await app.deliver(11);
+  await office('assign', parcel(9));
+  await app.retry();
+  const order = listed();
+  expect([order[0], order.includes(9)]).toEqual([10, true]);
+  await app.relaunch();
+  expect(listed()).toEqual(order);
+});
+
 test("the office's new sequence applies, and the stop that was made next stays next", async () => {
   await app.run(makeNext('shipment-5'));
   for (const [sequence, number] of [1, 9, 2].entries()) {
@@ -109,13 +120,15 @@ test('an outcome ends a Later mark without writing the plan, also if the parcel 
   const plan = () => [...app.phone.storage].filter(([key]) => key.includes('/plan/'));
   const before = plan();
   await app.fail(9);
+  await app.retry();
+  expect(plan()).toEqual(before);
+
   await office('assign', parcel(9));
   await app.retry();
   expect([app.stop(9)?.status, selectLater(app.state, 'shipment-9')]).toEqual([
     'out_for_delivery',
     undefined,
   ]);
-  expect(plan()).toEqual(before);
 });
 
 test('a move that the disk refuses is reported, and not shown', async () => {

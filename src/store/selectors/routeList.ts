@@ -18,6 +18,7 @@ const LISTED_BY = [
   'lat',
   'lng',
   'sequence',
+  'attemptCount',
 ] as const;
 
 const listedAlike = (a: Shipment[], b: Shipment[]) =>

@@ -139,6 +139,7 @@ export const placedEntry = z.object({
   id: z.string(),
   area: z.string(),
   sequence: z.number().optional(),
+  attempts: z.int().optional(),
 });
 
 export const batchEntry = model.intakeBatch;

@@ -10,6 +10,8 @@ export interface Placed {
   id: string;
   area: string;
   sequence?: number;
+  /** Its count of earlier attempts, if it had any. */
+  attempts?: number;
 }
 
 export interface LaterDetails {
@@ -53,7 +55,7 @@ export const NO_PLAN: Plan = {
 export const planOn = (plan: Plan, dayId: string | null): Plan =>
   plan.dayId === null || plan.dayId === dayId ? plan : { ...NO_PLAN, areaOrder: plan.areaOrder };
 
-/** Whether an order holds just these shipments, each in the area and sequence that it was placed by. */
+/** Whether an order holds just these shipments, and each is still as it was when it was placed. */
 export function fitsRoute(
   order: readonly Placed[],
   shipments: readonly Shipment[],
@@ -62,9 +64,13 @@ export function fitsRoute(
   const placed = new Map(order.map((entry) => [entry.id, entry]));
   return (
     order.length === shipments.length &&
-    shipments.every(({ id, sequence }) => {
+    shipments.every(({ id, sequence, attemptCount }) => {
       const entry = placed.get(id);
-      return entry?.area === areas.get(id)?.key && entry?.sequence === (sequence ?? undefined);
+      return (
+        entry?.area === areas.get(id)?.key &&
+        entry?.sequence === (sequence ?? undefined) &&
+        (entry?.attempts ?? 0) === attemptCount
+      );
     })
   );
 }
@@ -77,9 +83,10 @@ export function reviseOrder(
 ): Placed[] {
   const visits = visitsOf(shipments);
   const byId = new Map(visits.map((visit) => [visit.id, visit]));
-  const kept = plan.order.flatMap(({ id, area }) => {
+  // A parcel that is sent out again slots in anew. From its old place it would be the next stop.
+  const kept = plan.order.flatMap(({ id, area, attempts = 0 }) => {
     const visit = byId.get(id);
-    return visit?.area.key === area ? visit : [];
+    return visit?.area.key === area && visit.attemptCount === attempts ? visit : [];
   });
   const keptIds = new Set(kept.map(({ id }) => id));
   const added = visits.filter(({ id }) => !keptIds.has(id));
@@ -98,5 +105,10 @@ export function reviseOrder(
     order = inSequence(order);
     if (plan.isRearranged) order = inAreaOrder(order, plan.areaOrder);
   }
-  return order.map(({ id, area, sequence }) => ({ id, area: area.key, sequence }));
+  return order.map(({ id, area, sequence, attemptCount }) => ({
+    id,
+    area: area.key,
+    sequence,
+    attempts: attemptCount || undefined,
+  }));
 }

@@ -15,6 +15,7 @@ export interface Visit {
   address: string;
   point: Point | undefined;
   sequence: number | undefined;
+  attemptCount: number;
 }
 
 // In degrees. Coordinates further than this from the others are a geocoder's mistake.
@@ -51,6 +52,7 @@ export function visitsOf(shipments: readonly Shipment[]): Visit[] {
       address: addressKey(shipment.address),
       point: pointOf(shipment),
       sequence: shipment.sequence ?? undefined,
+      attemptCount: shipment.attemptCount,
     };
   });
   return runsOf(withoutStrayPoints(visits, ROUTE_RADIUS), ({ area }) => area.city).flatMap((city) =>
