@@ -70,7 +70,7 @@ describe('held cash that the next delivery stated lower', () => {
     await app.settle();
     await app.run(startShift());
     await spare.goOnline();
-    for (const _ of [1, 2]) {
+    for (let read = 0; read < 2; read++) {
       await spare.retry();
       expect(spare.collected).toBe(0);
     }
