@@ -16,9 +16,9 @@ export function useRestored<Kind extends FormKind>(kind: Kind) {
 }
 
 /**
- * `useState` for all that is entered in a form, which also gives the value that the form opened
- * with. Both survive a kill from the first entry until the form is saved or its leave guard lets
- * it go. Unmounting drops nothing, since Android also unmounts an app that is only out of sight.
+ * A form's state: what is entered in it, and what it opened with. Both survive a kill from the first
+ * entry until the form is saved or its leave guard lets it go. Unmounting drops nothing, since
+ * Android also unmounts an app that is only out of sight.
  */
 export function useDraft<Kind extends FormKind>(
   kind: Kind,
@@ -30,15 +30,18 @@ export function useDraft<Kind extends FormKind>(
   const restored = useRestored(kind);
   const [opened] = useState(() => restored?.opened ?? open());
   const [entered, setEntered] = useState(restored?.entered ?? opened);
+  const isChanged = !shallowEqual(entered, opened);
 
   const keep = useEffectEvent(() =>
     dispatch(
-      shallowEqual(entered, opened)
-        ? dropForm()
-        : keepForm(navigation.getState().routes, { kind, opened, entered }, subjectsOf(entered)),
+      isChanged
+        ? keepForm(navigation.getState().routes, { kind, opened, entered }, subjectsOf(entered))
+        : dropForm(),
     ),
   );
   useEffect(() => keep(), [entered]);
 
-  return [entered, setEntered, opened] as const;
+  const change = (changes: Partial<FormValues[Kind]>) =>
+    setEntered((before) => ({ ...before, ...changes }));
+  return { draft: entered, opened, isChanged, change, setDraft: setEntered };
 }

@@ -1,23 +1,14 @@
 import type { Shipment } from '../../utils/domain/model';
 import { numbersHolding } from '../../utils/domain/partialNumber';
+import { byNumber } from '../../utils/domain/search';
 import { normaliseTrackingNumber } from '../../utils/domain/tracking';
 import type { State } from '../makeStore';
 import { createSelector } from './createSelector';
 import { selectDay } from './day';
 
-/** An outcome replaces one shipment, so the other numbers are not normalised again. */
-const normalised = new WeakMap<Shipment, string>();
-
-export function numbered(shipment: Shipment) {
-  const number = normalised.get(shipment) ?? normaliseTrackingNumber(shipment.trackingNumber);
-  normalised.set(shipment, number);
-  return [number, shipment] as const;
-}
-
 /** Every stop that has a card, by its normalised number. */
-export const selectStopsByNumber = createSelector(
-  [selectDay],
-  (day) => new Map([...day.withdrawn.values(), ...day.shipments.values()].map(numbered)),
+export const selectStopsByNumber = createSelector([selectDay], (day) =>
+  byNumber([...day.withdrawn.values(), ...day.shipments.values()]),
 );
 
 /** The camera asks this for every frame that holds a code. */

@@ -1,11 +1,11 @@
 import { belongsTo, expectedInVan, type Loading } from '../../utils/domain/courier/vanCheck';
+import { byNumber } from '../../utils/domain/search';
 import { tallyOf } from '../../utils/domain/tally';
 import type { State } from '../makeStore';
 import { createSelector } from './createSelector';
 import { selectDay } from './day';
 import { selectPastDays } from './pastDays';
 import { selectDrivingOrder } from './plan';
-import { numbered } from './scan';
 
 // Each takes the phone's date, so that a check is out of sight as soon as it is stale.
 
@@ -28,9 +28,8 @@ export const selectScannedInVan = createSelector(
 );
 
 /** In driving order, which is the order that the courier knows them in from Open day and Route. */
-const selectStopsToLoad = createSelector(
-  [selectDrivingOrder, selectDay],
-  (order, { shipments }) => new Map(order.flatMap((id) => shipments.get(id) ?? []).map(numbered)),
+const selectStopsToLoad = createSelector([selectDrivingOrder, selectDay], (order, { shipments }) =>
+  byNumber(order.flatMap((id) => shipments.get(id) ?? [])),
 );
 
 export const selectExpectedInVan = createSelector(

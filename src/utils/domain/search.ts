@@ -39,6 +39,10 @@ const wordsOf = remembered(({ recipientName, address, neighborhood, city }) =>
 
 const trackingOf = remembered(({ trackingNumber }) => normaliseTrackingNumber(trackingNumber));
 
+/** By normalised tracking number. */
+export const byNumber = (shipments: readonly Shipment[]) =>
+  new Map(shipments.map((shipment) => [trackingOf(shipment), shipment]));
+
 const placeOf = remembered(({ address, neighborhood }) => {
   const { street, house, rest } = readAddress(address);
   return { house, phrases: ` ${street} | ${house} ${rest} | ${fold(neighborhood ?? '')}` };

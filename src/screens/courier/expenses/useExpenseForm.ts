@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { shallowEqual } from 'react-redux';
 import { useProblems } from '../../../components/form/useProblems';
 import { newSubjectId } from '../../../store/commands/enqueue';
 import type { Receipt } from '../../../store/commands/expenses';
@@ -33,15 +32,13 @@ function openExpense(t: Messages, state: State, id: string) {
 export function useExpenseForm(existingId: string | undefined) {
   const t = useMessages();
   const store = useAppStore();
-  const [draft, setDraft, opened] = useDraft(
+  const { draft, opened, isChanged, change } = useDraft(
     'expense',
     () => openExpense(t, store.getState(), existingId ?? store.dispatch(newSubjectId())),
     ({ id }) => [expenseSubject(id)],
   );
   const { id, photoId, keepsUploaded } = draft;
   const [refusal] = useState(() => selectRefused(store.getState(), expenseSubject(id))?.lastError);
-  const change = (changes: Partial<typeof draft>) =>
-    setDraft((before) => ({ ...before, ...changes }));
   const photo = usePhoto(photoId, (taken) => change({ photoId: taken }));
 
   const read = readExpenseDraft(draft);
@@ -66,7 +63,7 @@ export function useExpenseForm(existingId: string | undefined) {
     camera: photo.camera,
     /** Undefined while anything is wrong. */
     report: 'report' in read ? read.report : undefined,
-    isTouched: !shallowEqual(draft, opened),
+    isTouched: isChanged,
     photoField: {
       ...photo.field,
       attached,

@@ -1,8 +1,7 @@
-import { shallowEqual } from 'react-redux';
 import { useProblems } from '../../../components/form/useProblems';
 import { useAppSelector } from '../../../store/hooks';
 import { selectOutcome } from '../../../store/selectors/mending';
-import { readReopening, type ReopeningDraft } from '../../../utils/domain/courier/reopeningDraft';
+import { readReopening } from '../../../utils/domain/courier/reopeningDraft';
 import type { OutcomeAction } from '../../../utils/domain/queue/action';
 import { subjectOf } from '../../../utils/domain/queue/kinds';
 import { useMessages } from '../../../utils/i18n';
@@ -10,7 +9,7 @@ import { useDraft, useRestored } from '../../shared/useDraft';
 
 export function useReopenForm(outcome: OutcomeAction) {
   const t = useMessages();
-  const [draft, setDraft, opened] = useDraft(
+  const { draft, isChanged, change } = useDraft(
     'reopening',
     () => ({ eventId: outcome.id, reason: null, cash: null, note: '' }),
     () => [subjectOf(outcome)],
@@ -20,8 +19,8 @@ export function useReopenForm(outcome: OutcomeAction) {
   return {
     draft,
     report,
-    isTouched: !shallowEqual(draft, opened),
-    change: (changes: Partial<ReopeningDraft>) => setDraft((before) => ({ ...before, ...changes })),
+    isTouched: isChanged,
+    change,
     problems: useProblems({
       reason: problems.reason && t.outcome.reasonMissing,
       cash: problems.cash && t.mend.cashMissing,

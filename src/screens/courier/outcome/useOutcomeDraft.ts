@@ -5,7 +5,6 @@ import { selectRefused } from '../../../store/selectors/outbox';
 import { areSameStops, selectStop, selectStops } from '../../../store/selectors/route';
 import {
   isTouched,
-  type OutcomeDraft,
   type ParcelDraft,
   type SheetLine,
   type SheetParcel,
@@ -31,7 +30,7 @@ export function useOutcomeDraft(shipmentId: string, parcel: SheetParcel, outcome
     (state) => (outcome === 'delivered' ? selectDeliverable(state, shipmentId) : []),
     areSameStops,
   );
-  const [draft, setDraft, opened] = useDraft(
+  const { draft, opened, change } = useDraft(
     'outcome',
     () =>
       openDraft(
@@ -62,14 +61,14 @@ export function useOutcomeDraft(shipmentId: string, parcel: SheetParcel, outcome
     isTouched: isTouched(draft, opened),
     isNewcomer: (line: SheetLine) =>
       !line.isTicked && !opened.parcels.some((one) => one.shipmentId === line.shipmentId),
-    change: (changes: Partial<OutcomeDraft>) => setDraft((before) => ({ ...before, ...changes })),
+    change,
     changeLine(line: SheetLine, changes: LineChanges) {
       const knownCod = 'amount' in changes ? line.parcel.codAmount : line.knownCod;
       // The newcomers join the draft together, so that they keep their order on the sheet.
       const parcels = [...draft.parcels, ...newcomers].map((one) =>
         one.shipmentId === line.shipmentId ? { ...one, ...changes, knownCod } : one,
       );
-      setDraft((before) => ({ ...before, parcels }));
+      change({ parcels });
     },
   };
 }

@@ -1,4 +1,3 @@
-import { shallowEqual } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { flash } from '../../../components/Flash';
 import { ConfirmLeave } from '../../../components/form/ConfirmLeave';
@@ -30,16 +29,14 @@ interface Props {
 export function LaterSheet({ id, recipient, onClose }: Props) {
   const t = useMessages();
   const marked = useAppSelector((state) => selectLater(state, id));
-  const [draft, setDraft, opened] = useDraft(
+  const { draft, isChanged, change } = useDraft(
     'later',
     () => ({ time: marked?.time ?? '', note: marked?.note ?? '' }),
     () => [shipmentSubject(id)],
   );
   const { time: typedTime, note } = draft;
-  const change = (changes: Partial<typeof draft>) =>
-    setDraft((before) => ({ ...before, ...changes }));
   const { save, saveError } = useSave();
-  const guard = useLeaveGuard(!shallowEqual(draft, opened), onClose);
+  const guard = useLeaveGuard(isChanged, onClose);
 
   const time = parseTimeOfDay(typedTime) ?? undefined;
   const errors = {

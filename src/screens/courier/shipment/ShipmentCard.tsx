@@ -62,6 +62,27 @@ export function ShipmentCard({ navigation, route: { params } }: ScreenProps<'Shi
   const isFromList = WORK_LISTS.some((name) => name === origin);
   const leave = () => (isFromList ? navigation.goBack() : navigation.popTo('Home'));
   const takesOutcome = isDayOpen && (refused !== undefined || isOpenStop(stop));
+
+  const outcomeSheet = outcome && (
+    <OutcomeSheet
+      shipmentId={stop.id}
+      parcel={stop}
+      outcome={outcome}
+      isSilent={!isFromList && !refused}
+      onClose={(saved) => (saved ? leave() : setOutcome(null))}
+    />
+  );
+  const reopenSheet = reopening && (
+    <ReopenSheet outcome={reopening} onClose={() => setReopening(undefined)} />
+  );
+  const laterSheet = isPostponing && (
+    <LaterSheet
+      id={stop.id}
+      recipient={stop.recipientName}
+      onClose={(saved) => (saved ? leave() : setIsPostponing(false))}
+    />
+  );
+
   return (
     <Screen
       title={t.shipment.title}
@@ -73,27 +94,7 @@ export function ShipmentCard({ navigation, route: { params } }: ScreenProps<'Shi
           mending && <MendBar mending={mending} onReopen={setReopening} />
         )
       }
-      overlay={
-        outcome ? (
-          <OutcomeSheet
-            shipmentId={stop.id}
-            parcel={stop}
-            outcome={outcome}
-            isSilent={!isFromList && !refused}
-            onClose={(saved) => (saved ? leave() : setOutcome(null))}
-          />
-        ) : reopening ? (
-          <ReopenSheet outcome={reopening} onClose={() => setReopening(undefined)} />
-        ) : (
-          isPostponing && (
-            <LaterSheet
-              id={stop.id}
-              recipient={stop.recipientName}
-              onClose={(saved) => (saved ? leave() : setIsPostponing(false))}
-            />
-          )
-        )
-      }
+      overlay={outcomeSheet || reopenSheet || laterSheet}
     >
       <ScrollArea
         top={

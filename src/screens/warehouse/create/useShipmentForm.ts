@@ -71,7 +71,12 @@ export function useShipmentForm(params: Routes['CreateShipment']) {
   const [refused] = useState(() =>
     params.id ? selectRefused(store.getState(), shipmentSubject(params.id)) : undefined,
   );
-  const [entered, setEntered, opened] = useDraft(
+  const {
+    draft: entered,
+    opened,
+    change,
+    setDraft,
+  } = useDraft(
     'shipment',
     () => ({
       id: params.id ?? store.dispatch(newSubjectId()),
@@ -81,9 +86,7 @@ export function useShipmentForm(params: Routes['CreateShipment']) {
     }),
     ({ id }) => [shipmentSubject(id)],
   );
-  const photo = useKeptPhoto(entered.photoId, (photoId) =>
-    setEntered((before) => ({ ...before, photoId })),
-  );
+  const photo = useKeptPhoto(entered.photoId, (photoId) => change({ photoId }));
   const reading = useLabelReading(photo.uri);
 
   const blank = { ...EMPTY_DRAFT, ...asTyped(t, refusedDetails(refused)) };
@@ -107,7 +110,7 @@ export function useShipmentForm(params: Routes['CreateShipment']) {
         : undefined,
     isTouched: !shallowEqual(draft, { ...blank, ...opened.typed }),
     change: (name: keyof ShipmentDraft, text: string) =>
-      setEntered((before) => ({ ...before, typed: { ...before.typed, [name]: text } })),
+      setDraft((before) => ({ ...before, typed: { ...before.typed, [name]: text } })),
   };
 }
 

@@ -19,17 +19,17 @@ export const belongsTo = (scan: VanScan, { date, after }: Loading) =>
 
 /**
  * The numbers that belong in the van. A stop that the courier has finished stays loaded if it was
- * scanned, and is never missing. One that the office took away or finalised is not the courier's.
+ * scanned, and is never missing. One that the office finalised is not the courier's.
  */
 export function expectedInVan(
   stops: ReadonlyMap<string, Shipment>,
-  { shipments, outcomes }: Pick<Day, 'shipments' | 'outcomes'>,
+  { outcomes }: Day,
   scanned: ReadonlySet<string>,
 ): Set<string> {
   const expected = new Set<string>();
   for (const [number, stop] of stops) {
     const wasCarried = outcomes.has(stop.id) && scanned.has(number);
-    if (shipments.has(stop.id) && (isUnresolved(stop) || wasCarried)) expected.add(number);
+    if (isUnresolved(stop) || wasCarried) expected.add(number);
   }
   return expected;
 }
