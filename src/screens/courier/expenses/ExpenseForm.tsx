@@ -16,9 +16,9 @@ import { Text } from '../../../components/Text';
 import { deleteExpense, saveExpense } from '../../../store/commands/expenses';
 import { EXPENSE_CATEGORIES } from '../../../utils/domain/model';
 import { useMessages } from '../../../utils/i18n';
+import { RestoredNotice } from '../../shared/form/RestoredNotice';
+import { useLeaveGuard } from '../../shared/form/useLeaveGuard';
 import type { ScreenProps } from '../../shared/navigation';
-import { RestoredNotice } from '../../shared/RestoredNotice';
-import { useLeaveGuard } from '../../shared/useLeaveGuard';
 import { useSave } from '../../shared/useSave';
 import { useExpenseForm } from './useExpenseForm';
 

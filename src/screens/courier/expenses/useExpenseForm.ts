@@ -10,8 +10,8 @@ import { isExpenseAction } from '../../../utils/domain/queue/action';
 import { expenseSubject } from '../../../utils/domain/queue/kinds';
 import { readExpenseDraft } from '../../../utils/domain/courier/expense';
 import { useMessages, type Messages } from '../../../utils/i18n';
-import { useDraft } from '../../shared/useDraft';
-import { usePhoto } from '../../shared/usePhoto';
+import { useDraft } from '../../shared/form/useDraft';
+import { usePhoto } from '../../shared/form/usePhoto';
 
 function openExpense(t: Messages, state: State, id: string) {
   const expense = selectDay(state).expenses.get(id);

@@ -5,7 +5,7 @@ import { readReopening } from '../../../utils/domain/courier/reopeningDraft';
 import type { OutcomeAction } from '../../../utils/domain/queue/action';
 import { subjectOf } from '../../../utils/domain/queue/kinds';
 import { useMessages } from '../../../utils/i18n';
-import { useDraft, useRestored } from '../../shared/useDraft';
+import { useDraft, useRestored } from '../../shared/form/useDraft';
 
 export function useReopenForm(outcome: OutcomeAction) {
   const t = useMessages();

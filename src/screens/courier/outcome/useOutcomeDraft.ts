@@ -13,7 +13,7 @@ import { NO_PAYMENT } from '../../../utils/domain/courier/payment';
 import type { Outcome } from '../../../utils/domain/model';
 import { shipmentSubject } from '../../../utils/domain/queue/kinds';
 import { useMessages } from '../../../utils/i18n';
-import { useDraft } from '../../shared/useDraft';
+import { useDraft } from '../../shared/form/useDraft';
 import { openDraft, openParcel } from './openDraft';
 
 type LineChanges = Partial<Pick<ParcelDraft, 'isTicked' | 'amount' | 'takenBack'>>;

@@ -9,7 +9,7 @@ import {
 } from '../../../utils/domain/courier/outcomeDraft';
 import type { Outcome } from '../../../utils/domain/model';
 import { useMessages, type Messages } from '../../../utils/i18n';
-import { usePhoto } from '../../shared/usePhoto';
+import { usePhoto } from '../../shared/form/usePhoto';
 import { useOutcomeDraft } from './useOutcomeDraft';
 
 type LineField = 'whichAmount' | 'amount' | 'takenBack';

@@ -1,6 +1,6 @@
 import type { SheetParcel } from '../../../utils/domain/courier/outcomeDraft';
 import type { Outcome } from '../../../utils/domain/model';
-import { useRestored } from '../../shared/useDraft';
+import { useRestored } from '../../shared/form/useDraft';
 
 /** What an outcome sheet is opened for. */
 export interface SheetSubject {

@@ -14,9 +14,9 @@ import { parseTimeOfDay } from '../../../utils/domain/courier/plan/timeOfDay';
 import { isNoteTooLong } from '../../../utils/domain/note';
 import { shipmentSubject } from '../../../utils/domain/queue/kinds';
 import { useMessages } from '../../../utils/i18n';
-import { RestoredNotice } from '../../shared/RestoredNotice';
-import { useDraft } from '../../shared/useDraft';
-import { useLeaveGuard } from '../../shared/useLeaveGuard';
+import { RestoredNotice } from '../../shared/form/RestoredNotice';
+import { useDraft } from '../../shared/form/useDraft';
+import { useLeaveGuard } from '../../shared/form/useLeaveGuard';
 import { useSave } from '../../shared/useSave';
 import { laterMark } from '../stopMarks';
 

@@ -16,10 +16,10 @@ import {
 } from '../../../utils/domain/warehouse/shipmentForm';
 import { spellingOf } from '../../../utils/domain/warehouse/runningList';
 import { useMessages, type Messages } from '../../../utils/i18n';
+import { useDraft } from '../../shared/form/useDraft';
+import { useKeptPhoto } from '../../shared/form/useKeptPhoto';
 import type { Routes } from '../../shared/navigation';
-import { useDraft } from '../../shared/useDraft';
 import { useFaultText } from '../../shared/useFaultText';
-import { useKeptPhoto } from '../../shared/useKeptPhoto';
 import { useLabelReading } from './useLabelReading';
 
 /** The fields that are known, as the operator would have typed them. */

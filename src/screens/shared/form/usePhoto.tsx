@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { PhotoCapture } from '../../components/camera/PhotoCapture';
-import { useIsInFront } from './navigation';
+import { PhotoCapture } from '../../../components/camera/PhotoCapture';
+import { useIsInFront } from '../navigation';
 import { useKeptPhoto } from './useKeptPhoto';
 
 /** A form's photo field, with the camera that fills it. */

@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { dropForm } from '../../store/commands/draft';
-import { useAppDispatch } from '../../store/hooks';
+import { dropForm } from '../../../store/commands/draft';
+import { useAppDispatch } from '../../../store/hooks';
 
 /**
  * Asks before a form's screen is left with something in it, by whatever gesture or button.

@@ -1,11 +1,11 @@
 import { useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { shallowEqual } from 'react-redux';
-import { dropForm, keepForm } from '../../store/commands/draft';
-import { useAppDispatch, useAppStore } from '../../store/hooks';
-import type { FormKind, FormValues } from '../../store/persist/format/draft';
-import { selectForm } from '../../store/selectors/draft';
-import { useAppNavigation } from './navigation';
+import { dropForm, keepForm } from '../../../store/commands/draft';
+import { useAppDispatch, useAppStore } from '../../../store/hooks';
+import type { FormKind, FormValues } from '../../../store/persist/format/draft';
+import { selectForm } from '../../../store/selectors/draft';
+import { useAppNavigation } from '../navigation';
 
 /** What this screen's form held when the app was killed, if it has just come back. */
 export function useRestored<Kind extends FormKind>(kind: Kind) {

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { clearFlash, flash } from '../../components/Flash';
-import { keepPhoto, locatePhoto, releasePhoto } from '../../store/commands/photos';
-import { useAppDispatch } from '../../store/hooks';
-import { useMessages } from '../../utils/i18n';
+import { clearFlash, flash } from '../../../components/Flash';
+import { keepPhoto, locatePhoto, releasePhoto } from '../../../store/commands/photos';
+import { useAppDispatch } from '../../../store/hooks';
+import { useMessages } from '../../../utils/i18n';
 
 /** The file of a form's photo, whose id the form holds. One that nothing needs is deleted again. */
 export function useKeptPhoto(id: string | null, onKept: (id: string) => void) {

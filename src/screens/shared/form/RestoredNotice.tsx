@@ -1,8 +1,8 @@
-import { Notice } from '../../components/Notice';
-import { useAppSelector } from '../../store/hooks';
-import { selectDraftDay } from '../../store/selectors/draft';
-import { useMessages } from '../../utils/i18n';
-import { useToday } from './device';
+import { Notice } from '../../../components/Notice';
+import { useAppSelector } from '../../../store/hooks';
+import { selectDraftDay } from '../../../store/selectors/draft';
+import { useMessages } from '../../../utils/i18n';
+import { useToday } from '../device';
 
 /** For the top of a form that uses `useDraft`. It shows only if the form came back after a kill. */
 export function RestoredNotice({ inset }: { inset?: boolean }) {
