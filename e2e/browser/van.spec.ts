@@ -8,7 +8,7 @@ test.describe('at 360×640', () => {
     await courier.signIn();
     await courier.tap(/^Van check/);
     await expect(courier.control('Loaded 1', 'radio')).toBeVisible({ timeout: 60_000 });
-    const rows = courier.page.getByRole('group', { name: /^RB\d+ME, / });
+    const rows = courier.page.getByRole('group', { name: /, RB\d+ME · / });
     await expect(rows.nth(2)).toBeInViewport({ ratio: 0.9 });
     await courier.back();
     await expect(courier.control('Van check, 1 of 12 loaded, 11 missing')).toBeVisible();
