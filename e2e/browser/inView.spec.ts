@@ -69,3 +69,25 @@ test('a new shipment shows the error that stops it', async ({ operator, operator
   await operator.tap(new RegExp(`^${t.create.title}`));
   await saveIsRefusedInView(operator, t.create.missing.recipientName);
 });
+
+test("a shared door's card shows its total and its address", async ({
+  courier,
+  courier: { t },
+}) => {
+  await courier.signIn('route@example.com');
+  await courier.startShift();
+  await courier.open('Milena Bošković');
+  await expect(courier.figure(t.door.total, t.money(5330))).toBeInViewport(WHOLE);
+  await expect(courier.text('Centar, Podgorica')).toBeInViewport(WHOLE);
+});
+
+test.describe('at the usual text size', () => {
+  test.use({ handset: { width: 320, height: 568 } });
+
+  test('a card opens with its contents note in view', async ({ courier }) => {
+    await courier.signIn('route@example.com');
+    await courier.startShift();
+    await courier.open('Milena Bošković');
+    await expect(courier.figure('Contents', 'Kozmetika')).toBeInViewport(WHOLE);
+  });
+});

@@ -98,6 +98,13 @@ describe('at a door with several parcels', () => {
     await control('Save 9.90 €');
   });
 
+  test("a prepaid parcel leads with its door's total, and says that it costs nothing", async () => {
+    await openByNumber(117);
+    await tap('…0154, Nothing to collect');
+    await hears('This one, …0154: Nothing to collect');
+    await hears('To collect at this door: 39.90 €');
+  });
+
   test('Pending tells the outcomes for one door apart', async () => {
     await setAirplaneMode(true);
     await openSheet();
@@ -139,7 +146,7 @@ describe('at a door with several parcels', () => {
 
   test('an exchange among them must be taken back', async () => {
     await openByNumber(120);
-    await control('…0147, Exchange');
+    await control('…0147, Nothing to collect, Exchange');
     await tap('Delivered');
     await sees('Jakna, veličina M');
     await tap('Save 29.90 €');

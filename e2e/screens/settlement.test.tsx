@@ -93,6 +93,8 @@ describe('in an open day', () => {
     await tap('Settlement');
     await hears('Owed to you: 14.50 €');
     await hears('Cash to hand over: 0.00 €');
+    // The band and the sum's last line give the figure the same name.
+    expect(screen.getAllByText('Owed to you', { includeHiddenElements: true })).toHaveLength(2);
     await tap('See why');
     await sees('The office gave this shipment to someone else.');
   });

@@ -45,7 +45,8 @@ function OtherParcel({ name, stop, onPress }: { name: string; stop: Stop; onPres
   const t = useMessages();
   const isOpen = isUnresolved(stop);
   const marks = isOpen ? typeMarks(t, stop) : [statusMark(t, stop.status)];
-  const money = isOpen && stop.toCollect > 0 && t.money(stop.toCollect);
+  const isDue = stop.toCollect > 0;
+  const money = isOpen && (isDue ? t.money(stop.toCollect) : t.shipment.nothingToCollect);
   const note = stop.contentsNote?.trim();
   const label = joined([name, money, ...marks.map((mark) => mark.label), note]);
   return (
@@ -55,7 +56,7 @@ function OtherParcel({ name, stop, onPress }: { name: string; stop: Stop; onPres
           {name}
         </Text>
         <Chips marks={marks} />
-        {money && <Text>{money}</Text>}
+        {money && <Text color={isDue ? 'ink' : 'muted'}>{money}</Text>}
         {!!note && (
           <Text variant="small" color="muted" style={styles.note}>
             {note}
