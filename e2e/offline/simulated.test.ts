@@ -209,3 +209,45 @@ test("a delivery that another phone put back into a restored platform's other da
   await b.wait(400);
   expect([b.collected, b.unaccepted]).toEqual([0, []]);
 });
+
+describe('when the other phone has settled the day', () => {
+  test('its start is not sent again, which could open a new one', async () => {
+    const a = await onShift();
+    const b = await App.signedIn();
+    await b.settle();
+    await b.run(startShift());
+    await a.retry();
+    expect(a.attemptsAt('POST /workdays/open')).toHaveLength(1);
+  });
+
+  test('cash that it carried as not accepted is not also filed as takings', async () => {
+    const a = await onShift();
+    const b = await App.signedIn();
+    await office('backup');
+    await a.deliver(1);
+    a.goOffline();
+    await office('restore');
+    await office('change', { ...parcel(1), status: 'failed' });
+    await b.deliver(1);
+    // With the same takings on both phones, neither has a reason to send its work again.
+    await b.deliver(2, { ...PART, codCollected: 2000 });
+    await b.settle();
+    await b.run(startShift());
+    await a.goOnline();
+    expect(a.pastDays).toMatchObject([{ parcels: [{ amount: 2000, inTakings: 0 }] }]);
+  });
+
+  test('a delivery that was discarded after it had arrived is not handed over again', async () => {
+    const a = await onShift();
+    await loseAnswer(a, SEND_EVENT, () => a.deliver(1));
+    a.goOffline();
+    await a.discardFirst();
+    const b = await App.signedIn();
+    await b.settle();
+    await b.run(startShift());
+    await refuse('/shipments', 503);
+    await a.goOnline();
+    await a.retry();
+    expect([a.queue, a.collected]).toEqual([[], 0]);
+  });
+});

@@ -68,10 +68,7 @@ function settledOf(deliveries: OutcomeAction[], sources: Sources) {
   // A shipment shows its cash without a day, so it tells of another day only if today has none.
   const accepted = deliveries.filter(isAccepted);
   const mayHaveArrived = (one: OutcomeAction) =>
-    isUnanswered(one) &&
-    accepted.length === 0 &&
-    onShipment > 0 &&
-    cashIn(one.payload) === onShipment;
+    isUnanswered(one) && accepted.length === 0 && cashIn(one.payload) === onShipment;
   const isOfToday =
     accepted.some(journal.isCurrent) ||
     deliveries.some((one) => one.missing || mayHaveArrived(one));
