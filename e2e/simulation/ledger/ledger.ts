@@ -89,7 +89,7 @@ export class Ledger {
     return this.ofKind('reopening').filter(({ eventId }) => eventId === id);
   }
 
-  /** The platform counts this outcome, and the courier has been told of any reopening that it failed. */
+  /** The platform counts this outcome, and any reopening of it is known to have failed. */
   standsAfterAll(record: Entry) {
     const reopenings = this.reopeningsOf(record);
     // A 404 only says that the platform had no such outcome, which leaves nothing to tell.

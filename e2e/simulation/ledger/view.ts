@@ -22,7 +22,7 @@ const versionOf = (entry?: Entry): Version =>
  * - An expense may show in any of its versions, or be absent, once both phones have touched it or
  *   the platform has lagged or been restored. After catching up it is as the platform has it.
  * - A reopened delivery may count or not until the phone has caught up, if its reopening was made
- *   on the other phone, or failed where the platform's word was late, lost or untrue.
+ *   on the other phone, was given up, or is missing from the reads of a platform that is not steady.
  */
 export class View {
   /** The save under way. If the app is killed it stays in doubt until the courier looks again. */

@@ -1,5 +1,5 @@
 import { doorOf } from '../../utils/domain/courier/doors';
-import { groupBy } from '../../utils/domain/courier/journal';
+import { groupBy } from '../../utils/domain/lists';
 import { isUnresolved } from '../../utils/domain/model';
 import { shipmentSubject } from '../../utils/domain/queue/kinds';
 import type { State } from '../makeStore';

@@ -1,5 +1,6 @@
 import { isParcelChange, type ParcelChange } from '../../utils/domain/courier/changes';
-import { groupBy, outcomesByShipment } from '../../utils/domain/courier/journal';
+import { groupBy } from '../../utils/domain/lists';
+import { outcomesByShipment } from '../../utils/domain/courier/journal';
 import type { OutcomeAction } from '../../utils/domain/queue/action';
 import type { State } from '../makeStore';
 import { selectJournal } from './books';

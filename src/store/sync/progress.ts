@@ -21,7 +21,7 @@ import type { Link } from '../services';
 /** The action as it now stands, or null if the session ended or the disk refused the result. */
 export type Sending = Thunk<Promise<Action | null>>;
 
-/** Whether it is a withdrawn outcome, or the withdrawal of one that has itself been dropped. */
+/** Whether it is a reopened outcome, or the reopening of one that has itself been dropped. */
 const isMoot = (state: State, { id }: Action) =>
   reopenedIn(selectJournal(state)).some(
     ({ outcome, reopening }) => outcome.id === id || (reopening.id === id && !stands(outcome)),
@@ -78,7 +78,7 @@ export const recordFault =
         if (!isQueued(current)) return null;
         const progress = afterFault(current, fault, detail);
         if (progress.state === 'rejected') return { ...progress, officeCopy: shipment };
-        // Nobody should have to correct an outcome that they have since withdrawn.
+        // Nobody should have to correct an outcome that they have since reopened.
         if (needsCorrection({ ...current, ...progress }) && isMoot(getState(), current)) {
           return { ...progress, state: 'discarded' };
         }

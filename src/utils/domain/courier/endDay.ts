@@ -8,7 +8,8 @@ import { afterDayEnd, expenseChange } from './changes.ts';
 import type { Day } from './day.ts';
 import { goodsBack } from './goodsBack.ts';
 import { wasSettled, type PastDay, type PastParcel } from './history.ts';
-import { groupBy, outcomesIn, recordedIn } from './journal.ts';
+import { groupBy } from '../lists.ts';
+import { outcomesIn, recordedIn } from './journal.ts';
 import { heldOf, NO_PAYMENT } from './payment.ts';
 import { latestOf } from './stops.ts';
 

@@ -1,3 +1,4 @@
+import { groupBy } from '../lists.ts';
 import { isDropped, stands, type Action, type OutcomeAction } from '../queue/action.ts';
 import { dayNameOf } from '../queue/kinds.ts';
 import type { History } from './history.ts';
@@ -48,7 +49,7 @@ export function readJournal(actions: readonly Action[], history: History): Journ
   };
 }
 
-/** An outcome that the courier has withdrawn. */
+/** An outcome, and the reopening that took it back. */
 export interface Reopened {
   outcome: OutcomeAction;
   reopening: Action<'reopen'>;
@@ -73,22 +74,12 @@ export function reopenedIn(journal: Journal): Reopened[] {
 
 /** Without the reopened ones, which count for nothing but the cash that the courier kept. */
 export function outcomesIn(journal: Journal) {
-  const withdrawn = new Set(reopenedIn(journal).map(({ outcome }) => outcome));
-  return recordedIn(journal).filter((outcome) => !withdrawn.has(outcome));
+  const reopened = new Set(reopenedIn(journal).map(({ outcome }) => outcome));
+  return recordedIn(journal).filter((outcome) => !reopened.has(outcome));
 }
 
 export const settlementsIn = ({ actions }: Journal) =>
   actions.filter((action) => action.kind === 'settle');
-
-export function groupBy<T>(items: readonly T[], keyOf: (item: T) => string): Map<string, T[]> {
-  const groups = new Map<string, T[]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item));
-    if (group) group.push(item);
-    else groups.set(keyOf(item), [item]);
-  }
-  return groups;
-}
 
 export const outcomesByShipment = (journal: Journal) =>
   groupBy(outcomesIn(journal), ({ payload }) => payload.shipmentId);

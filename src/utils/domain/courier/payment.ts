@@ -12,6 +12,8 @@ export interface Payment {
   /** All that the recipient has paid. */
   paid: Cents;
   paidAt: string | undefined;
+  /** The courier reopened the delivery and kept its cash, which the office has not refused. */
+  isKept: boolean;
   /** The part that other days account for. */
   settled: Cents;
   /** What the open day's takings count, with a delivery that is still queued. */
@@ -23,6 +25,7 @@ export interface Payment {
 export const NO_PAYMENT: Payment = {
   paid: 0,
   paidAt: undefined,
+  isKept: false,
   settled: 0,
   inTakings: 0,
   onRecord: 0,
@@ -88,9 +91,10 @@ export function paymentOf(sources: Sources): Payment {
   const deliveries = outcomes.filter(isDelivery);
   const { settled, countedElsewhere, officeCopy } = settledOf(deliveries, sources);
 
-  const stated = stillStated(deliveries, sources, officeCopy).map(({ payload }) => payload);
-  const [highest] = stated.sort((a, b) => paidWith(b) - paidWith(a));
-  const paid = Math.max(settled, highest ? paidWith(highest) : 0);
+  const stated = stillStated(deliveries, sources, officeCopy);
+  const [highest] = stated.sort((a, b) => paidWith(b.payload) - paidWith(a.payload));
+  const paid = Math.max(settled, highest ? paidWith(highest.payload) : 0);
+  const source = highest && cashIn(highest.payload) > 0 ? highest : undefined;
 
   const accepted = total(deliveries.filter((one) => isAccepted(one) && journal.isCurrent(one)));
   const queued = lastOwn(deliveries)
@@ -99,7 +103,8 @@ export function paymentOf(sources: Sources): Payment {
     .filter(({ payload }) => (payload.paidBefore ?? 0) >= accepted + countedElsewhere);
   return {
     paid,
-    paidAt: highest && cashIn(highest) > 0 ? highest.occurredAt : past?.paidAt,
+    paidAt: source?.payload.occurredAt ?? past?.paidAt,
+    isKept: source !== undefined && !deliveries.includes(source),
     settled,
     inTakings: accepted + total(queued),
     // An accepted delivery and a settlement may both account for the same cash.

@@ -31,8 +31,8 @@ export function stillStated(
   { reopened, journal }: { reopened: readonly Reopened[]; journal: Journal },
   officeCopy: Shipment | undefined,
 ) {
-  const withdrawn = reopened.filter(({ outcome }) => isDelivery(outcome));
-  const all = [...deliveries, ...withdrawn.map(({ outcome }) => outcome)];
+  const reopenedDeliveries = reopened.filter(({ outcome }) => isDelivery(outcome));
+  const all = [...deliveries, ...reopenedDeliveries.map(({ outcome }) => outcome)];
   const [latest] = lastOwn(all.sort((a, b) => a.seq - b.seq));
   const givenBack = reopenedWithCash(reopened)
     .map(({ reopening }) => reopening)
@@ -59,5 +59,8 @@ export function stillStated(
     return !isRestated && !showsNextDelivery(officeCopy, one);
   }
 
-  return [...deliveries.filter(counts), ...withdrawn.filter(isHeld).map(({ outcome }) => outcome)];
+  return [
+    ...reopenedDeliveries.filter(isHeld).map(({ outcome }) => outcome),
+    ...deliveries.filter(counts),
+  ];
 }

@@ -62,13 +62,13 @@ export function placeStop(facts: ParcelFacts): Placing {
   const { opening, isCurrent } = journal;
   const outcome = latestOf(outcomes.filter((one) => isCurrent(one) && stands(one)));
 
-  const visits = [...reopened.map((one) => one.outcome), ...outcomes];
-  const copy = visits.filter(({ officeCopy }) => officeCopy).pop()?.officeCopy;
+  const recorded = [...reopened.map((one) => one.outcome), ...outcomes];
+  const copy = recorded.filter(({ officeCopy }) => officeCopy).pop()?.officeCopy;
   const isOnRoute = read !== undefined && !read.offRoute;
   const isCopyNewer = copy && (!isOnRoute || isLater(copy.updatedAt, read.updatedAt));
   const known = asReopened(isCopyNewer ? copy : read, reopened, journal);
   const isGone = !isOnRoute || (isCopyNewer && copy.courierId !== courierId);
-  if (!known || (isGone && visits.length === 0)) return { outcome };
+  if (!known || (isGone && recorded.length === 0)) return { outcome };
   if (isGone && !outcome) return { outcome, shipment: known, isWithdrawn: true };
 
   // The stored route may still show a stop as open that was finished on an earlier day.
@@ -81,7 +81,7 @@ export function placeStop(facts: ParcelFacts): Placing {
   const shipment = withOwnOutcome(known, outcome ?? (isStale ? earlier : undefined));
 
   if (!isUnresolved(shipment)) {
-    const isOfToday = outcome || (opening && (visits.some(isCurrent) || !past));
+    const isOfToday = outcome || (opening && (recorded.some(isCurrent) || !past));
     return isOfToday ? { outcome, shipment } : { outcome };
   }
   if (isGone) return { outcome, shipment, isWithdrawn: true };

@@ -1,7 +1,6 @@
-import { runsOf, sortBy } from '../../lists.ts';
+import { groupBy, runsOf, sortBy } from '../../lists.ts';
 import { distance, type Point } from '../../points.ts';
 import { shortestPath } from '../../stopOrder.ts';
-import { groupBy } from '../journal.ts';
 import { inAreaOrder } from './areaOrder.ts';
 import { indexByAddress } from './slotIn.ts';
 import { centreOf, type Visit } from './visits.ts';

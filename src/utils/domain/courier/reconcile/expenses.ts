@@ -1,7 +1,8 @@
 import type { Expense } from '../../model.ts';
 import { isDropped, isExpenseAction, isQueued, type ExpenseAction } from '../../queue/action.ts';
 import type { Draft } from '../books.ts';
-import { groupBy, type Journal } from '../journal.ts';
+import { groupBy } from '../../lists.ts';
+import { type Journal } from '../journal.ts';
 import { BRIEF_PATIENCE_MS, confirm, isLost, resend } from './resend.ts';
 
 /** Whether this action leaves the expense as the platform lists it. Undefined is no expense. */
