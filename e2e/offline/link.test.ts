@@ -30,6 +30,16 @@ test('once the link has proved slow, photos go up one at a time', async () => {
   expect(Math.min(fourth - third, fifth - fourth)).toBeGreaterThan(160);
 });
 
+test('a photo that two parcels share does not go up again beside its own silent upload', async () => {
+  const linked = await linkedShift(12);
+  const { app, phone } = linked;
+  weaken(linked);
+  phone.socketBuffer = 512_000;
+  await app.save([1, 2], {}, await app.takePhoto(PHOTO));
+  await app.wait(200);
+  expect([app.queue, app.attemptsAt(UPLOAD).length]).toEqual([[], 1]);
+});
+
 test('an upload shows its progress, and Send now leaves it alone while it advances', async () => {
   const linked = await linkedShift(12);
   const { app, phone } = linked;

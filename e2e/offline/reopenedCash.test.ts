@@ -101,6 +101,20 @@ test('refused cash that went back is not asked for, though the platform still li
   expect(app.collected).toBe(0);
 });
 
+test('the later answer about the cash stands if a reopening that seemed lost arrives too', async () => {
+  await app.deliver(1);
+  await office('lag', { on: true });
+  await app.reopen(1);
+  await refuse('/settlements', 422);
+  await app.settle();
+  await app.wait(310);
+  await app.retry();
+  expect(await app.reopen(1, HELD)).toBe('saved');
+  await office('lag', { on: false });
+  await app.retry();
+  expect(app.stop(1)).toMatchObject({ status: 'out_for_delivery', paid: 2000 });
+});
+
 describe('with two phones', () => {
   let second: App;
   beforeEach(async () => {

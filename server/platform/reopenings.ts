@@ -51,9 +51,8 @@ export function reopen(platform: Platform, courier: User, reported: Reopening) {
   if (!known) {
     platform.reopened.set(event.id, { event, reopening });
     const wentBack = cashIn(event) > 0 && !reopening.cashHeld;
-    // An accepted delivery had stated the cash of the refused ones again.
-    const isVoid = (refused: DeliveryEvent) =>
-      wentBack || (accepted ? paidWith(refused) <= paidWith(event) : refused.id === event.id);
+    // The reopening now speaks for the parcel's refused cash, as far as its own amount goes.
+    const isVoid = (refused: DeliveryEvent) => wentBack || paidWith(refused) <= paidWith(event);
     forgetRefused(platform, courier, (one) => one.shipmentId === event.shipmentId && isVoid(one));
   }
   return { reopening, shipment: companyShipment(platform, courier, event.shipmentId) };

@@ -144,7 +144,7 @@ describe('a refused delivery', () => {
   beforeEach(async () => {
     await office('reassign', parcel(1));
     await deliver();
-    await deliver({ id: 'second' });
+    await deliver({ id: 'second', codCollected: '25.00' });
   });
 
   test('is listed as reopened, with no `syncedAt`, and leaves its shipment alone', async () => {
@@ -156,6 +156,11 @@ describe('a refused delivery', () => {
     ]);
     expect(refused).toMatchObject([{ event: { id: 'second' } }]);
     expect(await shipment()).toEqual(before);
+  });
+
+  test("takes the parcel's refusals of no more cash with it if the courier holds its own", async () => {
+    await must(reopen({ eventId: 'second', cashHeld: true }));
+    expect(await current()).not.toHaveProperty('refused');
   });
 
   test("takes the parcel's other refusals with it if the courier holds no cash", async () => {

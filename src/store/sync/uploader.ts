@@ -17,6 +17,7 @@ export const needsUpload = ({ photoId, photoUrl }: Action) => photoId !== undefi
 
 interface Upload {
   actionId: string;
+  photoId: string | undefined;
   fraction: number;
   controller: AbortController;
   /** Starts again whenever the upload advances. */
@@ -89,7 +90,13 @@ export const createUploader =
 
     async function run(action: Action) {
       const silence = createPause(clock, wake);
-      const own = { actionId: action.id, fraction: 0, controller: new AbortController(), silence };
+      const own = {
+        actionId: action.id,
+        photoId: action.photoId,
+        fraction: 0,
+        controller: new AbortController(),
+        silence,
+      };
       running.push(own);
       const result = await dispatch(attempt(action, own)).catch(reportAs('sync.upload', null));
       silence.skip();
@@ -99,10 +106,10 @@ export const createUploader =
     }
 
     return {
-      hasRoomFor({ id }) {
+      hasRoomFor({ photoId }) {
         const [first, second] = running;
         if (!first) return true;
-        return !second && first.actionId !== id && first.silence.isOver() && !wasLastSlow;
+        return !second && first.photoId !== photoId && first.silence.isOver() && !wasLastSlow;
       },
       upload: (action) =>
         new Promise((resolve) => {

@@ -66,8 +66,11 @@ export const reopeningsIn = ({ actions }: Journal) =>
 export function reopenedIn(journal: Journal): Reopened[] {
   const byEvent = groupBy(reopeningsIn(journal), ({ payload }) => payload.eventId);
   return recordedIn(journal).flatMap((outcome) => {
-    const tries = byEvent.get(outcome.id) ?? [];
-    const reopening = tries.find(stands) ?? (isDropped(outcome) ? tries.at(-1) : undefined);
+    const tries = (byEvent.get(outcome.id) ?? []).filter(
+      (one) => stands(one) || isDropped(outcome),
+    );
+    // The courier's latest answer on this phone counts before one that was learned from another.
+    const reopening = tries.filter(({ adopted }) => !adopted).pop() ?? tries[0];
     return reopening ? { outcome, reopening } : [];
   });
 }
