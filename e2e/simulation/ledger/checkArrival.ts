@@ -35,8 +35,10 @@ export function checkArrival(ledger: Ledger, entry: Entry, platform: Platform) {
     }
     case 'reopening': {
       const { event, reopening } = platform.reopened.get(entry.eventId) ?? {};
-      const isCounted = days.some(({ events }) => events.some(({ id }) => id === entry.eventId));
-      insist(event && !isCounted, () => `${name} did not leave both records, and no takings`);
+      insist(
+        event && !ledger.isCounted(event),
+        () => `${name} did not leave both records, and no takings`,
+      );
       // The first of two reopenings of one outcome stands.
       if (reopening?.id !== entry.id) return;
       return insistEqual(`whether ${name} holds its cash`, reopening.cashHeld, entry.cashHeld);

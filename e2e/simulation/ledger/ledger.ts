@@ -95,10 +95,15 @@ export class Ledger {
     // A 404 only says that the platform had no such outcome, which leaves nothing to tell.
     const hasFailed = ({ givenUp, refusals }: Entry) =>
       givenUp === 'refused' ? [...refusals].some((status) => status !== 404) : givenUp;
-    return (
-      reopenings.every(hasFailed) &&
-      this.platform.days.some(({ events }) => events.some(({ id }) => id === record.id))
-    );
+    // A phone cannot tell an outcome that a restore has lost from one that the reads lag behind.
+    const isUndisputed = isApplied(record) && !record.givenUp && record.refusals.size === 0;
+    const seemsCounted =
+      reopenings.length > 0 && isUndisputed && !this.platform.reopened.has(record.id);
+    return reopenings.every(hasFailed) && (seemsCounted || this.isCounted(record));
+  }
+
+  isCounted(record: { id: string }) {
+    return this.platform.days.some(({ events }) => events.some(({ id }) => id === record.id));
   }
 
   changesTo(expenseId: string) {

@@ -38,6 +38,9 @@ export class ScreenAudit {
 
   check(isForced = false) {
     const state = this.phone.app?.store.getState();
+    if (state?.session.account?.user.id !== this.checked?.session.account?.user.id) {
+      this.phone.endWaits();
+    }
     if (state && (isForced || SHOWN.some((part) => state[part] !== this.checked?.[part]))) {
       this.checkScreen(readScreen(state));
     }

@@ -122,6 +122,12 @@ export class View {
   leastPaid(shipmentId: string, screen: Screen, isKnown = (record: Entry) => this.knows(record)) {
     const { ledger, mishaps } = this;
     const story = ledger.storyOf(shipmentId);
+    // A restored platform may count a reopened delivery again. Until the phone has read the day,
+    // that looks like a delivery from another phone.
+    const isRevived = (one: Entry) =>
+      ledger.isCounted(one) &&
+      ledger.reopeningsOf(one).some((its) => isApplied(its) && !its.givenUp);
+    if (story.some(isRevived)) return 0;
     const stated = story.map((deed, place) => {
       const mayBeUnknown = deed.kind === 'reopening' && deed.phone !== this.phone;
       if (mayBeUnknown || !isKnown(deed) || deed.givenUp === 'corrected') return 0;

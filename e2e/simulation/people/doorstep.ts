@@ -16,11 +16,13 @@ export function nextDoor({ random, ledger }: Hands, open: readonly Stop[]): Stop
   return [...new Set([first, ...rest])].flatMap((stop) => stop ?? []);
 }
 
-/** The other phone has stated cash for the parcel, and no reopening has reached that. */
+/** The other phone has stated cash for the parcel that no reopening on this one will reach. */
 export const isStatedElsewhere = ({ ledger, stage }: Hands, shipmentId: string, record?: Entry) =>
   ledger.recordsOf(shipmentId).some((one) => {
     const isWithdrawn = isApplied(one) && ledger.reopeningsOf(one).some(isApplied);
-    return one !== record && one.phone !== stage.phone.name && one.states > 0 && !isWithdrawn;
+    const isReopenedTwice = new Set(ledger.reopeningsOf(one).map(({ phone }) => phone)).size > 1;
+    const isForeign = one !== record && one.phone !== stage.phone.name;
+    return one.states > 0 && (isReopenedTwice || (isForeign && !isWithdrawn));
   });
 
 /** Whether a lower amount would stand beside another phone's, where the higher of the two counts. */
@@ -28,13 +30,10 @@ function isStatedTwice(hands: Hands, shipmentId: string) {
   const { ledger, stage } = hands;
   const isListedAsRefused = (one: Entry) =>
     one.refusals.has(409) && !ledger.reopeningsOf(one).some(isApplied);
-  const isReopenedTwice = (one: Entry) =>
-    new Set(ledger.reopeningsOf(one).map(({ phone }) => phone)).size > 1;
   // A correction keeps its place, ahead of what the phone has learned since.
   const isBeingCorrected = (one: Entry) =>
     hands.isRefused(one.id) && ledger.storyOf(shipmentId).some(({ phone }) => phone !== one.phone);
-  const isInDispute = (one: Entry) =>
-    isListedAsRefused(one) || isReopenedTwice(one) || isBeingCorrected(one);
+  const isInDispute = (one: Entry) => isListedAsRefused(one) || isBeingCorrected(one);
   return (
     isStatedElsewhere(hands, shipmentId) ||
     (stage.plot.secondPhone && ledger.recordsOf(shipmentId).some(isInDispute))

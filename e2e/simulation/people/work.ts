@@ -121,7 +121,6 @@ async function makeMove(hands: Hands) {
 async function handOver(hands: Hands) {
   if (!(await hands.hurryToSignOut())) return;
   await hands.tapAndWait(signOut());
-  if (hands.session.needsSignIn) hands.stage.phone.endWaits();
   await hands.reachHome();
 }
 

@@ -35,9 +35,11 @@ export class Mishaps {
 
   /** A restore may take a shipment away, and the finished ones leave the route with their day. */
   mayHaveLeftRoute(shipmentId: string, dayName = '') {
-    const day = this.platform.daysByName.get(dayName);
-    const isOver = day ? day.hidden || day.workDay.state === 'closed' : this.world.nights > 0;
-    return isOver || !this.platform.shipments.has(shipmentId);
+    return this.everHeld().some(({ daysByName }) => {
+      const day = daysByName.get(dayName);
+      const isOver = day ? day.hidden || day.workDay.state === 'closed' : this.world.nights > 0;
+      return isOver || !this.platform.shipments.has(shipmentId);
+    });
   }
 
   /** The end of the faults is also the end of any lag. */
