@@ -7,7 +7,7 @@ import {
   setFolded,
 } from '../../src/store/commands/plan';
 import { signOut } from '../../src/store/commands/session';
-import { selectGroups, selectLater } from '../../src/store/selectors/plan';
+import { selectGroups, selectLater, selectPlan } from '../../src/store/selectors/plan';
 import { selectRouteRows } from '../../src/store/selectors/routeRows';
 import { App } from './harness/app';
 import { office, parcel, useStandIn } from './harness/platform';
@@ -143,4 +143,21 @@ test('a damaged plan is reported, and the route is ordered afresh', async () => 
   app.phone.storage.set(key ?? '', '{');
   await app.relaunch();
   expect([listed(), app.state.disk.unreadable]).toEqual([SUGGESTED, 1]);
+});
+
+test('a stored order is not worked out again by the shift, an outcome, a mark or a launch', async () => {
+  app = await App.signedIn('route');
+  app.goOffline();
+  const steps = [
+    () => app.run(startShift()),
+    () => app.deliver(32),
+    () => app.reopen(32),
+    () => app.run(leaveForLater('shipment-42', {})),
+    () => app.relaunch(),
+  ];
+  for (const step of steps) {
+    await step();
+    expect(selectPlan(app.state).order).toBe(app.state.plan.order);
+  }
+  expect(app.state.plan.order).toHaveLength(64);
 });

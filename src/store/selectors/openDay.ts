@@ -1,26 +1,24 @@
-import { isOpenIn } from '../../utils/domain/courier/day';
-import { runsOf } from '../../utils/domain/lists';
+import { groupsOf } from '../../utils/domain/courier/plan/routeStops';
 import { createSelector } from './createSelector';
-import { selectDay } from './day';
-import { selectAreas, selectDrivingOrder } from './plan';
+import { selectRouteStops } from './plan';
 import type { HeadingRow } from './routeRows';
 
-/** One row for each open parcel, in driving order. The first of a group carries its heading. */
-export const selectOpenDayRows = createSelector(
-  [selectDrivingOrder, selectAreas, selectDay],
-  (order, areas, day) => {
-    const open = order.filter((id) => isOpenIn(day, id));
-    const groups = runsOf(open, (id) => areas.get(id));
-    return groups.flatMap(([first, ...rest], index): { id: string; heading?: HeadingRow }[] => {
-      const [section, above] = [areas.get(first), areas.get(groups[index - 1]?.[0] ?? '')];
-      const heading = section && {
-        kind: 'heading' as const,
-        key: first,
-        section,
-        stopCount: rest.length + 1,
-        opensCity: section.city !== above?.city,
-      };
-      return [{ id: first, heading }, ...rest.map((id) => ({ id }))];
-    });
-  },
-);
+/**
+ * One row for each open parcel, in driving order. The first of a group carries its heading. They
+ * are drawn from the route's own stops, which Start shift then finds ready.
+ */
+export const selectOpenDayRows = createSelector([selectRouteStops], ({ ahead, later }) => {
+  const groups = groupsOf([...ahead, ...later]);
+  return groups.flatMap((group, index): { id: string; heading?: HeadingRow }[] => {
+    const [{ area }] = group;
+    const parcels = group.flatMap(({ ids }) => ids);
+    const heading: HeadingRow = {
+      kind: 'heading',
+      key: area.key,
+      section: area,
+      stopCount: parcels.length,
+      opensCity: area.city !== groups[index - 1]?.[0].area.city,
+    };
+    return parcels.map((id, at) => (at === 0 ? { id, heading } : { id }));
+  });
+});
