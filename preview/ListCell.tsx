@@ -25,6 +25,8 @@ export function ListCell({ index, onLayout, children }: Props) {
     const slot = wrapper.childElementCount === 1 ? wrapper : own;
 
     const observer = new ResizeObserver(() => {
+      // A browser gives a covered screen no size, where a phone keeps its layout.
+      if (!own.offsetParent) return;
       const above = slot.previousElementSibling as HTMLElement | null;
       const y = slot === own ? own.offsetTop : (above?.offsetTop ?? 0) + (above?.offsetHeight ?? 0);
       onLayout?.({

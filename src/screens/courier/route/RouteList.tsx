@@ -9,12 +9,14 @@ import { useMessages } from '../../../utils/i18n';
 import { LIST_PROPS } from '../../shared/lists';
 import { usePullToRefresh } from '../../shared/usePullToRefresh';
 import { StopRow } from '../StopRow';
+import { DeferredRow } from './DeferredRow';
 import { GroupHeading } from './GroupHeading';
 import { ListTools } from './ListTools';
 import { NextStop } from './NextStop';
 import { RouteNotices } from './RouteNotices';
 import { SAVED_BAR_ROOM } from './SavedBar';
 import { useNextInView } from './useNextInView';
+import { useScreenEnd } from './useScreenEnd';
 
 interface Props {
   query: string;
@@ -31,6 +33,7 @@ export const RouteList = memo(function RouteList(props: Props) {
   const t = useMessages();
   const list = useRef<FlatList<RouteRow>>(null);
   const rows = useAppSelector((state) => selectRouteRows(state, query, filter));
+  const { isBelow, onViewableItemsChanged } = useScreenEnd();
   const refreshControl = usePullToRefresh();
   const { frame, nextStop } = useNextInView(list, movedOn);
 
@@ -39,17 +42,23 @@ export const RouteList = memo(function RouteList(props: Props) {
   }, [query]);
 
   const renderItem = useCallback(
-    ({ item }: { item: RouteRow }) => {
+    ({ item, index }: { item: RouteRow; index: number }) => {
       if (item.kind === 'heading') return <GroupHeading heading={item} />;
       const [id, ...sameDoor] = item.ids;
-      if (item.kind === 'stop') return <StopRow id={id} sameDoor={sameDoor} />;
+      if (item.kind === 'stop') {
+        return (
+          <DeferredRow canWait={isBelow(index)}>
+            <StopRow id={id} sameDoor={sameDoor} />
+          </DeferredRow>
+        );
+      }
       return (
         <View ref={nextStop} collapsable={false}>
           <NextStop id={id} sameDoor={sameDoor} />
         </View>
       );
     },
-    [nextStop],
+    [nextStop, isBelow],
   );
 
   return (
@@ -62,6 +71,7 @@ export const RouteList = memo(function RouteList(props: Props) {
         data={rows}
         refreshControl={refreshControl}
         renderItem={renderItem}
+        onViewableItemsChanged={onViewableItemsChanged}
         ListHeaderComponent={
           <>
             {!query && <RouteNotices />}
