@@ -5,6 +5,7 @@ import { launchOptions } from '../e2e/browser/support/chromium';
 import { booksTour } from '../e2e/browser/support/booksTour';
 import { Courier } from '../e2e/browser/support/courier';
 import { courierTour } from '../e2e/browser/support/courierTour';
+import { doorTour } from '../e2e/browser/support/doorTour';
 import { mendTour } from '../e2e/browser/support/mendTour';
 import { mishapTour } from '../e2e/browser/support/mishapTour';
 import { Operator } from '../e2e/browser/support/operator';
@@ -15,7 +16,7 @@ import { officeAt } from '../e2e/support/office';
 import { listen } from '../server/listen';
 
 const IN_README = [
-  ...['route-offline', 'card-exchange', 'outcome-photo', 'settlement'],
+  ...['door-route', 'door-card', 'door-change', 'door-settlement'],
   ...['warehouse-offline', 'receive-unknown', 'create', 'batch'],
 ];
 const FLASH_GONE_MS = 2500;
@@ -47,7 +48,8 @@ async function main(folder: string | undefined) {
 
     const mishaps: typeof courierTour = (courier, _, visit) =>
       mishapTour(courier, office, standIn, visit);
-    for (const tour of folder ? [courierTour, booksTour, mendTour, mishaps] : [courierTour]) {
+    const doors: typeof courierTour = (courier, _, visit) => doorTour(courier, visit);
+    for (const tour of folder ? [courierTour, doors, booksTour, mendTour, mishaps] : [doors]) {
       const courier = await openHandset(Courier, browser, standIn.url, handset);
       await courier.launch();
       await tour(courier, office, shoot(courier));

@@ -1,8 +1,5 @@
 import type { Locator } from '@playwright/test';
-import type { Courier } from './support/courier';
 import { expect, test } from './support/test';
-
-const nextStop = ({ page, t }: Courier) => page.getByRole('group', { name: t.route.next });
 
 async function edges(locator: Locator) {
   const box = await locator.boundingBox();
@@ -69,8 +66,8 @@ test.describe('on 320×568 with 200% text', () => {
     courier,
   }) => {
     await courier.deliver('Ana Đurović');
-    await expect(nextStop(courier)).toBeInViewport({ ratio: 1 });
+    await expect(courier.nextStop()).toBeInViewport({ ratio: 1 });
     const bar = await edges(courier.control(courier.t.route.undo));
-    expect((await edges(nextStop(courier))).bottom).toBeLessThanOrEqual(bar.top);
+    expect((await edges(courier.nextStop())).bottom).toBeLessThanOrEqual(bar.top);
   });
 });
