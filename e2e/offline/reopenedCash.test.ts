@@ -1,7 +1,15 @@
 // Cases around Reopen that the simulation found, each cut down to its cause.
 import { startShift } from '../../src/store/commands/day';
 import { App } from './harness/app';
-import { arrivals, office, parcel, refuse, SEND_EVENT, useStandIn } from './harness/platform';
+import {
+  ALWAYS,
+  arrivals,
+  office,
+  parcel,
+  refuse,
+  SEND_EVENT,
+  useStandIn,
+} from './harness/platform';
 
 useStandIn();
 
@@ -143,6 +151,25 @@ describe('with two phones', () => {
     expect(second.stop(2)).toMatchObject({ paid: 3550, toCollect: 0 });
   });
 
+  test("held cash outlasts the other phone's lower delivery, which got it refused", async () => {
+    second.goOffline();
+    await second.deliver(2);
+    await second.reopen(2, HELD);
+    await app.deliver(2, stating(1000));
+    await second.goOnline();
+    expect(second.unaccepted).toEqual([{ shipmentId: 'shipment-2', amount: 2550 }]);
+  });
+
+  test('held cash ends with a delivery that was saved before the phone heard of it', async () => {
+    second.goOffline();
+    await app.deliver(2);
+    await app.reopen(2, HELD);
+    await second.deliver(2, stating(3000));
+    await second.goOnline();
+    await app.retry();
+    expect([app.collected, second.collected]).toEqual([5000, 5000]);
+  });
+
   test("refused cash is held again once the other phone's delivery is reopened", async () => {
     second.goOffline();
     await second.deliver(2);
@@ -170,6 +197,16 @@ describe('after a restore', () => {
     await office('restore');
     await app.goOnline();
     expect(await arrivals()).toMatchObject({ events: [{}], reopenings: [{}] });
+  });
+
+  test('cash stays held while its reopening waits to go again', async () => {
+    const second = await App.signedIn();
+    await app.reopen(1, HELD);
+    await office('restore');
+    await second.retry();
+    await refuse('/reopenings', 503, ALWAYS);
+    await app.retry();
+    expect(app.stop(1)).toMatchObject({ paid: 2000, toCollect: 0 });
   });
 
   test('what an old refusal said of the lost delivery does not make its cash settled', async () => {

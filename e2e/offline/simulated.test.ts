@@ -151,6 +151,22 @@ describe('on a full platform', () => {
     expect(app.attemptsAt(SETTLE)).toHaveLength(1);
   });
 
+  test('cash stays when a lost settlement closes the day that the platform joined to its own', async () => {
+    await office('backup');
+    const app = await onShift();
+    await app.settle();
+    await app.run(startShift());
+    await app.deliver(1);
+    await office('restore');
+    // The old settlement is flagged, so the next day's start overtakes it.
+    app.phone.stall(SETTLE);
+    await refuse('/delivery-events', 503, ALWAYS);
+    await app.retry();
+    await refuse('/settlements', 503, 6);
+    await app.wait(300);
+    expect(app.collected).toBe(2000);
+  });
+
   test('a parcel that went to another courier is no open stop, whatever was recorded before', async () => {
     const app = await onShift();
     await app.fail(1);

@@ -9,7 +9,7 @@ import type { Day } from './day.ts';
 import { goodsBack } from './goodsBack.ts';
 import { wasSettled, type PastDay, type PastParcel } from './history.ts';
 import { groupBy } from '../lists.ts';
-import { outcomesIn, recordedIn } from './journal.ts';
+import { outcomesIn, recordedIn, type Journal } from './journal.ts';
 import { heldOf, NO_PAYMENT } from './payment.ts';
 import { latestOf } from './stops.ts';
 
@@ -64,6 +64,13 @@ function pastParcel({ payload, parcel }: OutcomeAction, day: Day, ending: Ending
   };
 }
 
+/** Marks the open day's outcomes that the platform may have, but that no settlement counts. */
+function leaveOut(draft: Draft, journal: Journal, isLeftOut: (outcome: OutcomeAction) => boolean) {
+  for (const outcome of outcomesIn(journal).filter(journal.isCurrent).filter(isLeftOut)) {
+    if (isAccepted(outcome) || isUnanswered(outcome)) draft.update(outcome, { missing: true });
+  }
+}
+
 /** Moves the open day into the history. */
 export function endDay(draft: Draft, ending: Ending) {
   const { journal } = draft;
@@ -71,7 +78,11 @@ export function endDay(draft: Draft, ending: Ending) {
   if (!opening || !openDayId) return;
   const id = ending.id ?? openDayId;
   const filed = draft.history.days.find((day) => day.id === id && wasSettled(day));
-  if (filed) return draft.file({ ...filed, lastSeq: draft.lastSeq });
+  if (filed) {
+    // A restored platform joined this day to one that it had lost, and took that one's settlement.
+    leaveOut(draft, journal, ({ seq, adopted }) => seq > filed.lastSeq && !adopted);
+    return draft.file({ ...filed, lastSeq: draft.lastSeq });
+  }
 
   const { approvedAt = Infinity, ...facts } = ending;
   const day = draft.deriveDay(approvedAt);
@@ -120,11 +131,7 @@ export function endDay(draft: Draft, ending: Ending) {
   });
   draft.changes = afterDayEnd(draft.changes);
 
-  for (const outcome of [...standing].filter(journal.isCurrent)) {
-    const isLeftOut = !isSettled || (outcome.seq > approvedAt && !outcome.adopted);
-    if (isLeftOut && (isAccepted(outcome) || isUnanswered(outcome)))
-      draft.update(outcome, { missing: true });
-  }
+  leaveOut(draft, journal, ({ seq, adopted }) => !isSettled || (seq > approvedAt && !adopted));
   if (!isSettled) draft.announce(booked.map((expense) => expenseChange('expenseLapsed', expense)));
 }
 

@@ -65,8 +65,9 @@ function settledOf(deliveries: OutcomeAction[], sources: Sources) {
   // A finished stop on the stored route may show one of these very deliveries, so it is not asked.
   const mayBeOwn = recorded.length > 0 && shipment && !isUnresolved(shipment);
   const copies = recorded.map((one) => one.officeCopy);
-  const officeCopy = copies.reduce(newer, mayBeOwn ? undefined : shipment);
-  const onShipment = countedOn(asReopened(officeCopy, reopened, journal), courierId);
+  const newest = copies.reduce(newer, mayBeOwn ? undefined : shipment);
+  const officeCopy = asReopened(newest, reopened, journal);
+  const onShipment = countedOn(officeCopy, courierId);
 
   // A shipment shows its cash without a day, so it tells of another day only if today has none.
   const accepted = deliveries.filter(isAccepted);

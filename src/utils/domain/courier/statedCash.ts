@@ -52,7 +52,12 @@ export function stillStated(
   /** Reopened cash is held until it is given back, or the next delivery states it anew. */
   function isHeld(one: Reopened) {
     const { seq, syncedAt, adopted } = one.reopening;
-    const isKnownElsewhere = syncedAt || adopted;
+    const isCounted = (next: OutcomeAction) =>
+      isAccepted(next) && (next.payload.paidBefore ?? 0) >= (one.outcome.payload.paidBefore ?? 0);
+    // The platform takes one delivery at a time, so one that it counts came after this one.
+    if (adopted && !isDropped(one.outcome) && deliveries.some(isCounted)) return false;
+    // The other phone's delivery may be the very one that got this phone's refused.
+    const isKnownElsewhere = adopted || (syncedAt && !isDropped(one.outcome));
     const isRestated = [...givenBack, ...all.filter((next) => !(next.adopted && isDropped(next)))]
       .filter((next) => isKnownElsewhere || !next.adopted)
       .some((next) => next.seq >= seq);
