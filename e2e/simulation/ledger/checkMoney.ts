@@ -114,8 +114,14 @@ export function checkStops(view: View, screen: Screen) {
       !last.givenUp &&
       !last.refusals.size &&
       ledger.reopeningsOf(last).length === 0;
+    const wasReopenedOnLaterDay =
+      last?.day !== screen.day?.id &&
+      ledger.storyOf(id).some((one) => one.kind === 'reopening' && one.phone !== view.phone);
     insist(
-      !stands || hasLapsed(last.day) || !view.mishaps.isSteadySince(last.savedAt),
+      !stands ||
+        wasReopenedOnLaterDay ||
+        hasLapsed(last.day) ||
+        !view.mishaps.isSteadySince(last.savedAt),
       () => `${last && describe(last)} shows as open again`,
     );
   }

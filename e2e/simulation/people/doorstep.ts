@@ -16,13 +16,16 @@ export function nextDoor({ random, ledger }: Hands, open: readonly Stop[]): Stop
   return [...new Set([first, ...rest])].flatMap((stop) => stop ?? []);
 }
 
-/** The other phone has stated cash for the parcel that no reopening on this one will reach. */
+/** The other phone or the platform has cash for the parcel that no reopening here will reach. */
 export const isStatedElsewhere = ({ ledger, stage }: Hands, shipmentId: string, record?: Entry) =>
   ledger.recordsOf(shipmentId).some((one) => {
     const isWithdrawn = isApplied(one) && ledger.reopeningsOf(one).some(isApplied);
     const isReopenedTwice = new Set(ledger.reopeningsOf(one).map(({ phone }) => phone)).size > 1;
     const isForeign = one !== record && one.phone !== stage.phone.name;
-    return one.states > 0 && (isReopenedTwice || (isForeign && !isWithdrawn));
+    const isListedThoughCorrected = one.givenUp === 'corrected' && one.refusals.has(409);
+    return (
+      one.states > 0 && (isReopenedTwice || isListedThoughCorrected || (isForeign && !isWithdrawn))
+    );
   });
 
 /** Whether a lower amount would stand beside another phone's, where the higher of the two counts. */

@@ -70,14 +70,14 @@ export async function undo(hands: Hands, save: UndoableSave) {
   if (first.photo) world.count('Undo with a photo');
 }
 
-const reopeningElsewhere = ({ ledger, stage }: Hands, record: Entry) =>
+const earlierReopening = ({ ledger, stage }: Hands, record: Entry) =>
   ledger
     .reopeningsOf(record)
-    .find((one) => one.phone !== stage.phone.name && (isApplied(one) || !one.givenUp));
+    .find((one) => isApplied(one) || (one.phone !== stage.phone.name && !one.givenUp));
 
 /** That answer would be untrue once cash has gone back since, or was taken with this phone in hand. */
 function isAnswerOutdated(hands: Hands, record: EntryOf<'outcome'>) {
-  const first = reopeningElsewhere(hands, record);
+  const first = earlierReopening(hands, record);
   const story = hands.ledger.storyOf(record.shipmentId);
   const since = first ? story.slice(story.indexOf(first)) : [];
   return since.some(
@@ -89,7 +89,7 @@ function isAnswerOutdated(hands: Hands, record: EntryOf<'outcome'>) {
 /** Cash that the courier does not hold goes back, but for what other days have settled. */
 function cashAfterReopening(hands: Hands, record: EntryOf<'outcome'>) {
   const { shipmentId, typed } = record;
-  const first = reopeningElsewhere(hands, record);
+  const first = earlierReopening(hands, record);
   // The platform keeps the first answer about an outcome, so the courier sticks to it.
   if (first) return { cashHeld: first.cashHeld, states: undefined, takes: 0 };
 
