@@ -187,11 +187,13 @@ export class View {
     return { may, must: may.filter(isCertain) };
   }
 
-  /** A plain platform books a late outcome to the day that it has open. */
-  isOfShownDay({ id, day }: Entry) {
+  /** A plain platform books a late outcome to its open day, and a restored one may join two days. */
+  isOfShownDay({ id, day = '' }: Entry) {
     const shown = this.screen?.day;
-    const booked = this.platform.daysByName.get(shown?.officeId ?? '')?.events;
-    return day === shown?.id || booked?.some((event) => event.id === id);
+    const book = this.platform.daysByName.get(shown?.officeId ?? '');
+    return (
+      day === shown?.id || day === shown?.officeId || book?.events.some((event) => event.id === id)
+    );
   }
 
   /** The least and the most of the recipients' cash that this screen may count. */
