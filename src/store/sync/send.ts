@@ -5,7 +5,7 @@ import type { Journal } from '../../utils/domain/courier/journal';
 import type { Expense, Shipment } from '../../utils/domain/model';
 import type { Action, Kind, Progress } from '../../utils/domain/queue/action';
 import { ACKNOWLEDGED } from '../../utils/domain/queue/retry';
-import { selectJournal } from '../selectors/books';
+import { selectHistory, selectJournal } from '../selectors/books';
 import type { Link } from '../services';
 import { advance, recordFailure, type Sending } from './progress';
 
@@ -107,7 +107,12 @@ export const send =
         const isLate =
           (!action.resent || action.missing) && !selectJournal(getState()).isCurrent(action);
         const missing = (action.kind === 'recordOutcome' && isLate) || undefined;
-        return { ...ACKNOWLEDGED, missing, ...reply.data };
+        // A restored platform may book an outcome to a day that had ended here before it was saved.
+        const isInEarlierDay = selectHistory(getState()).days.some(
+          (day) => day.workDayId === reply.data.officeDayId && day.lastSeq < action.seq,
+        );
+        const news = action.kind === 'recordOutcome' && isInEarlierDay ? {} : reply.data;
+        return { ...ACKNOWLEDGED, missing, ...news };
       }),
     );
   };
