@@ -15,6 +15,17 @@ export function stopIfOvertaken(ledger: Ledger, late: Entry) {
   if (isOvertaken) {
     throw new OutOfScope("a lower amount arrived after the other phone's later reopening");
   }
+  const isForgotten = (one: Entry) =>
+    one.phone !== late.phone &&
+    one.refusals.has(409) &&
+    ledger.handovers.some(({ settlement }) => settlement.savedAt > one.savedAt);
+  if (
+    late.kind === 'reopening' &&
+    late.takes < 0 &&
+    story.slice(story.indexOf(late)).some(isForgotten)
+  ) {
+    throw new OutOfScope('the other phone settled while this delivery still hid its own cash');
+  }
 }
 
 /** Ends the story where no read of a plain platform could tell a phone what became of cash. */

@@ -33,12 +33,17 @@ function isStatedTwice(hands: Hands, shipmentId: string) {
   const { ledger, stage } = hands;
   const isListedAsRefused = (one: Entry) =>
     one.refusals.has(409) && !ledger.reopeningsOf(one).some(isApplied);
+  // Only the reopening of a delivery with cash takes a refused one off the platform's list.
+  const isListedForGood = (one: Entry) =>
+    stage.platform.refusedEvents.has(`${ledger.courier}/${one.id}`) &&
+    ledger.ofKind('reopening').every((its) => its.shipmentId !== shipmentId || !its.cashHeld);
   // A correction keeps its place, ahead of what the phone has learned since.
   const isBeingCorrected = (one: Entry) =>
     hands.isRefused(one.id) && ledger.storyOf(shipmentId).some(({ phone }) => phone !== one.phone);
   const isInDispute = (one: Entry) => isListedAsRefused(one) || isBeingCorrected(one);
   return (
     isStatedElsewhere(hands, shipmentId) ||
+    ledger.recordsOf(shipmentId).some(isListedForGood) ||
     (stage.plot.secondPhone && ledger.recordsOf(shipmentId).some(isInDispute))
   );
 }

@@ -96,7 +96,15 @@ function cashAfterReopening(hands: Hands, record: EntryOf<'outcome'>) {
   const taken = hands.ledger.takenFor(shipmentId);
   if (typed === 0) return { cashHeld: false, states: statedBy(record), takes: 0 };
 
-  const cashHeld = isStatedElsewhere(hands, shipmentId, record) || hands.random.chance(0.5);
+  const { ledger, stage } = hands;
+  // A restore may bring the other phone's held cash back behind a record that it has lost.
+  const mayComeBack =
+    stage.plot.restore &&
+    ledger
+      .storyOf(shipmentId)
+      .some((one) => 'cashHeld' in one && one.cashHeld && one.phone !== stage.phone.name);
+  const cashHeld =
+    mayComeBack || isStatedElsewhere(hands, shipmentId, record) || hands.random.chance(0.5);
   const states = cashHeld ? record.states : record.states - typed;
   return { cashHeld, states, takes: (cashHeld ? Math.max(taken, states) : states) - taken };
 }
