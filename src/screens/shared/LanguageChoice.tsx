@@ -2,13 +2,9 @@ import { Choice } from '../../components/form/Choice';
 import { chooseLanguage } from '../../store/commands/settings';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useMessages } from '../../utils/i18n';
-import type { Language } from '../../utils/i18n/language';
+import { LANGUAGE_NAMES, LANGUAGES } from '../../utils/i18n/language';
 
-// Each in its own language, so that it can be found from the other.
-const LANGUAGES: { value: Language; label: string }[] = [
-  { value: 'cnr', label: 'Crnogorski' },
-  { value: 'en', label: 'English' },
-];
+const OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export function LanguageChoice() {
   const t = useMessages();
@@ -17,7 +13,7 @@ export function LanguageChoice() {
   return (
     <Choice
       label={t.settings.language}
-      options={LANGUAGES}
+      options={OPTIONS}
       value={language}
       onChange={(chosen) => dispatch(chooseLanguage(chosen))}
     />

@@ -1,6 +1,9 @@
-export const LANGUAGES = ['cnr', 'en'] as const;
+/** Each is named in itself, so that it can be found from the other. */
+export const LANGUAGE_NAMES = { cnr: 'Crnogorski', en: 'English' };
 
-export type Language = (typeof LANGUAGES)[number];
+export type Language = keyof typeof LANGUAGE_NAMES;
+
+export const LANGUAGES = Object.keys(LANGUAGE_NAMES) as Language[];
 
 /** Few phones offer Montenegrin, so its speakers set Serbian, Bosnian or Croatian. */
 export const languageFor = (locale: string): Language =>
