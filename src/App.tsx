@@ -1,5 +1,4 @@
 import { StatusBar } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { Root } from './screens/Root';
@@ -10,15 +9,13 @@ import type { Device } from './utils/device/types';
 /** The store is made outside React, since sending goes on while no screen is mounted. */
 export function App({ device, store }: { device: Device; store: Store }) {
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <StatusBar barStyle="light-content" />
-        <DeviceContext value={device}>
-          <Provider store={store}>
-            <Root />
-          </Provider>
-        </DeviceContext>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar barStyle="light-content" />
+      <DeviceContext value={device}>
+        <Provider store={store}>
+          <Root />
+        </Provider>
+      </DeviceContext>
+    </SafeAreaProvider>
   );
 }

@@ -1,4 +1,3 @@
-import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 
 // Only what is native is faked. The camera's own JavaScript runs on the fake hardware.
