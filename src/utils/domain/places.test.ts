@@ -1,4 +1,4 @@
-import { findPlace } from './places';
+import { findPlace, readCity } from './places';
 
 const MUNICIPALITIES = `Andrijevica, Bar, Berane, Bijelo Polje, Budva, Cetinje, Danilovgrad, Gusinje,
   Herceg Novi, Kolašin, Kotor, Mojkovac, Nikšić, Petnjica, Plav, Pljevlja, Plužine, Podgorica, Rožaje,
@@ -39,6 +39,7 @@ test.each([
   ['Centar, Podgorica', 'Podgorica'],
   ['Sutomore, Bar', 'Sutomore'],
   ['Herceg Novi (Igalo)', 'Igalo'],
+  ['Tuzi, Podgorica', 'Tuzi'],
   ['stari bar', 'Stari Bar'],
 ])('%j is read as %s', (typed, place) => {
   expect(findPlace(typed)).toBe(place);
@@ -63,6 +64,9 @@ test.each([
   'Podgorica - Herceg Novi',
   'Bar Kod Marka',
   'Petrovac, Srbija',
+  'Bar, Italija',
+  'Marko Petrović, Podgorica',
+  'Podgorica, Njegoševa 5',
   'Igalo, Bar',
   'Igalo Bijela',
   'Budva - Zabjelo',
@@ -74,4 +78,49 @@ test.each([
 
 test('a pasted page of text is not a place', () => {
   expect(findPlace('Bar '.repeat(100_000))).toBeNull();
+});
+
+test.each([
+  ['Cetinje, Njeguši', 'Cetinje', 'Njeguši'],
+  ['Njeguši, 81250 Cetinje', 'Cetinje', 'Njeguši'],
+  ['Cetinje (Njeguši)', 'Cetinje', 'Njeguši'],
+  ['Cetinje/Njeguši', 'Cetinje', 'Njeguši'],
+  ['Цетиње, Његуши', 'Cetinje', 'Његуши'],
+  ['Podgorica, Zabjelo', 'Podgorica', 'Zabjelo'],
+  ['Zabjelo, Podgorica', 'Podgorica', 'Zabjelo'],
+  ['podgorica zabjelo', 'Podgorica', 'Zabjelo'],
+  ['81000 Podgorica - Zabjelo', 'Podgorica', 'Zabjelo'],
+  ['Podgorica, Zabjelo 2, Crna Gora', 'Podgorica', 'Zabjelo 2'],
+  ['Podgorica, Masline, Beogradska 28/12', 'Podgorica', 'Masline, Beogradska 28/12'],
+  ['Centar, Podgorica', 'Podgorica', 'Centar'],
+  ['Kotor Stari Grad', 'Kotor', 'Stari grad'],
+  ['Tuzi, Podgorica', 'Tuzi', ''],
+  ['Podgorica - Tuzi', 'Tuzi', ''],
+  ['Golubovci, Podgorica', 'Golubovci', ''],
+  ['Gusinje, Plav', 'Gusinje', ''],
+  ['Bar, Sutomore', 'Sutomore', ''],
+  ['Bar, Crna Gora', 'Bar', ''],
+  ['Бар, Црна Гора', 'Bar', ''],
+])('%j is the city %s, and the rest is %j', (typed, city, rest) => {
+  expect(readCity(typed)).toEqual({ city, rest });
+});
+
+test.each([
+  ['Bar, Italija', 'abroad'],
+  ['Бар, Италија', 'abroad'],
+  ['Bar (Italy)', 'abroad'],
+  ['Bar, IT', 'abroad'],
+  ['Ukrajina, Bar', 'abroad'],
+  ['Bijela, Bosna i Hercegovina', 'abroad'],
+  ['Petrovac - Novi Sad', 'abroad'],
+  ['11000 Beograd', 'abroad'],
+  ['Petrovac, 12300', 'unknown'],
+  ['Njeguši', 'unknown'],
+  ['Zabjelo', 'unknown'],
+  ['', 'unknown'],
+  ['Podgorica, Budva', 'several'],
+  ['Budva - Zabjelo', 'several'],
+  ['Tuzi, Zeta, Podgorica', 'several'],
+])('the city %j is refused as %s', (typed, problem) => {
+  expect(readCity(typed)).toEqual({ problem });
 });

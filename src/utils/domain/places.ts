@@ -1,3 +1,4 @@
+import { isAbroad } from './abroad.ts';
 import { fold, squeeze } from './script.ts';
 
 export interface Place {
@@ -75,16 +76,24 @@ export const PLACES: readonly Place[] = [
   ...listed(OTHER_TOWNS),
 ];
 
+/** Addresses still name the municipality that these belonged to until lately. */
+const ONCE_PART_OF: Record<string, string | undefined> = {
+  Gusinje: 'Plav',
+  Petnjica: 'Berane',
+  Tuzi: 'Podgorica',
+  Zeta: 'Podgorica',
+};
+
 const LONGEST_ENTRY = 200;
 const LONGEST_NAME_IN_WORDS = 3;
 /** What people write around a place's name: a postcode, the country, "municipality", "centre". */
 const SURROUNDINGS =
   /(?:\bme)?8\d ?\d{3}(?!\d)|\b(?:crna gora|montenegro|mne|me|cg|opstina|glavni grad|prijestonica|(?:stari )?grad|centar)\b/g;
-
-const TOWN_AND_NEIGHBOURHOOD = /^([^,]+)(?:, ?| [-–—] )(\p{L}+(?: \p{L}+){0,2})$/u;
-/** Neighbouring countries have a Petrovac and a Bijela of their own. */
-const ABROAD =
-  /\b(?:srbija|serbia|rs|bih|bosna|hrvatska|kosovo|albanija|beograd|sarajevo|zagreb)\b/;
+/** Neighbourhoods that any town has. */
+const QUARTERS = ['Centar', 'Stari grad'];
+const BETWEEN_PARTS = /[,;()]| [-–—] |\/(?!\d)/;
+const FOREIGN_POSTCODE = /^\d{4,6}\b/;
+const FEW_WORDS = /^\p{L}+(?: \p{L}+){0,2}$/u;
 
 const BY_KEY = new Map(
   [...PLACES, ...listed(NEIGHBOURHOODS)].map((place) => [squeeze(place.name), place]),
@@ -109,24 +118,82 @@ function namedBy(words: string[]): Place[] | null {
 const wordsOf = (text: string): string[] =>
   fold(text).replace(SURROUNDINGS, ' ').match(/\S+/g) ?? [];
 
-/** No list holds every neighbourhood, so a few words set off after a town pass for one. */
-function namedBeforeNeighbourhood(text: string): Place[] | null {
-  const [, town = '', rest = ''] = TOWN_AND_NEIGHBOURHOOD.exec(text) ?? [];
-  const words = wordsOf(rest);
-  const namesAnother = words.some((_, start) =>
-    words.some((__, last) => BY_KEY.has(words.slice(start, last + 1).join(''))),
+/** The places and neighbourhoods that stand anywhere among the words. */
+const namedAmong = (words: string[]): Place[] =>
+  words.flatMap((_, start) =>
+    words
+      .slice(start, start + LONGEST_NAME_IN_WORDS)
+      .flatMap((__, last, run) => BY_KEY.get(run.slice(0, last + 1).join('')) ?? []),
   );
-  return namesAnother || ABROAD.test(fold(rest)) ? null : namedBy(wordsOf(town));
+
+interface Part {
+  text: string;
+  words: string[];
+  /** Null for words that no list holds: a village, a street, another country. */
+  named: Place[] | null;
 }
 
-/** The place's own name, however it was typed. A town outranks the municipality named beside it. */
-export function findPlace(text: string): string | null {
-  const typed = text.trim().replace(/\s+/g, ' ');
-  if (typed.length > LONGEST_ENTRY) return null;
-  const named = namedBy(wordsOf(typed)) ?? namedBeforeNeighbourhood(typed) ?? [];
-  if (new Set(named.map(({ municipality }) => municipality)).size > 1) return null;
+function toPart(text: string): Part {
+  const words = wordsOf(text);
+  return { text: text.trim(), words, named: namedBy(words) };
+}
 
-  const places = [...new Set(named)].filter((place) => PLACES.includes(place));
-  const towns = places.filter(({ name, municipality }) => name !== municipality);
-  return towns.length > 1 ? null : ((towns[0] ?? places[0])?.name ?? null);
+function partsOf(text: string): Part[] {
+  const typed = text.normalize('NFC').replace(/\s+/g, ' ').trim();
+  if (typed.length > LONGEST_ENTRY) return [];
+  const whole = toPart(typed);
+  return whole.named ? [whole] : typed.split(BETWEEN_PARTS).map(toPart);
+}
+
+const isTown = (place: Place) => PLACES.includes(place);
+const holds = (wider: Place, { municipality }: Place) =>
+  wider.municipality === municipality || wider.name === ONCE_PART_OF[municipality];
+
+/** What a part says beyond the town, its municipality, its postcode and its country. */
+const restOf = ({ text, named }: Part): string[] =>
+  named
+    ? [
+        ...named.filter((place) => !isTown(place)).map(({ name }) => name),
+        ...QUARTERS.filter((quarter) => fold(text).includes(fold(quarter))),
+      ]
+    : [text];
+
+export type CityProblem = 'unknown' | 'abroad' | 'several';
+/** `rest` is what else was written, such as a village or a neighbourhood. It may be empty. */
+export type CityReading = { city: string; rest: string } | { problem: CityProblem };
+
+function readParts(parts: Part[]): CityReading {
+  const unlisted = parts.filter(({ named }) => !named).map(({ words }) => words);
+  if (unlisted.some(isAbroad)) return { problem: 'abroad' };
+  const named = parts.flatMap((part) => part.named ?? []);
+  const towns = named.filter(isTown);
+  if (towns.length === 0 || unlisted.some((words) => FOREIGN_POSTCODE.test(words.join(' ')))) {
+    return { problem: 'unknown' };
+  }
+
+  const mentioned = [...named, ...unlisted.flatMap(namedAmong)];
+  const city = towns.find(
+    (town) =>
+      mentioned.every((place) => holds(place, town)) &&
+      towns.every((other) => other === town || other.name === other.municipality),
+  );
+  if (!city) return { problem: 'several' };
+  return { city: city.name, rest: [...new Set(parts.flatMap(restOf))].join(', ') };
+}
+
+/** A city field, however it was typed. A town outranks the municipality named beside it. */
+export const readCity = (text: string): CityReading => readParts(partsOf(text));
+
+/**
+ * The place's own name, if the text is no more than a place. No list holds every neighbourhood, so
+ * a few words set off after the town pass for one. A name or a street before the town does not.
+ */
+export function findPlace(text: string): string | null {
+  const parts = partsOf(text);
+  const reading = readParts(parts);
+  const isOnlyPlace = parts.every(
+    ({ named, text: written }, index) =>
+      named ?? (FEW_WORDS.test(written) && parts.slice(0, index).some((one) => one.named?.length)),
+  );
+  return 'city' in reading && isOnlyPlace ? reading.city : null;
 }
