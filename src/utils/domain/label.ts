@@ -6,6 +6,7 @@ import { tidyLines } from './label/lines.ts';
 import { raiseHeadings } from './label/margins.ts';
 import { pairCaptions } from './label/pairing.ts';
 import { findParties } from './label/parties.ts';
+import { findPrintedNumber } from './label/printedNumber.ts';
 import { toSegments } from './label/segments.ts';
 import type { Cents } from './model.ts';
 
@@ -20,6 +21,8 @@ export interface LabelFields {
   city?: string;
   codAmount?: Cents;
   senderName?: string;
+  /** As printed in letters and digits, normalised. A barcode that can be read is the better source. */
+  trackingNumber?: string;
 }
 
 const MOST_SEGMENTS = 200;
@@ -45,6 +48,7 @@ export function parseLabel(recognised: readonly TextLine[]): LabelFields {
     city: recipient?.city,
     codAmount: findCod(segments) ?? (recipient && findUncaptionedCod(segments, blocks)),
     senderName,
+    trackingNumber: findPrintedNumber(segments),
   };
   return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
 }

@@ -4,6 +4,7 @@ import {
   findDamagedPhrase,
   findPhrase,
   isContactTopic,
+  isFigure,
   type Meaning,
   type Phrase,
 } from './vocabulary.ts';
@@ -116,10 +117,7 @@ function isInReach({ start, end, reach, party }: Caption, text: string): boolean
 /** As "Mob Shop" and "Info Sistemi d.o.o." do. */
 function beginsFirmName({ start, end, reach, topic, party }: Caption, text: string): boolean {
   const isCommonWord =
-    topic === 'phone' ||
-    topic === 'figure' ||
-    party === 'carrier' ||
-    (reach === 'alone' && start > 0);
+    topic === 'phone' || isFigure(topic) || party === 'carrier' || (reach === 'alone' && start > 0);
   return isCommonWord && !/\d/.test(text.slice(end)) && isFirm(text.slice(start));
 }
 

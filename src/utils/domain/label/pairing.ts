@@ -1,7 +1,7 @@
 import { isBelow, leastBy, misalignment, overlap, sameRow } from './geometry.ts';
 import { endsWithHouseNumber, toParts } from './parts.ts';
 import type { Segment } from './segments.ts';
-import { isContactTopic } from './vocabulary.ts';
+import { isContactTopic, isFigure } from './vocabulary.ts';
 
 const isValue = (segment?: Segment): segment is Segment => segment?.caption === '';
 
@@ -19,7 +19,7 @@ const namesPayer = (question: Segment, answer: Segment) =>
   !answer.caption.includes(':');
 
 function suits(caption: Segment, { text }: Segment): boolean {
-  if (caption.topic === 'figure') return /\d/.test(text) && toParts(text)[0]?.kind !== 'street';
+  if (isFigure(caption.topic)) return /\d/.test(text) && toParts(text)[0]?.kind !== 'street';
   if (aboutMoney(caption)) return /^\W*(?:[a-z]{3} ?)?\d|^(?:ne|no|nema|bez)\b/i.test(text);
   if (caption.topic === 'phone') return /\d{3}/.test(text);
   return true;

@@ -13,6 +13,7 @@ export type Topic =
   /** Like `cod`, but may include more, so it yields to it. */
   | 'due'
   | 'total'
+  | 'tracking'
   /** Any other number. */
   | 'figure'
   /** Free text, in which caption words are mere words. */
@@ -33,6 +34,9 @@ type Reach = 'anywhere' | 'qualifier' | 'start' | 'alone';
 export type Phrase = Meaning & { reach: Reach };
 
 export const isContactTopic = (topic?: Topic) => CONTACT_TOPICS.some((each) => each === topic);
+
+/** A number that is no part of an address and not to be collected. */
+export const isFigure = (topic?: Topic) => topic === 'figure' || topic === 'tracking';
 
 const combine = (firsts: string, seconds: string) =>
   firsts
@@ -125,18 +129,23 @@ const TOPICS: Partial<Record<Topic, Partial<Record<Reach, string>>>> = {
       order total, amount due, total due, ${combine('ukupno', 'za uplatu, za plaćanje, sa pdv, sa pdv om, sa dostavom')}`,
     start: 'total, iznos, amount',
   },
+  tracking: {
+    anywhere: `${combine('broj, br', 'pošiljke, paketa, za praćenje, adresnice, tovarnog lista')}, prijemni broj,
+      ${combine('tracking, barcode, waybill, awb, shipment, parcel', 'no, nr, number, id')}, tracking code`,
+    start: 'tracking, barcode, barkod, waybill, awb, adresnica, tovarni list',
+  },
   figure: {
     anywhere: `masa, težina, weight, poštarina, postage, vrijednost, vrednost, declared value, osiguranje,
       referentni broj, referenca, reference, ref, žiro račun, tekući račun, iban, datum, međuzbir, subtotal, pdv, popust,
-      ${combine('broj, br', 'pošiljke, narudžbe, porudžbine, paketa, računa, koleta, komada')},
+      ${combine('broj, br', 'narudžbe, porudžbine, računa, koleta, komada')},
       ${combine('naknada, provizija, trošak, troškovi, usluga, račun, žiro račun', OF_COD)}, cod fee, cod charge,
       ${combine('cijena, troškovi', 'dostave, usluge')}, ${combine('ukupno', 'bez pdv, artikala, komada, paketa, roba')},
       ${combine('vrijednost', 'pošiljke, robe')}, ${combine('masa, težina', 'pošiljke')}, total weight, ukupna masa,
       ${combine('insured, customs, invoice', 'value')}, osigurana vrijednost, ${combine('gross, net, actual, act', 'weight, wgt')},
       ${combine('ship, shipping, print, order', 'date')}, ${combine('uplatiti, uplata', 'na račun, na žiro račun')}`,
     start: `dostava, isporuka, cijena, naknada, provizija, količina, kol, paketa, koleta, komada, vrijeme, narudžba, porudžbina,
-      račun, faktura, otpremnica, adresnica, tovarni list, dimenzije, shipping, delivery, value, insurance, price, date,
-      order, invoice, tracking, qty, pieces, vat, avans, uplaćeno`,
+      račun, faktura, otpremnica, dimenzije, shipping, delivery, value, insurance, price, date,
+      order, invoice, qty, pieces, vat, avans, uplaćeno`,
     alone: 'paket, pošiljka, kom, ruta, zona, šifra, id',
   },
   remark: {
