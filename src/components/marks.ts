@@ -1,4 +1,4 @@
-import type { ExpenseCategory, ShipmentStatus } from '../utils/domain/model';
+import type { ExpenseCategory, Shipment, ShipmentStatus } from '../utils/domain/model';
 import type { Messages } from '../utils/i18n';
 import type { Mark } from './Chips';
 import type { IconName } from './Icon';
@@ -17,6 +17,12 @@ export const statusMark = (t: Messages, status: ShipmentStatus): Mark => ({
   ...STATUS_LOOKS[status],
   label: t.status[status],
 });
+
+export function typeMarks(t: Messages, { type }: Pick<Shipment, 'type'>): Mark[] {
+  if (type === 'standard') return [];
+  const icon = type === 'exchange' ? 'swap-horizontal-bold' : 'arrow-u-left-top-bold';
+  return [{ icon, tone: 'signal', label: t.shipment[type] }];
+}
 
 export const reopenedMark = (t: Messages): Mark => ({
   icon: 'restore',

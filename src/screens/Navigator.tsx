@@ -33,6 +33,8 @@ import { WarehouseHome } from './warehouse/Home';
 import { Batch } from './warehouse/intake/Batch';
 import { Batches } from './warehouse/intake/Batches';
 import { Receive } from './warehouse/receive/Receive';
+import { Lookup } from './warehouse/shipment/Lookup';
+import { WarehouseShipment } from './warehouse/shipment/WarehouseShipment';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -83,6 +85,8 @@ export function Navigator({ role }: { role: Role }) {
             <Stack.Screen name="CreateShipment" component={CreateShipment} />
             <Stack.Screen name="Batches" component={Batches} />
             <Stack.Screen name="Batch" component={Batch} />
+            <Stack.Screen name="Lookup" component={Lookup} />
+            <Stack.Screen name="WarehouseShipment" component={WarehouseShipment} />
           </>
         )}
         <Stack.Screen name="Pending" component={PendingActions} />

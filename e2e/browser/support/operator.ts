@@ -50,7 +50,7 @@ export class Operator extends Person {
   }
 
   row(label: string | RegExp) {
-    return this.page.getByRole('group', { name: label, exact: true });
+    return this.page.getByRole('group', { name: label, exact: true }).or(this.control(label));
   }
 
   shoot() {

@@ -85,10 +85,13 @@ export async function seesCounts(...counts: string[]) {
   await waitFor(() => expect(shown()).toEqual(counts));
 }
 
+/** A row that opens its shipment is a button, whose name starts with the number. */
 const rows = () =>
-  screen
-    .queryAllByRole('group')
-    .map(({ props }) => String(props['aria-label']).replaceAll('\u00a0', ' '));
+  screen.queryAllByRole(/^(group|button)$/).flatMap(({ props }) => {
+    const label = String(props['aria-label'] ?? props.accessibilityLabel);
+    const isRow = props.role === 'group' || /^[^a-z,]+, /.test(label);
+    return isRow ? label.replaceAll('\u00a0', ' ') : [];
+  });
 
 /** Taps a count, and expects just these rows behind it. */
 export async function shows(count: string, expected: string[]) {

@@ -1,5 +1,5 @@
 import type { Mark } from '../../components/Chips';
-import { reopenedMark, statusMark, unsentMark } from '../../components/marks';
+import { reopenedMark, statusMark, typeMarks, unsentMark } from '../../components/marks';
 import type { Stop } from '../../store/selectors/route';
 import { isDetailChange, type ParcelChange } from '../../utils/domain/courier/changes';
 import type { LaterDetails } from '../../utils/domain/courier/plan/plan';
@@ -21,12 +21,6 @@ function changeMarks(t: Messages, stop: Shipment, change: ParcelChange): Mark[] 
   const label = isUnresolved(stop) && labels[kind];
   if (!label) return [];
   return [{ ...officeMark(label), tone: isDetailChange(change) ? 'danger' : 'brand' }];
-}
-
-export function typeMarks(t: Messages, { type }: Pick<Shipment, 'type'>): Mark[] {
-  if (type === 'standard') return [];
-  const icon = type === 'exchange' ? 'swap-horizontal-bold' : 'arrow-u-left-top-bold';
-  return [{ icon, tone: 'signal', label: t.shipment[type] }];
 }
 
 /** What a row and a card say about a stop besides its address. */

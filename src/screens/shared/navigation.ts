@@ -23,6 +23,9 @@ export type Routes = {
   CreateShipment: { trackingNumber?: string; id?: string };
   Batches: undefined;
   Batch: { id: string };
+  Lookup: undefined;
+  /** With the number as it was scanned or typed, or as the platform spells it. */
+  WarehouseShipment: { trackingNumber: string };
   Pending: undefined;
   Changes: undefined;
   Unreadable: undefined;

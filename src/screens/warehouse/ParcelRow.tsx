@@ -30,6 +30,14 @@ function marksOf(t: Messages, row: ParcelAction): Mark[] {
   }
 }
 
+/** A row that could not be sent opens its reason. An unknown code has no shipment to open. */
+function openerOf(row: ParcelAction, navigation: ReturnType<typeof useAppNavigation>) {
+  const [state, trackingNumber] = [stateOf(row), spellingOf(row)];
+  if (state === 'stuck') return () => navigation.navigate('Pending');
+  if (state === 'unknown' || !trackingNumber) return undefined;
+  return () => navigation.navigate('WarehouseShipment', { trackingNumber });
+}
+
 const ParcelRow = memo(function ParcelRow({ row }: { row: ParcelAction }) {
   const t = useMessages();
   const navigation = useAppNavigation();
@@ -44,7 +52,7 @@ const ParcelRow = memo(function ParcelRow({ row }: { row: ParcelAction }) {
       amount={parcel?.codAmount ? t.money(parcel.codAmount) : undefined}
       detail={parcel && `${parcel.recipientName}, ${parcel.city}`}
       marks={marksOf(t, row)}
-      onPress={state === 'stuck' ? () => navigation.navigate('Pending') : undefined}
+      onPress={openerOf(row, navigation)}
     >
       {state === 'unknown' && (
         <Button

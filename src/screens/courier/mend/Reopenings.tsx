@@ -8,7 +8,7 @@ import { useMessages } from '../../../utils/i18n';
 import { joined } from '../../../utils/i18n/joined';
 import { useToday } from '../../shared/device';
 import { reasonText } from '../reasonText';
-import { Facts } from '../shipment/Facts';
+import { Facts } from '../../shared/shipment/Facts';
 import { outcomeText } from './outcomeText';
 
 /** The outcomes that were reopened at a stop, the latest first. */

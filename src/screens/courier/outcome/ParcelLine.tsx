@@ -20,7 +20,7 @@ import { isUnresolved } from '../../../utils/domain/model';
 import { useMessages } from '../../../utils/i18n';
 import { joined } from '../../../utils/i18n/joined';
 import { parcelName } from '../parcelName';
-import { Instructions } from '../shipment/Instructions';
+import { Instructions } from '../../shared/shipment/Instructions';
 import { officeMark } from '../stopMarks';
 import { AmountFields } from './AmountFields';
 import { TakeBack } from './TakeBack';

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { FormItem } from '../../../components/form/FormItem';
 import { SumLine } from '../../../components/SumLine';
 import { useMessages } from '../../../utils/i18n';
-import { Instructions } from '../shipment/Instructions';
+import { Instructions } from '../../shared/shipment/Instructions';
 import { AmountFields } from './AmountFields';
 import { ParcelLine } from './ParcelLine';
 import { TakeBack } from './TakeBack';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Chips } from '../../../components/Chips';
 import { Icon } from '../../../components/Icon';
-import { statusMark } from '../../../components/marks';
+import { statusMark, typeMarks } from '../../../components/marks';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
 import { space } from '../../../components/theme';
@@ -10,7 +10,6 @@ import { isUnresolved } from '../../../utils/domain/model';
 import { useMessages } from '../../../utils/i18n';
 import { joined } from '../../../utils/i18n/joined';
 import { parcelName } from '../parcelName';
-import { typeMarks } from '../stopMarks';
 
 interface Props {
   /** The shipment whose card this is. */

@@ -14,7 +14,7 @@ import { useMessages } from '../../../utils/i18n';
 import { useToday } from '../../shared/device';
 import { Reopenings } from '../mend/Reopenings';
 import { reasonText } from '../reasonText';
-import { Facts } from './Facts';
+import { Facts } from '../../shared/shipment/Facts';
 
 interface Props {
   id: string;

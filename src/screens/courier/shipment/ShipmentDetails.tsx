@@ -10,9 +10,9 @@ import { useMessages } from '../../../utils/i18n';
 import { joined } from '../../../utils/i18n/joined';
 import { stopMarks } from '../stopMarks';
 import { Contact } from './Contact';
-import { ContentsNote } from './ContentsNote';
-import { Facts } from './Facts';
-import { Instructions } from './Instructions';
+import { ContentsNote } from '../../shared/shipment/ContentsNote';
+import { Facts } from '../../shared/shipment/Facts';
+import { Instructions } from '../../shared/shipment/Instructions';
 import { Recorded } from './Recorded';
 
 const SAID_IN_FULL: ParcelChange['kind'][] = ['amount', 'overruled', 'reopened', 'reopenRefused'];

@@ -4,6 +4,7 @@ import { contact } from './contact';
 import { courier } from './courier';
 import { draft } from './draft';
 import { door } from './door';
+import { lookup } from './lookup';
 import { route } from './route';
 import { mend } from './mend';
 import { shared } from './shared';
@@ -20,5 +21,6 @@ export const cnr: Messages = {
   ...van,
   ...warehouse,
   draft,
+  lookup,
   mend,
 };

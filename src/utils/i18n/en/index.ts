@@ -3,6 +3,7 @@ import { contact } from './contact';
 import { courier } from './courier';
 import { draft } from './draft';
 import { door } from './door';
+import { lookup } from './lookup';
 import { route } from './route';
 import { mend } from './mend';
 import { shared } from './shared';
@@ -19,6 +20,7 @@ export const en = {
   ...van,
   ...warehouse,
   draft,
+  lookup,
   mend,
 };
 

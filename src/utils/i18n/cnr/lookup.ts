@@ -1,0 +1,11 @@
+import type { lookup as english } from '../en/lookup';
+
+export const lookup: typeof english = {
+  title: 'Nađi pošiljku',
+  loading: 'Traži se…',
+  notLoaded: 'Pošiljka nije učitana',
+  unknownTitle: 'Nepoznat broj',
+  asOf: (time) => `Podaci sa ovog telefona, od ${time}.`,
+  checking: 'Provjeravaju se izmjene…',
+  scanAgain: 'Skenirajte je ponovo kada kurir pošalje svoje unose, ili pitajte kancelariju.',
+};
