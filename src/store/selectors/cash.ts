@@ -1,6 +1,5 @@
 import { cashIn, cashToHandOver } from '../../utils/domain/courier/cash';
 import { cashLines, sumsOf, toCollect } from '../../utils/domain/courier/day';
-import { recordedIn } from '../../utils/domain/courier/journal';
 import { heldOf } from '../../utils/domain/courier/payment';
 import { isUnresolved, type Parcel } from '../../utils/domain/model';
 import { sumOf } from '../../utils/domain/money';
@@ -63,7 +62,7 @@ export function selectCashOnlyHere(state: State) {
 
 export const selectActedOn = createSelector(
   [selectJournal],
-  (journal) => new Map(recordedIn(journal).map((one) => [one.payload.shipmentId, one.parcel])),
+  (journal) => new Map(journal.recorded.map((one) => [one.payload.shipmentId, one.parcel])),
 );
 
 /** Names a line of cash, also when its shipment has left the route. */

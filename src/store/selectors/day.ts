@@ -1,5 +1,4 @@
 import { deriveDay } from '../../utils/domain/courier/day';
-import { settlementsIn } from '../../utils/domain/courier/journal';
 import type { State } from '../makeStore';
 import { selectCourierId, selectHistory, selectJournal } from './books';
 import { createSelector } from './createSelector';
@@ -21,6 +20,6 @@ export const selectExpenses = createSelector([selectDay], (day) => [...day.expen
 
 /** The open day's latest settlement, if it came back and the day awaits another review. */
 export const selectRefusedSettlement = createSelector([selectJournal], (journal) => {
-  const latest = settlementsIn(journal).filter(journal.isCurrent).pop();
+  const latest = journal.settlements.filter(journal.isCurrent).pop();
   return latest?.state === 'rejected' ? latest : undefined;
 });

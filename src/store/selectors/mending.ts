@@ -1,5 +1,5 @@
 import { isOpenIn } from '../../utils/domain/courier/day';
-import { recordedIn, reopenedIn, type Reopened } from '../../utils/domain/courier/journal';
+import type { Reopened } from '../../utils/domain/courier/journal';
 import { isUnresolved } from '../../utils/domain/model';
 import { stands, type Action, type OutcomeAction } from '../../utils/domain/queue/action';
 import { shipmentSubject } from '../../utils/domain/queue/kinds';
@@ -60,13 +60,12 @@ export function selectMending(state: State, shipmentId: string): Mending | undef
 }
 
 export const selectOutcome = (state: State, eventId: string) =>
-  recordedIn(selectJournal(state)).find(({ id }) => id === eventId);
+  selectJournal(state).recorded.find(({ id }) => id === eventId);
 
 /** By the id of each reopened outcome. */
 export const selectReopenings = createSelector(
   [selectJournal],
-  (journal) =>
-    new Map(reopenedIn(journal).map(({ outcome, reopening }) => [outcome.id, reopening])),
+  (journal) => new Map(journal.reopened.map(({ outcome, reopening }) => [outcome.id, reopening])),
 );
 
 /** What has come between since the courier began to reopen this outcome, if anything has. */

@@ -1,6 +1,5 @@
 import { shallowEqual } from 'react-redux';
 import { toCollect } from '../../utils/domain/courier/day';
-import { outcomesIn } from '../../utils/domain/courier/journal';
 import { NO_PAYMENT, type Payment } from '../../utils/domain/courier/payment';
 import { isUnresolved, type Cents, type Shipment } from '../../utils/domain/model';
 import { shipmentSubject } from '../../utils/domain/queue/kinds';
@@ -23,7 +22,7 @@ export interface Stop extends Shipment, Payment {
 
 const selectConflicted = createSelector([selectJournal], (journal) => {
   const conflicted = new Set<string>();
-  for (const { state, payload, adopted } of outcomesIn(journal)) {
+  for (const { state, payload, adopted } of journal.outcomes) {
     if (state === 'rejected') conflicted.add(payload.shipmentId);
     else if (!adopted) conflicted.delete(payload.shipmentId);
   }

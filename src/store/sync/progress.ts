@@ -1,7 +1,6 @@
 import type { Failure } from '../../utils/api/failure';
 import { rejectionOf } from '../../utils/domain/courier/changes';
 import { endDay, endingBy } from '../../utils/domain/courier/endDay';
-import { reopenedIn } from '../../utils/domain/courier/journal';
 import type { Shipment } from '../../utils/domain/model';
 import {
   isQueued,
@@ -23,7 +22,7 @@ export type Sending = Thunk<Promise<Action | null>>;
 
 /** Whether it is a reopened outcome, or the reopening of one that has itself been dropped. */
 const isMoot = (state: State, { id }: Action) =>
-  reopenedIn(selectJournal(state)).some(
+  selectJournal(state).reopened.some(
     ({ outcome, reopening }) => outcome.id === id || (reopening.id === id && !stands(outcome)),
   );
 

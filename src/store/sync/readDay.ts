@@ -1,7 +1,6 @@
 import { endpoints } from '../../utils/api/endpoints';
 import type { Reply } from '../../utils/api/failure';
 import type { Day } from '../../utils/domain/courier/day';
-import { outcomesIn, reopenedIn } from '../../utils/domain/courier/journal';
 import type {
   DayReading,
   Records,
@@ -61,8 +60,8 @@ async function lookUpHeldParcels({ api, isLive }: Link, state: State, route: Rou
   for (const { id } of route.shipments) held.delete(id);
   const journal = selectJournal(state);
   const unaccepted = [
-    ...outcomesIn(journal).filter(isDropped),
-    ...reopenedIn(journal).map(({ outcome }) => outcome),
+    ...journal.outcomes.filter(isDropped),
+    ...journal.reopened.map(({ outcome }) => outcome),
   ];
   const found: Shipment[] = [];
   for (const { payload, parcel } of unaccepted) {

@@ -5,7 +5,7 @@ import type { Journal } from '../../utils/domain/courier/journal';
 import type { Expense, Shipment } from '../../utils/domain/model';
 import type { Action, Kind, Progress } from '../../utils/domain/queue/action';
 import { ACKNOWLEDGED } from '../../utils/domain/queue/retry';
-import { selectHistory, selectJournal } from '../selectors/books';
+import { selectJournal } from '../selectors/books';
 import type { Link } from '../services';
 import { advance, recordFailure, type Sending } from './progress';
 
@@ -57,11 +57,15 @@ const openDay: Request<'openDay'> = async (api, action, journal) => {
 
 const REQUESTS: { [K in Kind]: Request<K> } = {
   openDay,
-  recordOutcome(api, { id, payload, photoUrl, resent }, journal) {
+  recordOutcome(api, action, journal) {
+    const { id, payload, photoUrl, resent } = action;
     const body = { ...inOfficeDay(payload, journal), photoUrl: photoUrl ?? payload.photoUrl };
-    // An event that a day's list lacks may be in another day, where another phone put it back.
+    // The answer to a second sending names the day that holds the event, which another phone may
+    // have changed. A day that ended before the outcome was saved is a restored platform's mistake.
+    const isMovedTo = (dayId: string) =>
+      resent && dayId !== body.workDayId && !journal.endedBefore(dayId, action);
     return keep(api(endpoints.recordOutcome, { idempotencyKey: id, body }), (dayId) =>
-      resent && dayId && dayId !== body.workDayId ? { officeDayId: dayId } : {},
+      dayId && isMovedTo(dayId) ? { officeDayId: dayId } : {},
     );
   },
   reopen: (api, { id, payload }, journal) =>
@@ -107,12 +111,7 @@ export const send =
         const isLate =
           (!action.resent || action.missing) && !selectJournal(getState()).isCurrent(action);
         const missing = (action.kind === 'recordOutcome' && isLate) || undefined;
-        // A restored platform may book an outcome to a day that had ended here before it was saved.
-        const isInEarlierDay = selectHistory(getState()).days.some(
-          (day) => day.workDayId === reply.data.officeDayId && day.lastSeq < action.seq,
-        );
-        const news = action.kind === 'recordOutcome' && isInEarlierDay ? {} : reply.data;
-        return { ...ACKNOWLEDGED, missing, ...news };
+        return { ...ACKNOWLEDGED, missing, ...reply.data };
       }),
     );
   };

@@ -4,7 +4,7 @@ import { Draft } from '../../../utils/domain/courier/books';
 import { endDay, endingBy, stateOf } from '../../../utils/domain/courier/endDay';
 import { sumsIn } from '../../../utils/domain/courier/cash';
 import { indexHistory, type History } from '../../../utils/domain/courier/history';
-import { outcomesIn, readJournal, settlementsIn } from '../../../utils/domain/courier/journal';
+import { readJournal } from '../../../utils/domain/courier/journal';
 import { mergeEvents } from '../../../utils/domain/courier/reconcile/outcomes';
 import { confirm } from '../../../utils/domain/courier/reconcile/resend';
 import { NO_PLAN } from '../../../utils/domain/courier/plan/plan';
@@ -105,7 +105,7 @@ function enterDay(draft: Draft, old: OldRecords) {
   mergeEvents(draft, old.events, new Map(old.shipments.map((one) => [one.id, one])));
 
   const { settlement } = old;
-  const own = settlementsIn(draft.journal).find(
+  const own = draft.journal.settlements.find(
     (one) => one.id === settlement?.id || one.state === 'acknowledged',
   );
   if (own) confirm(draft, own);
@@ -119,7 +119,7 @@ function enterDay(draft: Draft, old: OldRecords) {
 /** Format 1 asked again for a parcel whose cash a settlement had carried, so this is new cash. */
 function restateAsNewCash(actions: Action[], history: History): Action[] {
   const journal = readJournal(actions, history);
-  return outcomesIn(journal).flatMap((action) => {
+  return journal.outcomes.flatMap((action) => {
     const paidBefore = history.parcels.get(action.payload.shipmentId)?.carried;
     const isNew = paidBefore && journal.isCurrent(action);
     return isNew ? { ...action, payload: { ...action.payload, paidBefore } } : [];

@@ -4,7 +4,7 @@ import { isoTime } from '../time.ts';
 import { withChanges, type Change } from './changes.ts';
 import { deriveDay, type Day } from './day.ts';
 import { indexHistory, type History, type PastDay } from './history.ts';
-import { readJournal, type Journal } from './journal.ts';
+import { journalUpTo, readJournal, type Journal } from './journal.ts';
 
 export interface Books {
   courierId: string;
@@ -59,11 +59,7 @@ export class Draft {
 
   /** With a sequence number, the day without what was recorded after it. */
   deriveDay(upTo = Infinity): Day {
-    const journal = {
-      ...this.journal,
-      actions: this.journal.actions.filter(({ seq }) => seq <= upTo),
-    };
-    return deriveDay(this.records, journal, this.history, this.courierId);
+    return deriveDay(this.records, journalUpTo(this.journal, upTo), this.history, this.courierId);
   }
 
   update({ seq }: Action, progress: Partial<Progress>) {

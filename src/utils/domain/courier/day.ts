@@ -12,14 +12,7 @@ import { isQueued, type Action, type OutcomeAction } from '../queue/action.ts';
 import type { Sums } from './cash.ts';
 import { deriveExpenses, type ExpenseEntry } from './expenseList.ts';
 import type { History } from './history.ts';
-import {
-  outcomesByShipment,
-  recordedIn,
-  reopenedByShipment,
-  settlementsIn,
-  type Journal,
-  type Reopened,
-} from './journal.ts';
+import { outcomesByShipment, reopenedByShipment, type Journal, type Reopened } from './journal.ts';
 import { viewOf } from './parcelView.ts';
 import { heldOf, NO_PAYMENT, unacceptedOf, type Payment } from './payment.ts';
 
@@ -53,7 +46,7 @@ function deriveParcels(
   courierId: string,
 ) {
   const outcomesOf = outcomesByShipment(journal);
-  const unplaced = new Set(recordedIn(journal).map(({ payload }) => payload.shipmentId));
+  const unplaced = new Set(journal.recorded.map(({ payload }) => payload.shipmentId));
   const parcels: Pick<Day, 'shipments' | 'withdrawn' | 'outcomes' | 'reopened' | 'payments'> = {
     shipments: new Map(),
     withdrawn: new Map(),
@@ -84,7 +77,7 @@ export function deriveDay(
   courierId: string,
 ): Day {
   const { opening, openDayId } = journal;
-  const settling = settlementsIn(journal).find(
+  const settling = journal.settlements.find(
     (action) => isQueued(action) && !action.resent && journal.isCurrent(action),
   );
   const state = settling ? 'settling' : 'open';

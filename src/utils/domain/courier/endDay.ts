@@ -9,7 +9,7 @@ import type { Day } from './day.ts';
 import { goodsBack } from './goodsBack.ts';
 import { wasSettled, type PastDay, type PastParcel } from './history.ts';
 import { groupBy } from '../lists.ts';
-import { outcomesIn, recordedIn, type Journal } from './journal.ts';
+import type { Journal } from './journal.ts';
 import { heldOf, NO_PAYMENT } from './payment.ts';
 import { latestOf } from './stops.ts';
 
@@ -66,7 +66,7 @@ function pastParcel({ payload, parcel }: OutcomeAction, day: Day, ending: Ending
 
 /** Marks the open day's outcomes that the platform may have, but that no settlement counts. */
 function leaveOut(draft: Draft, journal: Journal, isLeftOut: (outcome: OutcomeAction) => boolean) {
-  for (const outcome of outcomesIn(journal).filter(journal.isCurrent).filter(isLeftOut)) {
+  for (const outcome of journal.outcomes.filter(journal.isCurrent).filter(isLeftOut)) {
     if (isAccepted(outcome) || isUnanswered(outcome)) draft.update(outcome, { missing: true });
   }
 }
@@ -88,7 +88,7 @@ export function endDay(draft: Draft, ending: Ending) {
   const day = draft.deriveDay(approvedAt);
   const isSettled = wasSettled(ending);
   const carried = new Set(ending.sums?.unaccepted.map(({ shipmentId }) => shipmentId));
-  const [recorded, standing] = [recordedIn(journal), new Set(outcomesIn(journal))];
+  const [recorded, standing] = [journal.recorded, new Set(journal.outcomes)];
   const byShipment = groupBy(recorded, ({ payload }) => payload.shipmentId);
   const parcels = [...byShipment].flatMap(([shipmentId, outcomes]) => {
     const holdsCash = carried.has(shipmentId) || takingsFor(shipmentId, day, ending) > 0;
@@ -138,7 +138,7 @@ export function endDay(draft: Draft, ending: Ending) {
 /** A day that seemed to have no settlement had one, so its cash is no longer in the pocket. */
 export function settleAfterAll(draft: Draft, day: PastDay, ending: Omit<Ending, 'id'>) {
   const { journal } = draft;
-  for (const outcome of recordedIn(journal)) {
+  for (const outcome of journal.recorded) {
     if (journal.dayIdOf(outcome) === day.workDayId) draft.update(outcome, { missing: undefined });
   }
   draft.file({ ...day, ...ending });

@@ -2,7 +2,7 @@ import { isAccepted, isQueued, type Action } from '../queue/action.ts';
 import { dayNameOf, subjectOf } from '../queue/kinds.ts';
 import type { Day } from './day.ts';
 import { isExpired, type History, type PastDay } from './history.ts';
-import { recordedIn, reopenedIn, type Journal } from './journal.ts';
+import type { Journal } from './journal.ts';
 import { heldOf, NO_PAYMENT } from './payment.ts';
 
 /** The last ended day whose work is still in the journal, in case the platform loses it. */
@@ -33,7 +33,7 @@ export function obsoleteIn(journal: Journal, history: History, day: Day, now: nu
       (journal.dayIdOf(action) === keptDayId || isOrphan(action)));
   // Cash that a reopening kept would count again without the records that came after it.
   const keptCash = new Set(
-    reopenedIn(journal)
+    journal.reopened
       .filter(({ outcome, reopening }) => reopening.payload.cashHeld && isInUse(outcome))
       .map(({ outcome }) => subjectOf(outcome)),
   );
@@ -47,7 +47,7 @@ export function obsoleteIn(journal: Journal, history: History, day: Day, now: nu
   const unneeded = journal.actions.filter((action) => !isNeeded(action));
   // An old day may hold the part of a parcel's cash that has already been handed over.
   const unsettled = new Set(
-    recordedIn(journal).flatMap((action) => (holdsCash(action) ? action.payload.shipmentId : [])),
+    journal.recorded.flatMap((action) => (holdsCash(action) ? action.payload.shipmentId : [])),
   );
   const isConsulted = ({ workDayId, parcels, sums }: PastDay) =>
     neededDays.has(workDayId) ||

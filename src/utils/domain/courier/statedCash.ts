@@ -2,7 +2,7 @@ import type { Shipment } from '../model.ts';
 import { isAccepted, isDropped, stands, type OutcomeAction } from '../queue/action.ts';
 import { isLater } from '../time.ts';
 import { cashIn } from './cash.ts';
-import { reopeningsIn, type Journal, type Reopened } from './journal.ts';
+import type { Journal, Reopened } from './journal.ts';
 
 export const isDelivery = ({ payload }: OutcomeAction) => payload.outcome === 'delivered';
 
@@ -41,7 +41,7 @@ export function stillStated(
   function counts(delivery: OutcomeAction) {
     const { id, seq, state, adopted } = delivery;
     // The platform counts a delivery that it would not reopen, even in a day that has lapsed.
-    const wasUpheld = () => reopeningsIn(journal).some(({ payload }) => payload.eventId === id);
+    const wasUpheld = () => journal.reopenings.some(({ payload }) => payload.eventId === id);
     if (isAccepted(delivery) || (state === 'acknowledged' && wasUpheld())) return true;
     // Refused cash goes back with the rest, unless another phone gave back only what it knew of.
     const wentBack = givenBack.some((later) => later.seq > seq && (adopted || !later.adopted));

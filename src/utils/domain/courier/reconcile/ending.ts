@@ -7,7 +7,7 @@ import type { Draft } from '../books.ts';
 import { cashIn, sameTotals, sumsIn } from '../cash.ts';
 import { sumsOf } from '../day.ts';
 import { endDay, endingBy, ifDifferent, stateOf, type Ending } from '../endDay.ts';
-import { outcomesIn, settlementsIn, type Journal, type Opening } from '../journal.ts';
+import type { Journal, Opening } from '../journal.ts';
 import { unlistedExpenses } from './expenses.ts';
 import { settlementOf, showsDay, workOf, type Reading } from './reading.ts';
 import { lostReopenings } from './reopenings.ts';
@@ -58,7 +58,7 @@ function stateWithoutSettlement(draft: Draft, opening: Opening, reading: Reading
 /** Sends the open day's cash again where no list shows whether the platform has it. */
 function verify(draft: Draft, dayId: string, reading: Reading) {
   const { journal } = draft;
-  const deliveries = outcomesIn(journal).filter(
+  const deliveries = journal.outcomes.filter(
     (one) => journal.isCurrent(one) && cashIn(one.payload) > 0,
   );
   const expenses = unlistedExpenses(journal, dayId, undefined);
@@ -68,14 +68,14 @@ function verify(draft: Draft, dayId: string, reading: Reading) {
 
 /** A settlement that carries a parcel's cash answers for a delivery that still waits to go again. */
 function markCarriedAsMissing(draft: Draft, { unacceptedCash }: Settlement) {
-  for (const outcome of outcomesIn(draft.journal).filter(isQueued).filter(isAccepted)) {
+  for (const outcome of draft.journal.outcomes.filter(isQueued).filter(isAccepted)) {
     const isCarried = unacceptedCash.some((one) => one.shipmentId === outcome.payload.shipmentId);
     if (isCarried) draft.update(outcome, { missing: true });
   }
 }
 
 function endingWith(draft: Draft, settlement: Settlement): Ending {
-  const own = settlementsIn(draft.journal).find(({ id }) => id === settlement.id);
+  const own = draft.journal.settlements.find(({ id }) => id === settlement.id);
   const state = stateOf(settlement);
   if (!own) {
     markCarriedAsMissing(draft, settlement);
@@ -92,7 +92,7 @@ function moveLateArrivals(draft: Draft, current: WorkDay, route: Reading['route'
   const isNext = current.id !== journal.openDayId;
   if (isNext && draft.history.days.some(({ workDayId }) => workDayId === current.id)) return;
   const endedAt = isNext ? current.openedAt : (current.closedAt ?? undefined);
-  for (const outcome of outcomesIn(journal).filter(journal.isCurrent).filter(isAccepted)) {
+  for (const outcome of journal.outcomes.filter(journal.isCurrent).filter(isAccepted)) {
     const arrivedAt = route?.get(outcome.payload.shipmentId)?.updatedAt;
     if (cashIn(outcome.payload) === 0 || !isLater(arrivedAt, endedAt)) continue;
     draft.update(outcome, isNext ? { officeDayId: current.id } : { missing: true });
@@ -114,7 +114,7 @@ export function followEnding(draft: Draft, reading: Reading) {
     if (isInDispute) verify(draft, openDayId, reading);
     // Deliveries that only a lagging read lacked are in a settlement with higher takings.
     if (settlement && settlement.takings > takings) {
-      for (const one of outcomesIn(draft.journal).filter(draft.journal.isCurrent)) {
+      for (const one of draft.journal.outcomes.filter(draft.journal.isCurrent)) {
         if (one.state === 'acknowledged') draft.update(one, { missing: undefined });
       }
     }
@@ -127,7 +127,7 @@ export function followEnding(draft: Draft, reading: Reading) {
   if (!state) return;
 
   // A discarded settlement may be what closed the day. Asking is harmless once the day is closed.
-  const discarded = settlementsIn(draft.journal).find((one) => isCurrent(one) && isUnanswered(one));
+  const discarded = draft.journal.settlements.find((one) => isCurrent(one) && isUnanswered(one));
   if (discarded && state !== 'lapsed') return draft.update(discarded, REQUEUED);
   const bare = !reading.day?.work && reading.day?.workDay;
   if (bare && !reading.route) return;

@@ -2,7 +2,7 @@ import type { Records, RouteReading, RouteShipment } from '../../model.ts';
 import { isQueued } from '../../queue/action.ts';
 import type { Draft } from '../books.ts';
 import { expenseChanges, stopChanges } from '../changes.ts';
-import { recordedIn, type Journal } from '../journal.ts';
+import type { Journal } from '../journal.ts';
 import { followEnding } from './ending.ts';
 import { mergeExpenses, unlistedExpenses } from './expenses.ts';
 import { followOpening } from './opening.ts';
@@ -18,7 +18,7 @@ export type { Reading };
 export function mergeRoute(before: RouteShipment[], read: RouteReading, journal: Journal) {
   const listed = new Set(read.shipments.map(({ id }) => id));
   const visited = new Set(
-    recordedIn(journal).flatMap((one) => (journal.isCurrent(one) ? one.payload.shipmentId : [])),
+    journal.recorded.flatMap((one) => (journal.isCurrent(one) ? one.payload.shipmentId : [])),
   );
   const kept = before.filter(({ id }) => visited.has(id) && !listed.has(id));
   if (kept.length === 0) return read.shipments;

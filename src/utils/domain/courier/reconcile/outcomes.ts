@@ -18,13 +18,7 @@ import { REQUEUED } from '../../queue/retry.ts';
 import { isLater } from '../../time.ts';
 import type { Draft } from '../books.ts';
 import { cashIn } from '../cash.ts';
-import {
-  outcomesByShipment,
-  outcomesIn,
-  recordedIn,
-  reopenedByShipment,
-  reopeningsIn,
-} from '../journal.ts';
+import { outcomesByShipment, reopenedByShipment } from '../journal.ts';
 import { countedOn, paidWith } from '../payment.ts';
 import { asReopened } from '../reopening.ts';
 import { reopenedWithCash } from '../statedCash.ts';
@@ -60,7 +54,7 @@ function chase(draft: Draft, outcome: OutcomeAction, patienceMs: number): boolea
 /** Enters the events that the platform lists for the open day. */
 export function mergeEvents(draft: Draft, events: DeliveryEvent[], route: Route | undefined) {
   const { journal } = draft;
-  const known = new Map(recordedIn(journal).map((outcome) => [outcome.id, outcome]));
+  const known = new Map(journal.recorded.map((outcome) => [outcome.id, outcome]));
   for (const event of events) {
     const [outcome, shipment] = [known.get(event.id), route?.get(event.shipmentId)];
     // Both times are the platform's, so a route that lags behind the event is not mistaken for this.
@@ -85,7 +79,7 @@ export function mergeEvents(draft: Draft, events: DeliveryEvent[], route: Route 
 export function chaseUnlisted(draft: Draft, { events }: DayWork, isClosed: boolean): boolean {
   const { journal } = draft;
   const listed = new Set(events.map(({ id }) => id));
-  return outcomesIn(journal)
+  return journal.outcomes
     .filter((one) => journal.isCurrent(one) && isAccepted(one) && !listed.has(one.id))
     .map((outcome) => chase(draft, outcome, isClosed ? 0 : LONG_PATIENCE_MS))
     .includes(true);
@@ -152,8 +146,8 @@ export function inferDeliveries(draft: Draft, workDay: WorkDay, route: Iterable<
 
 /** Enters the refused deliveries whose cash the platform remembers. */
 export function mergeRefused(draft: Draft, { refused }: DayWork) {
-  const known = new Map(recordedIn(draft.journal).map((outcome) => [outcome.id, outcome]));
-  const reopenedIds = new Set(reopeningsIn(draft.journal).map(({ payload }) => payload.eventId));
+  const known = new Map(draft.journal.recorded.map((outcome) => [outcome.id, outcome]));
+  const reopenedIds = new Set(draft.journal.reopenings.map(({ payload }) => payload.eventId));
   for (const { event, shipment } of refused) {
     const outcome = known.get(event.id);
     const past = draft.history.parcels.get(event.shipmentId);

@@ -5,7 +5,7 @@ import type { Draft } from '../books.ts';
 import { sumsIn } from '../cash.ts';
 import { ifDifferent, settleAfterAll, stateOf } from '../endDay.ts';
 import { isExpired, wasSettled } from '../history.ts';
-import { outcomesByShipment, outcomesIn } from '../journal.ts';
+import { outcomesByShipment } from '../journal.ts';
 import { lastPastDay } from '../retention.ts';
 import { hasChangedSince, latestOf } from '../stops.ts';
 import { unlistedExpenses } from './expenses.ts';
@@ -63,7 +63,7 @@ export function repairLastDay(draft: Draft, reading: Reading) {
       ...ofDay.filter(({ kind }) =>
         kind === 'settle' ? !isJoined : kind === 'openDay' && !isShown,
       ),
-      ...outcomesIn(journal).filter((one) => ofDay.includes(one) && !listed.has(one.id)),
+      ...journal.outcomes.filter((one) => ofDay.includes(one) && !listed.has(one.id)),
       ...lostReopenings(journal, workDayId, reading),
       ...unlistedExpenses(journal, workDayId, work?.expenses),
     ];

@@ -2,7 +2,7 @@ import { isAccepted, type Action } from '../../queue/action.ts';
 import { REQUEUED } from '../../queue/retry.ts';
 import type { Draft } from '../books.ts';
 import { reopeningRefusal } from '../changes.ts';
-import { outcomesIn, recordedIn, reopenedIn, type Journal, type Reopened } from '../journal.ts';
+import type { Journal, Reopened } from '../journal.ts';
 import { outcomeOf } from './outcomes.ts';
 import { showsDay, type Reading } from './reading.ts';
 import { confirm, LONG_PATIENCE_MS, refusalsSince, resend } from './resend.ts';
@@ -13,7 +13,7 @@ const REFUSED = { state: 'rejected', lastError: 'finalised', resent: undefined }
 export function mergeReopened(draft: Draft, reading: Reading) {
   for (const { event, reopening } of reading.day?.work?.reopened ?? []) {
     const { journal } = draft;
-    const known = recordedIn(journal).find(({ id }) => id === event.id);
+    const known = journal.recorded.find(({ id }) => id === event.id);
     // Without the day's other events, nothing would tell of a delivery that followed.
     const isInSight = event.workDayId === journal.openDayId && showsDay(reading, event.workDayId);
     if (!known && !isInSight) continue;
@@ -40,7 +40,7 @@ export function mergeReopened(draft: Draft, reading: Reading) {
 
 /** The platform lists the recent reopenings of every day, whichever day it shows. */
 const unlisted = (journal: Journal, dayId: string, { day }: Reading) =>
-  reopenedIn(journal).filter(
+  journal.reopened.filter(
     ({ outcome, reopening }) =>
       journal.dayIdOf(reopening) === dayId &&
       isAccepted(outcome) &&
@@ -62,7 +62,7 @@ export const lostReopenings = (journal: Journal, dayId: string, reading: Reading
 
 /** A platform that had lost the reopening refused the parcel's next outcome as a second one. */
 function requeueRefusedAfter(draft: Draft, { seq, payload }: Reopened['reopening']) {
-  const next = outcomesIn(draft.journal)
+  const next = draft.journal.outcomes
     .filter((one) => one.payload.shipmentId === payload.shipmentId && one.seq > seq)
     .pop();
   if (next?.state === 'rejected' && next.lastError === 'finalised' && !next.adopted) {

@@ -1,7 +1,7 @@
 import type { Action } from '../../queue/action.ts';
 import { ACKNOWLEDGED, REQUEUED } from '../../queue/retry.ts';
 import type { Draft } from '../books.ts';
-import { settlementsIn, type Journal } from '../journal.ts';
+import type { Journal } from '../journal.ts';
 
 /** How long reads may lag before work that was sent again counts as lost. */
 export const BRIEF_PATIENCE_MS = 10_000;
@@ -28,7 +28,7 @@ export const confirm = (draft: Draft, action: Action) =>
 
 /** The open day's settlements that the platform refused after this action was sent again. */
 export const refusalsSince = (journal: Journal, { resent }: Action) =>
-  settlementsIn(journal).filter(
+  journal.settlements.filter(
     (one) => one.state === 'rejected' && journal.isCurrent(one) && resent && one.seq > resent.seq,
   );
 
