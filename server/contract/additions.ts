@@ -93,6 +93,8 @@ export const ADDED_FIELDS: Record<string, Record<string, string>> = {
       "A late event is booked to its own day. A platform that ignores it books the event to the courier's unclosed day.",
     paidBefore:
       'The office and a second phone see why less than the amount due was collected. It enters no takings.',
+    replacesEventIds:
+      'A platform that lists `refused` deliveries stops listing an amount that the courier has since lowered.',
   },
   SettlementRequest: { unacceptedCash: UNACCEPTED_CASH },
   Settlement: { unacceptedCash: UNACCEPTED_CASH },

@@ -77,7 +77,8 @@ const handlers: Dialect['handlers'] = {
     openDay(platform, user, { ...body, id: platform.newId() }),
   recordOutcome(platform, { user, body }) {
     const workDayId = dayOfEvents(platform, user).id;
-    const { event } = recordOutcome(platform, user, { ...body, workDayId, paidBefore: undefined });
+    const ignored = { paidBefore: undefined, replacesEventIds: undefined };
+    const { event } = recordOutcome(platform, user, { ...body, ...ignored, workDayId });
     return { ...event, workDayId: undefined };
   },
   editExpense(platform, call) {

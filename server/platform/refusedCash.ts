@@ -1,4 +1,4 @@
-import { collectedIn } from '../../src/utils/domain/courier/cash';
+import { collectedIn, paidWith } from '../../src/utils/domain/courier/cash';
 import type {
   DeliveryEvent,
   RefusedDelivery,
@@ -44,13 +44,17 @@ function settledCash(platform: Platform, courier: User): ShipmentCash[] {
 /** The courier's refused deliveries whose cash no settlement covers. */
 export function refusedDeliveries(platform: Platform, courier: User): RefusedDelivery[] {
   const settled = settledCash(platform, courier);
+  const replaced = new Set(
+    [...platform.events.values(), ...platform.refusedEvents.values()]
+      .filter(({ courierId }) => courierId === courier.id)
+      .flatMap((event) => event.replacesEventIds ?? []),
+  );
   return [...platform.refusedEvents.values()].flatMap((event) => {
     const shipment = platform.shipments.get(event.shipmentId);
-    const wasAcceptedSince = platform.events.has(event.id);
-    if (!shipment || event.courierId !== courier.id || wasAcceptedSince) return [];
+    const isSuperseded = platform.events.has(event.id) || replaced.has(event.id);
+    if (!shipment || event.courierId !== courier.id || isSuperseded) return [];
 
     const covered = sumOf(settled.filter(({ shipmentId }) => shipmentId === shipment.id));
-    const paid = (event.paidBefore ?? 0) + (event.codCollected ?? 0);
-    return paid > covered ? [{ event, shipment }] : [];
+    return paidWith(event) > covered ? [{ event, shipment }] : [];
   });
 }

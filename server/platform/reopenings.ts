@@ -1,5 +1,4 @@
-import { cashIn } from '../../src/utils/domain/courier/cash';
-import { paidWith } from '../../src/utils/domain/courier/payment';
+import { cashIn, paidWith } from '../../src/utils/domain/courier/cash';
 import { checkReopeningNote } from '../../src/utils/domain/courier/reopening';
 import type { DeliveryEvent, ReopenedEvent, Reopening, User } from '../../src/utils/domain/model';
 import { ownDay, stillOpen } from './days';

@@ -1,7 +1,9 @@
 import type { OutcomeReport } from '../../utils/domain/courier/outcome';
+import { loweredBy } from '../../utils/domain/courier/statedCash';
 import { isUnresolved, parcelOf, type Parcel } from '../../utils/domain/model';
 import { shipmentSubject } from '../../utils/domain/queue/kinds';
 import { isoTime } from '../../utils/domain/time';
+import { selectJournal } from '../selectors/books';
 import { selectDay } from '../selectors/day';
 import { openDayIn } from './day';
 import { enqueueAll, type Work } from './enqueue';
@@ -32,10 +34,12 @@ const outcomeWork = ({ shipmentId, parcel, report, photoId }: OutcomeInput): Wor
 
     const occurredAt =
       correcting?.kind === 'recordOutcome' ? correcting.payload.occurredAt : isoTime(now);
+    const event = { ...report, id, ...day, shipmentId, courierId: user.id, occurredAt };
+    const lowered = report.outcome === 'delivered' ? loweredBy(event, selectJournal(state)) : [];
     return {
       kind: 'recordOutcome',
-      payload: { ...report, id, ...day, shipmentId, courierId: user.id, occurredAt },
-      // What the office did before this moment is no answer to this outcome.
+      payload: lowered.length > 0 ? { ...event, replacesEventIds: lowered } : event,
+      // The shipment as it is now, so that only the office's later changes read as overruling this.
       parcel: parcelOf(shipment ? { ...shipment, codAmount: parcel.codAmount } : parcel),
       photoId,
     };

@@ -178,6 +178,7 @@ const event = z.object({
   photoUrl: ifReadable(text),
   codCollected: typedAmount.nullish(),
   paidBefore: amount.nullish(),
+  replacesEventIds: ifReadable(z.array(id)),
   exchangeTakenBack: ifReadable(flag),
   occurredAt: time,
   syncedAt: ifReadable(time),

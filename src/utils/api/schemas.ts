@@ -149,6 +149,10 @@ export const deliveryEvent = z
       .describe(
         'Paid on an earlier attempt and already accounted for. `codCollected` is the rest.',
       ),
+    replacesEventIds: z
+      .array(id)
+      .nullish()
+      .describe('Refused deliveries of this shipment whose higher amount this one corrects.'),
     exchangeTakenBack: z
       .boolean()
       .nullish()

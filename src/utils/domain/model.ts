@@ -123,6 +123,8 @@ export interface DeliveryEvent {
   codCollected?: Cents | null;
   /** What the recipient paid on an earlier attempt. `codCollected` is then only the rest. */
   paidBefore?: Cents | null;
+  /** Refused deliveries of this parcel whose higher amount this one corrects. */
+  replacesEventIds?: string[] | null;
   exchangeTakenBack?: boolean | null;
   occurredAt: string;
   syncedAt?: string | null;

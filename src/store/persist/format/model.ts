@@ -86,6 +86,7 @@ export const deliveryEvent = z.object({
   photoUrl: text,
   codCollected: amount.nullish(),
   paidBefore: amount.nullish(),
+  replacesEventIds: z.array(string).nullish(),
   exchangeTakenBack: z.boolean().nullish(),
   occurredAt: string,
 });

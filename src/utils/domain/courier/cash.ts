@@ -5,6 +5,9 @@ import { sumOf } from '../money.ts';
 export const cashIn = ({ outcome, codCollected }: DeliveryEvent): Cents =>
   outcome === 'delivered' ? (codCollected ?? 0) : 0;
 
+/** All that the recipient has paid by this event, with earlier attempts. */
+export const paidWith = (event: DeliveryEvent): Cents => (event.paidBefore ?? 0) + cashIn(event);
+
 export const collectedIn = (events: Iterable<DeliveryEvent>): ShipmentCash[] =>
   [...events]
     .map((event) => ({ shipmentId: event.shipmentId, amount: cashIn(event) }))
@@ -12,7 +15,7 @@ export const collectedIn = (events: Iterable<DeliveryEvent>): ShipmentCash[] =>
 
 type Amounts = readonly { amount: Cents }[];
 
-/** The platform's formula, which knows neither cash that it did not accept nor a debt. */
+/** The platform's formula. It leaves out cash that was not accepted, and never goes below zero. */
 export function wireTotals(sums: Omit<Totals, 'cashToHandOver'>): Totals {
   const { takings, expensesTotal, payoutsTotal } = sums;
   const cashToHandOver = Math.max(0, takings - expensesTotal - payoutsTotal);
@@ -37,7 +40,7 @@ export interface Sums {
   takings: Cents;
   /** Cash that the courier holds and the takings leave out. */
   unaccepted: ShipmentCash[];
-  /** What the other lines count though an earlier settlement already did. Almost always 0. */
+  /** Takes out what the other lines repeat from an earlier settlement. Almost always 0. */
   settledEarlier: Cents;
   expensesTotal: Cents;
   payoutsTotal: Cents;

@@ -1,7 +1,7 @@
-import { isUnresolved, type Cents, type DeliveryEvent, type Shipment } from '../model.ts';
+import { isUnresolved, type Cents, type Shipment } from '../model.ts';
 import { isAccepted, isQueued, isUnanswered, type OutcomeAction } from '../queue/action.ts';
 import { isLater } from '../time.ts';
-import { cashIn } from './cash.ts';
+import { cashIn, paidWith } from './cash.ts';
 import type { ParcelPast } from './history.ts';
 import type { Journal, Reopened } from './journal.ts';
 import { asReopened } from './reopening.ts';
@@ -14,11 +14,11 @@ export interface Payment {
   paidAt: string | undefined;
   /** The courier reopened the delivery and kept its cash, which the office has not refused. */
   isKept: boolean;
-  /** The part that other days account for. */
+  /** The part that belongs to earlier days, so the courier no longer holds it. */
   settled: Cents;
-  /** What the open day's takings count, with a delivery that is still queued. */
+  /** The part that is in the open day's takings, counting a delivery that is not sent yet. */
   inTakings: Cents;
-  /** What the platform has accepted or the courier has handed over. A new delivery omits it. */
+  /** Accepted by the platform, or handed over. A new delivery states only the rest. */
   onRecord: Cents;
 }
 
@@ -36,9 +36,7 @@ export const heldOf = ({ paid, settled }: Payment) => paid - settled;
 
 export const unacceptedOf = (payment: Payment) => Math.max(0, heldOf(payment) - payment.inTakings);
 
-export const paidWith = (event: DeliveryEvent) => (event.paidBefore ?? 0) + cashIn(event);
-
-/** What a shipment says that the platform counts for this courier, on whichever day. */
+/** The cash that the platform has booked to this courier for the shipment, on whichever day. */
 export const countedOn = (shipment: Shipment | undefined, courierId: string): Cents =>
   (shipment?.courierId === courierId && shipment.codCollected) || 0;
 
@@ -58,18 +56,20 @@ interface Sources {
   courierId: string;
 }
 
-/** The part of the parcel's cash that other days account for. */
+/** How much of the parcel's cash belongs to earlier days. */
 function settledOf(deliveries: OutcomeAction[], sources: Sources) {
   const { journal, reopened, shipment, past, courierId } = sources;
   const recorded = [...deliveries, ...reopenedWithCash(reopened).map(({ outcome }) => outcome)];
-  // A finished stop on the stored route may show one of these very deliveries, so it is not asked.
+  // A finished shipment on the stored route may show the cash of one of these deliveries. That is
+  // no sign of an earlier payment, so only the copies that came with a refusal are used then.
   const mayBeOwn = recorded.length > 0 && shipment && !isUnresolved(shipment);
   const copies = recorded.map((one) => one.officeCopy);
   const newest = copies.reduce(newer, mayBeOwn ? undefined : shipment);
   const officeCopy = asReopened(newest, reopened, journal);
   const onShipment = countedOn(officeCopy, courierId);
 
-  // A shipment shows its cash without a day, so it tells of another day only if today has none.
+  // `codCollected` has no date. It is taken for an earlier day's only if no delivery of the open
+  // day can explain it.
   const accepted = deliveries.filter(isAccepted);
   const mayHaveArrived = (one: OutcomeAction) =>
     isUnanswered(one) && accepted.length === 0 && cashIn(one.payload) === onShipment;
@@ -79,9 +79,11 @@ function settledOf(deliveries: OutcomeAction[], sources: Sources) {
   const countedElsewhere = isOfToday ? 0 : Math.max(total(accepted), onShipment);
 
   const { carried = 0, counted = 0 } = past ?? {};
-  // The platform may have accepted the very cash that a settlement carried as not accepted.
+  // Cash that was handed over as "not accepted" may have been accepted later. An equal amount on
+  // the platform is that same cash, and must not count twice.
   const known = carried + Math.max(counted, countedElsewhere === carried ? 0 : countedElsewhere);
-  // A new phone learns of earlier cash from the shipment, which its own delivery then overwrites.
+  // A new phone has no history, and its delivery overwrites the shipment's `codCollected`. The
+  // earlier payment then survives only in `paidBefore`.
   const paidBefore = recorded.map(({ payload }) => payload.paidBefore ?? 0);
   const beforeAllRecords = recorded.length > 0 ? Math.min(...paidBefore) : 0;
   return { settled: Math.max(known, beforeAllRecords), countedElsewhere, officeCopy };
@@ -100,7 +102,7 @@ export function paymentOf(sources: Sources): Payment {
   const accepted = total(deliveries.filter((one) => isAccepted(one) && journal.isCurrent(one)));
   const queued = lastOwn(deliveries)
     .filter((one) => isQueued(one) && !isAccepted(one) && journal.isCurrent(one))
-    // The platform will refuse a second record of a delivery that it already counts.
+    // A queued delivery that repeats cash which the platform already has will be refused.
     .filter(({ payload }) => (payload.paidBefore ?? 0) >= accepted + countedElsewhere);
   return {
     paid,
@@ -108,7 +110,7 @@ export function paymentOf(sources: Sources): Payment {
     isKept: source !== undefined && !deliveries.includes(source),
     settled,
     inTakings: accepted + total(queued),
-    // An accepted delivery and a settlement may both account for the same cash.
+    // Capped, since the same cash can be both in a past settlement and in an accepted delivery.
     onRecord: Math.min(paid, settled + accepted),
   };
 }

@@ -1,8 +1,11 @@
-import type { Shipment } from '../model.ts';
+import type { DeliveryEvent, Shipment } from '../model.ts';
 import { isAccepted, isDropped, stands, type OutcomeAction } from '../queue/action.ts';
 import { isLater } from '../time.ts';
-import { cashIn } from './cash.ts';
+import { cashIn, paidWith } from './cash.ts';
 import type { Journal, Reopened } from './journal.ts';
+
+// A parcel can have several deliveries on record: refused, reopened, or from another phone. They
+// all describe the same cash, so their amounts are never added. This file picks those that apply.
 
 export const isDelivery = ({ payload }: OutcomeAction) => payload.outcome === 'delivered';
 
@@ -11,61 +14,93 @@ export const reopenedWithCash = (reopened: readonly Reopened[]) =>
 
 /** This phone's last delivery of the parcel, as a list of one or none. */
 export function lastOwn(deliveries: OutcomeAction[]) {
-  // A correction keeps its place, ahead of the queued records that it made void.
-  const isVoid = (one: OutcomeAction) => one.state === 'discarded' && one.resent && !one.lastError;
+  // A correction keeps its old sequence number, so the deliveries that it cancelled come after it.
+  const isCancelled = (one: OutcomeAction) =>
+    one.state === 'discarded' && one.resent && !one.lastError;
   return deliveries
     .filter(({ adopted }) => !adopted)
-    .filter((one, index) => index === 0 || !isVoid(one))
+    .filter((one, index) => index === 0 || !isCancelled(one))
     .slice(-1);
 }
 
-/** Whether this copy shows the cash of a delivery that the platform took after the reopening. */
-const showsNextDelivery = (copy: Shipment | undefined, { outcome, reopening }: Reopened) =>
-  !isDropped(outcome) &&
-  Boolean(copy?.codCollected) &&
-  isLater(copy?.updatedAt, reopening.syncedAt);
+/**
+ * The ids of this phone's refused or discarded deliveries that state more cash than a new one. The
+ * platform must be told of them, or it goes on listing the higher amount as held by the courier.
+ */
+export const loweredBy = (delivery: DeliveryEvent, { recorded }: Journal) =>
+  recorded
+    .filter(({ payload }) => payload.shipmentId === delivery.shipmentId)
+    .filter((one) => !one.adopted && isDropped(one) && paidWith(one.payload) > paidWith(delivery))
+    .map(({ id }) => id);
 
-/** The deliveries of one parcel whose amounts the courier may hold. The highest of them stands. */
+/** All that was recorded for one parcel. */
+interface Trail {
+  journal: Journal;
+  /** Its deliveries, reopened or not, oldest first. */
+  deliveries: OutcomeAction[];
+  /** Its reopenings in which the courier gave the cash back. */
+  refunds: Reopened['reopening'][];
+}
+
+/** Whether the amount of a delivery that was not reopened still applies. */
+function applies(delivery: OutcomeAction, { journal, deliveries, refunds }: Trail) {
+  const { id, seq, state, adopted } = delivery;
+  // If its reopening failed, the platform still counts the delivery, even in a day left unsettled.
+  const failedToReopen = () => journal.reopenings.some(({ payload }) => payload.eventId === id);
+  if (isAccepted(delivery) || (state === 'acknowledged' && failedToReopen())) return true;
+
+  // Each phone's latest amount replaces that phone's earlier ones.
+  const isReplaced = adopted
+    ? deliveries.some(({ payload }) => payload.replacesEventIds?.includes(id))
+    : delivery !== lastOwn(deliveries)[0];
+  // A refund includes refused cash, unless it was made on a phone that may not know of that cash.
+  const isRefunded = refunds.some((refund) => refund.seq > seq && (adopted || !refund.adopted));
+  return !isReplaced && (stands(delivery) || !isRefunded);
+}
+
+/** Whether a refund, or a new delivery with its own amount, is on record since this reopening. */
+function isFollowed({ outcome, reopening }: Reopened, { deliveries, refunds }: Trail) {
+  // What another phone did follows the reopening only if that phone could know of it.
+  const isShared = reopening.adopted || (reopening.syncedAt && !isDropped(outcome));
+  return [...refunds, ...deliveries.filter((one) => !(one.adopted && isDropped(one)))].some(
+    (next) => next.seq >= reopening.seq && (isShared || !next.adopted),
+  );
+}
+
+/** Whether the platform shows that it accepted another delivery after this reopened one. */
+function isRedelivered(
+  { outcome, reopening }: Reopened,
+  standing: readonly OutcomeAction[],
+  officeCopy: Shipment | undefined,
+) {
+  if (isDropped(outcome)) return false;
+  if (officeCopy?.codCollected && isLater(officeCopy.updatedAt, reopening.syncedAt)) return true;
+  // Another phone's reopening may be learned late, so its sequence number proves no order. But a
+  // parcel has one accepted delivery at a time, so one that is accepted now is the later one.
+  const paidBefore = ({ payload }: OutcomeAction) => payload.paidBefore ?? 0;
+  const isNext = (one: OutcomeAction) => isAccepted(one) && paidBefore(one) >= paidBefore(outcome);
+  return Boolean(reopening.adopted) && standing.some(isNext);
+}
+
+/** The deliveries of one parcel whose amounts still apply. The highest is what was paid. */
 export function stillStated(
-  deliveries: readonly OutcomeAction[],
+  standing: readonly OutcomeAction[],
   { reopened, journal }: { reopened: readonly Reopened[]; journal: Journal },
   officeCopy: Shipment | undefined,
 ) {
-  const reopenedDeliveries = reopened.filter(({ outcome }) => isDelivery(outcome));
-  const all = [...deliveries, ...reopenedDeliveries.map(({ outcome }) => outcome)];
-  const [latest] = lastOwn(all.sort((a, b) => a.seq - b.seq));
-  const givenBack = reopenedWithCash(reopened)
-    .map(({ reopening }) => reopening)
-    .filter(({ payload }) => !payload.cashHeld);
-
-  function counts(delivery: OutcomeAction) {
-    const { id, seq, state, adopted } = delivery;
-    // The platform counts a delivery that it would not reopen, even in a day that has lapsed.
-    const wasUpheld = () => journal.reopenings.some(({ payload }) => payload.eventId === id);
-    if (isAccepted(delivery) || (state === 'acknowledged' && wasUpheld())) return true;
-    // Refused cash goes back with the rest, unless another phone gave back only what it knew of.
-    const wentBack = givenBack.some((later) => later.seq > seq && (adopted || !later.adopted));
-    // This phone's latest amount replaces its earlier ones. Other phones' amounts stand beside it.
-    return (delivery === latest || adopted) && (stands(delivery) || !wentBack);
-  }
-
-  /** Reopened cash is held until it is given back, or the next delivery states it anew. */
-  function isHeld(one: Reopened) {
-    const { seq, syncedAt, adopted } = one.reopening;
-    const isCounted = (next: OutcomeAction) =>
-      isAccepted(next) && (next.payload.paidBefore ?? 0) >= (one.outcome.payload.paidBefore ?? 0);
-    // The platform takes one delivery at a time, so one that it counts came after this one.
-    if (adopted && !isDropped(one.outcome) && deliveries.some(isCounted)) return false;
-    // The other phone's delivery may be the very one that got this phone's refused.
-    const isKnownElsewhere = adopted || (syncedAt && !isDropped(one.outcome));
-    const isRestated = [...givenBack, ...all.filter((next) => !(next.adopted && isDropped(next)))]
-      .filter((next) => isKnownElsewhere || !next.adopted)
-      .some((next) => next.seq >= seq);
-    return !isRestated && !showsNextDelivery(officeCopy, one);
-  }
-
-  return [
-    ...reopenedDeliveries.filter(isHeld).map(({ outcome }) => outcome),
-    ...deliveries.filter(counts),
-  ];
+  const takenBack = reopened.filter(({ outcome }) => isDelivery(outcome));
+  const trail: Trail = {
+    journal,
+    deliveries: [...standing, ...takenBack.map(({ outcome }) => outcome)].sort(
+      (a, b) => a.seq - b.seq,
+    ),
+    refunds: reopenedWithCash(reopened)
+      .map(({ reopening }) => reopening)
+      .filter(({ payload }) => !payload.cashHeld),
+  };
+  // The courier holds a reopened delivery's cash until it is refunded or recorded again.
+  const held = takenBack.filter(
+    (one) => !isFollowed(one, trail) && !isRedelivered(one, standing, officeCopy),
+  );
+  return [...held.map(({ outcome }) => outcome), ...standing.filter((one) => applies(one, trail))];
 }

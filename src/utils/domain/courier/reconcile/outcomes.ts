@@ -17,9 +17,9 @@ import {
 import { REQUEUED } from '../../queue/retry.ts';
 import { isLater } from '../../time.ts';
 import type { Draft } from '../books.ts';
-import { cashIn } from '../cash.ts';
+import { cashIn, paidWith } from '../cash.ts';
 import { outcomesByShipment, reopenedByShipment } from '../journal.ts';
-import { countedOn, paidWith } from '../payment.ts';
+import { countedOn } from '../payment.ts';
 import { asReopened } from '../reopening.ts';
 import { reopenedWithCash } from '../statedCash.ts';
 import { hasChangedSince, isOutAgain, latestOf } from '../stops.ts';
@@ -42,7 +42,7 @@ export const outcomeOf = (event: DeliveryEvent, shipment: Shipment | undefined) 
     parcel: shipment ? parcelOf(shipment) : UNKNOWN_PARCEL,
   }) as const;
 
-/** Says whether the outcome is still awaited. */
+/** Resends an outcome that the platform lacks, until it counts as lost. True while it is awaited. */
 function chase(draft: Draft, outcome: OutcomeAction, patienceMs: number): boolean {
   if (outcome.missing) return false;
   const isOver = isLost(draft, outcome, patienceMs);
@@ -57,7 +57,8 @@ export function mergeEvents(draft: Draft, events: DeliveryEvent[], route: Route 
   const known = new Map(journal.recorded.map((outcome) => [outcome.id, outcome]));
   for (const event of events) {
     const [outcome, shipment] = [known.get(event.id), route?.get(event.shipmentId)];
-    // Both times are the platform's, so a route that lags behind the event is not mistaken for this.
+    // An open shipment was sent out again only if it changed after the event arrived. Otherwise
+    // the route merely lags. Both times are from the platform's clock.
     const isSentOutAgain =
       shipment &&
       isUnresolved(shipment) &&
@@ -105,7 +106,7 @@ export function followShipments(draft: Draft, route: Route, isDayShown: boolean)
       const patienceMs = mayBeOutAgain ? BRIEF_PATIENCE_MS : LONG_PATIENCE_MS;
       isAwaiting = chase(draft, outcome, patienceMs) || isAwaiting;
     } else if (showsOutcome) {
-      // While the day is out of sight, its work is not to be sent yet again.
+      // `resent` stays while the platform does not show the day, or resending would never stop.
       draft.update(outcome, {
         missing: undefined,
         resent: isDayShown ? undefined : outcome.resent,
@@ -167,7 +168,7 @@ export function mergeRefused(draft: Draft, { refused }: DayWork) {
 const isConflict = ({ state, lastError }: OutcomeAction) =>
   state === 'rejected' || lastError === 'dayClosed';
 
-/** Follows what the shipments say of parcels whose every delivery was refused or given up. */
+/** The platform may count cash for a parcel whose deliveries were all refused or discarded. */
 export function followDropped(draft: Draft, reading: Reading) {
   const { journal, courierId } = draft;
   const [outcomesOf, reopenedOf] = [outcomesByShipment(journal), reopenedByShipment(journal)];
@@ -190,9 +191,9 @@ export function followDropped(draft: Draft, reading: Reading) {
         cashIn(one.payload) === counted &&
         (isUnanswered(one) || (isNews && !one.adopted && isConflict(one))),
     );
-    // The shipment leaves the route with its day, so its word is kept.
+    // The shipment leaves the route when its day ends, so this proof of its cash is stored.
     if (isNews) draft.update(last, { officeCopy: shipments.get(id) });
-    // Asking is harmless, since a finished shipment takes no new event.
+    // Resending tells whether that cash is this delivery's. A finished shipment takes no new event.
     const isOld = own && isUnanswered(own) && !journal.isCurrent(own);
     const resent = isOld ? { at: draft.now, seq: draft.lastSeq, reusesPhoto: false } : undefined;
     if (own) draft.update(own, { ...REQUEUED, resent });
