@@ -15,14 +15,14 @@ import { latestOf } from './stops.ts';
 
 export type Ending = Pick<PastDay, 'state'> &
   Partial<Pick<PastDay, 'id' | 'sums' | 'officeTotals' | 'payouts'>> & {
-    /** The place of this phone's own settlement. Its figure had all the cash recorded before it. */
+    /** The sequence number of this phone's settlement, which covers all cash recorded before it. */
     approvedAt?: number;
   };
 
 export const ifDifferent = (office: Totals | undefined, approved: Sums) =>
   office && !sameTotals(wireTotals(office), wireTotals(approved)) ? wireTotals(office) : undefined;
 
-/** The ending that one of this phone's settlements gives its day. */
+/** How the day ends when the platform accepts this phone's settlement. */
 export function endingBy({
   payload,
   seq,
@@ -64,7 +64,7 @@ function pastParcel({ payload, parcel }: OutcomeAction, day: Day, ending: Ending
   };
 }
 
-/** Marks the open day's outcomes that the platform may have, but that no settlement counts. */
+/** Marks outcomes that no settlement covers as `missing`, so that their cash stays held. */
 function leaveOut(draft: Draft, journal: Journal, isLeftOut: (outcome: OutcomeAction) => boolean) {
   for (const outcome of journal.outcomes.filter(journal.isCurrent).filter(isLeftOut)) {
     if (isAccepted(outcome) || isUnanswered(outcome)) draft.update(outcome, { missing: true });
@@ -79,7 +79,8 @@ export function endDay(draft: Draft, ending: Ending) {
   const id = ending.id ?? openDayId;
   const filed = draft.history.days.find((day) => day.id === id && wasSettled(day));
   if (filed) {
-    // A restored platform joined this day to one that it had lost, and took that one's settlement.
+    // After a restore from backup, the platform closed this day with an earlier day's settlement.
+    // That settlement does not cover the new work, whose cash therefore stays held.
     leaveOut(draft, journal, ({ seq, adopted }) => seq > filed.lastSeq && !adopted);
     return draft.file({ ...filed, lastSeq: draft.lastSeq });
   }
@@ -135,7 +136,7 @@ export function endDay(draft: Draft, ending: Ending) {
   if (!isSettled) draft.announce(booked.map((expense) => expenseChange('expenseLapsed', expense)));
 }
 
-/** A day that seemed to have no settlement had one, so its cash is no longer in the pocket. */
+/** A day that was filed as unsettled was settled after all, so its cash is no longer held. */
 export function settleAfterAll(draft: Draft, day: PastDay, ending: Omit<Ending, 'id'>) {
   const { journal } = draft;
   for (const outcome of journal.recorded) {

@@ -11,7 +11,7 @@ export function lastPastDay({ actions, dayIdOf }: Journal, { days }: History) {
   return days.filter(({ workDayId }) => ids.has(workDayId)).pop();
 }
 
-/** What the phone no longer needs, in an order in which deleting may stop half way. */
+/** What the phone can delete. Openings come last, so an interrupted deletion orphans no action. */
 export function obsoleteIn(journal: Journal, history: History, day: Day, now: number) {
   const last = lastPastDay(journal, history);
   const keptDayId = last && !isExpired(last, now) ? last.workDayId : undefined;
@@ -19,7 +19,7 @@ export function obsoleteIn(journal: Journal, history: History, day: Day, now: nu
     (action.kind === 'recordOutcome' || action.kind === 'reopen') &&
     heldOf(day.payments.get(action.payload.shipmentId) ?? NO_PAYMENT) > 0;
   const isRecent = ({ createdAt }: Action) => !isExpired({ endedAt: createdAt }, now);
-  // Its day's opening may be damaged, and come back with a later read.
+  // An action of an unknown day is kept: a read may restore that day's damaged opening.
   const isOrphan = (action: Action) =>
     !history.days.some(({ workDayId }) => workDayId === journal.dayIdOf(action)) &&
     isRecent(action);
@@ -31,13 +31,14 @@ export function obsoleteIn(journal: Journal, history: History, day: Day, now: nu
     (isAccepted(action) &&
       !action.officeCopy &&
       (journal.dayIdOf(action) === keptDayId || isOrphan(action)));
-  // Cash that a reopening kept would count again without the records that came after it.
+  // A parcel with reopened, held cash keeps all its actions. Without the later ones, which refund
+  // or restate that cash, it would count again.
   const keptCash = new Set(
     journal.reopened
       .filter(({ outcome, reopening }) => reopening.payload.cashHeld && isInUse(outcome))
       .map(({ outcome }) => subjectOf(outcome)),
   );
-  // A platform that never took a reopening may go on listing the cash that was given back.
+  // A reopening that the platform never accepted is the only record that its cash was refunded.
   const isUntold = (action: Action) =>
     action.kind === 'reopen' && !action.syncedAt && !action.officeCopy && isRecent(action);
   const isNeeded = (action: Action) =>
@@ -45,7 +46,8 @@ export function obsoleteIn(journal: Journal, history: History, day: Day, now: nu
 
   const neededDays = new Set(journal.actions.filter(isNeeded).map(journal.dayIdOf));
   const unneeded = journal.actions.filter((action) => !isNeeded(action));
-  // An old day may hold the part of a parcel's cash that has already been handed over.
+  // A past day stays while the courier holds cash for one of its parcels: it says how much of that
+  // cash was already handed over.
   const unsettled = new Set(
     journal.recorded.flatMap((action) => (holdsCash(action) ? action.payload.shipmentId : [])),
   );

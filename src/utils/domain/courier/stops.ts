@@ -14,12 +14,15 @@ export const hasChangedSince = (shipment: Shipment, parcel: Parcel) =>
 const isNewAttempt = (shipment: Shipment, parcel: Parcel) =>
   shipment.attemptCount > (parcel.attemptCount ?? Infinity);
 
-/** A new attempt may have begun before a delivery arrived, unless it shows that delivery's cash. */
+/**
+ * Whether the office sent the parcel out again after this outcome. For a delivery with cash, a new
+ * attempt alone is no proof, since it may predate the delivery's arrival: the cash must show too.
+ */
 export const isOutAgain = (shipment: Shipment, { sentOutAgain, payload, parcel }: OutcomeAction) =>
   sentOutAgain ||
   (isNewAttempt(shipment, parcel) && (cashIn(payload) === 0 || shipment.codCollected != null));
 
-/** The last of a parcel's outcomes. Another phone's, or one before a correction, may be older. */
+/** The outcome that happened last. One that was learned from another phone may be listed late. */
 export const latestOf = (outcomes: readonly OutcomeAction[]) =>
   outcomes.reduce<OutcomeAction | undefined>((latest, next) => {
     if (!latest) return next;

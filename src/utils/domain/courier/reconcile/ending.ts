@@ -15,11 +15,11 @@ import { confirm, refusalsSince, resend } from './resend.ts';
 
 const MINUTE_MS = 60_000;
 
-/** A platform that tells only the day may have closed it by itself as its date ended. */
+/** A day that was closed before its last minute was closed by a settlement, and not by midnight. */
 const closedWithinItsDate = ({ date, closedAt }: WorkDay, now: number) =>
   localDate((closedAt ? Date.parse(closedAt) : now) + MINUTE_MS) <= date;
 
-/** How the refusals of the day's work show that the platform will never settle it, if they do. */
+/** Whether the platform's refusals show that it will never settle this day, and in which way. */
 function refusedForGood(journal: Journal, opening: Opening) {
   if (!opening.resent || isQueued(opening)) return undefined;
   const isClosed = journal.actions.some(
@@ -66,7 +66,10 @@ function verify(draft: Draft, dayId: string, reading: Reading) {
   for (const action of [...deliveries, ...expenses, ...reopenings]) resend(draft, action);
 }
 
-/** A settlement that carries a parcel's cash answers for a delivery that still waits to go again. */
+/**
+ * Another phone's settlement handed over this cash as "not accepted". A delivery that waits here to
+ * be resent must then stay out of the takings, or the cash would count twice.
+ */
 function markCarriedAsMissing(draft: Draft, { unacceptedCash }: Settlement) {
   for (const outcome of draft.journal.outcomes.filter(isQueued).filter(isAccepted)) {
     const isCarried = unacceptedCash.some((one) => one.shipmentId === outcome.payload.shipmentId);
@@ -86,7 +89,7 @@ function endingWith(draft: Draft, settlement: Settlement): Ending {
   return { ...endingBy(own), state, officeTotals: ifDifferent(settlement, sumsIn(own.payload)) };
 }
 
-/** A platform that tells only the day books a late delivery to the next one, or else to none. */
+/** A platform that lists no work books a late delivery to the next day, or else to none. */
 function moveLateArrivals(draft: Draft, current: WorkDay, route: Reading['route']) {
   const { journal } = draft;
   const isNext = current.id !== journal.openDayId;
@@ -112,7 +115,7 @@ export function followEnding(draft: Draft, reading: Reading) {
       ? settlement.takings !== takings || settlement.expensesTotal !== expensesTotal
       : refusalsSince(draft.journal, opening).length > 0;
     if (isInDispute) verify(draft, openDayId, reading);
-    // Deliveries that only a lagging read lacked are in a settlement with higher takings.
+    // The settlement's takings are higher, so deliveries that seemed lost had arrived.
     if (settlement && settlement.takings > takings) {
       for (const one of draft.journal.outcomes.filter(draft.journal.isCurrent)) {
         if (one.state === 'acknowledged') draft.update(one, { missing: undefined });
@@ -126,7 +129,7 @@ export function followEnding(draft: Draft, reading: Reading) {
   if (settlement) return endDay(draft, endingWith(draft, settlement));
   if (!state) return;
 
-  // A discarded settlement may be what closed the day. Asking is harmless once the day is closed.
+  // A discarded settlement may have arrived and closed the day. Resending it finds out.
   const discarded = draft.journal.settlements.find((one) => isCurrent(one) && isUnanswered(one));
   if (discarded && state !== 'lapsed') return draft.update(discarded, REQUEUED);
   const bare = !reading.day?.work && reading.day?.workDay;

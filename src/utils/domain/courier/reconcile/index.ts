@@ -46,7 +46,7 @@ function mergeOpenDay(draft: Draft, reading: Reading): boolean {
   const isShown = showsDay(reading, openDayId);
   const isAwaiting = outcomes.followShipments(draft, route, isShown);
   if (day.workDay && isShown) outcomes.inferDeliveries(draft, day.workDay, route.values());
-  // Nothing shows a lost expense here, so they go again with whatever else seems lost.
+  // This platform lists no expenses, so they are resent whenever other work seems to be lost.
   for (const expense of unlistedExpenses(draft.journal, openDayId, undefined)) {
     if (expense.adopted || isQueued(expense)) continue;
     if (isAwaiting || !isShown) resend(draft, expense);
@@ -64,7 +64,7 @@ export function reconcile(draft: Draft, read: Reading, records: Records | null):
   const [before, hadRoute] = [draft.deriveDay(), draft.records !== null];
   draft.records = records;
 
-  // First, so that an open day in a lagging read is known to have been settled since.
+  // Settlements come first, so that a lagging read cannot reopen a day that is settled.
   const settlements = submittedSettlements(reading);
   for (const one of settlements) if (!workOf(reading, one.workDayId)) followSettlement(draft, one);
 
@@ -75,7 +75,7 @@ export function reconcile(draft: Draft, read: Reading, records: Records | null):
   if (reading.day?.work) outcomes.mergeRefused(draft, reading.day.work);
 
   followEnding(draft, reading);
-  // The day that has just ended may have been hiding the platform's next one.
+  // If the open day has just ended, the platform may already have the next one.
   if (!draft.journal.opening) followOpening(draft, reading);
   for (const one of settlements) followSettlement(draft, one);
   repairLastDay(draft, reading);

@@ -15,7 +15,7 @@ export function followOpening(draft: Draft, reading: Reading) {
   const { opening, openDayId, actions } = draft.journal;
   const isNew = workDay && !draft.history.days.some(({ workDayId }) => workDayId === workDay.id);
 
-  // The platform knows the day by the phone's own name after all.
+  // The platform turns out to use the phone's own id for the day.
   const namesake = actions.find((one) => one.kind === 'openDay' && one.payload.id === workDay?.id);
   if (isNew && namesake?.officeDayId && (!opening || opening === namesake)) {
     return draft.update(namesake, { officeDayId: undefined });
@@ -34,7 +34,10 @@ export function followOpening(draft: Draft, reading: Reading) {
   }
 }
 
-/** The day will carry the time of its start here, which another phone's closed shift may overlap. */
+/**
+ * A shift that was started offline may overlap one that another phone has since closed. This notes
+ * that shift's last delivery, so that its cash is not counted in the new day.
+ */
 function noteEarlierDeliveries(draft: Draft, opening: Opening, { route }: Reading) {
   const beginsAfter = [...(route?.values() ?? [])]
     .filter((one) => one.codCollected && isLater(one.updatedAt, opening.payload.openedAt))
@@ -47,12 +50,12 @@ function noteEarlierDeliveries(draft: Draft, opening: Opening, { route }: Readin
 function adoptDay(draft: Draft, { id, date, openedAt, closedAt, state }: WorkDay, isBare: boolean) {
   const isOver = state === 'closed';
   if (isOver && (isBare || isExpired({ endedAt: closedAt ?? openedAt }, draft.now))) return;
-  // A platform that issues its own ids would take this one as a request for a new day.
+  // It is never resent to a platform that issues its own ids, which would open a new day.
   const isInferred = isBare || undefined;
   draft.adopt(id, { kind: 'openDay', payload: { id, date, openedAt } }, { isInferred });
 }
 
-/** The platform may have lost the day, and with it the reason why it refused the day's work. */
+/** Resends a day that the platform seems to have lost, and the work that it therefore refused. */
 function resendOpening(draft: Draft, opening: Opening) {
   if (opening.resent) return;
   const { actions, isCurrent } = draft.journal;

@@ -14,7 +14,7 @@ import { settlementOf, showsDay, workOf, type Reading } from './reading.ts';
 import { lostReopenings } from './reopenings.ts';
 import { confirm, resend } from './resend.ts';
 
-/** Follows the office's word on a settlement, and files one that another phone made. */
+/** Records the office's confirmation of a settlement, or files one that another phone made. */
 export function followSettlement(draft: Draft, settlement: Settlement) {
   const { id, workDayId, submittedAt } = settlement;
   if (workDayId === draft.journal.openDayId) return;
@@ -57,7 +57,8 @@ export function repairLastDay(draft: Draft, reading: Reading) {
   const isShown = showsDay(reading, workDayId);
   const isUnsettled = isShown ? reading.day?.workDay?.state !== 'closed' : reading.settlements;
   if (isUnsettled) {
-    // The platform joins a lost day to the one that is open, which the old settlement would close.
+    // If a later day is open, the platform books resent work to it. The old settlement would then
+    // close that day, so it is not resent.
     const isJoined = !isShown && reading.day?.workDay?.state === 'open';
     const lost = [
       ...ofDay.filter(({ kind }) =>

@@ -14,12 +14,13 @@ export function mergeReopened(draft: Draft, reading: Reading) {
   for (const { event, reopening } of reading.day?.work?.reopened ?? []) {
     const { journal } = draft;
     const known = journal.recorded.find(({ id }) => id === event.id);
-    // Without the day's other events, nothing would tell of a delivery that followed.
+    // Another day's reopening is skipped: without that day's events, a later delivery would be
+    // missed, and its cash would read as still held.
     const isInSight = event.workDayId === journal.openDayId && showsDay(reading, event.workDayId);
     if (!known && !isInSight) continue;
 
     const intent = outcomeOf(event, reading.route?.get(event.shipmentId));
-    // The list also has the deliveries that the platform had refused, which it never dated.
+    // An event with no `syncedAt` was refused before it was reopened.
     const verdict = event.syncedAt ? undefined : REFUSED;
     if (!known) draft.adopt(event.id, intent, verdict);
     else if (!verdict) confirm(draft, known);
@@ -56,11 +57,11 @@ export const lostReopenings = (journal: Journal, dayId: string, reading: Reading
   unlisted(journal, dayId, reading).flatMap((one): Action[] => {
     const { outcome, reopening } = one;
     if (isCounted(one, reading)) return [reopening];
-    // An outcome never goes again without its reopening, even if that has had its second try.
+    // A resent outcome would count again unless its reopening is resent too, even a second time.
     return [outcome, { ...reopening, resent: outcome.resent && reopening.resent }];
   });
 
-/** A platform that had lost the reopening refused the parcel's next outcome as a second one. */
+/** Having lost the reopening, the platform refused the parcel's next outcome. This retries it. */
 function requeueRefusedAfter(draft: Draft, { seq, payload }: Reopened['reopening']) {
   const next = draft.journal.outcomes
     .filter((one) => one.payload.shipmentId === payload.shipmentId && one.seq > seq)

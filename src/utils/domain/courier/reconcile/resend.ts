@@ -22,7 +22,7 @@ export const confirm = (draft: Draft, action: Action) =>
     ...ACKNOWLEDGED,
     resent: undefined,
     missing: undefined,
-    // The copy that came with a refusal is void, but not one that a later read left.
+    // A copy of the shipment that came with a refusal no longer applies.
     officeCopy: action.state === 'acknowledged' ? action.officeCopy : undefined,
   });
 
