@@ -1,8 +1,15 @@
+import { fieldsOfLinks, fieldsOfRecord, withoutPhones } from './codes/fields.ts';
+import { numbersInGs1 } from './codes/gs1.ts';
+import { DPD_BARCODE, numbersInRouting } from './codes/routing.ts';
 import { toLowerLatin } from './script.ts';
 
 const NOISE = /[\s\p{Cc}\p{Cf}\p{Pd}−]/gu;
 /** ISO/IEC 15424: a scanner may put `]`, a letter and a modifier before the data. */
-const SYMBOLOGY_PREFIX = /^\][A-Z][\dA-Z]/;
+const SYMBOLOGY_PREFIX = /^\][A-Z][\dA-Z]/i;
+/** A shorter number turns up in a code by chance, as a postcode, a date or an amount. */
+const SHORTEST_CARRIED = 8;
+/** The most that a QR code holds. */
+const LONGEST_CODE = 7089;
 
 /** A QR code can hold thousands of characters, which no platform would take as a number. */
 export const NUMBER_LIMIT = 100;
@@ -24,3 +31,62 @@ export const shapeOf = (code: string) => code.replace(/\p{L}/gu, 'A').replace(/\
 
 /** What a courier reads off a label to tell parcels apart: 0002 of RB100000002ME. */
 export const lastDigits = (number: string) => (number.replace(/\D/g, '') || number).slice(-4);
+
+const dataOf = (code: string) => withoutPhones(code.trim().replace(SYMBOLOGY_PREFIX, ''));
+
+/** Whatever stands in a code where carriers put a number, normalised. */
+function numbersCarriedBy(code: string): string[] {
+  const data = dataOf(code);
+  const fields = new Set([...fieldsOfLinks(data), ...fieldsOfRecord(data)]);
+  const inFields = [...fields]
+    .filter((field) => field.length >= SHORTEST_CARRIED)
+    .flatMap((field) => [field, ...numbersInRouting(field), ...numbersInGs1(field)]);
+  return [...numbersInGs1(code), ...inFields].map(normaliseTrackingNumber);
+}
+
+/**
+ * The known number that a code means, normalised: the one that it equals, or else the only one that
+ * it carries. `isKnown` is asked about the code's few parts, so a long list costs nothing more.
+ */
+export function findKnownNumber(code: string, isKnown: (number: string) => boolean): string | null {
+  const whole = normaliseTrackingNumber(code);
+  if (whole && isKnown(whole)) return whole;
+  if (code.length > LONGEST_CODE) return null;
+
+  const counts = (number: string) => number.length >= SHORTEST_CARRIED && isKnown(number);
+  const carried = numbersCarriedBy(code).filter(counts);
+  const [found] = carried;
+  if (!found || carried.some((other) => other !== found)) return null;
+  // A second known number is a doubt wherever it stands.
+  const words = dataOf(code)
+    .split(/[^\p{L}\d]+/u)
+    .map(normaliseTrackingNumber);
+  return words.some((word) => counts(word) && !found.includes(word)) ? null : found;
+}
+
+/** `findKnownNumber` for a plain list. Gives the number as the list spells it. */
+export function matchCode(code: string, knownNumbers: readonly string[]): string | null {
+  if (code && knownNumbers.includes(code)) return code;
+  const spellings = new Map(knownNumbers.map((one) => [normaliseTrackingNumber(one), one]));
+  const number = findKnownNumber(code, (one) => spellings.has(one));
+  return number && (spellings.get(number) ?? null);
+}
+
+/**
+ * What to count, show and send for a scan. A link or a DPD barcode is never itself a number, so
+ * even an unknown parcel goes by the only number in it. Any other unknown code stays as scanned.
+ */
+export function numberMeantBy(code: string, isKnown: (number: string) => boolean): string {
+  const known = findKnownNumber(code, isKnown);
+  if (known) return known === normaliseTrackingNumber(code) ? code : known;
+  if (code.length > LONGEST_CODE) return code;
+
+  const data = dataOf(code);
+  const inLink = /\s/.test(data) ? [] : fieldsOfLinks(data);
+  const [only, ...others] = new Set(
+    [...inLink, DPD_BARCODE.exec(data)?.[1] ?? ''].filter(
+      (field) => field.length >= SHORTEST_CARRIED && /\d{6}/.test(field),
+    ),
+  );
+  return only && others.length === 0 ? only : code;
+}

@@ -22,12 +22,14 @@ interface Props {
   isQuiet?: boolean;
   /** Takes the place of a verdict that has been dealt with. */
   prompt?: string;
+  /** The verdict's city, for a screen that learns it later than the verdict. */
+  city?: string;
   /** What to do about the verdict. */
   children?: ReactNode;
 }
 
 /** The camera and its verdict. It never scrolls away, since Android detaches what does. */
-export function Scanner({ scanning, isPaused, fills, isQuiet, prompt, children }: Props) {
+export function Scanner({ scanning, isPaused, fills, isQuiet, prompt, city, children }: Props) {
   const t = useMessages();
   const { verdict, trouble, onCodes, onTrouble } = scanning;
   const isInFront = useIsInFront();
@@ -50,7 +52,9 @@ export function Scanner({ scanning, isPaused, fills, isQuiet, prompt, children }
         )}
       </View>
       {!isQuiet && (isShown || verdict) && (
-        <VerdictBar verdict={prompt ?? verdict ?? t.camera.aim}>{children}</VerdictBar>
+        <VerdictBar verdict={prompt ?? (verdict ? { city, ...verdict } : t.camera.aim)}>
+          {children}
+        </VerdictBar>
       )}
     </>
   );

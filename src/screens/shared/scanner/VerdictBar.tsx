@@ -9,6 +9,7 @@ import type { Verdict } from './useScanner';
 const LOOKS = {
   waiting: { icon: 'barcode-scan', ink: 'onBrand', ground: 'ink' },
   accepted: { icon: 'check-circle', ink: 'onBrand', ground: 'success' },
+  takeBack: { icon: 'arrow-left-bold', ink: 'ink', ground: 'signal' },
   repeated: { icon: 'repeat', ink: 'ink', ground: 'signal' },
   alarm: { icon: 'alert', ink: 'onBrand', ground: 'danger' },
 } as const;
@@ -22,12 +23,17 @@ interface Props {
 export function VerdictBar({ verdict, children }: Props) {
   const news: Omit<Verdict, 'kind'> & { kind: keyof typeof LOOKS } =
     typeof verdict === 'string' ? { kind: 'waiting', title: verdict, number: '' } : verdict;
-  const { kind, title, number, lines = number ? [number] : [] } = news;
+  const { kind, title, number, city, lines = number ? [number] : [] } = news;
   const { icon, ink, ground } = LOOKS[kind];
   return (
     <View style={[styles.bar, { backgroundColor: color[ground] }]}>
       <Icon name={icon} size={28} color={ink} />
-      <View accessible role="status" aria-label={[title, ...lines].join(', ')} style={styles.words}>
+      <View
+        accessible
+        role="status"
+        aria-label={[title, ...lines, city].filter(Boolean).join(', ')}
+        style={styles.words}
+      >
         <Text variant={number ? 'button' : 'bar'} color={ink}>
           {title}
         </Text>
@@ -37,6 +43,11 @@ export function VerdictBar({ verdict, children }: Props) {
           </Text>
         ))}
       </View>
+      {!!city && (
+        <Text aria-hidden variant="figure" color={ink}>
+          {city}
+        </Text>
+      )}
       {children}
     </View>
   );

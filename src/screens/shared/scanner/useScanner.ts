@@ -10,6 +10,7 @@ import { useCamera } from './useCamera';
 /** The eyes are on the parcel: one buzz, two short ones, or three long ones. */
 const BUZZES = {
   accepted: [80],
+  takeBack: [80],
   repeated: [80, 120, 80],
   alarm: [300, 120, 300, 120, 300],
 };
@@ -20,6 +21,8 @@ export interface Verdict {
   number: string;
   /** Lines that say more than the number, and stand in its place. */
   lines?: string[];
+  /** Where the parcel goes, shown large to sort by. */
+  city?: string;
   isUnknown?: boolean;
 }
 
