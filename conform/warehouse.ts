@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ADDITIONS } from '../server/contract/additions';
-import { endpoints } from '../src/utils/api/endpoints';
+import { endpoints, SCAN_AGE_HEADER } from '../src/utils/api/endpoints';
 import type { NewShipment } from '../src/utils/domain/model';
 import { isRefused } from './explain';
 import { lookUp, readBatches, unknownNumber, type Session } from './session';
@@ -9,6 +9,8 @@ import { NOTE, send, sendTwice } from './write';
 const CREATED = 'A shipment can be created';
 const RECEIVED = 'A shipment can be received';
 const BATCH_CLOSED = 'An intake batch can be closed';
+
+const A_YEAR_OLD = { [SCAN_AGE_HEADER]: String(365 * 24 * 3_600_000) };
 
 const newShipment = (trackingNumber?: string): { body: NewShipment } => ({
   body: {
@@ -64,8 +66,8 @@ async function requireStatus(
 /** `delivered` is the number of a shipment that this run has delivered. */
 export async function receiveParcels(session: Session, delivered?: string) {
   const { call, findings } = session;
-  const scan = (trackingNumber: string) =>
-    send(session, endpoints.receive, { body: { trackingNumber } });
+  const scan = (trackingNumber: string, headers?: Record<string, string>) =>
+    send(session, endpoints.receive, { body: { trackingNumber }, headers });
   const unknown = await scan(unknownNumber());
   findings.requireRefusal(
     'Receiving an unknown number is a 404',
@@ -76,7 +78,12 @@ export async function receiveParcels(session: Session, delivered?: string) {
   const parcel = delivered && (await lookUp(call, delivered));
   if (parcel && parcel.ok && parcel.data.status === 'delivered') {
     findings.option('notReceivable', isRefused(await scan(delivered), 'notReceivable'));
-  } else findings.skip(ADDITIONS.notReceivable.what, "It needs a test courier's delivery.");
+    findings.option('scanAge', isRefused(await scan(delivered, A_YEAR_OLD), 'staleScan'));
+  } else {
+    for (const { what } of [ADDITIONS.notReceivable, ADDITIONS.scanAge]) {
+      findings.skip(what, "It needs a test courier's delivery.");
+    }
+  }
 
   const trackingNumber = await create(session);
   if (!trackingNumber) return findings.skip(RECEIVED, "It needs a new shipment's number.");
@@ -102,8 +109,12 @@ export async function closeBatch(session: Session, id?: string) {
   if (!batch) return findings.skip(BATCH_CLOSED, `${id} is not among the open batches.`);
 
   const body = { scannedTrackingNumbers: batch.expectedTrackingNumbers, note: NOTE };
-  if (!(await sendTwice(session, BATCH_CLOSED, endpoints.closeBatch, { params: { id }, body })).ok)
-    return;
+  const params = { id };
+  const closed = await sendTwice(session, BATCH_CLOSED, endpoints.closeBatch, { params, body });
+  if (!closed.ok) return;
+  findings.option('batchInAnswer', closed.data !== null);
+  const read = await call(endpoints.findBatch, { params });
+  findings.option('findBatch', read.ok && read.data !== null);
   findings.requireSuccess(
     'A closed batch is no longer open',
     await readBatches(call),

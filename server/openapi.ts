@@ -1,6 +1,11 @@
 import * as z from 'zod';
 import { version } from '../package.json';
-import { endpoints, type Endpoint, type Operation } from '../src/utils/api/endpoints';
+import {
+  endpoints,
+  SCAN_AGE_HEADER,
+  type Endpoint,
+  type Operation,
+} from '../src/utils/api/endpoints';
 import { currentDay, errorBody, workDay } from '../src/utils/api/schemas';
 import { ADDITIONS } from './contract/additions';
 import { gatherSchemas, optional } from './contract/components';
@@ -38,6 +43,14 @@ const IF_NONE_MATCH = {
   name: 'If-None-Match',
   in: 'header',
   ...header('The `ETag` of the last answer that the app read.'),
+};
+const SCAN_AGE = {
+  name: SCAN_AGE_HEADER,
+  in: 'header',
+  ...optional(
+    `Whole milliseconds since the parcel was scanned, worked out anew at each attempt. ${ADDITIONS.scanAge.buys}`,
+  ),
+  schema: { type: 'integer', minimum: 0 },
 };
 const READ_HEADERS = {
   ETag: header(ADDITIONS.conditional.buys),
@@ -157,6 +170,7 @@ export function openApiDocument() {
           example: example.params[name],
         })),
         ...(isWrite ? [IDEMPOTENCY_KEY] : []),
+        ...(operationId === 'receive' ? [SCAN_AGE] : []),
         ...(method === 'get' ? [IF_NONE_MATCH] : []),
       ],
       ...(content && { requestBody: { required: true, content } }),

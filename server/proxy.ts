@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { Hono, type Context } from 'hono';
 import { proxy } from 'hono/proxy';
+import { SCAN_AGE_HEADER } from '../src/utils/api/endpoints';
 import { whyUnreachable } from './apiUrl';
 
 /** What a phone sends. A browser's cookies and origin are not the platform's business. */
@@ -11,6 +12,7 @@ const FORWARDED = [
   'Content-Type',
   'Idempotency-Key',
   'If-None-Match',
+  SCAN_AGE_HEADER,
 ];
 /** A browser would act on these, which the app never does. */
 const WITHHELD = ['Set-Cookie', 'WWW-Authenticate', 'Clear-Site-Data'];

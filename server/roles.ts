@@ -5,6 +5,7 @@ const WAREHOUSE: Endpoint[] = [
   endpoints.receive,
   endpoints.createShipment,
   endpoints.listBatches,
+  endpoints.findBatch,
   endpoints.closeBatch,
 ];
 

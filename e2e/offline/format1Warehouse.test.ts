@@ -106,6 +106,7 @@ test("an operator's format 1 drains, and its flagged and begun work can be finis
     { trackingNumber: 'UR000000002ME', status: 'created', recipientName: 'Jovan Šoć' },
     { trackingNumber: 'RB100000052ME', status: 'created', codAmount: '12.00' },
     { trackingNumber: 'RB100000043ME', status: 'in_warehouse' },
+    { trackingNumber: 'RB100000046ME', status: 'in_warehouse' },
   ]);
   expect(batches.filter(({ state }) => state === 'closed')).toMatchObject([
     { id: 'PG-1001', scannedTrackingNumbers: ['RB100000041ME', 'RB100000046ME', 'RB100000042ME'] },

@@ -138,7 +138,7 @@ test('a batch closed offline is locked on the phone, and arrives later', async (
   expect(await batchOnPlatform()).toMatchObject({ state: 'open' });
 
   await setAirplaneMode(false);
-  await sees('This batch is already closed.');
+  await seesNo('Closed on this phone. The office does not have it yet.');
   expect(await batchOnPlatform()).toMatchObject({
     state: 'closed',
     scannedTrackingNumbers: [A],

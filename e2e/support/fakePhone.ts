@@ -79,6 +79,7 @@ export class FakePhone {
       locale: this.locale,
       appVersion: version,
       clock: this.lifecycle.freezable(this.clock),
+      uptime: () => performance.now(),
       newId: randomUUID,
       vibrate: (pattern) => void this.vibrations.push(pattern),
       recognition: {

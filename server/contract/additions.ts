@@ -73,6 +73,18 @@ export const ADDITIONS = {
     what: 'Receiving a parcel that is out or delivered is refused with 409 `not_receivable`',
     buys: 'A late scan never rewinds a parcel, and the operator is told.',
   },
+  scanAge: {
+    what: 'A scan whose `Scan-Age-Ms` dates it before the parcel last went out is refused with 409 `stale_scan`',
+    buys: "A morning's scan that arrives in the evening does not bring in a parcel that is still in the van.",
+  },
+  batchInAnswer: {
+    what: 'Closing a batch answers with the batch',
+    buys: 'Operators who share a batch see their united count.',
+  },
+  findBatch: {
+    what: '`GET /intake-batches/{id}`',
+    buys: 'The operator who closed a shared batch first also sees the united count.',
+  },
 } satisfies Record<string, Addition>;
 
 export type AdditionName = keyof typeof ADDITIONS;

@@ -79,6 +79,7 @@ export function playExamples() {
     { scannedTrackingNumbers: [trackingNumber], note: 'Fale četiri' },
     { id: 'PG-1001' },
   );
+  operator('findBatch', undefined, { id: 'PG-1001' });
 
   const courier = playAs(userOf('courier'));
   const workDayId = newId();

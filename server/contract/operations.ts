@@ -172,13 +172,14 @@ A 404 tells the app that there was nothing to withdraw. After any other refusal 
     optional: `Answer with the shipment. ${ADDITIONS.shipmentInAnswer.buys}
 
 - Receive a \`failed\` shipment too, and remember its attempt: the next assignment still raises \`attemptCount\`.
-- Change only \`status\` and \`updatedAt\`. With its \`courierId\` the shipment stays on the route of a courier whose day is open.`,
+- Change only \`status\` and \`updatedAt\`. With its \`courierId\` the shipment stays on the route of a courier whose day is open.
+- Remember when each shipment last became \`assigned\` or \`out_for_delivery\`. Your own time less \`Scan-Age-Ms\` is when the scan was made. If that is earlier, and the shipment is not \`in_warehouse\`, refuse with \`stale_scan\` before any other rule of status. ${ADDITIONS.scanAge.buys}`,
     errors: {
       404: "`not_found`: the number is unknown, or another company's.",
       422: `\`invalid\`: \`trackingNumber\` is blank or over ${NUMBER_LIMIT} characters once normalised, or the request is malformed.`,
     },
     optionalErrors: {
-      409: `\`not_receivable\`, with \`shipment\`: it is \`assigned\`, \`out_for_delivery\` or \`delivered\`. ${ADDITIONS.notReceivable.buys}`,
+      409: `\`not_receivable\`, with \`shipment\`: it is \`assigned\`, \`out_for_delivery\` or \`delivered\`. ${ADDITIONS.notReceivable.buys} The app shows a delivered return or exchange as a take-back. \`stale_scan\`, with \`shipment\`: it went out after the scan was made.`,
     },
   },
   createShipment: {
@@ -205,12 +206,18 @@ Check what the app checks, so that no other client can break these rules:
       "The company's open batches, oldest first. The office opens a batch with the numbers that it expects, each once. They need not be shipments yet. The phone keeps its scans until it closes the batch.",
     optionalErrors: { 422: '`invalid`: `state` is not `open`.' },
   },
+  findBatch: {
+    summary: 'Read an intake batch',
+    optional: `The batch, open or closed. For a day after its own closing, the app asks at each refresh while parcels are missing, if the closing was answered with the batch. ${ADDITIONS.findBatch.buys}`,
+    errors: { 404: "`not_found`: the batch is unknown, or another company's." },
+  },
   closeBatch: {
     summary: 'Close an intake batch',
     required:
-      "Stores the scanned numbers and the note, and closes the batch. The list may be empty, and may hold numbers that are not expected or not known. Missing is expected less scanned, and extra is scanned less expected. No shipment's status changes.",
-    optional:
-      'Let a closed batch be closed again, so that two operators can count one: unite the lists, and join the trimmed notes with a newline, leaving out a blank one and one that is already there. The joined note may be longer than a single one.',
+      "Stores the scanned numbers and the note, and closes the batch. The list may be empty, and may hold numbers that are not expected or not known. Missing is expected less scanned, and extra is scanned less expected. No shipment's status changes: the app has sent `POST /warehouse/receive` for each scanned number first.",
+    optional: `Answer with the batch. ${ADDITIONS.batchInAnswer.buys}
+
+Let a closed batch be closed again, so that two operators can count one: unite the lists, and join the trimmed notes with a newline, leaving out a blank one and one that is already there. The joined note may be longer than a single one.`,
     errors: {
       404: "`not_found`: the batch is unknown, or another company's.",
       422: `\`invalid\`: a number is blank or over ${NUMBER_LIMIT} characters once normalised, or the request is malformed. A \`message\` should start with the field, such as \`scannedTrackingNumbers.3\`.`,

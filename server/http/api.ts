@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { Hono, type Context } from 'hono';
-import { endpoints, type Endpoint } from '../../src/utils/api/endpoints';
+import { endpoints, SCAN_AGE_HEADER, type Endpoint } from '../../src/utils/api/endpoints';
 import { authenticate, requireRole, signIn } from '../platform/auth';
 import { asRead } from '../platform/backup';
 import { ownPhoto } from '../platform/photos';
@@ -58,7 +58,14 @@ export function apiRoutes(platform: Platform) {
 
     const param = (name: string) => c.req.param(name) ?? c.req.query(name) ?? '';
     const handle = dialect.handlers[route] as (platform: Platform, call: Call) => unknown;
-    const call = { user, body, param, file, url: c.req.url };
+    const call = {
+      user,
+      body,
+      param,
+      file,
+      url: c.req.url,
+      scanAge: c.req.header(SCAN_AGE_HEADER),
+    };
     const answer = dialect.write(
       endpoint.answer,
       handle(isWrite ? platform : asRead(platform), call),

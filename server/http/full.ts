@@ -1,13 +1,14 @@
 import type * as z from 'zod';
-import type {
-  AnswerOf,
-  BodyOf,
-  Endpoint,
-  endpoints,
-  Operation,
+import {
+  SCAN_AGE_HEADER,
+  type AnswerOf,
+  type BodyOf,
+  type Endpoint,
+  type endpoints,
+  type Operation,
 } from '../../src/utils/api/endpoints';
 import type { User } from '../../src/utils/domain/model';
-import { closeBatch, openBatches } from '../platform/batches';
+import { closeBatch, findBatch, openBatches } from '../platform/batches';
 import { currentDay, openDay, ownDay } from '../platform/days';
 import { deleteExpense, saveExpense } from '../platform/expenses';
 import { storePhoto } from '../platform/photos';
@@ -29,6 +30,8 @@ export interface Call<Body = unknown> {
   param(name: string): string;
   file?: Photo['bytes'];
   url: string;
+  /** The header, as it was sent. */
+  scanAge?: string;
 }
 
 type Handler<R extends Route, Answer> = (
@@ -48,6 +51,11 @@ export interface Dialect {
   needsKey: boolean;
   /** Offers gzip and conditional reads. */
   savesData: boolean;
+}
+
+function readScanAge(header = '0') {
+  if (!/^\d{1,15}$/.test(header)) throw invalid(SCAN_AGE_HEADER, 'Expected whole milliseconds');
+  return Number(header);
 }
 
 const handlers: { [R in Route]: Handler<R, AnswerOf<(typeof endpoints)[R]>> } = {
@@ -78,9 +86,11 @@ const handlers: { [R in Route]: Handler<R, AnswerOf<(typeof endpoints)[R]>> } = 
   settle: (platform, { user, body }) => settle(platform, user, body),
   uploadPhoto: (platform, { user, file, url }) =>
     storePhoto(platform, user, new URL('media', url).href, file),
-  receive: (platform, { user, body }) => receive(platform, user, body.trackingNumber),
+  receive: (platform, { user, body, scanAge }) =>
+    receive(platform, user, body.trackingNumber, readScanAge(scanAge)),
   createShipment: (platform, { user, body }) => createShipment(platform, user, body),
   listBatches: (platform, { user }) => openBatches(platform, user.companyId),
+  findBatch: (platform, { user, param }) => findBatch(platform, user, param('id')),
   closeBatch: (platform, { user, body, param }) => closeBatch(platform, user, param('id'), body),
 };
 

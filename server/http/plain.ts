@@ -91,6 +91,8 @@ const handlers: Dialect['handlers'] = {
   },
   settle: (platform, { user, body }) =>
     settle(platform, user, { ...body, ...sumsOf(ownDay(platform, user, body.workDayId)) }),
+  receive: (platform, call) => full.handlers.receive(platform, { ...call, scanAge: undefined }),
+  findBatch: noSuchRoute,
   closeBatch: (platform, call) => void full.handlers.closeBatch(platform, call),
 };
 

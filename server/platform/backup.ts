@@ -20,6 +20,7 @@ export function snapshot(data: Snapshot): Snapshot {
     lastSerials: new Map(data.lastSerials),
     handled: new Set(data.handled),
     failedBeforeReceipt: new Set(data.failedBeforeReceipt),
+    wentOutAt: new Map(data.wentOutAt),
     finalisedByOffice: new Set(data.finalisedByOffice),
     batches: new Map(
       [...data.batches].map(([key, book]) => [key, { ...book, notes: new Set(book.notes) }]),

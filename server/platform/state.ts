@@ -1,14 +1,15 @@
-import type {
-  Cents,
-  DeliveryEvent,
-  Expense,
-  IntakeBatch,
-  Payout,
-  ReopenedEvent,
-  Settlement,
-  Shipment,
-  User,
-  WorkDay,
+import {
+  isUnresolved,
+  type Cents,
+  type DeliveryEvent,
+  type Expense,
+  type IntakeBatch,
+  type Payout,
+  type ReopenedEvent,
+  type Settlement,
+  type Shipment,
+  type User,
+  type WorkDay,
 } from '../../src/utils/domain/model';
 
 export interface Account {
@@ -60,6 +61,8 @@ export interface Data {
   handled: Set<string>;
   /** The shipments whose failed attempt no longer shows in their status. */
   failedBeforeReceipt: Set<string>;
+  /** By shipment, when it was last assigned or taken out. `updateShipment` keeps it. */
+  wentOutAt: Map<string, number>;
   /** The shipments whose status the office set, which no courier can reopen. */
   finalisedByOffice: Set<string>;
   /** By company and id. */
@@ -106,6 +109,7 @@ export const emptyData = (): Data => ({
   lastSerials: new Map(),
   handled: new Set(),
   failedBeforeReceipt: new Set(),
+  wentOutAt: new Map(),
   finalisedByOffice: new Set(),
   batches: new Map(),
   formerAmounts: new Map(),
@@ -128,6 +132,8 @@ export const shipmentNumbered = (platform: Data, companyId: string, normalised: 
 
 export function updateShipment(platform: Platform, shipment: Shipment): Shipment {
   const updated = { ...shipment, updatedAt: timestamp(platform) };
+  const hasMoved = platform.shipments.get(shipment.id)?.status !== shipment.status;
+  if (hasMoved && isUnresolved(shipment)) platform.wentOutAt.set(shipment.id, platform.now());
   platform.shipments.set(shipment.id, updated);
   platform.shipmentIds.set(inCompany(shipment.companyId, shipment.trackingNumber), shipment.id);
   return updated;

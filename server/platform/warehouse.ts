@@ -9,9 +9,18 @@ import { shipmentNumbered, timestamp, updateShipment, type Platform } from './st
 const RECEIVABLE: ShipmentStatus[] = ['created', 'returned_to_warehouse', 'failed'];
 
 /** Leaves `courierId` alone, so the parcel stays on the list of a courier whose day is open. */
-export function receive(platform: Platform, { companyId }: User, scanned: string): Shipment {
+export function receive(
+  platform: Platform,
+  { companyId }: User,
+  scanned: string,
+  ageMs = 0,
+): Shipment {
   const shipment = findShipment(platform, companyId, readNumber('trackingNumber', scanned));
   const isThere = shipment.status === 'in_warehouse';
+  const wentOutAt = platform.wentOutAt.get(shipment.id) ?? -Infinity;
+  if (!isThere && platform.now() - ageMs < wentOutAt) {
+    throw new Refusal(409, 'stale_scan', 'The shipment went out after this scan.', shipment);
+  }
   if (!isThere && !RECEIVABLE.includes(shipment.status)) {
     throw new Refusal(409, 'not_receivable', `The shipment is ${shipment.status}.`, shipment);
   }

@@ -83,6 +83,7 @@ const ROUTES = [
   ]),
   ...only('operator', 'courier', [
     ['GET /intake-batches?state=open', undefined],
+    ['GET /intake-batches/PG-1001', undefined],
     ...WAREHOUSE_WRITES,
   ]),
 ];

@@ -18,11 +18,11 @@ test.each(Object.keys(endpoints) as Operation[])("the app can read %s's example"
   expect(body?.safeParse(example.body).error).toBeUndefined();
 });
 
-test('only three routes are optional', () => {
+test('only four routes are optional', () => {
   const operations = Object.values<object>(paths).flatMap(Object.values);
   expect(
     operations.filter((one) => one['x-optional']).map(({ operationId }) => operationId),
-  ).toEqual(['listSettlements', 'reopen', 'readPhoto']);
+  ).toEqual(['listSettlements', 'reopen', 'findBatch', 'readPhoto']);
 });
 
 test.each([

@@ -140,3 +140,14 @@ test.each(['RB100000041ME', 'RB100000047ME'])(
     expect(await lookUp(trackingNumber)).toMatchObject({ status: 'assigned', attemptCount: 0 });
   },
 );
+
+test.each([
+  ['60000', { status: 409, body: { code: 'stale_scan', shipment: { status: 'failed' } } }],
+  ['0', { status: 200, body: { status: 'in_warehouse' } }],
+  ['-1', invalid('Scan-Age-Ms')],
+  ['soon', invalid('Scan-Age-Ms')],
+])('a scan aged %s ms of a parcel that has just gone out and failed', async (age, answer) => {
+  await office('assign', { trackingNumber: 'RB100000041ME' });
+  await office('change', { trackingNumber: 'RB100000041ME', status: 'failed' });
+  expect(await receive('RB100000041ME', { 'Scan-Age-Ms': age })).toMatchObject(answer);
+});

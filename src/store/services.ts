@@ -1,5 +1,6 @@
 import type { Api } from '../utils/api/client';
 import type { Device, Unsubscribe } from '../utils/device/types';
+import type { Stamp } from '../utils/domain/warehouse/scanAge';
 
 /** The line to the platform for one sign-in. */
 export interface Link {
@@ -26,6 +27,8 @@ export interface SyncLoop extends Link {
 /** What thunks share that is not state. */
 export interface Services {
   device: Device;
+  /** The present moment, for telling later how long ago it was. */
+  stamp(): Stamp;
   /** Runs jobs one at a time, so that each sees the disk and the state as the last one left them. */
   withWriteLock<T>(job: () => Promise<T>): Promise<T>;
   /** Subjects with a command under way. */
@@ -37,8 +40,15 @@ export interface Services {
 
 export function createServices(device: Device): Services {
   let last: Promise<unknown> = Promise.resolve();
+  const launchedAt = device.uptime();
+  let launch: string | undefined;
   return {
     device,
+    stamp: () => ({
+      at: device.clock.now(),
+      launch: (launch ??= device.newId()),
+      uptime: Math.floor(device.uptime() - launchedAt),
+    }),
     locks: new Set(),
     loop: null,
     cancelReconnect: null,

@@ -1,10 +1,11 @@
+import { shipmentNumbered } from '../../../server/platform/state';
 import { countScan } from '../../../src/store/commands/intake';
 import { createShipment } from '../../../src/store/commands/parcels';
 import { selectIntakes, selectScanned } from '../../../src/store/selectors/intake';
 import { selectRows } from '../../../src/store/selectors/runningList';
 import { numberOf, stateOf } from '../../../src/utils/domain/warehouse/runningList';
 import type { App } from './app';
-import { arrivals } from './platform';
+import { arrivals, standIn } from './platform';
 
 export const RECEIVE = '/warehouse/receive';
 
@@ -26,6 +27,9 @@ export async function count(app: App, batchId: string, numbers: string[]) {
 /** Newest first, such as `X1 received`. */
 export const rows = (app: App) =>
   selectRows(app.state).map((row) => `${numberOf(row)} ${stateOf(row)}`);
+
+export const statuses = (...numbers: string[]) =>
+  numbers.map((number) => shipmentNumbered(standIn().platform, 'demo', number)?.status);
 
 export const batchesShown = (app: App) => selectIntakes(app.state).map(({ batch }) => batch.id);
 

@@ -8,6 +8,7 @@ export interface Attempt {
   route: string;
   second: number;
   key?: string;
+  scanAge?: string;
   body?: string | FormData;
 }
 
@@ -62,6 +63,7 @@ export class WatchedPhone extends FakePhone {
     const { run } = this;
     return {
       ...device,
+      uptime: () => this.clock.elapsed,
       fetch: (url, request) =>
         this.send(device.fetch, url, request).finally(() => run === this.run || forever()),
       storage: {
@@ -83,7 +85,8 @@ export class WatchedPhone extends FakePhone {
     const { method, headers, body, signal } = request;
     const route = `${method} ${url.slice(this.apiUrl.length).split('?')[0]}`;
     const second = this.clock.elapsed / 1000;
-    this.attempts.push({ route, second, key: headers['Idempotency-Key'], body });
+    const [key, scanAge] = [headers['Idempotency-Key'], headers['Scan-Age-Ms']];
+    this.attempts.push({ route, second, key, scanAge, body });
 
     const stall = this.stalls.get(route);
     this.stalls.delete(route);

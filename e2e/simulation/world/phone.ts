@@ -96,6 +96,7 @@ export class Phone {
       apiUrl: API_URL,
       locale: 'en-GB',
       appVersion: '0.0.0',
+      uptime: () => world.now,
       newId: world.newId,
       recognition: { readText: async () => [], readCodes: async () => [] },
       vibrate: () => undefined,

@@ -21,6 +21,10 @@ function marksOf(t: Messages, row: ParcelAction): Mark[] {
         statusMark(t, row.officeCopy?.status ?? 'created'),
         ...(isQueued(row) ? [unsentMark(t, 'waiting')] : []),
       ];
+    case 'takeBack':
+      return [{ icon: 'keyboard-return', tone: 'signal', label: t.receive.takeBack }];
+    case 'outdated':
+      return [{ icon: 'history', tone: 'danger', label: t.receive.outdated }, ...status];
     case 'unknown':
       return [{ icon: 'help-circle', tone: 'danger', label: unknown }];
     case 'refused':

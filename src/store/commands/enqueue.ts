@@ -4,6 +4,7 @@ import { isOverruled } from '../../utils/domain/queue/order';
 import { reportAs } from '../../utils/report';
 import type { User } from '../../utils/domain/model';
 import { isoTime } from '../../utils/domain/time';
+import type { Stamp } from '../../utils/domain/warehouse/scanAge';
 import type { State, Thunk } from '../makeStore';
 import { ownerOf } from '../persist/keys';
 import { selectActions, selectRefused } from '../selectors/outbox';
@@ -59,6 +60,7 @@ interface Moment {
   /** The new action's id. */
   id: string;
   now: number;
+  stamp(): Stamp;
   /** The refused action on the same subject, which the new one replaces. */
   correcting: Action | undefined;
 }
@@ -67,46 +69,53 @@ type Decide = (
   moment: Moment,
 ) => (Intent & Pick<Progress, 'photoUrl' | 'officeDayId'>) | SaveResult;
 
-/** The subject to lock, and how to make its action. */
+/** A subject, and how to make its action. */
 export interface Work {
   subject: string;
   decide: Decide;
 }
 
+type Plan = (state: State) => readonly Work[];
+
 /**
  * The one way that work enters the outbox, all of it or none. It resolves to `saved` only once the
- * actions are on disk. `decide` runs when no other write is under way, so what it checks still
- * holds when it is stored.
+ * actions are on disk. `plan` and `decide` run when no other write is under way, so what they check
+ * still holds when it is stored.
  */
-export const enqueueAll =
-  (work: readonly Work[]): Command =>
+export const enqueuePlan =
+  (subjects: string[], plan: Plan): Command =>
   async (dispatch, _getState, services) => {
     const { locks } = services;
-    const subjects = work.map(({ subject }) => subject);
     if (subjects.some((subject) => locks.has(subject))) return 'ignored';
 
     subjects.forEach((subject) => locks.add(subject));
     const unlock = () => subjects.forEach((subject) => locks.delete(subject));
-    const result = await dispatch(store(work)).finally(unlock);
+    const result = await dispatch(store(plan)).finally(unlock);
     if (result === 'saved') services.loop?.wake();
     return result;
   };
 
+export const enqueueAll = (work: readonly Work[]) =>
+  enqueuePlan(
+    work.map(({ subject }) => subject),
+    () => work,
+  );
+
 export const enqueue = (subject: string, decide: Decide) => enqueueAll([{ subject, decide }]);
 
-const store = (work: readonly Work[]) =>
-  asCurrentUser((owner, user) => async (dispatch, getState, { device }) => {
+const store = (plan: Plan) =>
+  asCurrentUser((owner, user) => async (dispatch, getState, { device, stamp }) => {
     const [state, now] = [getState(), device.clock.now()];
+    const createdAt = isoTime(now);
     let { lastSeq } = state.outbox;
     const actions: Action[] = [];
 
-    for (const { subject, decide } of work) {
+    for (const { subject, decide } of plan(state)) {
       const [id, correcting] = [device.newId(), selectRefused(state, subject)];
-      const intent = decide({ state, user, id, now, correcting });
+      const intent = decide({ state, user, id, now, stamp, correcting });
       if (typeof intent === 'string') return intent;
 
       const seq = correcting && policyOf(correcting).keepsPlace ? correcting.seq : ++lastSeq;
-      const createdAt = isoTime(now);
       const action: Action = { ...intent, id, seq, createdAt, state: 'waiting', attempts: 0 };
       const overruled = correcting
         ? selectActions(state).filter((other) => isOverruled(other, correcting, action))

@@ -1,13 +1,19 @@
-import { batchSubject } from '../../utils/domain/queue/kinds';
-import { isLocked } from '../../utils/domain/warehouse/intake';
+import { batchSubject, scanSubject } from '../../utils/domain/queue/kinds';
+import { isLocked, type BatchScan } from '../../utils/domain/warehouse/intake';
 import { asScanned, storedSpelling } from '../../utils/domain/warehouse/spelling';
 import { normaliseTrackingNumber, NUMBER_LIMIT } from '../../utils/domain/tracking';
 import type { State } from '../makeStore';
 import { storeIntake } from '../persist/intake';
-import { selectIntake, selectScanned, selectScans } from '../selectors/intake';
+import {
+  selectExpected,
+  selectIntake,
+  selectScanned,
+  selectScans,
+  selectUnreceived,
+} from '../selectors/intake';
 import { selectSpelling } from '../selectors/spelling';
 import { intakeStored } from '../slices/intake';
-import { enqueue, asCurrentUser } from './enqueue';
+import { asCurrentUser, enqueuePlan, type Work } from './enqueue';
 import { forgetIntake, tryWrite } from '../persist/commit';
 
 function unlockedBatch(state: State, batchId: string) {
@@ -17,7 +23,7 @@ function unlockedBatch(state: State, batchId: string) {
 
 /** Takes a code as it was scanned. */
 export const countScan = (batchId: string, code: string) =>
-  asCurrentUser((owner) => async (dispatch, getState, { device }) => {
+  asCurrentUser((owner) => async (dispatch, getState, { device, stamp }) => {
     const state = getState();
     const trackingNumber = normaliseTrackingNumber(code);
     const batch = unlockedBatch(state, batchId);
@@ -27,9 +33,10 @@ export const countScan = (batchId: string, code: string) =>
 
     const { begun, scans } = state.intake;
     const spelling = storedSpelling(asScanned(code), trackingNumber);
+    const order = (scans.at(-1)?.order ?? 0) + 1;
     const work = {
       begun: begun.some(({ id }) => id === batchId) ? [] : [batch],
-      scans: [{ batchId, trackingNumber, spelling, order: (scans.at(-1)?.order ?? 0) + 1 }],
+      scans: [{ batchId, trackingNumber, spelling, order, scanned: stamp() }],
     };
     if (!(await dispatch(tryWrite(() => storeIntake(device, owner, work))))) return 'storage';
     dispatch(intakeStored(work));
@@ -50,15 +57,38 @@ export const removeScan = (batchId: string, trackingNumber: string) =>
     return 'saved';
   });
 
-/** Also corrects a refused closing. The scans stay on the phone until the platform has them. */
-export const closeBatch = (batchId: string, note: string) =>
-  enqueue(batchSubject(batchId), ({ state }) => {
-    if (!unlockedBatch(state, batchId)) return 'batchClosed';
-    const scannedTrackingNumbers = selectScans(state, batchId).map((scan) =>
-      selectSpelling(state, scan.spelling ?? scan.trackingNumber),
-    );
+const spellingIn = (state: State, scan: BatchScan) =>
+  selectSpelling(state, scan.spelling ?? scan.trackingNumber);
+
+const receipt = (scan: BatchScan): Work => ({
+  subject: scanSubject(scan.trackingNumber),
+  decide({ state, stamp }) {
+    // Of a scan with no time, all that is known is that it was made before now.
+    const { batchId, trackingNumber, scanned = stamp() } = scan;
+    const spelling = storedSpelling(spellingIn(state, scan), trackingNumber);
+    return { kind: 'receive', payload: { trackingNumber }, spelling, scanned, batchId };
+  },
+});
+
+const closing = (id: string, note: string): Work => ({
+  subject: batchSubject(id),
+  decide({ state }) {
+    if (!unlockedBatch(state, id)) return 'batchClosed';
+    const scannedTrackingNumbers = selectScans(state, id).map((scan) => spellingIn(state, scan));
     return {
       kind: 'closeBatch',
-      payload: { id: batchId, scannedTrackingNumbers, note: note.trim() || undefined },
+      payload: { id, scannedTrackingNumbers, note: note.trim() || undefined },
+      expected: [...selectExpected(state, id)],
     };
-  });
+  },
+});
+
+/**
+ * Receives the scanned parcels and closes the batch, in one write. Also corrects a refused closing.
+ * The scans stay on the phone until the platform has the closing.
+ */
+export const closeBatch = (batchId: string, note: string) =>
+  enqueuePlan([batchSubject(batchId)], (state) => [
+    ...selectUnreceived(state, batchId).map(receipt),
+    closing(batchId, note),
+  ]);

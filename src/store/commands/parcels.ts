@@ -1,4 +1,4 @@
-import { isParcelAction, type Action } from '../../utils/domain/queue/action';
+import { isParcelAction, isQueued, type Action } from '../../utils/domain/queue/action';
 import { scanSubject, shipmentSubject, subjectOf } from '../../utils/domain/queue/kinds';
 import type { ShipmentDetails } from '../../utils/domain/model';
 import { isRepeat, numberOf, provesShipment } from '../../utils/domain/warehouse/runningList';
@@ -8,17 +8,17 @@ import type { State } from '../makeStore';
 import { selectActions } from '../selectors/outbox';
 import { selectClearable, selectRow } from '../selectors/runningList';
 import { selectSpelling } from '../selectors/spelling';
-import { enqueue, asCurrentUser } from './enqueue';
+import { enqueue, enqueuePlan, asCurrentUser, type Work } from './enqueue';
 import { forgetActions } from '../persist/commit';
 
 /** Takes a code as it was scanned. Also sends a refused scan again. */
 export function receive(code: string) {
   const trackingNumber = normaliseTrackingNumber(code);
-  return enqueue(scanSubject(trackingNumber), ({ state, now, correcting }) => {
+  return enqueue(scanSubject(trackingNumber), ({ state, now, stamp, correcting }) => {
     if (trackingNumber.length > NUMBER_LIMIT) return 'numberTooLong';
     if (!correcting && isRepeat(selectRow(state, trackingNumber), now)) return 'alreadyScanned';
     const spelling = storedSpelling(selectSpelling(state, code), trackingNumber);
-    return { kind: 'receive', payload: { trackingNumber }, spelling };
+    return { kind: 'receive', payload: { trackingNumber }, spelling, scanned: stamp() };
   });
 }
 
@@ -32,9 +32,9 @@ const isNumberTaken = (state: State, trackingNumber: string, id: string) =>
       subjectOf(action) !== shipmentSubject(id),
   );
 
-/** Takes the number as it was scanned or typed. Also corrects a refused creation. */
-export const createShipment = (id: string, details: ShipmentDetails) =>
-  enqueue(shipmentSubject(id), ({ state, correcting }) => {
+const creation = (id: string, details: ShipmentDetails): Work => ({
+  subject: shipmentSubject(id),
+  decide({ state, correcting }) {
     const isSaved = selectActions(state).some(
       (action) => subjectOf(action) === shipmentSubject(id),
     );
@@ -46,7 +46,26 @@ export const createShipment = (id: string, details: ShipmentDetails) =>
     const sent = correcting ? asScanned(code) : selectSpelling(state, code);
     const spelling = trackingNumber && storedSpelling(sent, trackingNumber);
     return { kind: 'createShipment', payload: { ...details, id, trackingNumber }, spelling };
-  });
+  },
+});
+
+/** An unsent scan of the new number would arrive first and be unknown, so it is sent after too. */
+function scanToFollow(state: State, code: string): Work[] {
+  const row = selectRow(state, normaliseTrackingNumber(code));
+  if (row?.kind !== 'receive' || !isQueued(row)) return [];
+  const { kind, payload, scanned, batchId } = row;
+  const spelling = storedSpelling(selectSpelling(state, code), payload.trackingNumber);
+  return [
+    { subject: subjectOf(row), decide: () => ({ kind, payload, spelling, scanned, batchId }) },
+  ];
+}
+
+/** Takes the number as it was scanned or typed. Also corrects a refused creation. */
+export const createShipment = (id: string, details: ShipmentDetails) =>
+  enqueuePlan([shipmentSubject(id)], (state) => [
+    creation(id, details),
+    ...scanToFollow(state, details.trackingNumber ?? ''),
+  ]);
 
 /** Removes only what was answered when the operator was asked, so no flag goes unseen. */
 export const clearList = (answered: readonly Action[]) =>

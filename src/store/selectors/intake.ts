@@ -1,9 +1,13 @@
 import { tallyOf } from '../../utils/domain/tally';
 import {
   listIntakes,
+  listResults,
   numberSet,
   scannedNumbers,
   sentBatchIds,
+  unreceivedScans,
+  type BatchScan,
+  type Intake,
   type IntakeWork,
 } from '../../utils/domain/warehouse/intake';
 import type { State } from '../makeStore';
@@ -12,6 +16,7 @@ import { selectActions } from './outbox';
 
 const selectOpen = (state: State) => state.records?.batches ?? null;
 const selectBegun = (state: State) => state.intake.begun;
+const selectShown = (state: State) => state.intake.shown;
 const selectAllScans = (state: State) => state.intake.scans;
 
 const selectClosings = createSelector(
@@ -35,13 +40,24 @@ export function selectSentIntake(state: State): IntakeWork {
 }
 
 export const selectIntakes = createSelector(
-  [selectOpen, selectBegun, selectClosings, selectSentIds],
-  (open, begun, closings, sentIds) =>
-    listIntakes(open, begun, closings).filter(({ batch }) => !sentIds.includes(batch.id)),
+  [selectOpen, selectBegun, selectShown, selectClosings, selectSentIds],
+  (open, begun, shown, closings, sentIds) =>
+    listIntakes(open, shown ? [...begun, shown] : begun, closings).filter(
+      ({ batch }) => !sentIds.includes(batch.id),
+    ),
 );
 
-export const selectIntake = (state: State, batchId: string) =>
-  selectIntakes(state).find(({ batch }) => batch.id === batchId);
+const selectAllResults = createSelector([selectClosings], listResults);
+
+/** The batches that the platform has closed with all of this phone's scans, for a day. */
+export const selectResults = createSelector([selectAllResults, selectSentIds], (results, sentIds) =>
+  results.filter(({ batch }) => sentIds.includes(batch.id)),
+);
+
+export function selectIntake(state: State, batchId: string) {
+  const isIt = ({ batch }: Intake) => batch.id === batchId;
+  return selectIntakes(state).find(isIt) ?? selectResults(state).find(isIt);
+}
 
 /** Batches with scans that only this phone has, and that no closing carries yet. */
 export const selectUnclosedCount = (state: State) =>
@@ -58,6 +74,9 @@ export const selectScans = createSelector(
   (scans, batchId) => scans.filter((scan) => scan.batchId === batchId),
 );
 
+/** The scans that closing this batch would receive. */
+export const selectUnreceived = createSelector([selectScans, selectClosings], unreceivedScans);
+
 export const selectExpected = createSelector([selectBatch], (batch) =>
   numberSet(batch?.expectedTrackingNumbers ?? []),
 );
@@ -71,15 +90,18 @@ export const selectScanned = createSelector([selectScans, selectScannedElsewhere
 
 export const selectIntakeCount = createSelector([selectExpected, selectScanned], tallyOf);
 
-/** For every batch at once, since the selectors above remember only one. */
-export const selectProgress = createSelector([selectIntakes, selectAllScans], (intakes, scans) =>
+const progressOf = (intakes: Intake[], scans: BatchScan[] = []) =>
   intakes.map((intake) => {
     const { id, expectedTrackingNumbers, scannedTrackingNumbers } = intake.batch;
     const own = scans.filter(({ batchId }) => batchId === id);
     const scanned = scannedNumbers(own, numberSet(scannedTrackingNumbers));
     return { intake, count: tallyOf(numberSet(expectedTrackingNumbers), scanned) };
-  }),
-);
+  });
+
+/** For every batch at once, since the selectors above remember only one. */
+export const selectProgress = createSelector([selectIntakes, selectAllScans], progressOf);
+
+export const selectResultProgress = createSelector([selectResults], progressOf);
 
 export type BatchProgress = ReturnType<typeof selectProgress>[number];
 

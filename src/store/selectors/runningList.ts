@@ -23,10 +23,11 @@ export const selectSentCreationCount = (state: State) =>
 
 export const selectAcceptedRows = (state: State) => acceptedRows(selectActions(state));
 
-/** What clearing the list removes. An accepted closing goes at the next refresh instead. */
+/** What clearing the list removes. A discarded closing tells which of a batch's scans are received. */
 export const selectClearable = (state: State) =>
   selectActions(state).filter((action) =>
     action.kind === 'closeBatch'
-      ? action.state === 'discarded'
+      ? action.state === 'discarded' &&
+        !state.intake.scans.some(({ batchId }) => batchId === action.payload.id)
       : isParcelAction(action) && !isQueued(action),
   );

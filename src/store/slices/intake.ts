@@ -1,14 +1,23 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { IntakeBatch } from '../../utils/domain/model';
 import type { IntakeWork } from '../../utils/domain/warehouse/intake';
 import { signedOut, workspaceOpened } from './session';
 
-const initialState: IntakeWork = { begun: [], scans: [] };
+interface IntakeState extends IntakeWork {
+  /** The batch on screen, in memory only. It stays there although a colleague closes it. */
+  shown?: IntakeBatch;
+}
+
+const initialState: IntakeState = { begun: [], scans: [] };
 
 /** A mirror of what is on disk, like the outbox. */
 export const intake = createSlice({
   name: 'intake',
   initialState,
   reducers: {
+    batchShown(state, { payload }: PayloadAction<IntakeBatch | undefined>) {
+      state.shown = payload;
+    },
     intakeStored(state, { payload }: PayloadAction<IntakeWork>) {
       state.begun.push(...payload.begun);
       state.scans.push(...payload.scans);
@@ -26,4 +35,4 @@ export const intake = createSlice({
       .addCase(signedOut, () => initialState),
 });
 
-export const { intakeStored, intakeDeleted } = intake.actions;
+export const { batchShown, intakeStored, intakeDeleted } = intake.actions;

@@ -5,12 +5,12 @@ import type { Records } from '../../utils/domain/model';
 import { isQueued } from '../../utils/domain/queue/action';
 import { isoTime } from '../../utils/domain/time';
 import type { Thunk } from '../makeStore';
-import { commit, draftBooks, forgetClosings, forgetOldWork } from '../persist/commit';
+import { commit, draftBooks, forgetOldWork } from '../persist/commit';
 import { keepPlan } from '../persist/keepPlan';
 import { selectJournal } from '../selectors/books';
-import { selectSentClosings } from '../selectors/intake';
 import type { Link } from '../services';
 import type { RefreshProblem } from '../slices/sync';
+import { forgetOldResults, renewResults } from './closedBatches';
 import { problemOf } from './progress';
 import { readDay } from './readDay';
 
@@ -88,16 +88,17 @@ export const refreshDay =
 
 export const refreshBatches =
   (link: Link): Refreshing =>
-  async (dispatch, getState, { device, withWriteLock }) => {
+  async (dispatch, _getState, { device, withWriteLock }) => {
     const reply = await link.api(endpoints.listBatches, { query: { state: 'open' } });
     if (!reply.ok) return { problem: dispatch(problemOf(reply.failure)) };
 
-    return withWriteLock(async () => {
+    const refreshed = await withWriteLock(async () => {
       if (!link.isLive()) return {};
       const records = { ...NOTHING, batches: reply.data, fetchedAt: isoTime(device.clock.now()) };
       if (!(await dispatch(commit(link.owner, { records })))) return NOT_STORED;
-      // These records were asked for after the closings were answered, so they show them.
-      await dispatch(forgetClosings(link.owner, selectSentClosings(getState())));
+      await dispatch(forgetOldResults(link.owner));
       return {};
     });
+    if (link.isLive()) await dispatch(renewResults(link));
+    return refreshed;
   };

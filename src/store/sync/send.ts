@@ -5,14 +5,22 @@ import type { Journal } from '../../utils/domain/courier/journal';
 import type { Expense, Shipment } from '../../utils/domain/model';
 import type { Action, Kind, Progress } from '../../utils/domain/queue/action';
 import { ACKNOWLEDGED } from '../../utils/domain/queue/retry';
+import { scannedByOthers } from '../../utils/domain/warehouse/intake';
+import type { Stamp } from '../../utils/domain/warehouse/scanAge';
 import { selectJournal } from '../selectors/books';
 import type { Link } from '../services';
 import { advance, recordFailure, type Sending } from './progress';
+import { sendCreation, sendScan } from './sendParcel';
 
 /** What the answer adds to the action. */
 type Answer = Promise<Reply<Partial<Progress>>>;
 
-type Request<K extends Kind> = (api: Api, action: Action<K>, journal: Journal) => Answer;
+type Request<K extends Kind> = (
+  api: Api,
+  action: Action<K>,
+  journal: Journal,
+  now: () => Stamp,
+) => Answer;
 
 async function keep<T>(call: Promise<Reply<T>>, part?: (data: T) => Partial<Progress>): Answer {
   const reply = await call;
@@ -20,9 +28,6 @@ async function keep<T>(call: Promise<Reply<T>>, part?: (data: T) => Partial<Prog
 }
 
 const asCopy = (shipment: Shipment | null) => ({ officeCopy: shipment ?? undefined });
-
-const spelled = <T>({ payload, spelling }: { payload: T; spelling?: string }): T =>
-  spelling ? { ...payload, trackingNumber: spelling } : payload;
 
 /** On the wire, work names its day by the platform's id. */
 const inOfficeDay = <T extends { workDayId: string }>(payload: T, journal: Journal): T => ({
@@ -84,25 +89,29 @@ const REQUESTS: { [K in Kind]: Request<K> } = {
       api(endpoints.settle, { idempotencyKey: id, body: inOfficeDay(payload, journal) }),
       (totals) => ({ officeTotals: totals ?? undefined }),
     ),
-  receive: (api, action) =>
-    keep(api(endpoints.receive, { idempotencyKey: action.id, body: spelled(action) }), asCopy),
-  createShipment: (api, action) =>
-    keep(
-      api(endpoints.createShipment, { idempotencyKey: action.id, body: spelled(action) }),
-      asCopy,
-    ),
-  closeBatch: (api, { id: idempotencyKey, payload: { id, ...body } }) =>
-    keep(api(endpoints.closeBatch, { idempotencyKey, params: { id }, body })),
+  receive: (api, action, _, now) => keep(sendScan(api, action, now()), asCopy),
+  createShipment: (api, action) => keep(sendCreation(api, action), asCopy),
+  closeBatch(api, action) {
+    const { id, ...body } = action.payload;
+    return keep(
+      api(endpoints.closeBatch, { idempotencyKey: action.id, params: { id }, body }),
+      (united) => (united ? { scannedByOthers: scannedByOthers(action, united) } : {}),
+    );
+  },
 };
 
-const request = <K extends Kind>(api: Api, action: Action<K>, journal: Journal) =>
-  REQUESTS[action.kind as K](api, action, journal);
+const requestFor = <K extends Kind>({ kind }: Action<K>): Request<K> => REQUESTS[kind as K];
 
 /** One attempt at an action whose photo, if it has one, is uploaded. */
 export const send =
   (link: Link, action: Action): Sending =>
-  async (dispatch, getState) => {
-    const reply = await request(link.api, action, selectJournal(getState()));
+  async (dispatch, getState, { stamp }) => {
+    const reply = await requestFor<Kind>(action)(
+      link.api,
+      action,
+      selectJournal(getState()),
+      stamp,
+    );
     if (!reply.ok) return dispatch(recordFailure(link, action, reply.failure));
     // This also overrides a discard made meanwhile: the platform has the action.
     return dispatch(

@@ -1,6 +1,6 @@
-import { isQueued, isTransient, type Action } from '../../utils/domain/queue/action';
+import { batchIdOf, isQueued, isTransient, type Action } from '../../utils/domain/queue/action';
 import { DAY, policyOf, subjectOf, subjectsOf } from '../../utils/domain/queue/kinds';
-import { awaitsOpening } from '../../utils/domain/queue/order';
+import { awaitsItsScans, awaitsOpening } from '../../utils/domain/queue/order';
 import { backoffMs, SLOW_RETRY_MS } from '../../utils/domain/queue/retry';
 import type { Thunk } from '../makeStore';
 import { selectAwaitsUndo } from '../selectors/mending';
@@ -68,6 +68,8 @@ export const createSender =
       const isAnswered = !isTransient(sent.lastError);
       const changesMore = sent.resent || policyOf(sent).refreshWhen.includes(sent.state);
       if (isAnswered && changesMore) refresher.request('full');
+      // A corrected closing stands ahead of the scans that it waits for.
+      if (isAnswered && batchIdOf(sent)) wake();
       if (!isQueued(sent)) {
         // This walk may have passed over a correction that awaited the opening.
         if (subjectOf(sent) === DAY) wake();
@@ -82,6 +84,7 @@ export const createSender =
 
     const isBlocked = (action: Action) =>
       awaitsOpening(action, selectQueuedOpenings(getState())) ||
+      (action.kind === 'closeBatch' && awaitsItsScans(action, selectQueue(getState()))) ||
       (needsUpload(action) && !uploader.hasRoomFor(action));
 
     async function walk(mayProbe: (flagged: Action) => boolean) {

@@ -14,6 +14,7 @@ const CONFLICT_BY_CODE = new Map<string, Fault>([
   ['totals_changed', 'totalsChanged'],
   ['day_closed', 'dayClosed'],
   ['not_receivable', 'notReceivable'],
+  ['stale_scan', 'staleScan'],
   ['duplicate', 'duplicate'],
 ]);
 

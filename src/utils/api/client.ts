@@ -17,6 +17,7 @@ export interface Input<E extends Endpoint> extends Pick<Request, 'signal' | 'onU
   body?: BodyOf<E>;
   form?: FormData;
   idempotencyKey?: string;
+  headers?: Record<string, string>;
 }
 
 /** Calls an endpoint. It never throws: whatever goes wrong is in the reply. */
@@ -94,7 +95,7 @@ function requestOf<E extends Endpoint>(
   { apiUrl }: Network,
   token: string | undefined,
   endpoint: E,
-  { params = {}, query, body, form, idempotencyKey, signal, onUpload }: Input<E>,
+  { params = {}, query, body, form, idempotencyKey, headers, signal, onUpload }: Input<E>,
 ): Reply<Request> {
   if (apiUrl === null) return transient('noAnswer');
   const fill = (_: string, name: string) => encodeURIComponent(params[name] ?? '');
@@ -110,6 +111,7 @@ function requestOf<E extends Endpoint>(
         ...(token && { Authorization: `Bearer ${token}` }),
         ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
         ...(endpoint.body && { 'Content-Type': 'application/json' }),
+        ...headers,
       },
       body: endpoint.body ? encodeJson(endpoint.body, body) : form,
       maxBytes: MAX_ANSWER_BYTES,

@@ -16,6 +16,9 @@ export interface Endpoint {
   mayBeAbsent?: boolean;
 }
 
+/** With `receive`: how long ago the parcel was scanned. It grows, so it cannot be in the body. */
+export const SCAN_AGE_HEADER = 'Scan-Age-Ms';
+
 /** The platform's API. The client, the stand-in and the OpenAPI file are all built from this. */
 export const endpoints = {
   signIn: {
@@ -134,12 +137,19 @@ export const endpoints = {
     answer: z.array(schemas.intakeBatch),
     reader: readers.batches,
   },
+  findBatch: {
+    method: 'get',
+    path: '/intake-batches/{id}',
+    answer: schemas.intakeBatch,
+    reader: readers.batchScans,
+    mayBeAbsent: true,
+  },
   closeBatch: {
     method: 'post',
     path: '/intake-batches/{id}/close',
     body: schemas.batchClosing,
     answer: schemas.intakeBatch,
-    reader: readers.nothing,
+    reader: readers.batchScans,
   },
 } as const satisfies Record<string, Endpoint>;
 

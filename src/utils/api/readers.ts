@@ -282,3 +282,11 @@ export const reopenedAt = ifTold(
 export const settledTotals = ifTold<Totals>(totals);
 
 export const writtenShipment = ifTold(shipment);
+
+/** Every number that the platform holds as scanned for a batch. */
+export const batchScans = ifTold(
+  z
+    .object({ scannedTrackingNumbers: z.array(trackingNumber) })
+    .transform(({ scannedTrackingNumbers }) => scannedTrackingNumbers)
+    .refine((numbers) => JSON.stringify(numbers).length <= MAX_BATCH_LENGTH / 2),
+);

@@ -248,6 +248,8 @@ export const errorBody = z
     message: z.string().describe('Starts with the field at fault, if there is one.'),
     shipment: shipment
       .nullish()
-      .describe('With `reassigned`, `finalised` and `not_receivable`: its present state.'),
+      .describe(
+        'With `reassigned`, `finalised`, `not_receivable` and `stale_scan`: its present state.',
+      ),
   })
   .meta({ id: 'Error' });

@@ -18,6 +18,7 @@ export const device: Device = {
   recognition,
   signals,
   clock,
+  uptime: () => performance.now(),
   fetch: http,
   vibrate,
   newId: () => uuid(),

@@ -8,6 +8,8 @@ export interface Device {
   recognition: Recognition;
   signals: Signals;
   clock: Clock;
+  /** Milliseconds from any origin. Setting the clock never moves it, but sleep may halt it. */
+  uptime(): number;
   fetch: Fetch;
   /** Milliseconds of vibration and of rest in turn, starting with vibration. */
   vibrate(pattern: readonly number[]): void;

@@ -26,6 +26,7 @@ export const storedSettings = stored(z.object({ language: z.enum(LANGUAGES) }));
 
 const flag = z.boolean().optional();
 const spelling = z.string().optional();
+const scanned = z.object({ at: z.number(), launch: z.string(), uptime: z.number() }).optional();
 
 const action = z.object({
   id: z.string(),
@@ -74,16 +75,23 @@ export const storedAction = stored(
       kind: z.literal('receive'),
       payload: z.object({ trackingNumber: z.string() }),
       spelling,
+      scanned,
+      batchId: z.string().optional(),
     }),
     action.extend({ kind: z.literal('createShipment'), payload: model.newShipment, spelling }),
-    action.extend({ kind: z.literal('closeBatch'), payload: model.batchClosing }),
+    action.extend({
+      kind: z.literal('closeBatch'),
+      payload: model.batchClosing,
+      expected: z.array(z.string()).optional(),
+      scannedByOthers: z.array(z.string()).optional(),
+    }),
   ]),
 );
 
 export const storedBatch = stored(model.intakeBatch);
 
 export const storedBatchScan = stored(
-  z.object({ batchId: z.string(), trackingNumber: z.string(), spelling, order: z.int() }),
+  z.object({ batchId: z.string(), trackingNumber: z.string(), spelling, order: z.int(), scanned }),
 );
 
 export const storedVanScan = stored(

@@ -12,6 +12,7 @@ import type {
   Shipment,
   Totals,
 } from '../model.ts';
+import type { Stamp } from '../warehouse/scanAge.ts';
 import { isTransient, type Fault } from './fault.ts';
 
 export { isTransient, type Fault };
@@ -34,10 +35,21 @@ interface Contents {
   deleteExpense: { payload: Expense };
   /** The payouts are those approved, since a sign-out may delete the records before the answer. */
   settle: { payload: SettlementRequest; settledEarlier?: Cents; payouts?: Payout[] };
-  /** The payload's number is normalised. Where there is a `spelling`, it is sent in its place. */
-  receive: { payload: { trackingNumber: string }; spelling?: string };
+  receive: {
+    /** The number is normalised. Where there is a `spelling`, it is sent in its place. */
+    payload: { trackingNumber: string };
+    spelling?: string;
+    /** Absent for a scan that a release before 0.5.0 made. */
+    scanned?: Stamp;
+    /** The batch whose closing receives this parcel. */
+    batchId?: string;
+  };
   createShipment: { payload: NewShipment; spelling?: string };
-  closeBatch: { payload: BatchClosing & { id: string } };
+  closeBatch: {
+    payload: BatchClosing & { id: string };
+    /** What the batch announced. A closing from before 0.5.0 lacks it, and received no parcels. */
+    expected?: string[];
+  };
 }
 
 export type Kind = keyof Contents;
@@ -66,6 +78,8 @@ export interface Progress {
   syncedAt?: string;
   /** The figures with which the platform accepted a settlement. */
   officeTotals?: Totals;
+  /** What a closed batch holds beyond this closing's scans. Absent unless the platform has told. */
+  scannedByOthers?: string[];
   /** Learned from the platform: it was done on another phone, or before a reinstall. */
   adopted?: boolean;
   /** Pieced together from other records. Its id is not the platform's, so it is never sent. */
@@ -92,6 +106,7 @@ export type Action<K extends Kind = Kind> = Intent<K> &
 export type OutcomeAction = Action<'recordOutcome'>;
 export type ExpenseAction = Action<'addExpense' | 'editExpense' | 'deleteExpense'>;
 export type ClosingAction = Action<'closeBatch'>;
+export type ScanAction = Action<'receive'>;
 export type ParcelAction = Action<'receive' | 'createShipment'>;
 
 export const isExpenseAction = (action: Action): action is ExpenseAction =>
@@ -100,6 +115,9 @@ export const isExpenseAction = (action: Action): action is ExpenseAction =>
 /** No records ever hold these, so they stay on the phone as the operator's running list. */
 export const isParcelAction = (action: Action): action is ParcelAction =>
   action.kind === 'receive' || action.kind === 'createShipment';
+
+export const batchIdOf = (action: Action) =>
+  action.kind === 'receive' ? action.batchId : undefined;
 
 export const isQueued = ({ state }: Progress) => state === 'waiting' || state === 'flagged';
 

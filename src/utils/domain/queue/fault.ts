@@ -21,7 +21,13 @@ const REFUSALS = [
   'duplicate',
 ] as const;
 /** The platform's state has moved on, and wins. */
-const CONFLICTS = ['reassigned', 'finalised', 'totalsChanged', 'notReceivable'] as const;
+const CONFLICTS = [
+  'reassigned',
+  'finalised',
+  'totalsChanged',
+  'notReceivable',
+  'staleScan',
+] as const;
 export const FAULTS = [...TRANSIENT_FAULTS, ...REFUSALS, ...CONFLICTS] as const;
 
 export type Fault = (typeof FAULTS)[number];

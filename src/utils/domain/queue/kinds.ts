@@ -103,7 +103,7 @@ const POLICIES: { [K in Kind]: Policy<K> } = {
   receive: {
     subjects: ({ payload }) => [scanSubject(payload.trackingNumber)],
     dayName: ofNoDay,
-    rejectedBy: ['reassigned', 'finalised', 'notFound', 'notReceivable'],
+    rejectedBy: ['reassigned', 'finalised', 'notFound', 'notReceivable', 'staleScan'],
     fulfilledBy: [],
     discards: 'itself',
     // In its old place, a scan could overtake a creation of its number that was made since.

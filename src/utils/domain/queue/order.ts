@@ -1,4 +1,11 @@
-import { isQueued, isRejectedScan, needsCorrection, type Action } from './action.ts';
+import {
+  batchIdOf,
+  isQueued,
+  isRejectedScan,
+  needsCorrection,
+  type Action,
+  type ClosingAction,
+} from './action.ts';
 import { DAY, dayNameOf, policyOf, subjectOf, subjectsOf } from './kinds.ts';
 
 /** A correction keeps its place in the order, which can be ahead of the opening of its new day. */
@@ -14,13 +21,21 @@ export function sendable(queue: readonly Action[]): Action[] {
   });
 }
 
+/** The office must not see a closed batch whose parcels are still on their way to it. */
+export const awaitsItsScans = ({ payload }: ClosingAction, queue: readonly Action[]) =>
+  sendable(queue).some((other) => batchIdOf(other) === payload.id);
+
 /** Whether correcting `refused` makes the other action void. */
 export function isOverruled(other: Action, refused: Action, correction: Action): boolean {
   if (other.seq < refused.seq || other.seq === correction.seq) return false;
   // Changes held behind a corrected action were never sent, and would undo the correction.
   if (subjectOf(other) === subjectOf(correction)) return isQueued(other);
   // The row would go on saying that the newly created number is unknown.
-  return isRejectedScan(other) && subjectsOf(correction).includes(subjectOf(other));
+  if (subjectsOf(correction).includes(subjectOf(other))) return isRejectedScan(other);
+  // A scan that waited for a number which the parcel has now lost would receive another shipment.
+  return (
+    other.kind === 'receive' && isQueued(other) && subjectsOf(refused).includes(subjectOf(other))
+  );
 }
 
 /** The queued actions that are given up when this one is discarded, itself included. */

@@ -1,6 +1,7 @@
 import { isQueued, needsCorrection, type ClosingAction } from '../queue/action.ts';
 import type { IntakeBatch } from '../model.ts';
 import { normaliseTrackingNumber } from '../tracking.ts';
+import type { Stamp } from './scanAge.ts';
 
 export interface BatchScan {
   batchId: string;
@@ -9,6 +10,8 @@ export interface BatchScan {
   spelling?: string;
   /** Rises with every scan. */
   order: number;
+  /** Absent for a scan that a release before 0.5.0 made. */
+  scanned?: Stamp;
 }
 
 /** An operator's counting so far. It reaches the platform only when a batch is closed. */
@@ -21,11 +24,14 @@ export interface IntakeWork {
 /** A batch that the operator can see. */
 export interface Intake {
   batch: IntakeBatch;
-  /** This phone's closing, while it is in the queue. */
+  /** This phone's closing: queued, or else accepted and kept for its result. */
   closing?: ClosingAction;
   /** The platform has closed it without this phone's scans. */
   isClosedElsewhere: boolean;
 }
+
+/** How long a closed batch's result stays on the phone. */
+const RESULT_STAYS_MS = 24 * 3_600_000;
 
 export const INTAKE_COUNTS = ['expected', 'scanned', 'missing', 'extra'] as const;
 
@@ -49,16 +55,74 @@ export function sentBatchIds(closings: readonly ClosingAction[], scans: readonly
   return closings.filter(carriesAll).map(({ payload }) => payload.id);
 }
 
-/** `open` is null while the platform's list has never loaded. */
+/** The scans that no earlier closing of their batch, refused or discarded since, has received. */
+export function unreceivedScans(scans: readonly BatchScan[], closings: readonly ClosingAction[]) {
+  const carried = numberSet(
+    closings
+      .filter(({ payload, expected }) => expected && payload.id === scans[0]?.batchId)
+      .flatMap(({ payload }) => payload.scannedTrackingNumbers),
+  );
+  return scans.filter(({ trackingNumber }) => !carried.has(trackingNumber));
+}
+
+/** Of all that the platform holds for a batch, what this closing did not bring. */
+export function scannedByOthers({ payload }: ClosingAction, united: readonly string[]) {
+  const own = numberSet(payload.scannedTrackingNumbers);
+  return [...numberSet(united)].filter((number) => !own.has(number));
+}
+
+/** The batch as its closing remembers it, for when the platform lists it no more. */
+const batchOf = ({ payload: { id }, expected = [] }: ClosingAction): IntakeBatch => ({
+  id,
+  expectedTrackingNumbers: expected,
+  scannedTrackingNumbers: [],
+  state: 'open',
+});
+
+/**
+ * `open` is null while the platform's list has never loaded. `held` are the batches that this phone
+ * has begun or is showing, which stay although a colleague closes them.
+ */
 export function listIntakes(
   open: readonly IntakeBatch[] | null,
-  begun: readonly IntakeBatch[],
+  held: readonly IntakeBatch[],
   closings: readonly ClosingAction[],
 ): Intake[] {
   const openIds = new Set(open?.map(({ id }) => id));
-  return [...begun.filter(({ id }) => !openIds.has(id)), ...(open ?? [])].map((batch) => ({
+  const queued = closings.filter(isQueued);
+  const unlisted = [...held, ...queued.filter(({ expected }) => expected).map(batchOf)].filter(
+    ({ id }, index, all) => !openIds.has(id) && all.findIndex((one) => one.id === id) === index,
+  );
+  return [...unlisted, ...(open ?? [])].map((batch) => ({
     batch,
-    closing: closings.find((action) => isQueued(action) && action.payload.id === batch.id),
+    closing: queued.find(({ payload }) => payload.id === batch.id),
     isClosedElsewhere: open !== null && !openIds.has(batch.id),
   }));
 }
+
+/** The batches that this phone has closed, the latest first, each with all its known scans. */
+export function listResults(closings: readonly ClosingAction[]): Intake[] {
+  const accepted = closings.filter(({ state, expected }) => state === 'acknowledged' && expected);
+  const latest = new Map(accepted.map((closing) => [closing.payload.id, closing]));
+  return [...latest.values()].reverse().map((closing) => ({
+    batch: {
+      ...batchOf(closing),
+      state: 'closed',
+      scannedTrackingNumbers: [
+        ...closing.payload.scannedTrackingNumbers,
+        ...(closing.scannedByOthers ?? []),
+      ],
+    },
+    closing,
+    isClosedElsewhere: false,
+  }));
+}
+
+/** Whether the counts are the office's, with every colleague's scans so far, or only this phone's. */
+export const isUnited = ({ closing }: Intake) => closing?.scannedByOthers !== undefined;
+
+/** An accepted closing goes after a day, or as soon as the office lists its batch as open again. */
+export const isResultOver = (closing: ClosingAction, open: readonly IntakeBatch[], now: number) =>
+  !closing.expected ||
+  Math.abs(now - Date.parse(closing.createdAt)) >= RESULT_STAYS_MS ||
+  open.some(({ id }) => id === closing.payload.id);

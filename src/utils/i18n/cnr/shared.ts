@@ -182,6 +182,7 @@ export const shared: typeof english = {
     finalised: 'Kancelarija već ima ishod za ovu pošiljku.',
     totalsChanged: 'Iznosi u kancelariji su bili drugačiji.',
     duplicate: 'Pošiljka s ovim brojem već postoji.',
+    staleScan: 'Pošiljka je izašla na dostavu poslije ovog skeniranja, pa nije primljena.',
     notReceivable: 'Pošiljka se u sadašnjem statusu ne može primiti.',
   },
   settings: {

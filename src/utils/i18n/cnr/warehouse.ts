@@ -23,6 +23,8 @@ export const warehouse: typeof english = {
     unknown: 'Nepoznata',
     unknownCode: 'Nepoznat kod',
     refused: 'Nije primljena',
+    outdated: 'Nije primljeno: izašlo je poslije ovog skeniranja',
+    takeBack: 'Preuzeto od primaoca',
     refusedAs: (status) => `Nije primljena (${status})`,
     numberPending: 'Čeka se broj',
     numberUntold: 'Broj zatražite od kancelarije',

@@ -178,6 +178,7 @@ export const shared = {
     finalised: 'The office already has an outcome for this shipment.',
     totalsChanged: "The office's figures were different.",
     duplicate: 'A shipment with this number already exists.',
+    staleScan: 'The parcel went out after this scan, so it was not received.',
     notReceivable: 'This shipment cannot be received in its present status.',
   },
   settings: {

@@ -22,6 +22,8 @@ export const warehouse = {
     unknown: 'Unknown',
     unknownCode: 'Unknown code',
     refused: 'Not received',
+    outdated: 'Not received: it went out after this scan',
+    takeBack: 'Take-back',
     refusedAs: (status: string) => `Not received: ${status}`,
     numberPending: 'Number pending',
     numberUntold: 'Ask the office for its number',
