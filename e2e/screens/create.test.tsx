@@ -4,9 +4,13 @@ import { hardware } from '../support/native/camera';
 import {
   bodiesSent,
   formValues,
+  GORAN,
   LABEL,
+  labelOf,
   openCreate,
+  photograph,
   printed,
+  retake,
   shoot,
   startWork,
   typeRecipient,
@@ -32,12 +36,6 @@ const ISSUED_ROW = 'UR000000001ME, Goran Đurišić, Bar, Created';
 
 const created = async () => (await office.arrivals()).shipments;
 const photosAreGone = () => waitFor(() => expect(phone.photos.size).toBe(0));
-
-async function photograph(label: typeof LABEL) {
-  phone.label = label;
-  await openCreate();
-  await shoot();
-}
 
 async function photographWith(recognition: Recognition) {
   await startWork();
@@ -118,17 +116,118 @@ test('what the operator types outranks a reading that ends later', async () => {
   expect(formValues().slice(0, 2)).toEqual(['Mila Vujošević', '069 005 151']);
 });
 
-test('a retake replaces the photo and all that was read from it, and keeps what was typed', async () => {
+test('a retake of the same label replaces the photo, and keeps what was typed and what it misses', async () => {
   await photograph(LABEL);
   await sees(CHECK);
   await type('Address', 'Makedonska 9');
-  const lines = printed('Primalac:', 'Goran Đurišić', 'Makedonska 7', '85000 Bar', '067 005 252');
-  phone.label = { lines, codes: [] };
-  await tap('Retake');
-  await shoot();
-  await screen.findByDisplayValue('Goran Đurišić');
-  expect(formValues()).toEqual(['Goran Đurišić', '067 005 252', 'Makedonska 9', 'Bar', '', '', '']);
+  await retake(
+    labelOf(['Milena Vujošević', 'Vasa Raičkovića 18', '81000 Podgorica', '069 005 157']),
+  );
+  await screen.findByDisplayValue('069 005 157');
+  expect(formValues()).toEqual([
+    'Milena Vujošević',
+    '069 005 157',
+    'Makedonska 9',
+    'Podgorica',
+    '42.90',
+    'Primjer Shop',
+    'RB100000051ME',
+  ]);
   await waitFor(() => expect(phone.photos.size).toBe(1));
+});
+
+test.each([[[]], [['RB100000052ME']]])(
+  "a retake of another parcel's label with the codes %j leaves nothing of the first, and can be undone",
+  async (codes) => {
+    await photograph(LABEL);
+    await sees(CHECK);
+    await type('Address', 'Vasa Raičkovića 19');
+    await retake(labelOf(GORAN, codes));
+    await sees("This is another parcel's label, so the form was filled afresh.");
+    expect(formValues()).toEqual([
+      'Goran Đurišić',
+      '067 005 252',
+      'Makedonska 7',
+      'Bar',
+      '',
+      '',
+      codes.join(),
+    ]);
+
+    await tap('Undo');
+    expect(formValues()).toEqual([
+      'Milena Vujošević',
+      '069 005 151',
+      'Vasa Raičkovića 19',
+      'Podgorica',
+      '42.90',
+      'Primjer Shop',
+      'RB100000051ME',
+    ]);
+    await photosAreGone();
+  },
+);
+
+test("a recipient typed by hand does not take the amount and number of somebody else's label", async () => {
+  await enterByHand();
+  phone.label = LABEL;
+  await tap('Photograph the label');
+  await shoot();
+  await screen.findByDisplayValue('Milena Vujošević');
+  await tap('Undo');
+  expect(formValues()).toEqual(['Goran Đurišić', '067/005-252', 'Makedonska 7', 'bar', '', '', '']);
+});
+
+test('an unreadable retake keeps what the first photo filled', async () => {
+  await photograph(LABEL);
+  await sees(CHECK);
+  await retake({ lines: [], codes: [] });
+  await sees('This photo could not be read. The fields keep what they had.');
+  await tap('Save with 42.90 € COD');
+  await hears('RB100000051ME, 42.90 €, Milena Vujošević, Podgorica, Created');
+});
+
+test.each([
+  ['Cetinje, Njeguši', 'Cetinje', 'Njeguši'],
+  ['Podgorica, Zabjelo', 'Podgorica', 'Zabjelo'],
+])(
+  'what follows the town in "%s" goes to the address in plain sight',
+  async (typed, city, rest) => {
+    await enterByHand();
+    await type('City', typed);
+    await sees(`“${rest}” is added to the address`);
+    await sees(`Saved as: Makedonska 7, ${rest}`);
+    await tap(/^Save/);
+    await hears(/^UR000000001ME/);
+    expect(await created()).toMatchObject([{ address: `Makedonska 7, ${rest}`, city }]);
+  },
+);
+
+test('a town abroad and two towns are refused beside the field, and Tuzi, Podgorica is Tuzi', async () => {
+  await enterByHand();
+  await type('City', 'Bar, Italija');
+  await tap(/^Save/);
+  await sees(/^Not a town in Montenegro/);
+  await type('City', 'Podgorica, Budva');
+  await sees(/^This names more than one town/);
+  await type('City', 'Tuzi, Podgorica');
+  await tap(/^Save/);
+  await hears('UR000000001ME, Goran Đurišić, Tuzi, Created');
+  expect(await created()).toMatchObject([{ address: 'Makedonska 7', city: 'Tuzi' }]);
+});
+
+test.each([
+  ['067 005 252 / 069 654 321', '+38267005252, +38269654321'],
+  ['067 005 252 posle 16h', '+38267005252 posle 16h'],
+])('the phone "%s" reaches the office whole', async (typed, recipientPhone) => {
+  await enterByHand();
+  await type('Phone', '067 005 252 / 069 654 32');
+  await tap(/^Save/);
+  await sees(/^Not a valid number/);
+  await type('Phone', typed);
+  await tap(/^Save/);
+  await hears(ISSUED_ROW);
+  expect(await created()).toMatchObject([{ recipientPhone }]);
 });
 
 test('Save names each missing or wrong field, and takes them as people type them', async () => {

@@ -62,7 +62,7 @@ test('a parcel that cannot be received says why on its row, and is asked again w
 });
 
 test('an unknown code leads to Create shipment with its number, and back to the list', async () => {
-  phone.label = LABEL;
+  phone.label = { ...LABEL, codes: ['XX999'] };
   await scan('XX999');
   await tap('Create');
   await shoot();

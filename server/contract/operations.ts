@@ -191,8 +191,8 @@ A 404 tells the app that there was nothing to withdraw. After any other refusal 
 Check what the app checks, so that no other client can break these rules:
 
 - \`recipientName\` and \`address\` are not blank. They and \`senderName\` are stored as one trimmed line of at most ${LINE_LIMIT} characters.
-- \`recipientPhone\` is a valid number, Montenegrin unless it names another country, and is stored as E.164.
-- \`city\` is a municipality or a town of Montenegro, in either script and with or without diacritics, and is stored in its proper spelling. A village goes in the address.`,
+- \`recipientPhone\` is a valid number, Montenegrin unless it names another country, and is stored as E.164. If the label has further numbers or a remark, the app sends them in this field too, as in \`+38267123456, +38269654321\` or \`+38267123456 posle 16h\`. Store all of it, or refuse it with a 422. Never keep only the first.
+- \`city\` is a municipality or a town of Montenegro, in either script and with or without diacritics, and is stored in its proper spelling. The app moves a village or a neighbourhood to the end of the address.`,
     errors: {
       422: "`invalid`: a `message` should start with the field at fault. That is `id` if the platform cannot adopt the id, as when it is another company's: never overwrite or return that shipment.",
     },

@@ -57,6 +57,8 @@ const EXPLANATIONS: Record<string, string> = {
   required: 'Required',
   invalid: 'Expected a valid phone number',
   unknown: 'Expected a municipality or a town of Montenegro',
+  abroad: 'Expected a town of Montenegro, not of another country',
+  several: 'Expected one town',
   tooLong: `Expected at most ${LINE_LIMIT} characters`,
 };
 

@@ -139,6 +139,25 @@ export async function shoot() {
   await hears('Photo of the label');
 }
 
+export const GORAN = ['Goran Đurišić', 'Makedonska 7', '85000 Bar', '067 005 252'];
+
+export const labelOf = (recipient: string[], codes: string[] = []) => ({
+  lines: printed('Primalac:', ...recipient),
+  codes,
+});
+
+export async function photograph(label: typeof LABEL) {
+  phone.label = label;
+  await openCreate();
+  await shoot();
+}
+
+export async function retake(label: typeof LABEL) {
+  phone.label = label;
+  await tap('Retake');
+  await shoot();
+}
+
 const FIELDS = ['Recipient', 'Phone', 'Address', 'City', /^Cash on/, /^Sender/, /^Tracking/];
 
 export const formValues = () => FIELDS.map((label) => screen.getByLabelText(label).props.value);

@@ -21,6 +21,7 @@ import type { ScreenProps } from '../shared/navigation';
 import { StorageNotices } from '../shared/notices';
 import { SignInOffer } from '../shared/SignInOffer';
 import { useSave } from '../shared/useSave';
+import { IssuedNumber } from '../warehouse/create/IssuedNumber';
 import { ActionRow } from './ActionRow';
 import { correctionOf } from './corrections';
 import { useDescription } from './useDescription';
@@ -90,6 +91,7 @@ export function PendingActions({ navigation }: ScreenProps<'Pending'>) {
         )}
         ListHeaderComponent={
           <>
+            <IssuedNumber />
             <StorageNotices />
             <SignInOffer />
             {queue.length === 0 && (

@@ -15,5 +15,5 @@ export function useSave() {
     return result === 'saved';
   }
 
-  return { save, saveError: problem ? t.saveProblem[problem] : undefined };
+  return { save, problem, saveError: problem ? t.saveProblem[problem] : undefined };
 }

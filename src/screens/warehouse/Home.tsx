@@ -9,6 +9,7 @@ import { LIST_PROPS } from '../shared/lists';
 import type { ScreenProps } from '../shared/navigation';
 import { StorageNotices } from '../shared/notices';
 import { useSelectorInFront } from '../shared/useSelectorInFront';
+import { IssuedNumber } from './create/IssuedNumber';
 import { Job } from './Job';
 import { renderParcel } from './ParcelRow';
 
@@ -17,6 +18,7 @@ export function WarehouseHome({ navigation }: ScreenProps<'Home'>) {
   const created = useSelectorInFront(selectCreatedRows);
   return (
     <Screen title={t.warehouse.title} tools={<HomeTools />}>
+      <IssuedNumber />
       <FlatList
         {...LIST_PROPS}
         data={created}

@@ -9,7 +9,7 @@ import { SaveError } from '../../../components/form/SaveError';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollArea } from '../../../components/layout/ScrollArea';
 import { Notice } from '../../../components/Notice';
-import { createShipment } from '../../../store/commands/parcels';
+import { Text } from '../../../components/Text';
 import { lineShowing } from '../../../utils/domain/label/lineShowing';
 import type { ShipmentDetails } from '../../../utils/domain/model';
 import { useMessages, type Messages } from '../../../utils/i18n';
@@ -17,11 +17,10 @@ import { RestoredNotice } from '../../shared/form/RestoredNotice';
 import { useRestored } from '../../shared/form/useDraft';
 import { useLeaveGuard } from '../../shared/form/useLeaveGuard';
 import { useIsInFront, type ScreenProps } from '../../shared/navigation';
-import { useSave } from '../../shared/useSave';
 import { LabelPhoto } from './LabelPhoto';
+import { ConfirmSameParcel } from './NumberQuestion';
 import { ReadingNotice } from './ReadingNotice';
 import { ShipmentFields } from './ShipmentFields';
-import { hasFields } from './useLabelReading';
 import { useShipmentForm } from './useShipmentForm';
 
 /** The amount lies below the fold, and a missed one would be a parcel delivered for free. */
@@ -37,22 +36,30 @@ export function CreateShipment({ navigation, route: { params } }: ScreenProps<'C
   const form = useShipmentForm(params);
   const { photo, reading } = form;
   const isNew = !useRestored('shipment') && !params.id;
-  const { save, saveError } = useSave();
   const guard = useLeaveGuard(form.isTouched, () => navigation.goBack());
   // A new shipment starts at the camera, from which Back leaves the screen and not to the form.
   const [camera, setCamera] = useState<'first' | 'again' | null>(isNew ? 'first' : null);
   const [trouble, setTrouble] = useState<CameraTrouble | null>(null);
   // Taken on focus, since each letter typed would match another line and move the photo.
   const [checking, setChecking] = useState('');
+  const [isConfirming, setIsConfirming] = useState(false);
   const openCamera = () => setCamera('again');
   const closeCamera = () => setCamera(null);
 
   async function submit() {
-    if (!form.details) return form.problems.show();
-    if (!(await save(createShipment(form.id, form.details)))) return;
-    flash('success', t.create.saved(form.details.recipientName));
+    if (!(await form.submit())) return;
+    flash('success', t.create.saved(form.details?.recipientName ?? ''));
     guard.finish();
   }
+
+  function retakeWrongLabel() {
+    form.dropLabel();
+    openCamera();
+  }
+
+  const confirmation = isConfirming && (
+    <ConfirmSameParcel form={form} onClose={() => setIsConfirming(false)} />
+  );
 
   const capture = camera && (
     <PhotoCapture
@@ -73,10 +80,15 @@ export function CreateShipment({ navigation, route: { params } }: ScreenProps<'C
     <Screen
       title={t.create.title}
       onBack={guard.requestLeave}
-      overlay={guard.isAsking ? <ConfirmLeave {...guard.question} /> : capture}
+      overlay={guard.isAsking ? <ConfirmLeave {...guard.question} /> : capture || confirmation}
       footer={
         <>
-          <SaveError message={saveError} />
+          <SaveError message={form.question ? t.create.number.unsettled : form.saveError} />
+          {!form.question && (
+            <Text variant="asideStrong" color={form.number ? 'ink' : 'warning'} centered>
+              {form.number ? t.create.number.atSave(form.number) : t.create.number.noneAtSave}
+            </Text>
+          )}
           <Button label={saveLabel(t, form.details)} onPress={submit} />
         </>
       }
@@ -86,7 +98,7 @@ export function CreateShipment({ navigation, route: { params } }: ScreenProps<'C
           uri={photo.uri}
           line={lineShowing(
             reading?.lines ?? [],
-            checking || (reading?.fields.recipientName ?? ''),
+            checking || (reading?.label.fields.recipientName ?? ''),
           )}
           onRetake={openCamera}
         />
@@ -99,7 +111,7 @@ export function CreateShipment({ navigation, route: { params } }: ScreenProps<'C
             {trouble && (
               <NoCameraNotice reason={trouble} advice={t.create.typeInstead} onRetry={openCamera} />
             )}
-            {photo.uri && <ReadingNotice reading={reading} />}
+            {photo.uri && <ReadingNotice form={form} />}
           </>
         }
       >
@@ -108,7 +120,8 @@ export function CreateShipment({ navigation, route: { params } }: ScreenProps<'C
         )}
         <ShipmentFields
           form={form}
-          isFromLabel={hasFields(reading)}
+          isFromLabel={form.isFromLabel}
+          answers={{ onWrongLabel: retakeWrongLabel, onKeep: () => setIsConfirming(true) }}
           onFocus={(name) => setChecking(form.draft[name] || checking)}
         />
       </ScrollArea>

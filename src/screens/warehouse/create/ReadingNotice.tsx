@@ -1,22 +1,34 @@
 import { Notice } from '../../../components/Notice';
+import { hasFields } from '../../../utils/domain/warehouse/shipmentEntry';
 import { useMessages } from '../../../utils/i18n';
-import { hasFields, type LabelReading } from './useLabelReading';
+import type { ShipmentForm } from './useShipmentForm';
 
-/** Why the form is still empty, or that it was filled by a machine. */
-export function ReadingNotice({ reading }: { reading: LabelReading | null }) {
+/** What the photo did to the form, or why it did nothing. */
+export function ReadingNotice({ form }: { form: ShipmentForm }) {
   const t = useMessages();
-  if (!reading) {
+  if (!form.reading) {
     return (
       <Notice tone="brand" icon="timer-sand">
         {t.create.reading}
       </Notice>
     );
   }
-  return hasFields(reading) ? (
-    <Notice tone="brand" icon="text-recognition">
-      {t.create.read}
-    </Notice>
-  ) : (
-    <Notice tone="warning">{t.create.unreadable}</Notice>
+  return (
+    <>
+      {form.hasLostFields && (
+        <Notice tone="warning" action={{ label: t.create.undo, onPress: form.undoLabel }}>
+          {t.create.replaced}
+        </Notice>
+      )}
+      {hasFields(form.reading.label) ? (
+        <Notice tone="brand" icon="text-recognition">
+          {t.create.read}
+        </Notice>
+      ) : (
+        <Notice tone="warning">
+          {form.isFromLabel ? t.create.retakeUnreadable : t.create.unreadable}
+        </Notice>
+      )}
+    </>
   );
 }

@@ -3,13 +3,22 @@ import { Field, type FieldProps } from '../../../components/form/Field';
 import type { InputHandle } from '../../../components/form/Input';
 import { MoneyField } from '../../../components/form/MoneyField';
 import { NUMBER_INPUT } from '../../../components/form/NumberEntry';
-import { EMPTY_DRAFT, type ShipmentDraft } from '../../../utils/domain/warehouse/shipmentForm';
+import { readDestination, type ShipmentDraft } from '../../../utils/domain/warehouse/shipmentForm';
 import { useMessages } from '../../../utils/i18n';
+import { NumberQuestion, type Answers } from './NumberQuestion';
 import type { ShipmentForm } from './useShipmentForm';
 
 type Name = keyof ShipmentDraft;
 
-const NAMES = Object.keys(EMPTY_DRAFT) as Name[];
+const NAMES: Name[] = [
+  'trackingNumber',
+  'recipientName',
+  'recipientPhone',
+  'address',
+  'city',
+  'codAmount',
+  'senderName',
+];
 const OPTIONAL: Name[] = ['codAmount', 'senderName', 'trackingNumber'];
 // The phone would offer the operator's own name and address, and "correct" local ones.
 const WORDS = { autoCapitalize: 'words', autoCorrect: false, autoComplete: 'off' } as const;
@@ -18,12 +27,20 @@ interface Props {
   form: ShipmentForm;
   /** A label has filled the form, so an empty field is worth a second look. */
   isFromLabel: boolean;
+  answers: Answers;
   onFocus: (name: Name) => void;
 }
 
-export function ShipmentFields({ form: { draft, problems, change }, isFromLabel, onFocus }: Props) {
+export function ShipmentFields({ form, isFromLabel, answers, onFocus }: Props) {
+  const { draft, problems, change } = form;
   const t = useMessages();
   const [inputs] = useState(() => new Map<Name, InputHandle | null>());
+  const { moved, address } = readDestination(draft);
+  const hints: Partial<Record<Name, string | false>> = {
+    trackingNumber: form.isNumberPrinted && t.create.number.fromPrint,
+    address: moved && address && t.create.savedAs(address),
+    city: moved && t.create.movedToAddress(moved),
+  };
 
   function field(name: Name): FieldProps {
     const label = t.create.fields[name];
@@ -37,7 +54,7 @@ export function ShipmentFields({ form: { draft, problems, change }, isFromLabel,
       }),
       ref: (input) => void inputs.set(name, input),
       label: OPTIONAL.includes(name) ? t.form.optional(label) : label,
-      hint: isFromLabel && !draft[name] ? t.create.notRead : undefined,
+      hint: hints[name] || (isFromLabel && !draft[name] ? t.create.notRead : undefined),
       value: draft[name],
       onChangeText: (text) => change(name, text),
       onFocus: () => onFocus(name),
@@ -46,13 +63,19 @@ export function ShipmentFields({ form: { draft, problems, change }, isFromLabel,
 
   return (
     <>
+      <Field
+        {...field('trackingNumber')}
+        {...NUMBER_INPUT}
+        {...(form.numberError && { error: form.numberError, attention: form.attention })}
+        placeholder={t.create.noNumber}
+      />
+      <NumberQuestion form={form} {...answers} />
       <Field {...field('recipientName')} {...WORDS} />
       <Field {...field('recipientPhone')} inputMode="tel" autoComplete="off" />
       <Field {...field('address')} {...WORDS} />
       <Field {...field('city')} {...WORDS} />
       <MoneyField {...field('codAmount')} />
       <Field {...field('senderName')} {...WORDS} />
-      <Field {...field('trackingNumber')} {...NUMBER_INPUT} placeholder={t.create.noNumber} />
     </>
   );
 }

@@ -1,116 +1,87 @@
 import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useProblems } from '../../../components/form/useProblems';
-import { newSubjectId } from '../../../store/commands/enqueue';
+import { createShipment } from '../../../store/commands/parcels';
 import { useAppStore } from '../../../store/hooks';
 import { selectRefused } from '../../../store/selectors/outbox';
-import type { Action } from '../../../utils/domain/queue/action';
 import { shipmentSubject } from '../../../utils/domain/queue/kinds';
-import type { ShipmentDetails } from '../../../utils/domain/model';
-import { formatPhone } from '../../../utils/domain/phone';
-import {
-  EMPTY_DRAFT,
-  readShipmentDraft,
-  type ShipmentDraft,
-  type ShipmentProblems,
-} from '../../../utils/domain/warehouse/shipmentForm';
+import { normaliseTrackingNumber } from '../../../utils/domain/tracking';
 import { spellingOf } from '../../../utils/domain/warehouse/runningList';
-import { useMessages, type Messages } from '../../../utils/i18n';
-import { useDraft } from '../../shared/form/useDraft';
-import { useKeptPhoto } from '../../shared/form/useKeptPhoto';
+import {
+  hasFields,
+  hasLostFields,
+  numberQuestion,
+  textsOf,
+} from '../../../utils/domain/warehouse/shipmentEntry';
+import { EMPTY_DRAFT, readShipmentDraft } from '../../../utils/domain/warehouse/shipmentForm';
+import { useMessages } from '../../../utils/i18n';
 import type { Routes } from '../../shared/navigation';
 import { useFaultText } from '../../shared/useFaultText';
-import { useLabelReading } from './useLabelReading';
+import { useSave } from '../../shared/useSave';
+import { useShipmentEntry } from './useShipmentEntry';
+import { wordProblems } from './words';
 
-/** The fields that are known, as the operator would have typed them. */
-function asTyped(t: Messages, details: Partial<ShipmentDetails>): Partial<ShipmentDraft> {
-  const { recipientPhone, codAmount } = details;
-  const texts = {
-    ...details,
-    recipientPhone: recipientPhone && formatPhone(recipientPhone),
-    codAmount: codAmount === undefined ? undefined : t.amount(codAmount),
-  };
-  return Object.fromEntries(
-    Object.entries(texts).filter(([name, text]) => name in EMPTY_DRAFT && text),
-  );
+function useRefused(id: string | undefined) {
+  const store = useAppStore();
+  const [refused] = useState(() => id && selectRefused(store.getState(), shipmentSubject(id)));
+  return refused && refused.kind === 'createShipment' ? refused : undefined;
 }
 
-function wordProblems(t: Messages, found: ShipmentProblems) {
-  const wordings = {
-    invalid: t.create.badPhone,
-    unknown: t.create.unknownCity,
-    tooLong: t.create.lineTooLong,
-  };
-  const word = (name: keyof typeof t.create.missing) => {
-    const problem = found[name];
-    return problem === 'required' ? t.create.missing[name] : problem && wordings[problem];
-  };
-  return {
-    recipientName: word('recipientName'),
-    recipientPhone: word('recipientPhone'),
-    address: word('address'),
-    city: word('city'),
-    codAmount: found.codAmount && t.moneyProblem[found.codAmount],
-    senderName: found.senderName && t.create.lineTooLong,
-    trackingNumber: found.trackingNumber && t.create.numberTooLong,
-  };
-}
-
-/** Empty for a new shipment. */
-function refusedDetails(refused: Action | undefined): Partial<ShipmentDetails> {
-  return refused?.kind === 'createShipment'
-    ? { ...refused.payload, trackingNumber: spellingOf(refused) }
-    : {};
-}
-
-/** The draft of a new shipment, or of the refused one with this id, and what is wrong with it. */
+/** The draft of a new shipment, or of the refused one with this id, and what keeps it from being saved. */
 export function useShipmentForm(params: Routes['CreateShipment']) {
   const t = useMessages();
-  const store = useAppStore();
   const faultText = useFaultText();
-  const [refused] = useState(() =>
-    params.id ? selectRefused(store.getState(), shipmentSubject(params.id)) : undefined,
-  );
-  const {
-    draft: entered,
-    opened,
-    change,
-    setDraft,
-  } = useDraft(
-    'shipment',
-    () => ({
-      id: params.id ?? store.dispatch(newSubjectId()),
-      // What was scanned or checked before counts as typed. A refused number is open to a new photo.
-      typed: asTyped(t, { ...refusedDetails(refused), trackingNumber: params.trackingNumber }),
-      photoId: null,
-    }),
-    ({ id }) => [shipmentSubject(id)],
-  );
-  const photo = useKeptPhoto(entered.photoId, (photoId) => change({ photoId }));
-  const reading = useLabelReading(photo.uri);
+  const { save, problem, saveError } = useSave();
+  const refused = useRefused(params.id);
+  const { id, entry, opened, photo, reading, edits } = useShipmentEntry(params, refused);
+  const [tried, setTried] = useState({ count: 0, number: '' });
 
-  const blank = { ...EMPTY_DRAFT, ...asTyped(t, refusedDetails(refused)) };
-  const read = asTyped(t, { ...reading?.fields, trackingNumber: reading?.trackingNumber });
-  // What the operator typed outranks the label, also when the reading ends later.
-  const draft = { ...blank, ...read, ...entered.typed };
+  const blank = { ...EMPTY_DRAFT, trackingNumber: (refused && spellingOf(refused)) ?? '' };
+  const draft = { ...blank, ...textsOf(entry) };
   const checked = readShipmentDraft(draft);
   const problems = useProblems(wordProblems(t, 'problems' in checked ? checked.problems : {}));
 
+  const number = normaliseTrackingNumber(draft.trackingNumber);
+  const isDuplicate = refused?.lastError === 'duplicate';
+  const isTaken =
+    (isDuplicate && number === refused.payload.trackingNumber) ||
+    (problem === 'numberTaken' && number === tried.number);
+  const question = numberQuestion(entry);
+  // The number keeps its spelling.
+  const details =
+    'details' in checked && !question && !isTaken
+      ? { ...checked.details, trackingNumber: draft.trackingNumber }
+      : undefined;
+
+  async function submit(): Promise<boolean> {
+    const isSaved = details !== undefined && (await save(createShipment(id, details)));
+    if (isSaved) return true;
+    setTried({ count: tried.count + 1, number: details ? number : tried.number });
+    if (!details && !question && !isTaken) problems.show();
+    return false;
+  }
+
   return {
-    id: opened.id,
-    refusal: faultText(refused),
+    ...edits,
     photo,
     reading,
     draft,
     problems,
-    /** Undefined while anything is wrong. The number keeps its spelling. */
-    details:
-      'details' in checked
-        ? { ...checked.details, trackingNumber: draft.trackingNumber }
-        : undefined,
-    isTouched: !shallowEqual(draft, { ...blank, ...opened.typed }),
-    change: (name: keyof ShipmentDraft, text: string) =>
-      setDraft((before) => ({ ...before, typed: { ...before.typed, [name]: text } })),
+    /** Undefined while anything is wrong or unsettled. */
+    details,
+    submit,
+    saveError: problem === 'numberTaken' ? undefined : saveError,
+    refusal: isDuplicate ? undefined : faultText(refused),
+    number,
+    numberError: isTaken ? t.saveProblem.numberTaken : undefined,
+    question,
+    /** Brings the number's error or question into view: at once, and again at each refused Save. */
+    attention: tried.count + 1,
+    labelNumbers: entry.label?.numbers ?? [],
+    isNumberPrinted: entry.label?.source === 'print' && entry.typed.trackingNumber === undefined,
+    isFromLabel: photo.uri !== null && hasFields(entry.label),
+    hasLostFields: hasLostFields(entry),
+    isTouched: !shallowEqual(draft, { ...blank, ...textsOf(opened) }) || hasLostFields(entry),
   };
 }
 

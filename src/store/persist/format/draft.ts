@@ -6,6 +6,7 @@ import {
   OUTCOMES,
   REOPEN_REASONS,
 } from '../../../utils/domain/model';
+import { NUMBER_SOURCES } from '../../../utils/domain/warehouse/labelNumbers';
 import { stored } from '.';
 import * as model from './model';
 
@@ -55,10 +56,26 @@ const reopening = z.object({
 
 const later = z.object({ time: string, note: string });
 
+const texts = z.record(string, string);
+
+const shipmentContents = z.object({
+  typed: texts,
+  label: z
+    .object({
+      fields: texts,
+      numbers: z.array(string),
+      source: z.enum(NUMBER_SOURCES),
+      settledAs: string.optional(),
+    })
+    .optional(),
+});
+
 const shipment = withPhoto.extend({
   id: string,
-  /** Only the fields that the operator gave. The others are read from the photo again. */
-  typed: z.record(string, string),
+  ...shipmentContents.shape,
+  replaced: shipmentContents.optional(),
+  /** The last photo whose reading is in `label`. */
+  readPhotoId: string.optional(),
 });
 
 const formOf = <Kind extends string, Value extends z.ZodType>(kind: Kind, value: Value) =>

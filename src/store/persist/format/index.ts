@@ -49,6 +49,7 @@ const action = z.object({
   missing: flag,
   sentOutAgain: flag,
   isCashOnRecord: flag,
+  isNumberWritten: flag,
 });
 
 export const storedAction = stored(

@@ -92,6 +92,8 @@ export interface Progress {
   sentOutAgain?: boolean;
   /** The platform refused this delivery and lists its cash, so other phones know of it too. */
   isCashOnRecord?: boolean;
+  /** The operator has written on the parcel the number that the platform issued. */
+  isNumberWritten?: boolean;
 }
 
 export type Action<K extends Kind = Kind> = Intent<K> &

@@ -43,7 +43,14 @@ test.each<[keyof ShipmentDraft, string, unknown]>([
   ['recipientPhone', '067/123-456', '+38267123456'],
   ['recipientPhone', '67123456', '+38267123456'],
   ['recipientPhone', '+382 (0)67 123 456', '+38267123456'],
-  ['recipientPhone', '067 123 456 / 069 654 321', '+38267123456'],
+  ['recipientPhone', '067 123 456 / 069 654 321', '+38267123456, +38269654321'],
+  ['recipientPhone', '067123456 069654321', '+38267123456, +38269654321'],
+  ['recipientPhone', '+38267123456, +38269654321', '+38267123456, +38269654321'],
+  ['recipientPhone', 'Tel: 00382 067 123 456', '+38267123456'],
+  ['recipientPhone', '(067) 123-456 posle 16h', '+38267123456 posle 16h'],
+  ['recipientPhone', 'posle 16:30 067 123 456', 'posle 16:30 +38267123456'],
+  ['recipientPhone', '067 123 456 (muž), +381 64 123 4567', '+38267123456 (muž), +381641234567'],
+  ['recipientPhone', '020 123 456 lok. 12', '+38220123456 lok. 12'],
   ['recipientPhone', '+381 64 123 4567', '+381641234567'],
   ['city', 'niksic', 'Nikšić'],
   ['city', 'Никшић ', 'Nikšić'],
@@ -64,6 +71,17 @@ test.each<[keyof ShipmentDraft, string, unknown]>([
   expect(read(field, typed)).toMatchObject({ details: { [field]: value } });
 });
 
+test.each([
+  ['Bajova 3', 'Cetinje, Njeguši', 'Bajova 3, Njeguši', 'Cetinje'],
+  ['Njegusi bb', 'Cetinje, Njeguši', 'Njegusi bb', 'Cetinje'],
+  ['Konička 2', 'Konik, Podgorica', 'Konička 2, Konik', 'Podgorica'],
+  ['Tuzi bb', 'Tuzi, Podgorica', 'Tuzi bb', 'Tuzi'],
+])('the address %j in the city %j is saved as %j in %s', (street, typed, address, city) => {
+  expect(readShipmentDraft({ ...FILLED, address: street, city: typed })).toMatchObject({
+    details: { address, city },
+  });
+});
+
 test.each<[keyof ShipmentDraft, string, string]>([
   ['recipientName', 'required', ' \u200b\n'],
   ['recipientName', 'tooLong', 'a'.repeat(201)],
@@ -73,7 +91,11 @@ test.each<[keyof ShipmentDraft, string, string]>([
   ['recipientPhone', 'invalid', '067 123 45'],
   ['recipientPhone', 'invalid', 'nema'],
   ['city', 'required', ' '],
-  ['city', 'unknown', 'Beograd'],
+  ['recipientPhone', 'invalid', '067 123 456 / 069 654 32'],
+  ['recipientPhone', 'tooLong', `067 123 456 ${'a'.repeat(200)}`],
+  ['city', 'abroad', 'Beograd'],
+  ['city', 'abroad', 'Bar, Italija'],
+  ['city', 'several', 'Podgorica, Budva'],
   ['city', 'unknown', 'Cetinjski put'],
   ['codAmount', 'ambiguous', '1.234'],
   ['codAmount', 'negative', '-5'],

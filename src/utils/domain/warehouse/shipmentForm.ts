@@ -1,8 +1,9 @@
 import type { Cents, ShipmentDetails } from '../model.ts';
 import { parseMoney, type MoneyProblem } from '../money.ts';
-import { normalisePhone } from '../phone.ts';
-import { findPlace } from '../places.ts';
+import { readCity, type CityProblem } from '../places.ts';
+import { fold } from '../script.ts';
 import { normaliseTrackingNumber, NUMBER_LIMIT } from '../tracking.ts';
+import { readPhoneField } from './phoneField.ts';
 
 export const LINE_LIMIT = 200;
 
@@ -11,9 +12,9 @@ export type ShipmentDraft = Record<keyof ShipmentDetails, string>;
 
 export interface ShipmentProblems {
   recipientName?: 'required' | 'tooLong';
-  recipientPhone?: 'required' | 'invalid';
+  recipientPhone?: 'required' | 'invalid' | 'tooLong';
   address?: 'required' | 'tooLong';
-  city?: 'required' | 'unknown';
+  city?: 'required' | CityProblem;
   codAmount?: MoneyProblem;
   senderName?: 'tooLong';
   trackingNumber?: 'tooLong';
@@ -45,32 +46,42 @@ const readCod = (text: string): { cents: Cents } | { problem: MoneyProblem } => 
   return 'problem' in amount && amount.problem === 'blank' ? { cents: 0 } : amount;
 };
 
+/** The town, and the address with whatever else the city field holds. `moved` is what it gained. */
+export function readDestination(draft: Pick<ShipmentDraft, 'address' | 'city'>) {
+  const street = oneLine(draft.address);
+  const place = readCity(oneLine(draft.city));
+  const rest = 'rest' in place ? place.rest : '';
+  const moved = ` ${fold(street)} `.includes(` ${fold(rest)} `) ? '' : rest;
+  return { place, moved, address: street && moved ? `${street}, ${moved}` : street };
+}
+
 /** The rules of a new shipment, for the form and for the platform alike. */
 export function readShipmentDraft(
   draft: ShipmentDraft,
 ): { details: ShipmentDetails } | { problems: ShipmentProblems } {
   const recipientName = oneLine(draft.recipientName);
-  const address = oneLine(draft.address);
+  const { place, address } = readDestination(draft);
   const senderName = oneLine(draft.senderName);
-  const recipientPhone = normalisePhone(draft.recipientPhone);
-  const city = findPlace(draft.city);
+  const phoneLine = oneLine(draft.recipientPhone);
+  const recipientPhone = readPhoneField(phoneLine);
   const cod = readCod(draft.codAmount);
   const trackingNumber = normaliseTrackingNumber(draft.trackingNumber);
 
   const problems: ShipmentProblems = {
     recipientName: recipientName ? tooLong(recipientName) : 'required',
-    recipientPhone: recipientPhone
-      ? undefined
-      : draft.recipientPhone.trim()
-        ? 'invalid'
-        : 'required',
+    recipientPhone: recipientPhone ? tooLong(recipientPhone) : phoneLine ? 'invalid' : 'required',
     address: address ? tooLong(address) : 'required',
-    city: city ? undefined : draft.city.trim() ? 'unknown' : 'required',
+    city: 'city' in place ? undefined : draft.city.trim() ? place.problem : 'required',
     codAmount: 'problem' in cod ? cod.problem : undefined,
     senderName: tooLong(senderName),
     trackingNumber: trackingNumber.length > NUMBER_LIMIT ? 'tooLong' : undefined,
   };
-  if (!recipientPhone || !city || 'problem' in cod || Object.values(problems).some(Boolean)) {
+  if (
+    !recipientPhone ||
+    'problem' in place ||
+    'problem' in cod ||
+    Object.values(problems).some(Boolean)
+  ) {
     return { problems };
   }
   return {
@@ -78,7 +89,7 @@ export function readShipmentDraft(
       recipientName,
       recipientPhone,
       address,
-      city,
+      city: place.city,
       codAmount: cod.cents,
       senderName: senderName || undefined,
       trackingNumber: trackingNumber || undefined,

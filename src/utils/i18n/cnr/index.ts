@@ -2,6 +2,7 @@ import type { Messages } from '../en';
 import { formats } from '../format';
 import { contact } from './contact';
 import { courier } from './courier';
+import { create } from './create';
 import { draft } from './draft';
 import { door } from './door';
 import { lookup } from './lookup';
@@ -20,6 +21,7 @@ export const cnr: Messages = {
   ...door,
   ...van,
   ...warehouse,
+  create,
   draft,
   lookup,
   mend,

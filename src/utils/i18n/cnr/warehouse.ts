@@ -1,5 +1,3 @@
-import { LINE_LIMIT } from '../../domain/warehouse/shipmentForm';
-import { NUMBER_LIMIT } from '../../domain/tracking';
 import type { warehouse as english } from '../en/warehouse';
 import { count } from './count';
 
@@ -40,42 +38,6 @@ export const warehouse: typeof english = {
       `Sa spiska se uklanja i ono što nije primljeno: ${count(n, 'sporna pošiljka', 'sporne pošiljke', 'spornih pošiljaka')}.`,
     clearCreated: (n) =>
       `${count(n, 'kreirana pošiljka još nije primljena', 'kreirane pošiljke još nijesu primljene', 'kreiranih pošiljaka još nije primljeno')}. Zapišite svaki broj kojeg nema na paketu.`,
-  },
-  create: {
-    title: 'Nova pošiljka',
-    photograph: 'Fotografiši adresnicu',
-    aim: 'Držite adresnicu uspravno, preko cijelog kadra',
-    byHand: 'Unesi ručno',
-    photo: 'Fotografija adresnice',
-    reading: 'Čitanje adresnice…',
-    read: 'Uporedite svako polje sa fotografijom.',
-    unreadable:
-      'Adresnica nije pročitana. Možda je mutna, pisana rukom ili ćirilicom. Snimite je ponovo ili je prepišite.',
-    typeInstead: 'Prepišite podatke sa adresnice.',
-    notRead: 'Nije pročitano',
-    fields: {
-      recipientName: 'Primalac',
-      recipientPhone: 'Telefon',
-      address: 'Adresa',
-      city: 'Grad',
-      codAmount: 'Otkupnina',
-      senderName: 'Pošiljalac',
-      trackingNumber: 'Broj pošiljke',
-    },
-    noNumber: 'Dodjeljuje se ako je prazno',
-    missing: {
-      recipientName: 'Unesite ime primaoca.',
-      recipientPhone: 'Unesite telefon primaoca.',
-      address: 'Unesite adresu.',
-      city: 'Unesite grad.',
-    },
-    badPhone: 'Broj nije ispravan. Upišite ga kao 067 123 456 ili sa pozivnim brojem zemlje.',
-    unknownCity: 'To nije grad u Crnoj Gori. Za selo ovdje upišite njegovu opštinu.',
-    lineTooLong: `Upišite najviše ${LINE_LIMIT} znakova.`,
-    numberTooLong: `Upišite najviše ${NUMBER_LIMIT} znakova.`,
-    saveWithCod: (money) => `Sačuvaj uz otkupninu ${money}`,
-    saveWithoutCod: 'Sačuvaj bez otkupnine',
-    saved: (name) => `Kreirano: ${name}`,
   },
   intake: {
     title: 'Kontrola prijema',

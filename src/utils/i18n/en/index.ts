@@ -1,6 +1,7 @@
 import { formats } from '../format';
 import { contact } from './contact';
 import { courier } from './courier';
+import { create } from './create';
 import { draft } from './draft';
 import { door } from './door';
 import { lookup } from './lookup';
@@ -19,6 +20,7 @@ export const en = {
   ...door,
   ...van,
   ...warehouse,
+  create,
   draft,
   lookup,
   mend,

@@ -1,5 +1,3 @@
-import { LINE_LIMIT } from '../../domain/warehouse/shipmentForm';
-import { NUMBER_LIMIT } from '../../domain/tracking';
 import { count } from './count';
 
 export const warehouse = {
@@ -39,42 +37,6 @@ export const warehouse = {
       `${count(n, 'flagged parcel was', 'flagged parcels were')} not received, and will leave the list too.`,
     clearCreated: (n: number) =>
       `${count(n, 'shipment that you created is', 'shipments that you created are')} not received yet. Note any number that is not on its parcel.`,
-  },
-  create: {
-    title: 'Create shipment',
-    photograph: 'Photograph the label',
-    aim: 'Fill the picture with the label, upright',
-    byHand: 'Enter by hand',
-    photo: 'Photo of the label',
-    reading: 'Reading the label…',
-    read: 'Check each field against the photo.',
-    unreadable:
-      'The label could not be read. It may be blurred, handwritten or in Cyrillic. Retake the photo, or type it in.',
-    typeInstead: 'Type the label in instead.',
-    notRead: 'Not read',
-    fields: {
-      recipientName: 'Recipient',
-      recipientPhone: 'Phone',
-      address: 'Address',
-      city: 'City',
-      codAmount: 'Cash on delivery',
-      senderName: 'Sender',
-      trackingNumber: 'Tracking number',
-    },
-    noNumber: 'Issued for you if empty',
-    missing: {
-      recipientName: "Enter the recipient's name.",
-      recipientPhone: "Enter the recipient's phone.",
-      address: 'Enter the address.',
-      city: 'Enter the city.',
-    },
-    badPhone: 'Not a valid number. Type it as 067 123 456, or with its country code.',
-    unknownCity: 'Not a town in Montenegro. For a village, enter its municipality here.',
-    lineTooLong: `Use ${LINE_LIMIT} characters at most.`,
-    numberTooLong: `Use ${NUMBER_LIMIT} characters at most.`,
-    saveWithCod: (money: string) => `Save with ${money} COD`,
-    saveWithoutCod: 'Save without COD',
-    saved: (name: string) => `Created: ${name}`,
   },
   intake: {
     title: 'Intake control',
