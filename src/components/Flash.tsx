@@ -42,7 +42,7 @@ export function FlashHost() {
         position="top"
         transitionConfig={slide}
         statusBarHeight={top}
-        style={{ minHeight: top + BAR_HEIGHT }}
+        style={[styles.toast, { minHeight: top + BAR_HEIGHT }]}
         titleStyle={type.button.style}
         titleProps={{ maxFontSizeMultiplier: type.button.maxScale }}
       />
@@ -53,4 +53,6 @@ export function FlashHost() {
 const styles = StyleSheet.create({
   // Taps go through to the bar beneath, so a message never makes the courier wait.
   host: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  // In a browser the library's own `box-none` would undo the host's.
+  toast: { pointerEvents: 'none' },
 });
