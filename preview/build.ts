@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import type { Plugin } from 'vite';
 import { offline } from './offline';
 
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
@@ -12,7 +13,7 @@ const assetFileNames = ({ names }: { names: string[] }) =>
     : 'assets/[name]-[hash][extname]';
 
 /** Builds the production preview into a folder that lasts as long as this process. */
-export async function buildPreview(): Promise<string> {
+export async function buildPreview(plugins: Plugin[] = []): Promise<string> {
   const { build } = await import('vite');
   const outDir = mkdtempSync(join(tmpdir(), 'uruceno-preview-'));
   process.once('exit', () => rmSync(outDir, { recursive: true, force: true }));
@@ -21,7 +22,7 @@ export async function buildPreview(): Promise<string> {
     root: __dirname,
     configFile: false,
     logLevel: 'error',
-    plugins: [offline()],
+    plugins: [offline(), ...plugins],
     define: { global: 'globalThis', __DEV__: 'false' },
     oxc: { jsx: { runtime: 'automatic' } },
     resolve: {

@@ -8,8 +8,8 @@ const LABEL_IN_VIEW = 'RB100000001ME';
 export const cameraPictureIn = (site: string) => join(site, 'camera.mjpeg');
 
 /** Builds the preview, and puts the camera's picture beside it. */
-export async function buildStage(): Promise<string> {
-  const site = await buildPreview();
+export async function buildStage(...options: Parameters<typeof buildPreview>): Promise<string> {
+  const site = await buildPreview(...options);
   await photographLabel(LABEL_IN_VIEW, cameraPictureIn(site), 'qr');
   return site;
 }
