@@ -44,16 +44,29 @@ export function Entry(props: Props) {
     </>
   );
 
-  return onPress ? (
-    <Tappable label={label} onPress={onPress} style={style}>
-      {content}
-    </Tappable>
-  ) : (
+  const corner = tool && <View style={styles.tool}>{tool}</View>;
+  if (onPress) {
+    const button = (
+      <Tappable label={label} onPress={onPress} style={style}>
+        {content}
+      </Tappable>
+    );
+    // The tool lies over the button and not in it, where a screen reader could not reach it.
+    return corner ? (
+      <View>
+        {button}
+        {corner}
+      </View>
+    ) : (
+      button
+    );
+  }
+  return (
     <View style={style}>
       <View accessible role="group" aria-label={label} style={styles.words}>
         {content}
       </View>
-      {tool && <View style={styles.tool}>{tool}</View>}
+      {corner}
       {children}
     </View>
   );

@@ -30,8 +30,12 @@ export class Operator extends Person {
     return this.page.evaluate(() => holdUp(null));
   }
 
+  /** With or without the city, which follows the number once it is known. */
   verdict(title: string, trackingNumber: string) {
-    return this.page.getByRole('status', { name: `${title}, ${trackingNumber}`, exact: true });
+    const name = `${title}, ${trackingNumber}`;
+    return this.page
+      .getByRole('status', { name, exact: true })
+      .or(this.page.getByRole('status', { name: `${name}, ` }));
   }
 
   async scan(trackingNumber: string, verdict: string) {

@@ -11,7 +11,7 @@ import { discardAction, retry, sendAll } from '../../store/commands/pending';
 import { useAppSelector } from '../../store/hooks';
 import { selectDay } from '../../store/selectors/day';
 import { selectSetbacks } from '../../store/selectors/mending';
-import { selectQueue } from '../../store/selectors/outbox';
+import { selectListedQueue, selectPendingCount } from '../../store/selectors/outbox';
 import type { Action, OutcomeAction } from '../../utils/domain/queue/action';
 import { useMessages } from '../../utils/i18n';
 import { OutcomeSheet } from '../courier/outcome/OutcomeSheet';
@@ -29,7 +29,8 @@ import { useDescription } from './useDescription';
 export function PendingActions({ navigation }: ScreenProps<'Pending'>) {
   const t = useMessages();
   const { save, saveError } = useSave();
-  const queue = useAppSelector(selectQueue);
+  const queue = useAppSelector(selectListedQueue);
+  const pendingCount = useAppSelector(selectPendingCount);
   const dropped = useAppSelector(selectSetbacks);
   const [correcting, setCorrecting] = useState(useRestoredSheet());
   const [discarding, setDiscarding] = useState<Action | null>(null);
@@ -77,7 +78,7 @@ export function PendingActions({ navigation }: ScreenProps<'Pending'>) {
       <SectionList
         {...LIST_PROPS}
         sections={[
-          { key: t.pending.count(queue.length), data: queue },
+          { key: t.pending.count(pendingCount), data: queue },
           { key: t.pending.dropped, data: dropped },
         ].filter(({ data }) => data.length > 0)}
         renderSectionHeader={({ section }) => <SectionHeading>{section.key}</SectionHeading>}

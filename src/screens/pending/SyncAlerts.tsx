@@ -3,10 +3,10 @@ import { flash } from '../../components/Flash';
 import { useAppStore } from '../../store/hooks';
 import { selectUnseenChanges } from '../../store/selectors/books';
 import type { Change } from '../../utils/domain/courier/changes';
-import { isRejectedScan } from '../../utils/domain/queue/action';
+import { batchIdOf, isRejectedScan } from '../../utils/domain/queue/action';
 import { useMessages } from '../../utils/i18n';
 import { useTrouble } from '../shared/useTrouble';
-import { changeAlert, troubleAlert, type Alert } from './alerts';
+import { batchAlert, changeAlert, troubleAlert, type Alert } from './alerts';
 
 /** Tells of trouble and of the office's changes as they happen, on whichever screen the user is. */
 export function SyncAlerts({ isReceiving }: { isReceiving: () => boolean }) {
@@ -20,8 +20,10 @@ export function SyncAlerts({ isReceiving }: { isReceiving: () => boolean }) {
   }
 
   useTrouble((action) => {
+    const batchId = batchIdOf(action);
+    if (batchId) show(batchAlert(t, store.getState(), action, batchId));
     // Receive sounds its own alarm for a rejected scan.
-    if (!(isRejectedScan(action) && isReceiving())) show(troubleAlert(t, action));
+    else if (!(isRejectedScan(action) && isReceiving())) show(troubleAlert(t, action));
   });
 
   const announce = useEffectEvent((before: Change[], now: Change[]) =>

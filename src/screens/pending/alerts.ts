@@ -1,6 +1,7 @@
 import type { State } from '../../store/makeStore';
 import { selectUnseenChanges } from '../../store/selectors/books';
 import { selectFlaggedCount } from '../../store/selectors/outbox';
+import { selectFlaggedOfBatch } from '../../store/selectors/runningList';
 import {
   isDetailChange,
   isParcelChange,
@@ -8,6 +9,7 @@ import {
   type Change,
 } from '../../utils/domain/courier/changes';
 import type { Action } from '../../utils/domain/queue/action';
+import { isFlaggedRow } from '../../utils/domain/warehouse/runningList';
 import type { Messages } from '../../utils/i18n';
 import { scanRefusal } from '../shared/scanRefusal';
 import { settlementRefusal } from '../shared/settlementRefusal';
@@ -30,6 +32,20 @@ export const troubleAlert = (t: Messages, action: Action): Alert => ({
     return refusal && `${refusal.title}, ${refusal.number}`;
   },
 });
+
+/** Only a batch's first flagged parcel is announced, since a truck may hold hundreds. */
+export function batchAlert(
+  t: Messages,
+  now: State,
+  scan: Action,
+  batchId: string,
+): Alert | undefined {
+  const isFirst =
+    scan.kind === 'receive' && isFlaggedRow(scan) && selectFlaggedOfBatch(now, batchId) === 1;
+  const message = (state: State) =>
+    selectFlaggedOfBatch(state, batchId) > 0 ? t.intake.someFlagged(batchId) : undefined;
+  return isFirst ? { kind: 'danger', message } : undefined;
+}
 
 function headline(t: Messages, lead: Change, count: number): string {
   if (!isParcelChange(lead)) {

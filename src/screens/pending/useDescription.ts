@@ -3,7 +3,7 @@ import { useAppSelector } from '../../store/hooks';
 import type { State } from '../../store/makeStore';
 import { selectDoorStops } from '../../store/selectors/doors';
 import { selectOutcome, selectReopenings } from '../../store/selectors/mending';
-import { selectQueue } from '../../store/selectors/outbox';
+import { selectQueue, selectUnsentOfBatch } from '../../store/selectors/outbox';
 import { isDropped, stands, type Action } from '../../utils/domain/queue/action';
 import { subjectOf } from '../../utils/domain/queue/kinds';
 import { useMessages, type Messages } from '../../utils/i18n';
@@ -43,6 +43,10 @@ export function useDescription(action: Action): Description {
   return useAppSelector((state) => {
     const description = describeAtDoor(t, state, action);
     if (action.kind === 'reopen') return { ...description, ...ofReopening(t, state, action) };
+    if (action.kind === 'closeBatch' && action.state === 'waiting') {
+      const unsent = selectUnsentOfBatch(state, action.payload.id);
+      return unsent > 0 ? { ...description, remark: t.intake.receivesFirst(unsent) } : description;
+    }
 
     const reopening = selectReopenings(state).get(action.id);
     if (!reopening) return description;

@@ -22,7 +22,7 @@ function marksOf(t: Messages, row: ParcelAction): Mark[] {
         ...(isQueued(row) ? [unsentMark(t, 'waiting')] : []),
       ];
     case 'takeBack':
-      return [{ icon: 'keyboard-return', tone: 'signal', label: t.receive.takeBack }];
+      return [{ icon: 'arrow-left-bold', tone: 'signal', label: t.receive.takeBack }];
     case 'outdated':
       return [{ icon: 'history', tone: 'danger', label: t.receive.outdated }, ...status];
     case 'unknown':
@@ -49,12 +49,13 @@ const ParcelRow = memo(function ParcelRow({ row }: { row: ParcelAction }) {
   // A platform may accept a shipment without telling the number that it issued.
   const noNumber = isQueued(row) ? t.receive.numberPending : t.receive.numberUntold;
   const parcel = row.officeCopy ?? (row.kind === 'createShipment' ? row.payload : undefined);
+  const item = state === 'takeBack' && row.officeCopy?.takeBackNote;
 
   return (
     <Entry
       title={numberOf(row) ?? noNumber}
-      amount={parcel?.codAmount ? t.money(parcel.codAmount) : undefined}
-      detail={parcel && `${parcel.recipientName}, ${parcel.city}`}
+      amount={parcel?.codAmount && state !== 'takeBack' ? t.money(parcel.codAmount) : undefined}
+      detail={parcel && `${parcel.recipientName}${item ? `: ${item}` : `, ${parcel.city}`}`}
       marks={marksOf(t, row)}
       onPress={openerOf(row, navigation)}
     >

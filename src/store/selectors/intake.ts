@@ -16,8 +16,13 @@ import { selectActions } from './outbox';
 
 const selectOpen = (state: State) => state.records?.batches ?? null;
 const selectBegun = (state: State) => state.intake.begun;
-const selectShown = (state: State) => state.intake.shown;
 const selectAllScans = (state: State) => state.intake.scans;
+
+/** The batch on screen, once the platform has stopped listing it. */
+function selectShown(state: State) {
+  const { shown } = state.intake;
+  return selectOpen(state)?.some(({ id }) => id === shown?.id) ? undefined : shown;
+}
 
 const selectClosings = createSelector(
   [selectActions],

@@ -1,4 +1,5 @@
 import {
+  batchIdOf,
   isDropped,
   isQueued,
   isRejectedScan,
@@ -49,3 +50,15 @@ const selectQueuedSubjects = createSelector([selectQueue], (queue) => {
 /** Undefined once the platform has all that was done to this subject. */
 export const selectUnsent = (state: State, subject: string) =>
   selectQueuedSubjects(state).get(subject);
+
+/** The queue as it is listed: a batch's closing stands for its parcels, until one meets trouble. */
+export const selectListedQueue = createSelector([selectQueue], (queue) => {
+  const closing = new Set(
+    queue.flatMap((one) => (one.kind === 'closeBatch' ? one.payload.id : [])),
+  );
+  return queue.filter((action) => action.attempts > 0 || !closing.has(batchIdOf(action) ?? ''));
+});
+
+export const selectUnsentOfBatch = (state: State, batchId: string) =>
+  selectQueue(state).filter((action) => batchIdOf(action) === batchId && !needsCorrection(action))
+    .length;

@@ -1,4 +1,4 @@
-import { isParcelAction, isQueued } from '../../utils/domain/queue/action';
+import { batchIdOf, isParcelAction, isQueued } from '../../utils/domain/queue/action';
 import { acceptedRows, groupRows, runningList } from '../../utils/domain/warehouse/runningList';
 import type { State } from '../makeStore';
 import { createSelector } from './createSelector';
@@ -31,3 +31,7 @@ export const selectClearable = (state: State) =>
         !state.intake.scans.some(({ batchId }) => batchId === action.payload.id)
       : isParcelAction(action) && !isQueued(action),
   );
+
+/** How many of the parcels that this batch's closing sent are flagged on the list. */
+export const selectFlaggedOfBatch = (state: State, batchId: string) =>
+  selectRowGroups(state).flagged.filter((row) => batchIdOf(row) === batchId).length;

@@ -20,16 +20,19 @@ interface Props {
   standing: Standing;
   /** The word for the standing. Without it the row has no mark. */
   label?: string;
+  onPress?: () => void;
   onRemove?: (number: string) => void;
 }
 
-export function TallyRow({ number, title = number, detail, standing, label, onRemove }: Props) {
+export function TallyRow(props: Props) {
+  const { number, title = number, detail, standing, label, onPress, onRemove } = props;
   const t = useMessages();
   return (
     <Entry
       title={title}
       detail={detail}
       marks={label ? [{ ...LOOKS[standing], label }] : []}
+      onPress={onPress}
       tool={
         onRemove &&
         standing !== 'missing' && (

@@ -1,27 +1,28 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Button } from '../../../components/Button';
 import { ConfirmLeave } from '../../../components/form/ConfirmLeave';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollArea } from '../../../components/layout/ScrollArea';
 import { useKeyboardShown } from '../../../components/layout/useKeyboardShown';
 import { Placeholder } from '../../../components/Placeholder';
-import { countScan } from '../../../store/commands/intake';
-import { useAppSelector, useAppStore } from '../../../store/hooks';
-import { selectExpected, selectIntake } from '../../../store/selectors/intake';
-import { isLocked } from '../../../utils/domain/warehouse/intake';
+import { Text } from '../../../components/Text';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectIntake } from '../../../store/selectors/intake';
+import { batchShown } from '../../../store/slices/intake';
+import { isLocked, isUnited } from '../../../utils/domain/warehouse/intake';
 import { useMessages } from '../../../utils/i18n';
 import { useLeaveGuard } from '../../shared/form/useLeaveGuard';
 import type { ScreenProps } from '../../shared/navigation';
 import { Scanner } from '../../shared/scanner/Scanner';
 import { TypedScan } from '../../shared/scanner/TypedScan';
-import { useScanner } from '../../shared/scanner/useScanner';
 import { BatchList } from './BatchList';
 import { CloseSheet } from './CloseSheet';
+import { useBatchScanner } from './useBatchScanner';
 
 export function Batch({ navigation, route: { params } }: ScreenProps<'Batch'>) {
   const { id } = params;
   const t = useMessages();
-  const store = useAppStore();
+  const dispatch = useAppDispatch();
   const isTyping = useKeyboardShown();
   const intake = useAppSelector((state) => selectIntake(state, id));
   const isOpen = intake !== undefined && !isLocked(intake);
@@ -29,16 +30,13 @@ export function Batch({ navigation, route: { params } }: ScreenProps<'Batch'>) {
   const [note, setNote] = useState(savedNote);
   const [isClosing, setIsClosing] = useState(false);
   const guard = useLeaveGuard(isOpen && note !== savedNote, () => navigation.goBack());
+  const scanning = useBatchScanner(id);
 
-  const isExpected = (number: string) => selectExpected(store.getState(), id).has(number);
-  const scanning = useScanner({
-    save: (code) => countScan(id, code),
-    isKnown: isExpected,
-    judge: (number) =>
-      isExpected(number)
-        ? { kind: 'accepted', title: t.intake.counted }
-        : { kind: 'alarm', title: t.intake.notExpected },
-  });
+  const openBatch = intake?.batch.state === 'open' ? intake.batch : undefined;
+  useEffect(() => {
+    dispatch(batchShown(openBatch));
+  }, [dispatch, openBatch]);
+  useEffect(() => () => void dispatch(batchShown(undefined)), [dispatch]);
 
   const overlay = guard.isAsking ? (
     <ConfirmLeave {...guard.question} />
@@ -58,6 +56,13 @@ export function Batch({ navigation, route: { params } }: ScreenProps<'Batch'>) {
   return (
     <Screen
       title={t.intake.batch(id)}
+      summary={
+        intake && (
+          <Text variant="bar" color="onBrand">
+            {isUnited(intake) ? t.intake.officeCount : t.intake.ownCount}
+          </Text>
+        )
+      }
       onBack={guard.requestLeave}
       overlay={overlay}
       footer={

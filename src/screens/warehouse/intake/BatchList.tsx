@@ -1,5 +1,4 @@
 import { useCallback } from 'react';
-import { Notice } from '../../../components/Notice';
 import { removeScan } from '../../../store/commands/intake';
 import { useAppSelector } from '../../../store/hooks';
 import { selectIntakeCount } from '../../../store/selectors/intake';
@@ -8,7 +7,7 @@ import { useMessages } from '../../../utils/i18n';
 import type { CameraState } from '../../shared/scanner/CameraNotice';
 import { TallyList } from '../../shared/scanner/TallyList';
 import { useRemoveScan } from '../../shared/scanner/useRemoveScan';
-import { useFaultText } from '../../shared/useFaultText';
+import { BatchNotices } from './BatchNotices';
 import { NumberRow } from './NumberRow';
 
 interface Props extends CameraState {
@@ -30,7 +29,7 @@ export function BatchList({ intake, onRemoved, ...camera }: Props) {
       tally={tally}
       tabs={INTAKE_COUNTS}
       words={t.intake}
-      notices={<ClosingNotice intake={intake} />}
+      notices={<BatchNotices intake={intake} />}
       renderRow={(number) => (
         <NumberRow
           batchId={batchId}
@@ -40,12 +39,4 @@ export function BatchList({ intake, onRemoved, ...camera }: Props) {
       )}
     />
   );
-}
-
-function ClosingNotice({ intake }: { intake: Intake }) {
-  const t = useMessages();
-  const refusal = useFaultText()(intake.closing);
-  if (isLocked(intake)) return <Notice tone="warning">{t.intake.closedHere}</Notice>;
-  if (refusal) return <Notice tone="danger">{refusal}</Notice>;
-  return intake.isClosedElsewhere && <Notice tone="warning">{t.intake.closedElsewhereBody}</Notice>;
 }

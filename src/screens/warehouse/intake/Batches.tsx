@@ -1,29 +1,29 @@
 import { useEffect } from 'react';
 import { FlatList } from 'react-native';
-import type { Mark } from '../../../components/Chips';
-import { Entry } from '../../../components/Entry';
 import { Figure } from '../../../components/Figure';
 import { Band, BandRow } from '../../../components/layout/Band';
 import { Screen } from '../../../components/layout/Screen';
-import { unsentMark } from '../../../components/marks';
 import { Placeholder } from '../../../components/Placeholder';
+import { SectionHeading } from '../../../components/SectionHeading';
 import { syncNow } from '../../../store/commands/pending';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectProgress, type BatchProgress } from '../../../store/selectors/intake';
-import { isLocked, type Intake } from '../../../utils/domain/warehouse/intake';
-import { useMessages, type Messages } from '../../../utils/i18n';
+import { selectProgress, selectResultProgress } from '../../../store/selectors/intake';
+import { isLocked } from '../../../utils/domain/warehouse/intake';
+import { useMessages } from '../../../utils/i18n';
 import { Freshness } from '../../shared/Freshness';
 import { LIST_PROPS } from '../../shared/lists';
-import { useAppNavigation, type ScreenProps } from '../../shared/navigation';
+import type { ScreenProps } from '../../shared/navigation';
 import { NotLoaded, TryAgain } from '../../shared/NotLoaded';
 import { RecordNotices } from '../../shared/notices';
 import { usePullToRefresh } from '../../shared/usePullToRefresh';
 import { useSelectorInFront } from '../../shared/useSelectorInFront';
+import { BatchRow } from './BatchRow';
 
 export function Batches({ navigation }: ScreenProps<'Batches'>) {
   const t = useMessages();
   const dispatch = useAppDispatch();
   const batches = useSelectorInFront(selectProgress);
+  const results = useSelectorInFront(selectResultProgress);
   const isLoaded = useAppSelector((state) => state.records !== null);
   const refreshControl = usePullToRefresh();
   const openCount = batches.filter(({ intake }) => !isLocked(intake)).length;
@@ -50,6 +50,15 @@ export function Batches({ navigation }: ScreenProps<'Batches'>) {
               </Band>
             )}
             <RecordNotices />
+            {batches.length > 0 && <SectionHeading>{t.intake.ownCount}</SectionHeading>}
+          </>
+        }
+        ListFooterComponent={
+          <>
+            {results.length > 0 && <SectionHeading>{t.intake.results}</SectionHeading>}
+            {results.map((result) => (
+              <BatchRow key={result.intake.batch.id} {...result} />
+            ))}
           </>
         }
         ListEmptyComponent={
@@ -65,33 +74,5 @@ export function Batches({ navigation }: ScreenProps<'Batches'>) {
         }
       />
     </Screen>
-  );
-}
-
-function marksOf(t: Messages, { closing, isClosedElsewhere }: Intake): Mark[] {
-  if (closing?.state === 'flagged') return [unsentMark(t, 'flagged')];
-  if (closing) {
-    return [{ icon: 'lock', tone: 'neutral', label: t.intake.closed }, unsentMark(t, 'waiting')];
-  }
-  return isClosedElsewhere
-    ? [{ icon: 'alert-circle', tone: 'warning', label: t.intake.closedElsewhere }]
-    : [];
-}
-
-function BatchRow({ intake, count }: BatchProgress) {
-  const t = useMessages();
-  const navigation = useAppNavigation();
-  const { id } = intake.batch;
-  const progress = t.intake.progress(count.scanned.length, count.expected.length);
-  const gaps = t.intake.gaps(count.missing.length, count.extra.length);
-  return (
-    <Entry
-      title={t.intake.batch(id)}
-      // With an extra parcel, five scanned of five expected would read as complete.
-      detail={count.extra.length > 0 ? `${progress}: ${gaps}` : progress}
-      marks={marksOf(t, intake)}
-      receded={isLocked(intake)}
-      onPress={() => navigation.navigate('Batch', { id })}
-    />
   );
 }

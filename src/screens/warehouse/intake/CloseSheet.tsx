@@ -9,7 +9,7 @@ import { Sheet } from '../../../components/layout/Sheet';
 import { Text } from '../../../components/Text';
 import { closeBatch } from '../../../store/commands/intake';
 import { useAppSelector } from '../../../store/hooks';
-import { selectIntakeCount } from '../../../store/selectors/intake';
+import { selectIntakeCount, selectScans, selectUnreceived } from '../../../store/selectors/intake';
 import { INTAKE_COUNTS } from '../../../utils/domain/warehouse/intake';
 import { isNoteTooLong } from '../../../utils/domain/note';
 import { useMessages } from '../../../utils/i18n';
@@ -27,12 +27,14 @@ export function CloseSheet({ batchId, note, onChangeNote, onClosed, onCancel }: 
   const t = useMessages();
   const { save, saveError } = useSave();
   const count = useAppSelector((state) => selectIntakeCount(state, batchId));
+  const toReceive = useAppSelector((state) => selectUnreceived(state, batchId).length);
+  const sentBefore = useAppSelector((state) => selectScans(state, batchId).length) - toReceive;
   const problems = useProblems({ note: isNoteTooLong(note) ? t.form.noteTooLong : undefined });
 
   async function close() {
     if (isNoteTooLong(note)) return problems.show();
     if (!(await save(closeBatch(batchId, note)))) return;
-    flash('success', t.intake.closedWith(t.intake.gaps(count.missing.length, count.extra.length)));
+    flash('success', t.intake.closedReceiving(toReceive));
     onClosed();
   }
 
@@ -47,6 +49,11 @@ export function CloseSheet({ batchId, note, onChangeNote, onClosed, onCancel }: 
         </>
       }
     >
+      <Text variant="heading">{t.intake.receives(toReceive)}</Text>
+      {sentBefore > 0 && <Text color="muted">{t.intake.receivedBefore(sentBefore)}</Text>}
+      <Text variant="label" color="muted">
+        {t.intake.ownCount}
+      </Text>
       <Row>
         {INTAKE_COUNTS.map((name) => {
           const isAmiss = (name === 'missing' || name === 'extra') && count[name].length > 0;
@@ -60,6 +67,7 @@ export function CloseSheet({ batchId, note, onChangeNote, onClosed, onCancel }: 
           );
         })}
       </Row>
+      {count.missing.length > 0 && <Text color="muted">{t.intake.sharedBody}</Text>}
       <NoteField {...problems.of('note')} value={note} onChangeText={onChangeNote} />
       <Text color="muted">{t.intake.closeBody}</Text>
     </Sheet>

@@ -12,11 +12,15 @@ import { usePullToRefresh } from '../../shared/usePullToRefresh';
 import { renderParcel } from '../ParcelRow';
 import { CameraNotice, type CameraState } from '../../shared/scanner/CameraNotice';
 
-export const RunningList = memo(function RunningList(camera: CameraState) {
+interface Props extends CameraState {
+  opensOn?: RowGroup;
+}
+
+export const RunningList = memo(function RunningList({ opensOn = 'all', ...camera }: Props) {
   const t = useMessages();
   const groups = useAppSelector(selectRowGroups);
   const refreshControl = usePullToRefresh();
-  const [shown, setShown] = useState<RowGroup>('all');
+  const [shown, setShown] = useState(opensOn);
 
   return (
     <FlatList

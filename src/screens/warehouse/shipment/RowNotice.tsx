@@ -20,6 +20,13 @@ export function RowNotice({ row }: { row: ParcelAction }) {
       </Notice>
     );
   }
+  if (state === 'outdated') {
+    return (
+      <Notice tone="danger" title={t.receive.outdated}>
+        {t.receive.scanIfBack}
+      </Notice>
+    );
+  }
   if (state !== 'refused') return null;
   const status = row.officeCopy?.status;
   return (

@@ -5,6 +5,7 @@ import { courier } from './courier';
 import { create } from './create';
 import { draft } from './draft';
 import { door } from './door';
+import { intake } from './intake';
 import { lookup } from './lookup';
 import { route } from './route';
 import { mend } from './mend';
@@ -23,6 +24,7 @@ export const cnr: Messages = {
   ...warehouse,
   create,
   draft,
+  intake,
   lookup,
   mend,
 };

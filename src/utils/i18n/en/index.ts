@@ -4,6 +4,7 @@ import { courier } from './courier';
 import { create } from './create';
 import { draft } from './draft';
 import { door } from './door';
+import { intake } from './intake';
 import { lookup } from './lookup';
 import { route } from './route';
 import { mend } from './mend';
@@ -22,6 +23,7 @@ export const en = {
   ...warehouse,
   create,
   draft,
+  intake,
   lookup,
   mend,
 };
