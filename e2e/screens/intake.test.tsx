@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { closeBatch as closeOnPlatform } from '../../server/platform/batches';
 import {
   bodiesSent,
@@ -9,6 +10,7 @@ import {
   seesCounts,
   shows,
   startWork,
+  statusOf,
   typeNumber,
 } from './support/operator';
 import {
@@ -29,6 +31,7 @@ import { launchApp, office, phone, setAirplaneMode, standIn } from './support/wo
 const A = 'RB100000041ME';
 const B = 'RB100000042ME';
 const EXTRA = 'RB100000046ME';
+const OFFICE = "The office's count";
 
 const batchOnPlatform = async () => (await office.arrivals()).batches[0];
 
@@ -105,7 +108,7 @@ test('a restart in mid-batch keeps every scan, and a removed one stays removed',
   await enterBatch();
   await seesCounts('Expected 5', 'Scanned 2', 'Missing 3', 'Extra 0');
   await closeBatch();
-  await seesNo('Batch PG-1001');
+  await control(`Batch PG-1001, 5 expected, 2 scanned: 3 missing, 0 extra, ${OFFICE}`);
   expect(await batchOnPlatform()).toMatchObject({ scannedTrackingNumbers: [A, B], note: null });
 });
 
@@ -120,7 +123,7 @@ test('a note that is too long stops the closing, and is not lost without a quest
   await tap('Keep editing');
 
   await closeBatch('ž'.repeat(500));
-  await seesNo('Batch PG-1001');
+  await sees('Closed in the last day');
   expect(bodiesSent('POST /intake-batches/PG-1001/close')).toEqual([
     { scannedTrackingNumbers: [], note: 'ž'.repeat(500) },
   ]);
@@ -138,7 +141,7 @@ test('a batch closed offline is locked on the phone, and arrives later', async (
   expect(await batchOnPlatform()).toMatchObject({ state: 'open' });
 
   await setAirplaneMode(false);
-  await seesNo('Closed on this phone. The office does not have it yet.');
+  await sees('Closed. A colleague who is still counting may yet add the missing parcels.');
   expect(await batchOnPlatform()).toMatchObject({
     state: 'closed',
     scannedTrackingNumbers: [A],
@@ -177,9 +180,64 @@ test('a batch that a colleague closes first stays on the phone, and the lists ar
   await tap('Batch PG-1001, 5 expected, 2 scanned, Closed without your scans');
   await sees('This batch was closed without your scans. Close it too, and they are added.');
   await closeBatch('Druga paleta');
-  await seesNo('Batch PG-1001');
+  await control(`Batch PG-1001, 5 expected, 3 scanned: 2 missing, 0 extra, ${OFFICE}`);
   expect(await batchOnPlatform()).toMatchObject({
     scannedTrackingNumbers: [B, 'RB100000043ME', A],
     note: 'Prva paleta\nDruga paleta',
   });
+});
+
+test('an operator with no scan yet keeps the batch that a colleague closes, and can finish it', async () => {
+  await openBatch();
+  await sees('Counted on this phone');
+  colleagueCloses('PG-1001', [B, 'RB100000043ME', 'RB100000044ME', 'RB100000045ME']);
+  await act(() => phone.returnToForeground());
+  await sees(/^This batch was closed without your scans/);
+  await scan(A);
+  await closeBatch();
+  await tap(`Batch PG-1001, 5 expected, 5 scanned: 0 missing, 0 extra, ${OFFICE}`);
+  await sees('Closed, and nothing is missing.');
+  await seesCounts('Expected 5', 'Scanned 5', 'Missing 0', 'Extra 0');
+  expect(statusOf(A)).toBe('in_warehouse');
+});
+
+test("where the platform tells no result, a closed batch's count is marked as this phone's", async () => {
+  await office.do('reset', { mode: 'plain' });
+  await openBatch();
+  await scan(A);
+  await closeBatch();
+  await tap('Batch PG-1001, 5 expected, 1 scanned: 4 missing, 0 extra, Counted on this phone');
+  await sees('Closed. If a colleague counted too, ask the office what is missing.');
+});
+
+test('the closing says what it receives, is one pending row, and leads to the flagged parcels', async () => {
+  await openBatch();
+  await setAirplaneMode(true);
+  for (const code of [A, 'XX1', 'XX2']) await scan(code);
+  await tap('Close batch');
+  await sees('Closing receives 3 parcels.');
+  await tap('Close batch');
+  await hears(/^Open batches: /);
+  await back();
+  await tap('4 pending');
+  await hears(/^Close batch: PG-1001, .* It follows 3 parcels still to be received\.$/);
+  await seesNo(/^Receive: /);
+
+  const alerts = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  await setAirplaneMode(false);
+  await sees('Nothing is waiting to be sent');
+  expect(alerts.mock.calls).toEqual([['Batch PG-1001 has flagged parcels. See Receive.']]);
+  await back();
+  await tap(/^Intake control, /);
+  await tap(/^Batch PG-1001, .*, 2 not received$/);
+  await tap('View');
+  await hears('XX2, Unknown');
+  await seesCounts('All 3', 'Received 1', 'Pending 0', 'Flagged 2');
+  await seesNo(A);
+});
+
+test("a batch's row opens its shipment", async () => {
+  await openBatch();
+  await tap(`${B}, Missing`);
+  await sees('Filip Krivokapić');
 });

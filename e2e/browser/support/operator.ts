@@ -30,12 +30,8 @@ export class Operator extends Person {
     return this.page.evaluate(() => holdUp(null));
   }
 
-  /** With or without the city, which follows the number once it is known. */
   verdict(title: string, trackingNumber: string) {
-    const name = `${title}, ${trackingNumber}`;
-    return this.page
-      .getByRole('status', { name, exact: true })
-      .or(this.page.getByRole('status', { name: `${name}, ` }));
+    return this.page.getByRole('status', { name: `${title}, ${trackingNumber}`, exact: true });
   }
 
   async scan(trackingNumber: string, verdict: string) {

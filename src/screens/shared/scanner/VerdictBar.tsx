@@ -28,12 +28,7 @@ export function VerdictBar({ verdict, children }: Props) {
   return (
     <View style={[styles.bar, { backgroundColor: color[ground] }]}>
       <Icon name={icon} size={28} color={ink} />
-      <View
-        accessible
-        role="status"
-        aria-label={[title, ...lines, city].filter(Boolean).join(', ')}
-        style={styles.words}
-      >
+      <View accessible role="status" aria-label={[title, ...lines].join(', ')} style={styles.words}>
         <Text variant={number ? 'button' : 'bar'} color={ink}>
           {title}
         </Text>
@@ -44,7 +39,7 @@ export function VerdictBar({ verdict, children }: Props) {
         ))}
       </View>
       {!!city && (
-        <Text aria-hidden variant="figure" color={ink}>
+        <Text aria-live="polite" variant="figure" color={ink}>
           {city}
         </Text>
       )}
