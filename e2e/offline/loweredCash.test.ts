@@ -1,6 +1,6 @@
 import { startShift } from '../../src/store/commands/day';
 import { App } from './harness/app';
-import { arrivals, office, parcel, useStandIn } from './harness/platform';
+import { arrivals, office, parcel, refuse, useStandIn } from './harness/platform';
 
 useStandIn();
 
@@ -44,6 +44,15 @@ describe('a refused delivery of 35.50 that is recorded again as 30.00', () => {
 
   test('is carried once as 30.00 if it is refused again', async () => {
     await deliverTooLate(LOWER);
+    expect(app.unaccepted).toEqual([{ shipmentId: 'shipment-2', amount: 3000 }]);
+    await settleAndStartAgain();
+    expect([app.toHandOver, app.unaccepted]).toEqual([0, []]);
+  });
+
+  test('is carried once as 30.00 if that is discarded before it arrives', async () => {
+    await refuse('/delivery-events', 422);
+    await app.deliver(2, LOWER);
+    await app.discardFirst();
     expect(app.unaccepted).toEqual([{ shipmentId: 'shipment-2', amount: 3000 }]);
     await settleAndStartAgain();
     expect([app.toHandOver, app.unaccepted]).toEqual([0, []]);

@@ -63,8 +63,15 @@ function cashAtDoor(hands: Hands, { id, codAmount }: Stop, isRestated: boolean) 
   const story = ledger.storyOf(id);
   const last = story.filter((one) => statedBy(one) !== undefined).pop();
   const isReopened = last?.kind === 'reopening' && shown === paid && !isStatedTwice(hands, id);
-  if (paid === 0 || isRestated || isReopened) {
-    const states = random.chance(isReopened ? 0.5 : 0.8)
+  const wasRefused =
+    !stage.plot.secondPhone &&
+    shown === paid &&
+    last?.kind === 'outcome' &&
+    last.refusals.has(409) &&
+    !ledger.recordsOf(id).some(isApplied);
+  if (wasRefused) stage.world.count('Delivery after a refused one');
+  if (paid === 0 || isRestated || isReopened || wasRefused) {
+    const states = random.chance(isReopened || wasRefused ? 0.5 : 0.8)
       ? codAmount
       : random.between(0, codAmount + 500);
     // A phone that misses the day cannot tell a delivery with no cash from the office's.

@@ -1,4 +1,4 @@
-import { isAccepted, isQueued, type Action } from '../queue/action.ts';
+import { isAccepted, isDropped, isQueued, type Action } from '../queue/action.ts';
 import { dayNameOf, subjectOf } from '../queue/kinds.ts';
 import type { Day } from './day.ts';
 import { isExpired, type History, type PastDay } from './history.ts';
@@ -38,9 +38,13 @@ export function obsoleteIn(journal: Journal, history: History, day: Day, now: nu
       .filter(({ outcome, reopening }) => reopening.payload.cashHeld && isInUse(outcome))
       .map(({ outcome }) => subjectOf(outcome)),
   );
-  // A reopening that the platform never accepted is the only record that its cash was refunded.
+  // The platform goes on listing refused cash if it never heard that it was refunded or lowered.
   const isUntold = (action: Action) =>
-    action.kind === 'reopen' && !action.syncedAt && !action.officeCopy && isRecent(action);
+    isRecent(action) &&
+    !action.officeCopy &&
+    (action.kind === 'reopen'
+      ? !action.syncedAt
+      : action.kind === 'recordOutcome' && action.payload.replacesEventIds && isDropped(action));
   const isNeeded = (action: Action) =>
     isInUse(action) || keptCash.has(subjectOf(action)) || isUntold(action);
 

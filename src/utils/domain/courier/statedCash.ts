@@ -1,5 +1,11 @@
 import type { DeliveryEvent, Shipment } from '../model.ts';
-import { isAccepted, isDropped, stands, type OutcomeAction } from '../queue/action.ts';
+import {
+  isAccepted,
+  isDropped,
+  needsCorrection,
+  stands,
+  type OutcomeAction,
+} from '../queue/action.ts';
 import { isLater } from '../time.ts';
 import { cashIn, paidWith } from './cash.ts';
 import type { Journal, Reopened } from './journal.ts';
@@ -30,8 +36,12 @@ export function lastOwn(deliveries: OutcomeAction[]) {
 export const loweredBy = (delivery: DeliveryEvent, { recorded }: Journal) =>
   recorded
     .filter(({ payload }) => payload.shipmentId === delivery.shipmentId)
-    .filter((one) => !one.adopted && isDropped(one) && paidWith(one.payload) > paidWith(delivery))
-    .map(({ id }) => id);
+    .filter((one) => !one.adopted && (isDropped(one) || needsCorrection(one)))
+    .flatMap(({ id, payload }) => [
+      // A correction overwrites its action, so what that one lowered is passed on.
+      ...(payload.replacesEventIds ?? []),
+      ...(paidWith(payload) > paidWith(delivery) ? [id] : []),
+    ]);
 
 /** All that was recorded for one parcel. */
 interface Trail {

@@ -148,13 +148,16 @@ export function inferDeliveries(draft: Draft, workDay: WorkDay, route: Iterable<
 /** Enters the refused deliveries whose cash the platform remembers. */
 export function mergeRefused(draft: Draft, { refused }: DayWork) {
   const known = new Map(draft.journal.recorded.map((outcome) => [outcome.id, outcome]));
-  const reopenedIds = new Set(draft.journal.reopenings.map(({ payload }) => payload.eventId));
+  const withdrawnIds = new Set([
+    ...draft.journal.reopenings.map(({ payload }) => payload.eventId),
+    ...draft.journal.recorded.flatMap(({ payload }) => payload.replacesEventIds ?? []),
+  ]);
   for (const { event, shipment } of refused) {
     const outcome = known.get(event.id);
     const past = draft.history.parcels.get(event.shipmentId);
     const counted = Math.max(past?.counted ?? 0, countedOn(shipment, draft.courierId));
     if (outcome) draft.update(outcome, { isCashOnRecord: true });
-    else if (!reopenedIds.has(event.id) && paidWith(event) > counted + (past?.carried ?? 0)) {
+    else if (!withdrawnIds.has(event.id) && paidWith(event) > counted + (past?.carried ?? 0)) {
       draft.adopt(event.id, outcomeOf(event, shipment), {
         state: 'rejected',
         lastError: shipment.courierId === draft.courierId ? 'finalised' : 'reassigned',
