@@ -3,6 +3,7 @@ import {
   inRows,
   isBelow,
   leastBy,
+  LONGEST_INDENT,
   misalignment,
   overlap,
   sameRow,
@@ -21,8 +22,20 @@ export interface Block {
   state: 'open' | 'interrupted' | 'closed';
 }
 
-/** How far down the next line of a block may be, in line steps. */
+/** In line steps: how far down a block's next line may be, with some room for uneven spacing. */
 const REACH = { adjacent: 1.65, afterBlankLine: 2.3, afterBarcode: 4 };
+/** A line step in line heights, as type is usually set. It serves until a block shows its own. */
+const USUAL_STEP = 1.3;
+/** One step may be a heading's, so it takes two to show a block's own. */
+const FEWEST_ROWS_FOR_A_STEP = 3;
+/** In line heights. No space between words is this wide, so it lies between columns. */
+const COLUMN_GAP = 3;
+/** In line heights. A subject that begins further along a line is in a neighbouring column. */
+const START_OF_A_LINE = 4;
+/** A line whose letters seem this much wider than usual hides a gap between columns. */
+const HIDES_A_GAP = 1.45;
+/** The usual letter is taken this far up from the narrowest, since many of the wider lines hide a gap. */
+const NARROW_LINES = 1 / 3;
 
 const lastOf = ({ segments }: Block) => segments.at(-1) ?? segments[0];
 
@@ -35,6 +48,7 @@ const sharesColumn = (block: Block, segment: Segment) =>
 const distance = (block: Block, segment: Segment) =>
   Math.min(...block.segments.map((member) => misalignment(segment, member)));
 
+/** Whether each field has a caption of its own, such as "Adresa" or "Grad". */
 const isForm = ({ segments }: Block) =>
   segments.some(({ topic }) => topic === 'address' || topic === 'city');
 
@@ -53,7 +67,7 @@ function reach(block: Block, { caption }: Segment, entry?: Entry): number {
   return party && !isSecondName && !has(entries, 'place') ? REACH.afterBarcode : REACH.adjacent;
 }
 
-/** Only the street that is still missing, or the next field of a form. */
+/** An interrupted block takes only the street that it still lacks, or the next field of a form. */
 function resumes(block: Block, { caption, line, captionBox }: Segment, entry?: Entry): boolean {
   if (!has(block.entries, 'street') && entry?.kind === 'street') return true;
   const isField = caption !== '' && (captionBox !== undefined || line.text.startsWith(caption));
@@ -69,11 +83,14 @@ function accepts(block: Block, segment: Segment, entry: Entry | undefined, pitch
   const last = lastOf(block);
   const rows = inRows(block.segments).length;
   const ownStep =
-    rows > 2 ? (last.middle - block.segments[0].middle) / (rows - 1) : 1.3 * last.height;
+    rows >= FEWEST_ROWS_FOR_A_STEP
+      ? (last.middle - block.segments[0].middle) / (rows - 1)
+      : USUAL_STEP * last.height;
   const gap = (segment.captionBox ?? segment).middle - last.middle;
   return gap <= reach(block, segment, entry) * Math.max(pitch, ownStep);
 }
 
+/** The block that the segment continues. One under a heading has the first claim, then one above it. */
 function blockFor(
   segment: Segment,
   entry: Entry | undefined,
@@ -112,13 +129,14 @@ function blockFor(
   );
 }
 
-/** Whether a wide gap, seen or hidden inside a merged line, parts the segment from the rest of its row. */
-function standsApart(segment: Segment, block: Block, widestType: number): boolean {
+/** Whether a wide gap, seen or hidden inside a merged line, parts the segment's entry at `index` from the rest of its row. */
+function standsApart(segment: Segment, index: number, block: Block, widestType: number): boolean {
   const row = block.segments.filter((other) => other !== segment && sameRow(other, segment));
   if (isForm(block) || row.some(({ topic }) => topic === 'name')) return false;
   const before = row.filter(({ line, text }) => text && line !== segment.line).at(-1);
-  if (before) return (segment.captionBox ?? segment).left - before.right > 3 * segment.height;
-  const sharesLine = row.some(({ text }) => text) || entriesOf(segment)[0]?.kind !== 'phone';
+  if (before)
+    return (segment.captionBox ?? segment).left - before.right > COLUMN_GAP * segment.height;
+  const sharesLine = index > 0 || row.some(({ text }) => text);
   return sharesLine && widthPerHeight(segment.line) > widestType;
 }
 
@@ -126,8 +144,7 @@ function standsApart(segment: Segment, block: Block, widestType: number): boolea
 export function toBlocks(segments: Segment[], pitch: number): Block[] {
   const blocks: Block[] = [];
   const shapes = segments.map(({ line }) => widthPerHeight(line)).sort((a, b) => a - b);
-  // From the narrower lines, since many of the others may hide a gap.
-  const widestType = 1.45 * (shapes[Math.floor(shapes.length / 3)] ?? 0);
+  const widestType = HIDES_A_GAP * (shapes[Math.floor(NARROW_LINES * shapes.length)] ?? 0);
 
   const over = (segment: Segment) =>
     blocks.filter(
@@ -136,7 +153,8 @@ export function toBlocks(segments: Segment[], pitch: number): Block[] {
     );
   const straightOver = (segment: Segment) =>
     over(segment).filter(
-      (block) => block.entries.length > 0 && distance(block, segment) < 2 * segment.height,
+      (block) =>
+        block.entries.length > 0 && distance(block, segment) < LONGEST_INDENT * segment.height,
     );
 
   function start(segment: Segment, party: Party | undefined, ending: Block[]): Block {
@@ -147,8 +165,7 @@ export function toBlocks(segments: Segment[], pitch: number): Block[] {
   }
 
   function interrupt(segment: Segment) {
-    // Further along a line, another subject is a neighbouring column.
-    if (segment.left > segment.line.left + 4 * segment.height) return;
+    if (segment.left > segment.line.left + START_OF_A_LINE * segment.height) return;
     for (const block of straightOver(segment)) {
       if (segment.topic !== 'aside') block.state = 'interrupted';
       if (segment.topic === 'aside' || block.party)
@@ -172,7 +189,7 @@ export function toBlocks(segments: Segment[], pitch: number): Block[] {
         if (index === 0) block.segments.pop();
         block = start(segment, undefined, [block]);
       }
-      const isApart = entry.kind === 'phone' && standsApart(segment, block, widestType);
+      const isApart = entry.kind === 'phone' && standsApart(segment, index, block, widestType);
       block.entries.push({ ...entry, isMixed: segment.isMixed, isApart });
       block.state = 'open';
     }

@@ -11,10 +11,12 @@ import {
 
 type Caption = Phrase & { start: number; end: number };
 
+/** As "poštanski broj i mjesto" or "ukupno sa PDV-om", with a word to spare. */
 const LONGEST_PHRASE_IN_WORDS = 5;
 const COLON = /^\.? ?(?:\([^)]*\) ?)?[:;]/;
-/** What may close a caption: a unit in brackets, and punctuation. */
-const CAPTION_END = /^\.? ?(?:\([^)\d]*\)|\)|(?:u )?(?:EUR|€)$)?[\s:;.=_>*]*(?:[-–—] (?=\S))?/;
+/** What may close a caption: a unit in brackets, the digit of "Tel 2:", and punctuation. */
+const CAPTION_END =
+  /^\.? ?(?:\([^)\d]*\)|\)|\d(?=: )|(?:u )?(?:EUR|€)$)?[\s:;.=_>*]*(?:[-–—] (?=\S))?/;
 const NUMBERING = /^[^\p{sc=Latn}\d]*(?:(?:\d{1,2}|[A-F])[.)]?\s+|\d{1,2}[.)])?$/u;
 /** Between two languages or two halves of one caption. */
 const JOINER = /^\.?\s*(?:[/(&-]|\s[|Iil]\s)\s*$/;
@@ -114,7 +116,7 @@ function isInReach({ start, end, reach, party }: Caption, text: string): boolean
   return party !== undefined && opensLine(before) && (standsOut || leadsAddress);
 }
 
-/** As "Mob Shop" and "Info Sistemi d.o.o." do. */
+/** Whether the caption's word only begins a firm's name, as in "Mob Shop" and "Info Sistemi d.o.o.". */
 function beginsFirmName({ start, end, reach, topic, party }: Caption, text: string): boolean {
   const isCommonWord =
     topic === 'phone' || isFigure(topic) || party === 'carrier' || (reach === 'alone' && start > 0);

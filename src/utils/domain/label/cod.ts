@@ -2,6 +2,7 @@ import type { Cents } from '../model.ts';
 import { parseMoney } from '../money.ts';
 import { fold } from '../script.ts';
 import type { Block } from './blocks.ts';
+import { deniesCod, doubtsCod, isNegated, OF_POSTAGE } from './denials.ts';
 import { has } from './entries.ts';
 import type { Segment } from './segments.ts';
 import type { Topic } from './vocabulary.ts';
@@ -23,9 +24,8 @@ const UNRELATED_TO_MONEY = /^(?:[A-Z]{0,4}\d{9,}[A-Z]{0,2}|[\d.,]+ ?kg|\d\d?\.\d
 const ON_DELIVERY =
   /pouzec|on delivery|\bcod\b|(?:pri|prilikom|po) (?:preuzimanj|dostav|isporu|urucenj)|gotovinom kuriru/;
 const PREPAID = /\bplaceno\b|\b(?:pre)?paid\b|kartic|\bcard\b|paypal|virman|unaprijed/;
-const OF_POSTAGE = /postarin|postage|dostav[au]\b/;
-const NO_COD =
-  /\b(?:bez|nema|no) (?:otkup|pouzec|cod\b)|(?:otkup|pouzec|cod)\w* (?:ne|no|nema)\b|\bne naplac/;
+/** Beside a total more than twice as large, "Pouzeće 1,50" is a fee on the bill. */
+const LARGEST_FEE_SHARE = 0.5;
 
 function amountIn({ caption, text }: Segment): Cents | undefined {
   const figure = text.replace(LEAD_IN, '');
@@ -37,7 +37,7 @@ function amountIn({ caption, text }: Segment): Cents | undefined {
     ? !SECOND_AMOUNT.test(rest.replace(EURO, ''))
     : END_OF_NUMBER.test(rest) &&
       !OTHER_UNIT.test(rest) &&
-      (/[.,]/.test(number) || rest.length < 2);
+      (/[.,]/.test(number) || rest.length <= 1);
   const amount = parseMoney(number.replace(/([.,]) /g, '$1'));
   return standsAlone && 'cents' in amount ? amount.cents : undefined;
 }
@@ -72,7 +72,7 @@ export function findUncaptionedCod(segments: Segment[], blocks: Block[]): Cents 
 export function findCod(segments: Segment[]): Cents | undefined {
   const about = (topic: Topic) => segments.filter((segment) => segment.topic === topic);
   const [cod, due, total] = [
-    agreedAmount(about('cod')),
+    agreedAmount(about('cod').filter((segment) => !isNegated(segment))),
     agreedAmount(about('due')),
     grandTotal(about('total')),
   ];
@@ -82,15 +82,15 @@ export function findCod(segments: Segment[]): Cents | undefined {
     .map(({ caption, text }) => fold(`${caption} ${text}`));
 
   if (cod === 0) return 0;
-  const lines = segments.map(({ line }) => fold(line.text));
-  if ([...statements, ...lines].some((words) => NO_COD.test(words))) return undefined;
+  if (segments.some(deniesCod)) return undefined;
   if (cod !== undefined) {
-    // Beside a much larger total, "Pouzeće 1,50" is a fee on the bill.
     const isFee =
-      cod < (total ?? 0) / 2 && !about('cod').some(({ caption }) => /otkup/i.test(caption));
+      cod < (total ?? 0) * LARGEST_FEE_SHARE &&
+      !about('cod').some(({ caption }) => /otkup/i.test(caption));
     return isFee ? undefined : cod;
   }
 
+  if (segments.some(doubtsCod)) return undefined;
   const isFilledIn = about('cod').some(({ text }) => /\d|^[-–—/]/.test(text));
   const isPrepaid = statements.some((words) => PREPAID.test(words) && !OF_POSTAGE.test(words));
   if (isFilledIn || isPrepaid) return due === 0 ? 0 : undefined;

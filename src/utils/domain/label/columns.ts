@@ -14,40 +14,68 @@ interface Columns {
   lastRow: number;
 }
 
+/** No party's details are longer, so two headings say nothing of the rows further down. */
 const TALLEST_BLOCK_IN_ROWS = 8;
+/** Each word is tried as the cut, which is slow, and two address lines have fewer. */
 const MOST_WORDS_IN_A_ROW = 20;
-/** Below this wholeness, neither a row nor its two halves can be trusted. */
-const CONVINCING = 2;
+/** How much a text looks like one whole line of an address. The less chance could make it, the higher. */
+const WHOLENESS = {
+  postcodeThenTown: 3.2,
+  phoneOrTown: 3,
+  streetOrFirm: 2.5,
+  person: 2,
+  words: 1.2,
+  fragment: 0.5,
+  none: 0,
+  mixture: -1,
+};
+/** Below a person's name, neither a row nor its two halves can be trusted. */
+const CONVINCING = WHOLENESS.person;
+/** Taken off a line that begins as the end of another would: with "bb", a number or "d.o.o.". */
+const BEGINS_MIDWAY = 1.5;
+/** What a cut costs for each letter that it lies from the column's edge. The cap lets the words decide. */
+const MISFIT = { perLetter: 0.15, most: 1.5 };
+/** In letters: how far a line may run into the next column and still be its own column's. */
 const LONGEST_OVERHANG = 4;
+/** A letter's width over its height. A line that seems to have wider ones hides a gap. */
+const WIDEST_LETTER = 0.55;
+/** Headings are set in capitals or bold, which take this much more room. */
+const HEADING_WIDTH = 1.15;
+/** Of the label's width. A heading that ends closer to the edge was read together with a rule or a speck. */
+const AT_THE_EDGE = 0.1;
 const WEB_SHOP = /\w\.(?:me|com)$/i;
 const TABLE_CELL =
   /(?:€|EUR) ?\d[\d.,]*|\d[\d.,/-]*(?: ?(?:€|(?:eur|kg|g|kom|rsd|din|km|usd)\b))?(?= |$)|\S+/gi;
 
 function nameWholeness(text: string): number {
   const words = text.split(' ');
-  if (words.length === 1) return WEB_SHOP.test(text) ? 2.5 : 0.5;
-  if (endsAsFirm(text)) return 2.5;
-  if (words.length === 2) return isPerson(text) ? 2 : 1.2;
+  if (words.length === 1) return WEB_SHOP.test(text) ? WHOLENESS.streetOrFirm : WHOLENESS.fragment;
+  if (endsAsFirm(text)) return WHOLENESS.streetOrFirm;
+  if (words.length === 2) return isPerson(text) ? WHOLENESS.person : WHOLENESS.words;
   // A surname comes first or last, so one in the middle is where two names meet.
   const hasSurnameInside = words.slice(1, -1).some((word) => /i[cć]$/i.test(word));
-  return hasSurnameInside && !/i[cć]$/i.test(text) ? 0.5 : 1.2;
+  return hasSurnameInside && !/i[cć]$/i.test(text) ? WHOLENESS.fragment : WHOLENESS.words;
 }
 
-/** How much the text looks like one whole line of an address. */
+function townWholeness(text: string): number {
+  if (/\d{5}.*\d{5}/.test(text)) return WHOLENESS.mixture;
+  return /^\d/.test(text) ? WHOLENESS.postcodeThenTown : WHOLENESS.phoneOrTown;
+}
+
 function wholeness(text: string): number {
+  const { phoneOrTown, streetOrFirm, none, mixture } = WHOLENESS;
   const [part, ...others] = toParts(text).filter(({ kind }) => kind !== 'region');
-  if (!part) return -1;
+  if (!part) return mixture;
   if (others.length > 0)
     return part.kind === 'street' && others.length === 1 && others[0]?.value && text.includes(',')
-      ? 2.5
-      : -1;
-  if (part.kind === 'phone') return part.value && part.text === text ? 3 : -1;
-  if (part.kind === 'place')
-    return part.value ? (/^\d/.test(text) ? 3.2 : 3) - Number(/\d{5}.*\d{5}/.test(text)) * 4 : 0;
-  const penalty = Number(/^(?:\p{Ll}+|BB|BR\.?|STAN|\d+) |^d\.?o\.?o/u.test(text)) * 1.5;
+      ? streetOrFirm
+      : mixture;
+  if (part.kind === 'phone') return part.value && part.text === text ? phoneOrTown : mixture;
+  if (part.kind === 'place') return part.value ? townWholeness(text) : none;
+  const penalty = /^(?:\p{Ll}+|BB|BR\.?|STAN|\d+) |^d\.?o\.?o/u.test(text) ? BEGINS_MIDWAY : 0;
   if (part.kind === 'street') {
     const isWhole = endsWithHouseNumber(text) && /\p{sc=Latn}{3}/u.test(text);
-    return (isWhole && !runsPastHouseNumber(text) ? 2.5 : 0) - penalty;
+    return (isWhole && !runsPastHouseNumber(text) ? streetOrFirm : none) - penalty;
   }
   return nameWholeness(text) - penalty;
 }
@@ -58,7 +86,10 @@ function bestCut(text: string, expectedLength: number) {
   if (gaps.length >= MOST_WORDS_IN_A_ROW) return undefined;
   const cuts = gaps.map(({ index }) => {
     const pair: [string, string] = [text.slice(0, index), text.slice(index + 1)];
-    const misfit = Math.min(1.5, 0.15 * Math.abs(pair[1].length - expectedLength));
+    const misfit = Math.min(
+      MISFIT.most,
+      MISFIT.perLetter * Math.abs(pair[1].length - expectedLength),
+    );
     return { pair, misfit, merit: wholeness(pair[0]) + wholeness(pair[1]) };
   });
   const best = leastBy(cuts, ({ merit, misfit }) => misfit - merit);
@@ -133,17 +164,16 @@ function splitFigures(row: Segment[], header: Segment[]): Segment[] {
 /** Where the second of two headings begins. In a merged line, only its right end is known. */
 function boundaryBetween(first: Segment, second: Segment, letterWidth: number, edge: number) {
   if (first.line !== second.line) return second.left;
-  // A heading that seems to end at the label's edge was read together with a rule or a speck.
-  if (first.party && !second.text && edge - second.right < 0.1 * (edge - first.left))
+  if (first.party && !second.text && edge - second.right < AT_THE_EDGE * (edge - first.left))
     return (first.left + edge) / 2;
-  const length = second.caption.length * 1.15 + second.text.length;
+  const length = second.caption.length * HEADING_WIDTH + second.text.length;
   return Math.max(second.left, second.right - length * letterWidth);
 }
 
 /** Some engines return side-by-side columns as one line. Returns the rows with those parted again. */
 export function separateColumns(segments: Segment[]): Segment[][] {
   const letterWidth =
-    Math.min(median(segments.map(({ line }) => widthPerHeight(line))), 0.55) *
+    Math.min(median(segments.map(({ line }) => widthPerHeight(line))), WIDEST_LETTER) *
     median(segments.map(({ height }) => height));
   const edge = Math.max(...segments.map(({ right }) => right));
   const rows = inRows(segments);

@@ -1,22 +1,29 @@
-import { findPlace } from '../places.ts';
+import { findPlace, readCity } from '../places.ts';
 import type { Block } from './blocks.ts';
-import { has, type Entry } from './entries.ts';
+import { holdsTwoParties } from './doubts.ts';
+import { has, isNeighbourhood, type Entry } from './entries.ts';
 import { isFirm, isPerson } from './names.ts';
 import { endsWithHouseNumber, hasStreetWord, isFlatDetail } from './parts.ts';
 import { looksGarbled } from './repair.ts';
-import { holdsTwoParties } from './twoParties.ts';
 
 export interface Contact {
   name?: string;
   address?: string;
   city?: string;
-  phone?: string;
+  /** Never empty. */
+  phones?: string[];
 }
 
 const TITLE = /^(?:g|gdin|g-din|gđa|gđica|gdja|gospodin|gospođa|mr|mrs|ms)\.? (?=\S+ \S)/i;
 const STRAY_LETTERS = /(?: (?!ad$)\p{Ll}{1,2}\.?)+$/u;
 /** Specks come out as short words, mostly in lower case. */
 const REAL_WORD = /\p{Lu}\p{sc=Latn}{3}|\p{sc=Latn}{5}/u;
+
+/**
+ * How many entries may look like garbled Cyrillic before a block's words are given up. A legible town
+ * shows the script to be Latin, and a sender's brand such as "eKupi" only looks garbled.
+ */
+const MOST_GARBLED = { withTown: 2, ofSender: 1 };
 
 const isOneWord = ({ text }: Entry) => !text.includes(' ');
 
@@ -71,8 +78,27 @@ function addressLines(entries: Entry[], name: Entry[]): Entry[] {
   });
 }
 
+/** The village or neighbourhood of "Cetinje, Njeguši" and "Podgorica Zabjelo". */
+function besideTown(entries: Entry[], name: Entry[]): Entry[] {
+  return entries.flatMap((entry, index): Entry | [] => {
+    const before = entries[index - 1];
+    if (entry.kind === 'words' && before?.kind === 'place' && !name.includes(entry))
+      return isNeighbourhood(before, entry) ? { ...entry, continuesLine: true } : [];
+    const town = entry.kind === 'place' && entry.value ? readCity(entry.text) : undefined;
+    return town && 'rest' in town && town.rest
+      ? { ...entry, text: town.rest, continuesLine: true }
+      : [];
+  });
+}
+
 function addressOf({ entries }: Block, name: Entry[]): string | undefined {
-  const lines = addressLines(entries, name);
+  const streetLines = addressLines(entries, name);
+  const lines = [
+    ...streetLines,
+    ...besideTown(entries, name).filter(
+      ({ text, isMixed }) => !isMixed && !streetLines.some((line) => line.text === text),
+    ),
+  ];
   const [first, ...others] = lines;
   if (!first || lines.some(({ isMixed }) => isMixed)) return undefined;
   // In a form without colons, "Ulica" is the field's caption.
@@ -87,7 +113,16 @@ function addressOf({ entries }: Block, name: Entry[]): string | undefined {
   );
 }
 
-export function toContact(block: Block): Contact {
+/** None if the first cannot be read, since a later one may then be someone else's. */
+function phonesOf(entries: Entry[], isInDoubt: (phone: Entry) => boolean): string[] | undefined {
+  const phones = entries
+    .filter(({ kind }) => kind === 'phone')
+    .map((phone) => (phone.isMixed || isInDoubt(phone) ? undefined : phone.value));
+  return phones[0] ? [...new Set(phones.flatMap((phone) => phone ?? []))] : undefined;
+}
+
+/** While someone on the label lacks a phone, one that stands across a gap may be theirs. */
+export function toContact(block: Block, someoneLacksPhone: boolean): Contact {
   const { entries, party } = block;
   if (holdsTwoParties(block)) return {};
 
@@ -95,12 +130,9 @@ export function toContact(block: Block): Contact {
     ({ kind, value, isMixed }) => (kind === 'place' && !isMixed && value) || [],
   );
   const city = findPlace(places.join(' ')) ?? undefined;
-  // Only the first: if that is unreadable, a later one may be someone else's.
-  const firstPhone = entries.find(({ kind }) => kind === 'phone');
-  const phone = firstPhone?.isMixed ? undefined : firstPhone?.value;
-  // A legible town shows the script to be Latin, and a brand such as "eKupi" only looks garbled.
-  const tolerated = city ? 2 : Number(party === 'sender');
-  if (entries.filter(({ text }) => looksGarbled(text)).length > tolerated) return { phone };
+  const phones = phonesOf(entries, ({ isApart = false }) => isApart && someoneLacksPhone);
+  const tolerated = city ? MOST_GARBLED.withTown : party === 'sender' ? MOST_GARBLED.ofSender : 0;
+  if (entries.filter(({ text }) => looksGarbled(text)).length > tolerated) return { phones };
 
   const name = nameOf(block);
   const written = name.some(({ isMixed }) => isMixed) ? '' : name.map(({ text }) => text).join(' ');
@@ -108,6 +140,6 @@ export function toContact(block: Block): Contact {
     name: written.replace(TITLE, '').replace(STRAY_LETTERS, '') || undefined,
     address: addressOf(block, name),
     city,
-    phone,
+    phones,
   };
 }

@@ -33,6 +33,12 @@ export function entriesOf({ text, topic }: Segment): Entry[] {
   });
 }
 
+/** Whether the entry names a part of the town. Any plain words may, but only on the town's own line. */
+export function isNeighbourhood(town: Entry, { text, continuesLine }: Entry): boolean {
+  const separator = continuesLine && !isName(text) ? ', ' : ' ';
+  return town.value !== undefined && findPlace(town.value + separator + text) !== null;
+}
+
 /** A second name, street or town begins someone else's details. */
 export function isSomeoneElse(known: Entry[], entry: Entry, next?: Entry): boolean {
   const town = known.find(({ kind, value }) => kind === 'place' && value);
@@ -41,7 +47,10 @@ export function isSomeoneElse(known: Entry[], entry: Entry, next?: Entry): boole
     has(known, 'place'),
     has(known, 'phone'),
   ];
-  if (entry.kind === 'street') return hasStreet && hasPlace && !isFlatDetail(entry.text);
+  const followsTown = entry.continuesLine && known.at(-1) === town;
+  const isInTown = town && isNeighbourhood(town, { ...entry, continuesLine: followsTown });
+  if (entry.kind === 'street')
+    return hasStreet && hasPlace && !isFlatDetail(entry.text) && !(followsTown && isInTown);
   if (entry.kind === 'place')
     return Boolean(town && entry.value && !findPlace(`${town.value} ${entry.value}`));
   if (
@@ -52,11 +61,8 @@ export function isSomeoneElse(known: Entry[], entry: Entry, next?: Entry): boole
   )
     return false;
 
-  // A comma lets an unlisted neighbourhood pass, which suits only plain words on the town's line.
-  const followsTown = entry.continuesLine && known.at(-1) === town && !isName(entry.text);
-  const isNeighbourhood = town && findPlace(`${town.value}${followsTown ? ',' : ''} ${entry.text}`);
   const isRemarkOnPhone = entry.continuesLine && known.at(-1)?.kind === 'phone';
-  if (isNeighbourhood || isRemarkOnPhone) return false;
+  if (isInTown || isRemarkOnPhone) return false;
   if (hasPhone) return hasStreet || hasPlace || isFirm(entry.text) || isPerson(entry.text);
   if ((hasStreet && hasPlace) || (town && known[0] !== town)) return true;
   return hasStreet && (isPerson(entry.text) || isCarrier(entry.text) || next?.kind === 'phone');

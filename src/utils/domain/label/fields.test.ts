@@ -37,6 +37,47 @@ describe('the COD', () => {
   ])('is never %s', (_, texts) => {
     expect(read(...texts)).toStrictEqual({});
   });
+
+  describe.each(['Otkupnina: 35,50 €', 'Za naplatu: 35,50 €'])('%j', (amount) => {
+    test.each([
+      'Barcode No. 123456789',
+      'Postal code no. 81000',
+      'COD No. ZK',
+      'Otkupnina ne uključuje poštarinu',
+      'Otkup ne sadrži troškove dostave',
+      'Poštarina se ne naplaćuje',
+      'Ne uručivati bez otkupnine',
+      'Casino Codex',
+    ])('is read on a label that also says %j', (words) => {
+      expect(read(words, amount).codAmount).toBe(3550);
+      expect(read(amount, words).codAmount).toBe(3550);
+    });
+
+    test.each([
+      'BEZ OTKUPNINE',
+      'Plaćeno, bez otkupa',
+      'Napomena: pošiljka je bez otkupnine.',
+      'Otkup: NE',
+      'Pouzeće: nema',
+      'NO C.O.D.',
+      'Otkupnina se ne naplaćuje',
+      'Ne naplaćivati!',
+    ])('is not read on a label that also says %j', (words) => {
+      expect(read(words, amount).codAmount).toBeUndefined();
+    });
+  });
+
+  test.each(['Pošiljke bez otkupnine ostaviti u sandučetu', 'Cijena bez otkupnine: 3,50 €'])(
+    'outweighs the mention in %j',
+    (words) => {
+      expect(read('Otkupnina: 35,50 €', words).codAmount).toBe(3550);
+      expect(read(words, '3,50 €').codAmount).toBeUndefined();
+    },
+  );
+
+  test('is not the total where paying on delivery is ruled out', () => {
+    expect(read('Ukupno: 35,50', 'Plaćanje pouzećem nije moguće')).toStrictEqual({});
+  });
 });
 
 describe('the address', () => {
@@ -68,6 +109,38 @@ describe('the address', () => {
     });
   });
 
+  test.each([
+    [['81250 Cetinje, Njeguši'], 'Barska 5, Njeguši', 'Cetinje'],
+    [['Grad: Cetinje, Njeguši'], 'Barska 5, Njeguši', 'Cetinje'],
+    [['Cetinje (Njeguši)'], 'Barska 5, Njeguši', 'Cetinje'],
+    [['Njeguši, Cetinje'], 'Barska 5, Njeguši', 'Cetinje'],
+    [['Podgorica, Zabjelo'], 'Barska 5, Zabjelo', 'Podgorica'],
+    [['81000 Podgorica Zabjelo'], 'Barska 5, Zabjelo', 'Podgorica'],
+    [['81000 Podgorica', 'Zabjelo'], 'Barska 5, Zabjelo', 'Podgorica'],
+    [['Podgorica - Masline'], 'Barska 5, Masline', 'Podgorica'],
+    [['Podgorica, Blok 5'], 'Barska 5, Blok 5', 'Podgorica'],
+    [['Podgorica, Centar'], 'Barska 5, Centar', 'Podgorica'],
+    [['Podgorica, Crna Gora'], 'Barska 5', 'Podgorica'],
+    [['Tuzi, Podgorica'], 'Barska 5', 'Tuzi'],
+    [['Bar, Italija'], 'Barska 5', undefined],
+    [['Petrovac, Srbija'], 'Barska 5', undefined],
+  ])('loses nothing of the town %j', (town, address, city) => {
+    expect(read('Primalac: Ana Ilić', 'Barska 5', ...town, '067 123 456')).toEqual({
+      recipientName: 'Ana Ilić',
+      recipientPhone: '+38267123456',
+      address,
+      city,
+    });
+  });
+
+  test('may be only a village', () => {
+    expect(read('Primalac: Ana Ilić', 'Cetinje, Njeguši')).toStrictEqual({
+      recipientName: 'Ana Ilić',
+      address: 'Njeguši',
+      city: 'Cetinje',
+    });
+  });
+
   test("never takes the sender's town", () => {
     expect(
       read('Primalac: Ana Ilić', 'Barska 5', 'Pošiljalac:', '85310 Budva').city,
@@ -83,6 +156,30 @@ describe('the phone', () => {
     expect(
       read('Za: Ana Ilić', 'Barska 5', 'Podgorica - Masline', '067 123 456').recipientPhone,
     ).toBe('+38267123456');
+  });
+
+  test.each([
+    [['Tel: 067 123 456 / 068 111 222']],
+    [['067123456, 068111222']],
+    [['067 123 456 ili +382 68 111 222']],
+    [['Tel: 067 123 456 Mob: 068 111 222']],
+    [['Tel 1: 067 123 456', 'Tel 2: 068 111 222']],
+    [['067 123 456', '068 111 222', 'Viber: 067 123 456']],
+    [['Telefon primaoca: 067 123 456', 'Mobilni primaoca: 068 111 222']],
+  ])('keeps both numbers of %j', (texts) => {
+    expect(read('Primalac: Ana Ilić', 'Barska 5', '81000 Podgorica', ...texts)).toMatchObject({
+      recipientPhone: '+38267123456',
+      otherPhones: ['+38268111222'],
+    });
+  });
+
+  test("is not joined by the sender's", () => {
+    const { recipientPhone, otherPhones } = read(
+      'Primalac: Ana Ilić',
+      '067 123 456',
+      'Telefon pošiljaoca: 069 654 321',
+    );
+    expect([recipientPhone, otherPhones]).toEqual(['+38267123456', undefined]);
   });
 
   test('may be foreign', () => {

@@ -1,3 +1,11 @@
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** Four points, clockwise from the text's own top left. */
+export type Corners = readonly Point[];
+
 /** A recognised line and the upright box around it, in any unit. */
 export interface TextLine {
   text: string;
@@ -5,6 +13,7 @@ export interface TextLine {
   y: number;
   width: number;
   height: number;
+  corners?: Corners;
 }
 
 export interface Box {
@@ -16,8 +25,26 @@ export interface Box {
 
 export type Line = Box & { text: string };
 
-const STEEPEST_TILT = 0.15;
+/** A slope of about 12°. A steeper one between two lines is an indent, not a tilt. */
+const STEEPEST_TILT = 0.22;
+/** Slopes this close are one: a box's edge is a pixel or two off. */
 const SAME_TILT = 0.012;
+/** A tilt needs this many pairs of lines, and this share of all pairs, lest chance make one. */
+const TILT_QUORUM = { pairs: 3, share: 1 / 3 };
+/** In line heights. Neighbours are too close for their slope to be exact, but a short label has little else. */
+const TILT_BASELINE = { long: 2, short: 0.6, mostLinesOfShort: 10 };
+/** If more boxes than this share are lower than their line's rise, the engine gave the type's own height. */
+const MOST_FLAT_BOXES = 0.1;
+/** Taking the rise off a box leaves at least this share of it, in case the tilt was overrated. */
+const LEAST_HEIGHT_KEPT = 0.25;
+/** Of two boxes' heights together. Middles that are closer are in one row, whatever accents add. */
+const SAME_ROW = 0.3;
+/** In line heights. Two edges that are closer are one margin. */
+export const SAME_EDGE = 0.5;
+/** In line heights. A line that is set in by more is in another column. */
+export const LONGEST_INDENT = 2;
+/** In line heights. Text is mostly flush left, so a shared centre or right edge proves less. */
+const HANDICAP = { centre: 0.5, right: 1 };
 
 export const median = (values: number[]): number =>
   [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)] ?? 0;
@@ -33,19 +60,19 @@ export const letterWidthOf = ({ left, right, text }: Line) => (right - left) / t
 export const widthPerHeight = (line: Line) => letterWidthOf(line) / line.height;
 
 export const sameRow = (a: Box, b: Box) =>
-  Math.abs(a.middle - b.middle) < 0.3 * (a.height + b.height);
+  Math.abs(a.middle - b.middle) < SAME_ROW * (a.height + b.height);
 
 export const isBelow = (a: Box, b: Box) => a.middle > b.middle && !sameRow(a, b);
 
 export const overlap = (a: Box, b: Box) => a.left < b.right && b.left < a.right;
 
-/** How far two boxes are from sharing a left edge, a centre or a right edge. The first is the commonest. */
+/** How far two boxes are from sharing a left edge, a centre or a right edge. */
 export function misalignment(a: Box, b: Box): number {
   const [left, right] = [a.left - b.left, a.right - b.right];
   return Math.min(
     Math.abs(left),
-    Math.abs(left + right) / 2 + a.height / 2,
-    Math.abs(right) + a.height,
+    Math.abs(left + right) / 2 + HANDICAP.centre * a.height,
+    Math.abs(right) + HANDICAP.right * a.height,
   );
 }
 
@@ -63,7 +90,7 @@ export function inRows<T extends Box>(boxes: readonly T[]): T[][] {
   const rows: T[][] = [];
   for (const box of [...boxes].sort((a, b) => a.middle - b.middle || a.left - b.left)) {
     const row = rows.at(-1);
-    const isStacked = (other: T) => Math.abs(other.left - box.left) < box.height / 2;
+    const isStacked = (other: T) => Math.abs(other.left - box.left) < SAME_EDGE * box.height;
     if (row?.[0] && sameRow(row[0], box) && !row.some(isStacked)) row.push(box);
     else rows.push([box]);
   }
@@ -81,8 +108,9 @@ export function linePitch(boxes: readonly Box[]): number {
 
 /** Most lines of a label share a left margin, so the slope that most pairs agree on is its tilt. */
 function tiltOf(lines: readonly TextLine[]): number {
-  // Neighbours are too close for their slope to be exact, but a short label has little else.
-  const gap = median(lines.map(({ height }) => height)) * (lines.length > 10 ? 2 : 0.6);
+  const { long, short, mostLinesOfShort } = TILT_BASELINE;
+  const gap =
+    median(lines.map(({ height }) => height)) * (lines.length > mostLinesOfShort ? long : short);
   const slopes = lines.flatMap((upper) =>
     lines
       .filter(({ y }) => y - upper.y > gap)
@@ -97,10 +125,12 @@ function tiltOf(lines: readonly TextLine[]): number {
     }
   }
   const agreed = leastBy([...votes.values()], ({ length }) => -length) ?? [];
-  return agreed.length >= Math.max(3, slopes.length / 3) ? median(agreed) : 0;
+  return agreed.length >= Math.max(TILT_QUORUM.pairs, TILT_QUORUM.share * slopes.length)
+    ? median(agreed)
+    : 0;
 }
 
-/** Turns the label upright. A tilted line's box is taller than its type, the more so the longer it is. */
+/** Takes out the slight tilt that is left on an upright page. A tilted line's box is taller than its type, the more so the longer it is. */
 export function straighten(lines: readonly TextLine[]): Line[] {
   const rough = tiltOf(lines);
   // On a line that rises, the top of the box belongs to its right end.
@@ -109,7 +139,8 @@ export function straighten(lines: readonly TextLine[]): Line[] {
       ? tiltOf(lines.map((line) => ({ ...line, y: line.y - rough * line.width }))) || rough
       : rough;
   const rise = ({ width }: TextLine) => Math.abs(tilt) * width;
-  const enclosesRise = lines.filter((line) => rise(line) > line.height).length <= lines.length / 10;
+  const enclosesRise =
+    lines.filter((line) => rise(line) > line.height).length <= MOST_FLAT_BOXES * lines.length;
   return lines.map((line) => {
     const { text, x, y, width, height } = line;
     const [centre, middle] = [x + width / 2, y + height / 2];
@@ -119,7 +150,7 @@ export function straighten(lines: readonly TextLine[]): Line[] {
       left,
       right: left + width,
       middle: middle - tilt * centre,
-      height: enclosesRise ? Math.max(height - rise(line), height / 4) : height,
+      height: enclosesRise ? Math.max(height - rise(line), LEAST_HEIGHT_KEPT * height) : height,
     };
   });
 }

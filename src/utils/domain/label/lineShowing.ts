@@ -1,7 +1,7 @@
 import type { TextLine } from '../label.ts';
 import { squeeze } from '../script.ts';
 
-/** Enough to tell values apart, and short of the prefix that a phone is printed with or without. */
+/** A value's last letters: enough to tell values apart, and short of the prefix that a phone is printed with or without. */
 const TAIL_LENGTH = 8;
 
 /** Where on its label a field's value stands, for the operator to check it against. */

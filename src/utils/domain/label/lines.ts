@@ -4,21 +4,26 @@ import { repair } from './repair.ts';
 import { withoutScraps } from './scraps.ts';
 import { toSegments } from './segments.ts';
 
+/** In letters. A label is too narrow for more. */
 const LONGEST_LINE = 200;
 /** More than any label holds. It bounds the work on a photograph of something else. */
 const MOST_LINES = 150;
-/** Likewise: each run of digits has to be tried as a phone, which is slow. */
+/** More than any label holds. Each run of digits has to be tried as a phone, which is slow. */
 const MOST_DIGITS = 1000;
-
+/** In letters. A shorter line had room to go on, so it was not wrapped. */
 const SHORTEST_WRAPPED_LINE = 36;
+/** A name, a street and the start of something more. */
+const FEWEST_WRAPPED_PARTS = 3;
 
-/** In a fixed order, so that the order in which the engine returned them cannot matter. */
-const legible = (lines: readonly TextLine[]) =>
+export const isLegible = ({ text, x, y, width, height, corners = [] }: TextLine) =>
+  text.length <= LONGEST_LINE &&
+  Number.isFinite(
+    corners.reduce((sum, corner) => sum + corner.x + corner.y, x + y + width + height),
+  );
+
+/** Sorted, so that the order in which the engine returned them cannot matter. */
+const repaired = (lines: readonly TextLine[]) =>
   lines
-    .filter(
-      ({ text, x, y, width, height }) =>
-        text.length <= LONGEST_LINE && Number.isFinite(x + y + width + height),
-    )
     .map((line) => ({ ...line, text: repair(line.text) }))
     .filter(({ text }) => /[\p{sc=Latn}\d]{2}|[\d€]/u.test(text))
     .sort(
@@ -51,7 +56,7 @@ function isUnfinished({ text }: Line): boolean {
   if (
     text.length < SHORTEST_WRAPPED_LINE ||
     text.length > LONGEST_LINE ||
-    text.split(', ').length < 3
+    text.split(', ').length < FEWEST_WRAPPED_PARTS
   )
     return false;
   const last = toParts(text).at(-1);
@@ -79,8 +84,8 @@ function joinWrapped(lines: Line[]): Line[] {
   return joined;
 }
 
-/** Upright lines as they were meant, whatever the engine made of them. */
+/** The lines as they were printed: slips undone, level, without specks, unwrapped and parted at gaps. */
 export const tidyLines = (recognised: readonly TextLine[]): Line[] =>
-  joinWrapped(withoutScraps(straighten(withinDigitLimit(legible(recognised)))))
+  joinWrapped(withoutScraps(straighten(withinDigitLimit(repaired(recognised)))))
     .flatMap(splitAtGaps)
     .slice(0, MOST_LINES);

@@ -3,6 +3,11 @@ import { endsWithHouseNumber, toParts } from './parts.ts';
 import type { Segment } from './segments.ts';
 import { isContactTopic, isFigure } from './vocabulary.ts';
 
+/** In line heights: how far a value's right edge may be from its caption's, in a column set flush right. */
+const SAME_RIGHT_EDGE = 3;
+/** How far beneath its caption a value may be: past one blank line or, in large type, by their two heights. */
+const VALUE_REACH = { inSteps: 2, inHeights: 1.5 };
+
 const isValue = (segment?: Segment): segment is Segment => segment?.caption === '';
 
 const isLoneCaption = ({ caption, text }: Segment) => caption !== '' && text === '';
@@ -25,7 +30,7 @@ function suits(caption: Segment, { text }: Segment): boolean {
   return true;
 }
 
-/** A unit set apart from its number, or the party in "Uslugu plaća:   Primalac". */
+/** Whether `next` belongs to `last`: a unit set apart from its number, or the party in "Uslugu plaća:   Primalac". */
 function completes(last: Segment, next: Segment): boolean {
   if (next.caption) return namesPayer(last, next);
   return isCurrency(next) ? /\d$/.test(last.text) : isCurrency(last);
@@ -46,7 +51,11 @@ function isPlacedOver(value: Segment, caption: Segment, header: Segment[]): bool
   const isIndented = value.left > caption.line.left + caption.height;
   if (isContactTopic(caption.topic)) return isIndented || caption === header[0];
   const isLastAndOnly = header.find(isLoneCaption) === header.at(-1);
-  return isLastAndOnly && isIndented && Math.abs(value.right - caption.right) < 3 * caption.height;
+  return (
+    isLastAndOnly &&
+    isIndented &&
+    Math.abs(value.right - caption.right) < SAME_RIGHT_EDGE * caption.height
+  );
 }
 
 function valueBelow(caption: Segment, rows: Segment[][], pitch: number): Segment | undefined {
@@ -62,7 +71,8 @@ function valueBelow(caption: Segment, rows: Segment[][], pitch: number): Segment
   if (!isValue(value) || !(isTable || isPlacedOver(value, caption, header))) return undefined;
 
   const isNear =
-    value.middle - caption.middle <= Math.max(2 * pitch, 1.5 * (value.height + caption.height));
+    value.middle - caption.middle <=
+    Math.max(VALUE_REACH.inSteps * pitch, VALUE_REACH.inHeights * (value.height + caption.height));
   // In "Patike  35,00" the amount is spoken for.
   const isPrice =
     aboutMoney(caption) &&
@@ -79,7 +89,7 @@ function valueBeside(caption: Segment, segments: Segment[]): Segment | undefined
   return leastBy(toTheRight, ({ left }) => left);
 }
 
-/** As in "35,50 € pouzećem". */
+/** The one caption that follows its value: "35,50 € pouzećem". */
 function valueBefore(caption: Segment, segments: Segment[]): Segment | undefined {
   const before = segments[segments.indexOf(caption) - 1];
   return /^pouze.em$/i.test(caption.caption) && before?.line === caption.line ? before : undefined;

@@ -1,9 +1,9 @@
 import { fold } from '../script.ts';
 import type { Block } from './blocks.ts';
 import { toContact, type Contact } from './contact.ts';
-import { withoutOthersDetails } from './doubts.ts';
+import { someoneLacksPhone, withoutOthersDetails } from './doubts.ts';
 import { has } from './entries.ts';
-import { leastBy, letterWidthOf, median } from './geometry.ts';
+import { leastBy, letterWidthOf, LONGEST_INDENT, median } from './geometry.ts';
 import { isCarrier, isFirm, isPerson } from './names.ts';
 import type { Party } from './vocabulary.ts';
 
@@ -12,9 +12,16 @@ interface Candidate {
   contact: Contact;
 }
 
+/** Ratios of type size. Boxes of one size differ by less than this. */
 const SLIGHTLY_LARGER = 1.1;
+/** Two sizes up, which is deliberate enough to outweigh a firm's name. */
 const LARGER = 1.22;
+/** As a sorting label sets its destination. */
 const MUCH_LARGER = 1.35;
+/** In fields. A block with a name outweighs one with all three others. */
+const WEIGHT_OF_A_NAME = 3;
+/** Of a street, a town and a phone. One alone turns up anywhere on a label. */
+const FEWEST_ADDRESS_PARTS = 2;
 
 const fullness = ({ contact }: Candidate) => Object.values(contact).filter(Boolean).length;
 
@@ -22,33 +29,40 @@ const merge = (first: Contact, second: Contact): Contact => ({
   name: first.name ?? second.name,
   address: first.address ?? second.address,
   city: first.city ?? second.city,
-  phone: first.phone ?? second.phone,
+  phones: first.phones ?? second.phones,
 });
 
 /** The fullest block under the party's heading, completed by fields such as "Telefon primaoca". */
 function captioned(party: Party, candidates: Candidate[]): Contact | undefined {
   const own = candidates.filter((each) => each.block.party === party && fullness(each) > 0);
-  const main = leastBy(own, (each) => -fullness(each) - Number(Boolean(each.contact.name)) * 3);
+  const main = leastBy(own, (each) => -fullness(each) - (each.contact.name ? WEIGHT_OF_A_NAME : 0));
   const fields = own.filter(
     ({ block, contact }) => block.segments[0].topic ?? (contact.address || contact.name),
   );
-  return main && fields.map(({ contact }) => contact).reduce(merge, main.contact);
+  if (!main) return undefined;
+  const whole = fields.map(({ contact }) => contact).reduce(merge, main.contact);
+  const captionedPhones = fields
+    .filter(({ block }) => block.segments[0].topic === 'phone')
+    .flatMap(({ contact }) => contact.phones ?? []);
+  return { ...whole, phones: whole.phones && [...new Set([...whole.phones, ...captionedPhones])] };
 }
 
-/** By the lowest line, since the others may owe their height to accents and descenders. */
+/** The height of the block's smallest line, since the others may owe their height to accents and descenders. */
 const typeSize = ({ block }: Candidate) => Math.min(...block.segments.map(({ height }) => height));
 
-/** Counts the letters' width too, which accents and descenders do not change. */
+/** A measure of type size that counts the letters' width too, which accents and descenders do not change. */
 const usualSize = ({ block }: Candidate) =>
   median(block.segments.map(({ line }) => Math.sqrt(line.height * letterWidthOf(line))));
 
 const isPrivate = ({ contact }: Candidate) => !isFirm(contact.name ?? '');
 
-/** As the recipient is on an envelope. */
+/** Whether the block is set further right than the other, as the recipient is on an envelope. */
 const isIndented = ({ block: { segments } }: Candidate, other: Candidate) =>
-  segments.every(({ left, height }) => left > other.block.segments[0].left + 2 * height);
+  segments.every(
+    ({ left, height }) => left > other.block.segments[0].left + LONGEST_INDENT * height,
+  );
 
-/** Order alone proves nothing: it takes larger type, an indent, or a firm writing to a person. */
+/** Whether one address is likelier the recipient's. Order proves nothing: it takes larger type, an indent, or a firm writing to a person. */
 function outranks(one: Candidate, other: Candidate, isLater: boolean): boolean {
   const margin = isPrivate(other) && !isPrivate(one) ? LARGER : SLIGHTLY_LARGER;
   if (typeSize(one) > typeSize(other) * margin) return usualSize(one) > usualSize(other) * margin;
@@ -83,7 +97,7 @@ function routedTo(candidates: Candidate[]): string | undefined {
 function withBuyer(recipient?: Contact, buyer?: Contact): Contact | undefined {
   if (!recipient || !buyer) return recipient ?? buyer;
   if (recipient.name && fold(recipient.name) !== fold(buyer.name ?? '')) return recipient;
-  return merge(recipient, recipient.address ? { name: buyer.name, phone: buyer.phone } : buyer);
+  return merge(recipient, recipient.address ? { name: buyer.name, phones: buyer.phones } : buyer);
 }
 
 const isUnheaded = ({ block, contact }: Candidate) =>
@@ -91,7 +105,8 @@ const isUnheaded = ({ block, contact }: Candidate) =>
 
 /** True of an address that cannot be read too, lest the sender's win by default. */
 const hasAddressShape = ({ block }: Candidate) =>
-  (['street', 'place', 'phone'] as const).filter((kind) => has(block.entries, kind)).length >= 2;
+  (['street', 'place', 'phone'] as const).filter((kind) => has(block.entries, kind)).length >=
+  FEWEST_ADDRESS_PARTS;
 
 function guessRecipient(candidates: Candidate[]): Candidate | undefined {
   // An unreadable block under the recipient's heading must not be replaced by someone else's.
@@ -133,9 +148,10 @@ export function findParties(
   blocks: Block[],
   isShopSlip: boolean,
 ): { recipient?: Contact; senderName?: string } {
+  const isPhoneMissing = someoneLacksPhone(blocks);
   const candidates = blocks.map((block) => ({
     block,
-    contact: withoutOthersDetails(toContact(block), block, blocks),
+    contact: withoutOthersDetails(toContact(block, isPhoneMissing), block, blocks),
   }));
   const sender = captioned('sender', candidates);
   const buyer = captioned('buyer', candidates);

@@ -1,5 +1,5 @@
 import { normalisePhone } from '../phone.ts';
-import { findPlace, PLACES } from '../places.ts';
+import { findPlace, PLACES, readCity } from '../places.ts';
 import { fold } from '../script.ts';
 import { endsAsFirm, isMostlyScraps, isPerson, isWording } from './names.ts';
 import { isWithin, keyOf } from './repair.ts';
@@ -20,8 +20,14 @@ const POSTCODE = /(?:^| )(?:ME-?)?(\d{5}|8\d \d{3})(?= |$)/;
 const STREET_WORD =
   /^(?:ul|ulica|bul|bulevar|trg|obala|naselje|setaliste|blok|lamela|zgrada|ulaz|stan|sprat|br|kvart|selo)\b|\b(?:put|ulica|bb|b b|sprat|kvart|brigade|street)\b/;
 const HOUSE_NUMBER = /(?:^|[ .])(?:\d{1,4} ?[a-z]?(?:[/-]\w{1,4})*|b\.? ?b\.?)$/i;
+/** A town with its municipality, as in "Petrovac na Moru Budva", and a word to spare. */
 const LONGEST_PLACE_IN_WORDS = 5;
-const LONGEST_PHONE = 17;
+/** From a home number without its zero to the longest international one with 00 before it. */
+const PHONE_DIGITS = { fewest: 8, most: 17 };
+/** A number's own last digits. They must end the text, or more than one number was taken. */
+const SUBSCRIBER_DIGITS = 6;
+/** In letters. One slip turns a shorter name into another word. */
+const SHORTEST_MENDABLE_PLACE = 7;
 /** Each try is slow, and no real line has its phone after this many other numbers. */
 const MOST_PHONE_STARTS = 6;
 
@@ -47,11 +53,11 @@ function findPhone(text: string, isExpected: boolean) {
       const digits = text.slice(start, end).replace(/\D/g, '');
       const isCutShort = /^(?:\d|\p{sc=Latn}|[-.]\d)/u.test(text.slice(end));
       const value =
-        digits.length >= 8 &&
-        digits.length <= LONGEST_PHONE &&
+        digits.length >= PHONE_DIGITS.fewest &&
+        digits.length <= PHONE_DIGITS.most &&
         !isCutShort &&
         normalisePhone(text.slice(start, end));
-      if (value && digits.endsWith(value.slice(-6))) return { start, end, value };
+      if (value && digits.endsWith(value.slice(-SUBSCRIBER_DIGITS))) return { start, end, value };
     }
   }
   return undefined;
@@ -62,7 +68,8 @@ function findDamagedPlace(text: string, postcode?: string): string | undefined {
   const key = keyOf(text);
   const matches = PLACES.filter((place) => {
     const slips =
-      Number(key.length >= 7) + Number(postcode !== undefined && place.postcode === postcode);
+      Number(key.length >= SHORTEST_MENDABLE_PLACE) +
+      Number(postcode !== undefined && place.postcode === postcode);
     return isWithin(slips, key, keyOf(place.name));
   });
   // Petrović is one slip from Petrovac, and Radović from Radovići.
@@ -138,6 +145,19 @@ function chunkParts(chunk: string): Part[] {
   return [...head, placeIn(after)];
 }
 
+function liesAbroad(town?: Part, country?: Part): boolean {
+  if (town?.kind !== 'place' || (country?.kind !== 'words' && country?.kind !== 'region'))
+    return false;
+  const reading = readCity(`${town.text}, ${country.text}`);
+  return 'problem' in reading && reading.problem === 'abroad';
+}
+
+/** "Bar, Italija" is a town and a country, but no town of ours. */
+function withoutTownAbroad(part: Part, index: number, parts: Part[]): Part {
+  if (liesAbroad(part, parts[index + 1])) return { kind: 'place', text: part.text };
+  return liesAbroad(parts[index - 1], part) ? { kind: 'region', text: part.text } : part;
+}
+
 /** Sorts a line's text into the kinds of thing that an address holds, dropping the rest. */
 export function toParts(line: string, expectsPhone = false): Part[] {
   const text = line.replace(DATE, ',');
@@ -154,5 +174,6 @@ export function toParts(line: string, expectsPhone = false): Part[] {
   return text
     .replace(/, ?(?=d\.?o\.?o)/i, ' ')
     .split(SEPARATOR)
-    .flatMap(chunkParts);
+    .flatMap(chunkParts)
+    .map(withoutTownAbroad);
 }

@@ -1,4 +1,4 @@
-import { normalisePhone } from '../phone.ts';
+import { phonesIn } from '../phone.ts';
 import { fold } from '../script.ts';
 import { normaliseTrackingNumber } from '../tracking.ts';
 import { isBelow, overlap, sameRow } from './geometry.ts';
@@ -41,7 +41,7 @@ function standsAlone(segment: Segment, segments: Segment[]): boolean {
     /^[A-Z\d ]+$/.test(segment.line.text) &&
     UNCAPTIONED_SHAPE.test(number) &&
     !LOOKALIKES.some((lookalike) => lookalike.test(number)) &&
-    !(/^\d+$/.test(number) && normalisePhone(number)) &&
+    !(/^\d+$/.test(number) && phonesIn(segment.text).length > 0) &&
     !isIntroduced(segment, segments)
   );
 }

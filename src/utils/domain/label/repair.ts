@@ -11,6 +11,9 @@ const TRAILING_SPECKS = / (?:[^\p{sc=Latn}\d€$£:/–—-]+|\[\S{1,2}\].*)$/u;
 /** Digits with the letters that pass for them, standing apart from other letters. */
 const NUMBER = /(^|[^\p{sc=Latn}\d])([\dOoIl][\dOoIl.,/-]*)(?=$|[^\p{sc=Latn}\d]|EUR|[a-c]\b)/gu;
 
+/** A word with fewer is a code such as "L1", whose digit is meant. */
+const FEWEST_LETTERS_IN_A_WORD = 3;
+
 function transliterate(word: string): string {
   const latin = toLowerLatin(word);
   if (word === word.toUpperCase()) return latin.toUpperCase();
@@ -22,7 +25,7 @@ const asDigits = (text: string) => text.replace(/o/gi, '0').replace(/[Il]/g, '1'
 function asLetters(word: string): string {
   if (
     !/^[01]?\p{sc=Latn}+(?:[01]\p{sc=Latn}+)*[01]?$/u.test(word) ||
-    word.replace(/\d/g, '').length < 3
+    word.replace(/\d/g, '').length < FEWEST_LETTERS_IN_A_WORD
   )
     return word;
   if (/^\d?b+$|^stan\d$/i.test(word)) return word;

@@ -5,14 +5,17 @@ import { isContactTopic } from './vocabulary.ts';
 /** A house number or a legal form, then bits too short to be words. */
 const SCRAPS_AFTER_THE_END =
   /^(.*?\p{sc=Latn}{3}\S* (?:(?:\d[\da-z/]*|bb)(?= \D)|d\.o\.o\.?))((?: (?!bb|br|st|ap|ul|k[gmn])(?:[\p{sc=Latn}"][\p{sc=Latn}\d]?\d?|\d{1,4})[.:]?){1,3})$/iu;
-/** Likewise after a given name and a surname. */
+/** A given name and a surname, then bits too short to be words. */
 const SCRAPS_AFTER_A_NAME =
   /^(\p{sc=Latn}+ [\p{sc=Latn}-]+[iI][cćCĆ])((?: (?!bb|BB|AD|br|BR|put)(?:\p{Ll}{3}|[\p{sc=Latn}"][\p{sc=Latn}\d]?)){1,2}(?: \d)?)$/u;
 /** "28 a", "28 L2" and "28 II" are one address. */
 const PART_OF_A_NUMBER = /^ (?:[a-fA-F]\d*|[LS]\d+|I{2,3}|I?V)$/;
+/** Of the label's width. Only a line that reaches further can have picked up a code printed there. */
 const FAR_SIDE = 0.75;
 /** No type has letters this wide for its height. */
 const WIDEST_TYPE = 1;
+/** An echo covers only the tops of letters, so the line itself is at least this much taller. */
+const TALLER_THAN_ITS_ECHO = 1.5;
 
 /** The tops of large letters, read once more as a sparse line that begins with nonsense. */
 const isEcho = (line: Line, lines: Line[]) =>
@@ -21,7 +24,7 @@ const isEcho = (line: Line, lines: Line[]) =>
   widthPerHeight(line) > WIDEST_TYPE &&
   lines.some(
     (other) =>
-      other.height > 1.5 * line.height &&
+      other.height > TALLER_THAN_ITS_ECHO * line.height &&
       other.middle > line.middle &&
       other.middle - line.middle < (other.height + line.height) / 2 &&
       overlap(other, line),

@@ -19,7 +19,7 @@ export interface Segment extends Line, Meaning {
 const QUANTITY_AT_THE_END =
   /^((?:(?![.,]\d\d\b|€).){8,}? )(?:(?:€|EUR) ?[\d.,]+|\d[\d.,]*[.,](?:\d+ ?(?:€|EUR|kg)|\d\d))$/;
 
-/** So does an amount after a date or a count such as 1/1, and a weight after an amount. */
+/** An amount after a date or a count such as 1/1, or a weight after an amount, is in the next column too. */
 const QUANTITY_AFTER_A_VALUE =
   /^(?:(?:\d\d?\.\d\d?\.\d{4}\.?|\d+\/\d+) (?=(?:(?:€|EUR) ?)?[\d.,]+[.,]\d\d ?(?:€|EUR)?$)|\D*[\d.,]+[.,]\d\d(?: ?€| EUR)? (?=\d+[.,]\d+ ?kg$))/;
 

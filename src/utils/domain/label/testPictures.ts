@@ -1,4 +1,5 @@
 import { parseLabel, type TextLine } from '../label.ts';
+import { moveLine, turnPoint } from './turn.ts';
 
 /** A label drawn as text. Columns come as separate lines, as from ML Kit, unless `pieces` keeps rows whole. */
 export const linesOf = (picture: string, pieces = /\S+(?: \S+)*/g): TextLine[] =>
@@ -11,6 +12,13 @@ export const linesOf = (picture: string, pieces = /\S+(?: \S+)*/g): TextLine[] =
       height: 20,
     })),
   );
+
+/** As an engine gives the lines of a photo that is turned clockwise. */
+export const turned = (lines: TextLine[], degrees: number) =>
+  lines.map((line) => moveLine(line, (corner) => turnPoint(corner, degrees)));
+
+export const withoutCorners = (lines: TextLine[]): TextLine[] =>
+  lines.map((line) => ({ ...line, corners: undefined }));
 
 export const read = (picture: string) => parseLabel(linesOf(picture));
 

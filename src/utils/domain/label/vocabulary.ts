@@ -93,14 +93,14 @@ const TOPICS: Partial<Record<Topic, Partial<Record<Reach, string>>>> = {
   city: {
     anywhere: 'poštanski broj, pošt br, postal code, postcode, zip code',
     start: `grad, mjesto, mesto, opština, odredište, city, town, destination, ptt, ptt broj, zip, pošta i mjesto,
-      poštanski broj i mjesto,       ${combine('grad, mjesto', 'dostave, isporuke')}`,
+      poštanski broj i mjesto, ${combine('grad, mjesto', 'dostave, isporuke')}`,
     alone: 'pošta, pb, place',
   },
   phone: {
     anywhere:
       'tel, telefon, mob, mobilni, mobitel, gsm, viber, phone, telephone, broj telefona, br tel, br telefona, kontakt telefon, kontakt tel, phone number',
     start:
-      'kontakt broj, broj mobilnog, broj mobilnog telefona, broj za kontakt, telefon za kontakt, mobile',
+      'kontakt broj, broj mobilnog, broj mobilnog telefona, broj za kontakt, telefon za kontakt, mobile, fiksni, drugi telefon, drugi broj',
     alone: 't, m, ph',
   },
   details: {
@@ -172,11 +172,16 @@ const PHRASES = new Map<string, Phrase>([
 
 export const findPhrase = (key: string) => PHRASES.get(key);
 
-/** The longer the word, the more damage it survives. A colon after it vouches for a short one. */
+/** The letters that a word needs to be known despite one slip, and despite two. */
+const LETTERS_FOR_SLIPS = [7, 10];
+/** A colon after a word vouches for it as much as this many letters. */
+const WORTH_OF_A_COLON = 2;
+
+/** The caption that a misread word stands for. The longer the word, the more damage it survives. */
 export function findDamagedPhrase(key: string, hasColon: boolean): Phrase | undefined {
-  const evidence = key.length + (hasColon ? 2 : 0);
-  const allowed = evidence >= 10 ? [1, 2] : evidence >= 7 ? [1] : [];
-  for (const slips of allowed) {
+  const evidence = key.length + (hasColon ? WORTH_OF_A_COLON : 0);
+  const mostSlips = LETTERS_FOR_SLIPS.filter((letters) => evidence >= letters).length;
+  for (let slips = 1; slips <= mostSlips; slips++) {
     for (const [known, phrase] of PHRASES) {
       const isDistinctive = hasColon || phrase.reach === 'anywhere' || phrase.topic === 'address';
       if (isDistinctive && isWithin(slips, key, known)) return phrase;
