@@ -211,7 +211,7 @@ const hybridObjects: Record<string, object> = {
     async loadFromFileAsync(uri: string) {
       const codes = hardware.pictures.get(fileURLToPath(uri));
       if (!codes) throw new Error('Failed to load Image from file!');
-      return hardware.memory.hold({ ...STORED_PHOTO, codes });
+      return { ...hardware.memory.image(STORED_PHOTO), codes };
     },
   },
   BarcodeScannerFactory: {

@@ -25,10 +25,12 @@ export class ImageMemory {
     return { ...object, dispose: () => void this.undisposed.delete(object) };
   }
 
-  private image(size: Size): Partial<Image> {
+  image(size: Size): Partial<Image> {
     return this.hold({
       ...size,
       resizeAsync: async (width: number, height: number) => this.image({ width, height }) as Image,
+      rotateAsync: async (degrees: number) =>
+        this.image(degrees % 180 ? { width: size.height, height: size.width } : size) as Image,
       saveToTemporaryFileAsync: async (format: ImageFormat, quality?: number) => {
         if (this.diskFull) throw new Error('No space left on device');
         const path = `/cache/nitro_image_${this.files.size}.${format}`;

@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import type { TextLine } from '@react-native-ml-kit/text-recognition';
 
 /** The blocks of lines printed on each picture, by its path. */
-export const printed = new Map<string, Pick<TextLine, 'text' | 'frame'>[][]>();
+export const printed = new Map<string, Pick<TextLine, 'text' | 'frame' | 'cornerPoints'>[][]>();
 
 export const nativeModule = {
   async recognize(url: string, script: string) {

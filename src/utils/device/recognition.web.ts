@@ -2,6 +2,7 @@ import languageUrl from '@tesseract.js-data/hrv/4.0.0_best_int/hrv.traineddata.g
 import { createWorker, OEM, type Worker } from 'tesseract.js';
 import corePath from 'tesseract.js-core/tesseract-core-simd-lstm.wasm.js?url';
 import workerPath from 'tesseract.js/dist/worker.min.js?url';
+import * as canvas from './canvas';
 import { readCodes } from './readCodes.web';
 import { recogniseLines } from './tesseract';
 import type { Recognition } from './types';
@@ -28,7 +29,7 @@ export const recognition: Recognition = {
       worker = undefined;
       throw new Error('Text recognition did not start', { cause });
     });
-    return recogniseLines(await worker, uri);
+    return recogniseLines(await worker, uri, canvas);
   },
 
   async readCodes(uri) {

@@ -59,7 +59,7 @@ export interface Photos {
 
 /** Reads a photo on the device, from an address that `Photos.locate` gave. */
 export interface Recognition {
-  /** In the photo's pixels and in no particular order. Latin script only. */
+  /** In the photo's pixels, whichever way the label lies, and in no particular order. Latin script only. */
   readText(uri: string): Promise<TextLine[]>;
   /** The raw text of its barcodes and QR codes, the one nearest the centre first. */
   readCodes(uri: string): Promise<string[]>;
