@@ -11,18 +11,22 @@
     <link rel="icon" href="../assets/icon.svg" />
     <style>
       html,
-      body,
-      main {
+      body {
         height: 100%;
         margin: 0;
       }
       body {
+        display: flex;
+        flex-direction: column;
         background: #0e1526;
       }
       main {
         display: flex;
+        flex: 1 1 0;
+        width: 100%;
+        min-height: 0;
         max-width: 430px;
-        margin: auto;
+        margin: 0 auto;
         overflow: clip;
         background: #12389e;
       }

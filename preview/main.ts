@@ -1,25 +1,31 @@
 import iconFont from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf?url';
-import { createElement } from 'react';
 import { createRoot } from 'react-dom/client';
-import { App } from '../src/App';
-import { startStore } from '../src/store/startStore';
+import { PANEL_PATH, RUN_META } from '../server/demo/protocol';
 import { device } from '../src/utils/device';
+import { WIDE } from './demo/layout';
+import { startDemoPhone } from './demo/phone';
+import { startApp } from './startApp';
 
 const icons = new FontFace('MaterialDesignIcons', `url(${iconFont})`);
 document.fonts.add(icons);
 void icons.load();
 
-const { store, stop } = startStore(device);
 const root = createRoot(document.getElementById('root') as HTMLElement);
-root.render(createElement(App, { device, store }));
+const run = document.querySelector<HTMLMetaElement>(`meta[name=${RUN_META}]`)?.content;
 
-// A phone runs one copy of an app. Two tabs would number their actions alike, so the newest wins.
-const tabs = new BroadcastChannel('uruceno');
-tabs.postMessage('opened');
-tabs.onmessage = () => {
-  stop();
-  root.render(createElement('p', null, 'Uručeno is open in another tab. Reload to use it here.'));
-};
+function openDemo(run: string) {
+  const isPanelPage = location.pathname === PANEL_PATH;
+  const goesByWidth = !isPanelPage && window === top && location.search !== '?phone';
+  if (goesByWidth) WIDE.onchange = () => location.reload();
+  // A page that the Back button revives has missed what happened meanwhile.
+  addEventListener('pageshow', ({ persisted }) => persisted && location.reload());
+  return isPanelPage || (goesByWidth && WIDE.matches)
+    ? import('./panel/showPanel').then(({ showPanel }) => showPanel(root, run))
+    : startDemoPhone(root, run);
+}
+
+if (run === undefined) startApp(root, device);
+else void openDemo(run);
 
 // Absent on a plain HTTP address other than this computer's own.
 void navigator.serviceWorker?.register('/offline.js');

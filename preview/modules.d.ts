@@ -10,3 +10,5 @@ declare module 'react-native-web' {
   export const FlatList: ComponentType<Record<string, unknown>>;
   export const SectionList: ComponentType<Record<string, unknown>>;
 }
+
+declare module '*.css';

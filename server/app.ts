@@ -9,6 +9,7 @@ import { faults, type ArmedFault } from './http/faults';
 import { full } from './http/full';
 import { limit } from './http/limit';
 import { officeRoutes } from './http/office';
+import { ownSiteOnly } from './http/ownSite';
 import { labelsPage } from './labels/page';
 import { MAX_PHOTO_BYTES } from './platform/photos';
 import { notFound, Refusal } from './platform/refusal';
@@ -17,8 +18,8 @@ import type { Platform } from './platform/state';
 const MAX_BODY_BYTES = 1024 * 1024;
 const MULTIPART_OVERHEAD = 16 * 1024;
 
-/** The stand-in as a function from request to response. */
-export function createApp(platform: Platform) {
+/** The stand-in as a function from request to response. `host` is the address that it listens on. */
+export function createApp(platform: Platform, host?: string) {
   const armed: ArmedFault[] = [];
   const limitPhoto = limit(MAX_PHOTO_BYTES + MULTIPART_OVERHEAD, '10 MB');
   const limitBody = limit(MAX_BODY_BYTES, '1 MB');
@@ -30,6 +31,7 @@ export function createApp(platform: Platform) {
       c.header('Cache-Control', 'no-store');
       return (c.req.path === '/api/media' ? limitPhoto : limitBody)(c, next);
     })
+    .use('/api/office/*', ownSiteOnly(host))
     .route('/api/office', officeRoutes(platform, armed))
     .use('/api/*', faults(platform, armed))
     .use('/api/*', (c, next) => (dialectOf(platform).savesData ? saveData(c, next) : next()))

@@ -7,6 +7,7 @@ import { serveStatic } from '@hono/node-server/serve-static';
 import type { Env, Hono } from 'hono';
 import { createApp } from './app';
 import { demoPlatform } from './demo/companies';
+import { createDemo } from './demo/site';
 import type { Mode } from './platform/state';
 
 interface Options {
@@ -39,10 +40,12 @@ export async function listenWith<E extends Env>(
   };
 }
 
-/** Starts the stand-in with the demo companies. */
+/** Starts the stand-in with the demo companies. With a `site`, that is the demo and its panel. */
 export async function listen({ mode, ...options }: Options & { mode?: Mode } = {}) {
   const platform = demoPlatform({ now: () => Date.now(), newId: randomUUID }, { mode });
-  return { platform, ...(await listenWith(createApp(platform), options)) };
+  const { site, host } = options;
+  const app = site ? createDemo(platform, site, host) : createApp(platform, host);
+  return { platform, ...(await listenWith(app, options)) };
 }
 
 export type StandIn = Awaited<ReturnType<typeof listen>>;

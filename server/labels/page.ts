@@ -99,6 +99,14 @@ function group(heading: string, parcels: DemoParcel[], page: number) {
     <section>${shown.map(label)}</section>`;
 }
 
+/** One label alone, for the demo's camera. */
+export function labelPage(platform: Platform, number?: string) {
+  const parcel = labelGroups(platform)
+    .flatMap(([, parcels]) => parcels)
+    .find(({ trackingNumber }) => trackingNumber === number);
+  return parcel && html`<!doctype html>${STYLE}${label(parcel)}`;
+}
+
 /** A page number that is missing or out of range gives the nearest page. */
 export function labelsPage(platform: Platform, asked = '') {
   const groups = labelGroups(platform);

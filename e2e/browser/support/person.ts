@@ -33,6 +33,10 @@ export async function openHandset<Role extends Person>(
   const page = await context.newPage();
   // tsx wraps named functions in this helper, which the page would not have.
   await page.addInitScript('globalThis.__name = (value) => value');
+  // In a wide window `/` would be the demo's page, with the app in a frame.
+  await page.addInitScript(
+    "if (location.pathname === '/' && !location.search) history.replaceState(null, '', '?phone')",
+  );
   const devtools = await context.newCDPSession(page);
   await devtools.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
   const relay = await openRelay(standInUrl);

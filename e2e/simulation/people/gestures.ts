@@ -2,7 +2,7 @@ import { openStorage } from '../../../src/store/commands/launch';
 import { syncNow } from '../../../src/store/commands/pending';
 import { signIn } from '../../../src/store/commands/session';
 import type { Thunk } from '../../../src/store/makeStore';
-import { DEMO_COMPANY, DEMO_PASSWORD } from '../../../server/demo/companies';
+import { DEMO_COMPANY, DEMO_PASSWORD } from '../../../server/demo/accounts';
 import { readSession } from '../screen';
 import type { Faults } from '../world/faults';
 import type { App, Phone } from '../world/phone';
