@@ -122,5 +122,7 @@ test("an operator's day, through the panel alone", async ({ visitor }) => {
       .getByRole('button', { name: /^Close (batch|and)/ })
       .click();
     await expect(visitor.arrival('Batch Kamion 7 closed')).toContainText('2 expected, 2 scanned');
+    await expect(visitor.arrival('Received · Ognjen Raičević')).toBeVisible();
+    await expect(visitor.arrival('Received · Dunja Mićunović')).toBeVisible();
   });
 });

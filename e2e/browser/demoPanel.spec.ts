@@ -61,10 +61,18 @@ test("the panel works by keyboard, and keeps its keys from the app's scanner", a
   await expect(page.getByRole('button', { name: 'New batch' })).toBeFocused();
   const { batches, shipments } = await office.arrivals();
   expect([batches.at(-1)?.id, shipments]).toEqual(['RB100000041ME', []]);
+});
 
-  await phone.getByRole('heading', { name: 'Receive' }).click();
-  await page.keyboard.press('Escape');
-  await expect(phone.getByRole('heading', { name: 'Warehouse' })).toBeVisible();
+test("Escape is the phone's back button, and only on the phone", async ({ visitor }) => {
+  const sheet = visitor.phone.getByRole('dialog');
+  await startShift(visitor);
+  await visitor.openStop('Ana Đurović');
+  await visitor.tap('Delivered');
+  await visitor.page.getByRole('button', { name: 'Payout' }).press('Escape');
+  await visitor.playOffice('Payout', { Courier: 'Demo Kurir', Amount: '1' });
+  await sheet.getByRole('heading').click();
+  await visitor.page.keyboard.press('Escape');
+  await expect(sheet).toBeHidden();
 });
 
 test('a slow upload shows its progress, and a cut ends it', async ({ visitor, office }) => {

@@ -77,15 +77,17 @@ test('a phone alone starts afresh at load, and at its next request', async ({
 }) => {
   await courier.signIn();
   await courier.startShift();
+  await courier.page.goto('about:blank');
   await office.do('reset');
-  await courier.page.reload();
+  await courier.launch();
   await expectAfresh(courier);
   await courier.tap('Got it');
 
   await courier.signIn();
   await courier.startShift();
+  await courier.setOffline(true);
   await office.do('reset');
-  await courier.tap(/^Refresh/);
+  await courier.setOffline(false);
   await expectAfresh(courier);
 });
 
