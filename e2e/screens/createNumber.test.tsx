@@ -20,6 +20,7 @@ import { launchApp, phone, setAirplaneMode } from './support/world';
 
 const [MILENAS, GORANS] = ['RB100000051ME', 'RB100000052ME'];
 const CHECK = 'Check each field against the photo.';
+const DIFFERENCE = `The numbers differ, On the label, ${MILENAS}, In the form, ${GORANS}`;
 const WHICH = "Which is the parcel's number?";
 const TAKEN = 'A shipment with this number already exists.';
 const WRITE = 'Write this number on the parcel';
@@ -40,11 +41,10 @@ describe("Create for one unknown parcel, with a photo of another's label", () =>
     await scan(GORANS);
     await tap('Create');
     await shoot();
-    await sees(`The label says ${MILENAS}`);
+    await hears(DIFFERENCE);
   });
 
   test("shows both numbers, and saves only once the label's is chosen", async () => {
-    await sees(`That is not ${GORANS}. It may be another parcel's.`);
     await sees('Settle the number before saving.');
     await tap('Save');
     await tap(`Use ${MILENAS}`);
@@ -91,7 +91,7 @@ describe("Create for one unknown parcel, with a photo of another's label", () =>
   test('still asks after an unreadable retake', async () => {
     await retake({ lines: [], codes: [] });
     await sees(/^This photo could not be read/);
-    await sees(`The label says ${MILENAS}`);
+    await hears(DIFFERENCE);
   });
 });
 

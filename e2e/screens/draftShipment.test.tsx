@@ -52,7 +52,7 @@ test("a number that differs from the label's is still unsettled after a kill, an
   await sees('Check each field against the photo.');
   await type(/^Tracking/, 'RB100000052ME');
   await leaveAndRestart();
-  await sees('The label says RB100000051ME');
+  await hears('The numbers differ, On the label, RB100000051ME, In the form, RB100000052ME');
   await tap('Save');
   await tap('Keep RB100000052ME');
   await tap('Yes, the same parcel');

@@ -26,11 +26,12 @@ export function FormItem({
   const message = useRef<ViewHandle>(null);
   const reveal = use(RevealContext);
 
+  // A hint that comes while typing moves the control, which is then revealed again.
   useEffect(() => {
     if (!attention) return;
     reveal(item.current, message.current);
     if (error) AccessibilityInfo.announceForAccessibility(error);
-  }, [attention, error, reveal]);
+  }, [attention, error, hint, reveal]);
 
   return (
     <View ref={item} collapsable={false} style={styles.item}>

@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
-import { color, space } from '../../../components/theme';
+import { color, space, type } from '../../../components/theme';
 import { markNumberWritten } from '../../../store/commands/issuedNumbers';
 import { useAppDispatch } from '../../../store/hooks';
 import { selectNumbersToWrite } from '../../../store/selectors/issuedNumbers';
@@ -10,14 +10,21 @@ import { useMessages } from '../../../utils/i18n';
 import { joined } from '../../../utils/i18n/joined';
 import { useSelectorInFront } from '../../shared/useSelectorInFront';
 
+/** Of a bold capital or digit, as a share of the font's size. */
+const LETTER_WIDTH = 0.64;
+
 /** A number that the platform issued is on no label, so it stays in view until it is on its parcel. */
 export function IssuedNumber() {
   const t = useMessages();
   const dispatch = useAppDispatch();
+  const { width } = useWindowDimensions();
   const [creation, ...others] = useSelectorInFront(selectNumbersToWrite);
   if (!creation) return null;
   const { recipientName, address, city } = creation.payload;
-  const number = spellingOf(creation);
+  const number = spellingOf(creation) ?? '';
+  // As large as fits on one line: a number that wraps gets copied without its end.
+  const fitting = (width - 2 * space.lg) / (number.length * LETTER_WIDTH);
+  const fontSize = Math.min(fitting, type.display.style.fontSize);
   const parcel = joined([recipientName, address, city]);
 
   return (
@@ -29,7 +36,7 @@ export function IssuedNumber() {
         aria-label={joined([t.create.issued.title, number, parcel])}
       >
         <Text variant="asideStrong">{t.create.issued.title}</Text>
-        <Text variant="figure" maxFontSizeMultiplier={1}>
+        <Text variant="display" style={{ fontSize }}>
           {number}
         </Text>
         <Text variant="aside">{parcel}</Text>
@@ -54,7 +61,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
-    backgroundColor: color.signal,
+    backgroundColor: color.warningSoft,
   },
   actions: {
     flexDirection: 'row',

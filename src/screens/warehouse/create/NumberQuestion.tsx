@@ -1,8 +1,11 @@
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { FormItem } from '../../../components/form/FormItem';
 import { Confirm } from '../../../components/layout/Confirm';
+import { Icon } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
+import { color, radius, space } from '../../../components/theme';
 import { useMessages } from '../../../utils/i18n';
 import { joined } from '../../../utils/i18n/joined';
 import type { ShipmentForm } from './useShipmentForm';
@@ -24,9 +27,7 @@ export function NumberQuestion({ form, onWrongLabel, onKeep }: Answers & { form:
   ));
   return question === 'differs' ? (
     <FormItem attention={attention}>
-      <Notice inset tone="danger" title={words.differs(labelNumbers.join(', '))}>
-        {words.differsBody(number)}
-      </Notice>
+      <Difference onLabel={labelNumbers.join(', ')} given={number} />
       {offers}
       <Button kind="secondary" label={words.wrongLabel} onPress={onWrongLabel} />
       <Button kind="quiet" label={words.keep(number)} onPress={onKeep} />
@@ -39,6 +40,28 @@ export function NumberQuestion({ form, onWrongLabel, onKeep }: Answers & { form:
       {offers}
       <Button kind="quiet" label={words.none} onPress={() => settleAs('')} />
     </FormItem>
+  );
+}
+
+/** One above the other, since two parcels' numbers often differ in a single digit. */
+function Difference({ onLabel, given }: { onLabel: string; given: string }) {
+  const words = useMessages().create.number;
+  const spoken = joined([words.differs, words.onLabel, onLabel, words.given, given]);
+  return (
+    <View accessible role="alert" aria-live="polite" aria-label={spoken} style={styles.difference}>
+      <View style={styles.heading}>
+        <Icon name="alert" size={20} color="danger" />
+        <Text variant="asideStrong" color="danger">
+          {words.differs}
+        </Text>
+      </View>
+      {[[words.onLabel, onLabel], [words.given, given]].map(([name, number]) => (
+        <View key={name} style={styles.compared}>
+          <Text variant="aside">{name}</Text>
+          <Text variant="title">{number}</Text>
+        </View>
+      ))}
+    </View>
   );
 }
 
@@ -60,10 +83,16 @@ export function ConfirmSameParcel({ form, onClose }: { form: ShipmentForm; onClo
       onConfirm={keep}
       onCancel={onClose}
     >
-      <Text>{words.keepBody(form.number, form.labelNumbers.join(', '))}</Text>
       <Text variant="strong">
         {joined([recipientName, city, codAmount && `${codAmount}\u00a0€`])}
       </Text>
+      <Text>{words.keepBody(form.number, form.labelNumbers.join(', '))}</Text>
     </Confirm>
   );
 }
+
+const styles = StyleSheet.create({
+  difference: { gap: space.xs, padding: space.md, borderRadius: radius.md, backgroundColor: color.dangerSoft },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  compared: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: space.sm },
+});

@@ -23,7 +23,7 @@ export const create: typeof english = {
     senderName: 'Pošiljalac',
     trackingNumber: 'Broj pošiljke',
   },
-  noNumber: 'Dodjeljuje se ako je prazno',
+  noNumber: 'Biće dodijeljen',
   missing: {
     recipientName: 'Unesite ime primaoca.',
     recipientPhone: 'Unesite telefon primaoca.',
@@ -48,8 +48,9 @@ export const create: typeof english = {
     atSave: (number) => `Broj ${number}`,
     noneAtSave: 'Bez broja. Biće dodijeljen.',
     unsettled: 'Prije čuvanja potvrdite broj.',
-    differs: (numbers) => `Na adresnici piše ${numbers}`,
-    differsBody: (number) => `To nije ${number}. Možda je sa druge pošiljke.`,
+    differs: 'Brojevi se razlikuju',
+onLabel: 'Na adresnici',
+given: 'U obrascu',
     which: 'Koji je broj pošiljke?',
     whichBody: 'Uporedite sa adresnicom.',
     use: (number) => `Uzmi ${number}`,
@@ -58,7 +59,7 @@ export const create: typeof english = {
     keep: (number) => `Zadrži ${number}`,
     keepTitle: 'Je li to ista pošiljka?',
     keepBody: (given, numbers) =>
-      `Na adresnici piše ${numbers}. Njeni podaci bi se sačuvali pod brojem ${given}. Uradite to samo ako je adresnica pogrešno pročitana ili pošiljka ima novi broj.`,
+      `Na adresnici piše ${numbers}. Ovi podaci bi se sačuvali pod brojem ${given}. Uradite to samo ako je adresnica pogrešno pročitana ili pošiljka ima novi broj.`,
     same: 'Da, ista je pošiljka',
   },
   issued: {

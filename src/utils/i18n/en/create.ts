@@ -47,8 +47,9 @@ export const create = {
     atSave: (number: string) => `Number ${number}`,
     noneAtSave: 'No number. One will be issued.',
     unsettled: 'Settle the number before saving.',
-    differs: (numbers: string) => `The label says ${numbers}`,
-    differsBody: (number: string) => `That is not ${number}. It may be another parcel's.`,
+    differs: 'The numbers differ',
+onLabel: 'On the label',
+given: 'In the form',
     which: "Which is the parcel's number?",
     whichBody: 'Compare with the label.',
     use: (number: string) => `Use ${number}`,
@@ -57,7 +58,7 @@ export const create = {
     keep: (number: string) => `Keep ${number}`,
     keepTitle: 'Is it the same parcel?',
     keepBody: (given: string, numbers: string) =>
-      `The label says ${numbers}. Its details would be saved under ${given}. Do this only if the label was misread, or the parcel has a new number.`,
+      `The label says ${numbers}. These details would be saved under ${given}. Do this only if the label was misread, or the parcel has a new number.`,
     same: 'Yes, the same parcel',
   },
   issued: {
