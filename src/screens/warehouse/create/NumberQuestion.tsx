@@ -55,7 +55,10 @@ function Difference({ onLabel, given }: { onLabel: string; given: string }) {
           {words.differs}
         </Text>
       </View>
-      {[[words.onLabel, onLabel], [words.given, given]].map(([name, number]) => (
+      {[
+        [words.onLabel, onLabel],
+        [words.given, given],
+      ].map(([name, number]) => (
         <View key={name} style={styles.compared}>
           <Text variant="aside">{name}</Text>
           <Text variant="title">{number}</Text>
@@ -92,7 +95,18 @@ export function ConfirmSameParcel({ form, onClose }: { form: ShipmentForm; onClo
 }
 
 const styles = StyleSheet.create({
-  difference: { gap: space.xs, padding: space.md, borderRadius: radius.md, backgroundColor: color.dangerSoft },
+  difference: {
+    gap: space.xs,
+    padding: space.md,
+    borderRadius: radius.md,
+    backgroundColor: color.dangerSoft,
+  },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  compared: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: space.sm },
+  compared: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
 });

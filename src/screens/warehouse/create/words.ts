@@ -6,13 +6,17 @@ import {
   type ShipmentProblems,
 } from '../../../utils/domain/warehouse/shipmentForm';
 import type { Messages } from '../../../utils/i18n';
+import { joined } from '../../../utils/i18n/joined';
 
 /** The fields that are known, but for the number, as the operator would have typed them. */
-export function asTyped(t: Messages, details: Partial<ShipmentDetails>): Partial<ShipmentDraft> {
-  const { recipientPhone, codAmount } = details;
+export function asTyped(
+  t: Messages,
+  details: Partial<ShipmentDetails> & { otherPhones?: string[] },
+): Partial<ShipmentDraft> {
+  const { recipientPhone, otherPhones = [], codAmount } = details;
   const texts = {
     ...details,
-    recipientPhone: recipientPhone && formatPhoneField(recipientPhone),
+    recipientPhone: formatPhoneField(joined([recipientPhone, ...otherPhones])),
     codAmount: codAmount === undefined ? undefined : t.amount(codAmount),
     trackingNumber: undefined,
   };
