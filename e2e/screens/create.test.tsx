@@ -203,6 +203,21 @@ test.each([
   },
 );
 
+test("a label's village and second phone are in the form", async () => {
+  await photograph(
+    labelOf(['Goran Đurišić', 'Bajova 3', '81250 Cetinje, Njeguši', '067 005 252 / 069 654 321']),
+  );
+  await sees(CHECK);
+  expect(formValues().slice(1, 4)).toEqual([
+    '067 005 252, 069 654 321',
+    'Bajova 3, Njeguši',
+    'Cetinje',
+  ]);
+  await tap(/^Save/);
+  await hears(/^UR000000001ME/);
+  expect(await created()).toMatchObject([{ recipientPhone: '+38267005252, +38269654321' }]);
+});
+
 test('a town abroad and two towns are refused beside the field, and Tuzi, Podgorica is Tuzi', async () => {
   await enterByHand();
   await type('City', 'Bar, Italija');

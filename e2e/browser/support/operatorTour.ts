@@ -56,6 +56,10 @@ async function creating({ operator, operator: { t }, look }: Tour) {
   await operator.shoot();
   await look('create', t.create.read);
   await operator.putDown();
+  await operator.field(t.form.optional(fields.trackingNumber)).fill('RB100000052ME');
+  await operator.save();
+  await look('create-numbers-differ', t.create.number.differs);
+  await operator.tap(t.create.number.use('RB100000051ME'));
   await operator.field(fields.city).fill('Beograd');
   await operator.save();
   await look('create-bad-city', t.create.unknownCity);

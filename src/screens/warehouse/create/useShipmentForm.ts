@@ -13,7 +13,11 @@ import {
   numberQuestion,
   textsOf,
 } from '../../../utils/domain/warehouse/shipmentEntry';
-import { EMPTY_DRAFT, readShipmentDraft } from '../../../utils/domain/warehouse/shipmentForm';
+import {
+  EMPTY_DRAFT,
+  readShipmentDraft,
+  type ShipmentDraft,
+} from '../../../utils/domain/warehouse/shipmentForm';
 import { useMessages } from '../../../utils/i18n';
 import type { Routes } from '../../shared/navigation';
 import { useFaultText } from '../../shared/useFaultText';
@@ -35,6 +39,8 @@ export function useShipmentForm(params: Routes['CreateShipment']) {
   const refused = useRefused(params.id);
   const { id, entry, opened, photo, reading, edits } = useShipmentEntry(params, refused);
   const [tried, setTried] = useState({ count: 0, number: '' });
+  // The reading over whose number the operator is typing. Its question must not scroll that field away.
+  const [typedOver, setTypedOver] = useState<typeof reading>();
 
   const blank = { ...EMPTY_DRAFT, trackingNumber: (refused && spellingOf(refused)) ?? '' };
   const draft = { ...blank, ...textsOf(entry) };
@@ -56,6 +62,7 @@ export function useShipmentForm(params: Routes['CreateShipment']) {
   async function submit(): Promise<boolean> {
     const isSaved = details !== undefined && (await save(createShipment(id, details)));
     if (isSaved) return true;
+    setTypedOver(undefined);
     setTried({ count: tried.count + 1, number: details ? number : tried.number });
     if (!details && !question && !isTaken) problems.show();
     return false;
@@ -63,6 +70,10 @@ export function useShipmentForm(params: Routes['CreateShipment']) {
 
   return {
     ...edits,
+    change(name: keyof ShipmentDraft, text: string) {
+      if (name === 'trackingNumber') setTypedOver(reading);
+      edits.change(name, text);
+    },
     photo,
     reading,
     draft,
@@ -76,7 +87,7 @@ export function useShipmentForm(params: Routes['CreateShipment']) {
     numberError: isTaken ? t.saveProblem.numberTaken : undefined,
     question,
     /** Brings the number's error or question into view: at once, and again at each refused Save. */
-    attention: tried.count + 1,
+    attention: typedOver !== reading && tried.count + 1,
     labelNumbers: entry.label?.numbers ?? [],
     isNumberPrinted: entry.label?.source === 'print' && entry.typed.trackingNumber === undefined,
     isFromLabel: photo.uri !== null && hasFields(entry.label),

@@ -1,3 +1,4 @@
+import type { LabelFields } from '../../../utils/domain/label';
 import type { ShipmentDetails } from '../../../utils/domain/model';
 import { formatPhoneField } from '../../../utils/domain/warehouse/phoneField';
 import {
@@ -11,7 +12,7 @@ import { joined } from '../../../utils/i18n/joined';
 /** The fields that are known, but for the number, as the operator would have typed them. */
 export function asTyped(
   t: Messages,
-  details: Partial<ShipmentDetails> & { otherPhones?: string[] },
+  details: Partial<ShipmentDetails> & Pick<LabelFields, 'otherPhones'>,
 ): Partial<ShipmentDraft> {
   const { recipientPhone, otherPhones = [], codAmount } = details;
   const texts = {

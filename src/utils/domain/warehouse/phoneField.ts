@@ -1,15 +1,15 @@
 import { formatPhone, phonesIn, splitPhone } from '../phone.ts';
 
-const GAP = '[^\\p{L}\\d]*';
+const GAP = '\\W*';
 const CAPTION = /\b(?:tel|telefon|mob|mobilni|phone)\b/gi;
 /** More digits in a row than a time or a flat has: a number that was mistyped. */
 const BROKEN_NUMBER = /(?:\d[ /-]?){7}/;
 
-/** Matches a number however it was written: grouped, with its country code or with a zero. */
+/** Matches a number however it was written: grouped, with its country code or a trunk prefix. */
 function writtenForms(number: string): RegExp {
   const { country = '', national = number.slice(1) } = splitPhone(number) ?? {};
-  const prefix = `(?:(?:\\+ ?|00 ?)?${country}${GAP})?(?:0${GAP})?`;
-  return new RegExp(`(?:\\((?=[+\\d]+\\)))?${prefix}${[...national].join(GAP)}`, 'gu');
+  const prefix = `(?:(?:\\+ ?|00 ?)?${country}${GAP}(?:(?:06?|8)${GAP})?|0${GAP})?`;
+  return new RegExp(`(?<!\\d)(?:\\((?=[+\\d]+\\)))?${prefix}${[...national].join(GAP)}`, 'g');
 }
 
 /**

@@ -50,6 +50,8 @@ test.each<[keyof ShipmentDraft, string, unknown]>([
   ['recipientPhone', '(067) 123-456 posle 16h', '+38267123456 posle 16h'],
   ['recipientPhone', 'posle 16:30 067 123 456', 'posle 16:30 +38267123456'],
   ['recipientPhone', '067 123 456 (muž), +381 64 123 4567', '+38267123456 (muž), +381641234567'],
+  ['recipientPhone', 'do 16:30, 67 123 456', 'do 16:30, +38267123456'],
+  ['recipientPhone', '+36 06 20 123 4567', '+36201234567'],
   ['recipientPhone', '020 123 456 lok. 12', '+38220123456 lok. 12'],
   ['recipientPhone', '+381 64 123 4567', '+381641234567'],
   ['city', 'niksic', 'Nikšić'],
