@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '../../utils/device/types';
 import { report } from '../../utils/report';
+import { forgetOldRows, keepHouse } from '../housekeeping';
 import type { Thunk } from '../makeStore';
 import { ownerOf } from '../persist/keys';
 import { loadPreferences } from '../persist/preferences';
@@ -24,6 +25,7 @@ export const openStorage =
       if (account) {
         dispatch(workspaceOpened(await loadWorkspace(device, ownerOf(account.user))));
         dispatch(signedIn(account));
+        await dispatch(forgetOldRows());
         if (account.isDisabled) dispatch(sessionEnded('disabled'));
         else await dispatch(resumeSession());
       }
@@ -39,6 +41,7 @@ export const launch =
   (dispatch, getState, { device: { signals }, withWriteLock }) => {
     void dispatch(openStorage());
     const subscriptions = [
+      dispatch(keepHouse()),
       signals.onForeground(() => dispatch(syncNow('routine'))),
       signals.onBackground(() => void dispatch(endUndoWait())),
       signals.onConnectivity((online) => {

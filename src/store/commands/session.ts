@@ -3,6 +3,7 @@ import { endpoints } from '../../utils/api/endpoints';
 import type { Failure } from '../../utils/api/failure';
 import { neededPhotos } from '../../utils/domain/courier/retention';
 import { reportAs } from '../../utils/report';
+import { forgetOldRows } from '../housekeeping';
 import type { Thunk } from '../makeStore';
 import { actionKeys } from '../persist/actions';
 import { tryWrite } from '../persist/commit';
@@ -103,6 +104,7 @@ export const signIn =
       }
       dispatch(signedIn(account));
       dispatch(connect(token));
+      await dispatch(forgetOldRows());
       return null;
     }).catch(reportAs('session.store', 'storage' as const));
   };

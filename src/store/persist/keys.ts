@@ -6,12 +6,20 @@ const safe = (id: string) => id.replace(/[^a-z\d-]/gi, (unit) => `_${unit.charCo
 /** Names one user of one company, in a form that is safe in a key and as a folder's name. */
 export const ownerOf = ({ companyId, id }: User) => `${safe(companyId)}.${safe(id)}`;
 
+/** Everyone who has actions on this phone. */
+export const ownersIn = (allKeys: string[]) =>
+  new Set(allKeys.flatMap((key) => /^([^/]+)\/actions\//.exec(key)?.[1] ?? []));
+
+export const isBundleKey = (key: string) => key.includes('/~') && !key.startsWith('unreadable/');
+
 export const keys = {
   account: 'account',
   settings: 'settings',
   log: 'log',
   actions: (owner: string) => `${owner}/actions/`,
   action: (owner: string, seq: number) => keys.actions(owner) + seq,
+  /** No other key has a tilde, which `safe` replaces. */
+  bundle: (prefix: string, id: string) => `${prefix}~${id}`,
   cache: (owner: string) => `${owner}/cache/`,
   format1Records: (owner: string) => `${owner}/records`,
   history: (owner: string) => `${owner}/history/`,

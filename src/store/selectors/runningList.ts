@@ -1,4 +1,6 @@
 import { batchIdOf, isParcelAction, isQueued } from '../../utils/domain/queue/action';
+import { isoTime, startOfDate } from '../../utils/domain/time';
+import { isAwaited } from '../../utils/domain/warehouse/awaited';
 import { acceptedRows, groupRows, runningList } from '../../utils/domain/warehouse/runningList';
 import type { State } from '../makeStore';
 import { createSelector } from './createSelector';
@@ -12,10 +14,17 @@ export const selectRows = createSelector([selectRowsByKey], (rows) => [...rows.v
 
 export const selectRowGroups = createSelector([selectRows], groupRows);
 
-/** Created on this phone, and not scanned in on it since. */
-export const selectCreatedRows = createSelector([selectRows], (rows) =>
-  rows.filter(({ kind }) => kind === 'createShipment'),
+/** The received rows that were scanned on this date or, by a clock that was ahead, after it. */
+export const selectReceivedCount = createSelector(
+  [selectRowGroups, (_: State, date: string) => date],
+  ({ received }, date) => {
+    const midnight = isoTime(startOfDate(date));
+    return received.filter(({ createdAt }) => createdAt >= midnight).length;
+  },
 );
+
+/** Created on this phone, and not known to have been received by anyone. */
+export const selectCreatedRows = createSelector([selectRows], (rows) => rows.filter(isAwaited));
 
 /** Their issued numbers may be nowhere else in the warehouse, and go when the list does. */
 export const selectSentCreationCount = (state: State) =>

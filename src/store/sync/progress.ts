@@ -11,6 +11,7 @@ import {
 } from '../../utils/domain/queue/action';
 import type { Fault } from '../../utils/domain/queue/fault';
 import { afterFault } from '../../utils/domain/queue/retry';
+import { startAgeing } from '../../utils/domain/warehouse/retention';
 import type { State, Thunk } from '../makeStore';
 import { commit, draftBooks } from '../persist/commit';
 import type { Write } from '../persist/entries';
@@ -52,13 +53,14 @@ export const advance =
     { seq, id }: Action,
     change: (current: Action) => Partial<Progress> | null,
   ): Sending =>
-  (dispatch, getState, { withWriteLock }) =>
+  (dispatch, getState, { device, withWriteLock }) =>
     withWriteLock(async () => {
       const current = getState().outbox.bySeq[seq];
       if (!link.isLive() || current?.id !== id) return null;
       const progress = change(current);
       if (!progress) return current;
-      const next = { ...current, ...progress };
+      const ageing = startAgeing(current, progress, device.clock.now());
+      const next = { ...current, ...progress, ...ageing };
       if (!(await dispatch(commit(link.owner, dispatch(writeFor(next)))))) return null;
 
       return link.isLive() ? next : null;

@@ -5,6 +5,7 @@ import type { Thunk } from '../makeStore';
 import { selectUser } from '../selectors/session';
 import type { Link } from '../services';
 import { refreshEnded } from '../slices/sync';
+import { createCreatedWatch } from './createdWatch';
 import { createPause } from './pause';
 import { refreshBatches, refreshDay, type Refreshed } from './refresh';
 
@@ -26,6 +27,13 @@ export const createRefresher =
   (dispatch, getState, { device: { clock } }) => {
     const next = createPause(clock, wake);
     const nextWholeDay = createPause(clock, () => undefined);
+    const checkCreated = dispatch(createCreatedWatch(link));
+
+    async function refreshWarehouse() {
+      const refreshed = await dispatch(refreshBatches(link));
+      if (!refreshed.problem && link.isLive()) await checkCreated();
+      return refreshed;
+    }
 
     return {
       request(reach) {
@@ -37,8 +45,8 @@ export const createRefresher =
         if (!link.isLive() || !next.isOver()) return;
         const isFull = nextWholeDay.isOver();
         const isCourier = selectUser(getState())?.role === 'courier';
-        const refresh = isCourier ? refreshDay(link, isFull) : refreshBatches(link);
-        const result = await dispatch(refresh).catch(reportAs('sync.refresh', CRASHED));
+        const refresh = isCourier ? dispatch(refreshDay(link, isFull)) : refreshWarehouse();
+        const result = await refresh.catch(reportAs('sync.refresh', CRASHED));
         if (!link.isLive()) return;
 
         const { problem = null, isAwaiting, hasQueued } = result;

@@ -50,6 +50,8 @@ const action = z.object({
   sentOutAgain: flag,
   isCashOnRecord: flag,
   isNumberWritten: flag,
+  keptSince: z.string().optional(),
+  daysKept: z.int().optional(),
 });
 
 export const storedAction = stored(

@@ -94,6 +94,10 @@ export interface Progress {
   isCashOnRecord?: boolean;
   /** The operator has written on the parcel the number that the platform issued. */
   isNumberWritten?: boolean;
+  /** For an operator's answered action: when its present day on the phone began. */
+  keptSince?: string;
+  /** How many days it had been kept by then. */
+  daysKept?: number;
 }
 
 export type Action<K extends Kind = Kind> = Intent<K> &

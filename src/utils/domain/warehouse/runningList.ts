@@ -34,7 +34,7 @@ export const spellingOf = (action: ParcelAction) => {
   return isSame ? written : (action.spelling ?? numberOf(action));
 };
 
-const rowKeyOf = (action: ParcelAction) => numberOf(action) ?? action.id;
+export const rowKeyOf = (action: ParcelAction) => numberOf(action) ?? action.id;
 
 /** A scan waits behind the flagged creation of its number, so that is what needs the operator. */
 const isHeldBy = (row: ParcelAction, earlier: ParcelAction) =>

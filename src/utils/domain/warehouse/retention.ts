@@ -1,0 +1,87 @@
+import type { IntakeBatch } from '../model.ts';
+import { isParcelAction, isQueued, type Action, type Progress } from '../queue/action.ts';
+import { isoTime } from '../time.ts';
+import { isAwaited } from './awaited.ts';
+import type { IntakeWork } from './intake.ts';
+import { isFlaggedRow, rowKeyOf, runningList } from './runningList.ts';
+
+const DAY_MS = 24 * 3_600_000;
+/** A clock that is set back by less merely keeps a row that much longer. */
+const CLOCK_SLACK_MS = 3_600_000;
+
+const DAYS_IF_DONE = 1;
+/** For a flagged row, and for a created shipment that is still to be received. */
+const DAYS_IF_OPEN = 2;
+
+const isWarehouseWork = (action: Action) => isParcelAction(action) || action.kind === 'closeBatch';
+
+/** An operator's action starts to age when it is answered, however long it waited to be sent. */
+export const startAgeing = (action: Action, change: Partial<Progress>, now: number) =>
+  isWarehouseWork(action) && change.state && !isQueued({ ...action, ...change })
+    ? { keptSince: isoTime(now) }
+    : undefined;
+
+/** What is to be stored or deleted, to bring an operator's answered actions up to date. */
+export interface Ageing {
+  /** Have had a day counted, or were dated in the future. */
+  renewed: Action[];
+  /** Oldest first, so that deleting may stop half way and bring no outdated row back. */
+  expired: Action[];
+}
+
+/**
+ * Days are counted one at a time, and a longer gap counts as one. So neither a weekend nor a clock
+ * that is set forward takes an open row away unseen. Unsent work never ages.
+ */
+export function ageActions(actions: readonly Action[], now: number): Ageing {
+  const [dayAgo, future] = [isoTime(now - DAY_MS), isoTime(now + CLOCK_SLACK_MS)];
+  const answered = actions.filter((action) => isWarehouseWork(action) && !isQueued(action));
+  const sinceOf = ({ keptSince, createdAt }: Action) => keptSince ?? createdAt;
+  const isDue = (action: Action) => sinceOf(action) <= dayAgo || sinceOf(action) > future;
+  if (!answered.some((action) => isDue(action) || action.daysKept)) {
+    return { renewed: [], expired: [] };
+  }
+
+  function daysOf(action: Action) {
+    const { keptSince, daysKept = 0, createdAt } = action;
+    // Releases before 0.5.0 counted no days, and a discarded action gets no answer.
+    if (!keptSince) return Math.max(0, Math.floor((now - Date.parse(createdAt)) / DAY_MS));
+    return daysKept + Number(keptSince <= dayAgo);
+  }
+
+  const rows = runningList(actions);
+  const rowOf = (action: Action) =>
+    isParcelAction(action) ? rows.get(rowKeyOf(action)) : undefined;
+  function isOver(action: Action) {
+    const row = rowOf(action);
+    const isOpen = row === action && (isFlaggedRow(row) || isAwaited(row));
+    return !isQueued(action) && daysOf(action) >= (isOpen ? DAYS_IF_OPEN : DAYS_IF_DONE);
+  }
+
+  const ageing: Ageing = { renewed: [], expired: [] };
+  for (const action of answered) {
+    // What a row has replaced goes with it, or it would become the row.
+    const row = rowOf(action);
+    if (isOver(action) || (row && row.seq > action.seq && isOver(row))) ageing.expired.push(action);
+    else if (isDue(action)) {
+      ageing.renewed.push({ ...action, keptSince: isoTime(now), daysKept: daysOf(action) });
+    }
+  }
+  return ageing;
+}
+
+/**
+ * An accepted closing hides its batch until the list of open batches is renewed. A discarded one
+ * tells which of the batch's scans are received, for as long as the phone has any.
+ */
+export function isClosingNeeded(action: Action, open: readonly IntakeBatch[], work: IntakeWork) {
+  if (action.kind !== 'closeBatch') return false;
+  const batchId = action.payload.id;
+  return action.state === 'acknowledged'
+    ? open.some(({ id }) => id === batchId)
+    : work.scans.some((scan) => scan.batchId === batchId);
+}
+
+/** Left behind if deleting failed after a batch's last scan was removed. */
+export const abandonedBatches = ({ begun, scans }: IntakeWork) =>
+  begun.filter(({ id }) => !scans.some(({ batchId }) => batchId === id));
