@@ -29,7 +29,7 @@ import { Settings } from './Settings';
 import type { Routes } from './shared/navigation';
 import { useRestoredStack } from './useRestoredStack';
 import { CreateShipment } from './warehouse/create/CreateShipment';
-import { WarehouseHome } from './warehouse/Home';
+import { WarehouseHome } from './warehouse/home/Home';
 import { Batch } from './warehouse/intake/Batch';
 import { Batches } from './warehouse/intake/Batches';
 import { Receive } from './warehouse/receive/Receive';

@@ -20,7 +20,7 @@ export async function operatorTour(operator: Operator, office: Office, visit: Vi
 async function arriving({ operator, operator: { t }, office, look }: Tour) {
   await office.do('faults', { path: '/intake-batches', status: 503, times: 1000 });
   await operator.signIn();
-  await look('warehouse', t.warehouse.intakeHint);
+  await look('warehouse', t.warehouse.receivedToday);
   await operator.start(t.intake.title);
   await look('batches-not-loaded', t.intake.notLoadedTitle);
   await office.do('faults/clear');

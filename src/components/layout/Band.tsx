@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { color, space } from '../theme';
 
 /** Continues the top bar downwards, for a screen's leading figures. */
-export function Band({ children, fills }: { children: ReactNode; fills?: boolean }) {
-  return <View style={[styles.band, fills && styles.fills]}>{children}</View>;
+export function Band({ children }: { children: ReactNode }) {
+  return <View style={styles.band}>{children}</View>;
 }
 
 /** Figures at the two ends of a line, or stacked when they do not fit. */
@@ -21,7 +21,6 @@ const styles = StyleSheet.create({
     columnGap: space.lg,
     rowGap: space.md,
   },
-  fills: { flexGrow: 1 },
   band: {
     gap: space.sm,
     paddingHorizontal: space.lg,

@@ -18,7 +18,7 @@ export type Routes = {
   Settlement: undefined;
   History: undefined;
   PastDay: { id: string };
-  Receive: { show: 'flagged' } | undefined;
+  Receive: { show: 'received' | 'flagged' } | undefined;
   /** With the number that was scanned, or the id of a refused shipment to correct. */
   CreateShipment: { trackingNumber?: string; id?: string };
   Batches: undefined;

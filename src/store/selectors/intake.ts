@@ -1,5 +1,7 @@
+import { sortBy } from '../../utils/domain/lists';
 import { tallyOf } from '../../utils/domain/tally';
 import {
+  isLocked,
   listIntakes,
   listResults,
   numberSet,
@@ -105,6 +107,14 @@ const progressOf = (intakes: Intake[], scans: BatchScan[] = []) =>
 
 /** For every batch at once, since the selectors above remember only one. */
 export const selectProgress = createSelector([selectIntakes, selectAllScans], progressOf);
+
+/** The batches that can still be scanned, those with scans first. */
+export const selectBatchesAtHand = createSelector([selectProgress], (batches) =>
+  sortBy(
+    batches.filter(({ intake }) => !isLocked(intake)),
+    ({ count }) => (count.scanned.length > 0 ? 'begun' : 'untouched'),
+  ),
+);
 
 export const selectResultProgress = createSelector([selectResults], progressOf);
 

@@ -8,7 +8,7 @@ import { isLocked, isUnited, type Intake } from '../../../utils/domain/warehouse
 import { useMessages, type Messages } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/navigation';
 
-function marksOf(t: Messages, intake: Intake): Mark[] {
+export function batchMarks(t: Messages, intake: Intake): Mark[] {
   const { closing, isClosedElsewhere } = intake;
   if (closing?.state === 'acknowledged') {
     return isUnited(intake)
@@ -37,7 +37,7 @@ export function BatchRow({ intake, count }: BatchProgress) {
       title={t.intake.batch(id)}
       // With an extra parcel, five scanned of five expected would read as complete.
       detail={state === 'closed' || count.extra.length > 0 ? `${progress}: ${gaps}` : progress}
-      marks={[...marksOf(t, intake), ...(flagged > 0 ? [notReceived] : [])]}
+      marks={[...batchMarks(t, intake), ...(flagged > 0 ? [notReceived] : [])]}
       receded={isLocked(intake)}
       onPress={() => navigation.navigate('Batch', { id })}
     />

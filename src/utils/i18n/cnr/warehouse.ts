@@ -8,6 +8,13 @@ export const warehouse: typeof english = {
     createHint: 'Fotografišite adresnicu',
     intakeHint: 'Uporedite turu sa spiskom',
     created: 'Kreirane, još nijesu primljene',
+    createdHere: 'Kreirane na ovom telefonu',
+    receivedToday: 'Primljeno danas',
+    unsent: 'Neposlato',
+    openBatches: (n) =>
+      n > 0 ? count(n, 'otvorena tura', 'otvorene ture', 'otvorenih tura') : 'Nema otvorenih tura',
+    found: (found, expected) => `${found} od ${expected}`,
+    extra: (n) => `višak ${n}`,
     add: 'Dodaj',
     notSaved: 'Nije sačuvano. Skenirajte ponovo.',
   },

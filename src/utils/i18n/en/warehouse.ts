@@ -7,6 +7,13 @@ export const warehouse = {
     createHint: 'Photograph a label',
     intakeHint: 'Check a batch against its list',
     created: 'Created, not yet received',
+    createdHere: 'Created on this phone',
+    receivedToday: 'Received today',
+    unsent: 'Unsent',
+    openBatches: (n: number) =>
+      n > 0 ? count(n, 'open batch', 'open batches') : 'No open batches',
+    found: (found: number, expected: number) => `${found} of ${expected}`,
+    extra: (n: number) => `${n} extra`,
     add: 'Add',
     notSaved: 'Not saved. Scan it again.',
   },
