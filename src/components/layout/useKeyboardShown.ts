@@ -9,4 +9,9 @@ function subscribe(onChange: () => void) {
   return () => listeners.forEach((listener) => listener.remove());
 }
 
-export const useKeyboardShown = () => useSyncExternalStore(subscribe, () => Keyboard.isVisible());
+/** An iPhone also reports a keyboard, of little or no height, for a field that raises none. */
+const LEAST_HEIGHT = 80;
+
+const isShown = () => Keyboard.isVisible() && (Keyboard.metrics()?.height ?? 0) > LEAST_HEIGHT;
+
+export const useKeyboardShown = () => useSyncExternalStore(subscribe, isShown);

@@ -10,7 +10,7 @@ export type Routes = {
   Home: undefined;
   Scan: undefined;
   VanCheck: undefined;
-  Shipment: { id: string };
+  Shipment: { id: string; byHandheld?: boolean };
   FoundShipment: { shipment: Shipment };
   Cash: undefined;
   Expenses: undefined;

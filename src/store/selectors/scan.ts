@@ -1,7 +1,7 @@
 import type { Shipment } from '../../utils/domain/model';
 import { numbersHolding } from '../../utils/domain/partialNumber';
 import { byNumber } from '../../utils/domain/search';
-import { normaliseTrackingNumber } from '../../utils/domain/tracking';
+import { findKnownNumber } from '../../utils/domain/tracking';
 import type { State } from '../makeStore';
 import { createSelector } from './createSelector';
 import { selectDay } from './day';
@@ -12,8 +12,11 @@ export const selectStopsByNumber = createSelector([selectDay], (day) =>
 );
 
 /** The camera asks this for every frame that holds a code. */
-export const selectStopByCode = (state: State, code: string) =>
-  selectStopsByNumber(state).get(normaliseTrackingNumber(code));
+export function selectStopByCode(state: State, code: string) {
+  const stops = selectStopsByNumber(state);
+  const number = findKnownNumber(code, (one) => stops.has(one));
+  return number === null ? undefined : stops.get(number);
+}
 
 const selectMatches = createSelector(
   [selectStopsByNumber, (_: State, typed: string) => typed],

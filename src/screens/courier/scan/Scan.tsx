@@ -5,8 +5,13 @@ import { Screen } from '../../../components/layout/Screen';
 import { ScrollArea } from '../../../components/layout/ScrollArea';
 import { useKeyboardShown } from '../../../components/layout/useKeyboardShown';
 import { useAppSelector, useAppStore } from '../../../store/hooks';
-import { selectStopByCode, selectStopsHolding } from '../../../store/selectors/scan';
+import {
+  selectStopByCode,
+  selectStopsByNumber,
+  selectStopsHolding,
+} from '../../../store/selectors/scan';
 import type { Shipment } from '../../../utils/domain/model';
+import { numberMeantBy } from '../../../utils/domain/tracking';
 import { asScanned } from '../../../utils/domain/warehouse/spelling';
 import { useMessages } from '../../../utils/i18n';
 import { useIsInFront, type ScreenProps } from '../../shared/navigation';
@@ -27,14 +32,12 @@ export function Scan({ navigation }: ScreenProps<'Scan'>) {
   const hasOpened = useRef(false);
 
   const stopOf = (code: string) => selectStopByCode(store.getState(), code);
-  const camera = useCamera(
-    (number) => stopOf(number) !== undefined,
-    (code) => setUnknown(asScanned(code)),
-  );
+  const isStop = (number: string) => selectStopsByNumber(store.getState()).has(number);
+  const camera = useCamera(isStop, (code) => setUnknown(asScanned(code)));
 
   /** Opens one card, however many frames or taps ask for it. */
-  function open({ id }: Shipment) {
-    if (!hasOpened.current) navigation.replace('Shipment', { id });
+  function open({ id }: Shipment, byHandheld?: boolean) {
+    if (!hasOpened.current) navigation.replace('Shipment', { id, byHandheld });
     hasOpened.current = true;
   }
 
@@ -52,6 +55,12 @@ export function Scan({ navigation }: ScreenProps<'Scan'>) {
     else camera.onCodes(codes);
   }
 
+  function onCode(code: string) {
+    const stop = stopOf(code);
+    if (stop) open(stop, true);
+    else camera.onCode(code);
+  }
+
   function type(text: string) {
     setTyped(text);
     setUnknown(null);
@@ -61,7 +70,7 @@ export function Scan({ navigation }: ScreenProps<'Scan'>) {
     Keyboard.dismiss();
     const stop = stopOf(typed);
     if (stop) open(stop);
-    else setUnknown(matches.length > 0 ? null : asScanned(typed));
+    else setUnknown(matches.length > 0 ? null : asScanned(numberMeantBy(typed, isStop)));
   }
 
   const isMissed = unknown !== null && !isTyping;
@@ -82,7 +91,7 @@ export function Scan({ navigation }: ScreenProps<'Scan'>) {
       }
     >
       <Scanner
-        scanning={{ ...camera, onCodes }}
+        scanning={{ ...camera, onCodes, onCode }}
         fills={!isPicking}
         isQuiet={isMissed || isPicking}
       />

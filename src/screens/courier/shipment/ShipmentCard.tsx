@@ -23,6 +23,7 @@ import { useRestoredSheet } from '../outcome/useRestoredSheet';
 import { LaterNotice } from '../plan/LaterNotice';
 import { LaterSheet } from '../plan/LaterSheet';
 import { PlanButtons } from '../plan/PlanButtons';
+import { NextScan } from '../scan/NextScan';
 import { GoneShipment } from './GoneShipment';
 import { Headline } from './Headline';
 import { OtherParcels } from './OtherParcels';
@@ -82,6 +83,7 @@ export function ShipmentCard({ navigation, route: { params } }: ScreenProps<'Shi
       onClose={(saved) => (saved ? leave() : setIsPostponing(false))}
     />
   );
+  const sheet = outcomeSheet || reopenSheet || laterSheet;
 
   return (
     <Screen
@@ -94,8 +96,9 @@ export function ShipmentCard({ navigation, route: { params } }: ScreenProps<'Shi
           mending && <MendBar mending={mending} onReopen={setReopening} />
         )
       }
-      overlay={outcomeSheet || reopenSheet || laterSheet}
+      overlay={sheet}
     >
+      {params.byHandheld && <NextScan id={stop.id} isPaused={Boolean(sheet)} />}
       <ScrollArea
         top={
           <>

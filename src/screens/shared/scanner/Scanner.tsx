@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Viewfinder } from '../../../components/camera/Viewfinder';
+import { HandheldScanner } from '../../../components/handheld/HandheldScanner';
 import { useKeyboardShown } from '../../../components/layout/useKeyboardShown';
 import { color } from '../../../components/theme';
 import { useMessages } from '../../../utils/i18n';
@@ -31,7 +32,7 @@ interface Props {
 /** The camera and its verdict. It never scrolls away, since Android detaches what does. */
 export function Scanner({ scanning, isPaused, fills, isQuiet, prompt, city, children }: Props) {
   const t = useMessages();
-  const { verdict, trouble, onCodes, onTrouble } = scanning;
+  const { verdict, trouble, onCodes, onCode, onTrouble } = scanning;
   const isInFront = useIsInFront();
   const isTyping = useKeyboardShown();
   const height = Math.max(96, (useWindowDimensions().height - FIXED_HEIGHT) * 0.45);
@@ -39,6 +40,8 @@ export function Scanner({ scanning, isPaused, fills, isQuiet, prompt, city, chil
 
   return (
     <>
+      {/* It keeps the keys behind a sheet too, or a scanner's Enter would press a button. */}
+      {isInFront && <HandheldScanner onCode={(code) => isPaused || onCode(code)} />}
       <View style={[fills ? styles.fill : { height }, !isShown && styles.hidden]}>
         {/* A broken camera starts afresh on Retry. A denied one stays, to notice a permission. */}
         {trouble !== 'unavailable' && (

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import type { Command } from '../../../store/commands/enqueue';
 import { useAppDispatch } from '../../../store/hooks';
-import { normaliseTrackingNumber } from '../../../utils/domain/tracking';
+import { normaliseTrackingNumber, numberMeantBy } from '../../../utils/domain/tracking';
 import { useMessages } from '../../../utils/i18n';
 import { useDevice } from '../device';
 import { useCamera } from './useCamera';
@@ -27,7 +27,7 @@ export interface Verdict {
 }
 
 interface Job {
-  /** Gets the code as it was scanned. The others get it normalised. */
+  /** Gets the number that a code means, as it was scanned. The others get it normalised. */
   save(code: string): Command;
   isKnown(number: string): boolean;
   /** The verdict on a number that was saved. */
@@ -37,7 +37,7 @@ interface Job {
   describe?(number: string): Verdict['lines'];
 }
 
-/** Scanning with no tap between parcels, from the camera and the keyboard alike. */
+/** Scanning with no tap between parcels, from the camera, a handheld scanner or the keyboard. */
 export function useScanner({ save, isKnown, judge, repeatsAlarms, describe }: Job) {
   const t = useMessages();
   const dispatch = useAppDispatch();
@@ -52,7 +52,8 @@ export function useScanner({ save, isKnown, judge, repeatsAlarms, describe }: Jo
   }
 
   /** Resolves to whether the number is on the phone's disk, from now or from before. */
-  async function take(code: string): Promise<boolean> {
+  async function take(scanned: string): Promise<boolean> {
+    const code = numberMeantBy(scanned, isKnown);
     const number = normaliseTrackingNumber(code);
     const result = await dispatch(save(code));
     if (result === 'ignored') return true;

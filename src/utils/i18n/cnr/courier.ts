@@ -54,6 +54,7 @@ export const courier: typeof english = {
     title: 'Skeniraj',
     find: 'Nađi',
     matches: (n) => (n === 1 ? 'Da li je ova?' : `Izaberite jednu od ${n}`),
+    notThisParcel: 'Skenirana je druga pošiljka',
     notOnRoute: 'Nije na vašoj ruti',
     lookUp: 'Potraži na serveru',
     connectToLookUp: 'Povežite se da biste je potražili.',

@@ -105,6 +105,7 @@ export const shared: typeof english = {
     allowByHand: 'Dozvolite kameru u podešavanjima, pa se vratite.',
     failed: 'Fotografija nije snimljena. Pokušajte ponovo.',
     aim: 'Usmjerite na bar-kod ili QR kod',
+    handheld: 'Ručni skener',
     typeInstead: 'Upišite broj sa adresnice.',
   },
   signIn: {

@@ -55,6 +55,7 @@ export const courier = {
     title: 'Scan',
     find: 'Find',
     matches: (n: number) => (n === 1 ? 'Is it this one?' : `Pick one of ${n}`),
+    notThisParcel: 'That scan is not this parcel',
     notOnRoute: 'Not on your route',
     lookUp: 'Look it up',
     connectToLookUp: 'Connect to look it up.',

@@ -101,6 +101,7 @@ export const shared = {
     allowByHand: 'Allow the camera in your settings, then come back.',
     failed: 'The photo was not taken. Try again.',
     aim: 'Point at the barcode or QR code',
+    handheld: 'Handheld scanner',
     typeInstead: 'Type the number from the label instead.',
   },
   signIn: {
