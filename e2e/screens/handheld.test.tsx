@@ -40,6 +40,14 @@ describe('in Receive', () => {
     expect(fields.focusedText()?.length).toBeLessThan(200);
   });
 
+  test('a stray key from a while ago is no part of the next code', async () => {
+    await openReceive();
+    await pull('x');
+    await new Promise((resolve) => setTimeout(resolve, 1600));
+    await pull(`${rb(41)}\n`);
+    await sends(rb(41));
+  });
+
   test('a Tab ends a code too', async () => {
     await openReceive();
     await pull(`${rb(41)}\t`);

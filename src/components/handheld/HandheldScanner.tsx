@@ -5,6 +5,9 @@ import { useMessages } from '../../utils/i18n';
 import type { InputHandle } from '../form/Input';
 import { useHeldFocus } from './useHeldFocus';
 
+/** A scanner types a code in one go. Keys that no ending follows for this long are dropped. */
+const STRAY_MS = 1500;
+
 /**
  * Listens to a scanner that types, for as long as it is mounted. React Native gives keys only to a
  * focused text field, so this is one that nobody sees and that raises no keyboard.
@@ -13,6 +16,7 @@ export function HandheldScanner({ onCode }: { onCode: (code: string) => void }) 
   const t = useMessages();
   const field = useRef<InputHandle>(null);
   const [keys] = useState(watchKeystrokes);
+  const stray = useRef<ReturnType<typeof setTimeout>>(undefined);
   const noteFocus = useHeldFocus(field);
 
   function end() {
@@ -23,7 +27,10 @@ export function HandheldScanner({ onCode }: { onCode: (code: string) => void }) 
   }
 
   function change(text: string) {
-    keys.change(text, Date.now());
+    keys.change(text);
+    // Unlike a reading of the clock, a timer waits behind the keys that a busy phone has queued.
+    clearTimeout(stray.current);
+    stray.current = setTimeout(keys.end, STRAY_MS);
     // A scanner that is built into the phone may paste the code together with its ending.
     if (/[\t\r\n]$/.test(text)) end();
   }

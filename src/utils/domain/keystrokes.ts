@@ -1,5 +1,3 @@
-/** A scanner types a code in one go. What was typed this long before it is a stray key. */
-const PAUSE_MS = 2000;
 /** Too long for the next code to begin with it by chance, which would hide that it was cleared. */
 const FULL_LENGTH = 200;
 
@@ -11,15 +9,13 @@ const FULL_LENGTH = 200;
 export function watchKeystrokes() {
   let text = '';
   let read = '';
-  let changedAt = 0;
 
   return {
     /** Takes the field's whole text after each change. */
-    change(next: string, now: number) {
-      if (Math.abs(now - changedAt) > PAUSE_MS) read = text;
+    change(next: string) {
       const isBackspace = next === text.slice(0, -1);
       if (!next.startsWith(read)) read = isBackspace ? next : '';
-      [text, changedAt] = [next, now];
+      text = next;
     },
     /** Ends the code. It is empty for the second key of an ending such as CR LF. */
     end(): string {

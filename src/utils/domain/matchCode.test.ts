@@ -129,7 +129,8 @@ test.each([
   `00${SSCC}`,
   'rb 100000009 me',
   'https://shop.example/n/123',
-  'https://prati.example/p/RB100000009ME?order=20270105',
+  'https://prati.example/p/RB100000009ME?or=RB100000010ME',
+  'https://prati.example/?to=067123456',
   'Marko;067123456;Bar',
 ])('the unknown code %s stays as it was scanned', (code) => {
   expect(numberMeantBy(code, () => false)).toBe(code);

@@ -72,6 +72,10 @@ export function matchCode(code: string, knownNumbers: readonly string[]): string
   return number && (spellings.get(number) ?? null);
 }
 
+/** A short run of digits could as well be a phone, a date or an order. */
+const isClearlyANumber = (field: string) =>
+  field.length >= SHORTEST_CARRIED && /\d{6}/.test(field) && /[a-z]|\d{14}/i.test(field);
+
 /**
  * What to count, show and send for a scan. A link or a DPD barcode is never itself a number, so
  * even an unknown parcel goes by the only number in it. Any other unknown code stays as scanned.
@@ -84,9 +88,7 @@ export function numberMeantBy(code: string, isKnown: (number: string) => boolean
   const data = dataOf(code);
   const inLink = /\s/.test(data) ? [] : fieldsOfLinks(data);
   const [only, ...others] = new Set(
-    [...inLink, DPD_BARCODE.exec(data)?.[1] ?? ''].filter(
-      (field) => field.length >= SHORTEST_CARRIED && /\d{6}/.test(field),
-    ),
+    [...inLink, DPD_BARCODE.exec(data)?.[1] ?? ''].filter(isClearlyANumber),
   );
   return only && others.length === 0 ? only : code;
 }
