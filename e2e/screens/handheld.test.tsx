@@ -10,6 +10,7 @@ import {
   openBatch,
   openReceive,
   scan,
+  startWork,
   typeNumber,
 } from './support/operator';
 import { back, cameraRuns, control, hears, sees, setKeyboardShown, tap } from './support/user';
@@ -105,6 +106,25 @@ describe('in Receive', () => {
     await scan(`${rb(43)};Marko;Bar`);
     await scan(link(rb(47)));
     await sends(rb(41), rb(42), rb(43), rb(47));
+  });
+
+  test.each(['https://shop.example/', 'Marko;067123456;Bar', link(`${rb(41)},${rb(42)}`)])(
+    '%s names no one parcel, so it is an alarm and is not sent',
+    async (code) => {
+      await openReceive();
+      await scan(code);
+      await sees('Not a number. Scan the barcode.');
+      await scan(rb(43));
+      await sends(rb(43));
+    },
+  );
+
+  test('the lookup opens the shipment of a link, and receives nothing', async () => {
+    await startWork();
+    await tap(/^(Look up|Find)/);
+    await pull(`${link(rb(41))}\n`);
+    await waitFor(() => expect(screen.getByText(rb(41))).toBeVisible());
+    expectScansSent();
   });
 
   test("an unknown parcel's link is flagged by its number", async () => {

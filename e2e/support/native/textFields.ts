@@ -66,9 +66,6 @@ Object.assign(prototype, {
     believed = null;
     if (focused === this) moveFocus(null);
   },
-  isFocused() {
-    return believed === this;
-  },
   clear() {
     const content = contentOf(this);
     if (content.changesSeen === content.changes) content.text = '';

@@ -13,19 +13,22 @@ export function useHeldFocus(field: RefObject<InputHandle | null>) {
   const hasFocus = useRef(false);
 
   useEffect(() => {
-    function hold() {
+    function isTaken() {
       const holder = TextInput.State.currentlyFocusedInput();
-      if (hasFocus.current || (holder && holder !== field.current)) return;
+      return Boolean(holder) && holder !== field.current;
+    }
+    function hold() {
+      if (hasFocus.current || isTaken()) return;
       // React Native records a focus that the phone refused, as while a screen slides in, and
       // ignores `focus` until that record is gone.
-      if (holder) field.current?.blur();
+      field.current?.blur();
       field.current?.focus();
     }
     hold();
     const timer = setInterval(hold, CHECK_MS);
     // Android's back button hides the keyboard and leaves its field focused.
     const hiding = Keyboard.addListener('keyboardDidHide', () => {
-      if (!field.current?.isFocused()) Keyboard.dismiss();
+      if (isTaken()) Keyboard.dismiss();
     });
     return () => {
       clearInterval(timer);

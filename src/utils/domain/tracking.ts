@@ -26,6 +26,10 @@ export function normaliseTrackingNumber(raw: string): string {
 export const looksLikeNumber = (code: string) =>
   code.length <= NUMBER_LIMIT && !/[:;,@?]|^WWW\.|\.[A-Z]{2,}\//.test(code);
 
+/** A link or a record, which no platform has as a number. Stricter than `looksLikeNumber`. */
+export const isLinkOrRecord = (code: string) =>
+  fieldsOfLinks(code).length > 0 || (code.trim().match(/[;|,"=\n]/g) ?? []).length > 1;
+
 /** Two parcels' numbers mostly share a shape, and two codes on one label mostly do not. */
 export const shapeOf = (code: string) => code.replace(/\p{L}/gu, 'A').replace(/\d/g, '0');
 

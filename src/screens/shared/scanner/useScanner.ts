@@ -2,7 +2,11 @@ import { useCallback, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import type { Command } from '../../../store/commands/enqueue';
 import { useAppDispatch } from '../../../store/hooks';
-import { normaliseTrackingNumber, numberMeantBy } from '../../../utils/domain/tracking';
+import {
+  isLinkOrRecord,
+  normaliseTrackingNumber,
+  numberMeantBy,
+} from '../../../utils/domain/tracking';
 import { useMessages } from '../../../utils/i18n';
 import { useDevice } from '../device';
 import { useCamera } from './useCamera';
@@ -55,7 +59,9 @@ export function useScanner({ save, isKnown, judge, repeatsAlarms, describe }: Jo
   async function take(scanned: string): Promise<boolean> {
     const code = numberMeantBy(scanned, isKnown);
     const number = normaliseTrackingNumber(code);
-    const result = await dispatch(save(code));
+    // Saved, it would be sent as a number, and a shipment could then be created under it.
+    const isNoNumber = isLinkOrRecord(code) && !isKnown(number);
+    const result = isNoNumber ? 'notANumber' : await dispatch(save(code));
     if (result === 'ignored') return true;
 
     const isRepeat = result === 'alreadyScanned';

@@ -41,7 +41,7 @@ export function Lookup({ navigation }: ScreenProps<'Lookup'>) {
           enterKeyHint="search"
           text={typed}
           onChangeText={setTyped}
-          onEnter={() => open(typed)}
+          onEnter={() => camera.onCode(typed)}
         />
       }
     >
