@@ -1,3 +1,4 @@
+import { inboundNumber } from '../../server/demo/generate';
 import { closeBatch } from '../../src/store/commands/intake';
 import { clearList, receive } from '../../src/store/commands/parcels';
 import { selectResultProgress } from '../../src/store/selectors/intake';
@@ -127,6 +128,37 @@ test("a parcel from the morning's batch is no repeat in Receive just after the c
     'saved',
     'alreadyScanned',
   ]);
+});
+
+describe('a batch too large for one write', () => {
+  const numbers = Array.from({ length: 250 }, (_, index) => inboundNumber(index + 1));
+  const sent = () =>
+    app.phone.attempts
+      .filter(({ route }) => /^POST \/(warehouse|intake)/.test(route))
+      .map(({ body }) => JSON.parse(String(body)).trackingNumber ?? 'closing');
+
+  beforeEach(async () => {
+    await office('reset', { inboundSize: 250 });
+    app = await App.signedIn('operator');
+    await count(app, 'BULK', numbers);
+  });
+
+  test('is wholly on the running list while still offline', async () => {
+    app.goOffline();
+    await app.run(closeBatch('BULK', ''));
+    expect([rows(app).length, app.queue.length]).toEqual([250, 251]);
+  });
+
+  test('has each parcel received once and then closes, though killed between writes', async () => {
+    // A hanging refresh keeps the sync loop from storing the later receipts.
+    app.phone.stall('GET /intake-batches');
+    await app.retry();
+    await app.run(closeBatch('BULK', ''));
+    expect(app.queue).toHaveLength(101);
+
+    await app.relaunch();
+    expect([sent(), app.queue]).toEqual([[...numbers, 'closing'], []]);
+  }, 60_000);
 });
 
 describe('what 0.4.0 stored', () => {

@@ -67,7 +67,7 @@ interface Moment {
 
 type Decide = (
   moment: Moment,
-) => (Intent & Pick<Progress, 'photoUrl' | 'officeDayId'>) | SaveResult;
+) => (Intent & Pick<Progress, 'photoUrl' | 'officeDayId' | 'receivesFrom'>) | SaveResult;
 
 /** A subject, and how to make its action. */
 export interface Work {

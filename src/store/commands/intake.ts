@@ -11,8 +11,9 @@ import {
   selectScans,
   selectUnreceived,
 } from '../selectors/intake';
-import { selectSpelling } from '../selectors/spelling';
+import { selectScanSpelling } from '../selectors/spelling';
 import { intakeStored } from '../slices/intake';
+import { oneWriteOf, receiptOf } from '../sync/receipts';
 import { asCurrentUser, enqueuePlan, type Work } from './enqueue';
 import { forgetIntake, tryWrite } from '../persist/commit';
 
@@ -57,38 +58,33 @@ export const removeScan = (batchId: string, trackingNumber: string) =>
     return 'saved';
   });
 
-const spellingIn = (state: State, scan: BatchScan) =>
-  selectSpelling(state, scan.spelling ?? scan.trackingNumber);
-
 const receipt = (scan: BatchScan): Work => ({
   subject: scanSubject(scan.trackingNumber),
-  decide({ state, stamp }) {
-    // Of a scan with no time, all that is known is that it was made before now.
-    const { batchId, trackingNumber, scanned = stamp() } = scan;
-    const spelling = storedSpelling(spellingIn(state, scan), trackingNumber);
-    return { kind: 'receive', payload: { trackingNumber }, spelling, scanned, batchId };
-  },
+  decide: ({ state, stamp }) => receiptOf(state, scan, stamp()),
 });
 
-const closing = (id: string, note: string): Work => ({
+const closing = (id: string, note: string, receivesFrom: number | undefined): Work => ({
   subject: batchSubject(id),
   decide({ state }) {
     if (!unlockedBatch(state, id)) return 'batchClosed';
-    const scannedTrackingNumbers = selectScans(state, id).map((scan) => spellingIn(state, scan));
+    const scannedTrackingNumbers = selectScans(state, id).map((scan) =>
+      selectScanSpelling(state, scan),
+    );
     return {
       kind: 'closeBatch',
       payload: { id, scannedTrackingNumbers, note: note.trim() || undefined },
       expected: [...selectExpected(state, id)],
+      receivesFrom,
     };
   },
 });
 
 /**
- * Receives the scanned parcels and closes the batch, in one write. Also corrects a refused closing.
- * The scans stay on the phone until the platform has the closing.
+ * Receives the scanned parcels and closes the batch. Also corrects a refused closing. The scans
+ * stay on the phone until the platform has the closing.
  */
 export const closeBatch = (batchId: string, note: string) =>
-  enqueuePlan([batchSubject(batchId)], (state) => [
-    ...selectUnreceived(state, batchId).map(receipt),
-    closing(batchId, note),
-  ]);
+  enqueuePlan([batchSubject(batchId)], (state) => {
+    const { scans, receivesFrom } = oneWriteOf(selectUnreceived(state, batchId));
+    return [...scans.map(receipt), closing(batchId, note, receivesFrom)];
+  });

@@ -35,6 +35,10 @@ const selectClosings = createSelector(
 export const selectSentClosings = (state: State) =>
   selectClosings(state).filter((closing) => closing.state === 'acknowledged');
 
+/** A closing that has yet to store some of its receipts. */
+export const selectUnfinishedClosing = (state: State) =>
+  selectClosings(state).find(({ receivesFrom }) => receivesFrom !== undefined);
+
 const selectSentIds = createSelector([selectClosings, selectAllScans], sentBatchIds, KEEP_IF_EQUAL);
 
 /** Counting that the platform has in full, and that the phone can therefore delete. */

@@ -1,4 +1,5 @@
 import { normaliseTrackingNumber } from '../../utils/domain/tracking';
+import type { BatchScan } from '../../utils/domain/warehouse/intake';
 import { provesShipment, spellingOf } from '../../utils/domain/warehouse/runningList';
 import { asScanned, indexSpellings } from '../../utils/domain/warehouse/spelling';
 import type { State } from '../makeStore';
@@ -26,3 +27,6 @@ export function selectSpelling(state: State, code: string): string {
   const proven = row && provesShipment(row) ? spellingOf(row) : undefined;
   return selectListedSpellings(state).get(number) ?? proven ?? asScanned(code);
 }
+
+export const selectScanSpelling = (state: State, { spelling, trackingNumber }: BatchScan) =>
+  selectSpelling(state, spelling ?? trackingNumber);

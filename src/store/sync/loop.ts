@@ -3,10 +3,12 @@ import type { Action } from '../../utils/domain/queue/action';
 import { SLOW_RETRY_MS } from '../../utils/domain/queue/retry';
 import { report } from '../../utils/report';
 import type { Thunk } from '../makeStore';
+import { selectUnfinishedClosing } from '../selectors/intake';
 import { selectQueuedOpenings } from '../selectors/outbox';
 import type { Link, Reach, SyncLoop } from '../services';
 import { refreshEnded, refreshRequested } from '../slices/sync';
 import { createHold } from './hold';
+import { storeRemainingReceipts } from './receipts';
 import { createRefresher } from './refresher';
 import { createSender } from './sender';
 
@@ -29,6 +31,7 @@ export const startLoop =
     const sender = dispatch(createSender({ link, refresher, maySend, wake }));
 
     async function round() {
+      if (selectUnfinishedClosing(getState())) await dispatch(storeRemainingReceipts(link));
       const retriesAll = requested.has('everything');
       if (requested.size > 0) {
         sender.skipPauses();

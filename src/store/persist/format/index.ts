@@ -86,6 +86,7 @@ export const storedAction = stored(
       kind: z.literal('closeBatch'),
       payload: model.batchClosing,
       expected: z.array(z.string()).optional(),
+      receivesFrom: z.int().optional(),
       scannedByOthers: z.array(z.string()).optional(),
     }),
   ]),

@@ -78,6 +78,8 @@ export interface Progress {
   syncedAt?: string;
   /** The figures with which the platform accepted a settlement. */
   officeTotals?: Totals;
+  /** While a large batch's receipts are being stored: the `order` of the first scan without one. */
+  receivesFrom?: number;
   /** What a closed batch holds beyond this closing's scans. Absent unless the platform has told. */
   scannedByOthers?: string[];
   /** Learned from the platform: it was done on another phone, or before a reinstall. */

@@ -22,8 +22,10 @@ export function sendable(queue: readonly Action[]): Action[] {
 }
 
 /** The office must not see a closed batch whose parcels are still on their way to it. */
-export const awaitsItsScans = ({ payload }: ClosingAction, queue: readonly Action[]) =>
-  sendable(queue).some((other) => batchIdOf(other) === payload.id);
+export const awaitsItsScans = (
+  { payload, receivesFrom }: ClosingAction,
+  queue: readonly Action[],
+) => receivesFrom !== undefined || sendable(queue).some((other) => batchIdOf(other) === payload.id);
 
 /** Whether correcting `refused` makes the other action void. */
 export function isOverruled(other: Action, refused: Action, correction: Action): boolean {
