@@ -145,6 +145,13 @@ describe('a scan of a parcel that was created under a taken number', () => {
     expect([rows(app), statuses(TAKEN), app.queue]).toEqual([[row], ['failed'], []]);
   });
 
+  test("is also taken off a batch's extras when the number is corrected", async () => {
+    await count(app, 'PG-1001', [A, TAKEN]);
+    await create(app, 'parcel', '');
+    await app.run(closeBatch('PG-1001', ''));
+    expect(statuses(A, TAKEN)).toEqual(['in_warehouse', 'failed']);
+  });
+
   test('is flagged meanwhile, and receives the known shipment if the creation is discarded', async () => {
     expect([rows(app), flaggedCount()]).toEqual([[`${TAKEN} stuck`], 1]);
     await app.discardFirst();

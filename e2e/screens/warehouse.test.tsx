@@ -60,9 +60,15 @@ test("an operator's morning in Montenegrin", async () => {
   await type(/^Napomena/, 'Nedostaje jedna');
   await tap('Zatvori turu');
   await hears('Otvorene ture: 1');
-  await seesNo('Tura NK-1002');
+  await control(
+    'Tura NK-1002, Očekivano 2, skenirano 1: nedostaje 1, višak 0, Stanje u kancelariji',
+  );
   const { shipments, batches } = await office.arrivals();
-  expect(shipments).toMatchObject([{ status: 'in_warehouse' }, { codAmount: '42.90' }]);
+  expect(shipments).toMatchObject([
+    { status: 'in_warehouse' },
+    { codAmount: '42.90' },
+    { trackingNumber: 'RB100000047ME', status: 'in_warehouse' },
+  ]);
   expect(batches[1]).toMatchObject({ state: 'closed', note: 'Nedostaje jedna' });
 });
 

@@ -112,6 +112,14 @@ async function checking({ operator, operator: { t }, office, look }: Tour) {
   await operator.back();
   await operator.banner().click();
   await look('pending-warehouse', t.pending.correct);
+  await operator.tap(t.pending.sendNow);
+  await expect(operator.text(t.pending.emptyTitle)).toBeVisible();
+  await operator.back();
+  await operator.start(t.intake.title);
+  await look('batches-closed', t.intake.results);
+  await operator.tap(/PG-1001/);
+  await look('batch-result', t.intake.result.soFar);
+  await operator.back();
   await operator.back();
 }
 

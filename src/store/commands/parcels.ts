@@ -5,10 +5,12 @@ import { isRepeat, numberOf, provesShipment } from '../../utils/domain/warehouse
 import { asScanned, storedSpelling } from '../../utils/domain/warehouse/spelling';
 import { normaliseTrackingNumber, NUMBER_LIMIT } from '../../utils/domain/tracking';
 import type { State } from '../makeStore';
-import { selectActions } from '../selectors/outbox';
+import { selectExpected } from '../selectors/intake';
+import { selectActions, selectRefused } from '../selectors/outbox';
 import { selectClearable, selectRow } from '../selectors/runningList';
 import { selectSpelling } from '../selectors/spelling';
-import { enqueue, enqueuePlan, asCurrentUser, type Work } from './enqueue';
+import { enqueue, enqueuePlan, asCurrentUser, type Command, type Work } from './enqueue';
+import { removeScan } from './intake';
 import { forgetActions } from '../persist/commit';
 
 /** Takes a code as it was scanned. Also sends a refused scan again. */
@@ -60,12 +62,29 @@ function scanToFollow(state: State, code: string): Work[] {
   ];
 }
 
+/** Extras under a number that this correction gives up. Closing would receive another shipment. */
+function scansLeftBehind(state: State, id: string, code: string) {
+  const refused = selectRefused(state, shipmentSubject(id));
+  const lost = refused?.kind === 'createShipment' && refused.payload.trackingNumber;
+  if (!lost || lost === normaliseTrackingNumber(code)) return [];
+  return state.intake.scans.filter(
+    ({ batchId, trackingNumber }) =>
+      trackingNumber === lost && !selectExpected(state, batchId).has(lost),
+  );
+}
+
 /** Takes the number as it was scanned or typed. Also corrects a refused creation. */
-export const createShipment = (id: string, details: ShipmentDetails) =>
-  enqueuePlan([shipmentSubject(id)], (state) => [
-    creation(id, details),
-    ...scanToFollow(state, details.trackingNumber ?? ''),
-  ]);
+export const createShipment =
+  (id: string, details: ShipmentDetails): Command =>
+  async (dispatch, getState) => {
+    const code = details.trackingNumber ?? '';
+    const strays = scansLeftBehind(getState(), id, code);
+    const plan = (state: State) => [creation(id, details), ...scanToFollow(state, code)];
+    const result = await dispatch(enqueuePlan([shipmentSubject(id)], plan));
+    if (result !== 'saved') return result;
+    for (const scan of strays) await dispatch(removeScan(scan.batchId, scan.trackingNumber));
+    return result;
+  };
 
 /** Removes only what was answered when the operator was asked, so no flag goes unseen. */
 export const clearList = (answered: readonly Action[]) =>

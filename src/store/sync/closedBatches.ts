@@ -1,20 +1,21 @@
 import { endpoints } from '../../utils/api/endpoints';
-import { isResultOver, isUnited, scannedByOthers } from '../../utils/domain/warehouse/intake';
+import { isResultVoid, isUnited, scannedByOthers } from '../../utils/domain/warehouse/intake';
 import type { Thunk } from '../makeStore';
 import { forgetClosings } from '../persist/commit';
 import { selectResultProgress, selectSentClosings } from '../selectors/intake';
 import type { Link } from '../services';
 import { advance } from './progress';
 
-/** Call it with the write lock, on records that were asked for after the closings were answered. */
-export const forgetOldResults =
+/**
+ * Deletes the scans that the platform now has, and the closings that are no result. Call it with the
+ * write lock, on records that were asked for after the closings were answered.
+ */
+export const forgetSentCounting =
   (owner: string): Thunk<Promise<boolean>> =>
-  (dispatch, getState, { device }) => {
-    const state = getState();
-    const over = selectSentClosings(state).filter((closing) =>
-      isResultOver(closing, state.records?.batches ?? [], device.clock.now()),
-    );
-    return dispatch(forgetClosings(owner, over));
+  (dispatch, getState) => {
+    const open = getState().records?.batches ?? [];
+    const closings = selectSentClosings(getState()).filter((one) => isResultVoid(one, open));
+    return dispatch(forgetClosings(owner, closings));
   };
 
 /** A parcel that is missing from a closed batch may come with a colleague's later closing. */

@@ -10,7 +10,7 @@ import { keepPlan } from '../persist/keepPlan';
 import { selectJournal } from '../selectors/books';
 import type { Link } from '../services';
 import type { RefreshProblem } from '../slices/sync';
-import { forgetOldResults, renewResults } from './closedBatches';
+import { forgetSentCounting, renewResults } from './closedBatches';
 import { problemOf } from './progress';
 import { readDay } from './readDay';
 
@@ -96,7 +96,7 @@ export const refreshBatches =
       if (!link.isLive()) return {};
       const records = { ...NOTHING, batches: reply.data, fetchedAt: isoTime(device.clock.now()) };
       if (!(await dispatch(commit(link.owner, { records })))) return NOT_STORED;
-      await dispatch(forgetOldResults(link.owner));
+      await dispatch(forgetSentCounting(link.owner));
       return {};
     });
     if (link.isLive()) await dispatch(renewResults(link));

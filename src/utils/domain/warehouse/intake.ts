@@ -30,9 +30,6 @@ export interface Intake {
   isClosedElsewhere: boolean;
 }
 
-/** How long a closed batch's result stays on the phone. */
-const RESULT_STAYS_MS = 24 * 3_600_000;
-
 export const INTAKE_COUNTS = ['expected', 'scanned', 'missing', 'extra'] as const;
 
 export const numberSet = (numbers: readonly string[]) =>
@@ -121,8 +118,6 @@ export function listResults(closings: readonly ClosingAction[]): Intake[] {
 /** Whether the counts are the office's, with every colleague's scans so far, or only this phone's. */
 export const isUnited = ({ closing }: Intake) => closing?.scannedByOthers !== undefined;
 
-/** An accepted closing goes after a day, or as soon as the office lists its batch as open again. */
-export const isResultOver = (closing: ClosingAction, open: readonly IntakeBatch[], now: number) =>
-  !closing.expected ||
-  Math.abs(now - Date.parse(closing.createdAt)) >= RESULT_STAYS_MS ||
-  open.some(({ id }) => id === closing.payload.id);
+/** An accepted closing stays as its batch's result, unless it has none or the batch is open again. */
+export const isResultVoid = (closing: ClosingAction, open: readonly IntakeBatch[]) =>
+  !closing.expected || open.some(({ id }) => id === closing.payload.id);
