@@ -2,7 +2,7 @@ import iconFont from '@react-native-vector-icons/material-design-icons/fonts/Mat
 import { createRoot } from 'react-dom/client';
 import { PANEL_PATH, RUN_META } from '../server/demo/protocol';
 import { device } from '../src/utils/device';
-import { WIDE } from './demo/layout';
+import { IS_PHONE_ALONE, WIDE } from './demo/layout';
 import { startDemoPhone } from './demo/phone';
 import { startApp } from './startApp';
 
@@ -15,7 +15,7 @@ const run = document.querySelector<HTMLMetaElement>(`meta[name=${RUN_META}]`)?.c
 
 function openDemo(run: string) {
   const isPanelPage = location.pathname === PANEL_PATH;
-  const goesByWidth = !isPanelPage && window === top && location.search !== '?phone';
+  const goesByWidth = !isPanelPage && window === top && !IS_PHONE_ALONE;
   if (goesByWidth) WIDE.onchange = () => location.reload();
   // A page that the Back button revives has missed what happened meanwhile.
   addEventListener('pageshow', ({ persisted }) => persisted && location.reload());

@@ -1,6 +1,6 @@
 /** Makes the README's pictures. Given a folder, it puts every screen there, on every handset. */
 import { join } from 'node:path';
-import { chromium } from '@playwright/test';
+import { chromium, type Browser } from '@playwright/test';
 import { launchOptions } from '../e2e/browser/support/chromium';
 import { booksTour } from '../e2e/browser/support/booksTour';
 import { Courier } from '../e2e/browser/support/courier';
@@ -12,6 +12,7 @@ import { Operator } from '../e2e/browser/support/operator';
 import { operatorTour } from '../e2e/browser/support/operatorTour';
 import { openHandset, type Handset, type Person } from '../e2e/browser/support/person';
 import { buildStage, cameraPictureIn } from '../e2e/browser/support/stage';
+import { openVisitor } from '../e2e/browser/support/visitor';
 import { officeAt } from '../e2e/support/office';
 import { listen } from '../server/listen';
 
@@ -29,6 +30,28 @@ const EVERY_HANDSET: Record<string, Handset> = {
   small: SMALL,
   'small-200': { ...SMALL, textScale: 2 },
 };
+
+/** The demo's page a few stops into a courier's day. */
+async function shootDemo(browser: Browser, site: string, folder = 'docs/screenshots') {
+  const standIn = await listen({ site });
+  const options = { viewport: { width: 1360, height: 820 }, deviceScaleFactor: 2 };
+  const visitor = await openVisitor(browser, standIn.url, options);
+  await visitor.signInAs('courier');
+  await visitor.tap('Start shift');
+  await visitor.openStop('Amra Hodžić');
+  await visitor.deliver();
+  await visitor.press('Doorstep');
+  await visitor.openStop('Stefan Popović');
+  await visitor.fail('Nobody answers the bell');
+  await visitor.holdUpLabel('RB100000001ME');
+  await visitor.tap('Scan');
+  await visitor.deliver();
+  await visitor.arrival('Marko Petrović').waitFor();
+  await visitor.page.waitForTimeout(FLASH_GONE_MS);
+  await visitor.page.screenshot({ path: join(folder, 'demo.png') });
+  await visitor.page.context().close();
+  await standIn.close();
+}
 
 async function main(folder: string | undefined) {
   const site = await buildStage();
@@ -63,6 +86,7 @@ async function main(folder: string | undefined) {
     await operator.page.context().close();
     await standIn.close();
   }
+  await shootDemo(browser, site, folder);
   await browser.close();
 }
 

@@ -61,6 +61,10 @@ test("the panel works by keyboard, and keeps its keys from the app's scanner", a
   await expect(page.getByRole('button', { name: 'New batch' })).toBeFocused();
   const { batches, shipments } = await office.arrivals();
   expect([batches.at(-1)?.id, shipments]).toEqual(['RB100000041ME', []]);
+
+  await phone.getByRole('heading', { name: 'Receive' }).click();
+  await page.keyboard.type('RB100000042ME\n');
+  await expect(visitor.arrival('Received')).toHaveText([/Filip Krivokapić/]);
 });
 
 test("Escape is the phone's back button, and only on the phone", async ({ visitor }) => {

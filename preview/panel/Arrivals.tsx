@@ -1,7 +1,7 @@
 import type { Arrival } from '../../server/demo/protocol';
 import { color, tones } from '../../src/components/theme';
 import { en } from '../../src/utils/i18n/en';
-import { nameOf } from './accountOf';
+import { nameOf } from './people';
 import { Card } from './Card';
 import { describeArrival } from './describeArrival';
 import { Icon } from './Icon';

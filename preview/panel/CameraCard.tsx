@@ -3,7 +3,7 @@ import type { Desk } from '../../server/demo/protocol';
 import { report } from '../../src/utils/report';
 import { controls, type View } from '../demo/controls';
 import { useControl } from '../demo/useControl';
-import { useAccount } from './accountOf';
+import { useAccount } from './people';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { THINGS_TO_TRY } from './thingsToTry';
@@ -33,7 +33,7 @@ export function CameraCard({ labels }: Pick<Desk, 'labels'>) {
   function holdUpLabel(number?: string) {
     if (!number) return holdUp(TABLE);
     controls.lastLabel.set(number);
-    return holdUp(labelView(number), 'That label could not be fetched from the demo office.');
+    return holdUp(labelView(number));
   }
 
   /** By number, since a parcel moves to another group once it is scanned. */

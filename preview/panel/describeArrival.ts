@@ -1,8 +1,8 @@
 import type { ListedParcel, Sent } from '../../server/demo/protocol';
 import type { IconName } from '../../src/components/Icon';
 import type { Tone } from '../../src/components/theme';
+import { cashToHandOver, sumsIn } from '../../src/utils/domain/courier/cash';
 import type { Cents, Outcome } from '../../src/utils/domain/model';
-import { sumOf } from '../../src/utils/domain/money';
 import { en } from '../../src/utils/i18n/en';
 
 interface Description {
@@ -53,19 +53,19 @@ export function describeArrival(sent: Sent): Description {
       return { icon: 'receipt-text-outline', tone: 'brand', title, details: [note], amount, photo };
     }
     case 'settlement': {
-      const { state, takings, expensesTotal, payoutsTotal, unacceptedCash } = sent.settlement;
-      const unaccepted = sumOf(unacceptedCash);
+      const { state } = sent.settlement;
+      const sums = sumsIn(sent.settlement);
       return {
         icon: 'cash',
         tone: state === 'confirmed' ? 'success' : 'brand',
         title: `Settlement ${state}`,
         details: [
-          `Takings ${en.money(takings)}`,
-          unaccepted > 0 && `not accepted ${en.money(unaccepted)}`,
-          `expenses ${en.money(expensesTotal)}`,
-          `payouts ${en.money(payoutsTotal)}`,
+          `Takings ${en.money(sums.takings)}`,
+          sums.notAccepted > 0 && `not accepted ${en.money(sums.notAccepted)}`,
+          `expenses ${en.money(sums.expenses)}`,
+          `payouts ${en.money(sums.payouts)}`,
         ],
-        amount: sent.settlement.cashToHandOver + unaccepted,
+        amount: cashToHandOver(sums),
       };
     }
     case 'parcel': {

@@ -101,16 +101,16 @@
   overflow: clip;
   border: 10px solid var(--night);
   border-radius: 40px;
-  background: var(--surface);
+  background: var(--night);
   box-shadow: 0 16px 40px -12px color-mix(in srgb, var(--brandDeep) 45%, transparent);
 
   iframe {
     flex: 1;
     min-height: 0;
     width: 100%;
-    margin-bottom: 10px;
+    padding-bottom: 10px;
     border: 0;
-    background: var(--brand);
+    background: var(--surface);
   }
 }
 

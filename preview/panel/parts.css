@@ -104,6 +104,7 @@
 .segments {
   display: flex;
   flex: 1 1 17em;
+  flex-wrap: wrap;
   border-radius: 10px;
   background: var(--ground);
 

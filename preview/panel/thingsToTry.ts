@@ -28,7 +28,7 @@ export const THINGS_TO_TRY: Record<string, Tour> = {
   operator: {
     firstLabel: 'RB100000041ME',
     steps: [
-      'Open *Intake control* and PG-1001. Press *Next label* under Camera for each parcel, then *Close batch*.',
+      'Open *Intake control* and PG-1001. Press *Next label* under Camera for each parcel. *Close batch* receives them all.',
       'Open *Receive*, and go on with *Next label* until a code is unknown.',
       'Tap *Create* on that row and take the photo. The form fills from the label.',
       'As the office, *Assign* a received parcel to a courier, or open a *New batch*.',
