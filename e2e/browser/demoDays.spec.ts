@@ -69,6 +69,9 @@ test("a courier's day, through the panel alone", async ({ visitor }) => {
     await visitor.tap('Submit settlement');
     await visitor.tap('Submit');
     await expect(visitor.arrival('Settlement submitted')).toContainText('48.00 €');
+    await expect(visitor.arrival('Settlement')).toContainText(
+      'Takings 60.50 € · expenses 0.00 € · payouts 12.50 €',
+    );
     await visitor.playOffice('Confirm', { Settlement: 'Demo Kurir' });
     await expect(visitor.arrival('Settlement confirmed')).toBeVisible();
     await visitor.tap('Back');
@@ -101,7 +104,9 @@ test("an operator's day, through the panel alone", async ({ visitor }) => {
     );
     await visitor.press('Take away');
     await visitor.tap(/^Save with 42\.90/);
-    await expect(visitor.arrival('Milena Vujošević')).toContainText('RB100000051ME · Podgorica');
+    await expect(visitor.arrival('Created · Milena Vujošević')).toContainText(
+      'RB100000051ME · Podgorica',
+    );
     await visitor.tap('Back');
   });
 

@@ -39,10 +39,11 @@ function Row({ arrival }: { arrival: Arrival }) {
         <Icon name={icon} />
       </span>
       <div>
-        <b>{title}</b>{' '}
+        <p>
+          <b>{title}</b> {amount != null && <b>{en.money(amount)}</b>}
+        </p>
         <small>{[time, nameOf(arrival.courierId), ...details].filter(Boolean).join(' · ')}</small>
       </div>
-      {amount != null && <b className="amount">{en.money(amount)}</b>}
       {photo && (
         <a href={photoAddress(photo)} target="_blank" rel="noreferrer">
           <img src={photoAddress(photo)} alt={`Photo: ${title}`} />

@@ -68,8 +68,8 @@
   position: relative;
   display: grid;
   place-items: center;
-  width: 90px;
-  min-height: 120px;
+  width: 6.4em;
+  min-height: 8.5em;
   border-radius: 10px;
   background: var(--ground);
   text-align: center;
@@ -131,6 +131,13 @@
     > div {
       flex: 1;
       overflow-wrap: anywhere;
+    }
+    p {
+      display: flex;
+      flex-wrap: wrap;
+      justify-content: space-between;
+      column-gap: 8px;
+      color: inherit;
     }
   }
   .badge {

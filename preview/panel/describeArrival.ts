@@ -3,6 +3,7 @@ import type { IconName } from '../../src/components/Icon';
 import type { Tone } from '../../src/components/theme';
 import { cashToHandOver, sumsIn } from '../../src/utils/domain/courier/cash';
 import type { Cents, Outcome } from '../../src/utils/domain/model';
+import { sumOf } from '../../src/utils/domain/money';
 import { en } from '../../src/utils/i18n/en';
 
 interface Description {
@@ -36,7 +37,7 @@ export function describeArrival(sent: Sent): Description {
       return {
         ...OUTCOMES[outcome],
         ...(sent.isRefused && { icon: 'alert-outline', tone: 'warning' }),
-        title: titled(sent.isRefused ? 'Delivery refused' : en.status[outcome], sent.parcel),
+        title: titled(sent.isRefused ? 'Delivery not accepted' : en.status[outcome], sent.parcel),
         details: [sent.parcel?.trackingNumber, inWords(en.reason, reason), note],
         amount: codCollected || null,
         photo: photoUrl,
@@ -61,16 +62,17 @@ export function describeArrival(sent: Sent): Description {
         title: `Settlement ${state}`,
         details: [
           `Takings ${en.money(sums.takings)}`,
-          sums.notAccepted > 0 && `not accepted ${en.money(sums.notAccepted)}`,
-          `expenses ${en.money(sums.expenses)}`,
-          `payouts ${en.money(sums.payouts)}`,
+          sums.unaccepted.length > 0 && `not accepted ${en.money(sumOf(sums.unaccepted))}`,
+          `expenses ${en.money(sums.expensesTotal)}`,
+          `payouts ${en.money(sums.payoutsTotal)}`,
         ],
         amount: cashToHandOver(sums),
       };
     }
-    case 'parcel': {
-      const { status, trackingNumber, city, codAmount } = sent.shipment;
-      const isNew = status === 'created';
+    case 'created':
+    case 'received': {
+      const { trackingNumber, city, codAmount } = sent.shipment;
+      const isNew = sent.kind === 'created';
       return {
         icon: isNew ? 'plus' : 'package-variant-closed',
         tone: isNew ? 'brand' : 'success',

@@ -58,6 +58,9 @@
     }
   }
   .demo-notice {
+    position: sticky;
+    top: 0;
+    z-index: 1;
     border-radius: 10px;
   }
   footer {
@@ -68,7 +71,7 @@
     margin-top: auto;
 
     p {
-      flex: 1;
+      flex: 1 9em;
       color: var(--muted);
     }
   }
@@ -86,7 +89,7 @@
   background: var(--brand);
   box-shadow: 0 0 0 12px var(--ground);
   color: var(--onBrand);
-  font-size: 1.0625rem;
+  font-size: 1rem;
   font-weight: 700;
   text-decoration: none;
 }

@@ -141,6 +141,6 @@ test('the desk lists arrivals in the order that they came, also while no panel i
   await send('courier', '/workdays/open', day);
   expect((await read()).arrivals).toMatchObject([
     { kind: 'shift', courierId: 'courier' },
-    { kind: 'parcel', shipment: { trackingNumber: 'RB100000041ME' } },
+    { kind: 'received', shipment: { trackingNumber: 'RB100000041ME' } },
   ]);
 });
