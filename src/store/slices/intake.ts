@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 import type { IntakeBatch } from '../../utils/domain/model';
 import type { IntakeWork } from '../../utils/domain/warehouse/intake';
 import { signedOut, workspaceOpened } from './session';
@@ -31,7 +31,17 @@ export const intake = createSlice({
   },
   extraReducers: (on) =>
     on
-      .addCase(workspaceOpened, (_, { payload }) => payload.intake)
+      .addCase(
+        workspaceOpened,
+        (
+          _,
+          {
+            payload: {
+              intake: { begun, scans },
+            },
+          },
+        ) => ({ begun, scans: freeze(scans) }),
+      )
       .addCase(signedOut, () => initialState),
 });
 

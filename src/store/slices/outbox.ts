@@ -1,4 +1,4 @@
-import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 import type { Action } from '../../utils/domain/queue/action';
 import type { Write } from '../persist/entries';
 import { signedOut, workspaceOpened } from './session';
@@ -34,7 +34,8 @@ export const outbox = createSlice({
         }
       })
       .addCase(workspaceOpened, (_, { payload: { actions, lastSeq } }) => ({
-        bySeq: Object.fromEntries(actions.map((action) => [action.seq, action])),
+        // Immer leaves what is frozen alone, and would otherwise walk every field of every action.
+        bySeq: freeze(Object.fromEntries(actions.map((action) => [action.seq, action]))),
         lastSeq,
         latest: [],
       }))

@@ -16,6 +16,8 @@ export const NUMBER_LIMIT = 100;
 
 /** The form in which tracking numbers are compared. Any format is allowed. */
 export function normaliseTrackingNumber(raw: string): string {
+  // Nearly every number is like this already, and a batch brings thousands.
+  if (/^[A-Z\d]*$/.test(raw)) return raw;
   return toLowerLatin(raw.normalize('NFKC'))
     .toUpperCase()
     .replace(NOISE, '')

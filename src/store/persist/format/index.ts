@@ -54,6 +54,17 @@ const action = z.object({
   daysKept: z.int().optional(),
 });
 
+/** A launch checks thousands of these. Compiled, the same check takes a quarter of the time. */
+const scanAction = z.compile(
+  action.extend({
+    kind: z.literal('receive'),
+    payload: z.object({ trackingNumber: z.string() }),
+    spelling,
+    scanned,
+    batchId: z.string().optional(),
+  }),
+);
+
 export const storedAction = stored(
   z.discriminatedUnion('kind', [
     action.extend({ kind: z.literal('openDay'), payload: model.dayOpening }),
@@ -74,13 +85,7 @@ export const storedAction = stored(
       settledEarlier: z.int().optional(),
       payouts: z.array(model.payout).optional(),
     }),
-    action.extend({
-      kind: z.literal('receive'),
-      payload: z.object({ trackingNumber: z.string() }),
-      spelling,
-      scanned,
-      batchId: z.string().optional(),
-    }),
+    scanAction,
     action.extend({ kind: z.literal('createShipment'), payload: model.newShipment, spelling }),
     action.extend({
       kind: z.literal('closeBatch'),
@@ -94,8 +99,16 @@ export const storedAction = stored(
 
 export const storedBatch = stored(model.intakeBatch);
 
-export const storedBatchScan = stored(
-  z.object({ batchId: z.string(), trackingNumber: z.string(), spelling, order: z.int(), scanned }),
+export const storedBatchScan = z.compile(
+  stored(
+    z.object({
+      batchId: z.string(),
+      trackingNumber: z.string(),
+      spelling,
+      order: z.int(),
+      scanned,
+    }),
+  ),
 );
 
 export const storedVanScan = stored(
