@@ -4,7 +4,7 @@ import { abandonedBatches, ageActions, isClosingNeeded } from '../utils/domain/w
 import { reportAs } from '../utils/report';
 import type { State, Thunk } from './makeStore';
 import { actionEntries, actionKeys, loadActions } from './persist/actions';
-import { commit, forgetActions, forgetClosings, forgetIntake } from './persist/commit';
+import { commit, forgetActions, forgetIntake } from './persist/commit';
 import { keys, ownersIn } from './persist/keys';
 import { selectActions } from './selectors/outbox';
 import { selectOwner, selectUser } from './selectors/session';
@@ -23,12 +23,9 @@ export const forgetOldRows =
     if (!owner) return;
 
     const { renewed, expired } = ageActions(selectActions(state), device.clock.now());
-    await dispatch(forgetActions(owner, expired.filter(isParcelAction)));
-    const closings = expired.filter(
-      (one) =>
-        !isParcelAction(one) && !isClosingNeeded(one, state.records?.batches ?? [], state.intake),
-    );
-    if (closings.length > 0) await dispatch(forgetClosings(owner, closings));
+    const open = state.records?.batches ?? [];
+    const unneeded = expired.filter((action) => !isClosingNeeded(action, open, state.intake));
+    await dispatch(forgetActions(owner, unneeded));
     await dispatch(forgetIntake(owner, { begun: abandonedBatches(getState().intake), scans: [] }));
     if (renewed.length > 0) await dispatch(commit(owner, { actions: renewed }));
   };

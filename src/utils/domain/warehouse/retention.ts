@@ -71,16 +71,13 @@ export function ageActions(actions: readonly Action[], now: number): Ageing {
 }
 
 /**
- * An accepted closing hides its batch until the list of open batches is renewed. A discarded one
- * tells which of the batch's scans are received, for as long as the phone has any.
+ * A closing tells which of its batch's scans are sent, for as long as the phone has any. An accepted
+ * one also hides its batch until the list of open batches is renewed.
  */
-export function isClosingNeeded(action: Action, open: readonly IntakeBatch[], work: IntakeWork) {
-  if (action.kind !== 'closeBatch') return false;
-  const batchId = action.payload.id;
-  return action.state === 'acknowledged'
-    ? open.some(({ id }) => id === batchId)
-    : work.scans.some((scan) => scan.batchId === batchId);
-}
+export const isClosingNeeded = (action: Action, open: readonly IntakeBatch[], work: IntakeWork) =>
+  action.kind === 'closeBatch' &&
+  (work.scans.some(({ batchId }) => batchId === action.payload.id) ||
+    (action.state === 'acknowledged' && open.some(({ id }) => id === action.payload.id)));
 
 /** Left behind if deleting failed after a batch's last scan was removed. */
 export const abandonedBatches = ({ begun, scans }: IntakeWork) =>
