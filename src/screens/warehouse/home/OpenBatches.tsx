@@ -20,7 +20,10 @@ export function OpenBatches() {
   const navigation = useAppNavigation();
   const batches = useSelectorInFront(selectBatchesAtHand);
   const isLoaded = useAppSelector((state) => state.records !== null);
-  const summary = isLoaded ? t.warehouse.openBatches(batches.length) : t.warehouse.intakeHint;
+  const isBegun = batches.some(({ count }) => count.scanned.length > 0);
+  const summary = isLoaded
+    ? joined([t.warehouse.openBatches(batches.length), isBegun && t.intake.ownCount], '. ')
+    : t.warehouse.intakeHint;
 
   return (
     <>

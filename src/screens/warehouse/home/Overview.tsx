@@ -24,6 +24,7 @@ export function Overview() {
     <Band>
       <View style={styles.counts}>
         <Count
+          wraps
           label={t.warehouse.receivedToday}
           count={received}
           onPress={() => navigation.navigate('Receive', { show: 'received' })}
@@ -60,18 +61,20 @@ interface Props {
   count: number;
   /** How it stands out when it is not zero. */
   alert?: Tone;
+  /** Gives way on a narrow phone. The other labels are single words, which must not break. */
+  wraps?: boolean;
   onPress: () => void;
 }
 
 const CALM = { ink: 'onBrand', ground: 'brandDeep' } as const;
 
-function Count({ label, count, alert, onPress }: Props) {
+function Count({ label, count, alert, wraps, onPress }: Props) {
   const { ink, ground } = alert && count > 0 ? tones[alert] : CALM;
   return (
     <Tappable
       label={`${label}: ${count}`}
       onPress={onPress}
-      style={[styles.count, { backgroundColor: color[ground] }]}
+      style={[styles.count, wraps && styles.wraps, { backgroundColor: color[ground] }]}
     >
       <Text variant="figure" color={ink}>
         {count}
@@ -84,13 +87,14 @@ function Count({ label, count, alert, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  counts: { flexDirection: 'row', gap: space.sm },
   count: {
     flexGrow: 1,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
+    justifyContent: 'flex-start',
+    padding: space.sm,
     borderRadius: radius.md,
   },
+  wraps: { flexShrink: 1 },
   lookup: {
     flexDirection: 'row',
     alignItems: 'center',
