@@ -15,13 +15,11 @@ interface Props {
   onPress?: () => void;
   /** Controls of its own, for an entry that is not tapped as a whole. */
   children?: ReactNode;
-  /** The same for a single icon. It stands beside the marks, and leaves the title its width. */
-  tool?: ReactNode;
 }
 
 /** A row of any list: what it is on the left, its money on the right. */
 export function Entry(props: Props) {
-  const { title, amount, detail, marks = [], receded, onPress, children, tool } = props;
+  const { title, amount, detail, marks = [], receded, onPress, children } = props;
   const ink = receded ? 'muted' : 'ink';
   const label = [title, amount, detail, ...marks.map((mark) => mark.label)]
     .filter(Boolean)
@@ -44,29 +42,15 @@ export function Entry(props: Props) {
     </>
   );
 
-  const corner = tool && <View style={styles.tool}>{tool}</View>;
-  if (onPress) {
-    const button = (
-      <Tappable label={label} onPress={onPress} style={style}>
-        {content}
-      </Tappable>
-    );
-    // The tool lies over the button and not in it, where a screen reader could not reach it.
-    return corner ? (
-      <View>
-        {button}
-        {corner}
-      </View>
-    ) : (
-      button
-    );
-  }
-  return (
+  return onPress ? (
+    <Tappable label={label} onPress={onPress} style={style}>
+      {content}
+    </Tappable>
+  ) : (
     <View style={style}>
       <View accessible role="group" aria-label={label} style={styles.words}>
         {content}
       </View>
-      {corner}
       {children}
     </View>
   );
@@ -83,7 +67,6 @@ const styles = StyleSheet.create({
   },
   receded: { backgroundColor: color.ground },
   words: { gap: space.xs },
-  tool: { position: 'absolute', right: space.sm, bottom: space.xs },
   headline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
   amount: { marginLeft: 'auto' },
 });

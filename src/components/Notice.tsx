@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
@@ -10,6 +11,9 @@ const ICONS = {
   warning: 'alert-circle',
   danger: 'alert',
 } as const;
+
+/** Where notices share a small screen with the work, their text grows less. */
+export const DenseNotices = createContext(false);
 
 interface Props {
   tone: keyof typeof ICONS;
@@ -24,6 +28,7 @@ interface Props {
 
 export function Notice({ tone, title, children, icon = ICONS[tone], action, inset }: Props) {
   const { ink, ground } = tones[tone];
+  const isDense = use(DenseNotices);
   const isList = Array.isArray(children);
   return (
     <View
@@ -42,12 +47,12 @@ export function Notice({ tone, title, children, icon = ICONS[tone], action, inse
           style={[styles.words, isList && styles.lines]}
         >
           {title && (
-            <Text variant="strong" color={ink}>
+            <Text variant={isDense ? 'asideStrong' : 'strong'} color={ink}>
               {title}
             </Text>
           )}
           {[children].flat().map((line, index) => (
-            <Text key={index} variant="small" color={ink}>
+            <Text key={index} variant={isDense ? 'bar' : 'small'} color={ink}>
               {line}
             </Text>
           ))}
@@ -55,7 +60,7 @@ export function Notice({ tone, title, children, icon = ICONS[tone], action, inse
       </View>
       {action && (
         <Tappable {...action} style={styles.action}>
-          <Text variant="label" color={ink} style={styles.link}>
+          <Text variant={isDense ? 'bar' : 'label'} color={ink} style={styles.link}>
             {action.label}
           </Text>
         </Tappable>

@@ -49,6 +49,8 @@ function font(size: number, height: number, fontWeight: TextStyle['fontWeight'],
 
 export const type = {
   display: font(44, 52, '800', 1),
+  /** To be read at arm's length. The longest city fits a 320 dp screen. */
+  sign: font(34, 40, '800', 1),
   figure: font(28, 34, '800', 1.3),
   title: font(22, 28, '700', 1.3),
   button: font(17, 22, '700', 1.4),

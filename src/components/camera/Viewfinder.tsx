@@ -66,8 +66,8 @@ const styles = StyleSheet.create({
   interrupted: { flex: 1, justifyContent: 'center', padding: space.md },
   torch: {
     position: 'absolute',
-    top: space.md,
-    right: space.md,
+    top: space.xs,
+    right: space.xs,
     borderRadius: radius.round,
     backgroundColor: color.night,
   },

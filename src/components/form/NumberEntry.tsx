@@ -5,9 +5,9 @@ import { useMessages } from '../../utils/i18n';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { useKeyboardShown } from '../layout/useKeyboardShown';
-import { radius } from '../theme';
-import { Field } from './Field';
-import type { InputProps } from './Input';
+import { radius, TOUCH_TARGET } from '../theme';
+import { FormItem } from './FormItem';
+import { Input, type InputProps } from './Input';
 
 /** For every field that takes a tracking number. */
 export const NUMBER_INPUT = {
@@ -29,39 +29,45 @@ export function NumberEntry({ action, text, onChangeText, onEnter, ...input }: P
   const [wasEmpty, setWasEmpty] = useState(false);
   const isTyping = useKeyboardShown();
   const number = normaliseTrackingNumber(text);
+  const error = wasEmpty && !number ? t.form.numberMissing : undefined;
 
   function submit() {
     setWasEmpty(!number);
     if (number) onEnter(number);
   }
 
+  // The name stands inside the field, which leaves a line more for the list above.
   return (
-    <Field
-      {...NUMBER_INPUT}
-      {...input}
-      label={t.form.enterNumber}
-      error={wasEmpty && !number ? t.form.numberMissing : undefined}
-      attention={wasEmpty}
-      variant="button"
-      value={text}
-      onChangeText={onChangeText}
-      onSubmitEditing={submit}
-      after={
-        <>
-          {/* An iPhone's keyboard has no key that closes it, and here it covers the camera. */}
-          {isTyping && (
-            <IconButton
-              icon="keyboard-close"
-              color="muted"
-              label={t.common.close}
-              onPress={() => Keyboard.dismiss()}
-            />
-          )}
-          <Button label={action} onPress={submit} style={styles.action} />
-        </>
-      }
-    />
+    <FormItem error={error} attention={wasEmpty}>
+      <Input
+        {...NUMBER_INPUT}
+        {...input}
+        label={t.form.enterNumber}
+        placeholder={t.form.enterNumber}
+        invalid={Boolean(error)}
+        variant="button"
+        value={text}
+        onChangeText={onChangeText}
+        onSubmitEditing={submit}
+        after={
+          <>
+            {/* An iPhone's keyboard has no key that closes it, and here it covers the camera. */}
+            {isTyping && (
+              <IconButton
+                icon="keyboard-close"
+                color="muted"
+                label={t.common.close}
+                onPress={() => Keyboard.dismiss()}
+              />
+            )}
+            <Button label={action} onPress={submit} style={styles.action} />
+          </>
+        }
+      />
+    </FormItem>
   );
 }
 
-const styles = StyleSheet.create({ action: { minWidth: 80, borderRadius: radius.sm } });
+const styles = StyleSheet.create({
+  action: { minWidth: 80, minHeight: TOUCH_TARGET, borderRadius: radius.sm },
+});

@@ -1,12 +1,11 @@
 import { memo } from 'react';
-import { Button } from '../../components/Button';
 import type { Mark } from '../../components/Chips';
-import { Entry } from '../../components/Entry';
 import { statusMark, unsentMark } from '../../components/marks';
 import { isQueued, type ParcelAction } from '../../utils/domain/queue/action';
 import { numberOf, spellingOf, stateOf } from '../../utils/domain/warehouse/runningList';
 import { useMessages, type Messages } from '../../utils/i18n';
 import { useAppNavigation } from '../shared/navigation';
+import { ScanRow } from '../shared/scanner/ScanRow';
 
 function marksOf(t: Messages, row: ParcelAction): Mark[] {
   const { counts, unknown, refused } = t.receive;
@@ -50,24 +49,21 @@ const ParcelRow = memo(function ParcelRow({ row }: { row: ParcelAction }) {
   const noNumber = isQueued(row) ? t.receive.numberPending : t.receive.numberUntold;
   const parcel = row.officeCopy ?? (row.kind === 'createShipment' ? row.payload : undefined);
   const item = state === 'takeBack' && row.officeCopy?.takeBackNote;
+  const create = {
+    word: t.receive.create,
+    label: t.create.title,
+    onPress: () => navigation.navigate('CreateShipment', { trackingNumber: spellingOf(row) }),
+  };
 
   return (
-    <Entry
+    <ScanRow
       title={numberOf(row) ?? noNumber}
       amount={parcel?.codAmount && state !== 'takeBack' ? t.money(parcel.codAmount) : undefined}
       detail={parcel && `${parcel.recipientName}${item ? `: ${item}` : `, ${parcel.city}`}`}
       marks={marksOf(t, row)}
       onPress={openerOf(row, navigation)}
-    >
-      {state === 'unknown' && (
-        <Button
-          kind="secondary"
-          icon="plus"
-          label={t.create.title}
-          onPress={() => navigation.navigate('CreateShipment', { trackingNumber: spellingOf(row) })}
-        />
-      )}
-    </Entry>
+      action={state === 'unknown' ? create : undefined}
+    />
   );
 });
 

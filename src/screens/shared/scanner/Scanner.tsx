@@ -1,17 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Viewfinder } from '../../../components/camera/Viewfinder';
 import { HandheldScanner } from '../../../components/handheld/HandheldScanner';
 import { useKeyboardShown } from '../../../components/layout/useKeyboardShown';
-import { color } from '../../../components/theme';
+import { color, space, TOUCH_TARGET } from '../../../components/theme';
 import { useMessages } from '../../../utils/i18n';
 import { useIsInFront } from '../navigation';
 import type { CameraFeed } from './useCamera';
 import type { Verdict } from './useScanner';
 import { VerdictBar } from './VerdictBar';
-
-/** What the bars, the counts and the number field take. The camera shares the rest with the list. */
-const FIXED_HEIGHT = 340;
 
 interface Props {
   scanning: CameraFeed & { verdict?: Verdict | null };
@@ -23,26 +20,23 @@ interface Props {
   isQuiet?: boolean;
   /** Takes the place of a verdict that has been dealt with. */
   prompt?: string;
-  /** The verdict's city, for a screen that learns it later than the verdict. */
-  city?: string;
   /** What to do about the verdict. */
   children?: ReactNode;
 }
 
 /** The camera and its verdict. It never scrolls away, since Android detaches what does. */
-export function Scanner({ scanning, isPaused, fills, isQuiet, prompt, city, children }: Props) {
+export function Scanner({ scanning, isPaused, fills, isQuiet, prompt, children }: Props) {
   const t = useMessages();
   const { verdict, trouble, onCodes, onCode, onTrouble } = scanning;
   const isInFront = useIsInFront();
   const isTyping = useKeyboardShown();
-  const height = Math.max(96, (useWindowDimensions().height - FIXED_HEIGHT) * 0.45);
   const isShown = !trouble && !isTyping;
 
   return (
     <>
       {/* It keeps the keys behind a sheet too, or a scanner's Enter would press a button. */}
       {isInFront && <HandheldScanner onCode={(code) => isPaused || onCode(code)} />}
-      <View style={[fills ? styles.fill : { height }, !isShown && styles.hidden]}>
+      <View style={[fills ? styles.fill : styles.strip, !isShown && styles.hidden]}>
         {/* A broken camera starts afresh on Retry. A denied one stays, to notice a permission. */}
         {trouble !== 'unavailable' && (
           <Viewfinder
@@ -55,9 +49,7 @@ export function Scanner({ scanning, isPaused, fills, isQuiet, prompt, city, chil
         )}
       </View>
       {!isQuiet && (isShown || verdict) && (
-        <VerdictBar verdict={prompt ?? (verdict ? { city, ...verdict } : t.camera.aim)}>
-          {children}
-        </VerdictBar>
+        <VerdictBar verdict={prompt ?? verdict ?? t.camera.aim}>{children}</VerdictBar>
       )}
     </>
   );
@@ -65,6 +57,8 @@ export function Scanner({ scanning, isPaused, fills, isQuiet, prompt, city, chil
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // It shrinks long before the list does, down to the torch's button.
+  strip: { flexBasis: '32%', flexShrink: 1000, minHeight: TOUCH_TARGET + 2 * space.xs },
   hidden: { display: 'none' },
   centreLine: {
     position: 'absolute',

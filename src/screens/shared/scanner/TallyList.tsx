@@ -1,12 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList } from 'react-native';
 import { CountTabs } from '../../../components/CountTabs';
 import { Placeholder } from '../../../components/Placeholder';
 import type { Count, Tally } from '../../../utils/domain/tally';
 import { useMessages } from '../../../utils/i18n';
-import { LIST_PROPS } from '../lists';
 import { RecordNotices } from '../notices';
-import { CameraNotice, type CameraState } from './CameraNotice';
+import type { CameraState } from './CameraNotice';
+import { ScanList } from './ScanList';
 
 interface Props<Name extends Count> extends CameraState {
   tally: Tally;
@@ -25,29 +24,30 @@ export function TallyList<Name extends Count>(props: Props<Name>) {
   const [shown, setShown] = useState<Name | 'missing'>('missing');
 
   return (
-    <FlatList
-      {...LIST_PROPS}
+    <ScanList
       data={tally[shown]}
       keyExtractor={(number) => number}
       renderItem={({ item }) => renderRow(item)}
-      ListHeaderComponent={
+      tabs={
+        <CountTabs
+          label={t.intake.numbers}
+          tabs={tabs.map((name) => ({
+            name,
+            label: words.counts[name],
+            count: tally[name].length,
+            isAlarming: name === 'extra',
+          }))}
+          value={shown}
+          onChange={setShown}
+        />
+      }
+      notices={
         <>
-          <CountTabs
-            label={t.intake.numbers}
-            tabs={tabs.map((name) => ({
-              name,
-              label: words.counts[name],
-              count: tally[name].length,
-              isAlarming: name === 'extra',
-            }))}
-            value={shown}
-            onChange={setShown}
-          />
           {notices}
           <RecordNotices />
-          <CameraNotice {...camera} />
         </>
       }
+      camera={camera}
       ListEmptyComponent={<Placeholder title={words.none[shown]} />}
     />
   );

@@ -1,10 +1,6 @@
-import { StyleSheet } from 'react-native';
-import { Entry } from '../../../components/Entry';
-import { Tappable } from '../../../components/Tappable';
-import { Text } from '../../../components/Text';
-import { space } from '../../../components/theme';
 import type { Standing } from '../../../utils/domain/tally';
 import { useMessages } from '../../../utils/i18n';
+import { ScanRow } from './ScanRow';
 
 const LOOKS = {
   found: { icon: 'check-circle', tone: 'success' },
@@ -28,27 +24,20 @@ export function TallyRow(props: Props) {
   const { number, title = number, detail, standing, label, onPress, onRemove } = props;
   const t = useMessages();
   return (
-    <Entry
+    <ScanRow
       title={title}
       detail={detail}
       marks={label ? [{ ...LOOKS[standing], label }] : []}
       onPress={onPress}
-      tool={
-        onRemove &&
-        standing !== 'missing' && (
-          <Tappable
-            label={t.intake.remove(number)}
-            onPress={() => onRemove(number)}
-            style={styles.remove}
-          >
-            <Text variant="asideStrong" color="brand">
-              {t.camera.remove}
-            </Text>
-          </Tappable>
-        )
+      action={
+        onRemove && standing !== 'missing'
+          ? {
+              word: t.camera.remove,
+              label: t.intake.remove(number),
+              onPress: () => onRemove(number),
+            }
+          : undefined
       }
     />
   );
 }
-
-const styles = StyleSheet.create({ remove: { paddingHorizontal: space.sm } });

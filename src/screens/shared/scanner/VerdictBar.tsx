@@ -28,21 +28,28 @@ export function VerdictBar({ verdict, children }: Props) {
   return (
     <View style={[styles.bar, { backgroundColor: color[ground] }]}>
       <Icon name={icon} size={28} color={ink} />
-      <View accessible role="status" aria-label={[title, ...lines].join(', ')} style={styles.words}>
-        <Text variant={number ? 'button' : 'bar'} color={ink}>
-          {title}
-        </Text>
-        {lines.map((line, index) => (
-          <Text key={index} variant="bar" color={ink} numberOfLines={1}>
-            {line}
+      <View style={styles.words}>
+        <View
+          accessible
+          role="status"
+          aria-label={[title, ...lines].join(', ')}
+          style={!!city && styles.oneLine}
+        >
+          <Text variant={number && !city ? 'button' : 'bar'} color={ink} style={styles.title}>
+            {title}
           </Text>
-        ))}
+          {lines.map((line, index) => (
+            <Text key={index} variant="bar" color={ink} numberOfLines={1}>
+              {line}
+            </Text>
+          ))}
+        </View>
+        {!!city && (
+          <Text aria-live="polite" variant="sign" color={ink} numberOfLines={1}>
+            {city}
+          </Text>
+        )}
       </View>
-      {!!city && (
-        <Text aria-live="polite" variant="figure" color={ink}>
-          {city}
-        </Text>
-      )}
       {children}
     </View>
   );
@@ -53,9 +60,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    minHeight: 60,
+    // Room for a city, so that nothing moves when it comes.
+    minHeight: 68,
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
   },
   words: { flex: 1 },
+  oneLine: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
+  title: { flexShrink: 0, maxWidth: '100%' },
 });

@@ -1,16 +1,15 @@
 import { memo, useState } from 'react';
-import { FlatList } from 'react-native';
 import { CountTabs } from '../../../components/CountTabs';
 import { Placeholder } from '../../../components/Placeholder';
 import { useAppSelector } from '../../../store/hooks';
 import { selectRowGroups } from '../../../store/selectors/runningList';
 import { ROW_GROUPS, type RowGroup } from '../../../utils/domain/warehouse/runningList';
 import { useMessages } from '../../../utils/i18n';
-import { LIST_PROPS } from '../../shared/lists';
 import { StorageNotices } from '../../shared/notices';
 import { usePullToRefresh } from '../../shared/usePullToRefresh';
 import { renderParcel } from '../ParcelRow';
-import { CameraNotice, type CameraState } from '../../shared/scanner/CameraNotice';
+import type { CameraState } from '../../shared/scanner/CameraNotice';
+import { ScanList } from '../../shared/scanner/ScanList';
 
 interface Props extends CameraState {
   opensOn?: RowGroup;
@@ -23,28 +22,25 @@ export const RunningList = memo(function RunningList({ opensOn = 'all', ...camer
   const [shown, setShown] = useState(opensOn);
 
   return (
-    <FlatList
-      {...LIST_PROPS}
+    <ScanList
       data={groups[shown]}
       renderItem={renderParcel}
       refreshControl={refreshControl}
-      ListHeaderComponent={
-        <>
-          <CountTabs
-            label={t.receive.list}
-            tabs={ROW_GROUPS.map((name) => ({
-              name,
-              label: t.receive.counts[name],
-              count: groups[name].length,
-              isAlarming: name === 'flagged',
-            }))}
-            value={shown}
-            onChange={setShown}
-          />
-          <StorageNotices />
-          <CameraNotice {...camera} />
-        </>
+      tabs={
+        <CountTabs
+          label={t.receive.list}
+          tabs={ROW_GROUPS.map((name) => ({
+            name,
+            label: t.receive.counts[name],
+            count: groups[name].length,
+            isAlarming: name === 'flagged',
+          }))}
+          value={shown}
+          onChange={setShown}
+        />
       }
+      notices={<StorageNotices />}
+      camera={camera}
       ListEmptyComponent={
         groups.all.length === 0 ? (
           <Placeholder title={t.receive.emptyTitle} body={t.receive.emptyBody} />
