@@ -45,17 +45,20 @@ export async function loadWorkspace(device: Device, owner: string): Promise<Work
     unmigrated = await migrateFromFormat1(device, owner, allKeys);
     allKeys = await device.storage.getAllKeys();
   }
+  // Nearly all keys are of these two kinds, which the other readers need not search through.
+  const [actions, scans] = [keys.actions(owner), keys.batchScans(owner)];
+  const fewKeys = allKeys.filter((key) => !key.startsWith(actions) && !key.startsWith(scans));
   const [outbox, cache, history, news, planning, intake, van] = await Promise.all([
     loadActions(device, owner, allKeys),
-    loadRecords(device, owner, allKeys),
-    loadHistory(device, owner, allKeys),
-    loadChanges(device, owner, allKeys),
-    loadPlan(device, owner, allKeys),
+    loadRecords(device, owner, fewKeys),
+    loadHistory(device, owner, fewKeys),
+    loadChanges(device, owner, fewKeys),
+    loadPlan(device, owner, fewKeys),
     loadIntake(device, owner, allKeys),
-    loadVanScans(device, owner, allKeys),
+    loadVanScans(device, owner, fewKeys),
   ]);
   const { days } = history;
-  const draft = await loadDraft(device, owner, allKeys, outbox.actions);
+  const draft = await loadDraft(device, owner, fewKeys, outbox.actions);
   // A damaged action may be the only one that names a photo.
   if (outbox.damagedKeys.length === 0) {
     const journal = readJournal(outbox.actions, indexHistory(days));
