@@ -12,7 +12,7 @@ interface Tour {
 /** One eventful morning that passes every screen and state of an operator. */
 export async function operatorTour(operator: Operator, office: Office, visit: Visit) {
   const look = lookingWith(operator, visit);
-  for (const part of [arriving, receiving, creating, checking, withoutCamera]) {
+  for (const part of [arriving, lookingUp, receiving, creating, checking, withoutCamera]) {
     await part({ operator, office, look });
   }
 }
@@ -28,6 +28,18 @@ async function arriving({ operator, operator: { t }, office, look }: Tour) {
   await operator.start(t.intake.title);
   await look('batches', t.intake.openBatches);
   await operator.back();
+}
+
+async function lookingUp({ operator, operator: { t }, look }: Tour) {
+  async function find(number: string, name: string, landmark: string) {
+    await operator.tap(t.lookup.title);
+    await operator.field(t.form.enterNumber).fill(number);
+    await operator.tap(t.scan.find);
+    await look(name, landmark);
+    await operator.back();
+  }
+  await find('RB100000004ME', 'warehouse-shipment', t.shipment.takeBack);
+  await find('XX999', 'warehouse-shipment-unknown', t.lookup.unknownTitle);
 }
 
 async function receiving({ operator, operator: { t }, look }: Tour) {

@@ -1,7 +1,7 @@
 import { receive } from '../../../store/commands/parcels';
 import { useAppSelector, useAppStore } from '../../../store/hooks';
 import type { State } from '../../../store/makeStore';
-import { selectAnnounced } from '../../../store/selectors/intake';
+import { selectIsKnownNumber } from '../../../store/selectors/knownShipment';
 import { selectQueue } from '../../../store/selectors/outbox';
 import { selectRow } from '../../../store/selectors/runningList';
 import { selectKnownCity } from '../../../store/selectors/sorting';
@@ -14,11 +14,6 @@ import { scanRefusal } from '../../shared/scanRefusal';
 import { useTrouble } from '../../shared/useTrouble';
 import { takeBackVerdict } from '../takeBackVerdict';
 import { useSortingFacts } from '../useSortingFacts';
-
-function isKnown(state: State, number: string): boolean {
-  const row = selectRow(state, number);
-  return row ? stateOf(row) !== 'unknown' : selectAnnounced(state).has(number);
-}
 
 const queuedScans = (state: State, number: string) =>
   selectQueue(state).filter(
@@ -69,7 +64,7 @@ export function useReceiveScanner(): Scanning {
   const isInFront = useIsInFront();
   const scanning = useScanner({
     save: receive,
-    isKnown: (number) => isKnown(store.getState(), number),
+    isKnown: (number) => selectIsKnownNumber(store.getState(), number),
     judge: (number) => judge(t, store.getState(), number),
   });
 

@@ -3,8 +3,7 @@ import { NumberEntry } from '../../../components/form/NumberEntry';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollArea } from '../../../components/layout/ScrollArea';
 import { useAppStore } from '../../../store/hooks';
-import { selectAnnounced } from '../../../store/selectors/intake';
-import { selectRow } from '../../../store/selectors/runningList';
+import { selectIsKnownNumber } from '../../../store/selectors/knownShipment';
 import { asScanned } from '../../../utils/domain/warehouse/spelling';
 import { useMessages } from '../../../utils/i18n';
 import type { ScreenProps } from '../../shared/navigation';
@@ -26,10 +25,7 @@ export function Lookup({ navigation }: ScreenProps<'Lookup'>) {
     navigation.replace('WarehouseShipment', { trackingNumber: asScanned(code) });
   }
 
-  const isKnown = (number: string) =>
-    selectRow(store.getState(), number) !== undefined ||
-    selectAnnounced(store.getState()).has(number);
-  const camera = useCamera(isKnown, open);
+  const camera = useCamera((number) => selectIsKnownNumber(store.getState(), number), open);
 
   return (
     <Screen

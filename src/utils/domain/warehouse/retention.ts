@@ -25,7 +25,7 @@ export const startAgeing = (action: Action, change: Partial<Progress>, now: numb
 export interface Ageing {
   /** Have had a day counted, or were dated in the future. */
   renewed: Action[];
-  /** Oldest first, so that deleting may stop half way and bring no outdated row back. */
+  /** Oldest first, so that deleting may stop half way and bring no replaced row back. */
   expired: Action[];
 }
 
@@ -38,6 +38,7 @@ export function ageActions(actions: readonly Action[], now: number): Ageing {
   const answered = actions.filter((action) => isWarehouseWork(action) && !isQueued(action));
   const sinceOf = ({ keptSince, createdAt }: Action) => keptSince ?? createdAt;
   const isDue = (action: Action) => sinceOf(action) <= dayAgo || sinceOf(action) > future;
+  // The usual case, which spares a launch the work below.
   if (!answered.some((action) => isDue(action) || action.daysKept)) {
     return { renewed: [], expired: [] };
   }
@@ -45,7 +46,7 @@ export function ageActions(actions: readonly Action[], now: number): Ageing {
   function daysOf(action: Action) {
     const { keptSince, daysKept = 0, createdAt } = action;
     // Releases before 0.5.0 counted no days, and a discarded action gets no answer.
-    if (!keptSince) return Math.max(0, Math.floor((now - Date.parse(createdAt)) / DAY_MS));
+    if (!keptSince) return Math.max(0, Math.floor((now - Date.parse(createdAt)) / DAY_MS) || 0);
     return daysKept + Number(keptSince <= dayAgo);
   }
 
