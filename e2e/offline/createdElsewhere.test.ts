@@ -1,7 +1,8 @@
-import { selectCreatedRows } from '../../src/store/selectors/runningList';
+import { clearList } from '../../src/store/commands/parcels';
+import { selectClearable, selectCreatedRows } from '../../src/store/selectors/runningList';
 import { numberOf } from '../../src/utils/domain/warehouse/runningList';
 import { onSpecPlatform } from './harness/specPlatform';
-import { create } from './harness/warehouse';
+import { create, rows } from './harness/warehouse';
 
 // This platform answers a creation with a 204, and offers nothing beyond the lookup by number.
 
@@ -27,6 +28,15 @@ test('what a colleague received stops being awaited, and is not asked about agai
   expect([awaited(), lookups()]).toEqual([['PG2/ME'], 2]);
   await app.relaunch();
   expect([awaited(), lookups()]).toEqual([['PG2/ME'], 3]);
+});
+
+test('Clear list takes a row that a refresh renewed while the question was open', async () => {
+  const { app, colleagueReceives } = await withCreated('N1');
+  const agreed = selectClearable(app.state);
+  colleagueReceives(0);
+  await app.wait(REFRESH);
+  await app.run(clearList(agreed));
+  expect(rows(app)).toEqual([]);
 });
 
 test('a refresh asks about ten shipments at most, and all get their turn', async () => {

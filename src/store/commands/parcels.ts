@@ -89,7 +89,7 @@ export const createShipment =
 /** Removes only what was answered when the operator was asked, so no flag goes unseen. */
 export const clearList = (answered: readonly Action[]) =>
   asCurrentUser((owner) => async (dispatch, getState) => {
-    const agreed = new Set(answered);
-    const doomed = selectClearable(getState()).filter((action) => agreed.has(action));
+    const agreed = new Map(answered.map(({ id, state }) => [id, state]));
+    const doomed = selectClearable(getState()).filter(({ id, state }) => agreed.get(id) === state);
     return (await dispatch(forgetActions(owner, doomed))) ? 'saved' : 'storage';
   });
