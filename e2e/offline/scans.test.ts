@@ -1,5 +1,6 @@
 import { closeBatch } from '../../src/store/commands/intake';
 import { receive } from '../../src/store/commands/parcels';
+import { sendAll } from '../../src/store/commands/pending';
 import { selectRowGroups } from '../../src/store/selectors/runningList';
 import { App } from './harness/app';
 import { office, parcel, refuse, standIn, useStandIn } from './harness/platform';
@@ -157,6 +158,17 @@ describe('a scan of a parcel that was created under a taken number', () => {
     await app.discardFirst();
     expect([rows(app), statuses(TAKEN)]).toEqual([[`${TAKEN} received`], ['in_warehouse']]);
   });
+});
+
+test("a closed batch's parcel is flagged, not dropped, when a new shipment gives up its number", async () => {
+  await create(app, 'mistyped', A);
+  await count(app, 'PG-1001', [A]);
+  await app.run(closeBatch('PG-1001', ''));
+  await create(app, 'mistyped', 'X1');
+  expect([rows(app), statuses(A)]).toEqual([[`${A} stuck`, 'X1 created'], ['created']]);
+
+  await app.run(sendAll());
+  expect([rows(app), statuses(A)]).toEqual([[`${A} received`, 'X1 created'], ['in_warehouse']]);
 });
 
 test('a scan outlasts a correction of its shipment that keeps the number', async () => {

@@ -21,6 +21,7 @@ export function useFaultText(): (action: Action | undefined) => string | undefin
     if (!action?.lastError) return undefined;
     const { lastError: fault, errorDetail: detail } = action;
     if (action.kind === 'reopen' && fault === 'finalised') return t.mend.movedOn;
+    if (action.kind === 'receive' && fault === 'duplicate') return t.intake.whichParcel;
     if (fault !== 'dayClosed' || !canDiscard(action)) {
       return withDetail(t, t.fault[fault], { fault, detail });
     }

@@ -1,6 +1,6 @@
 import type { Action, Intent, Progress } from '../../utils/domain/queue/action';
 import { policyOf } from '../../utils/domain/queue/kinds';
-import { isOverruled } from '../../utils/domain/queue/order';
+import { overruled } from '../../utils/domain/queue/order';
 import { reportAs } from '../../utils/report';
 import type { User } from '../../utils/domain/model';
 import { isoTime } from '../../utils/domain/time';
@@ -117,10 +117,10 @@ const store = (plan: Plan) =>
 
       const seq = correcting && policyOf(correcting).keepsPlace ? correcting.seq : ++lastSeq;
       const action: Action = { ...intent, id, seq, createdAt, state: 'waiting', attempts: 0 };
-      const overruled = correcting
-        ? selectActions(state).filter((other) => isOverruled(other, correcting, action))
+      const others = correcting
+        ? selectActions(state).flatMap((other) => overruled(other, correcting, action))
         : [];
-      actions.push(action, ...overruled.map((other): Action => ({ ...other, state: 'discarded' })));
+      actions.push(action, ...others);
     }
 
     // A correction has no Undo: it overwrites the refused action, which could not be brought back.

@@ -7,6 +7,7 @@ import {
   type ClosingAction,
 } from './action.ts';
 import { DAY, dayNameOf, policyOf, subjectOf, subjectsOf } from './kinds.ts';
+import { afterFault } from './retry.ts';
 
 /** A correction keeps its place in the order, which can be ahead of the opening of its new day. */
 export const awaitsOpening = (action: Action, openings: readonly Action[]) =>
@@ -27,17 +28,22 @@ export const awaitsItsScans = (
   queue: readonly Action[],
 ) => receivesFrom !== undefined || sendable(queue).some((other) => batchIdOf(other) === payload.id);
 
-/** Whether correcting `refused` makes the other action void. */
-export function isOverruled(other: Action, refused: Action, correction: Action): boolean {
-  if (other.seq < refused.seq || other.seq === correction.seq) return false;
+/** The other action as it has to be stored, if correcting `refused` overrules it. */
+export function overruled(other: Action, refused: Action, correction: Action): Action[] {
+  if (other.seq < refused.seq || other.seq === correction.seq) return [];
+  const dropped: Action[] = [{ ...other, state: 'discarded' }];
   // Changes held behind a corrected action were never sent, and would undo the correction.
-  if (subjectOf(other) === subjectOf(correction)) return isQueued(other);
+  if (subjectOf(other) === subjectOf(correction)) return isQueued(other) ? dropped : [];
   // The row would go on saying that the newly created number is unknown.
-  if (subjectsOf(correction).includes(subjectOf(other))) return isRejectedScan(other);
+  if (subjectsOf(correction).includes(subjectOf(other)))
+    return isRejectedScan(other) ? dropped : [];
+
   // A scan that waited for a number which the parcel has now lost would receive another shipment.
-  return (
-    other.kind === 'receive' && isQueued(other) && subjectsOf(refused).includes(subjectOf(other))
-  );
+  const hasLostItsNumber =
+    other.kind === 'receive' && isQueued(other) && subjectsOf(refused).includes(subjectOf(other));
+  if (!hasLostItsNumber) return [];
+  // A truck may well have brought that other shipment, and nobody would notice it missing.
+  return other.batchId ? [{ ...other, ...afterFault(other, 'duplicate') }] : dropped;
 }
 
 /** The queued actions that are given up when this one is discarded, itself included. */

@@ -53,5 +53,7 @@ export const intake: typeof english = {
   },
   notReceived: (n) => `Nije primljeno: ${n}`,
   flaggedInReceive: (n) => `Nije primljeno: ${parcels(n)}.`,
+  whichParcel:
+    'Nova pošiljka je prije ispravke imala ovaj broj. Ako je skenirana ta pošiljka, odbacite skeniranje. Ako je skenirana druga, dodirnite Ponovi.',
   someFlagged: (id) => `Tura ${id} ima spornih pošiljaka. Pogledajte Prijem.`,
 };

@@ -50,5 +50,7 @@ export const intake = {
   },
   notReceived: (n: number) => `${n} not received`,
   flaggedInReceive: (n: number) => `${count(n, 'parcel was', 'parcels were')} not received.`,
+  whichParcel:
+    'A new shipment had this number before it was corrected. If the scan was of that parcel, discard it. If it was of another parcel, tap Retry.',
   someFlagged: (id: string) => `Batch ${id} has flagged parcels. See Receive.`,
 };
