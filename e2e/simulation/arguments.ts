@@ -1,8 +1,8 @@
 import { parseArgs } from 'node:util';
-import type { Mode } from '../../server/platform/state';
+import { MODES } from '../../server/platform/state';
 
 export const USAGE =
-  'Usage: npm run simulate -- [--seeds N] [--from S] [--jobs J] [--mode full|plain]';
+  'Usage: npm run simulate -- [--seeds N] [--from S] [--jobs J] [--mode full|plain] [--only couriers|operators]';
 
 const LARGEST = 2 ** 30;
 const MOST_JOBS = 64;
@@ -13,9 +13,14 @@ function wholeNumber(name: string, text: string, least: number, most: number) {
   throw new Error(`--${name} takes a whole number from ${least} to ${most}, not "${text}".`);
 }
 
-function readMode(text: string | undefined): Mode | undefined {
-  if (text === undefined || text === 'full' || text === 'plain') return text;
-  throw new Error(`--mode takes full or plain, not "${text}".`);
+function choice<Word extends string>(
+  name: string,
+  text: string | undefined,
+  words: readonly Word[],
+) {
+  const word = words.find((one) => one === text);
+  if (word === text) return word;
+  throw new Error(`--${name} takes ${words.join(' or ')}, not "${text}".`);
 }
 
 /** Throws an error whose message is meant for the user. */
@@ -27,13 +32,15 @@ export function readArguments(args: string[]) {
       from: { type: 'string', default: '1' },
       jobs: { type: 'string', default: '2' },
       mode: { type: 'string' },
+      only: { type: 'string' },
     },
   });
   return {
     seeds: wholeNumber('seeds', values.seeds, 1, LARGEST),
     from: wholeNumber('from', values.from, 0, LARGEST),
     jobs: wholeNumber('jobs', values.jobs, 1, MOST_JOBS),
-    mode: readMode(values.mode),
+    mode: choice('mode', values.mode, MODES),
+    only: choice('only', values.only, ['couriers', 'operators']),
   };
 }
 

@@ -23,10 +23,7 @@ const LONG_ROUTE_EVERY = 100;
 const PAGE = 200;
 
 /** Two couriers share a phone, or one has two phones: days of work under faults, then calm. */
-export async function playCouriers(
-  seed: number,
-  mode: Mode,
-): Promise<Result & Pick<World, 'moves'>> {
+export async function playCouriers(seed: number, mode: Mode): Promise<Result> {
   const world = new World(seed);
   const plot = drawPlot(world.random, mode);
   world.note(`plot: ${describePlot(plot)}`);

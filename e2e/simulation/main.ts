@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { join } from 'node:path';
 import { readArguments, USAGE, type Arguments } from './arguments';
-import type { Run } from './simulate';
+import type { Options, Run } from './simulate';
 
 const TRACES_SHOWN = 3;
 const TRACE_TAIL = 40;
@@ -27,14 +27,14 @@ function employWorker(nextSeed: () => number | undefined, onRun: (run: Run) => v
   });
 }
 
-function report({ seed, failure, trace }: Run, lines: number, mode: Arguments['mode']) {
+function report({ seed, failure, trace }: Run, lines: number, { mode, only }: Options) {
   if (lines > 0) console.log(['', ...trace.slice(-lines)].join('\n'));
   console.log(`Seed ${seed} failed: ${failure}`);
-  const replay = `npm run simulate -- --seeds 1 --from ${seed}${mode ? ` --mode ${mode}` : ''}`;
+  const replay = `npm run simulate -- --seeds 1 --from ${seed}${mode ? ` --mode ${mode}` : ''}${only ? ` --only ${only}` : ''}`;
   if (lines > 0) console.log(`To replay it: ${replay}`);
 }
 
-async function main({ seeds, from, jobs, mode }: Arguments) {
+async function main({ seeds, from, jobs, ...options }: Arguments) {
   let [started, actions, kills, cutShort, failures] = [0, 0, 0, 0, 0];
   const moves = new Map<string, number>();
   const nextSeed = () => (started < seeds ? from + started++ : undefined);
@@ -47,7 +47,7 @@ async function main({ seeds, from, jobs, mode }: Arguments) {
     }
     if (run.failure === undefined) return;
     failures += 1;
-    report(run, seeds === 1 ? Infinity : failures <= TRACES_SHOWN ? TRACE_TAIL : 0, mode);
+    report(run, seeds === 1 ? Infinity : failures <= TRACES_SHOWN ? TRACE_TAIL : 0, options);
   }
 
   await Promise.all(

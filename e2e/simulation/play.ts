@@ -13,6 +13,7 @@ const CRASH_SITES = ['command', 'sync.loop', 'sync.refresh', 'sync.upload'];
 export interface Result {
   actions: number;
   kills: number;
+  moves: World['moves'];
   trace: string[];
   failure?: string;
   wasCutShort: boolean;

@@ -5,24 +5,30 @@ import { playOperators } from './warehouse/operators';
 
 export interface Run extends Result {
   seed: number;
-  moves: Record<string, number>;
+}
+
+const HALVES = { couriers: playCouriers, operators: playOperators };
+
+export interface Options {
+  mode?: Mode;
+  only?: keyof typeof HALVES;
 }
 
 const modeOf = (seed: number): Mode => (seed % 3 === 0 ? 'plain' : 'full');
 
 /** Plays one seed, on the road and then in the warehouse, with every step checked. */
-export async function simulate(seed: number, mode = modeOf(seed)): Promise<Run> {
-  const road = await playCouriers(seed, mode);
-  if (road.failure !== undefined) return { seed, ...road };
-  const warehouse = await playOperators(seed, mode);
-  return {
-    seed,
-    moves: road.moves,
-    actions: road.actions + warehouse.actions,
-    kills: road.kills + warehouse.kills,
-    // Each run has a world of its own, so the first says nothing about a failure in the second.
-    trace: warehouse.failure === undefined ? [...road.trace, ...warehouse.trace] : warehouse.trace,
-    failure: warehouse.failure,
-    wasCutShort: road.wasCutShort,
-  };
+export async function simulate(seed: number, options: Options = {}): Promise<Run> {
+  const { mode = modeOf(seed), only } = options;
+  const run: Run = { seed, actions: 0, kills: 0, moves: {}, trace: [], wasCutShort: false };
+  for (const playHalf of only ? [HALVES[only]] : Object.values(HALVES)) {
+    const half = await playHalf(seed, mode);
+    // Each half has a world of its own, so the first says nothing about a failure in the second.
+    if (half.failure !== undefined) return { seed, ...half };
+    run.actions += half.actions;
+    run.kills += half.kills;
+    run.moves = { ...run.moves, ...half.moves };
+    run.trace = [...run.trace, ...half.trace];
+    run.wasCutShort ||= half.wasCutShort;
+  }
+  return run;
 }

@@ -23,7 +23,7 @@ describe('the simulation', () => {
   });
 
   it.each(['full', 'plain'] as const)('plays the %s stand-in when told to', async (mode) => {
-    const { trace, failure } = await simulate(3, mode);
+    const { trace, failure } = await simulate(3, { mode });
     expect([trace[0], failure]).toEqual([expect.stringContaining(`plot: ${mode}`), undefined]);
   });
 

@@ -1,9 +1,9 @@
 import { readArguments } from './arguments';
 import { simulate } from './simulate';
 
-const { mode } = readArguments(process.argv.slice(2));
+const options = readArguments(process.argv.slice(2));
 
 process.on('message', async (seed: number) => {
-  const run = await simulate(seed, mode);
+  const run = await simulate(seed, options);
   process.send?.(run.failure === undefined ? { ...run, trace: [] } : run);
 });

@@ -2,11 +2,12 @@ import type { Write } from '../world/gateway';
 import { insist } from './violation';
 
 const WAREHOUSE_ROUTE = /^POST \/shipments$|^\w+ \/(warehouse|intake-batches)/;
+const LOOKUP = /^GET \/shipments\/[^/]+$/;
 
 /** The demo accounts are named for their role. */
 export function checkRole(sender: string, route: string) {
   insist(
-    sender.startsWith('operator') === WAREHOUSE_ROUTE.test(route),
+    LOOKUP.test(route) || sender.startsWith('operator') === WAREHOUSE_ROUTE.test(route),
     () => `${route} was sent with ${sender}'s token`,
   );
 }

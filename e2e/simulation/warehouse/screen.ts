@@ -1,12 +1,16 @@
 import type { State } from '../../../src/store/makeStore';
-import { selectIntakeCount, selectProgress } from '../../../src/store/selectors/intake';
+import {
+  selectIntakeCount,
+  selectProgress,
+  selectResultProgress,
+} from '../../../src/store/selectors/intake';
 import { selectActions, selectQueue } from '../../../src/store/selectors/outbox';
 import {
   selectClearable,
   selectRowGroups,
   selectRows,
 } from '../../../src/store/selectors/runningList';
-import { isLocked } from '../../../src/utils/domain/warehouse/intake';
+import { isLocked, isUnited } from '../../../src/utils/domain/warehouse/intake';
 import { numberOf, stateOf } from '../../../src/utils/domain/warehouse/runningList';
 import { readSession } from '../screen';
 
@@ -28,6 +32,11 @@ export const readScreen = (state: State) => ({
     isLocked: isLocked(intake),
     isClosedElsewhere: intake.isClosedElsewhere,
     ...selectIntakeCount(state, intake.batch.id),
+  })),
+  results: selectResultProgress(state).map(({ intake, count }) => ({
+    id: intake.batch.id,
+    isUnited: isUnited(intake),
+    ...count,
   })),
 });
 

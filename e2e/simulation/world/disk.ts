@@ -20,6 +20,8 @@ export interface PhotoFile {
 export class Disk {
   readonly values = new Map<string, string>();
   readonly photos = new Map<string, PhotoFile>();
+  /** How many calls have failed. */
+  failures = 0;
 
   private credentials: Credentials | null = null;
 
@@ -57,6 +59,7 @@ export class Disk {
       later('before', () => {
         if (this.faults.strikes(fault) || (fault === 'failedWrite' && this.faults.diskFull)) {
           this.world.note(`disk: ${name} fails`);
+          this.failures += 1;
           if (fault === 'failedRead' || name.startsWith('deleting photo')) this.excusePhotos();
           return reject(new Error('disk I/O error'));
         }

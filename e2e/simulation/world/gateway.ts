@@ -2,6 +2,7 @@ import { createApp } from '../../../server/app';
 import type { Platform } from '../../../server/platform/state';
 import type { Fetch } from '../../../src/utils/device/types';
 import type { Faults } from './faults';
+import type { Moment } from './phone';
 import type { World } from './world';
 
 export type Sent = Parameters<Fetch>[1];
@@ -15,6 +16,8 @@ export interface Write {
   sender: string | undefined;
   /** The JSON text, or the capture that an upload holds. */
   content: string;
+  headers: Sent['headers'];
+  leftAt: Moment;
 }
 
 export interface Wiretap {
@@ -23,7 +26,7 @@ export interface Wiretap {
   sent(write: Write): void;
   /** The platform accepted it for the first time. */
   applied(write: Write): void;
-  refused(write: Write, status: number): void;
+  refused(write: Write, status: number, code?: string): void;
 }
 
 export interface Answer {
@@ -37,6 +40,9 @@ export const jsonError = (status: number, code: string, headers = {}): Answer =>
   headers: new Headers({ 'Content-Type': 'application/json', ...headers }),
   text: JSON.stringify({ code, message: 'Injected.' }),
 });
+
+export const codeOf = ({ status, text }: Answer) =>
+  status >= 400 ? /"code":"(\w+)"/.exec(text)?.[1] : undefined;
 
 const REFUSALS = [jsonError(422, 'invalid'), jsonError(403, 'forbidden')] as const;
 const NOT_FOUND = jsonError(404, 'not_found');
@@ -71,7 +77,7 @@ export class Gateway {
     const answer = (write && this.refusalOf(write)) ?? (await this.askStandIn(url, sent));
     if (!write || answer.status === 401) return answer;
 
-    if (answer.status >= 300) this.wiretap.refused(write, answer.status);
+    if (answer.status >= 300) this.wiretap.refused(write, answer.status, codeOf(answer));
     else if (!this.appliedKeys.has(write.key)) {
       this.appliedKeys.add(write.key);
       this.wiretap.applied(write);

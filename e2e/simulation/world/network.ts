@@ -1,6 +1,7 @@
 import type { Fetch } from '../../../src/utils/device/types';
 import type { Fate, Faults } from './faults';
-import { jsonError, type Answer, type Gateway, type Sent, type Write } from './gateway';
+import { codeOf, jsonError, type Answer, type Gateway, type Sent, type Write } from './gateway';
+import type { Moment, Phone } from './phone';
 import type { Process } from './process';
 import { MINUTE, SECOND, type World } from './world';
 
@@ -26,15 +27,15 @@ export class Network {
     private readonly gateway: Gateway,
   ) {}
 
-  connect(process: Process, isCutOff: () => boolean): Fetch {
+  connect(process: Process, phone: Pick<Phone, 'isCutOff' | 'moment'>): Fetch {
     return (url, sent) =>
       new Promise((resolve, reject) => {
         const { world } = this;
         const { random } = world;
         const path = url.slice(API_URL.length);
-        const write = this.asWrite(path, sent);
+        const write = this.asWrite(path, sent, phone.moment);
         const name = [process.name, sent.method, path, write?.key].filter(Boolean).join(' ');
-        const fate = isCutOff() ? 'unreachable' : this.faults.fateOfRequest();
+        const fate = phone.isCutOff ? 'unreachable' : this.faults.fateOfRequest();
         const hop = () => random.between(10, 400);
 
         const fail = () => process.resume(hop(), `as ${name} fails`, () => reject(broken()));
@@ -54,7 +55,7 @@ export class Network {
         const arrive = (delay: number, then: (answer: Answer) => void) =>
           world.after(delay, async () => {
             const answer = await this.gateway.answer(url, sent, write);
-            const code = answer.status >= 400 ? /"code":"(\w+)"/.exec(answer.text)?.[1] : undefined;
+            const code = codeOf(answer);
             const result = [answer.status, code, fate !== 'answered' && fate].filter(Boolean);
             world.note(`  ${name}: ${result.join(', ')}`);
             then(answer);
@@ -114,7 +115,7 @@ export class Network {
     if (write) gateway.wiretap.sent(write);
   }
 
-  private asWrite(path: string, sent: Sent): Write | undefined {
+  private asWrite(path: string, sent: Sent, leftAt: Moment): Write | undefined {
     const { method, headers, body } = sent;
     if (method === 'GET' || path === '/auth/sign-in') return undefined;
     const file = body instanceof FormData ? body.get('file') : undefined;
@@ -124,6 +125,8 @@ export class Network {
       path,
       sender: this.gateway.senderOf(sent),
       content: file && typeof file !== 'string' ? file.name : String(body ?? ''),
+      headers,
+      leftAt,
     };
   }
 }

@@ -12,6 +12,18 @@ export interface App {
   store: Store;
 }
 
+/** One instant on one phone. */
+export interface Moment {
+  /** What a true clock shows. */
+  date: number;
+  /** What the phone's clock shows. */
+  time: number;
+  /** Stands still through the nights, as a sleeping phone's does. */
+  uptime: number;
+  /** The uptime at which the app last started. */
+  launchedAt: number;
+}
+
 /** Runs the real store on a simulated device. */
 export class Phone {
   app: App | null = null;
@@ -22,6 +34,7 @@ export class Phone {
   waitsEndedAt = -Infinity;
 
   private clockError = 0;
+  private launchedAt = 0;
   private believesOnline = true;
   private readonly connectivityListeners = new Set<(online: boolean) => void>();
   private readonly foregroundListeners = new Set<() => void>();
@@ -43,6 +56,11 @@ export class Phone {
     return this.world.date + this.clockError;
   }
 
+  get moment(): Moment {
+    const { world, time, launchedAt } = this;
+    return { date: world.date, time, uptime: world.now, launchedAt };
+  }
+
   /** The running app, started first if need be. */
   open(): App {
     if (this.app) return this.app;
@@ -56,6 +74,7 @@ export class Phone {
       this.disk.excusePhotos();
     });
     this.world.note(`${this.name}: the app starts`);
+    this.launchedAt = this.world.now;
     this.app = { process, store: makeStore(this.device(process)) };
     this.app.store.dispatch(launch());
     return this.app;
@@ -92,7 +111,7 @@ export class Phone {
     const { world } = this;
     return {
       ...this.disk.mount(process),
-      fetch: this.network.connect(process, () => this.isCutOff),
+      fetch: this.network.connect(process, this),
       apiUrl: API_URL,
       locale: 'en-GB',
       appVersion: '0.0.0',

@@ -4,6 +4,7 @@ import { createRandom, type Random } from './random';
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
 
 /** In the phone's own time zone, so that a seed plays alike in all of them. */
 const MIDNIGHT = new Date(2026, 1, 3).getTime();
@@ -41,7 +42,12 @@ export class World {
 
   /** What a true clock shows. */
   get date() {
-    return this.now + this.nights * 24 * HOUR;
+    return this.now + this.nights * DAY;
+  }
+
+  skipNights(nights: number) {
+    this.nights += nights;
+    this.note(`${nights} night(s) pass`);
   }
 
   note(text: string) {

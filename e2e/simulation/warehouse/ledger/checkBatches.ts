@@ -10,10 +10,11 @@ export function checkBatches(ledger: Ledger, { batches }: Screen, stock: Stock) 
   ledger.batchesShown = batches.map(({ id }) => id);
   followTally(ledger, batches);
   followClosings(ledger);
+  followStrays(ledger, batches, stock);
   for (const batchId of ledger.begunBatches()) {
     insist(
       ledger.batchesShown.includes(batchId),
-      () => `${batchId} has vanished with the scans ${sorted(ledger.counted(batchId))}`,
+      () => `${batchId} has vanished with the scans ${sorted(ledger.counted(batchId).keys())}`,
     );
   }
   for (const batch of batches) checkBatch(ledger, batch, stock);
@@ -32,9 +33,28 @@ function followTally(ledger: Ledger, batches: BatchView[]) {
   if (!isWanted && isSent(ledger, deed.batchId)) return;
 
   insist(saving.rightAnswers.has('saved'), () => `${describe(deed)} changed a closed batch`);
-  if (isWanted) counted.add(deed.number);
+  if (isWanted) counted.set(deed.number, { moments: saving.moments, batchId: deed.batchId });
   else counted.delete(deed.number);
+  if (!isWanted) ledger.count('Batch scan removed');
   saving.isEntered = true;
+}
+
+/** The extras under a number that their parcel has given up. Closing would receive another shipment. */
+export const straysOf = (ledger: Ledger, stock: Stock) =>
+  ledger.begunBatches().flatMap((batchId) =>
+    [...ledger.counted(batchId)].flatMap(([number, sighting]) => {
+      const isExtra = !stock.batches.get(batchId)?.expected.includes(number);
+      const isStray = sighting.isRenumbered && isExtra && !ledger.isLocked(batchId);
+      return isStray ? { batchId, number, sighting } : [];
+    }),
+  );
+
+function followStrays(ledger: Ledger, batches: BatchView[], stock: Stock) {
+  for (const { batchId, number } of straysOf(ledger, stock)) {
+    if (batches.find(({ id }) => id === batchId)?.scanned.includes(number)) continue;
+    ledger.counted(batchId).delete(number);
+    ledger.count('Extra taken off a batch with a corrected number');
+  }
 }
 
 const isSent = (ledger: Ledger, batchId: string) =>
@@ -45,7 +65,7 @@ const isSent = (ledger: Ledger, batchId: string) =>
         closing.batchId === batchId &&
         closing.standing === 'acknowledged' &&
         !closing.isGone &&
-        [...ledger.counted(batchId)].every((number) => closing.carries.includes(number)),
+        [...ledger.counted(batchId).keys()].every((number) => closing.carries.includes(number)),
     );
 
 function followClosings(ledger: Ledger) {
@@ -61,10 +81,13 @@ function checkBatch(ledger: Ledger, batch: BatchView, stock: Stock) {
   const book = stock.batches.get(id);
   insist(book, () => `${id} is shown, and the office never opened it`);
   insist(!ledger.sentBatches.has(id), () => `${id} is shown after it was sent`);
-  insist(!batch.isClosedElsewhere || book.isClosed, () => `${id} is open, and shows as closed`);
+  insist(
+    !batch.isClosedElsewhere || book.history.length > 0,
+    () => `${id} is open, and shows as closed`,
+  );
   insistEqual(`the lock on ${id}`, batch.isLocked, ledger.isLocked(id));
 
-  const counted = [...ledger.counted(id)];
+  const counted = [...ledger.counted(id).keys()];
   const missing = book.expected.filter((number) => !counted.includes(number));
   const extra = counted.filter((number) => !book.expected.includes(number));
   insistEqual(

@@ -1,45 +1,22 @@
-import type { Action } from '../../../../src/utils/domain/queue/action';
 import { insist, insistEqual } from '../../ledger/violation';
 import { standingOf, type Standing } from '../../screen';
 import type { Screen } from '../screen';
 import {
   describe,
+  FLAGS,
   isPending,
-  isTally,
   numberOf,
+  rowNameOf,
   sorted,
   type Entry,
-  type Order,
+  type EntryOf,
   type ParcelEntry,
+  type Word,
 } from './entry';
 import type { Ledger } from './ledger';
+import type { Stock } from './stock';
 
-type Note = (text: string) => void;
-
-const ORDER_OF: Partial<Record<Action['kind'], Order['kind']>> = {
-  receive: 'scan',
-  createShipment: 'creation',
-  closeBatch: 'closing',
-};
-
-/** Enters the save under way once it shows. Any other new action is one that nobody asked for. */
-export function enterNewActions(ledger: Ledger, { actions }: Screen, note: Note) {
-  for (const { id, kind } of actions) {
-    if (ledger.find(id)) continue;
-    const { saving } = ledger;
-    insist(
-      saving && !saving.isEntered && !isTally(saving.deed) && saving.deed.kind === ORDER_OF[kind],
-      () => `${ledger.operator} is shown ${kind} ${id}, which no tap of theirs made`,
-    );
-    const { deed, rightAnswers, times } = saving;
-    insist(
-      rightAnswers.has('saved'),
-      () => `${describe(deed)} was saved, though the answer is ${[...rightAnswers].join(' or ')}`,
-    );
-    note(`screen: ${describe(ledger.enter(deed, id, [...times]))} is saved`);
-    saving.isEntered = true;
-  }
-}
+export type Note = (text: string) => void;
 
 function isJustified(entry: Entry, standing: Standing) {
   const isFinal = (status: number) => entry.kind === 'scan' && (status === 404 || status === 409);
@@ -49,22 +26,23 @@ function isJustified(entry: Entry, standing: Standing) {
     flagged: isPending(entry),
     refused: isPending(entry) && !entry.applied && !refusals.every(isFinal),
     acknowledged: entry.applied,
-    rejected: isPending(entry) && refusals.some(isFinal),
+    rejected: isPending(entry) && entry.verdicts.size > 0,
     discarded: entry.mayBeDiscarded,
   }[standing];
 }
 
 /** Whatever was saved stays in sight until it is cleared, and changes only for a reason. */
-export function checkActions(ledger: Ledger, { actions }: Screen, note: Note) {
+export function checkActions(ledger: Ledger, { actions }: Screen, stock: Stock, note: Note) {
   const listed = new Map(actions.map((action) => [action.id, action]));
   for (const entry of ledger.entries) {
     const action = listed.get(entry.id);
     if (!action) {
       const isAbsorbed = entry.kind === 'closing' && entry.standing === 'acknowledged';
       insist(
-        entry.isGone || entry.mayBeCleared || isAbsorbed,
+        entry.isGone || entry.mayBeCleared || entry.leavesAs || isAbsorbed,
         () => `${describe(entry)} was ${entry.standing}, and has vanished`,
       );
+      if (!entry.isGone && !entry.mayBeCleared && entry.leavesAs) ledger.count(entry.leavesAs);
       entry.isGone = true;
       continue;
     }
@@ -72,19 +50,38 @@ export function checkActions(ledger: Ledger, { actions }: Screen, note: Note) {
     const standing = standingOf(action);
     if (standing === entry.standing) continue;
     note(`screen: ${entry.id} is ${standing} ${action.lastError ?? ''}`);
+    // Whatever the refusal was, a lookup may have shown the parcel to be a take-back.
+    const isLookedUp = entry.refusals.has(403) || entry.refusals.has(422);
+    if (entry.kind === 'scan' && isLookedUp && stock.isTakeBack(entry.number)) {
+      entry.verdicts.add('takeBack');
+    }
     insist(
       isJustified(entry, standing),
       () => `${describe(entry)} went from ${entry.standing} to ${standing} for no reason`,
     );
     entry.standing = standing;
+    if (standing === 'discarded' && entry.kind === 'creation' && entry.refusals.has(409)) {
+      const isAwaited = ledger.rows().get(rowNameOf(entry))?.standing === 'waiting';
+      if (isAwaited) ledger.count('Scan freed by discarding a duplicate');
+    }
+    if (entry.kind === 'scan' && standing === 'rejected') checkRefusalIsHeard(ledger, entry);
   }
 }
 
-function rightWords({ kind, standing, refusals }: ParcelEntry): string[] {
+/** A scan is never refused without a word: its row says so, unless a later scan stands for it. */
+function checkRefusalIsHeard(ledger: Ledger, scan: EntryOf<'scan'>) {
+  const isLater = ({ number, place }: ParcelEntry) => number === scan.number && place > scan.place;
+  insist(
+    ledger.rows().get(scan.number) === scan || ledger.ofKind('scan').some(isLater),
+    () => `${describe(scan)} was refused, and no row says so`,
+  );
+}
+
+function rightWords({ kind, standing, verdicts }: ParcelEntry): Word[] {
   if (standing === 'flagged' || standing === 'refused') return ['stuck'];
   if (kind === 'creation') return ['created'];
   if (standing !== 'rejected') return [standing === 'acknowledged' ? 'received' : 'pending'];
-  return [...(refusals.has(404) ? ['unknown'] : []), ...(refusals.has(409) ? ['refused'] : [])];
+  return [...verdicts];
 }
 
 /** One row for each parcel, saying what the platform said about it. */
@@ -101,13 +98,15 @@ export function checkRows(ledger: Ledger, { rows, rowGroups }: Screen) {
       word && rightWords(entry).includes(word),
       () => `${describe(entry)} is ${entry.standing}, and its row says ${word}`,
     );
+    if (word !== entry.word && entry.standing === 'rejected') ledger.count(`Row ${word}`);
+    entry.word = word;
   }
 
-  const count = (...words: string[]) =>
-    expected.filter((entry) => rightWords(entry).some((word) => words.includes(word))).length;
+  const count = (...words: Word[]) =>
+    expected.filter(({ word }) => word && words.includes(word)).length;
   insistEqual(
     'the rows received, pending and flagged',
     [rowGroups.received, rowGroups.pending, rowGroups.flagged].map(({ length }) => length),
-    [count('received'), count('pending'), count('stuck', 'unknown', 'refused')],
+    [count('received'), count('pending'), count(...FLAGS)],
   );
 }

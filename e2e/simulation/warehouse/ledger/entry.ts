@@ -1,8 +1,23 @@
 import type { Standing } from '../../screen';
+import type { Moment } from '../../world/phone';
+
+/** An operator had a parcel in hand and scanned it, at one of these moments. */
+export interface Sighting {
+  moments: readonly Moment[];
+  /** The batch in which it was counted. */
+  batchId?: string;
+  /** The parcel has since been created under another number. */
+  isRenumbered?: boolean;
+}
+
+export interface Scan {
+  kind: 'scan';
+  number: string;
+}
 
 /** What an operator means to send. */
 export type Order =
-  | { kind: 'scan'; number: string }
+  | (Scan & { sighting: Sighting })
   | { kind: 'creation'; shipmentId: string; number?: string; cod: number }
   | { kind: 'closing'; batchId: string; note: string };
 
@@ -13,7 +28,23 @@ export interface Tally {
   number: string;
 }
 
-export type Deed = Order | Tally;
+/** What an operator does with one tap. A retry sends a refused scan again as it is. */
+export type Deed =
+  Exclude<Order, { kind: 'scan' }> | Tally | Scan | { kind: 'retry'; number: string; id: string };
+
+/** What a row of the running list can say. */
+export type Word =
+  'pending' | 'received' | 'created' | 'takeBack' | 'unknown' | 'refused' | 'outdated' | 'stuck';
+
+export const FLAGS: readonly Word[] = ['unknown', 'refused', 'outdated', 'stuck'];
+
+/** How long an entry has been kept, by its phone's clock. A longer gap counts as one day. */
+export interface Stay {
+  days: number;
+  /** The least that the clock has shown since the last day was counted. */
+  earliest: number;
+  latest: number;
+}
 
 /** An order that the app showed as saved, and what has become of it. */
 export type Entry = Order & {
@@ -23,19 +54,25 @@ export type Entry = Order & {
   place: number;
   /** How many entries there were when a creation first took its present number. */
   since: number;
-  /** What the phone's clock showed while it was being saved. */
-  times: number[];
   /** The numbers that a closing has to carry. */
   carries: string[];
   /** As the screen last showed it, unless a correction has taken its place. */
   standing: Standing | 'replaced';
   /** The statuses with which the platform turned it down. */
   refusals: Set<number>;
+  /** What those refusals said of a scan. The phone may have heard any one of them. */
+  verdicts: Set<Word>;
+  /** What its row last said. */
+  word?: Word;
+  /** Begins anew each time that it is sent. */
+  stay?: Stay;
   applied: boolean;
   /** The number that the platform gave to a creation. */
   issued?: string;
   mayBeDiscarded: boolean;
   mayBeCleared: boolean;
+  /** Set once it has stayed long enough to leave by itself, to the name of that move. */
+  leavesAs?: string;
   /** It has left the screen, and must never come back. */
   isGone: boolean;
 };
@@ -54,14 +91,18 @@ export const isPending = ({ standing }: Entry) =>
 export const numberOf = (entry: ParcelEntry) =>
   entry.number ?? (entry.standing === 'acknowledged' ? entry.issued : undefined);
 
+/** Whether its row says that it is sent, and flags nothing. */
+export const isUnflagged = ({ standing, word }: Entry) =>
+  standing === 'acknowledged' || (standing === 'rejected' && word === 'takeBack');
+
 export const rowNameOf = (entry: ParcelEntry) => numberOf(entry) ?? entry.id;
 
-export function topicOf(order: Order): string {
+export function topicOf(order: Order | Scan): string {
   if (order.kind === 'scan') return order.number;
   return order.kind === 'creation' ? order.shipmentId : order.batchId;
 }
 
-export function describe(deed: Deed | Entry): string {
+export function describe(deed: Deed | Order): string {
   const details = [
     'id' in deed && deed.id,
     deed.kind,

@@ -1,6 +1,8 @@
 import type { SaveResult } from '../../../../src/store/commands/enqueue';
+import type { Moment } from '../../world/phone';
 import {
   isPending,
+  isUnflagged,
   rowNameOf,
   topicOf,
   type Deed,
@@ -8,13 +10,15 @@ import {
   type EntryOf,
   type Order,
   type ParcelEntry,
+  type Scan,
+  type Sighting,
 } from './entry';
 
 /** A tap under way. If the app is killed it stays in doubt until the operator looks again. */
 export interface Saving {
   deed: Deed;
   /** The app decides at some moment of the tap, so these hold what was true at any of them. */
-  times: Set<number>;
+  moments: Moment[];
   rightAnswers: Set<SaveResult>;
   isEntered: boolean;
   inDoubt: boolean;
@@ -27,11 +31,16 @@ export class Ledger {
   isSigningOut = false;
   /** The batches that this operator has seen reach the platform in full. */
   readonly sentBatches = new Set<string>();
+  /** The batches whose result has shown a colleague's scans. */
+  readonly sharedResults = new Set<string>();
   batchesShown: string[] = [];
 
-  private readonly counts = new Map<string, Set<string>>();
+  private readonly counts = new Map<string, Map<string, Sighting>>();
 
-  constructor(readonly operator: string) {}
+  constructor(
+    readonly operator: string,
+    readonly count: (move: string) => void,
+  ) {}
 
   find(id: string) {
     return this.entries.find((entry) => entry.id === id);
@@ -42,10 +51,14 @@ export class Ledger {
   }
 
   /** The numbers counted for a batch, and not yet known to be on the platform. */
-  counted(batchId: string): Set<string> {
-    const numbers = this.counts.get(batchId) ?? new Set();
+  counted(batchId: string) {
+    const numbers = this.counts.get(batchId) ?? new Map<string, Sighting>();
     this.counts.set(batchId, numbers);
     return numbers;
+  }
+
+  sightings() {
+    return [...this.counts.values()].flatMap((counted) => [...counted.values()]);
   }
 
   begunBatches() {
@@ -59,7 +72,7 @@ export class Ledger {
   }
 
   /** The refused entry that saving this order would correct. */
-  refusedOn(order: Order) {
+  refusedOn(order: Order | Scan) {
     return this.entries.find(
       (entry) => entry.standing === 'refused' && topicOf(entry) === topicOf(order),
     );
@@ -73,22 +86,26 @@ export class Ledger {
       const name = rowNameOf(entry);
       if (entry.place > (rows.get(name)?.place ?? -1)) rows.set(name, entry);
     }
+    // A scan that waits for a flagged creation must not look accepted.
+    for (const creation of this.ofKind('creation')) {
+      const isFlagged = creation.standing === 'flagged' || creation.standing === 'refused';
+      const name = rowNameOf(creation);
+      if (isFlagged && rows.get(name)?.standing === 'waiting') rows.set(name, creation);
+    }
     return rows;
   }
 
   /** What signing out deletes: all that was done to a parcel whose row the platform accepted. */
   acceptedRows(): Entry[] {
     const rows = this.rows();
-    return this.entries.filter(
-      (entry) =>
-        entry.kind !== 'closing' &&
-        !isPending(entry) &&
-        rows.get(rowNameOf(entry))?.standing === 'acknowledged',
-    );
+    return this.entries.filter((entry) => {
+      const row = entry.kind !== 'closing' && rows.get(rowNameOf(entry));
+      return row && isUnflagged(row) && !isPending(entry);
+    });
   }
 
-  enter(order: Order, id: string, times: number[]): Entry {
-    const refused = this.refusedOn(order);
+  /** The order takes the place of `refused`, and makes void what waited behind that. */
+  enter(order: Order, id: string, refused?: Entry): Entry {
     const replaced = order.kind === 'scan' ? undefined : refused;
     if (refused) this.overrule(order, refused);
     if (replaced) Object.assign(replaced, { standing: 'replaced', isGone: true });
@@ -103,10 +120,10 @@ export class Ledger {
       id,
       place: replaced?.place ?? length,
       since: keepsNumber ? replaced.since : length,
-      times,
-      carries: order.kind === 'closing' ? [...this.counted(order.batchId)] : [],
+      carries: order.kind === 'closing' ? [...this.counted(order.batchId).keys()] : [],
       standing: 'waiting',
       refusals: new Set(),
+      verdicts: new Set(),
       applied: false,
       mayBeDiscarded: false,
       mayBeCleared: false,
@@ -116,13 +133,27 @@ export class Ledger {
     return entry;
   }
 
-  /** A new scan stands for the unsent ones, and a creation answers a scan that found nothing. */
+  /**
+   * A new scan stands for the unsent ones, and a creation answers a scan that found nothing. A scan
+   * of a number that the parcel in hand has lost must not receive that number's shipment.
+   */
   private overrule(correction: Order, refused: Entry) {
     if (correction.kind === 'closing') return;
+    const lost =
+      refused.kind === 'creation' && refused.number !== correction.number && refused.number;
+    for (const counted of this.counts.values()) {
+      const sighting = lost && counted.get(lost);
+      if (sighting) sighting.isRenumbered = true;
+    }
     for (const scan of this.ofKind('scan')) {
-      if (scan.number !== correction.number || scan.place < refused.place) continue;
-      const isVoid = correction.kind === 'scan' ? isPending(scan) : scan.standing === 'rejected';
-      if (isVoid) scan.standing = 'discarded';
+      if (scan.place < refused.place) continue;
+      if (scan.number === correction.number) {
+        const isVoid = correction.kind === 'scan' ? isPending(scan) : scan.standing === 'rejected';
+        if (isVoid) scan.standing = 'discarded';
+      } else if (scan.number === lost && isPending(scan)) {
+        scan.standing = scan.sighting.batchId ? 'refused' : 'discarded';
+        this.count(`Scan ${scan.sighting.batchId ? 'flagged' : 'dropped'} with a corrected number`);
+      }
     }
   }
 }

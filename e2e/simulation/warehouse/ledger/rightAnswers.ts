@@ -1,6 +1,6 @@
 import type { SaveResult } from '../../../../src/store/commands/enqueue';
 import { MINUTE } from '../../world/world';
-import { numberOf, topicOf, type Deed, type Entry, type Order } from './entry';
+import { numberOf, topicOf, type Deed, type Entry, type Order, type Scan } from './entry';
 import type { Ledger } from './ledger';
 
 const REPEAT_WINDOW = 10 * MINUTE;
@@ -8,6 +8,8 @@ const REPEAT_WINDOW = 10 * MINUTE;
 /** What the app may answer if it decides on this deed now, and its disk works. */
 export function rightAnswers(ledger: Ledger, deed: Deed, time: number): SaveResult[] {
   if (deed.kind === 'scan') return answersToScan(ledger, deed, time);
+  if (deed.kind === 'retry')
+    return [ledger.find(deed.id)?.standing === 'refused' ? 'saved' : 'ignored'];
   if (deed.kind === 'creation') return answersToCreation(ledger, deed);
 
   const { batchId } = deed;
@@ -18,13 +20,12 @@ export function rightAnswers(ledger: Ledger, deed: Deed, time: number): SaveResu
   return [isCounted ? 'saved' : 'ignored'];
 }
 
-function answersToScan(ledger: Ledger, scan: Order & { kind: 'scan' }, time: number): SaveResult[] {
+function answersToScan(ledger: Ledger, scan: Scan, time: number): SaveResult[] {
   const row = ledger.rows().get(scan.number);
-  if (row?.kind !== 'scan' || row.standing === 'rejected' || ledger.refusedOn(scan)) {
-    return ['saved'];
-  }
-  return row.times.map((then) =>
-    Math.abs(time - then) < REPEAT_WINDOW ? 'alreadyScanned' : 'saved',
+  if (row?.kind !== 'scan' || ledger.refusedOn(scan)) return ['saved'];
+  if (row.standing === 'rejected' && row.word !== 'takeBack') return ['saved'];
+  return row.sighting.moments.map((then) =>
+    Math.abs(time - then.time) < REPEAT_WINDOW ? 'alreadyScanned' : 'saved',
   );
 }
 
@@ -40,7 +41,7 @@ function answersToCreation(
     kind === 'creation' ? standing !== 'discarded' : standing === 'acknowledged';
   if (others.some(isProof)) return ['numberTaken'];
   // After lost replies, the phone may have heard a 404 although the platform also said 409.
-  return others.some(({ kind, refusals }) => kind === 'scan' && refusals.has(409))
+  return others.some(({ verdicts }) => [...verdicts].some((word) => word !== 'unknown'))
     ? ['numberTaken', 'saved']
     : ['saved'];
 }

@@ -1,8 +1,10 @@
 import { insist, insistEqual } from '../../ledger/violation';
 import { checkRole, Payloads } from '../../ledger/wireRules';
 import type { Wiretap, Write } from '../../world/gateway';
-import { describe, isPending, sorted, type Entry } from './entry';
+import { describe, isPending, sorted, type Entry, type EntryOf } from './entry';
 import type { Ledger } from './ledger';
+import { possibleAges } from './scanAge';
+import { beginStay } from './stays';
 import type { Stock } from './stock';
 
 interface Body {
@@ -28,13 +30,19 @@ export class WireAudit implements Wiretap {
       ledger.operator === write.sender,
       () => `${ledger.operator}'s ${describe(entry)} was sent with ${write.sender}'s token`,
     );
-    if (this.payloads.enter(write)) checkContent(entry, write);
-    checkOrder(ledger, entry);
+    const isFirst = this.payloads.enter(write);
+    if (isFirst) checkContent(entry, write);
+    if (isFirst && entry.kind === 'closing') checkReceiptsWentFirst(ledger, entry);
+    if (entry.kind === 'scan') {
+      checkOrder(ledger, entry);
+      checkAge(entry, write);
+    }
+    entry.stay = beginStay(write.leftAt.time);
   }
 
   applied(write: Write) {
     const { ledger, entry } = this.identify(write);
-    if (entry.standing !== 'replaced') return this.stock.apply(entry);
+    if (entry.standing !== 'replaced') return this.stock.apply(entry, write.leftAt);
 
     // A refused creation that arrives again after its correction is answered with that shipment.
     const isCorrection = (other: Entry) => other.applied && other.place === entry.place;
@@ -45,10 +53,13 @@ export class WireAudit implements Wiretap {
     this.stock.check();
   }
 
-  refused(write: Write, status: number) {
+  refused(write: Write, status: number, code?: string) {
     const { entry } = this.identify(write);
     insist(!entry.applied, () => `${describe(entry)} was accepted, and its repeat met ${status}`);
     entry.refusals.add(status);
+    if (entry.kind !== 'scan') return;
+    if (status === 404) entry.verdicts.add('unknown');
+    if (status === 409) entry.verdicts.add(this.stock.verdictOn(entry, code, write.leftAt));
   }
 
   private identify({ key, method, path }: Write) {
@@ -81,13 +92,41 @@ function checkContent(entry: Entry, { path, content }: Write) {
 }
 
 /** A scan waits for every creation and scan of its number that came before it. */
-function checkOrder({ entries }: Ledger, entry: Entry) {
-  if (entry.kind !== 'scan') return;
+function checkOrder({ entries }: Ledger, entry: EntryOf<'scan'>) {
   for (const other of entries) {
     if (other.kind === 'closing' || other.number !== entry.number || !isPending(other)) continue;
     insist(
       other.since >= entry.since,
       () => `${describe(entry)} was sent before ${describe(other)}`,
+    );
+  }
+}
+
+function checkAge(scan: EntryOf<'scan'>, { headers, leftAt }: Write) {
+  const age = Number(headers['Scan-Age-Ms']);
+  const { least, most } = possibleAges(scan.sighting, leftAt);
+  insist(
+    age >= least && age <= most,
+    () => `${describe(scan)} was sent with the age ${age}, and not ${least} to ${most}`,
+  );
+}
+
+/** The office sees a batch closed only once each receipt is answered, or needs the operator. */
+function checkReceiptsWentFirst(ledger: Ledger, closing: EntryOf<'closing'>) {
+  const receipts = ledger
+    .ofKind('scan')
+    .filter(({ sighting }) => sighting.batchId === closing.batchId);
+  const [forgotten] = closing.carries.filter(
+    (one) => !receipts.some(({ number }) => number === one),
+  );
+  insist(!forgotten, () => `${describe(closing)} was sent, and ${forgotten} has had no receipt`);
+
+  for (const scan of receipts.filter(isPending)) {
+    const holdsIt = (other: Entry) =>
+      other.kind !== 'closing' && other.number === scan.number && other.standing === 'refused';
+    insist(
+      ledger.entries.some(holdsIt),
+      () => `${describe(closing)} was sent before ${describe(scan)}`,
     );
   }
 }

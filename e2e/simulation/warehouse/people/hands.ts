@@ -49,7 +49,7 @@ export class Hands extends Gestures<Station> {
     const { audit, faults } = this.stage;
     const saving: Saving = {
       deed,
-      times: new Set(),
+      moments: [],
       rightAnswers: new Set(),
       isEntered: false,
       inDoubt: false,

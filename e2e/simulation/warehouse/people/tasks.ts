@@ -1,10 +1,11 @@
 import { newSubjectId } from '../../../../src/store/commands/enqueue';
 import { closeBatch, countScan, removeScan } from '../../../../src/store/commands/intake';
 import { clearList, createShipment, receive } from '../../../../src/store/commands/parcels';
-import { discardAction, syncNow } from '../../../../src/store/commands/pending';
+import { discardAction, retry, syncNow } from '../../../../src/store/commands/pending';
 import { signOut } from '../../../../src/store/commands/session';
 import { needsCorrection, type Action } from '../../../../src/utils/domain/queue/action';
 import { insist } from '../../ledger/violation';
+import { straysOf } from '../ledger/checkBatches';
 import { describe, isPending, type Entry } from '../ledger/entry';
 import type { Hands } from './hands';
 
@@ -14,6 +15,9 @@ const RECIPIENT = {
   address: 'Njegoševa 1',
   city: 'Podgorica',
 };
+
+/** A batch that lacks more than this is counted in one go. */
+const TRUCKLOAD = 20;
 
 const anyLabel = ({ random, stage }: Hands) => random.oneOf(stage.stock.labels) ?? '';
 
@@ -39,16 +43,28 @@ export async function create(hands: Hands, refused?: { id: string; number?: stri
   };
   const number = numbers[random.weighted({ none: 1, new: 2, seen: 4, same: refused ? 4 : 0 })];
   const cod = random.between(0, 9000);
+  const { ledger, stage } = hands;
+  const { failures } = stage.disk;
+  const unmarked = ledger.sightings().filter(({ isRenumbered }) => !isRenumbered);
   await hands.save(
     { kind: 'creation', shipmentId, number, cod },
     createShipment(shipmentId, { ...RECIPIENT, codAmount: cod, trackingNumber: number }),
+  );
+  const stray = straysOf(ledger, stage.stock).find(({ sighting }) => unmarked.includes(sighting));
+  insist(
+    !stray || stage.disk.failures > failures,
+    () => `${stray?.number} is still an extra of ${stray?.batchId}`,
   );
   if (number && random.chance(0.5)) await scan(hands, number);
 }
 
 export async function count(hands: Hands, batchId: string) {
-  for (let left = hands.random.between(1, 3); left > 0; left--) {
-    const number = anyLabel(hands);
+  const batch = hands.screen.batches.find(({ id }) => id === batchId);
+  const numbers =
+    batch && !batch.isLocked && batch.missing.length > TRUCKLOAD
+      ? batch.missing
+      : Array.from({ length: hands.random.between(1, 3) }, () => anyLabel(hands));
+  for (const number of numbers) {
     await hands.save({ kind: 'count', batchId, number }, countScan(batchId, number));
   }
 }
@@ -69,7 +85,9 @@ export async function close(hands: Hands, batchId: string) {
 export async function clear(hands: Hands) {
   const { ledger, screen } = hands;
   const isAnswered = (entry: Entry) =>
-    entry.kind === 'closing' ? entry.standing === 'discarded' : !isPending(entry);
+    entry.kind === 'closing'
+      ? entry.standing === 'discarded' && screen.clearable.some(({ id }) => id === entry.id)
+      : !isPending(entry);
   const agreed = ledger.entries.filter(isAnswered).map((entry) => [entry, entry.standing] as const);
   await hands.linger();
 
@@ -106,7 +124,12 @@ export async function attend(hands: Hands, action: Action) {
     return hands.tap(syncNow());
   }
   hands.note(`corrects ${entry.id}`);
-  if (entry.kind === 'scan') return scan(hands, entry.number);
+  if (entry.kind === 'scan') {
+    const { id, number } = entry;
+    return hands.random.chance(0.5)
+      ? scan(hands, number)
+      : hands.save({ kind: 'retry', id, number }, retry(id));
+  }
   if (entry.kind === 'closing') return close(hands, entry.batchId);
   return create(hands, { id: entry.shipmentId, number: entry.number });
 }
