@@ -33,7 +33,7 @@ export function Chips({ marks, compact }: { marks: Mark[]; compact?: boolean }) 
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  chips: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   chip: {
     flexDirection: 'row',
     flexShrink: 1,

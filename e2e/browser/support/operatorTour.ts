@@ -91,7 +91,8 @@ async function creating({ operator, operator: { t }, look }: Tour) {
   await operator.field(fields.city).fill('herceg novi');
   await operator.field(t.form.optional(fields.codAmount)).fill('1.234,50');
   await operator.save();
-  await look('warehouse-offline', t.pending.count(1));
+  await expect(operator.control(t.pending.count(1))).toBeVisible();
+  await look('warehouse-offline', t.warehouse.title);
 }
 
 async function checking({ operator, operator: { t }, office, look }: Tour) {
