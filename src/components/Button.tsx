@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { color, radius, space, type Color } from './theme';
+import { color, grounds, radius, space, type Color } from './theme';
 
 const KINDS = {
   primary: { ink: 'onBrand', ground: 'brand' },
@@ -31,12 +31,7 @@ export function Button({ label, onPress, kind = 'primary', icon, disabled, busy,
       onPress={onPress}
       disabled={disabled || busy}
       aria-busy={busy}
-      style={[
-        styles.button,
-        kind === 'primary' && styles.tall,
-        { backgroundColor: color[ground] },
-        style,
-      ]}
+      style={[styles.button, kind === 'primary' && styles.tall, grounds[ground], style]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={color[ink]} />

@@ -1,7 +1,8 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { color, radius, space, tones, type Tone } from './theme';
+import { grounds, radius, space, tones, type Tone } from './theme';
 
 export interface Mark {
   icon: IconName;
@@ -9,24 +10,29 @@ export interface Mark {
   tone: Tone;
 }
 
-/** Each mark is an icon and a word, so that none depends on colour. */
+/** An icon and a word, so that no mark depends on colour. */
+export const Chip = memo(function Chip({
+  icon,
+  label,
+  tone,
+  compact,
+}: Mark & { compact?: boolean }) {
+  const { ink, ground } = tones[tone];
+  return (
+    <View style={[styles.chip, compact && styles.compact, grounds[ground]]}>
+      <Icon name={icon} size={compact ? 14 : 16} color={ink} />
+      <Text variant={compact ? 'caption' : 'label'} color={ink}>
+        {label}
+      </Text>
+    </View>
+  );
+});
+
 export function Chips({ marks, compact }: { marks: Mark[]; compact?: boolean }) {
   return (
     <View style={styles.chips}>
-      {marks.map(({ icon, label, tone }) => (
-        <View
-          key={label}
-          style={[
-            styles.chip,
-            compact && styles.compact,
-            { backgroundColor: color[tones[tone].ground] },
-          ]}
-        >
-          <Icon name={icon} size={compact ? 14 : 16} color={tones[tone].ink} />
-          <Text variant={compact ? 'caption' : 'label'} color={tones[tone].ink}>
-            {label}
-          </Text>
-        </View>
+      {marks.map((mark) => (
+        <Chip key={mark.label} {...mark} compact={compact} />
       ))}
     </View>
   );

@@ -2,7 +2,8 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import { color as colors, type Color } from './theme';
+import { memo } from 'react';
+import { inks, type Color } from './theme';
 
 export type IconName = MaterialDesignIconsIconName;
 
@@ -13,6 +14,6 @@ interface Props {
 }
 
 /** Always decoration: a word or a label beside it carries the meaning. */
-export function Icon({ name, color = 'ink', size = 24 }: Props) {
-  return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+export const Icon = memo(function Icon({ name, color = 'ink', size = 24 }: Props) {
+  return <MaterialDesignIcons aria-hidden name={name} size={size} style={inks[color]} />;
+});

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { color, radius, space, tones } from './theme';
+import { color, grounds, radius, space, tones } from './theme';
 
 const ICONS = {
   brand: 'information',
@@ -31,13 +31,7 @@ export function Notice({ tone, title, children, icon = ICONS[tone], action, inse
   const isDense = use(DenseNotices);
   const isList = Array.isArray(children);
   return (
-    <View
-      style={[
-        styles.notice,
-        inset ? styles.inset : styles.strip,
-        { backgroundColor: color[ground] },
-      ]}
-    >
+    <View style={[styles.notice, inset ? styles.inset : styles.strip, grounds[ground]]}>
       <View style={[styles.message, isList && styles.list]}>
         <Icon name={icon} size={20} color={ink} />
         <View

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
-import { color as colors, space, type Color } from './theme';
+import { grounds, space, type Color } from './theme';
 
 interface Props {
   label: string;
@@ -25,7 +25,7 @@ export function SumLine({ label, value, color, size = 'heading' }: Props) {
 }
 
 export function SumRule({ color = 'ink' }: { color?: Color }) {
-  return <View style={[styles.rule, { backgroundColor: colors[color] }]} />;
+  return <View style={[styles.rule, grounds[color]]} />;
 }
 
 const styles = StyleSheet.create({

@@ -3,7 +3,7 @@ import { useMessages } from '../utils/i18n';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { color, radius, space, tones } from './theme';
+import { grounds, radius, space, tones } from './theme';
 
 interface Props {
   pending: number;
@@ -24,7 +24,7 @@ export function SyncBanner({ pending, flagged, iconOnly, isBrief, onPress }: Pro
   const count = t.pending.count(pending);
   return (
     <Tappable label={flagged ? `${count}, ${t.pending.flagged}` : count} onPress={onPress}>
-      <View style={[styles.pill, { backgroundColor: color[ground] }]}>
+      <View style={[styles.pill, grounds[ground]]}>
         <Icon name={flagged ? 'alert' : 'cloud-upload-outline'} size={18} color={ink} />
         {!iconOnly && (
           <Text variant="bar" color={ink}>

@@ -1,5 +1,6 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { color as colors, type, type Color, type Variant } from './theme';
+import { inks, type, type Color, type Variant } from './theme';
 
 interface Props extends TextProps {
   variant?: Variant;
@@ -7,21 +8,16 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
-export function Text({ variant = 'body', color = 'ink', centered, style, ...props }: Props) {
+export const Text = memo(function Text(props: Props) {
+  const { variant = 'body', color = 'ink', centered, style, ...rest } = props;
   return (
     <NativeText
       maxFontSizeMultiplier={type[variant].maxScale}
-      style={[
-        styles.text,
-        type[variant].style,
-        { color: colors[color] },
-        centered && styles.centered,
-        style,
-      ]}
-      {...props}
+      style={[styles.text, type[variant].style, inks[color], centered && styles.centered, style]}
+      {...rest}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   text: { fontVariant: ['tabular-nums'], flexShrink: 1 },

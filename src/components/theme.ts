@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { textScale } from '../utils/device/textScale';
 
 export const color = {
@@ -25,6 +25,15 @@ export const color = {
 
 export type Color = keyof typeof color;
 
+const styleForEach = <Style extends TextStyle>(styleOf: (value: string) => Style) =>
+  StyleSheet.create(
+    Object.fromEntries(Object.entries(color).map(([name, value]) => [name, styleOf(value)])),
+  ) as Record<Color, Style>;
+
+/** Each colour as a style that is made once, and not for every text and chip that is drawn. */
+export const inks = styleForEach((value) => ({ color: value }));
+export const grounds = styleForEach((value) => ({ backgroundColor: value }));
+
 /** A meaning, as a text colour and the ground that goes behind it. */
 export const tones = {
   neutral: { ink: 'muted', ground: 'ground' },
@@ -44,7 +53,8 @@ export const TOUCH_TARGET = 48;
 /** Text that is already large grows less, as it does in the phones' own apps. */
 function font(size: number, height: number, fontWeight: TextStyle['fontWeight'], maxScale: number) {
   const scale = Math.min(textScale, maxScale);
-  return { style: { fontSize: size * scale, lineHeight: height * scale, fontWeight }, maxScale };
+  const style = { fontSize: size * scale, lineHeight: height * scale, fontWeight };
+  return { ...StyleSheet.create({ style }), maxScale };
 }
 
 export const type = {

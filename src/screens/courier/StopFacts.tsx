@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Chips, type Mark } from '../../components/Chips';
+import { Chip, Chips, type Mark } from '../../components/Chips';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
@@ -24,7 +24,7 @@ export function StopFacts({ summary }: { summary: StopSummary }) {
           </Text>
           {hasNote && <Icon name="note-text-outline" size={16} color="brand" />}
         </View>
-        {status && <Chips compact marks={[isFinished ? status : { ...status, tone: 'neutral' }]} />}
+        {status && <Chip compact {...status} tone={isFinished ? status.tone : 'neutral'} />}
       </View>
       {marks.length > 0 && <Chips compact marks={isFinished ? marks.map(receded) : marks} />}
       {!!laterNote && (
