@@ -1,10 +1,11 @@
 import {
   NavigationContainer,
+  useIsFocused,
   useNavigationContainerRef,
   type NavigationState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useRef } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { clearFlash } from '../components/Flash';
 import { followStack } from '../store/commands/draft';
@@ -26,6 +27,7 @@ import { PendingActions } from './pending/PendingActions';
 import { SyncAlerts } from './pending/SyncAlerts';
 import { Unreadable } from './pending/Unreadable';
 import { Settings } from './Settings';
+import { Coverable } from './shared/Coverable';
 import type { Routes } from './shared/navigation';
 import { useRestoredStack } from './useRestoredStack';
 import { CreateShipment } from './warehouse/create/CreateShipment';
@@ -37,6 +39,12 @@ import { Lookup } from './warehouse/shipment/Lookup';
 import { WarehouseShipment } from './warehouse/shipment/WarehouseShipment';
 
 const Stack = createNativeStackNavigator<Routes>();
+
+function InStack({ children }: { children: ReactNode }) {
+  return <Coverable covered={!useIsFocused()}>{children}</Coverable>;
+}
+
+const screenLayout = ({ children }: { children: ReactNode }) => <InStack>{children}</InStack>;
 
 /** A role's navigator holds only its own screens, so no other can be reached. */
 export function Navigator({ role }: { role: Role }) {
@@ -61,7 +69,10 @@ export function Navigator({ role }: { role: Role }) {
       documentTitle={{ enabled: false }}
       onStateChange={tidyUp}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle: 'light' }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, statusBarStyle: 'light' }}
+        screenLayout={screenLayout}
+      >
         {role === 'courier' ? (
           <>
             <Stack.Screen name="Home" component={Home} />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
@@ -9,7 +10,7 @@ import { useMessages } from '../../utils/i18n';
 import { useToday } from './device';
 
 /** How old the list is. Tapping it refreshes, for those who cannot pull. */
-export function Freshness({ compact }: { compact?: boolean }) {
+export const Freshness = memo(function Freshness({ compact }: { compact?: boolean }) {
   const t = useMessages();
   const dispatch = useAppDispatch();
   const today = useToday();
@@ -31,7 +32,7 @@ export function Freshness({ compact }: { compact?: boolean }) {
       </Text>
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   compact: { alignItems: 'center' },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { useMessages } from '../../utils/i18n';
@@ -7,7 +8,7 @@ import { PendingBanner } from './PendingBanner';
 /** On a narrower phone the pending banner's word would leave no room in a crowded bar. */
 const ROOMY_WIDTH = 380;
 
-export function HomeTools({ isCrowded }: { isCrowded?: boolean }) {
+export const HomeTools = memo(function HomeTools({ isCrowded }: { isCrowded?: boolean }) {
   const isNarrow = useWindowDimensions().width < ROOMY_WIDTH;
   const t = useMessages();
   const navigation = useAppNavigation();
@@ -21,4 +22,4 @@ export function HomeTools({ isCrowded }: { isCrowded?: boolean }) {
       />
     </>
   );
-}
+});

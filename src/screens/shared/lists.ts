@@ -8,6 +8,9 @@ export const LIST_PROPS = {
   tabIndex: 0,
 } as const;
 
+/** A screenful of a list whose header takes half of the screen. */
+export const ROWS_UNDER_FIGURES = 6;
+
 const WHOLE_IN_NOTICE = 5;
 const SAMPLE_IN_NOTICE = 3;
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Notice } from '../../components/Notice';
 import { syncNow } from '../../store/commands/pending';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -9,7 +10,7 @@ import { SignInOffer } from './SignInOffer';
 import { UnreadableNotice } from './UnreadableNotice';
 import { useProblemText } from './useProblemText';
 
-export function StorageNotices() {
+export const StorageNotices = memo(function StorageNotices() {
   const t = useMessages();
   const dispatch = useAppDispatch();
   const { writeFailed, unreadable } = useAppSelector((state) => state.disk);
@@ -27,10 +28,10 @@ export function StorageNotices() {
       )}
     </>
   );
-}
+});
 
 /** For every screen that shows the platform's records: why they may not be the whole truth. */
-export function RecordNotices() {
+export const RecordNotices = memo(function RecordNotices() {
   const t = useMessages();
   const dispatch = useAppDispatch();
   const today = useToday();
@@ -52,4 +53,4 @@ export function RecordNotices() {
       )}
     </>
   );
-}
+});

@@ -1,19 +1,33 @@
-import { useState } from 'react';
+import { use, useCallback, useState } from 'react';
 import type { Command, SaveProblem } from '../../store/commands/enqueue';
 import { useAppDispatch } from '../../store/hooks';
 import { useMessages } from '../../utils/i18n';
+import { LagContext } from './Coverable';
 
-/** Runs a command, resolves to whether its action is on disk, and words the reason if it is not. */
+/**
+ * Runs a command, resolves to whether its action is on disk, and words the reason if it is not.
+ * What `onSaved` does is drawn together with the save, so a form that it closes is not drawn again.
+ */
 export function useSave() {
   const t = useMessages();
   const dispatch = useAppDispatch();
+  const lag = use(LagContext);
   const [problem, setProblem] = useState<SaveProblem | null>(null);
 
-  async function save(command: Command): Promise<boolean> {
-    const result = await dispatch(command);
-    if (result !== 'ignored') setProblem(result === 'saved' ? null : result);
-    return result === 'saved';
-  }
+  const save = useCallback(
+    async (command: Command, onSaved?: () => void): Promise<boolean> => {
+      const catchUp = lag();
+      try {
+        const result = await dispatch(command);
+        if (result !== 'ignored') setProblem(result === 'saved' ? null : result);
+        if (result === 'saved') onSaved?.();
+        return result === 'saved';
+      } finally {
+        catchUp();
+      }
+    },
+    [dispatch, lag],
+  );
 
   return { save, problem, saveError: problem ? t.saveProblem[problem] : undefined };
 }

@@ -7,25 +7,23 @@ import { selectDay } from './day';
 
 export type StatusFilter = 'all' | 'unresolved' | 'later' | Outcome;
 
-const LISTED_BY = [
-  'id',
-  'city',
-  'neighborhood',
-  'address',
-  'recipientName',
-  'recipientPhone',
-  'trackingNumber',
-  'lat',
-  'lng',
-  'sequence',
-  'attemptCount',
-] as const;
+// Spelled out, since looking the fields up by name takes several times as long on a long route.
+const isListedAlike = (a: Shipment, b: Shipment | undefined) =>
+  a === b ||
+  (a.id === b?.id &&
+    a.city === b.city &&
+    a.neighborhood === b.neighborhood &&
+    a.address === b.address &&
+    a.recipientName === b.recipientName &&
+    a.recipientPhone === b.recipientPhone &&
+    a.trackingNumber === b.trackingNumber &&
+    a.lat === b.lat &&
+    a.lng === b.lng &&
+    a.sequence === b.sequence &&
+    a.attemptCount === b.attemptCount);
 
 const listedAlike = (a: Shipment[], b: Shipment[]) =>
-  a.length === b.length &&
-  a.every(
-    (one, index) => one === b[index] || LISTED_BY.every((key) => one[key] === b[index]?.[key]),
-  );
+  a.length === b.length && a.every((one, index) => isListedAlike(one, b[index]));
 
 /** Changes only with what ordering and search read, so an outcome regroups nothing. */
 export const selectListed = createSelector(

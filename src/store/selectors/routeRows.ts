@@ -9,6 +9,7 @@ import {
   countByStatus,
   filterOf,
   selectFound,
+  selectStatusCounts,
   type StatusCounts,
   type StatusFilter,
 } from './routeList';
@@ -56,13 +57,15 @@ function sectionsOf(
     );
   }
   const toDrive = chosen ? [chosen, ...ahead.filter((stop) => stop !== chosen)] : ahead;
-  const seqOf = ({ ids: [id] }: RouteStop) => day.outcomes.get(id)?.seq ?? 0;
-  const done = filter === 'all' ? matching(finished, found) : [];
+  const done = (filter === 'all' ? matching(finished, found) : []).map((stop) => ({
+    stop,
+    seq: day.outcomes.get(stop.ids[0])?.seq ?? 0,
+  }));
   return [
     ...byArea(matching(toDrive, found)),
     ['later', matching(later, found)],
     // The latest is the likeliest to be looked at again.
-    ['done', [...done].sort((a, b) => seqOf(b) - seqOf(a))],
+    ['done', done.sort((a, b) => b.seq - a.seq).map(({ stop }) => stop)],
   ];
 }
 
@@ -108,9 +111,9 @@ export const selectRouteRows = createSelector(
 
 /** How many parcels each filter would show of those that match the search. */
 export const selectFilterCounts = createSelector(
-  [selectDay, selectRouteStops, selectFound],
-  (day, { later }, found): StatusCounts => ({
-    ...countByStatus(day, found),
+  [selectDay, selectStatusCounts, selectRouteStops, selectFound],
+  (day, ofRoute, { later }, found): StatusCounts => ({
+    ...(found ? countByStatus(day, found) : ofRoute),
     later: later.flatMap(({ ids }) => ids).filter((id) => found?.has(id) ?? true).length,
   }),
 );

@@ -31,12 +31,11 @@ export function ExpenseForm({ navigation, route: { params } }: ScreenProps<'Expe
 
   async function submit() {
     if (!form.report) return problems.show();
-    if (await save(saveExpense(id, form.report, form.receipt))) guard.finish();
+    await save(saveExpense(id, form.report, form.receipt), guard.finish);
   }
 
   async function remove() {
-    if (await save(deleteExpense(id))) guard.finish();
-    else setIsDeleting(false);
+    if (!(await save(deleteExpense(id), guard.finish))) setIsDeleting(false);
   }
 
   const question = guard.isAsking ? (

@@ -15,7 +15,7 @@ import { share } from '../../../utils/device/links';
 import type { GoodBack, PastDay, PastParcel } from '../../../utils/domain/courier/history';
 import { useMessages } from '../../../utils/i18n';
 import { joined } from '../../../utils/i18n/joined';
-import { LIST_PROPS } from '../../shared/lists';
+import { LIST_PROPS, ROWS_UNDER_FIGURES } from '../../shared/lists';
 import { useAppNavigation, type ScreenProps } from '../../shared/navigation';
 import { RecordNotices } from '../../shared/notices';
 import { useOpenApp } from '../../shared/useOpenApp';
@@ -90,6 +90,7 @@ export function ClosedDay({ day, title, tools, notices }: Props) {
     >
       <SectionList<Line>
         {...LIST_PROPS}
+        initialNumToRender={ROWS_UNDER_FIGURES}
         sections={sections}
         refreshControl={refreshControl}
         keyExtractor={(item) => ('id' in item ? item.id : item.shipmentId)}

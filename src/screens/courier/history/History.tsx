@@ -25,6 +25,8 @@ export function History() {
     <Screen title={t.history.title} onBack={navigation.goBack}>
       <FlatList
         {...LIST_PROPS}
+        // These rows have three lines.
+        initialNumToRender={8}
         data={days}
         refreshControl={refreshControl}
         renderItem={({ item }) => <DayRow day={item} />}

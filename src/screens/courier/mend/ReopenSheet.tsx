@@ -56,7 +56,7 @@ export function ReopenSheet({ outcome, onClose }: Props) {
 
   async function submit() {
     if (!report) return problems.show();
-    if (await save(reopenOutcome(outcome, report))) guard.finish();
+    await save(reopenOutcome(outcome, report), guard.finish);
   }
 
   const { parcel, payload } = outcome;

@@ -45,9 +45,11 @@ export function OutcomeSheet({ shipmentId, parcel, outcome, isSilent, onClose }:
   async function submit() {
     if (!outcomes) return problems.show();
     if (form.far.length > 0 && !isAsking) return setIsAsking(true);
-    if (!(await save(recordOutcomes(outcomes)))) return setIsAsking(false);
-    if (!isSilent) flash('success', t.outcome.saved(parcel.recipientName, outcomes.length));
-    guard.finish();
+    const isSaved = await save(recordOutcomes(outcomes), () => {
+      if (!isSilent) flash('success', t.outcome.saved(parcel.recipientName, outcomes.length));
+      guard.finish();
+    });
+    if (!isSaved) setIsAsking(false);
   }
 
   if (guard.isAsking) return <ConfirmLeave {...guard.question} />;

@@ -47,9 +47,10 @@ export function LaterSheet({ id, recipient, onClose }: Props) {
 
   async function submit() {
     if (errors.time || errors.note) return problems.show();
-    if (!(await save(leaveForLater(id, { time, note: note.trim() || undefined })))) return;
-    flash('success', `${laterMark(t, { time }).label} · ${recipient}`);
-    guard.finish();
+    await save(leaveForLater(id, { time, note: note.trim() || undefined }), () => {
+      flash('success', `${laterMark(t, { time }).label} · ${recipient}`);
+      guard.finish();
+    });
   }
 
   if (guard.isAsking) return <ConfirmLeave {...guard.question} />;

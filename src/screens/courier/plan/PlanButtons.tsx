@@ -25,10 +25,6 @@ export function PlanButtons({ id, onMadeNext, onLater }: Props) {
   const isNext = useAppSelector((state) => selectNextStop(state)?.ids.includes(id));
   if (!isOpen) return null;
 
-  async function putFirst() {
-    if (await save(makeNext(id))) onMadeNext();
-  }
-
   return (
     <>
       <SaveError message={saveError} />
@@ -38,7 +34,7 @@ export function PlanButtons({ id, onMadeNext, onLater }: Props) {
             kind="quiet"
             icon="arrow-collapse-up"
             label={t.route.makeNext}
-            onPress={putFirst}
+            onPress={() => save(makeNext(id), onMadeNext)}
           />
         )}
         <Button kind="quiet" icon="clock-outline" label={t.later.title} onPress={onLater} />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
@@ -10,8 +11,16 @@ import { useMessages } from '../../../utils/i18n';
 import { joined } from '../../../utils/i18n/joined';
 import { areaNames } from './areaNames';
 
+type Props = { heading: HeadingRow };
+
+const isSameHeading = ({ heading: a }: Props, { heading: b }: Props) =>
+  a.section === b.section &&
+  a.stopCount === b.stopCount &&
+  a.opensCity === b.opensCity &&
+  a.fold?.isFolded === b.fold?.isFolded;
+
 /** A control that folds its group, or a slim label where there is nothing to fold. */
-export function GroupHeading({ heading }: { heading: HeadingRow }) {
+export const GroupHeading = memo(function GroupHeading({ heading }: Props) {
   const { section, stopCount, opensCity, fold } = heading;
   const t = useMessages();
   const dispatch = useAppDispatch();
@@ -54,7 +63,7 @@ export function GroupHeading({ heading }: { heading: HeadingRow }) {
       <Icon name={fold.isFolded ? 'chevron-down' : 'chevron-up'} color="muted" />
     </Tappable>
   );
-}
+}, isSameHeading);
 
 const styles = StyleSheet.create({
   heading: {

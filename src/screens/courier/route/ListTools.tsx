@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { useKeyboardShown } from '../../../components/layout/useKeyboardShown';
@@ -9,7 +10,10 @@ import { selectGroups } from '../../../store/selectors/plan';
 import { useMessages } from '../../../utils/i18n';
 import { StatusFilters, type FilterProps } from './StatusFilters';
 
-export function ListTools({ onArrange, ...filters }: FilterProps & { onArrange: () => void }) {
+export const ListTools = memo(function ListTools({
+  onArrange,
+  ...filters
+}: FilterProps & { onArrange: () => void }) {
   const t = useMessages();
   const canArrange = useAppSelector((state) => selectGroups(state).length > 1);
   const isTyping = useKeyboardShown();
@@ -28,7 +32,7 @@ export function ListTools({ onArrange, ...filters }: FilterProps & { onArrange: 
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tools: { flexDirection: 'row' },

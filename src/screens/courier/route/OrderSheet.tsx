@@ -1,5 +1,5 @@
-import { Fragment } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useCallback } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { SaveError } from '../../../components/form/SaveError';
 import type { IconName } from '../../../components/Icon';
@@ -8,32 +8,52 @@ import { Sheet } from '../../../components/layout/Sheet';
 import { Text } from '../../../components/Text';
 import { color, space, TOUCH_TARGET } from '../../../components/theme';
 import { moveGroup, restoreSuggestedOrder } from '../../../store/commands/plan';
-import { useAppSelector } from '../../../store/hooks';
-import { selectGroups, selectPlan } from '../../../store/selectors/plan';
-import type { RouteStop } from '../../../utils/domain/courier/plan/routeStops';
-import { runsOf } from '../../../utils/domain/lists';
+import { useAppSelector, useAppStore } from '../../../store/hooks';
+import { selectOrderRows, type Move, type OrderRow } from '../../../store/selectors/orderRows';
+import { selectPlan } from '../../../store/selectors/plan';
 import { useMessages } from '../../../utils/i18n';
+import { DeferredRow } from '../../shared/DeferredRow';
 import { useSave } from '../../shared/useSave';
 import { areaNames } from './areaNames';
 
-const MOVES: { name: 'up' | 'down' | 'first'; icon: IconName; side: 'before' | 'after' }[] = [
-  { name: 'down', icon: 'arrow-down', side: 'after' },
-  { name: 'up', icon: 'arrow-up', side: 'before' },
-  { name: 'first', icon: 'arrow-collapse-up', side: 'before' },
-];
+const MOVES: Record<Move, { icon: IconName; side: 'before' | 'after' }> = {
+  down: { icon: 'arrow-down', side: 'after' },
+  up: { icon: 'arrow-up', side: 'before' },
+  first: { icon: 'arrow-collapse-up', side: 'before' },
+};
+const LEAST_ROW_HEIGHT = TOUCH_TARGET + 2 * space.xs;
+/** The sheet's title and its OK button. */
+const FRAME_HEIGHT = 3 * TOUCH_TARGET;
 
-interface RowProps {
-  name: string;
-  detail: string;
-  stops: RouteStop[];
-  /** For each move that is possible, the group that it goes past. */
-  past: Partial<Record<(typeof MOVES)[number]['name'], RouteStop[]>>;
-  isCity?: boolean;
-  save: ReturnType<typeof useSave>['save'];
+/** Only plain values, so that a move draws no row again but those that it changes. */
+interface RowProps extends Pick<OrderRow, 'area' | 'isCity'> {
+  rowKey: string;
+  stopCount: number;
+  isFirst: boolean;
+  isLast: boolean;
+  onMove: (rowKey: string, move: Move) => void;
 }
 
-function GroupRow({ name, detail, stops, past, isCity, save }: RowProps) {
+const GroupRow = memo(function GroupRow(props: RowProps) {
+  const { rowKey, area, isCity, stopCount, isFirst, isLast, onMove } = props;
   const t = useMessages();
+  const [city, neighborhood] = areaNames(t, area);
+  const stops = t.route.stops(stopCount);
+  const name = isCity ? t.order.wholeCity(city) : (neighborhood ?? city);
+  const detail = !isCity && neighborhood ? `${city} · ${stops}` : stops;
+
+  const button = (move: Move, isPossible: boolean) =>
+    isPossible ? (
+      <IconButton
+        icon={MOVES[move].icon}
+        color="brand"
+        label={t.order[move](`${name}, ${detail}`)}
+        onPress={() => onMove(rowKey, move)}
+      />
+    ) : (
+      <View style={styles.noMove} />
+    );
+
   return (
     <View style={[styles.row, isCity && styles.city]}>
       <View style={styles.words}>
@@ -43,39 +63,30 @@ function GroupRow({ name, detail, stops, past, isCity, save }: RowProps) {
         </Text>
       </View>
       <View style={styles.moves}>
-        {MOVES.map(({ name: move, icon, side }) => {
-          const neighbor = past[move];
-          return neighbor ? (
-            <IconButton
-              key={move}
-              icon={icon}
-              color="brand"
-              label={t.order[move](`${name}, ${detail}`)}
-              onPress={() => save(moveGroup(stops, side, neighbor))}
-            />
-          ) : (
-            <View key={move} style={styles.noMove} />
-          );
-        })}
+        {button('down', !isLast)}
+        {button('up', !isFirst)}
+        {button('first', !isFirst)}
       </View>
     </View>
   );
-}
+});
 
-/** The groups that are still to drive. A city of several can also be moved as one. */
 export function OrderSheet({ onClose }: { onClose: () => void }) {
   const t = useMessages();
+  const store = useAppStore();
   const { save, saveError } = useSave();
-  const groups = useAppSelector(selectGroups);
+  const rows = useAppSelector(selectOrderRows);
   const hasOwnOrder = useAppSelector((state) => selectPlan(state).areaOrder.length > 0);
-  const cities = runsOf(groups, ([{ area }]) => area.city);
+  const rowsInView = (useWindowDimensions().height - FRAME_HEIGHT) / LEAST_ROW_HEIGHT;
 
-  const around = (list: RouteStop[][], index: number) => ({
-    first: index > 0 ? list[0] : undefined,
-    up: list[index - 1],
-    down: list[index + 1],
-  });
-  const wholeCities = cities.map((city) => city.flat());
+  const move = useCallback(
+    (rowKey: string, to: Move) => {
+      const row = selectOrderRows(store.getState()).find(({ key }) => key === rowKey);
+      const neighbor = row?.past[to];
+      if (neighbor) void save(moveGroup(row.stops, MOVES[to].side, neighbor));
+    },
+    [save, store],
+  );
 
   return (
     <Sheet
@@ -89,33 +100,18 @@ export function OrderSheet({ onClose }: { onClose: () => void }) {
       }
     >
       <View style={styles.list}>
-        {cities.map((city, cityIndex) => (
-          <Fragment key={city[0][0].ids[0]}>
-            {city.length > 1 && cities.length > 1 && (
-              <GroupRow
-                isCity
-                name={t.order.wholeCity(areaNames(t, city[0][0].area)[0])}
-                detail={t.route.stops(city.flat().length)}
-                stops={city.flat()}
-                past={around(wholeCities, cityIndex)}
-                save={save}
-              />
-            )}
-            {city.map((group) => {
-              const [cityName, neighborhood] = areaNames(t, group[0].area);
-              const stops = t.route.stops(group.length);
-              return (
-                <GroupRow
-                  key={group[0].ids[0]}
-                  name={neighborhood ?? cityName}
-                  detail={neighborhood ? `${cityName} · ${stops}` : stops}
-                  stops={group}
-                  past={around(groups, groups.indexOf(group))}
-                  save={save}
-                />
-              );
-            })}
-          </Fragment>
+        {rows.map(({ key, area, isCity, stops, past }, index) => (
+          <DeferredRow key={key} canWait={index >= rowsInView}>
+            <GroupRow
+              rowKey={key}
+              area={area}
+              isCity={isCity}
+              stopCount={stops.length}
+              isFirst={!past.up}
+              isLast={!past.down}
+              onMove={move}
+            />
+          </DeferredRow>
         ))}
       </View>
       <Text variant="small" color="muted">

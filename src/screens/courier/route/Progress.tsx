@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { color, space } from '../../../components/theme';
@@ -22,7 +23,7 @@ function SmallFigure({ name, value, text }: { name: string; value: string; text:
 }
 
 /** Always one line, so that the top bar keeps its height when the pending banner narrows it. */
-export function ProgressFigures() {
+export const ProgressFigures = memo(function ProgressFigures() {
   const t = useMessages();
   const { all, finished } = useProgress();
   const progress = t.route.progress(finished, all);
@@ -39,9 +40,9 @@ export function ProgressFigures() {
       </View>
     </View>
   );
-}
+});
 
-export function ProgressLine() {
+export const ProgressLine = memo(function ProgressLine() {
   const { finished, unresolved } = useProgress();
   return (
     <View style={styles.track}>
@@ -49,7 +50,7 @@ export function ProgressLine() {
       <View style={{ flex: unresolved }} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', gap: space.xs },

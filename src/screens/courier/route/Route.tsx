@@ -3,6 +3,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { useKeyboardShown } from '../../../components/layout/useKeyboardShown';
 import type { StatusFilter } from '../../../store/selectors/routeList';
 import { useMessages } from '../../../utils/i18n';
+import { Coverable } from '../../shared/Coverable';
 import { HomeTools } from '../../shared/HomeTools';
 import { VanCheckTool } from '../van/VanCheckTool';
 import { OrderSheet } from './OrderSheet';
@@ -53,14 +54,16 @@ export function Route() {
     >
       <SearchBar {...search} />
       <ProgressLine />
-      <RouteList
-        query={search.query}
-        filter={filter}
-        movedOn={movedOn}
-        onFilter={setFilter}
-        onShowAll={showAll}
-        onArrange={arrange}
-      />
+      <Coverable covered={isArranging}>
+        <RouteList
+          query={search.query}
+          filter={filter}
+          movedOn={movedOn}
+          onFilter={setFilter}
+          onShowAll={showAll}
+          onArrange={arrange}
+        />
+      </Coverable>
       <SavedBar />
     </Screen>
   );

@@ -6,10 +6,10 @@ import { useAppSelector } from '../../../store/hooks';
 import type { StatusFilter } from '../../../store/selectors/routeList';
 import { selectRouteRows, type RouteRow } from '../../../store/selectors/routeRows';
 import { useMessages } from '../../../utils/i18n';
+import { DeferredRow } from '../../shared/DeferredRow';
 import { LIST_PROPS } from '../../shared/lists';
 import { usePullToRefresh } from '../../shared/usePullToRefresh';
 import { StopRow } from '../StopRow';
-import { DeferredRow } from './DeferredRow';
 import { GroupHeading } from './GroupHeading';
 import { ListTools } from './ListTools';
 import { NextStop } from './NextStop';
@@ -66,7 +66,7 @@ export const RouteList = memo(function RouteList(props: Props) {
       <FlatList
         {...LIST_PROPS}
         // A screen holds twice as many of these rows as of other lists'.
-        windowSize={5}
+        windowSize={3}
         ref={list}
         data={rows}
         refreshControl={refreshControl}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Notice } from '../../../components/Notice';
 import { useAppSelector } from '../../../store/hooks';
 import { selectDay } from '../../../store/selectors/day';
@@ -8,7 +9,7 @@ import { useToday } from '../../shared/device';
 import { RecordNotices } from '../../shared/notices';
 import { settlementRefusal } from '../../shared/settlementRefusal';
 
-export function RouteNotices() {
+export const RouteNotices = memo(function RouteNotices() {
   const t = useMessages();
   const today = useToday();
   const date = useAppSelector((state) => selectDay(state).workDay?.date);
@@ -27,4 +28,4 @@ export function RouteNotices() {
       {isFinished && !refusal && <Notice tone="success">{t.route.allDone}</Notice>}
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { statusMark } from '../../../components/marks';
@@ -14,7 +14,7 @@ import { saveText, useUndo } from '../mend/useUndo';
 export const SAVED_BAR_ROOM = TOUCH_TARGET + 2 * space.sm;
 
 /** It stands on the menu, and so above the place where Save was: a second tap misses Undo. */
-export function SavedBar() {
+export const SavedBar = memo(function SavedBar() {
   const t = useMessages();
   const undo = useUndo();
   const save = useAppSelector(selectLastSave);
@@ -37,7 +37,7 @@ export function SavedBar() {
       </Tappable>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

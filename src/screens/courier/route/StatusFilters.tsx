@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
@@ -33,29 +34,38 @@ export function StatusFilters({ query, value, onChange }: FilterProps) {
       keyboardShouldPersistTaps="handled"
     >
       <View role="radiogroup" aria-label={t.route.filter} style={styles.filters}>
-        {offered.map((filter) => {
-          const label = `${names[filter]} ${counts[filter] ?? 0}`;
-          const chosen = filter === value;
-          return (
-            <Tappable
-              key={filter}
-              role="radio"
-              aria-checked={chosen}
-              label={label}
-              onPress={() => onChange(filter)}
-            >
-              <View style={[styles.pill, chosen && styles.chosen]}>
-                <Text variant="label" color={chosen ? 'onBrand' : 'ink'}>
-                  {label}
-                </Text>
-              </View>
-            </Tappable>
-          );
-        })}
+        {offered.map((filter) => (
+          <Pill
+            key={filter}
+            filter={filter}
+            label={`${names[filter]} ${counts[filter] ?? 0}`}
+            isChosen={filter === value}
+            onChoose={onChange}
+          />
+        ))}
       </View>
     </ScrollView>
   );
 }
+
+interface PillProps {
+  filter: StatusFilter;
+  label: string;
+  isChosen: boolean;
+  onChoose: FilterProps['onChange'];
+}
+
+const Pill = memo(function Pill({ filter, label, isChosen, onChoose }: PillProps) {
+  return (
+    <Tappable role="radio" aria-checked={isChosen} label={label} onPress={() => onChoose(filter)}>
+      <View style={[styles.pill, isChosen && styles.chosen]}>
+        <Text variant="label" color={isChosen ? 'onBrand' : 'ink'}>
+          {label}
+        </Text>
+      </View>
+    </Tappable>
+  );
+});
 
 const styles = StyleSheet.create({
   filters: {

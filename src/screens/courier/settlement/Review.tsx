@@ -19,7 +19,7 @@ import type { Shipment, ShipmentCash } from '../../../utils/domain/model';
 import type { Action } from '../../../utils/domain/queue/action';
 import { useMessages } from '../../../utils/i18n';
 import { ChangeList } from '../../shared/ChangeList';
-import { LIST_PROPS } from '../../shared/lists';
+import { LIST_PROPS, ROWS_UNDER_FIGURES } from '../../shared/lists';
 import { useAppNavigation } from '../../shared/navigation';
 import { RecordNotices } from '../../shared/notices';
 import { useFaultText } from '../../shared/useFaultText';
@@ -108,6 +108,7 @@ export function Review() {
     >
       <SectionList<Line, { title: string }>
         {...LIST_PROPS}
+        initialNumToRender={ROWS_UNDER_FIGURES}
         sections={sections}
         refreshControl={refreshControl}
         keyExtractor={(item) => ('id' in item ? item.id : item.shipmentId)}

@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { IconButton } from '../../../components/IconButton';
 import { useMessages } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/navigation';
 
-export function VanCheckTool() {
+export const VanCheckTool = memo(function VanCheckTool() {
   const t = useMessages();
   const navigation = useAppNavigation();
   return (
@@ -12,4 +13,4 @@ export function VanCheckTool() {
       onPress={() => navigation.navigate('VanCheck')}
     />
   );
-}
+});
