@@ -169,7 +169,7 @@ describe('for a courier', () => {
     await pull(`${rb(1)}\n`);
     await tap('Close');
     await showsCardOf(rb(2));
-    expect(requests.filter(({ route }) => route.endsWith('/events'))).toEqual([]);
+    expect(requests.filter(({ route }) => route === 'POST /delivery-events')).toEqual([]);
   });
 
   test("a stranger's link is shown by its number", async () => {
