@@ -37,9 +37,8 @@ export function checkActions(ledger: Ledger, { actions }: Screen, stock: Stock, 
   for (const entry of ledger.entries) {
     const action = listed.get(entry.id);
     if (!action) {
-      const isAbsorbed = entry.kind === 'closing' && entry.standing === 'acknowledged';
       insist(
-        entry.isGone || entry.mayBeCleared || entry.leavesAs || isAbsorbed,
+        entry.isGone || entry.mayBeCleared || entry.leavesAs,
         () => `${describe(entry)} was ${entry.standing}, and has vanished`,
       );
       if (!entry.isGone && !entry.mayBeCleared && entry.leavesAs) ledger.count(entry.leavesAs);

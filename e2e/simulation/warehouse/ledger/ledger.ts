@@ -95,11 +95,12 @@ export class Ledger {
     return rows;
   }
 
-  /** What signing out deletes: all that was done to a parcel whose row the platform accepted. */
-  acceptedRows(): Entry[] {
+  /** What signing out deletes: accepted closings, and all that was done to a parcel with no flag. */
+  acceptedWork(): Entry[] {
     const rows = this.rows();
     return this.entries.filter((entry) => {
-      const row = entry.kind !== 'closing' && rows.get(rowNameOf(entry));
+      if (entry.kind === 'closing') return entry.standing === 'acknowledged';
+      const row = rows.get(rowNameOf(entry));
       return row && isUnflagged(row) && !isPending(entry);
     });
   }

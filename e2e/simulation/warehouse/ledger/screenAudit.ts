@@ -64,6 +64,6 @@ export class ScreenAudit {
     if (ledger.saving?.inDoubt) ledger.saving = null;
     if (!screen.needsSignIn && !ledger.isSigningOut) return;
     // Another user's sign-in clears as much as a sign-out does.
-    for (const entry of ledger.acceptedRows()) entry.mayBeCleared = true;
+    for (const entry of ledger.acceptedWork()) entry.mayBeCleared = true;
   }
 }

@@ -60,9 +60,14 @@ export class Hands extends Gestures<Station> {
     this.note(`${describe(deed)}${isDouble ? ', twice' : ''}`);
 
     const taps = isDouble ? [command, command] : [command];
-    const answers = await Promise.all(taps.map((tap) => this.tapAndWait(tap))).finally(
-      () => (saving.inDoubt = !this.app.process.alive),
-    );
+    const countIf = (hasMet: boolean, mishap: string) =>
+      hasMet && deed.kind === 'closing' && ledger.count(`Closing ${mishap}`);
+    countIf(isDouble, 'tapped twice');
+    const answers = await Promise.all(taps.map((tap) => this.tapAndWait(tap))).finally(() => {
+      saving.inDoubt = !this.app.process.alive;
+      countIf(saving.inDoubt, 'killed while saving');
+    });
+    countIf(answers.includes('storage'), 'refused by the disk');
     audit.check();
     ledger.saving = null;
     if (answers[0] !== 'saved') this.note(`is told ${answers.join(' and ')}`);

@@ -105,7 +105,7 @@ export async function handOver(hands: Hands) {
   const ledger = hands.ownLedger;
   if (!ledger) return void (await hands.tapAndWait(signOut()));
 
-  const accepted = ledger.acceptedRows();
+  const accepted = ledger.acceptedWork();
   for (const entry of accepted) entry.mayBeCleared = true;
   ledger.isSigningOut = true;
   const isOut = await hands.tapAndWait(signOut()).finally(() => (ledger.isSigningOut = false));
