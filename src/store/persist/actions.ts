@@ -1,6 +1,6 @@
 import type { Device } from '../../utils/device/types';
 import type { Action } from '../../utils/domain/queue/action';
-import { storedAction } from './format';
+import { storedAction, storedScanAction } from './format';
 import { keys } from './keys';
 import { keysUnder, pack, unpack, type Entries } from './values';
 
@@ -12,7 +12,10 @@ export async function loadActions({ storage }: Device, owner: string, allKeys: s
   const actions: Action[] = [];
   const damagedKeys: string[] = [];
   for (const key of own) {
-    const action = unpack(storedAction, values[key]);
+    const text = values[key];
+    // Quotes in a user's text are escaped, so only a scan holds these characters.
+    const isScan = text?.includes('"kind":"receive"');
+    const action = isScan ? unpack(storedScanAction, text) : unpack(storedAction, text);
     if (!action) damagedKeys.push(key);
     else if (action.kind !== 'recordOutcome') actions.push(action);
     else actions.push({ ...action, payload: { ...action.payload, id: action.id } });

@@ -1,6 +1,6 @@
 import type { Device, KeyValueStorage } from '../../utils/device/types';
 import { runsOf, sortBy } from '../../utils/domain/lists';
-import { BUNDLE_VALUES, fitsBundle, readBundle, writeBundle, type Bundle } from './bundle';
+import { BUNDLE_VALUES, fitsBundle, readBundle, writeBundle, type Member } from './bundle';
 import { isBundleKey, keys as names } from './keys';
 import { keysUnder, type Values } from './values';
 
@@ -18,35 +18,29 @@ export interface BundledStorage extends KeyValueStorage {
  * the reader of its prefix reports and keeps it like any damaged value.
  */
 export function withBundles({ storage, newId }: Device): BundledStorage {
-  const bundles = new Map<string, Bundle>();
-  /** For each bundled value, the key of its bundle. */
-  const homes = new Map<string, string>();
+  const bundles = new Map<string, Member[]>();
+  const bundled = new Map<string, Member>();
   let singles = new Set<string>();
   const unfit = new Set<string>();
 
-  function remember(name: string, bundle: Bundle) {
-    for (const key of bundles.get(name)?.keys() ?? []) {
-      if (homes.get(key) === name) homes.delete(key);
-    }
-    for (const key of bundle.keys()) homes.set(key, name);
-    bundles.set(name, bundle);
+  function remember(name: string, members: Member[]) {
+    bundles.set(name, members);
+    for (const member of members) bundled.set(member.key, member);
   }
 
   /** Takes these values out of their bundles, in one transaction with any new bundle. */
-  async function rebundle(leaving: string[], added?: [name: string, Bundle]) {
-    const changed = new Map<string, Map<string, string>>();
-    for (const key of leaving) {
-      const name = homes.get(key);
-      if (!name) continue;
-      if (!changed.has(name)) changed.set(name, new Map(bundles.get(name)));
-      changed.get(name)?.delete(key);
-    }
-    const written: [string, Bundle][] = added ? [...changed, added] : [...changed];
-    if (written.length === 0) return;
-    await storage.setMany(
-      Object.fromEntries(written.map(([name, one]) => [name, writeBundle(one)])),
-    );
-    for (const [name, bundle] of written) remember(name, bundle);
+  async function rebundle(keys: string[], ...added: [name: string, Member[]][]) {
+    const leaving = new Set(keys);
+    const touched = new Set(keys.flatMap((key) => bundled.get(key)?.bundle ?? []));
+    const staying = (name: string) => bundles.get(name)?.filter(({ key }) => !leaving.has(key));
+    const written = new Map(added);
+    for (const name of touched) written.set(name, staying(name) ?? []);
+    if (written.size === 0) return;
+
+    const texts = [...written].map(([name, members]) => [name, writeBundle(members)]);
+    await storage.setMany(Object.fromEntries(texts));
+    for (const key of keys) bundled.delete(key);
+    for (const [name, members] of written) remember(name, members);
   }
 
   async function removeSingles(keys: string[]) {
@@ -55,13 +49,13 @@ export function withBundles({ storage, newId }: Device): BundledStorage {
   }
 
   async function removeEmptyBundles() {
-    const empty = [...bundles].flatMap(([name, bundle]) => (bundle.size === 0 ? name : []));
+    const empty = [...bundles].flatMap(([name, members]) => (members.length === 0 ? name : []));
     if (empty.length === 0) return;
     await storage.removeMany(empty);
     for (const name of empty) bundles.delete(name);
   }
 
-  const isOnlyBundled = (key: string) => homes.has(key) && !singles.has(key);
+  const isOnlyBundled = (key: string) => bundled.has(key) && !singles.has(key);
 
   return {
     async getAllKeys() {
@@ -69,16 +63,16 @@ export function withBundles({ storage, newId }: Device): BundledStorage {
       const unread = stored.filter((key) => isBundleKey(key) && !bundles.has(key));
       const texts = unread.length > 0 ? await storage.getMany(unread) : {};
       for (const name of unread) {
-        const bundle = readBundle(texts[name] ?? '');
-        if (bundle) remember(name, bundle);
+        const members = readBundle(name, texts[name] ?? '');
+        if (members) remember(name, members);
       }
       singles = new Set(stored.filter((key) => !bundles.has(key)));
-      return [...singles, ...[...homes.keys()].filter((key) => !singles.has(key))];
+      return [...singles].filter((key) => !bundled.has(key)).concat(Array.from(bundled.keys()));
     },
 
     async getMany(keys) {
       const values: Values = await storage.getMany(keys.filter((key) => !isOnlyBundled(key)));
-      for (const key of keys) values[key] ??= bundles.get(homes.get(key) ?? '')?.get(key) ?? null;
+      for (const key of keys) values[key] ??= bundled.get(key)?.text ?? null;
       return values;
     },
 
@@ -107,14 +101,16 @@ export function withBundles({ storage, newId }: Device): BundledStorage {
       // In the order of their sequence numbers, so that a bundle's values expire together.
       const chosen = sortBy(waiting, (key) => key.padStart(100)).slice(0, BUNDLE_VALUES);
       const values = await storage.getMany(chosen);
-      const bundle = new Map<string, string>();
+      const bundle = names.bundle(prefix, newId());
+      const members: Member[] = [];
       for (const key of chosen) {
         const text = values[key];
-        if (text && fitsBundle(text)) bundle.set(key, text);
+        if (text && fitsBundle(text)) members.push({ key, text, bundle });
         else unfit.add(key);
       }
-      await rebundle([...bundle.keys()], [names.bundle(prefix, newId()), bundle]);
-      await removeSingles([...bundle.keys()]);
+      const keys = members.map(({ key }) => key);
+      await rebundle(keys, [bundle, members]);
+      await removeSingles(keys);
       await removeEmptyBundles();
       return true;
     },

@@ -33,7 +33,9 @@ export async function setAside(device: Device, values: Values) {
 export async function loadEach<T>(device: Device, schema: Envelope<T>, keys: string[]) {
   const values: T[] = [];
   const damaged: Values = {};
-  for (const [key, text] of Object.entries(await device.storage.getMany(keys))) {
+  const texts = await device.storage.getMany(keys);
+  for (const key of keys) {
+    const text = texts[key] ?? null;
     const value = unpack(schema, text);
     if (value) values.push(value);
     else damaged[key] = text;

@@ -54,16 +54,16 @@ const action = z.object({
   daysKept: z.int().optional(),
 });
 
-/** A launch checks thousands of these. Compiled, the same check takes a quarter of the time. */
-const scanAction = z.compile(
-  action.extend({
-    kind: z.literal('receive'),
-    payload: z.object({ trackingNumber: z.string() }),
-    spelling,
-    scanned,
-    batchId: z.string().optional(),
-  }),
-);
+const scanAction = action.extend({
+  kind: z.literal('receive'),
+  payload: z.object({ trackingNumber: z.string() }),
+  spelling,
+  scanned,
+  batchId: z.string().optional(),
+});
+
+/** A launch checks thousands of scans. Compiled, the same check takes a quarter of the time. */
+export const storedScanAction = z.compile(stored(scanAction));
 
 export const storedAction = stored(
   z.discriminatedUnion('kind', [
