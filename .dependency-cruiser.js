@@ -43,7 +43,10 @@ module.exports = {
     {
       name: 'twins-only-at-the-device-edge',
       severity: 'error',
-      from: { path: '\\.web\\.tsx?$', pathNot: '^src/(utils/device|components/camera)/' },
+      from: {
+        path: '\\.web\\.tsx?$',
+        pathNot: '^src/(utils/device|components/(camera|handheld))/',
+      },
       to: {},
     },
     { name: 'no-cycles', severity: 'error', from: {}, to: { circular: true } },

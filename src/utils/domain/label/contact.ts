@@ -1,6 +1,5 @@
 import { findPlace, readCity } from '../places.ts';
 import type { Block } from './blocks.ts';
-import { holdsTwoParties } from './doubts.ts';
 import { has, isNeighbourhood, type Entry } from './entries.ts';
 import { isFirm, isPerson } from './names.ts';
 import { endsWithHouseNumber, hasStreetWord, isFlatDetail } from './parts.ts';
@@ -124,8 +123,6 @@ function phonesOf(entries: Entry[], isInDoubt: (phone: Entry) => boolean): strin
 /** While someone on the label lacks a phone, one that stands across a gap may be theirs. */
 export function toContact(block: Block, someoneLacksPhone: boolean): Contact {
   const { entries, party } = block;
-  if (holdsTwoParties(block)) return {};
-
   const places = entries.flatMap(
     ({ kind, value, isMixed }) => (kind === 'place' && !isMixed && value) || [],
   );

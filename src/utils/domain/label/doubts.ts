@@ -9,7 +9,7 @@ const TWO_TOWNS = /\b8\d{4} \p{sc=Latn}[\p{sc=Latn} ]* (?:ME-)?8\d{4}\b/u;
 const TWO_NAMES = /^(?:\S+ ){3}/;
 
 /** Two parties' columns, read as one line and not parted again. */
-export function holdsTwoParties({ party, segments, entries }: Block): boolean {
+function holdsTwoParties({ party, segments, entries }: Block): boolean {
   if (segments.some(({ text }) => TWO_TOWNS.test(text))) return true;
   const names = entries.findIndex(({ text }) => TWO_NAMES.test(text) && !hasStreetWord(text));
   return (
@@ -38,8 +38,9 @@ function secondName({ party, entries }: Block, { name = '' }: Contact): string |
 export const someoneLacksPhone = (blocks: Block[]) =>
   blocks.some((block) => isSomeone(block) && !has(block.entries, 'phone'));
 
-/** Leaves out of a party's details what may as well belong to a second name among them. */
+/** Leaves out of a party's details what may as well belong to someone else in the same block. */
 export function withoutOthersDetails(contact: Contact, block: Block, blocks: Block[]): Contact {
+  if (holdsTwoParties(block)) return {};
   const second = secondName(block, contact);
   // Where the label shows no sender, the second name may be theirs.
   const hasSender = blocks.some(({ party }) => party === 'sender');
