@@ -215,7 +215,7 @@ export function openApiDocument() {
     info: { title: 'Uručeno platform API', version, description: OVERVIEW },
     servers: [{ url: 'http://127.0.0.1:4000/api', description: 'The local stand-in' }],
     tags: [
-      { name: 'Required', description: "The specification's routes." },
+      { name: 'Required', description: 'Routes that the app cannot work without.' },
       { name: 'Optional', description: 'Routes that the app works without.' },
     ],
     security: [{ token: [] }],

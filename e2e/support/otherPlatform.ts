@@ -21,7 +21,7 @@ export function inOrder(...answers: Respond[]): Respond {
   return (...exchange) => answers[Math.min(asked++, answers.length - 1)]?.(...exchange);
 }
 
-/** A shipment with only the fields of the specification, as JSON. */
+/** A shipment with only the fields of the contract's required part, as JSON. */
 export const plainShipment = (number: number, fields: object = {}) => ({
   id: `s${number}`,
   trackingNumber: `RB${number}ME`,

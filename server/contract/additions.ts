@@ -3,7 +3,7 @@ export interface Addition {
   buys: string;
 }
 
-/** What the contract adds to the specification. The OpenAPI file and `conform` both list these. */
+/** The contract's optional parts. The OpenAPI file and `conform` both list these. */
 export const ADDITIONS = {
   dayWork: {
     what: 'The current day comes with its `events`, `expenses` and `settlement`',
@@ -92,7 +92,7 @@ export type AdditionName = keyof typeof ADDITIONS;
 const UNACCEPTED_CASH =
   'The office learns of cash that is in no takings, and so does a second phone.';
 
-/** By schema, the fields that the specification's data model lacks, and what each buys. */
+/** By schema, the fields that a platform need not know, and what each buys. */
 export const ADDED_FIELDS: Record<string, Record<string, string>> = {
   Shipment: {
     contentsNote: "The shipment's card says what is inside.",

@@ -9,7 +9,7 @@ export const OVERVIEW = `What a delivery platform offers so that the Uručeno ap
 
 ## Required and optional
 
-What is required follows the product's specification. Whatever is marked **Optional** (\`x-optional\` on a route, field, header or answer) goes beyond it, and the app works without it. Ignore request fields that you do not know, as the app ignores yours.
+Everything is required unless it is marked **Optional** (\`x-optional\` on a route, field, header or answer). The app works without the optional parts. Ignore request fields that you do not know, as the app ignores yours.
 
 | Optional | What it buys |
 | --- | --- |

@@ -13,7 +13,7 @@ const AMOUNTS = new Set([
   ...['amount', 'codAmount', 'codCollected'],
   ...['takings', 'expensesTotal', 'payoutsTotal', 'cashToHandOver'],
 ]);
-const BEYOND_THE_SPECIFICATION = new Set([
+const OPTIONAL_FIELDS = new Set([
   'contentsNote',
   'senderName',
   'sequence',
@@ -21,7 +21,7 @@ const BEYOND_THE_SPECIFICATION = new Set([
   'message',
 ]);
 
-/** What the contract's schemas need, and a request written from the specification lacks. */
+/** What the stand-in's schemas need, and a request with only the required fields lacks. */
 const IMPLIED: Partial<Record<Route, object>> = {
   recordOutcome: { workDayId: 'ignored' },
   settle: { unacceptedCash: [] },
@@ -96,13 +96,13 @@ const handlers: Dialect['handlers'] = {
   closeBatch: (platform, call) => void full.handlers.closeBatch(platform, call),
 };
 
-/** The same rules, as a team might offer them that had read only the specification. */
+/** The same rules, as a platform might offer them that has only the contract's required part. */
 export const plain: Dialect = {
   handlers,
   read: (route, text) => ({ ...IMPLIED[route], ...fieldsOf(text) }),
   write: (_, answer) =>
     JSON.stringify(answer, (key, value: unknown) => {
-      if (BEYOND_THE_SPECIFICATION.has(key)) return undefined;
+      if (OPTIONAL_FIELDS.has(key)) return undefined;
       return AMOUNTS.has(key) && typeof value === 'number' ? value / 100 : value;
     }) ?? '',
   keyOf({ method, body }, header, text) {

@@ -89,7 +89,7 @@ export interface Sources {
   newId(): string;
 }
 
-/** `full` offers the whole contract, and `plain` only what the specification says. */
+/** `full` offers the whole contract, and `plain` only its required part. */
 export const MODES = ['full', 'plain'] as const;
 export type Mode = (typeof MODES)[number];
 

@@ -33,7 +33,7 @@ test.each([
   ],
   ['CurrentDay', ['workDay']],
   ['Error', ['code']],
-])('%s requires nothing beyond the specification', (name, required) => {
+])('%s requires only the fields that every platform has', (name, required) => {
   expect(components.schemas[name].required).toEqual(required);
 });
 

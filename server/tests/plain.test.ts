@@ -39,7 +39,7 @@ test('a return is taken without the confirmation that earlier releases did not s
   expect((await report({ shipmentId: 'shipment-5', codCollected: null })).status).toBeLessThan(300);
 });
 
-test("a shipment has only the specification's fields, and its amount is a number", async () => {
+test('a shipment has none of the optional fields, and its amount is a number', async () => {
   expect((await route())[1]).toEqual({
     id: 'shipment-2',
     trackingNumber: 'RB100000002ME',

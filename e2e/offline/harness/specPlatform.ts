@@ -2,7 +2,7 @@ import { Hono } from 'hono';
 import { App } from './app';
 import { LinkedPhone } from './linkedPhone';
 
-// A platform written from the specification alone. It imports no schema, type or rule of the app.
+// A platform with only the contract's required part. It imports no schema, type or rule of the app.
 // Its ids and amounts are numbers, it compares tracking numbers exactly, and it says little.
 
 type Row = Record<string, unknown>;
