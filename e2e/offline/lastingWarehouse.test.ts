@@ -143,6 +143,21 @@ test('a phone that 0.4.0 filled for 250 days opens with only its last day and it
   expect([app.queue.length, app.state.disk.unreadable, onDisk('OLD10059')]).toEqual([3, 0, false]);
 });
 
+test("an update over the weekend keeps 0.4.0's flagged rows and issued numbers for a day", async () => {
+  phone.storage = new Map(Object.entries(fixture.storage));
+  app.goOffline();
+  await returnAfter(65);
+  const unsent = ['RB100000042ME pending', 'RB100000032ME stuck'];
+  expect(rows(app)).toEqual([
+    ...unsent,
+    'UR000000001ME created',
+    'RB100000001ME refused',
+    'XX999 unknown',
+  ]);
+  await returnAfter(24);
+  expect(rows(app)).toEqual(unsent);
+});
+
 test('day 12 holds and reads no more than day 2', async () => {
   const operator = await depot(10);
   await operator.workUntilDay(2);

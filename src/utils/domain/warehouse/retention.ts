@@ -12,6 +12,8 @@ const CLOCK_SLACK_MS = 3_600_000;
 const DAYS_IF_DONE = 1;
 /** For a flagged row, and for a created shipment that is still to be received. */
 const DAYS_IF_OPEN = 2;
+/** Releases before 0.5.0 counted no days. Their open rows go at once if they are this old. */
+const DAYS_IF_UNCOUNTED = 7;
 
 const isWarehouseWork = (action: Action) => isParcelAction(action) || action.kind === 'closeBatch';
 
@@ -43,20 +45,18 @@ export function ageActions(actions: readonly Action[], now: number): Ageing {
     return { renewed: [], expired: [] };
   }
 
-  function daysOf(action: Action) {
-    const { keptSince, daysKept = 0, createdAt } = action;
-    // Releases before 0.5.0 counted no days, and a discarded action gets no answer.
-    if (!keptSince) return Math.max(0, Math.floor((now - Date.parse(createdAt)) / DAY_MS) || 0);
-    return daysKept + Number(keptSince <= dayAgo);
-  }
+  const daysOf = (action: Action) => (action.daysKept ?? 0) + Number(sinceOf(action) <= dayAgo);
+  const longAgo = isoTime(now - DAYS_IF_UNCOUNTED * DAY_MS);
 
   const rows = runningList(actions);
   const rowOf = (action: Action) =>
     isParcelAction(action) ? rows.get(rowKeyOf(action)) : undefined;
   function isOver(action: Action) {
+    if (isQueued(action)) return false;
+    if (!action.keptSince && action.createdAt <= longAgo) return true;
     const row = rowOf(action);
     const isOpen = row === action && (isFlaggedRow(row) || isAwaited(row));
-    return !isQueued(action) && daysOf(action) >= (isOpen ? DAYS_IF_OPEN : DAYS_IF_DONE);
+    return daysOf(action) >= (isOpen ? DAYS_IF_OPEN : DAYS_IF_DONE);
   }
 
   const ageing: Ageing = { renewed: [], expired: [] };
