@@ -131,6 +131,8 @@ test.each([
   'https://shop.example/n/123',
   'https://prati.example/p/RB100000009ME?or=RB100000010ME',
   'https://prati.example/?to=067123456',
+  'https://racun.example/ic/#/verify?iic=5A2B123456C8D9E0F1A2B3C4D5E6F7A8&tin=02012345&prc=35.50',
+  'https://shop.example/order/3f2b8c1e-9d4a-4c7b-8e21-123456abcdef',
   'Marko;067123456;Bar',
 ])('the unknown code %s stays as it was scanned', (code) => {
   expect(numberMeantBy(code, () => false)).toBe(code);

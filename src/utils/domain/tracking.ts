@@ -78,9 +78,15 @@ export function matchCode(code: string, knownNumbers: readonly string[]): string
   return number && (spellings.get(number) ?? null);
 }
 
+/** A hash or a UUID, such as the one in the QR code of every fiscal receipt. */
+const isToken = (field: string) => /^[\da-f-]{32,}$/i.test(field) && /[a-f]/i.test(field);
+
 /** A short run of digits could as well be a phone, a date or an order. */
 const isClearlyANumber = (field: string) =>
-  field.length >= SHORTEST_CARRIED && /\d{6}/.test(field) && /[a-z]|\d{14}/i.test(field);
+  field.length >= SHORTEST_CARRIED &&
+  /\d{6}/.test(field) &&
+  /[a-z]|\d{14}/i.test(field) &&
+  !isToken(field);
 
 /**
  * What to count, show and send for a scan. A link or a DPD barcode is never itself a number, so

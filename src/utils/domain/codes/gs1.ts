@@ -18,7 +18,7 @@ const NAMES_A_PARCEL = /^(00|01|21|401|402|9[1-9])$/;
 
 type Element = [identifier: string, value: string];
 
-function hasCheckDigit(digits: string): boolean {
+export function hasCheckDigit(digits: string): boolean {
   const weighted = [...digits].reverse().map((digit, at) => Number(digit) * (at % 2 ? 3 : 1));
   return weighted.reduce((sum, one) => sum + one, 0) % 10 === 0;
 }

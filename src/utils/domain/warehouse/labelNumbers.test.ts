@@ -4,6 +4,7 @@ import { numberQuestion } from './shipmentEntry.ts';
 const OWN = 'RB100000051ME';
 const NEIGHBOURS = 'RB100000052ME';
 const EAN = '4006381333931';
+const RECEIPT = 'https://racun.example/ic/#/verify?iic=5A2B123456C8D9E0F1A2B3C4D5E6F7A8';
 const DPD = '%008182709980000020033350276';
 
 test.each<[string[], string | undefined, string[], string]>([
@@ -19,6 +20,9 @@ test.each<[string[], string | undefined, string[], string]>([
   [[NEIGHBOURS], OWN, [OWN, NEIGHBOURS], 'doubt'],
   [['ORDER77120', OWN], undefined, ['ORDER77120', OWN], 'doubt'],
   [[EAN], undefined, [EAN], 'doubt'],
+  [['2LME81000+48000001', OWN], undefined, [OWN], 'barcode'],
+  [['(403)ME81000+48000001'], undefined, [], 'doubt'],
+  [[RECEIPT], undefined, [], 'doubt'],
   [['81000', 'https://example.com/t/51'], undefined, [], 'doubt'],
 ])('the codes %j with the printed number %s give %j, by %s', (codes, printed, numbers, source) => {
   expect(numbersOnLabel(codes, printed)).toEqual({ numbers, source });

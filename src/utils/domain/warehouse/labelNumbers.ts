@@ -1,3 +1,4 @@
+import { hasCheckDigit } from '../codes/gs1.ts';
 import { looksLikeNumber, matchCode, normaliseTrackingNumber, numberMeantBy } from '../tracking.ts';
 import { asScanned } from './spelling.ts';
 
@@ -12,15 +13,15 @@ export interface LabelNumbers {
 
 /** Bare, with the country, or behind GS1's identifier for a destination (420, or 421 and a country). */
 const POSTCODE = /^(?:ME|\(?420\)?|\(?421\)?\d{3})?\d{5}$/;
+/** DHL's second barcode: the country, the postcode and the service, shared by many parcels. */
+const ROUTING_CODE = /^(?:2L|\(?403\)?)[\dA-Z]+\+\d+$/;
 
-const mayBeNumber = (code: string) => code !== '' && looksLikeNumber(code) && !POSTCODE.test(code);
+const mayBeNumber = (code: string) =>
+  code !== '' && looksLikeNumber(code) && !POSTCODE.test(code) && !ROUTING_CODE.test(code);
 
 /** EAN-8, UPC-A or EAN-13, told by its check digit. Some carriers number parcels that way too. */
-export function isProductCode(code: string): boolean {
-  if (!/^(?:\d{8}|\d{12,13})$/.test(code)) return false;
-  const weighted = [...code].reverse().map((digit, place) => Number(digit) * (place % 2 ? 3 : 1));
-  return weighted.reduce((sum, one) => sum + one) % 10 === 0;
-}
+export const isProductCode = (code: string) =>
+  /^(?:\d{8}|\d{12,13})$/.test(code) && hasCheckDigit(code);
 
 /** Whether two codes are one number, or one of them carries the other. */
 export const isSameNumber = (one: string, other: string) =>
