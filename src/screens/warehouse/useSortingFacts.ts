@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { findShipment, isFound } from '../../store/commands/lookup';
 import { useAppSelector, useAppStore } from '../../store/hooks';
-import { selectScannedCode } from '../../store/selectors/sorting';
+import { selectScannedCode } from '../../store/selectors/spelling';
 import type { Shipment } from '../../utils/domain/model';
 import { useDevice } from '../shared/device';
 import type { Verdict } from '../shared/scanner/useScanner';

@@ -9,7 +9,7 @@ import { createSelector } from './createSelector';
 import { selectDay } from './day';
 
 /** All that the courier took and has not handed over, whether the office accepted it or not. */
-export const selectCollectedLines = createSelector([selectDay], (day) => cashLines(day, heldOf));
+const selectCollectedLines = createSelector([selectDay], (day) => cashLines(day, heldOf));
 
 export const selectCollected = (state: State) => sumOf(selectCollectedLines(state));
 
@@ -36,7 +36,7 @@ export const selectUnresolved = createSelector([selectDay], (day) =>
   [...day.shipments.values()].filter(isUnresolved),
 );
 
-export const selectOutstandingLines = createSelector([selectDay, selectUnresolved], (day, stops) =>
+const selectOutstandingLines = createSelector([selectDay, selectUnresolved], (day, stops) =>
   stops
     .map((shipment) => ({ shipmentId: shipment.id, amount: toCollect(day, shipment) }))
     .filter(({ amount }) => amount > 0),

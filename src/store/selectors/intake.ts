@@ -61,7 +61,7 @@ export const selectIntakes = createSelector(
 const selectAllResults = createSelector([selectClosings], listResults);
 
 /** The batches that the platform has closed with all of this phone's scans, for a day. */
-export const selectResults = createSelector([selectAllResults, selectSentIds], (results, sentIds) =>
+const selectResults = createSelector([selectAllResults, selectSentIds], (results, sentIds) =>
   results.filter(({ batch }) => sentIds.includes(batch.id)),
 );
 

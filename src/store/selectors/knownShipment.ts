@@ -6,9 +6,14 @@ import { selectAnnounced } from './intake';
 import { selectActions } from './outbox';
 import { selectRow } from './runningList';
 
-export const selectKnownShipment = createSelector(
-  [selectActions, (_: State, number: string) => number],
-  knownShipment,
+const theNumber = (_: State, number: string) => number;
+
+export const selectKnownShipment = createSelector([selectActions, theNumber], knownShipment);
+
+/** Has its own memory, since a scanner asks about its parcel while another one's screen is open. */
+export const selectKnownCity = createSelector(
+  [selectActions, theNumber],
+  (actions, number) => knownShipment(actions, number)?.shipment.city,
 );
 
 /** Whether the running list or an open batch has a parcel with this normalised number. */

@@ -20,7 +20,7 @@ const selectDayId = (state: State) => selectDay(state).workDay?.id ?? null;
 
 const selectStoredPlan = createSelector([(state: State) => state.plan, selectDayId], planOn);
 
-export const selectAreas = createSelector([selectListed], areasOf);
+const selectAreas = createSelector([selectListed], areasOf);
 
 const selectFitsRoute = createSelector(
   [(state: State) => selectStoredPlan(state).order, selectListed, selectAreas],

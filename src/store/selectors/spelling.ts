@@ -30,3 +30,10 @@ export function selectSpelling(state: State, code: string): string {
 
 export const selectScanSpelling = (state: State, { spelling, trackingNumber }: BatchScan) =>
   selectSpelling(state, spelling ?? trackingNumber);
+
+/** A normalised number as it was scanned, for a platform that compares numbers exactly. */
+export function selectScannedCode(state: State, number: string): string {
+  const row = selectRow(state, number);
+  const scan = state.intake.scans.find(({ trackingNumber }) => trackingNumber === number);
+  return scan?.spelling ?? (row && spellingOf(row)) ?? number;
+}

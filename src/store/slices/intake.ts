@@ -31,17 +31,11 @@ export const intake = createSlice({
   },
   extraReducers: (on) =>
     on
-      .addCase(
-        workspaceOpened,
-        (
-          _,
-          {
-            payload: {
-              intake: { begun, scans },
-            },
-          },
-        ) => ({ begun, scans: freeze(scans) }),
-      )
+      .addCase(workspaceOpened, (_, { payload }) => ({
+        begun: payload.intake.begun,
+        // Immer leaves what is frozen alone, and would otherwise walk every scan.
+        scans: freeze(payload.intake.scans),
+      }))
       .addCase(signedOut, () => initialState),
 });
 

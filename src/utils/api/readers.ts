@@ -46,8 +46,8 @@ import {
 // Whatever these readers give also satisfies the strict schemas, so it can be stored and sent.
 
 /** In place of an id or a time that the platform left out and the app can do without. */
-export const UNSTATED_ID = 'unstated';
-export const UNSTATED_TIME = '1970-01-01T00:00:00.000Z';
+const UNSTATED_ID = 'unstated';
+const UNSTATED_TIME = '1970-01-01T00:00:00.000Z';
 
 const spareId = id.catch(UNSTATED_ID);
 const spareTime = time.catch(UNSTATED_TIME);

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-export const MAX_LOG_ENTRIES = 100;
+const MAX_LOG_ENTRIES = 100;
 
 const logEntry = z.object({
   place: z.string().max(200),

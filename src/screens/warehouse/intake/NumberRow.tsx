@@ -5,7 +5,7 @@ import {
   selectScanned,
   selectScannedElsewhere,
 } from '../../../store/selectors/intake';
-import { selectScannedCode } from '../../../store/selectors/sorting';
+import { selectScannedCode } from '../../../store/selectors/spelling';
 import { standingOf } from '../../../utils/domain/tally';
 import { useMessages } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/navigation';

@@ -1,7 +1,7 @@
 import { countScan } from '../../../store/commands/intake';
 import { useAppSelector, useAppStore } from '../../../store/hooks';
 import { selectExpected, selectScanned } from '../../../store/selectors/intake';
-import { selectKnownCity } from '../../../store/selectors/sorting';
+import { selectKnownCity } from '../../../store/selectors/knownShipment';
 import { isTakeBack } from '../../../utils/domain/warehouse/runningList';
 import { useMessages } from '../../../utils/i18n';
 import { useScanner, type Scanning } from '../../shared/scanner/useScanner';

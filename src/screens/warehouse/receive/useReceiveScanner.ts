@@ -1,10 +1,9 @@
 import { receive } from '../../../store/commands/parcels';
 import { useAppSelector, useAppStore } from '../../../store/hooks';
 import type { State } from '../../../store/makeStore';
-import { selectIsKnownNumber } from '../../../store/selectors/knownShipment';
+import { selectIsKnownNumber, selectKnownCity } from '../../../store/selectors/knownShipment';
 import { selectQueue } from '../../../store/selectors/outbox';
 import { selectRow } from '../../../store/selectors/runningList';
-import { selectKnownCity } from '../../../store/selectors/sorting';
 import { batchIdOf, type Action } from '../../../utils/domain/queue/action';
 import { stateOf } from '../../../utils/domain/warehouse/runningList';
 import { useMessages, type Messages } from '../../../utils/i18n';

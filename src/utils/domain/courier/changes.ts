@@ -3,7 +3,7 @@ import { isExpenseAction, type Action, type OutcomeAction } from '../queue/actio
 import type { Day } from './day.ts';
 
 /** The changes to a stop's details. Their marks stay on the stop after they were seen. */
-export const DETAIL_CHANGES = ['amount', 'address', 'phone', 'instruction'] as const;
+const DETAIL_CHANGES = ['amount', 'address', 'phone', 'instruction'] as const;
 export const PARCEL_CHANGES = [
   'added',
   'removed',

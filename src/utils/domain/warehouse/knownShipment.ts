@@ -1,5 +1,5 @@
 import type { Shipment, ShipmentDetails } from '../model.ts';
-import { isParcelAction, type Action } from '../queue/action.ts';
+import { isParcelAction, needsCorrection, stands, type Action } from '../queue/action.ts';
 import { numberOf } from './runningList.ts';
 
 /** A shipment as the warehouse shows it. One created here has only what its form held. */
@@ -25,7 +25,7 @@ export function knownShipment(actions: readonly Action[], number: string): Known
       return { shipment: { ...action.officeCopy, status: status(action.officeCopy.status) }, asOf };
     }
     // A refused creation may describe another parcel than the one that has its number.
-    if (action.kind === 'createShipment' && (state === 'waiting' || state === 'acknowledged')) {
+    if (action.kind === 'createShipment' && stands(action) && !needsCorrection(action)) {
       return { shipment: { ...action.payload, type: 'standard', status: status('created') }, asOf };
     }
     isScannedSince ||= state === 'acknowledged';

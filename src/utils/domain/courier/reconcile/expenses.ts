@@ -17,13 +17,13 @@ function matches(action: ExpenseAction | undefined, listed: Expense | undefined)
 }
 
 /** By expense, all that was done to it in this day. */
-export const expenseVersions = (journal: Journal, dayId: string | undefined) =>
+const expenseVersions = (journal: Journal, dayId: string | undefined) =>
   groupBy(
     journal.actions.filter(isExpenseAction).filter((one) => journal.dayIdOf(one) === dayId),
     ({ payload }) => payload.id,
   );
 
-export const lastStanding = (versions: readonly ExpenseAction[]) =>
+const lastStanding = (versions: readonly ExpenseAction[]) =>
   versions.filter((one) => !isDropped(one)).pop();
 
 /** This phone's last changes of the day's expenses that the list does not show. */
