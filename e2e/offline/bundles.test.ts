@@ -82,6 +82,18 @@ test('a clearing that stops half way brings no answered scan back as unsent', as
   expect(stateCounts()).toEqual([0, 156]);
 });
 
+test('an emptied bundle that cannot be deleted fails no clearing, and goes later', async () => {
+  await app.relaunch();
+  await app.goOnline();
+  phone.undeletable = /~/;
+  expect(await app.run(clearList(selectClearable(app.state)))).toBe('saved');
+  expect([rows(app), keysLike(/actions/).length]).toEqual([[], 2]);
+
+  phone.undeletable = undefined;
+  await app.run(removeScan('BULK', inboundNumber(7)));
+  expect(keysLike(/actions/)).toEqual([]);
+});
+
 test.each([
   ['one value garbled', (text: string) => text.replace('"seq":7,', '"seq":?,'), 204, 1],
   ['its end cut off', (text: string) => text.split('\n').slice(0, -3).join('\n'), 202, 3],

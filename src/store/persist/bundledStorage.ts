@@ -1,5 +1,6 @@
 import type { Device, KeyValueStorage } from '../../utils/device/types';
 import { runsOf, sortBy } from '../../utils/domain/lists';
+import { report } from '../../utils/report';
 import { BUNDLE_VALUES, fitsBundle, readBundle, writeBundle, type Member } from './bundle';
 import { isBundleKey, keys as names } from './keys';
 import { keysUnder, type Values } from './values';
@@ -48,11 +49,16 @@ export function withBundles({ storage, newId }: Device): BundledStorage {
     for (const key of keys) singles.delete(key);
   }
 
+  /** Never rejects: the values have gone by now, and the caller must not think that they remain. */
   async function removeEmptyBundles() {
     const empty = [...bundles].flatMap(([name, members]) => (members.length === 0 ? name : []));
     if (empty.length === 0) return;
-    await storage.removeMany(empty);
-    for (const name of empty) bundles.delete(name);
+    try {
+      await storage.removeMany(empty);
+      for (const name of empty) bundles.delete(name);
+    } catch (error) {
+      report('storage.tidy', error);
+    }
   }
 
   const isOnlyBundled = (key: string) => bundled.has(key) && !singles.has(key);
