@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { receive } from '../../server/platform/warehouse';
 import {
   expectScansSent,
@@ -50,6 +51,17 @@ test('an unknown number offers Create, and then shows the new shipment', async (
   await sees('Goran Đurišić');
   await seesNo('Not sent yet');
   expect(statusOf('ab-12') ?? statusOf('AB12')).toBe('created');
+});
+
+test('a link that was looked up does not become the number of a new shipment', async () => {
+  await startWork();
+  await tap('Find a shipment');
+  await holdUp('https://shop.example/akcija');
+  await tap('Create shipment');
+  await tap('Enter by hand');
+  await typeRecipient();
+  await tap(/^Save/);
+  await waitFor(() => expect(statusOf('UR000000001ME')).toBe('created'));
 });
 
 test("offline, a row opens with what the phone knew, and the platform's news follows", async () => {

@@ -2,6 +2,7 @@ import { newSubjectId } from '../../../store/commands/enqueue';
 import { useAppDispatch } from '../../../store/hooks';
 import type { Action } from '../../../utils/domain/queue/action';
 import { shipmentSubject } from '../../../utils/domain/queue/kinds';
+import { isLinkOrRecord } from '../../../utils/domain/tracking';
 import { spellingOf } from '../../../utils/domain/warehouse/runningList';
 import {
   settledAs,
@@ -28,9 +29,11 @@ export function useShipmentEntry(
   const { draft, opened, change, setDraft } = useDraft(
     'shipment',
     () => {
+      // A label's QR code may have been looked up, and its link must not become the number.
+      const given = isLinkOrRecord(params.trackingNumber ?? '') ? undefined : params.trackingNumber;
       // A number that was refused as taken is open to a new photo. Any other counts as typed.
       const trackingNumber =
-        refused && refused.lastError !== 'duplicate' ? spellingOf(refused) : params.trackingNumber;
+        refused && refused.lastError !== 'duplicate' ? spellingOf(refused) : given;
       return {
         id: params.id ?? dispatch(newSubjectId()),
         typed: { ...(trackingNumber && { trackingNumber }) },
