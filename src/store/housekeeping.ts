@@ -30,7 +30,9 @@ export const forgetOldRows =
     if (renewed.length > 0) await dispatch(commit(owner, { actions: renewed }));
   };
 
-/** Flagged rows wait for an operator who has signed out, but no longer than for one who stays. */
+/**
+ * Ages the rows of operators who have signed out, so that their flagged rows do not stay for ever.
+ */
 const forgetRowsOfAbsent =
   (): Thunk<Promise<void>> =>
   async (_, getState, { device }) => {

@@ -12,7 +12,7 @@ export const markChangesSeen = (shown: readonly Change[]) =>
     return (await dispatch(commit(owner, { changes }))) ? 'saved' : 'storage';
   });
 
-/** The courier's word that a day in doubt was settled on another phone. */
+/** The courier confirms that a day in doubt was settled on another phone. */
 export const confirmHandedOver = (pastDayId: string) =>
   asCurrentUser((owner) => async (dispatch) => {
     const draft = dispatch(draftBooks());

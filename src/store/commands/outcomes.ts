@@ -39,7 +39,8 @@ const outcomeWork = ({ shipmentId, parcel, report, photoId }: OutcomeInput): Wor
     return {
       kind: 'recordOutcome',
       payload: lowered.length > 0 ? { ...event, replacesEventIds: lowered } : event,
-      // The shipment as it is now, so that only the office's later changes read as overruling this.
+      // The shipment is copied as it is now, so that only changes which the office makes later can
+      // overrule this outcome.
       parcel: parcelOf(shipment ? { ...shipment, codAmount: parcel.codAmount } : parcel),
       photoId,
     };

@@ -44,7 +44,7 @@ const creation = (id: string, details: ShipmentDetails): Work => ({
     const code = details.trackingNumber ?? '';
     const trackingNumber = normaliseTrackingNumber(code) || undefined;
     if (trackingNumber && isNumberTaken(state, trackingNumber, id)) return 'numberTaken';
-    // A number that this creation was refused with proves no spelling.
+    // In a correction the number is sent as typed, since the platform refused the earlier spelling.
     const sent = correcting ? asScanned(code) : selectSpelling(state, code);
     const spelling = trackingNumber && storedSpelling(sent, trackingNumber);
     return { kind: 'createShipment', payload: { ...details, id, trackingNumber }, spelling };
@@ -62,7 +62,10 @@ function scanToFollow(state: State, code: string): Work[] {
   ];
 }
 
-/** Extras under a number that this correction gives up. Closing would receive another shipment. */
+/**
+ * A batch's unexpected scans of the number that this correction gives up. Closing the batch would
+ * otherwise receive the other shipment that has that number.
+ */
 function scansLeftBehind(state: State, id: string, code: string) {
   const refused = selectRefused(state, shipmentSubject(id));
   const lost = refused?.kind === 'createShipment' && refused.payload.trackingNumber;
@@ -86,7 +89,10 @@ export const createShipment =
     return result;
   };
 
-/** Removes only what was answered when the operator was asked, so no flag goes unseen. */
+/**
+ * Removes only the rows that are as the operator saw them when confirming, so no new flag goes
+ * unseen.
+ */
 export const clearList = (answered: readonly Action[]) =>
   asCurrentUser((owner) => async (dispatch, getState) => {
     const agreed = new Map(answered.map(({ id, state }) => [id, state]));

@@ -42,7 +42,7 @@ const amendQueue =
     return result;
   };
 
-/** The platform may have refused a photo's address because it lost the photo. */
+/** After an `invalid` refusal the photo is uploaded again, since the platform may have lost it. */
 const requeued = (action: Action): Action => ({
   ...action,
   ...REQUEUED,

@@ -50,7 +50,8 @@ const cacheKeys =
     const state = getState();
     const sent = [...selectSentClosings(state), ...selectAcceptedRows(state)];
     const allKeys = await device.storage.getAllKeys();
-    // Deleting may stop half way, and each of these would count again without what follows it.
+    // The order matters if deleting stops half way: a batch's scans without their closing would
+    // look unsent.
     return [
       keys.draft(owner),
       ...keysUnder(keys.cache(owner), allKeys),

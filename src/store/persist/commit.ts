@@ -104,7 +104,10 @@ export const forgetClosings =
     (await dispatch(forgetIntake(owner, selectSentIntake(getState())))) &&
     dispatch(forgetActions(owner, closings));
 
-/** Actions go before their past day, without which they would count as unsettled again. */
+/**
+ * A past day's actions are deleted before the day itself. Without it they would count as unsettled
+ * again.
+ */
 export const forgetOldWork =
   (owner: string): Thunk<Promise<void>> =>
   async (dispatch, getState, { device }) => {

@@ -29,7 +29,7 @@ export async function loadHistory(device: Device, owner: string, allKeys: string
       unpack(storedPastDay, values[key]),
       parcelList.read(parcelsKey(key), values),
     ];
-    // The sums alone still keep the day's cash from being asked for again.
+    // A day whose parcels are damaged is kept, so that its cash is not asked for again.
     if (head) days.push({ ...head, parcels: parcels ?? [] });
     if (!head || !parcels)
       damaged[head ? parcelsKey(key) : key] = values[head ? parcelsKey(key) : key] ?? null;

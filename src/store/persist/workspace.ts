@@ -66,7 +66,8 @@ export async function loadWorkspace(device: Device, owner: string): Promise<Work
   }
   return {
     ...outbox,
-    // A past day's number tells which openings it ended, so it is never given out again.
+    // A past day's `lastSeq` tells which shifts it ended, so no sequence number up to it is used
+    // again.
     lastSeq: Math.max(outbox.lastSeq, ...days.map(({ lastSeq }) => lastSeq)),
     records: cache.records,
     days,

@@ -105,7 +105,10 @@ export function selectNotReopened(state: State, shipmentId: string) {
 const eventIdOf = (action: Action) =>
   action.kind === 'reopen' ? action.payload.eventId : action.id;
 
-/** The dropped actions that matter. A reopened outcome needs nothing, whatever became of it. */
+/**
+ * The rejected and discarded actions that the user is shown. An outcome that was reopened since is
+ * left out.
+ */
 export const selectSetbacks = createSelector(
   [selectDropped, selectReopenings],
   (dropped, reopenings) => dropped.filter((action) => !reopenings.has(eventIdOf(action))),

@@ -5,7 +5,7 @@ import type { HeadingRow } from './routeRows';
 
 /**
  * One row for each open parcel, in driving order. The first of a group carries its heading. They
- * are drawn from the route's own stops, which Start shift then finds ready.
+ * come from the Route screen's selector, so Start shift has nothing left to compute.
  */
 export const selectOpenDayRows = createSelector([selectRouteStops], ({ ahead, later }) => {
   const groups = groupsOf([...ahead, ...later]);

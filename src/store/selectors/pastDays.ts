@@ -7,7 +7,10 @@ export const selectPastDays = createSelector([selectHistory], ({ days }) =>
   [...days].reverse().sort((a, b) => b.date.localeCompare(a.date)),
 );
 
-/** The days in doubt for which the courier's word still matters, as no settlement has followed. */
+/**
+ * The days in doubt that the courier is still asked about, since no settlement has handed over
+ * their cash.
+ */
 export const selectDaysInDoubt = createSelector(
   [selectPastDays, selectUnaccepted],
   (days, unaccepted) => {

@@ -26,7 +26,10 @@ export const selectReceivedCount = createSelector(
 /** Created on this phone, and not known to have been received by anyone. */
 export const selectCreatedRows = createSelector([selectRows], (rows) => rows.filter(isAwaited));
 
-/** Their issued numbers may be nowhere else in the warehouse, and go when the list does. */
+/**
+ * Sent creations that are not yet received. Clearing the list loses their issued numbers, which may
+ * be on no parcel yet.
+ */
 export const selectSentCreationCount = (state: State) =>
   selectCreatedRows(state).filter((row) => !isQueued(row)).length;
 

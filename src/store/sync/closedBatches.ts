@@ -7,8 +7,8 @@ import type { Link } from '../services';
 import { advance } from './progress';
 
 /**
- * Deletes the scans that the platform now has, and the closings that are no result. Call it with the
- * write lock, on records that were asked for after the closings were answered.
+ * Deletes the batch scans that the platform now has, and the closings that have no result to show.
+ * Call it with the write lock, on records that were asked for after the closings were answered.
  */
 export const forgetSentCounting =
   (owner: string): Thunk<Promise<boolean>> =>

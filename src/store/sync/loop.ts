@@ -12,7 +12,9 @@ import { storeRemainingReceipts } from './receipts';
 import { createRefresher } from './refresher';
 import { createSender } from './sender';
 
-/** A shift that was started with no signal may since have been worked on another phone. */
+/**
+ * Whether a shift's start is being sent late. The day may since have been worked on another phone.
+ */
 const isLateOpening = ({ lastError, resent }: Action) => lastError === 'offline' && !resent;
 
 /** Sends and refreshes take turns in one loop, so no refresh is overtaken by a send or by another. */

@@ -49,12 +49,16 @@ async function readPayouts({ api }: Link, state: State, day: Replies['day']) {
   }
   const isNotFound = reply.failure.type === 'refused' && reply.failure.fault === 'notFound';
   if (!isNotFound) return reply;
-  // A day that the platform does not know cannot wait for its payouts, or it could never end.
+  // A day that the platform does not know counts as having no payouts, or it could never be
+  // settled.
   const hasNone = current?.id === workDayId || opening?.resent;
   return hasNone ? ({ ok: true, data: known ?? { workDayId, list: [] } } as const) : reply;
 }
 
-/** Another phone may have delivered a parcel whose cash this one holds. Only its shipment tells. */
+/**
+ * Looks up the parcels off the route whose cash this phone holds, since another phone may have
+ * delivered them.
+ */
 async function lookUpHeldParcels({ api, isLive }: Link, state: State, route: RouteReading) {
   const held = new Set(selectUnaccepted(state).map(({ shipmentId }) => shipmentId));
   for (const { id } of route.shipments) held.delete(id);

@@ -23,7 +23,7 @@ export const oneWriteOf = (scans: readonly BatchScan[]) => ({
 });
 
 export function receiptOf(state: State, scan: BatchScan, now: Stamp): Intent<'receive'> {
-  // Of a scan with no time, all that is known is that it was made before now.
+  // A scan from before 0.5.0 has no time, and counts as made now.
   const { batchId, trackingNumber, scanned = now } = scan;
   const spelling = storedSpelling(selectScanSpelling(state, scan), trackingNumber);
   return { kind: 'receive', payload: { trackingNumber }, spelling, scanned, batchId };

@@ -58,7 +58,8 @@ export const refreshDay =
         fetchedAt: problem && known ? known.fetchedAt : isoTime(device.clock.now()),
       };
       const base = renewed ?? known;
-      // Without the day's lists of work, the phone could not follow a reopening, so it offers none.
+      // Optional routes count only if the platform lists the day's work, which the phone needs to
+      // follow a reopening.
       const offered = day && { offers: day.work ? day.offers : [] };
       const records: Records | null = base && { ...base, ...offered, ...(payouts && { payouts }) };
 
@@ -72,7 +73,8 @@ export const refreshDay =
       const { amendment } = draft;
       const write = { ...amendment, records: records ?? undefined };
       if (!(await dispatch(commit(link.owner, write)))) return NOT_STORED;
-      // Until the route is renewed, a refused action may hold the newer copy of its shipment.
+      // Old work goes only once the route is renewed. Until then a refused action may hold the
+      // newest copy of its shipment.
       if (route) await dispatch(forgetOldWork(link.owner));
       await dispatch(keepPlan(link.owner));
       return { problem, isAwaiting, hasQueued: amendment.actions.some(isQueued) };

@@ -48,7 +48,7 @@ const openDay: Request<'openDay'> = async (api, action, journal) => {
   const { id: idempotencyKey, payload: body } = action;
   const opened = await api(endpoints.openDay, { idempotencyKey, body });
   if (!opened.ok) return opened;
-  // A day that has ended keeps its id, which its history goes by.
+  // A day that has ended here keeps its old id, since its history is stored under it.
   if (action.resent && !journal.isCurrent(action)) return { ok: true, data: {} };
   const named = (id: string | undefined) =>
     id ? { officeDayId: id === body.id ? undefined : id } : {};
@@ -65,8 +65,9 @@ const REQUESTS: { [K in Kind]: Request<K> } = {
   recordOutcome(api, action, journal) {
     const { id, payload, photoUrl, resent } = action;
     const body = { ...inOfficeDay(payload, journal), photoUrl: photoUrl ?? payload.photoUrl };
-    // The answer to a second sending names the day that holds the event, which another phone may
-    // have changed. A day that ended before the outcome was saved is a restored platform's mistake.
+    // When an outcome is sent again, the answer names the day that holds it, which another phone
+    // may have changed. A day that had ended before the outcome was saved is ignored: only a
+    // platform restored from a backup names one.
     const isMovedTo = (dayId: string) =>
       resent && dayId !== body.workDayId && !journal.endedBefore(dayId, action);
     return keep(api(endpoints.recordOutcome, { idempotencyKey: id, body }), (dayId) =>

@@ -12,7 +12,10 @@ const spelled = <T>({ payload, spelling }: { payload: T; spelling?: string }): T
 export const sendCreation = (api: Api, action: Action<'createShipment'>) =>
   api(endpoints.createShipment, { idempotencyKey: action.id, body: spelled(action) });
 
-/** A refusal that does not show the shipment may be of a take-back, which a lookup then tells. */
+/**
+ * Sends a scan with its age. If a refusal comes without the shipment, a lookup tells whether the
+ * parcel is a take-back.
+ */
 export async function sendScan(
   api: Api,
   action: ScanAction,

@@ -68,7 +68,8 @@ export const createSender =
       const isAnswered = !isTransient(sent.lastError);
       const changesMore = sent.resent || policyOf(sent).refreshWhen.includes(sent.state);
       if (isAnswered && changesMore) refresher.request('full');
-      // A corrected closing stands ahead of the scans that it waits for.
+      // A corrected closing is ahead of its scans in the queue, so it needs another walk once they
+      // are sent.
       if (isAnswered && batchIdOf(sent)) wake();
       if (!isQueued(sent)) {
         // This walk may have passed over a correction that awaited the opening.

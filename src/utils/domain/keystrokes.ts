@@ -1,4 +1,7 @@
-/** Too long for the next code to begin with it by chance, which would hide that it was cleared. */
+/**
+ * The field is cleared only once its text is this long. The next code cannot begin with all of it
+ * by chance, so `change` always notices the clearing.
+ */
 const FULL_LENGTH = 200;
 
 /**

@@ -72,14 +72,14 @@ export function watchFrames() {
       (isKnown(lead) || (!awaitsBetter && age(last) >= waitAfter(last, lead)));
 
     if (counts) {
-      // The parcel before has made way, so showing it again is a new scan.
+      // Another parcel has been in view, so showing the last one again is a new scan.
       if (lead !== last.number && !last.beside.has(lead)) inView.delete(last.number);
       sighting.isCounted = true;
       last = { number: lead, seenAt: now, beside: new Set() };
       stayWith(last);
     }
     if (sighting.isCounted) {
-      // Its rivals start again, so that misreads never add up.
+      // The other codes' frames are counted afresh, so that misreads never add up to a scan.
       for (const [number, other] of inView) if (rank(number) <= best) other.frames = 0;
     }
     return counts ? lead : null;

@@ -63,7 +63,7 @@ export function findKnownNumber(code: string, isKnown: (number: string) => boole
   const carried = numbersCarriedBy(code).filter(counts);
   const [found] = carried;
   if (!found || carried.some((other) => other !== found)) return null;
-  // A second known number is a doubt wherever it stands.
+  // A second known number anywhere in the code makes it unclear which parcel is meant.
   const words = dataOf(code)
     .split(/[^\p{L}\d]+/u)
     .map(normaliseTrackingNumber);

@@ -13,8 +13,8 @@ interface Props {
 }
 
 /**
- * Keeps a card that a handheld scanner opened true to the parcel in the hand. Unheard, the next
- * scan would leave the last parcel's card up, and its Enter would press one of the buttons.
+ * Listens for the next scan on a card that a handheld scanner opened. Otherwise the last parcel's
+ * card would stay up, and the scanner's Enter would press one of its buttons.
  */
 export function NextScan({ id, isPaused }: Props) {
   const t = useMessages();

@@ -116,7 +116,10 @@ function enterDay(draft: Draft, old: OldRecords) {
   }
 }
 
-/** Format 1 asked again for a parcel whose cash a settlement had carried, so this is new cash. */
+/**
+ * Format 1 asked the recipient to pay again for a parcel whose cash had been handed over as
+ * unaccepted. So the amount of such a delivery is new cash, on top of `paidBefore`.
+ */
 function restateAsNewCash(actions: Action[], history: History): Action[] {
   const journal = readJournal(actions, history);
   return journal.outcomes.flatMap((action) => {

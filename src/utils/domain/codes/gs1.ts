@@ -38,7 +38,10 @@ function elementsOf(code: string): Element[] {
   return elements;
 }
 
-/** With no sign of GS1, any number may begin like an identifier, so the value must vouch for it. */
+/**
+ * In a code that is not marked as GS1, any number may begin like an identifier, so the value's form
+ * must fit too.
+ */
 function isUnmistakable([identifier, value]: Element): boolean {
   if (identifier === '401') return /^[A-Z]/.test(value);
   if (identifier === '402') return value.length === 17 && hasCheckDigit(value);

@@ -1,7 +1,10 @@
 import type { Cents } from '../model.ts';
 import type { Payment } from './payment.ts';
 
-/** What the recipient had paid when the outcome sheet opened, and the part that a delivery omits. */
+/**
+ * What the recipient had paid when the outcome sheet opened (`paid`), and how much of that is
+ * already accounted for, so that a new delivery leaves it out (`onRecord`).
+ */
 export type EarlierPayment = Pick<Payment, 'paid' | 'onRecord'>;
 
 /** What a delivery should state. That includes cash which the courier holds from an earlier try. */

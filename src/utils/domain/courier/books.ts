@@ -57,7 +57,7 @@ export class Draft {
     return { actions, days, changes: this.changes };
   }
 
-  /** With a sequence number, the day without what was recorded after it. */
+  /** The day as the screens show it. With `upTo`, as it was at that sequence number. */
   deriveDay(upTo = Infinity): Day {
     return deriveDay(this.records, journalUpTo(this.journal, upTo), this.history, this.courierId);
   }
@@ -70,7 +70,10 @@ export class Draft {
     }
   }
 
-  /** Enters what the platform has and the journal lacks. */
+  /**
+   * Adds to the journal an action that the platform has and this phone lacks, such as another
+   * phone's.
+   */
   adopt(id: string, intent: Intent, progress: Partial<Progress> = {}) {
     const head = { id, seq: ++this.lastSeq, createdAt: isoTime(this.now) };
     this.put({

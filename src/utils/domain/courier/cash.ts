@@ -40,7 +40,10 @@ export interface Sums {
   takings: Cents;
   /** Cash that the courier holds and the takings leave out. */
   unaccepted: ShipmentCash[];
-  /** Takes out what the other lines repeat from an earlier settlement. Almost always 0. */
+  /**
+   * Cash in the other lines that an earlier settlement already handed over, and that is therefore
+   * subtracted. Almost always 0.
+   */
   settledEarlier: Cents;
   expensesTotal: Cents;
   payoutsTotal: Cents;

@@ -10,7 +10,7 @@ export const PARCEL_CHANGES = [
   'sentOutAgain',
   'refused',
   'overruled',
-  /** On another phone. */
+  /** The outcome was reopened on another phone. */
   'reopened',
   'reopenRefused',
   ...DETAIL_CHANGES,
@@ -119,7 +119,10 @@ export function expenseChanges(before: Day, after: Day): Change[] {
   });
 }
 
-/** The parcels of these undone outcomes that the office took away while they looked finished. */
+/**
+ * News of the parcels that the office took away before the courier undid these outcomes. Until the
+ * Undo they looked finished, so nothing was announced.
+ */
 export const removalsAmong = (undone: readonly OutcomeAction[], day: Day): Change[] =>
   undone
     .filter(({ payload }) => !day.shipments.has(payload.shipmentId))
@@ -143,7 +146,10 @@ export function rejectionOf(action: Action): Change[] {
 export const isRefusal = ({ kind }: Change) =>
   kind === 'refused' || kind === 'reopenRefused' || kind === 'expenseSettled';
 
-/** A refusal and each detail have a line of their own. All other news of a subject shares one. */
+/**
+ * The list has one line for each refusal and each changed detail, and one for all other news of a
+ * parcel or an expense.
+ */
 const lineOf = (change: Change) =>
   `${change.id} ${isDetailChange(change) || isRefusal(change) ? change.kind : ''}`;
 
@@ -171,7 +177,7 @@ export const withSeen = (listed: readonly Change[], shown: ReadonlySet<Change>):
     return isDetailChange(change) || isInVan(change) ? { ...change, seen: true } : [];
   });
 
-/** Only unseen news outlasts its day, and by then the van has been emptied. */
+/** When a day ends, only unseen news stays, and no parcel is in the van any more. */
 export const afterDayEnd = (listed: readonly Change[]): Change[] =>
   listed
     .filter((change) => !isDetailChange(change) && !change.seen)

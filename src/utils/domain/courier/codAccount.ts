@@ -11,7 +11,10 @@ export const COD_PARTS = [
   'over',
 ] as const;
 
-/** Where the cash on delivery stands. The parts add up to all of it, so `over` is negative. */
+/**
+ * Splits the day's cash on delivery into parts that add up to the amounts due. Overpayments
+ * (`over`) are therefore negative.
+ */
 export type CodAccount = Record<(typeof COD_PARTS)[number], ShipmentCash[]>;
 
 function unpaidPart(stop: Shipment | undefined) {

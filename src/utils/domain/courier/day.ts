@@ -36,7 +36,10 @@ export interface Day {
   settling: Action<'settle'> | undefined;
 }
 
-/** One list for every parcel that has none, so that its view is not derived again. */
+/**
+ * Shared by all parcels with nothing recorded. A new empty list would make `viewOf` derive each
+ * again.
+ */
 const NONE: never[] = [];
 
 function deriveParcels(
@@ -110,7 +113,7 @@ export function cashLines({ payments }: Day, amountOf: (payment: Payment) => Cen
   return lines;
 }
 
-/** The day's lines, with payouts that have not loaded as none. */
+/** The lines of the day's settlement. Payouts count as 0 until they have loaded. */
 export function sumsOf(day: Day, { deductions }: History): Sums {
   const [expenses, payouts] = [[...day.expenses.values()], day.payouts ?? []];
   const countedTwice = cashLines(day, (payment) => payment.inTakings - heldOf(payment));

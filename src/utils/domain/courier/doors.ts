@@ -5,7 +5,7 @@ import { cityName } from './grouping.ts';
 
 const nameKey = (name: string) => fold(name).split(' ').sort().join(' ');
 
-/** Only the breaks between numbers count, so that 28/12 is never 2/812. */
+/** Spaces and punctuation are ignored except between numbers, so that 28/12 is never 2/812. */
 const houseKey = (address: string) =>
   addressWords(address)
     .replace(/\bbul\b/, 'bulevar')

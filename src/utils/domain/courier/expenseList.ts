@@ -3,7 +3,10 @@ import { isAccepted, isDropped, isExpenseAction, needsNewPhoto } from '../queue/
 import type { History } from './history.ts';
 import type { Journal } from './journal.ts';
 
-/** A receipt taken on this phone has an id, and also an address once it is uploaded. */
+/**
+ * A receipt photographed on this phone has a `photoId`, and also a `receiptUrl` once it is
+ * uploaded.
+ */
 export type ExpenseEntry = Expense & { photoId?: string };
 
 /** The expenses that come off the next settlement, each as it was last entered. */
@@ -11,7 +14,8 @@ export function deriveExpenses({ actions, isCurrent }: Journal, history: History
   const expenses = new Map<string, ExpenseEntry>();
   for (const action of actions.filter(isExpenseAction)) {
     const { kind, payload, photoId, photoUrl } = action;
-    // One that came too late for its own day was still paid from the courier's pocket.
+    // An expense that reached no settlement of its own day comes off the next one, since the
+    // courier has paid it.
     const isLate = !isAccepted(action) && !history.deductions.has(payload.id);
     if (isDropped(action) || !(isCurrent(action) || isLate)) continue;
 

@@ -17,7 +17,10 @@ const isDelivery = (outcome: OutcomeAction | undefined): outcome is OutcomeActio
 const tookBack = ({ parcel, payload }: OutcomeAction) =>
   takesItemBack(parcel) && payload.exchangeTakenBack !== false;
 
-/** The office clears the courier when it calls a parcel in, and a receipt leaves the courier on it. */
+/**
+ * Whether the warehouse has scanned the parcel in. That leaves `courierId` set, while the office
+ * clears it when it recalls a parcel that is still in the van.
+ */
 const isReceived = ({ status, courierId }: Shipment) => status === 'in_warehouse' && !!courierId;
 
 /** Why the parcel itself goes back, if it was not handed over at its door. */

@@ -5,8 +5,9 @@ export const HISTORY_DAYS = 35;
 const HISTORY_MS = HISTORY_DAYS * 24 * 3600_000;
 
 /**
- * `settledElsewhere` has no known figures. A `lapsed` day was closed with no settlement, and one
- * `inDoubt` by a platform that does not say how. The cash of those two goes with the next day.
+ * A day `settledElsewhere` was settled on another phone, with figures that this one lacks. A
+ * `lapsed` day was closed with no settlement. A day `inDoubt` was closed by a platform that does
+ * not say how. The cash of the last two is handed over with the next day.
  */
 export const PAST_DAY_STATES = [
   'submitted',

@@ -18,7 +18,7 @@ interface Entries {
   recorded: readonly OutcomeAction[];
   /** The outcomes that were not reopened. */
   outcomes: readonly OutcomeAction[];
-  /** The outcomes that were. They count for nothing but the cash that the courier kept. */
+  /** The outcomes that were reopened. They matter only for the cash that the courier kept. */
   reopened: readonly Reopened[];
   reopenings: readonly Action<'reopen'>[];
   settlements: readonly Action<'settle'>[];
@@ -32,7 +32,7 @@ export interface Journal extends Entries {
   openDayId: string | undefined;
   /** Changes whenever any action's day, or the open day, does. */
   dayNames: string;
-  /** The platform's id of the day that this phone calls by this name. */
+  /** The platform's id of a day, from the id that this phone gave it when the shift started. */
   officeIdOf(name: string): string;
   dayIdOf(action: Action): string | undefined;
   /** Whether the action belongs to the open day. */

@@ -89,7 +89,10 @@ export function cashOn(lines: readonly SheetLine[]) {
   return cash;
 }
 
-/** The amount typed for this parcel, if it may be the cash held out for all the ticked ones. */
+/**
+ * The amount typed for this parcel, if it looks like the recipient's payment for all the ticked
+ * parcels together.
+ */
 export function paymentTypedIn(line: SheetLine, ticked: readonly SheetLine[]): Cents | undefined {
   const [typed, cash] = [amountOn(line) ?? 0, cashOn(ticked)];
   const overDue = typed - dueOn(line);
@@ -127,7 +130,7 @@ function readDelivery(draft: OutcomeDraft, line: SheetLine, takenByCaption: stri
     paidBefore: line.earlier.onRecord || undefined,
     exchangeTakenBack: takesItemBack(parcel) ? takenBack : undefined,
   };
-  // The rules see the courier's own note alone: a name explains no amount.
+  // Only the courier's own note is checked, since "Taken by" does not explain a different amount.
   const problems: LineProblems = checkOutcome(typed, { ...parcel, codAmount }, false);
   if ('problem' in amount) problems.codCollected = amount.problem;
   if (typed.exchangeTakenBack === false) problems.exchangeTakenBack = 'required';

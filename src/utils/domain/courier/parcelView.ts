@@ -14,7 +14,7 @@ function derive(facts: ParcelFacts): ParcelView {
   };
 }
 
-/** Of the journal only its days matter, and keeping no more lets an old one be freed. */
+/** Keeps the journal's `dayNames` and not the journal, so that an old journal can be freed. */
 type Remembered = Omit<ParcelFacts, 'journal'> & { dayNames: string; view: ParcelView };
 
 const areSame = (a: Remembered, b: ParcelFacts) =>

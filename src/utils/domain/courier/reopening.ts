@@ -13,7 +13,10 @@ export function checkReopeningNote({ reason, note }: Pick<Reopening, 'reason' | 
   return reason === 'other' && !note?.trim() ? 'explainReason' : undefined;
 }
 
-/** Whether this copy of a shipment dates from between an outcome and its reopening. */
+/**
+ * Whether this copy of a shipment still shows the outcome only because it was read before the
+ * reopening arrived.
+ */
 function stillShows(shipment: Shipment, { outcome, reopening }: Reopened, journal: Journal) {
   const mayHaveArrived =
     outcome.state === 'acknowledged' || isAccepted(outcome) || isUnanswered(outcome);

@@ -7,7 +7,7 @@ import type { Journal, Reopened } from './journal.ts';
 import { withOutcome } from './outcome.ts';
 import { asReopened } from './reopening.ts';
 
-/** Whether the platform has touched the shipment since the courier saw it as this parcel. */
+/** Whether the platform has changed the shipment since an outcome kept this `parcel` copy of it. */
 export const hasChangedSince = (shipment: Shipment, parcel: Parcel) =>
   isLater(shipment.updatedAt, parcel.updatedAt);
 
@@ -15,8 +15,9 @@ const isNewAttempt = (shipment: Shipment, parcel: Parcel) =>
   shipment.attemptCount > (parcel.attemptCount ?? Infinity);
 
 /**
- * Whether the office sent the parcel out again after this outcome. For a delivery with cash, a new
- * attempt alone is no proof, since it may predate the delivery's arrival: the cash must show too.
+ * Whether the office sent the parcel out again after this outcome. For a delivery with cash a
+ * higher attempt count is not enough, since it may have risen before the delivery arrived. The
+ * shipment must also show collected cash.
  */
 export const isOutAgain = (shipment: Shipment, { sentOutAgain, payload, parcel }: OutcomeAction) =>
   sentOutAgain ||

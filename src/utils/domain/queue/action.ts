@@ -72,7 +72,10 @@ export interface Progress {
   officeCopy?: Shipment;
   /** The platform's id of this action's day, where that is not the id in the payload. */
   officeDayId?: string;
-  /** For an opening that came late: the platform's time of its last delivery before this day. */
+  /**
+   * For a day's opening that was sent late: when the platform accepted its last delivery before
+   * this day.
+   */
   beginsAfter?: string;
   /** When the platform accepted a reopening, by its own clock. */
   syncedAt?: string;
@@ -88,7 +91,10 @@ export interface Progress {
   isInferred?: boolean;
   /** When it was queued again because a read lacked it, and the last sequence number by then. */
   resent?: { at: number; seq: number; reusesPhoto: boolean };
-  /** Acknowledged, yet no settlement of its day will count it. */
+  /**
+   * The platform accepted it or may have, yet no settlement of its day will count it: the platform
+   * lost it, or ended the day without it.
+   */
   missing?: boolean;
   /** The office sent the parcel out again after this outcome. */
   sentOutAgain?: boolean;
@@ -96,9 +102,9 @@ export interface Progress {
   isCashOnRecord?: boolean;
   /** The operator has written on the parcel the number that the platform issued. */
   isNumberWritten?: boolean;
-  /** For an operator's answered action: when its present day on the phone began. */
+  /** For an operator's answered action: when it was answered, or when `daysKept` last rose. */
   keptSince?: string;
-  /** How many days it had been kept by then. */
+  /** How many days the action had been kept at `keptSince`. */
   daysKept?: number;
 }
 
@@ -120,7 +126,10 @@ export type ParcelAction = Action<'receive' | 'createShipment'>;
 export const isExpenseAction = (action: Action): action is ExpenseAction =>
   action.kind === 'addExpense' || action.kind === 'editExpense' || action.kind === 'deleteExpense';
 
-/** No records ever hold these, so they stay on the phone as the operator's running list. */
+/**
+ * Scans and creations. No refresh brings them back, so the stored actions are the operator's
+ * running list.
+ */
 export const isParcelAction = (action: Action): action is ParcelAction =>
   action.kind === 'receive' || action.kind === 'createShipment';
 
@@ -131,7 +140,9 @@ export const isQueued = ({ state }: Progress) => state === 'waiting' || state ==
 
 export const isDropped = ({ state }: Progress) => state === 'rejected' || state === 'discarded';
 
-/** The platform has said that it has this. Sending it again to make sure does not undo that. */
+/**
+ * The platform has accepted the action. That stays true while it is being sent again to make sure.
+ */
 export const isAccepted = (action: Progress) =>
   !action.missing &&
   (action.state === 'acknowledged' || (isQueued(action) && action.resent !== undefined));
@@ -139,7 +150,10 @@ export const isAccepted = (action: Progress) =>
 /** Neither refused, given up nor lost by the platform. */
 export const stands = (action: Progress) => isQueued(action) || isAccepted(action);
 
-/** The platform may have this, though it has said neither yes nor no. A discard does not undo that. */
+/**
+ * The action may have reached the platform with its answer lost. That stays true if the user
+ * discards it.
+ */
 export const isUnanswered = ({ state, lastError, photoId, photoUrl }: Action) =>
   state !== 'acknowledged' &&
   (lastError === undefined || isTransient(lastError)) &&

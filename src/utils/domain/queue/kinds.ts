@@ -9,7 +9,10 @@ export const batchSubject = (id: string) => `batch:${id}`;
 
 /** How the queue treats one kind of action. */
 interface Policy<K extends Kind> {
-  /** Actions on the first subject never overtake each other. A held action holds them all. */
+  /**
+   * What the action is about: a shipment, an expense, a number. It waits for earlier actions on its
+   * first subject, and while it is held up, later actions on any of its subjects wait too.
+   */
   subjects(intent: Intent<K>): [string, ...string[]];
   /** The work day that it belongs to. An operator's work has none. */
   dayName(intent: Intent<K>): string | undefined;
@@ -21,7 +24,10 @@ interface Policy<K extends Kind> {
   discards: 'nothing' | 'itself' | 'itsSubject';
   /** Whether a correction takes the refused action's place in the order, or goes to the end. */
   keepsPlace: boolean;
-  /** The states in which its answer changes more on the platform than the action says. */
+  /**
+   * The states after which the records are read again, since more than this action may have
+   * changed.
+   */
   refreshWhen: readonly Progress['state'][];
 }
 
@@ -54,9 +60,10 @@ const POLICIES: { [K in Kind]: Policy<K> } = {
   reopen: {
     subjects: ({ payload }) => [shipmentSubject(payload.shipmentId)],
     dayName: ofItsDay,
-    // There is nothing in it to correct: the outcome stands, and only the office can change it.
+    // A refused reopening cannot be corrected: the outcome stands, and only the office can change
+    // it.
     rejectedBy: 'anyRefusal',
-    // The platform never accepted the outcome.
+    // A 404 means that the platform never accepted the outcome, so there is nothing to reopen.
     fulfilledBy: ['notFound'],
     discards: 'itself',
     keepsPlace: true,
@@ -67,7 +74,7 @@ const POLICIES: { [K in Kind]: Policy<K> } = {
     dayName: ofItsDay,
     rejectedBy: [],
     fulfilledBy: [],
-    // An edit that is left behind would create the expense after all.
+    // Its edits go too, since an edit of an unknown expense would create it after all.
     discards: 'itsSubject',
     keepsPlace: true,
     refreshWhen: ['flagged'],

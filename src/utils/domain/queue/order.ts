@@ -9,11 +9,17 @@ import {
 import { DAY, dayNameOf, policyOf, subjectOf, subjectsOf } from './kinds.ts';
 import { afterFault } from './retry.ts';
 
-/** A correction keeps its place in the order, which can be ahead of the opening of its new day. */
+/**
+ * Whether the action must wait because its day's opening is still queued. A corrected action keeps
+ * its place in the queue, which can be ahead of that opening.
+ */
 export const awaitsOpening = (action: Action, openings: readonly Action[]) =>
   action.kind !== 'openDay' && openings.some((opening) => dayNameOf(opening) === dayNameOf(action));
 
-/** The queued actions that need only time. A refused one, and what waits behind it, needs the user. */
+/**
+ * The queued actions that will be sent by themselves: all but the refused ones and those that wait
+ * behind them.
+ */
 export function sendable(queue: readonly Action[]): Action[] {
   const held = new Set<string>();
   return queue.filter((action) => {
@@ -28,21 +34,26 @@ export const awaitsItsScans = (
   queue: readonly Action[],
 ) => receivesFrom !== undefined || sendable(queue).some((other) => batchIdOf(other) === payload.id);
 
-/** The other action as it has to be stored, if correcting `refused` overrules it. */
+/**
+ * What correcting `refused` does to another action: its changed copy, or nothing if it stays as it
+ * is.
+ */
 export function overruled(other: Action, refused: Action, correction: Action): Action[] {
   if (other.seq < refused.seq || other.seq === correction.seq) return [];
   const dropped: Action[] = [{ ...other, state: 'discarded' }];
   // Changes held behind a corrected action were never sent, and would undo the correction.
   if (subjectOf(other) === subjectOf(correction)) return isQueued(other) ? dropped : [];
-  // The row would go on saying that the newly created number is unknown.
+  // A scan that was rejected as unknown is dropped, since the correction creates that number.
   if (subjectsOf(correction).includes(subjectOf(other)))
     return isRejectedScan(other) ? dropped : [];
 
-  // A scan that waited for a number which the parcel has now lost would receive another shipment.
+  // The correction gave the parcel another number, so a queued scan of the old one would receive
+  // another shipment.
   const hasLostItsNumber =
     other.kind === 'receive' && isQueued(other) && subjectsOf(refused).includes(subjectOf(other));
   if (!hasLostItsNumber) return [];
-  // A truck may well have brought that other shipment, and nobody would notice it missing.
+  // A batch's scan is flagged instead of dropped: the truck may really have brought that other
+  // shipment.
   return other.batchId ? [{ ...other, ...afterFault(other, 'duplicate') }] : dropped;
 }
 

@@ -12,7 +12,7 @@ const NO_ERROR = { lastError: undefined, errorDetail: undefined };
 
 export const ACKNOWLEDGED = { ...NO_ERROR, state: 'acknowledged' } as const;
 
-/** Back in line under its old key, with a fresh count of attempts. */
+/** Waiting to be sent again, with the same idempotency key and a fresh count of attempts. */
 export const REQUEUED = { ...NO_ERROR, state: 'waiting', attempts: 0 } as const;
 
 /** 2, 4, 8 and 16 s after the first four attempts. */
@@ -30,7 +30,8 @@ export function afterFault(action: Action, fault: Fault, errorDetail?: string): 
   }
   const { rejectedBy, fulfilledBy } = policyOf(action);
   if (fulfilledBy.includes(fault)) return ACKNOWLEDGED;
-  // A platform that lost an action has lost its photo too, and refuses the old address.
+  // A platform that lost an action has lost its photo too and refuses the old URL, so the photo is
+  // uploaded again.
   if (fault === 'invalid' && action.resent?.reusesPhoto) {
     return { ...REQUEUED, photoUrl: undefined, resent: { ...action.resent, reusesPhoto: false } };
   }

@@ -2,8 +2,9 @@ import type { Action } from './action.ts';
 import { subjectOf } from './kinds.ts';
 
 /**
- * Tells afterwards whether a form was saved, so that Save need not write that down. Sequence
- * numbers cannot tell, since a correction takes the place of the action that it corrects.
+ * Stored with a draft, so that a launch can tell whether its form was saved: it was if one of its
+ * subjects has a new action. Ids are compared, since a correction reuses the sequence number of the
+ * action that it corrects.
  */
 export interface SaveMark {
   /** What the form's Save would act on. */

@@ -12,7 +12,10 @@ export const isAwaited = ({ kind, officeCopy }: ParcelAction) =>
 /** The platform accepted it without telling its number, so nobody can ask what became of it. */
 export const isUntraceable = (row: ParcelAction) => row.state === 'acknowledged' && !numberOf(row);
 
-/** Takes the awaited rows, newest first, and goes round them from below the last one asked about. */
+/**
+ * The next few rows to look up. They take turns, newest first, going on after `lastSeq`, which was
+ * asked about last.
+ */
 export function nextToAsk(awaited: readonly ParcelAction[], lastSeq: number): ParcelAction[] {
   const sent = awaited.filter((row) => row.state === 'acknowledged' && !isUntraceable(row));
   const [older, newer] = [

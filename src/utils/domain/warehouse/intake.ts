@@ -16,7 +16,10 @@ export interface BatchScan {
 
 /** An operator's counting so far. It reaches the platform only when a batch is closed. */
 export interface IntakeWork {
-  /** As they were at their first scan: one that a colleague closes leaves the platform's list. */
+  /**
+   * Copies of the batches that have scans here, since one that a colleague closes leaves the
+   * platform's list.
+   */
   begun: IntakeBatch[];
   scans: BatchScan[];
 }
@@ -118,6 +121,9 @@ export function listResults(closings: readonly ClosingAction[]): Intake[] {
 /** Whether the counts are the office's, with every colleague's scans so far, or only this phone's. */
 export const isUnited = ({ closing }: Intake) => closing?.scannedByOthers !== undefined;
 
-/** An accepted closing stays as its batch's result, unless it has none or the batch is open again. */
+/**
+ * An accepted closing is kept to show its batch's result. It shows none if it is from before 0.5.0,
+ * or if the office has opened the batch again.
+ */
 export const isResultVoid = (closing: ClosingAction, open: readonly IntakeBatch[]) =>
   !closing.expected || open.some(({ id }) => id === closing.payload.id);

@@ -6,7 +6,9 @@ import type { IntakeWork } from './intake.ts';
 import { isFlaggedRow, rowKeyOf, runningList } from './runningList.ts';
 
 const DAY_MS = 24 * 3_600_000;
-/** A clock that is set back by less merely keeps a row that much longer. */
+/**
+ * A date further in the future means that the clock was set back, and the row's day starts again.
+ */
 const CLOCK_SLACK_MS = 3_600_000;
 
 const DAYS_IF_DONE = 1;
@@ -25,9 +27,12 @@ export const startAgeing = (action: Action, change: Partial<Progress>, now: numb
 
 /** What is to be stored or deleted, to bring an operator's answered actions up to date. */
 export interface Ageing {
-  /** Have had a day counted, or were dated in the future. */
+  /** To store again: these have been kept one more day, or were dated in the future. */
   renewed: Action[];
-  /** Oldest first, so that deleting may stop half way and bring no replaced row back. */
+  /**
+   * To delete, oldest first. If deleting stops half way, no older action becomes a parcel's row
+   * again.
+   */
   expired: Action[];
 }
 
@@ -40,7 +45,7 @@ export function ageActions(actions: readonly Action[], now: number): Ageing {
   const answered = actions.filter((action) => isWarehouseWork(action) && !isQueued(action));
   const sinceOf = ({ keptSince, createdAt }: Action) => keptSince ?? createdAt;
   const isDue = (action: Action) => sinceOf(action) <= dayAgo || sinceOf(action) > future;
-  // The usual case, which spares a launch the work below.
+  // Usually nothing is due, and a launch then need not build the running list.
   if (!answered.some((action) => isDue(action) || action.daysKept)) {
     return { renewed: [], expired: [] };
   }
@@ -61,7 +66,7 @@ export function ageActions(actions: readonly Action[], now: number): Ageing {
 
   const ageing: Ageing = { renewed: [], expired: [] };
   for (const action of answered) {
-    // What a row has replaced goes with it, or it would become the row.
+    // A parcel's older actions go with its latest, or one of them would show as the row.
     const row = rowOf(action);
     if (isOver(action) || (row && row.seq > action.seq && isOver(row))) ageing.expired.push(action);
     else if (isDue(action)) {
@@ -80,6 +85,8 @@ export const isClosingNeeded = (action: Action, open: readonly IntakeBatch[], wo
   (work.scans.some(({ batchId }) => batchId === action.payload.id) ||
     (action.state === 'acknowledged' && open.some(({ id }) => id === action.payload.id)));
 
-/** Left behind if deleting failed after a batch's last scan was removed. */
+/**
+ * Begun batches with no scans. One is left if deleting it failed after its last scan was removed.
+ */
 export const abandonedBatches = ({ begun, scans }: IntakeWork) =>
   begun.filter(({ id }) => !scans.some(({ batchId }) => batchId === id));

@@ -9,7 +9,10 @@ import {
 } from '../queue/action.ts';
 import { normaliseTrackingNumber } from '../tracking.ts';
 
-/** No parcel goes out and comes back sooner. One that does come back has to be received again. */
+/**
+ * A second scan within this time is a repeat. A later one is sent, since the parcel may have been
+ * out.
+ */
 const REPEAT_WITHIN_MS = 10 * 60_000;
 
 /**

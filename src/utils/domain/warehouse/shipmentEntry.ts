@@ -57,7 +57,10 @@ const merged = (earlier: Label, later: Label): Label => ({
   fields: { ...earlier.fields, ...later.fields },
 });
 
-/** Photos that may show two parcels are not merged. A number from the poorer one is only offered. */
+/**
+ * Of two photos that may show different parcels, keeps the one with more fields. If only the other
+ * has a number, that is offered as a choice.
+ */
 function fullerOf(earlier: Label, later: Label): Label {
   const [fuller, poorer] =
     fieldCount(later) > fieldCount(earlier) ? [later, earlier] : [earlier, later];
@@ -73,7 +76,10 @@ function contradicts(label: Label, given = ''): boolean {
   return number !== '' && number !== label.settledAs && comparable && !bears(label, given);
 }
 
-/** Takes in a photo's reading. Another parcel's label starts the form afresh, but for a given number. */
+/**
+ * Takes in a photo's reading. Another parcel's label starts the form afresh, and only a typed
+ * number stays.
+ */
 export function withLabel(entry: ShipmentEntry, read: Label): ShipmentEntry {
   const { typed, label: earlier } = entry;
   if (!hasFields(read) && read.numbers.length === 0) return entry;

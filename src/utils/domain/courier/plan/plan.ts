@@ -24,7 +24,10 @@ export interface LaterDetails {
 export interface PlanMark extends LaterDetails {
   kind: 'next' | 'later';
   shipmentId: string;
-  /** How many outcomes the parcel had that day. One more ends the mark, with nothing to write. */
+  /**
+   * How many outcomes the parcel had when it was marked. The mark ends at the next one, with no
+   * write.
+   */
   outcomeCount: number;
 }
 
