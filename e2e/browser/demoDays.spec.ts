@@ -74,6 +74,7 @@ test("a courier's day, through the panel alone", async ({ visitor }) => {
     );
     await visitor.playOffice('Confirm', { Settlement: 'Demo Kurir' });
     await expect(visitor.arrival('Settlement confirmed')).toBeVisible();
+    await expect(visitor.onPhone(/Waiting for the office/)).toBeHidden();
     await visitor.tap('Back');
     await visitor.tap('History');
     await expect(visitor.onPhone('Confirmed')).toBeVisible();
@@ -107,12 +108,15 @@ test("an operator's day, through the panel alone", async ({ visitor }) => {
     await expect(visitor.arrival('Created · Milena Vujošević')).toContainText(
       'RB100000051ME · Podgorica',
     );
+    await expect(visitor.arrival('Received · Milena Vujošević')).toBeVisible();
     await visitor.tap('Back');
   });
 
   await test.step('the office opens a batch, and the operator closes it', async () => {
     await visitor.playOffice('New batch', { Name: 'PG-1001', 'Ognjen Raičević': true });
     await expect(visitor.page.getByText('Refused: id: Already names a batch')).toBeVisible();
+    // By now a visitor may have received every parcel, and still needs some to choose from.
+    await expect(visitor.page.getByRole('checkbox', { name: /^Nađa Mugoša/ })).toBeAttached();
     await visitor.playOffice('New batch', { Name: 'Kamion 7', 'Dunja Mićunović': true });
     await expect(visitor.page.getByText(/^Opened/)).toBeVisible();
     await visitor.tap(/^Intake control/);

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import type { Desk } from '../../server/demo/protocol';
+import { controls } from '../demo/controls';
 import { Card } from './Card';
 import { OfficeField } from './OfficeField';
 import { officeTasks, problemOf, type Task } from './officeTasks';
@@ -22,6 +23,7 @@ export function OfficeCard({ desk, onDone }: { desk: Desk; onDone(): void }) {
     openButton.current?.focus();
     setOpenName(undefined);
     setNews(done);
+    controls.officePlayedAt.set(Date.now());
     onDone();
   }
 

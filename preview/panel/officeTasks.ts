@@ -45,8 +45,8 @@ function typed(form: FormData, moneyField: string) {
 
 const ON_A_ROUTE: ShipmentStatus[] = ['assigned', 'out_for_delivery', 'delivered'];
 const OFF_THE_ROAD: ShipmentStatus[] = ['in_warehouse', 'failed', 'returned_to_warehouse'];
-const TO_RECEIVE: ShipmentStatus[] = ['created', 'failed', 'returned_to_warehouse'];
-const ON_REFRESH = 'The phone shows it when it next refreshes.';
+const TO_RECEIVE: ShipmentStatus[] = ['created', ...OFF_THE_ROAD];
+const ON_REFRESH = 'The demo refreshes the phone, once it has a signal.';
 
 const COURIERS = DEMO_ACCOUNTS.filter(
   ({ user }) => user.role === 'courier' && user.companyId === DEMO_COMPANY,

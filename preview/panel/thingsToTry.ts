@@ -12,7 +12,7 @@ export const THINGS_TO_TRY: Record<string, Tour> = {
       'Tap *Start shift*, then *Scan*. Press *Next label* under Camera, and deliver that parcel.',
       'Choose *No signal* and deliver another. Bring the signal back, and see it arrive.',
       'Mark a stop *Failed*. Hold up the *Doorstep* for its photo.',
-      'As the office, *Change amount* of a parcel, then refresh the route.',
+      'As the office, *Change amount* of a parcel. The route says what changed.',
       'Submit the *Settlement*, and *Confirm* it as the office.',
     ],
   },
@@ -30,14 +30,14 @@ export const THINGS_TO_TRY: Record<string, Tour> = {
     steps: [
       'Open *Intake control* and PG-1001. Press *Next label* under Camera for each parcel. *Close batch* receives them all.',
       'Open *Receive*, and go on with *Next label* until a code is unknown.',
-      'Tap *Create* on that row and take the photo. The form fills from the label.',
+      'Tap *Create* on that row and take the photo. The form fills from the label, and *Save* receives the parcel.',
       'As the office, *Assign* a received parcel to a courier, or open a *New batch*.',
     ],
   },
   courier2: {
     firstLabel: 'RB100000021ME',
     steps: [
-      'Tap *Start shift*. As the office, *Reassign* a parcel to Drugi Kurir, then refresh the route.',
+      'Tap *Start shift*. As the office, *Reassign* a parcel to Drugi Kurir, and see it join the route.',
       'Choose *No signal* and deliver a parcel. *Reassign* it to someone else and bring the signal back: its cash stays counted.',
     ],
   },
