@@ -33,13 +33,13 @@ describe('a correction', () => {
     expect([rows(app), app.queue]).toEqual([['X1 received'], []]);
   });
 
-  test('of a duplicate to a number that was scanned as unknown shows it as created', async () => {
+  test('of a duplicate to a number that was scanned as unknown receives it', async () => {
     await create(app, 'parcel', 'RB100000041ME');
     await app.run(receive('X1'));
     expect(rows(app)).toEqual(['X1 unknown', 'RB100000041ME stuck']);
 
     await create(app, 'parcel', 'X1');
-    expect([rows(app), app.queue]).toEqual([['X1 created'], []]);
+    expect([rows(app), app.queue]).toEqual([['X1 received'], []]);
   });
 });
 

@@ -61,7 +61,7 @@ test('a parcel that cannot be received says why on its row, and is asked again w
   expect(statusOf('RB100000001ME')).toBe('in_warehouse');
 });
 
-test('an unknown code leads to Create shipment with its number, and back to the list', async () => {
+test('an unknown code leads to Create shipment with its number, and is then received with no second scan', async () => {
   phone.label = { ...LABEL, codes: ['XX999'] };
   await scan('XX999');
   await tap('Create');
@@ -70,11 +70,21 @@ test('an unknown code leads to Create shipment with its number, and back to the 
   expect(formValues().at(-1)).toBe('XX999');
   await tap(/^Save/);
 
-  await shows('All 1', ['XX999, 42.90 €, Milena Vujošević, Podgorica, Created']);
-  await sees('Created. Scan it again to receive it.');
-  await scan('XX999');
+  await shows('All 1', ['XX999, 42.90 €, Milena Vujošević, Podgorica, Received']);
+  await hears('Accepted, XX999');
+  await sees('Podgorica');
   await seesCounts('All 1', 'Received 1', 'Pending 0', 'Flagged 0');
   expect(statusOf('XX999')).toBe('in_warehouse');
+});
+
+test('a refusal that comes while a row is open is on the bar afterwards', async () => {
+  await setAirplaneMode(true);
+  await scan('XX999');
+  await tap('XX999, Pending');
+  await setAirplaneMode(false);
+  await sees('Unknown number');
+  await back();
+  await hears('Unknown code, XX999');
 });
 
 test('the list, its counts and what is a repeat outlast a restart', async () => {

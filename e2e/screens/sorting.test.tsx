@@ -13,7 +13,7 @@ import {
   statusOf,
   typeRecipient,
 } from './support/operator';
-import { hears, sees, seesNo, tap, type } from './support/user';
+import { back, hears, sees, seesNo, tap, type } from './support/user';
 import { answer, deviceWith } from './support/wire';
 import { launchApp, office, phone, setAirplaneMode } from './support/world';
 
@@ -146,4 +146,12 @@ test('a scan of a parcel whose creation was refused as a duplicate is red and fl
   await scan(TAKEN);
   await hears(`Not received: its new shipment needs attention, ${TAKEN}`);
   await seesCounts('All 1', 'Received 0', 'Pending 0', 'Flagged 1');
+
+  await tap(/Bar, Needs attention$/);
+  await tap(/^Correct/);
+  await type(/^Tracking/, '');
+  await tap(/^Save/);
+  await sees('Nothing is waiting to be sent');
+  await back();
+  await sees('Point at the barcode or QR code');
 });

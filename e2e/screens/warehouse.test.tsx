@@ -42,7 +42,7 @@ test("an operator's morning in Montenegrin", async () => {
   await seesCounts('Sve 2', 'Primljeno 1', 'Čeka 0', 'Sporno 1');
 
   await tap('Nova pošiljka');
-  await sees('Držite adresnicu uspravno, preko cijelog kadra');
+  await sees('Neka adresnica ispuni kadar');
   await cameraRuns();
   await tap('Fotografiši');
   await sees('Uporedite svako polje sa fotografijom.');
@@ -85,7 +85,7 @@ test('a number is sent as announced, or else as scanned or typed, also when it i
   await tap('Enter by hand');
   await typeRecipient();
   await tap(/^Save/);
-  await hears('XY99/B, Goran Đurišić, Bar, Created');
+  await hears('XY99/B, Goran Đurišić, Bar, Received');
   expect(bodiesSent('POST /shipments')).toMatchObject([{ trackingNumber: 'xy-99/b' }]);
 });
 

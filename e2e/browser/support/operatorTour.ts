@@ -78,7 +78,7 @@ async function creating({ operator, operator: { t }, look }: Tour) {
   await operator.field(fields.city).fill('podgorica');
   await operator.save();
   await operator.waitUntilSent();
-  await look('receive-created', t.receive.scanCreated);
+  await look('receive-created', 'Milena Vujošević, Podgorica');
   await operator.back();
 
   await operator.start(t.create.title);

@@ -9,11 +9,10 @@ export function scanRefusal(t: Messages, state: State, action: Action) {
   if (action.kind !== 'receive' || isTransient(action.lastError)) return undefined;
   const number = action.payload.trackingNumber;
   if (selectRow(state, number) !== action || stateOf(action) === 'takeBack') return undefined;
-  if (stateOf(action) === 'outdated')
-    return { number, isUnknown: false, title: t.receive.outdated };
+  if (stateOf(action) === 'outdated') return { number, title: t.receive.outdated };
 
   const isUnknown = action.lastError === 'notFound';
   const status = action.officeCopy?.status;
   const refused = status ? t.receive.refusedAs(t.status[status]) : t.receive.refused;
-  return { number, isUnknown, title: isUnknown ? t.receive.unknownCode : refused };
+  return { number, title: isUnknown ? t.receive.unknownCode : refused };
 }

@@ -1,7 +1,12 @@
 import { isParcelAction, isQueued, type Action } from '../../utils/domain/queue/action';
 import { scanSubject, shipmentSubject, subjectOf } from '../../utils/domain/queue/kinds';
 import type { ShipmentDetails } from '../../utils/domain/model';
-import { isRepeat, numberOf, provesShipment } from '../../utils/domain/warehouse/runningList';
+import {
+  isRepeat,
+  numberOf,
+  provesShipment,
+  stateOf,
+} from '../../utils/domain/warehouse/runningList';
 import { asScanned, storedSpelling } from '../../utils/domain/warehouse/spelling';
 import { normaliseTrackingNumber, NUMBER_LIMIT } from '../../utils/domain/tracking';
 import type { State } from '../makeStore';
@@ -51,10 +56,10 @@ const creation = (id: string, details: ShipmentDetails): Work => ({
   },
 });
 
-/** An unsent scan of the new number would arrive first and be unknown, so it is sent after too. */
+/** A scan from before the creation finds no shipment, so it is sent again after it. */
 function scanToFollow(state: State, code: string): Work[] {
   const row = selectRow(state, normaliseTrackingNumber(code));
-  if (row?.kind !== 'receive' || !isQueued(row)) return [];
+  if (row?.kind !== 'receive' || !(isQueued(row) || stateOf(row) === 'unknown')) return [];
   const { kind, payload, scanned, batchId } = row;
   const spelling = storedSpelling(selectSpelling(state, code), payload.trackingNumber);
   return [

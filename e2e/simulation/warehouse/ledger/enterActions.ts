@@ -47,9 +47,9 @@ function ordersFor(ledger: Ledger, { deed, moments }: Saving, saved: string[]): 
       return refused.map(({ kind, number, sighting }) => ({ kind, number, sighting }));
     }
     case 'creation': {
-      // The unsent scan will find no shipment, so another has to follow the creation.
+      // The earlier scan finds no shipment, so another has to follow the creation.
       const row = ledger.rows().get(deed.number ?? '');
-      if (row?.kind !== 'scan' || !isPending(row)) return [deed];
+      if (row?.kind !== 'scan' || !(isPending(row) || row.word === 'unknown')) return [deed];
       return [deed, { kind: 'scan', number: row.number, sighting: row.sighting }];
     }
     case 'closing':

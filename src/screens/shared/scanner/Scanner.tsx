@@ -18,14 +18,12 @@ interface Props {
   fills?: boolean;
   /** The screen gives its own answer below, so there is no bar. */
   isQuiet?: boolean;
-  /** Takes the place of a verdict that has been dealt with. */
-  prompt?: string;
   /** What to do about the verdict. */
   children?: ReactNode;
 }
 
 /** The camera and its verdict. It never scrolls away, since Android detaches what does. */
-export function Scanner({ scanning, isPaused, fills, isQuiet, prompt, children }: Props) {
+export function Scanner({ scanning, isPaused, fills, isQuiet, children }: Props) {
   const t = useMessages();
   const { verdict, trouble, onCodes, onCode, onTrouble } = scanning;
   const isInFront = useIsInFront();
@@ -49,7 +47,7 @@ export function Scanner({ scanning, isPaused, fills, isQuiet, prompt, children }
         )}
       </View>
       {!isQuiet && (isShown || verdict) && (
-        <VerdictBar verdict={prompt ?? verdict ?? t.camera.aim}>{children}</VerdictBar>
+        <VerdictBar verdict={verdict ?? t.camera.aim}>{children}</VerdictBar>
       )}
     </>
   );

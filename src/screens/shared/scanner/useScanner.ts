@@ -27,6 +27,8 @@ export interface Verdict {
   lines?: string[];
   /** Where the parcel goes, shown large to sort by. */
   city?: string;
+  /** An alarm that holds only for as long as the parcel's row is flagged. */
+  isRefusal?: boolean;
   isUnknown?: boolean;
 }
 

@@ -23,8 +23,6 @@ export function Receive({ navigation, route }: ScreenProps<'Receive'>) {
   const { verdict, dismiss } = scanning;
 
   const shownRow = useAppSelector((state) => verdict && selectRow(state, verdict.number));
-  const shownState = shownRow && stateOf(shownRow);
-  const isAnswered = verdict?.isUnknown && shownState === 'created';
 
   return (
     <Screen
@@ -45,12 +43,8 @@ export function Receive({ navigation, route }: ScreenProps<'Receive'>) {
         isClearing && <ConfirmClear onCleared={dismiss} onClose={() => setIsClearing(false)} />
       }
     >
-      <Scanner
-        scanning={scanning}
-        isPaused={isClearing}
-        prompt={isAnswered ? t.receive.scanCreated : undefined}
-      >
-        {shownRow && shownState === 'unknown' && (
+      <Scanner scanning={scanning} isPaused={isClearing}>
+        {shownRow && stateOf(shownRow) === 'unknown' && (
           <Button
             kind="secondary"
             label={t.receive.create}

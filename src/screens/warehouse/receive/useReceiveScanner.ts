@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import { receive } from '../../../store/commands/parcels';
 import { useAppSelector, useAppStore } from '../../../store/hooks';
 import type { State } from '../../../store/makeStore';
@@ -5,7 +6,7 @@ import { selectIsKnownNumber, selectKnownCity } from '../../../store/selectors/k
 import { selectQueue } from '../../../store/selectors/outbox';
 import { selectRow } from '../../../store/selectors/runningList';
 import { batchIdOf, type Action } from '../../../utils/domain/queue/action';
-import { stateOf } from '../../../utils/domain/warehouse/runningList';
+import { isFlaggedRow, stateOf } from '../../../utils/domain/warehouse/runningList';
 import { useMessages, type Messages } from '../../../utils/i18n';
 import { useIsInFront } from '../../shared/navigation';
 import { useScanner, type Scanning, type Verdict } from '../../shared/scanner/useScanner';
@@ -27,8 +28,10 @@ function isHeld(state: State, number: string) {
   );
 }
 
+const refused = (title: string) => ({ kind: 'alarm', title, isRefusal: true }) as const;
+
 function judge(t: Messages, state: State, number: string): Omit<Verdict, 'number'> {
-  if (isHeld(state, number)) return { kind: 'alarm', title: t.receive.held };
+  if (isHeld(state, number)) return refused(t.receive.held);
   // A scan long after the first is sent again, but one that is still waiting is no news.
   return queuedScans(state, number) > 1
     ? { kind: 'repeated', title: t.saveProblem.alreadyScanned }
@@ -39,14 +42,24 @@ function judge(t: Messages, state: State, number: string): Omit<Verdict, 'number
 function laterVerdict(t: Messages, state: State, action: Action): Verdict | undefined {
   if (action.kind === 'createShipment') {
     const number = action.payload.trackingNumber ?? '';
-    return isHeld(state, number) ? { kind: 'alarm', title: t.receive.held, number } : undefined;
+    return isHeld(state, number) ? { ...refused(t.receive.held), number } : undefined;
   }
   if (action.kind !== 'receive' || batchIdOf(action)) return undefined;
   if (stateOf(action) === 'takeBack' && action.officeCopy) {
     return takeBackVerdict(t, action.payload.trackingNumber, action.officeCopy);
   }
   const refusal = scanRefusal(t, state, action);
-  return refusal && { kind: 'alarm', ...refusal };
+  return refusal && { ...refused(refusal.title), number: refusal.number };
+}
+
+/** The parcel's row may have moved on behind another screen, where nothing is announced. */
+function upToDate(t: Messages, state: State, verdict: Verdict | null): Verdict | null {
+  if (verdict?.kind !== 'accepted' && !verdict?.isRefusal) return verdict;
+  const { number, isRefusal } = verdict;
+  const row = selectRow(state, number);
+  if (row && isFlaggedRow(row)) return laterVerdict(t, state, row) ?? verdict;
+  if (row?.kind !== 'receive') return null;
+  return isRefusal ? { kind: 'accepted', title: t.receive.accepted, number } : verdict;
 }
 
 /** The scan's own answer brings the city, unless it came without one or has to wait its turn. */
@@ -73,7 +86,7 @@ export function useReceiveScanner(): Scanning {
     if (news && isInFront) scanning.announce(news);
   });
 
-  const { verdict } = scanning;
+  const verdict = useAppSelector((state) => upToDate(t, state, scanning.verdict), shallowEqual);
   const isTakenIn = verdict?.kind === 'accepted' || verdict?.kind === 'repeated';
   const number = isTakenIn ? verdict.number : '';
   const knownCity = useAppSelector((state) => selectKnownCity(state, number));
@@ -84,7 +97,7 @@ export function useReceiveScanner(): Scanning {
     return row && stateOf(row) === 'takeBack' ? row.officeCopy : undefined;
   });
 
-  if (!isTakenIn) return scanning;
+  if (!isTakenIn) return { ...scanning, verdict };
   if (!takenBack) return { ...scanning, verdict: { ...verdict, city: knownCity ?? facts?.city } };
   const isRepeat = verdict.kind === 'repeated';
   return isRepeat ? scanning : { ...scanning, verdict: takeBackVerdict(t, number, takenBack) };

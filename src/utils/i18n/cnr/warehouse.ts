@@ -36,7 +36,6 @@ export const warehouse: typeof english = {
     numberPending: 'Čeka se broj',
     numberUntold: 'Broj zatražite od kancelarije',
     create: 'Kreiraj',
-    scanCreated: 'Kreirana je. Skenirajte je ponovo za prijem.',
     emptyTitle: 'Još ništa nije skenirano',
     emptyBody: 'Pokazujte kameri jednu po jednu pošiljku. Radi i bez interneta.',
     noneOfThese: 'Na spisku nema takvih pošiljaka',

@@ -35,7 +35,6 @@ export const warehouse = {
     numberPending: 'Number pending',
     numberUntold: 'Ask the office for its number',
     create: 'Create',
-    scanCreated: 'Created. Scan it again to receive it.',
     emptyTitle: 'Nothing scanned yet',
     emptyBody: 'Show the camera one parcel after another. It also works without a connection.',
     noneOfThese: 'No such parcels on the list',
