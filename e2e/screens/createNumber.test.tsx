@@ -11,6 +11,7 @@ import {
   retake,
   scan,
   shoot,
+  startWork,
   typeRecipient,
 } from './support/operator';
 import { control, field, hears, openFlagged, sees, seesNo, tap, type } from './support/user';
@@ -72,7 +73,7 @@ describe("Create for one unknown parcel, with a photo of another's label", () =>
       GORANS,
     ]);
     await tap('Save without COD');
-    await hears(`${GORANS}, Goran Đurišić, Bar, Created`);
+    await hears(`${GORANS}, Goran Đurišić, Bar, Received`);
   });
 
   test('keeps the scanned number only after a second question, and only that number', async () => {
@@ -169,6 +170,26 @@ test('numbers issued after working offline are shown one by one, until each is w
   await hears(`${WRITE}, UR000000002ME, Ana Ilić, Makedonska 7, Bar`);
   await tap('Written');
   await seesNo(WRITE);
+});
+
+test('an issued number is shown when the form returns to Receive', async () => {
+  await openReceive();
+  await scan('81000');
+  await tap('Create');
+  await saveByHand();
+  await hears(`${WRITE}, UR000000001ME, Goran Đurišić, Makedonska 7, Bar`);
+  await control('Clear list');
+});
+
+test('an issued number is shown when the form returns to the lookup', async () => {
+  await startWork();
+  await tap('Find a shipment');
+  await type('Enter number', '81000');
+  await tap('Find');
+  await tap('Create shipment');
+  await saveByHand();
+  await hears(`${WRITE}, UR000000001ME, Goran Đurišić, Makedonska 7, Bar`);
+  await sees('Unknown number');
 });
 
 test('a duplicate is marked at its number, is not sent again, and clears when the number changes', async () => {

@@ -13,7 +13,16 @@ import {
   startWork,
   typeNumber,
 } from './support/operator';
-import { back, cameraRuns, control, hears, sees, setKeyboardShown, tap } from './support/user';
+import {
+  back,
+  cameraRuns,
+  control,
+  hears,
+  sees,
+  seesNo,
+  setKeyboardShown,
+  tap,
+} from './support/user';
 import { phone, requests } from './support/world';
 
 const rb = (n: number) => `RB1000000${String(n).padStart(2, '0')}ME`;
@@ -124,7 +133,21 @@ describe('in Receive', () => {
     await tap(/^(Look up|Find)/);
     await pull(`${link(rb(41))}\n`);
     await waitFor(() => expect(screen.getByText(rb(41))).toBeVisible());
+    await pull(`${rb(42)}\n`);
+    await sees('Filip Krivokapić');
+    await seesNo(/^Only looked up/);
     expectScansSent();
+  });
+
+  test("a row's shipment follows the scanner, and says that the scan received nothing", async () => {
+    await openReceive();
+    await pull(`${rb(41)}\n`);
+    await tap(new RegExp(`^${rb(41)}, .*Received$`));
+    await sees('Primjer Shop');
+    await pull(`${link(rb(42))}\n`);
+    await sees('Filip Krivokapić');
+    await sees('Only looked up. Go back to scan it in.');
+    expectScansSent(rb(41));
   });
 
   test("an unknown parcel's link is flagged by its number", async () => {

@@ -35,11 +35,21 @@ export function VerdictBar({ verdict, children }: Props) {
           aria-label={[title, ...lines].join(', ')}
           style={!!city && styles.oneLine}
         >
-          <Text variant={number && !city ? 'button' : 'bar'} color={ink} style={styles.title}>
+          <Text
+            variant={number && !city ? 'button' : 'bar'}
+            color={ink}
+            numberOfLines={city ? 1 : undefined}
+          >
             {title}
           </Text>
           {lines.map((line, index) => (
-            <Text key={index} variant="bar" color={ink} numberOfLines={1}>
+            <Text
+              key={index}
+              variant="bar"
+              color={ink}
+              numberOfLines={1}
+              style={!!city && styles.number}
+            >
               {line}
             </Text>
           ))}
@@ -67,5 +77,6 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1 },
   oneLine: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
-  title: { flexShrink: 0, maxWidth: '100%' },
+  // Two parcels' numbers differ at their ends, so the title is cut first.
+  number: { flexShrink: 0, maxWidth: '65%' },
 });

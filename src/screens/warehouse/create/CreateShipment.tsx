@@ -104,6 +104,8 @@ export function CreateShipment({ navigation, route: { params } }: ScreenProps<'C
         />
       )}
       <ScrollArea
+        // Each photo starts at the top, where the notice says what it did to the form.
+        key={photo.uri}
         top={
           <>
             <RestoredNotice />

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
 import { color, space, type } from '../../../components/theme';
@@ -14,7 +14,7 @@ import { useSelectorInFront } from '../../shared/useSelectorInFront';
 const LETTER_WIDTH = 0.64;
 
 /** A number that the platform issued is on no label, so it stays in view until it is on its parcel. */
-export function IssuedNumber() {
+export function IssuedNumber({ style }: { style?: ViewStyle }) {
   const t = useMessages();
   const dispatch = useAppDispatch();
   const { width } = useWindowDimensions();
@@ -28,7 +28,7 @@ export function IssuedNumber() {
   const parcel = joined([recipientName, address, city]);
 
   return (
-    <View style={styles.strip}>
+    <View style={[styles.strip, style]}>
       <View
         accessible
         role="alert"
@@ -39,12 +39,14 @@ export function IssuedNumber() {
         <Text variant="display" style={{ fontSize }}>
           {number}
         </Text>
-        <Text variant="aside">{parcel}</Text>
       </View>
       <View style={styles.actions}>
-        <Text variant="asideStrong">
-          {others.length > 0 && t.create.issued.more(others.length)}
-        </Text>
+        <View style={styles.parcel}>
+          <Text variant="aside">{parcel}</Text>
+          {others.length > 0 && (
+            <Text variant="asideStrong">{t.create.issued.more(others.length)}</Text>
+          )}
+        </View>
         <Button
           kind="quiet"
           icon="check"
@@ -66,7 +68,7 @@ const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: space.sm,
   },
+  parcel: { flex: 1 },
 });

@@ -67,7 +67,7 @@ export function ShipmentFields({ form, isFromLabel, answers, onFocus }: Props) {
         {...field('trackingNumber')}
         {...NUMBER_INPUT}
         {...(form.numberError && { error: form.numberError, attention: form.attention })}
-        placeholder={t.create.noNumber}
+        {...(form.question ? { hint: undefined } : { placeholder: t.create.noNumber })}
       />
       <NumberQuestion form={form} {...answers} />
       <Field {...field('recipientName')} {...WORDS} />

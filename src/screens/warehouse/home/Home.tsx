@@ -1,6 +1,7 @@
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { Screen } from '../../../components/layout/Screen';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { color, space } from '../../../components/theme';
 import { selectCreatedRows } from '../../../store/selectors/runningList';
 import { isUntraceable } from '../../../utils/domain/warehouse/awaited';
 import { useMessages } from '../../../utils/i18n';
@@ -24,7 +25,7 @@ export function WarehouseHome() {
   const heading = created.some(isUntraceable) ? t.warehouse.createdHere : t.warehouse.created;
   return (
     <Screen title={t.warehouse.title} tools={<HomeTools isCrowded />} footer={<Jobs />}>
-      <IssuedNumber />
+      <IssuedNumber style={styles.aboveBand} />
       <FlatList
         {...LIST_PROPS}
         data={created}
@@ -42,3 +43,8 @@ export function WarehouseHome() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The band has no padding of its own at the top, where it usually meets the bar.
+  aboveBand: { borderBottomWidth: space.md, borderColor: color.brand },
+});

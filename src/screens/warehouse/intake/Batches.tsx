@@ -27,6 +27,7 @@ export function Batches({ navigation }: ScreenProps<'Batches'>) {
   const isLoaded = useAppSelector((state) => state.records !== null);
   const refreshControl = usePullToRefresh();
   const openCount = batches.filter(({ intake }) => !isLocked(intake)).length;
+  const isBegun = batches.some(({ count }) => count.scanned.length > 0);
 
   // The lorry at the door may have been announced a minute ago.
   useEffect(() => dispatch(syncNow()), [dispatch]);
@@ -50,7 +51,7 @@ export function Batches({ navigation }: ScreenProps<'Batches'>) {
               </Band>
             )}
             <RecordNotices />
-            {batches.length > 0 && <SectionHeading>{t.intake.ownCount}</SectionHeading>}
+            {isBegun && <SectionHeading>{t.intake.ownCount}</SectionHeading>}
           </>
         }
         ListFooterComponent={

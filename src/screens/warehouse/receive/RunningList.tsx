@@ -7,6 +7,7 @@ import { ROW_GROUPS, type RowGroup } from '../../../utils/domain/warehouse/runni
 import { useMessages } from '../../../utils/i18n';
 import { StorageNotices } from '../../shared/notices';
 import { usePullToRefresh } from '../../shared/usePullToRefresh';
+import { IssuedNumber } from '../create/IssuedNumber';
 import { renderParcel } from '../ParcelRow';
 import type { CameraState } from '../../shared/scanner/CameraNotice';
 import { ScanList } from '../../shared/scanner/ScanList';
@@ -39,7 +40,12 @@ export const RunningList = memo(function RunningList({ opensOn = 'all', ...camer
           onChange={setShown}
         />
       }
-      notices={<StorageNotices />}
+      notices={
+        <>
+          <IssuedNumber />
+          <StorageNotices />
+        </>
+      }
       camera={camera}
       ListEmptyComponent={
         groups.all.length === 0 ? (

@@ -15,6 +15,8 @@ import { useMessages } from '../../../utils/i18n';
 import { useToday } from '../../shared/device';
 import type { ScreenProps } from '../../shared/navigation';
 import { problemText } from '../../shared/useProblemText';
+import { IssuedNumber } from '../create/IssuedNumber';
+import { NextLookup } from './NextLookup';
 import { RowNotice } from './RowNotice';
 import { ShipmentBand } from './ShipmentBand';
 import { ShipmentFacts } from './ShipmentFacts';
@@ -57,10 +59,12 @@ export function WarehouseShipment({ navigation, route }: ScreenProps<'WarehouseS
 
   return (
     <Screen title={t.shipment.title} onBack={navigation.goBack} footer={!shipment && remedy}>
+      <NextLookup navigation={navigation} />
       <ScrollArea
         top={
           <>
             <ShipmentBand number={number} shipment={shipment} marks={marks} />
+            {!shipment && <IssuedNumber />}
             {row && <RowNotice row={row} />}
             {isStale && (
               <Notice

@@ -5,7 +5,7 @@ import type { create as english } from '../en/create';
 export const create: typeof english = {
   title: 'Nova pošiljka',
   photograph: 'Fotografiši adresnicu',
-  aim: 'Držite adresnicu uspravno, preko cijelog kadra',
+  aim: 'Neka adresnica ispuni kadar',
   byHand: 'Unesi ručno',
   photo: 'Fotografija adresnice',
   reading: 'Čitanje adresnice…',

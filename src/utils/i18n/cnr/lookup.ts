@@ -7,5 +7,6 @@ export const lookup: typeof english = {
   unknownTitle: 'Nepoznat broj',
   asOf: (time) => `Podaci sa ovog telefona, od ${time}.`,
   checking: 'Provjeravaju se izmjene…',
+  notTakenIn: 'Samo je prikazana. Za prijem se vratite nazad.',
   scanAgain: 'Skenirajte je ponovo kada kurir pošalje svoje unose, ili pitajte kancelariju.',
 };

@@ -4,7 +4,7 @@ import { LINE_LIMIT } from '../../domain/warehouse/shipmentForm';
 export const create = {
   title: 'Create shipment',
   photograph: 'Photograph the label',
-  aim: 'Fill the picture with the label, upright',
+  aim: 'Fill the picture with the label',
   byHand: 'Enter by hand',
   photo: 'Photo of the label',
   reading: 'Reading the label…',

@@ -5,5 +5,6 @@ export const lookup = {
   unknownTitle: 'Unknown number',
   asOf: (time: string) => `As this phone knew it at ${time}.`,
   checking: 'Checking for changes…',
+  notTakenIn: 'Only looked up. Go back to scan it in.',
   scanAgain: 'Scan it again once its courier has synced, or ask the office.',
 };
