@@ -247,7 +247,7 @@ test('acceptance check 12: 4 of the 5 expected and 1 other show 1 missing and 1 
   await shows('Missing 1', ['RB100000045ME, Missing']);
   await shows('Extra 1', ['RB100000046ME, Extra']);
   await closeBatch('Jedna nije stigla');
-  await seesNo('Batch PG-1001');
+  await hears("Batch PG-1001, 5 expected, 5 scanned: 1 missing, 1 extra, The office's count");
   await hears('Open batches: 1');
   expect((await office.arrivals()).batches[0]).toMatchObject({
     id: 'PG-1001',
