@@ -44,6 +44,8 @@ async function stepTowardsEnd(hands: Hands, ledger: Ledger): Promise<boolean> {
 export async function lookAtResults(hands: Hands) {
   hands.tap(syncNow());
   await hands.wait(30 * SECOND);
+  // The token may have expired after this phone's last request.
+  if (!(await hands.reachHome(hands.session.user))) await hands.wait(30 * SECOND);
   for (const { id, isUnited, missing } of hands.screen.results) {
     const found = missing.find((number) => hands.stage.stock.batches.get(id)?.scanned.has(number));
     insist(!isUnited || !found, () => `${found} is still missing in the result of ${id}`);
