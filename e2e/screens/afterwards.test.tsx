@@ -71,6 +71,8 @@ test('a new photo for a refused shipment gives its number, and keeps the amount 
   await sees('Check each field against the photo.');
   await type(/^Cash on/, '142,90');
   await type(/^Tracking/, A);
+  await tap(`Keep ${A}`);
+  await tap('Yes, the same parcel');
   await tap('Save with 142.90 € COD');
   await openFlagged();
   await tap('Correct');

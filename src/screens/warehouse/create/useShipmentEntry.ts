@@ -43,15 +43,16 @@ export function useShipmentEntry(
     ({ id }) => [shipmentSubject(id)],
   );
 
-  // A refused shipment's fields stand in for an earlier photo, so that a new one is compared with them.
+  // A refused shipment's fields were checked, so they count as typed. They also stand in for an
+  // earlier photo, so that a new one is compared with them.
   const sent: Label | undefined = refused && {
     fields: asTyped(t, refused.payload),
     numbers: [],
     source: 'doubt',
   };
-  const entryOf = ({ typed, label = sent, replaced }: ShipmentEntry) => ({
-    typed,
-    label,
+  const entryOf = ({ typed, label, replaced }: ShipmentEntry) => ({
+    typed: label ? typed : { ...sent?.fields, ...typed },
+    label: label ?? sent,
     replaced,
   });
   const revise = (how: (entry: ShipmentEntry) => ShipmentEntry, photo?: Partial<typeof draft>) =>
