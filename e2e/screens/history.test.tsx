@@ -5,6 +5,7 @@ import {
   deliver,
   fail,
   settle,
+  scrollThroughList,
   startDay,
   startShift,
   switchToNewPhone,
@@ -47,6 +48,7 @@ describe('a settled day', () => {
     await hears('Cash to hand over: 20.50 €');
     await hears('Ana Đurović, 35.50 €, 14:05 · RB100000002ME, Delivered');
     await hears('Marko Petrović, 14:05 · RB100000001ME Not at home Niko ne otvara, Failed');
+    await scrollThroughList('Cash to hand over: 20.50 €');
     await hears('Fuel, 5.00 €');
 
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });

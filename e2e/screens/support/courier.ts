@@ -71,9 +71,9 @@ export async function addExpense(category: string, amount: string) {
   await control(new RegExp(`^${category}, `));
 }
 
-/** Gives the list a window tall enough for all its rows. */
-export async function scrollThroughList() {
-  const anchor = await control(/^All \d+$/, 'radio');
+/** Gives the list that holds this label a window tall enough for all its rows. */
+export async function scrollThroughList(label: string | RegExp = /^All \d+$/) {
+  const anchor = await screen.findByLabelText(label);
   let list = anchor.parent;
   while (list && !list.props.getItemCount) list = list.parent;
   if (!list) throw new Error('No list is on screen');
