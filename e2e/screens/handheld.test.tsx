@@ -147,6 +147,8 @@ describe('in Receive', () => {
     await pull(`${link(rb(42))}\n`);
     await sees('Filip Krivokapić');
     await sees('Only looked up. Go back to scan it in.');
+    await back();
+    await seesNo(/^Only looked up/);
     expectScansSent(rb(41));
   });
 

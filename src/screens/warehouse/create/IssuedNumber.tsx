@@ -29,31 +29,32 @@ export function IssuedNumber({ style }: { style?: ViewStyle }) {
 
   return (
     <View style={[styles.strip, style]}>
+      {/* The button comes first, since a short screen cuts the strip at its foot. */}
+      <View style={styles.heading}>
+        <Text variant="bar">{t.create.issued.title}</Text>
+        <View>
+          <Button
+            kind="quiet"
+            icon="check"
+            label={t.create.issued.done}
+            onPress={() => dispatch(markNumberWritten(creation.id))}
+          />
+        </View>
+      </View>
       <View
         accessible
         role="alert"
         aria-live="polite"
         aria-label={joined([t.create.issued.title, number, parcel])}
       >
-        <Text variant="asideStrong">{t.create.issued.title}</Text>
         <Text variant="display" style={{ fontSize }}>
           {number}
         </Text>
+        <Text variant="aside">{parcel}</Text>
       </View>
-      <View style={styles.actions}>
-        <View style={styles.parcel}>
-          <Text variant="aside">{parcel}</Text>
-          {others.length > 0 && (
-            <Text variant="asideStrong">{t.create.issued.more(others.length)}</Text>
-          )}
-        </View>
-        <Button
-          kind="quiet"
-          icon="check"
-          label={t.create.issued.done}
-          onPress={() => dispatch(markNumberWritten(creation.id))}
-        />
-      </View>
+      {others.length > 0 && (
+        <Text variant="asideStrong">{t.create.issued.more(others.length)}</Text>
+      )}
     </View>
   );
 }
@@ -62,13 +63,13 @@ const styles = StyleSheet.create({
   strip: {
     gap: space.xs,
     paddingHorizontal: space.lg,
-    paddingVertical: space.md,
+    paddingVertical: space.sm,
     backgroundColor: color.warningSoft,
   },
-  actions: {
+  heading: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: space.sm,
   },
-  parcel: { flex: 1 },
 });

@@ -1,5 +1,6 @@
-import { flash } from '../../../components/Flash';
+import { useState } from 'react';
 import { HandheldScanner } from '../../../components/handheld/HandheldScanner';
+import { Notice } from '../../../components/Notice';
 import { useAppStore } from '../../../store/hooks';
 import { selectIsKnownNumber } from '../../../store/selectors/knownShipment';
 import { numberMeantBy } from '../../../utils/domain/tracking';
@@ -11,14 +12,20 @@ import { useIsInFront, type ScreenProps } from '../../shared/navigation';
 export function NextLookup({ navigation }: Pick<ScreenProps<'WarehouseShipment'>, 'navigation'>) {
   const t = useMessages();
   const store = useAppStore();
+  const isInFront = useIsInFront();
+  const [isWarning, setIsWarning] = useState(false);
 
   function follow(code: string) {
     const meant = numberMeantBy(code, (number) => selectIsKnownNumber(store.getState(), number));
     navigation.setParams({ trackingNumber: asScanned(meant) });
     // Whoever came from Receive or a batch may take the scanner's beep for a parcel taken in.
-    const beneath = navigation.getState().routes.at(-2)?.name;
-    if (beneath !== 'Home') flash('danger', t.lookup.notTakenIn);
+    setIsWarning(navigation.getState().routes.at(-2)?.name !== 'Home');
   }
 
-  return useIsInFront() && <HandheldScanner onCode={follow} />;
+  return (
+    <>
+      {isInFront && <HandheldScanner onCode={follow} />}
+      {isWarning && <Notice tone="danger">{t.lookup.notTakenIn}</Notice>}
+    </>
+  );
 }
