@@ -43,7 +43,7 @@ export const ADDITIONS = {
   },
   gzip: {
     what: 'Reads are compressed with gzip',
-    buys: 'A long route takes a small part of the data.',
+    buys: 'A long route uses much less mobile data.',
   },
   noStore: {
     what: 'Answers say `Cache-Control: no-store`',
@@ -71,26 +71,26 @@ export const ADDITIONS = {
   },
   notReceivable: {
     what: 'Receiving a parcel that is out or delivered is refused with 409 `not_receivable`',
-    buys: 'A late scan never rewinds a parcel, and the operator is told.',
+    buys: 'A late scan never moves such a parcel back to the warehouse, and the operator is told.',
   },
   scanAge: {
     what: 'A scan whose `Scan-Age-Ms` dates it before the parcel last went out is refused with 409 `stale_scan`',
-    buys: "A morning's scan that arrives in the evening does not bring in a parcel that is still in the van.",
+    buys: "A morning's scan that arrives in the evening does not receive a parcel that is still in the van.",
   },
   batchInAnswer: {
     what: 'Closing a batch answers with the batch',
-    buys: 'Operators who share a batch see their united count.',
+    buys: 'Operators who share a batch see the combined count.',
   },
   findBatch: {
     what: '`GET /intake-batches/{id}`',
-    buys: 'The operator who closed a shared batch first also sees the united count.',
+    buys: 'The operator who closed a shared batch first also sees the combined count.',
   },
 } satisfies Record<string, Addition>;
 
 export type AdditionName = keyof typeof ADDITIONS;
 
 const UNACCEPTED_CASH =
-  'The office learns of cash that is in no takings, and so does a second phone.';
+  'The office and a second phone learn of cash that is handed over on top of the takings.';
 
 /** By schema, the fields that a platform need not know, and what each buys. */
 export const ADDED_FIELDS: Record<string, Record<string, string>> = {
@@ -104,7 +104,7 @@ export const ADDED_FIELDS: Record<string, Record<string, string>> = {
     workDayId:
       "A late event is booked to its own day. A platform that ignores it books the event to the courier's unclosed day.",
     paidBefore:
-      'The office and a second phone see why less than the amount due was collected. It enters no takings.',
+      'The office and a second phone see why less than the amount due was collected. It is not added to the takings.',
     replacesEventIds:
       'A platform that lists `refused` deliveries stops listing an amount that the courier has since lowered.',
   },

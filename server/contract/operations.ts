@@ -48,7 +48,7 @@ export const OPERATIONS: Record<Operation, OperationText> = {
     summary: 'Sign in',
     required: "The user's `id` and `companyId` never change: the phone keeps its queue under them.",
     optional:
-      'Ignore case and surrounding spaces in the company code and the email, which forgives a phone keyboard.',
+      'Ignore case and surrounding spaces in the company code and the email, since phone keyboards add them.',
     errors: {
       401: '`wrong_credentials`',
       403: '`account_disabled`, only after the right password.',
@@ -71,12 +71,12 @@ export const OPERATIONS: Record<Operation, OperationText> = {
   currentDay: {
     summary: "The courier's day",
     required: 'The open `WorkDay`. With none, answer null, 204 or 404.',
-    optional: `Answer with \`CurrentDay\`: the unclosed day, else the latest, with all its events and expenses under the ids that they were sent with, except the events that were reopened. It must show every write that was already answered. ${ADDITIONS.dayWork.buys}
+    optional: `Answer with \`CurrentDay\`: the unclosed day, else the latest, with all its events and expenses under the ids that they were sent with, except the events that were reopened. It must reflect every write that the platform has answered. ${ADDITIONS.dayWork.buys}
 
-\`refused\` lists the courier's deliveries with cash that got a 409 \`reassigned\` or \`finalised\`, each \`id\` once, on whichever day is current. One leaves the list when it is accepted after all, when it is reopened, when a later delivery names it in \`replacesEventIds\`, or when a settlement covers it: its \`paidBefore\` and \`codCollected\` together are at most the \`codCollected\` of this courier's accepted deliveries of that shipment plus the \`unacceptedCash\` for it in all this courier's settlements. ${ADDITIONS.refusedCash.buys}
+\`refused\` lists the courier's deliveries with cash that got a 409 \`reassigned\` or \`finalised\`, each \`id\` once, on whichever day is current. Remove a delivery from the list when it is accepted after all, when it is reopened, when a later delivery names it in \`replacesEventIds\`, or when its cash is settled. Its cash is settled once its \`paidBefore\` plus \`codCollected\` is at most the sum, for that shipment and courier, of the accepted deliveries' \`codCollected\` and all settlements' \`unacceptedCash\`. ${ADDITIONS.refusedCash.buys}
 
-\`reopened\` lists this courier's reopenings of the last 7 days, on whichever day is current, each with its \`event\` as that was first stored. The event keeps its \`syncedAt\`, and has none if it had been refused. A platform that offers \`reopenings\` must list them: the app sends again one that is lacking.`,
-    errors: { 404: '`not_found`: there is no open day. This is no fault.' },
+\`reopened\` lists this courier's reopenings of the last 7 days, on whichever day is current, each with its \`event\` as that was first stored. The event keeps its \`syncedAt\`, and has none if it had been refused. A platform that offers \`reopenings\` must list them: the app resends a reopening that is missing here.`,
+    errors: { 404: '`not_found`: there is no open day. The app does not treat this as an error.' },
   },
   listPayouts: {
     summary: "A day's payouts",
@@ -93,18 +93,18 @@ export const OPERATIONS: Record<Operation, OperationText> = {
     required:
       "Creates the day and moves the courier's `assigned` shipments to `out_for_delivery`. If a day is already open, succeed and do nothing. The day may take the app's `id` or one of the platform's own, which the app learns from this answer or from the current day.",
     optional:
-      'If a day is already open, take this `id` as another name for it wherever a `workDayId` is read, which version 0.2.0 of the app needs. Let a new day have the date of a closed one, so that a courier can work a second shift.',
+      'If a day is already open, accept this `id` as an alias of that day in every `workDayId`. Version 0.2.0 of the app needs that. Let a new day have the date of a closed one, so that a courier can work a second shift.',
     optionalErrors: { 404: "`not_found`: the id names another courier's day." },
   },
   recordOutcome: {
     summary: 'Record an outcome',
-    required: `Stores the event and sets the shipment's status and \`codCollected\`. Only \`delivered\` carries cash, and an absent \`codCollected\` is 0.00.
+    required: `Stores the event and sets the shipment's status and \`codCollected\`. Only \`delivered\` has cash, and an absent \`codCollected\` is 0.00.
 
 The app holds an outcome for ${UNDO_WAIT_MS / 1000} s after Save, so that the courier can undo it. One that is undone is never sent.`,
     optional: `Check what the app checks, so that no other client can break these rules:
 
 - \`failed\` needs a \`reason\` and a \`photoUrl\`. The reason \`other\` needs a \`note\`.
-- An amount other than the one due needs a \`note\`. An amount that was due before the office changed it needs none, since the phone may have been offline.
+- An amount other than the one due needs a \`note\`. If the office changed the amount, the earlier amount needs no note either, since the phone may have been offline.
 - An exchange is \`delivered\` only with \`exchangeTakenBack: true\`. The app sends that for a collected return too. Do not require it there, since versions before 0.4.0 leave it out.
 - \`courierId\` is the signed-in user.`,
     errors: {
@@ -118,11 +118,11 @@ The app holds an outcome for ${UNDO_WAIT_MS / 1000} s after Save, so that the co
 
 The app offers Reopen only if the current day's \`offers\` has \`reopenings\`, and only for a finished shipment that is still on the route. So a platform that announces it answers with \`CurrentDay\`, keeps finished shipments on the route, and follows all of these rules:
 
-- The event leaves its day's \`events\` and its takings, whatever \`cashHeld\` says, and is listed in \`reopened\`. Cash that is still held comes with the shipment's next delivery, or else in the settlement's \`unacceptedCash\`.
+- The event leaves its day's \`events\` and its takings, whatever \`cashHeld\` says, and is listed in \`reopened\`. Cash that the courier still holds is sent with the shipment's next delivery, or else in the settlement's \`unacceptedCash\`.
 - The shipment is \`out_for_delivery\` again, with the \`codCollected\` that it had before the event, a new \`updatedAt\` and the same \`attemptCount\`.
-- A second reopening of one event, under whichever \`id\`, changes nothing and answers with the first. Look for that before any 409.
+- A second reopening of one event, under whichever \`id\`, changes nothing and answers with the first. Check this before any 409.
 - A repeat of the event succeeds, and the event stays withdrawn.
-- An event that is remembered in \`refused\` can be reopened too, with no 409. It moves to \`reopened\`, and the shipment does not change.
+- An event that is listed in \`refused\` can be reopened too, with no 409. It moves to \`reopened\`, and the shipment does not change.
 - If the event had cash and \`cashHeld\` is false, all of this courier's entries for that shipment leave \`refused\`.
 - The reason \`other\` needs a \`note\`, and \`shipmentId\` is the event's.
 
@@ -150,9 +150,9 @@ A 404 tells the app that there was nothing to withdraw. After any other refusal 
   settle: {
     summary: 'Settle and close the day',
     required:
-      "Closes the day. `takings` is the sum of `codCollected` over the day's delivered events, without any that were reopened. `cashToHandOver` is takings less expenses less payouts, and not below 0.00. The settlement is `submitted` until the office confirms it. A platform that settles with other sums answers with all four, and the app shows both.",
+      "Closes the day. `takings` is the sum of `codCollected` over the day's delivered events, without any that were reopened. `cashToHandOver` is takings less expenses less payouts, and not below 0.00. The settlement is `submitted` until the office confirms it. A platform that settles with other sums answers with all four, and the app shows them beside the courier's.",
     optional:
-      'Store `unacceptedCash` as sent and show it to the office, since the courier hands that cash over too. It enters no sum, and is never a reason to refuse.',
+      'Store `unacceptedCash` as sent and show it to the office, since the courier hands that cash over too. Do not add it to any sum, and never refuse a settlement because of it.',
     errors: { 404: NO_DAY },
     optionalErrors: {
       409: `\`totals_changed\`: the platform's own sums differ. ${ADDITIONS.totalsChanged.buys} \`day_closed\`: the day is already closed.`,
@@ -172,8 +172,8 @@ A 404 tells the app that there was nothing to withdraw. After any other refusal 
     optional: `Answer with the shipment. ${ADDITIONS.shipmentInAnswer.buys}
 
 - Receive a \`failed\` shipment too, and remember its attempt: the next assignment still raises \`attemptCount\`.
-- Change only \`status\` and \`updatedAt\`. With its \`courierId\` the shipment stays on the route of a courier whose day is open.
-- Remember when each shipment last became \`assigned\` or \`out_for_delivery\`. Your own time less \`Scan-Age-Ms\` is when the scan was made. If that is earlier, and the shipment is not \`in_warehouse\`, refuse with \`stale_scan\` before any other rule of status. ${ADDITIONS.scanAge.buys}`,
+- Change only \`status\` and \`updatedAt\`. The shipment keeps its \`courierId\`, and so stays on the route of a courier whose day is open.
+- Remember when each shipment last became \`assigned\` or \`out_for_delivery\`. Subtract \`Scan-Age-Ms\` from your own clock to get the time of the scan. If the scan is the earlier of the two, and the shipment is not \`in_warehouse\`, refuse with \`stale_scan\` before any other rule of status. ${ADDITIONS.scanAge.buys}`,
     errors: {
       404: "`not_found`: the number is unknown, or another company's.",
       422: `\`invalid\`: \`trackingNumber\` is blank or over ${NUMBER_LIMIT} characters once normalised, or the request is malformed.`,
@@ -186,7 +186,7 @@ A 404 tells the app that there was nothing to withdraw. After any other refusal 
     summary: 'Create a shipment',
     required:
       'Creates a shipment that is `standard` and `created`, with no courier and an `attemptCount` of 0. Without a `trackingNumber`, or with a blank one, issue a number that the company does not have. A `codAmount` of 0.00 means that there is nothing to collect.',
-    optional: `Answer with the shipment, as it is now if the company already has this \`id\`. ${ADDITIONS.shipmentInAnswer.buys}
+    optional: `Answer with the shipment. For a repeated \`id\`, answer with its current state. ${ADDITIONS.shipmentInAnswer.buys}
 
 Check what the app checks, so that no other client can break these rules:
 
@@ -194,7 +194,7 @@ Check what the app checks, so that no other client can break these rules:
 - \`recipientPhone\` is a valid number, Montenegrin unless it names another country, and is stored as E.164. If the label has further numbers or a remark, the app sends them in this field too, as in \`+38267123456, +38269654321\` or \`+38267123456 posle 16h\`. Store all of it, or refuse it with a 422. Never keep only the first.
 - \`city\` is a municipality or a town of Montenegro, in either script and with or without diacritics, and is stored in its proper spelling. The app moves a village or a neighbourhood to the end of the address.`,
     errors: {
-      422: "`invalid`: a `message` should start with the field at fault. That is `id` if the platform cannot adopt the id, as when it is another company's: never overwrite or return that shipment.",
+      422: "`invalid`: a `message` should start with the field at fault. Name `id` if the platform cannot use the id, as when another company's shipment has it. Never overwrite or return that shipment.",
     },
     optionalErrors: {
       409: `\`duplicate\`: the company has another shipment of this number. Another company's number is no conflict. ${ADDITIONS.duplicate.buys}`,
@@ -208,7 +208,7 @@ Check what the app checks, so that no other client can break these rules:
   },
   findBatch: {
     summary: 'Read an intake batch',
-    optional: `The batch, open or closed. For a day after its own closing, the app asks at each refresh while parcels are missing, if the closing was answered with the batch. ${ADDITIONS.findBatch.buys}`,
+    optional: `The batch, open or closed. The app asks only about a batch that it has closed, and only if closing answered with the batch. It asks at each refresh for a day, while parcels are missing. ${ADDITIONS.findBatch.buys}`,
     errors: { 404: "`not_found`: the batch is unknown, or another company's." },
   },
   closeBatch: {
@@ -217,7 +217,7 @@ Check what the app checks, so that no other client can break these rules:
       "Stores the scanned numbers and the note, and closes the batch. The list may be empty, and may hold numbers that are not expected or not known. Missing is expected less scanned, and extra is scanned less expected. No shipment's status changes: the app has sent `POST /warehouse/receive` for each scanned number first.",
     optional: `Answer with the batch. ${ADDITIONS.batchInAnswer.buys}
 
-Let a closed batch be closed again, so that two operators can count one: unite the lists, and join the trimmed notes with a newline, leaving out a blank one and one that is already there. The joined note may be longer than a single one.`,
+Let a closed batch be closed again, so that two operators can count one: merge the lists, and join the trimmed notes with a newline, skipping blank and repeated notes. The joined note may be longer than a single one.`,
     errors: {
       404: "`not_found`: the batch is unknown, or another company's.",
       422: `\`invalid\`: a number is blank or over ${NUMBER_LIMIT} characters once normalised, or the request is malformed. A \`message\` should start with the field, such as \`scannedTrackingNumbers.3\`.`,

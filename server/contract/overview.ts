@@ -17,7 +17,7 @@ ${Object.values(ADDITIONS)
   .map(({ what, buys }) => `| ${what} | ${buys} |`)
   .join('\n')}
 
-## Spellings
+## Accepted formats
 
 The schemas show what the app sends, and the preferred form of an answer. A field that is not required may be absent or null. In an answer the app also reads:
 
@@ -33,9 +33,9 @@ The schemas show what the app sends, and the preferred form of an answer. A fiel
 | An empty list | Null |
 | An error's \`code\` | \`error\` or \`reason\`, also nested under \`error\` |
 
-A list is a plain array. A wrapper such as \`{"data": […]}\` is not opened, and the app names it as the cause. A list may come in pages, joined by \`Link: <…>; rel="next"\` on the API's own origin. One that a 206, \`X-Total-Count\` or \`Content-Range\` shows to be partial is refused.
+A list is a plain array. The app refuses a wrapper such as \`{"data": […]}\`, and says why. A list may come in pages, joined by \`Link: <…>; rel="next"\` on the API's own origin. The app refuses a list that a 206, \`X-Total-Count\` or \`Content-Range\` shows to be partial.
 
-A shipment that the app cannot read costs only itself, and is listed as unreadable. In any other answer, one unreadable record fails that read.
+A shipment that the app cannot read is listed as unreadable, and the others still load. In any other answer, one unreadable record fails that read.
 
 ## Limits
 
@@ -52,17 +52,17 @@ A shipment that the app cannot read costs only itself, and is listed as unreadab
 
 ## Faults
 
-| The app meets | It |
+| Fault | The app |
 | --- | --- |
 | No progress for ${seconds(limits.STALL_MS)}. An upload gets ${seconds(limits.UPLOAD_STALL_MS)}, and ${seconds(limits.UPLOAD_DRAIN_MS)} after its last byte. | Tries again |
 | No answer, 408, 429 or any 5xx | Tries again, and obeys \`Retry-After\` up to ${limits.MAX_RETRY_AFTER_MS / 60_000} minutes |
 | A page or text instead of JSON, or an empty 200 | Takes it for a proxy or a Wi-Fi login, and tries again |
 | A 401 that is not an HTML page, or 403 \`account_disabled\` | Ends the session, and keeps its queue for the same user |
-| Any other 4xx whose body is JSON or empty | Takes it as the platform's word that the write was not applied |
+| Any other 4xx whose body is JSON or empty | Assumes that the write was not applied |
 
 ## Idempotency
 
-Phones queue writes offline and repeat them until they hear an answer. A repeat must succeed and change nothing. Tell it by the record's \`id\` in a \`POST\`, or by \`Idempotency-Key\`, which every write carries. An edit has its expense's \`id\` and a new key. Scope a key by user, method and path, look at it after the token and before any other rule, and remember only successes. Keys never expire: a queue can outlast a weekend, and the app sends acknowledged work again if a later read lacks it.
+Phones queue writes offline and repeat them until they hear an answer. A repeat must succeed and change nothing. Recognise it by the record's \`id\` in a \`POST\`, or by \`Idempotency-Key\`, which every write carries. An edit has its expense's \`id\` and a new key. Scope a key by user, method and path, check it after the token and before any other rule, and remember only successes. Keys never expire: a queue can outlast a weekend, and the app sends acknowledged work again if a later read lacks it.
 
 ## Access
 
@@ -70,7 +70,7 @@ Every route but sign-in takes a bearer token, and says whether it is for courier
 
 ## Statuses
 
-The office moves a shipment to \`assigned\`, or straight to \`out_for_delivery\` if the courier's day is open. Assigning one whose last attempt failed raises \`attemptCount\` by one, also if the warehouse received it in between. A shipment left \`out_for_delivery\` when the day closes stays with the courier.
+The office moves a shipment to \`assigned\`, or straight to \`out_for_delivery\` if the courier's day is open. Assigning a shipment whose last attempt failed raises \`attemptCount\` by one, also if the warehouse received it in between. A shipment left \`out_for_delivery\` when the day closes stays with the courier.
 
 ## Tracking numbers
 
