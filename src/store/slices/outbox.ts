@@ -1,4 +1,4 @@
-import { createAction, createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, freeze, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { Action } from '../../utils/domain/queue/action';
 import type { Write } from '../persist/entries';
 import { signedOut, workspaceOpened } from './session';
@@ -16,25 +16,32 @@ export const written = createAction<Write>('written');
 
 const initialState: OutboxState = { bySeq: {}, lastSeq: 0, latest: [] };
 
+// Immer leaves what is frozen alone. Through a draft, every write would walk thousands of actions.
+const copyOf = (draft: OutboxState) => ({ ...original(draft)?.bySeq });
+
 export const outbox = createSlice({
   name: 'outbox',
   initialState,
   reducers: {
     actionsDeleted(state, { payload }: PayloadAction<Action[]>) {
-      for (const { seq } of payload) Reflect.deleteProperty(state.bySeq, seq);
+      const bySeq = copyOf(state);
+      for (const { seq } of payload) Reflect.deleteProperty(bySeq, seq);
+      state.bySeq = freeze(bySeq);
     },
   },
   extraReducers: (on) =>
     on
       .addCase(written, (state, { payload: { actions = [] } }) => {
-        if (actions.length > 0) state.latest = actions;
+        if (actions.length === 0) return;
+        const bySeq = copyOf(state);
         for (const action of actions) {
-          state.bySeq[action.seq] = action;
+          bySeq[action.seq] = freeze(action, true);
           state.lastSeq = Math.max(state.lastSeq, action.seq);
         }
+        state.bySeq = freeze(bySeq);
+        state.latest = actions;
       })
       .addCase(workspaceOpened, (_, { payload: { actions, lastSeq } }) => ({
-        // Immer leaves what is frozen alone, and would otherwise walk every field of every action.
         bySeq: freeze(Object.fromEntries(actions.map((action) => [action.seq, action]))),
         lastSeq,
         latest: [],

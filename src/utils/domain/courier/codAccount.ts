@@ -1,6 +1,6 @@
 import { isUnresolved, type Cents, type Shipment, type ShipmentCash } from '../model.ts';
 import type { Day } from './day.ts';
-import { heldOf, NO_PAYMENT } from './payment.ts';
+import { heldOf, NO_PAYMENT, type Payment } from './payment.ts';
 
 export const COD_PARTS = [
   'collected',
@@ -35,17 +35,16 @@ export function accountForCod(
     paidEarlier: [],
     over: [],
   };
-  for (const shipmentId of new Set([...payments.keys(), ...shipments.keys()])) {
-    const [stop, payment] = [shipments.get(shipmentId), payments.get(shipmentId) ?? NO_PAYMENT];
-    if (!stop && heldOf(payment) === 0) continue;
+  function enter(shipmentId: string, stop: Shipment | undefined, payment: Payment) {
+    if (!stop && heldOf(payment) === 0) return;
+    const add = (part: keyof CodAccount, amount: Cents) =>
+      amount !== 0 && account[part].push({ shipmentId, amount });
     const unpaid = (stop?.codAmount ?? codOffRoute(shipmentId) ?? payment.paid) - payment.paid;
-    const shares = [
-      ['collected', heldOf(payment)],
-      ['paidEarlier', payment.settled],
-      [unpaid < 0 ? 'over' : unpaidPart(stop), unpaid],
-    ] as const;
-    for (const [part, amount] of shares)
-      if (amount !== 0) account[part].push({ shipmentId, amount });
+    add('collected', heldOf(payment));
+    add('paidEarlier', payment.settled);
+    add(unpaid < 0 ? 'over' : unpaidPart(stop), unpaid);
   }
+  payments.forEach((payment, id) => enter(id, shipments.get(id), payment));
+  shipments.forEach((stop, id) => payments.has(id) || enter(id, stop, NO_PAYMENT));
   return account;
 }
