@@ -1,5 +1,5 @@
 import debounce from 'lodash.debounce';
-import { createContext, useLayoutEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useCallback, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 import { useAppStore } from '../../store/hooks';
 import type { Store } from '../../store/makeStore';
@@ -7,10 +7,14 @@ import type { Store } from '../../store/makeStore';
 /** Longer than it takes to answer a tap, and shorter than it takes to start the next gesture. */
 const LAG_MS = 200;
 
-/** Lets the screen follow the store a moment late. The returned function brings it up to date. */
-type Lag = () => () => void;
+interface Lagging {
+  /** Tells of every change at once. */
+  liveStore: Store;
+  /** Makes the subscribers hear of changes late. The returned function brings them up to date. */
+  lag(): () => void;
+}
 
-export const LagContext = createContext<Lag>(() => () => undefined);
+const LaggingContext = createContext<Lagging | null>(null);
 
 /** The same store, except that its subscribers can be told of changes late. */
 function withLag(store: Store) {
@@ -28,12 +32,12 @@ function withLag(store: Store) {
     };
   }
 
-  const lag: Lag = () => {
+  function lag() {
     reasonsToLag++;
     return () => {
       if (--reasonsToLag === 0) notices.forEach((notice) => notice.flush());
     };
-  };
+  }
 
   return { store: { ...store, subscribe }, lag };
 }
@@ -44,11 +48,30 @@ function withLag(store: Store) {
  */
 export function Coverable({ covered, children }: { covered: boolean; children: ReactNode }) {
   const source = useAppStore();
-  const [{ store, lag }] = useState(() => withLag(source));
-  useLayoutEffect(() => (covered ? lag() : undefined), [covered, lag]);
+  const liveStore = useLiveStore();
+  const [lagging] = useState(() => ({ ...withLag(source), liveStore }));
+  useLayoutEffect(() => (covered ? lagging.lag() : undefined), [covered, lagging]);
   return (
-    <Provider store={store}>
-      <LagContext value={lag}>{children}</LagContext>
+    <Provider store={lagging.store}>
+      <LaggingContext value={lagging}>{children}</LaggingContext>
     </Provider>
+  );
+}
+
+/** For a watcher that must see every single change. */
+export function useLiveStore(): Store {
+  const store = useAppStore();
+  return use(LaggingContext)?.liveStore ?? store;
+}
+
+/** Runs work that changes both the store and a screen's own state, and draws the two together. */
+export function useDrawnOnce() {
+  const lagging = use(LaggingContext);
+  return useCallback(
+    <Result,>(work: () => Promise<Result>) => {
+      const catchUp = lagging?.lag();
+      return work().finally(catchUp);
+    },
+    [lagging],
   );
 }

@@ -1,7 +1,7 @@
-/** For every long list: about a screenful at first, and three more each way. */
+/** For every long list: about a screenful at first, and one more each way. */
 export const LIST_PROPS = {
   initialNumToRender: 10,
-  windowSize: 7,
+  windowSize: 3,
   keyboardShouldPersistTaps: 'handled',
   contentContainerStyle: { flexGrow: 1 },
   // Lets a browser's keyboard scroll a list that holds no control.

@@ -1,8 +1,8 @@
-import { use, useCallback, useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { Command, SaveProblem } from '../../store/commands/enqueue';
 import { useAppDispatch } from '../../store/hooks';
 import { useMessages } from '../../utils/i18n';
-import { LagContext } from './Coverable';
+import { useDrawnOnce } from './Coverable';
 
 /**
  * Runs a command, resolves to whether its action is on disk, and words the reason if it is not.
@@ -11,22 +11,18 @@ import { LagContext } from './Coverable';
 export function useSave() {
   const t = useMessages();
   const dispatch = useAppDispatch();
-  const lag = use(LagContext);
+  const drawnOnce = useDrawnOnce();
   const [problem, setProblem] = useState<SaveProblem | null>(null);
 
   const save = useCallback(
-    async (command: Command, onSaved?: () => void): Promise<boolean> => {
-      const catchUp = lag();
-      try {
+    (command: Command, onSaved?: () => void) =>
+      drawnOnce(async () => {
         const result = await dispatch(command);
         if (result !== 'ignored') setProblem(result === 'saved' ? null : result);
         if (result === 'saved') onSaved?.();
         return result === 'saved';
-      } finally {
-        catchUp();
-      }
-    },
-    [dispatch, lag],
+      }),
+    [dispatch, drawnOnce],
   );
 
   return { save, problem, saveError: problem ? t.saveProblem[problem] : undefined };

@@ -1,15 +1,24 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
-import { useAppSelector, useAppStore } from '../../store/hooks';
+import { useCallback, useSyncExternalStore } from 'react';
+import { useAppStore } from '../../store/hooks';
 import type { State } from '../../store/makeStore';
+import { useAppNavigation } from './navigation';
 
-/** Rests while its screen lies under another, where it would only slow down each scan. */
+/**
+ * Rests while its screen lies under another, where it would only slow down each scan. The selector
+ * must give the same value for the same state.
+ */
 export function useSelectorInFront<T>(selector: (state: State) => T): T {
-  const isFocused = useIsFocused();
   const store = useAppStore();
-  const [resting, setResting] = useState<{ value: T } | null>(null);
-  if (isFocused !== (resting === null)) {
-    setResting(isFocused ? null : { value: selector(store.getState()) });
-  }
-  return useAppSelector((state) => (resting ? resting.value : selector(state)));
+  const navigation = useAppNavigation();
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const stops = [
+        store.subscribe(() => navigation.isFocused() && onChange()),
+        navigation.addListener('focus', onChange),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+    [navigation, store],
+  );
+  return useSyncExternalStore(subscribe, () => selector(store.getState()));
 }

@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useAppStore } from '../../store/hooks';
 import type { Action } from '../../utils/domain/queue/action';
+import { useLiveStore } from './Coverable';
 
 const isTrouble = ({ state }: Action) => state === 'rejected' || state === 'flagged';
 
 /** Calls back at the moment when an action is rejected or flagged. */
 export function useTrouble(onTrouble: (action: Action) => void) {
-  const store = useAppStore();
+  const store = useLiveStore();
   const report = useEffectEvent(onTrouble);
 
   useEffect(() => {

@@ -9,6 +9,7 @@ import { useMessages } from '../../../utils/i18n';
 import { DeferredRow } from '../../shared/DeferredRow';
 import { LIST_PROPS } from '../../shared/lists';
 import { usePullToRefresh } from '../../shared/usePullToRefresh';
+import { useScreenEnd } from '../../shared/useScreenEnd';
 import { StopRow } from '../StopRow';
 import { GroupHeading } from './GroupHeading';
 import { ListTools } from './ListTools';
@@ -16,7 +17,8 @@ import { NextStop } from './NextStop';
 import { RouteNotices } from './RouteNotices';
 import { SAVED_BAR_ROOM } from './SavedBar';
 import { useNextInView } from './useNextInView';
-import { useScreenEnd } from './useScreenEnd';
+
+const ROWS_IN_VIEW = 9;
 
 interface Props {
   query: string;
@@ -33,7 +35,7 @@ export const RouteList = memo(function RouteList(props: Props) {
   const t = useMessages();
   const list = useRef<FlatList<RouteRow>>(null);
   const rows = useAppSelector((state) => selectRouteRows(state, query, filter));
-  const { isBelow, onViewableItemsChanged } = useScreenEnd();
+  const { isBelow, onViewableItemsChanged } = useScreenEnd(ROWS_IN_VIEW);
   const refreshControl = usePullToRefresh();
   const { frame, nextStop } = useNextInView(list, movedOn);
 
@@ -65,8 +67,7 @@ export const RouteList = memo(function RouteList(props: Props) {
     <View ref={frame} collapsable={false} style={styles.frame}>
       <FlatList
         {...LIST_PROPS}
-        // A screen holds twice as many of these rows as of other lists'.
-        windowSize={3}
+        initialNumToRender={ROWS_IN_VIEW}
         ref={list}
         data={rows}
         refreshControl={refreshControl}

@@ -8,6 +8,7 @@ import {
   numberMeantBy,
 } from '../../../utils/domain/tracking';
 import { useMessages } from '../../../utils/i18n';
+import { useDrawnOnce } from '../Coverable';
 import { useDevice } from '../device';
 import { useCamera } from './useCamera';
 
@@ -49,6 +50,9 @@ export function useScanner({ save, isKnown, judge, repeatsAlarms, describe }: Jo
   const dispatch = useAppDispatch();
   const { vibrate } = useDevice();
   const [verdict, setVerdict] = useState<Verdict | null>(null);
+  const drawnOnce = useDrawnOnce();
+  /** Resolves to whether the number is on the phone's disk, from now or from before. */
+  const take = (scanned: string) => drawnOnce(() => saveAndAnnounce(scanned));
   const camera = useCamera(isKnown, take);
 
   function announce(news: Verdict) {
@@ -57,8 +61,7 @@ export function useScanner({ save, isKnown, judge, repeatsAlarms, describe }: Jo
     AccessibilityInfo.announceForAccessibility(news.title);
   }
 
-  /** Resolves to whether the number is on the phone's disk, from now or from before. */
-  async function take(scanned: string): Promise<boolean> {
+  async function saveAndAnnounce(scanned: string): Promise<boolean> {
     const code = numberMeantBy(scanned, isKnown);
     const number = normaliseTrackingNumber(code);
     // Saved, it would be sent as a number, and a shipment could then be created under it.

@@ -46,11 +46,11 @@ export function CreateShipment({ navigation, route: { params } }: ScreenProps<'C
   const openCamera = () => setCamera('again');
   const closeCamera = () => setCamera(null);
 
-  async function submit() {
-    if (!(await form.submit())) return;
-    flash('success', t.create.saved(form.details?.recipientName ?? ''));
-    guard.finish();
-  }
+  const submit = () =>
+    form.submit(() => {
+      flash('success', t.create.saved(form.details?.recipientName ?? ''));
+      guard.finish();
+    });
 
   function retakeWrongLabel() {
     form.dropLabel();

@@ -59,13 +59,11 @@ export function useShipmentForm(params: Routes['CreateShipment']) {
       ? { ...checked.details, trackingNumber: draft.trackingNumber }
       : undefined;
 
-  async function submit(): Promise<boolean> {
-    const isSaved = details !== undefined && (await save(createShipment(id, details)));
-    if (isSaved) return true;
+  async function submit(onSaved: () => void) {
+    if (details && (await save(createShipment(id, details), onSaved))) return;
     setTypedOver(undefined);
     setTried({ count: tried.count + 1, number: details ? number : tried.number });
     if (!details && !question && !isTaken) problems.show();
-    return false;
   }
 
   return {

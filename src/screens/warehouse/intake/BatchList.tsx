@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { memo, useCallback } from 'react';
 import { removeScan } from '../../../store/commands/intake';
 import { useAppSelector } from '../../../store/hooks';
 import { selectIntakeCount } from '../../../store/selectors/intake';
@@ -16,7 +16,7 @@ interface Props extends CameraState {
 }
 
 /** The four counts, and the numbers behind the chosen one. */
-export function BatchList({ intake, onRemoved, ...camera }: Props) {
+export const BatchList = memo(function BatchList({ intake, onRemoved, ...camera }: Props) {
   const t = useMessages();
   const batchId = intake.batch.id;
   const tally = useAppSelector((state) => selectIntakeCount(state, batchId));
@@ -39,4 +39,4 @@ export function BatchList({ intake, onRemoved, ...camera }: Props) {
       )}
     />
   );
-}
+});

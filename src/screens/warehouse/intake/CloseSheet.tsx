@@ -33,9 +33,10 @@ export function CloseSheet({ batchId, note, onChangeNote, onClosed, onCancel }: 
 
   async function close() {
     if (isNoteTooLong(note)) return problems.show();
-    if (!(await save(closeBatch(batchId, note)))) return;
-    flash('success', t.intake.closedReceiving(toReceive));
-    onClosed();
+    await save(closeBatch(batchId, note), () => {
+      flash('success', t.intake.closedReceiving(toReceive));
+      onClosed();
+    });
   }
 
   return (
