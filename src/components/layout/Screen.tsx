@@ -30,14 +30,13 @@ const Page = memo(function Page({ page }: { page: PageProps }) {
 export function Screen(props: Props) {
   const { overlay } = props;
   // A tap on an overlay is answered first, and the page beneath it is brought up to date afterwards.
-  const earlier = useDeferredValue(props);
+  const earlier = useDeferredValue<Props | null>(props, null);
+  const page = overlay ? earlier : props;
   return (
     // Edge to edge, Android no longer resizes the window either, so both phones need the padding.
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={styles.fill}>
-        <Layer covered={Boolean(overlay)}>
-          <Page page={overlay ? earlier : props} />
-        </Layer>
+        <Layer covered={Boolean(overlay)}>{page && <Page page={page} />}</Layer>
         {overlay}
       </View>
     </KeyboardAvoidingView>

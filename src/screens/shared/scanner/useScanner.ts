@@ -51,9 +51,6 @@ export function useScanner({ save, isKnown, judge, repeatsAlarms, describe }: Jo
   const { vibrate } = useDevice();
   const [verdict, setVerdict] = useState<Verdict | null>(null);
   const drawnOnce = useDrawnOnce();
-  /** Resolves to whether the number is on the phone's disk, from now or from before. */
-  const take = (scanned: string) => drawnOnce(() => saveAndAnnounce(scanned));
-  const camera = useCamera(isKnown, take);
 
   function announce(news: Verdict) {
     setVerdict(news);
@@ -80,6 +77,9 @@ export function useScanner({ save, isKnown, judge, repeatsAlarms, describe }: Jo
     return result === 'saved' || isRepeat;
   }
 
+  /** Resolves to whether the number is on the phone's disk, from now or from before. */
+  const take = (scanned: string) => drawnOnce(() => saveAndAnnounce(scanned));
+  const camera = useCamera(isKnown, take);
   const dismiss = useCallback(() => setVerdict(null), []);
   return { ...camera, verdict, take, announce, dismiss };
 }
