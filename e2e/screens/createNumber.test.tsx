@@ -46,7 +46,7 @@ describe("Create for one unknown parcel, with a photo of another's label", () =>
   });
 
   test("shows both numbers, and saves only once the label's is chosen", async () => {
-    await sees('Settle the number before saving.');
+    await sees('Choose the number before saving.');
     await tap('Save');
     await tap(`Use ${MILENAS}`);
     await sees(`Number ${MILENAS}`);
@@ -80,13 +80,13 @@ describe("Create for one unknown parcel, with a photo of another's label", () =>
     await tap(`Keep ${GORANS}`);
     await sees('Milena Vujošević, Podgorica, 42.90 €');
     await tap('Cancel');
-    await sees('Settle the number before saving.');
+    await sees('Choose the number before saving.');
 
     await tap(`Keep ${GORANS}`);
     await tap('Yes, the same parcel');
     await sees(`Number ${GORANS}`);
     await type(/^Tracking/, 'RB100000053ME');
-    await sees('Settle the number before saving.');
+    await sees('Choose the number before saving.');
   });
 
   test('still asks after an unreadable retake', async () => {

@@ -123,7 +123,7 @@ The app offers Reopen only if the current day's \`offers\` has \`reopenings\`, a
 - A second reopening of one event, under whichever \`id\`, changes nothing and answers with the first. Check this before any 409.
 - A repeat of the event succeeds, and the event stays withdrawn.
 - An event that is listed in \`refused\` can be reopened too, with no 409. It moves to \`reopened\`, and the shipment does not change.
-- If the event had cash and \`cashHeld\` is false, all of this courier's entries for that shipment leave \`refused\`.
+- If the event had cash and \`cashHeld\` is false, all of this courier's entries for that shipment leave \`refused\`. Otherwise those leave it whose \`paidBefore\` plus \`codCollected\` is no higher than the event's.
 - The reason \`other\` needs a \`note\`, and \`shipmentId\` is the event's.
 
 A 404 tells the app that there was nothing to withdraw. After any other refusal the event counts again, with its cash, and the courier is told.`,

@@ -46,7 +46,7 @@ export const create = {
     fromPrint: 'From the printed text. Check it.',
     atSave: (number: string) => `Number ${number}`,
     noneAtSave: 'No number. One will be issued.',
-    unsettled: 'Settle the number before saving.',
+    unsettled: 'Choose the number before saving.',
     differs: 'The numbers differ',
     onLabel: 'On the label',
     given: 'In the form',
