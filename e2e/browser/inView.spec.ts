@@ -91,3 +91,49 @@ test.describe('at the usual text size', () => {
     await expect(courier.figure('Contents', 'Kozmetika')).toBeInViewport(WHOLE);
   });
 });
+
+test.describe("an operator's", () => {
+  test.beforeEach(({ operator }) => operator.signIn());
+
+  test('unreadable retake says so, wherever the form was scrolled to', async ({
+    operator,
+    operator: { t },
+  }) => {
+    await operator.start(t.create.title);
+    await operator.shoot();
+    await operator.field(t.create.fields.city).scrollIntoViewIfNeeded();
+    await operator.tap(t.camera.retake);
+    await operator.shoot();
+    await expect(operator.text(t.create.unreadable)).toBeInViewport({ timeout: 90_000 });
+  });
+
+  test('issued number and its button are in view in Receive', async ({
+    operator,
+    operator: { t },
+  }) => {
+    const { fields, issued } = t.create;
+    await operator.start(t.receive.title);
+    await operator.enter('81000');
+    await operator.tap(t.receive.create);
+    await operator.tap(t.create.byHand);
+    await operator.field(t.form.optional(fields.trackingNumber)).fill('');
+    await operator.field(fields.recipientName).fill('Goran Đurišić');
+    await operator.field(fields.recipientPhone).fill('067 005 252');
+    await operator.field(fields.address).fill('Makedonska 7');
+    await operator.field(fields.city).fill('Bar');
+    await operator.save();
+    await expect(operator.control(issued.done)).toBeInViewport(WHOLE);
+    await expect(operator.text('UR000000001ME')).toBeInViewport({ ratio: 0.8 });
+  });
+
+  test('bar shows the whole number beside a long verdict', async ({
+    operator,
+    operator: { t },
+  }) => {
+    await operator.tap(new RegExp(`^${t.intake.batch('PG-1001')}`));
+    await operator.enter('RB100000046ME');
+    await expect(operator.text('Pljevlja')).toBeVisible();
+    const number = operator.page.getByRole('status').getByText('RB100000046ME');
+    expect(await number.evaluate((line) => line.scrollWidth - line.clientWidth)).toBe(0);
+  });
+});

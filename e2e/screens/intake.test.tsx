@@ -241,3 +241,10 @@ test("a batch's row opens its shipment", async () => {
   await tap(`${B}, Missing`);
   await sees('Filip Krivokapić');
 });
+
+test('batches are not headed as counted before any of them is', async () => {
+  await startWork();
+  await tap(/^Intake control, /);
+  await sees('Batch PG-1001');
+  await seesNo('Counted on this phone');
+});
