@@ -21,6 +21,15 @@ const CLOSE = `/intake-batches/${BATCH}/close`;
 let app: App;
 beforeEach(async () => void (app = await App.signedIn('operator')));
 
+test.each([
+  ['from its scan is received', true, 'X1 received'],
+  ['from Home is only created', false, 'X1 created'],
+])('an unknown parcel whose shipment is made %s', async (_, isFromScan, row) => {
+  await app.run(receive('X1'));
+  await create(app, 'parcel', 'X1', isFromScan);
+  expect([rows(app), app.queue]).toEqual([[row], []]);
+});
+
 describe('a correction', () => {
   test('of a refused scan waits for a creation of its number that was made since', async () => {
     await refuse(RECEIVE, 422);
@@ -33,13 +42,13 @@ describe('a correction', () => {
     expect([rows(app), app.queue]).toEqual([['X1 received'], []]);
   });
 
-  test('of a duplicate to a number that was scanned as unknown receives it', async () => {
+  test('of a duplicate to a number that was scanned as unknown shows it as created', async () => {
     await create(app, 'parcel', 'RB100000041ME');
     await app.run(receive('X1'));
     expect(rows(app)).toEqual(['X1 unknown', 'RB100000041ME stuck']);
 
     await create(app, 'parcel', 'X1');
-    expect([rows(app), app.queue]).toEqual([['X1 received'], []]);
+    expect([rows(app), app.queue]).toEqual([['X1 created'], []]);
   });
 });
 

@@ -17,8 +17,8 @@ const DETAILS = {
   codAmount: 0,
 };
 
-export const create = (app: App, id: string, trackingNumber: string) =>
-  app.run(createShipment(id, { ...DETAILS, trackingNumber }));
+export const create = (app: App, id: string, trackingNumber: string, isFromScan = false) =>
+  app.run(createShipment(id, { ...DETAILS, trackingNumber }, { isFromScan }));
 
 export async function count(app: App, batchId: string, numbers: string[]) {
   for (const number of numbers) await app.run(countScan(batchId, number));

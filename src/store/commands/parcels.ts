@@ -56,10 +56,14 @@ const creation = (id: string, details: ShipmentDetails): Work => ({
   },
 });
 
-/** A scan from before the creation finds no shipment, so it is sent again after it. */
-function scanToFollow(state: State, code: string): Work[] {
+/**
+ * A scan from before the creation finds no shipment, so it is sent again after it. One that is
+ * already flagged as unknown is sent again only if the operator came to the form from a scan.
+ */
+function scanToFollow(state: State, code: string, isFromScan: boolean): Work[] {
   const row = selectRow(state, normaliseTrackingNumber(code));
-  if (row?.kind !== 'receive' || !(isQueued(row) || stateOf(row) === 'unknown')) return [];
+  if (row?.kind !== 'receive' || !(isQueued(row) || (isFromScan && stateOf(row) === 'unknown')))
+    return [];
   const { kind, payload, scanned, batchId } = row;
   const spelling = storedSpelling(selectSpelling(state, code), payload.trackingNumber);
   return [
@@ -83,11 +87,14 @@ function scansLeftBehind(state: State, id: string, code: string) {
 
 /** Takes the number as it was scanned or typed. Also corrects a refused creation. */
 export const createShipment =
-  (id: string, details: ShipmentDetails): Command =>
+  (id: string, details: ShipmentDetails, { isFromScan = false } = {}): Command =>
   async (dispatch, getState) => {
     const code = details.trackingNumber ?? '';
     const strays = scansLeftBehind(getState(), id, code);
-    const plan = (state: State) => [creation(id, details), ...scanToFollow(state, code)];
+    const plan = (state: State) => [
+      creation(id, details),
+      ...scanToFollow(state, code, isFromScan),
+    ];
     const result = await dispatch(enqueuePlan([shipmentSubject(id)], plan));
     if (result !== 'saved') return result;
     for (const scan of strays) await dispatch(removeScan(scan.batchId, scan.trackingNumber));

@@ -49,7 +49,8 @@ function ordersFor(ledger: Ledger, { deed, moments }: Saving, saved: string[]): 
     case 'creation': {
       // The earlier scan finds no shipment, so another has to follow the creation.
       const row = ledger.rows().get(deed.number ?? '');
-      if (row?.kind !== 'scan' || !(isPending(row) || row.word === 'unknown')) return [deed];
+      if (row?.kind !== 'scan' || !(isPending(row) || (deed.isFromScan && row.word === 'unknown')))
+        return [deed];
       return [deed, { kind: 'scan', number: row.number, sighting: row.sighting }];
     }
     case 'closing':

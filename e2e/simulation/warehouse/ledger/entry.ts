@@ -18,7 +18,7 @@ export interface Scan {
 /** What an operator means to send. */
 export type Order =
   | (Scan & { sighting: Sighting })
-  | { kind: 'creation'; shipmentId: string; number?: string; cod: number }
+  | { kind: 'creation'; shipmentId: string; number?: string; cod: number; isFromScan: boolean }
   | { kind: 'closing'; batchId: string; note: string };
 
 /** A change to a batch's count, which stays on the phone. */

@@ -43,12 +43,17 @@ export async function create(hands: Hands, refused?: { id: string; number?: stri
   };
   const number = numbers[random.weighted({ none: 1, new: 2, seen: 4, same: refused ? 4 : 0 })];
   const cod = random.between(0, 9000);
+  const isFromScan = !refused && random.chance(0.5);
   const { ledger, stage } = hands;
   const { failures } = stage.disk;
   const unmarked = ledger.sightings().filter(({ isRenumbered }) => !isRenumbered);
   await hands.save(
-    { kind: 'creation', shipmentId, number, cod },
-    createShipment(shipmentId, { ...RECIPIENT, codAmount: cod, trackingNumber: number }),
+    { kind: 'creation', shipmentId, number, cod, isFromScan },
+    createShipment(
+      shipmentId,
+      { ...RECIPIENT, codAmount: cod, trackingNumber: number },
+      { isFromScan },
+    ),
   );
   const stray = straysOf(ledger, stage.stock).find(({ sighting }) => unmarked.includes(sighting));
   insist(

@@ -60,7 +60,8 @@ export function useShipmentForm(params: Routes['CreateShipment']) {
       : undefined;
 
   async function submit(onSaved: () => void) {
-    if (details && (await save(createShipment(id, details), onSaved))) return;
+    const isFromScan = params.trackingNumber !== undefined;
+    if (details && (await save(createShipment(id, details, { isFromScan }), onSaved))) return;
     setTypedOver(undefined);
     setTried({ count: tried.count + 1, number: details ? number : tried.number });
     if (!details && !question && !isTaken) problems.show();
