@@ -1,4 +1,4 @@
-import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, freeze, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { IntakeBatch } from '../../utils/domain/model';
 import type { IntakeWork } from '../../utils/domain/warehouse/intake';
 import { signedOut, workspaceOpened } from './session';
@@ -10,7 +10,7 @@ interface IntakeState extends IntakeWork {
 
 const initialState: IntakeState = { begun: [], scans: [] };
 
-/** A mirror of what is on disk, like the outbox. */
+/** A mirror of what is on disk, like the outbox. Its scans are frozen, so that Immer skips them. */
 export const intake = createSlice({
   name: 'intake',
   initialState,
@@ -20,7 +20,7 @@ export const intake = createSlice({
     },
     intakeStored(state, { payload }: PayloadAction<IntakeWork>) {
       state.begun.push(...payload.begun);
-      state.scans.push(...payload.scans);
+      state.scans = freeze([...(original(state)?.scans ?? []), ...payload.scans]);
     },
     intakeDeleted(state, { payload }: PayloadAction<IntakeWork>) {
       const ids = new Set(payload.begun.map(({ id }) => id));
@@ -33,7 +33,6 @@ export const intake = createSlice({
     on
       .addCase(workspaceOpened, (_, { payload }) => ({
         begun: payload.intake.begun,
-        // Immer leaves what is frozen alone, and would otherwise walk every scan.
         scans: freeze(payload.intake.scans),
       }))
       .addCase(signedOut, () => initialState),

@@ -13,10 +13,16 @@ export function standingOf(number: string, expected: Numbers, scanned: Numbers):
   return expected.has(number) ? 'found' : 'extra';
 }
 
-export const tallyOf = (expected: Numbers, scanned: Numbers): Tally => ({
-  expected: [...expected],
-  scanned: [...scanned],
-  found: [...scanned].filter((number) => expected.has(number)),
-  missing: [...expected].filter((number) => !scanned.has(number)),
-  extra: [...scanned].filter((number) => !expected.has(number)),
-});
+export function tallyOf(expected: Numbers, scanned: Numbers): Tally {
+  const tally: Tally = {
+    expected: Array.from(expected),
+    scanned: Array.from(scanned),
+    found: [],
+    missing: [],
+    extra: [],
+  };
+  for (const number of tally.scanned)
+    (expected.has(number) ? tally.found : tally.extra).push(number);
+  tally.missing = tally.expected.filter((number) => !scanned.has(number));
+  return tally;
+}

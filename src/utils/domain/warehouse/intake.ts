@@ -35,8 +35,14 @@ export interface Intake {
 
 export const INTAKE_COUNTS = ['expected', 'scanned', 'missing', 'extra'] as const;
 
-export const numberSet = (numbers: readonly string[]) =>
-  new Set(numbers.map(normaliseTrackingNumber));
+const numberSets = new WeakMap<readonly string[], ReadonlySet<string>>();
+
+/** Made once for each list, since every scan and every screen asks for a batch's thousands. */
+export function numberSet(numbers: readonly string[]): ReadonlySet<string> {
+  const set = numberSets.get(numbers) ?? new Set(numbers.map(normaliseTrackingNumber));
+  numberSets.set(numbers, set);
+  return set;
+}
 
 /** This phone's scans, newest first, and then those that the platform already holds. */
 export const scannedNumbers = (own: readonly BatchScan[], elsewhere: ReadonlySet<string>) =>
