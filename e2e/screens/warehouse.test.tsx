@@ -51,7 +51,7 @@ test("an operator's morning in Montenegrin", async () => {
   await control('Sporno 0', 'radio');
   await tap('Nazad');
 
-  await control('Prijem, 1 primljena');
+  await control('Prijem, 2 primljene');
   await tap(/^Kontrola prijema, /);
   await tap('Tura NK-1002, Očekivano 2, skenirano 0');
   await scan('RB100000047ME');

@@ -10,7 +10,8 @@ const KINDS = {
 };
 const BAR_HEIGHT = TOUCH_TARGET + space.sm;
 
-let shownSoFar = 0;
+/** Takes down the toast that is showing, if one is. */
+let takeDownShown: (() => void) | undefined;
 
 /**
  * Shows a toast, and returns a function that takes it down unless another has replaced it.
@@ -21,13 +22,18 @@ export function flash(kind: keyof typeof KINDS, message: string) {
   // The library's own timer would go on to hide the toast that replaces this one.
   showMessage({ message, backgroundColor, autoHide: false });
   AccessibilityInfo.announceForAccessibility(message);
-  const own = ++shownSoFar;
-  const takeDown = () => void (own === shownSoFar && hideMessage());
+
+  function takeDown() {
+    if (takeDownShown !== takeDown) return;
+    takeDownShown = undefined;
+    hideMessage();
+  }
+  takeDownShown = takeDown;
   setTimeout(takeDown, duration);
   return takeDown;
 }
 
-export const clearFlash = () => hideMessage();
+export const clearFlash = () => takeDownShown?.();
 
 /** The default also fades, and half-faded text over the bar's own title cannot be read. */
 const slide = (shown: Animated.Value) => ({

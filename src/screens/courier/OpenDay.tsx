@@ -1,6 +1,5 @@
 import { FlatList } from 'react-native';
 import { Blocker } from '../../components/Blocker';
-import { Button } from '../../components/Button';
 import { Figure } from '../../components/Figure';
 import { Band, BandRow } from '../../components/layout/Band';
 import { Screen } from '../../components/layout/Screen';
@@ -21,6 +20,7 @@ import { HomeTools } from '../shared/HomeTools';
 import { LIST_PROPS } from '../shared/lists';
 import { useAppNavigation } from '../shared/navigation';
 import { RecordNotices } from '../shared/notices';
+import { SlowButton } from '../shared/SlowButton';
 import { useFaultText } from '../shared/useFaultText';
 import { usePullToRefresh } from '../shared/usePullToRefresh';
 import { useSave } from '../shared/useSave';
@@ -59,7 +59,7 @@ export function OpenDay() {
         <>
           <SaveError message={saveError} />
           {settling && <SettlementFirst settling={settling} />}
-          <Button
+          <SlowButton
             icon="play"
             label={t.openDay.start}
             disabled={settling !== undefined}

@@ -3,6 +3,7 @@ import { createContext, use, useCallback, useLayoutEffect, useState, type ReactN
 import { Provider } from 'react-redux';
 import { useAppStore } from '../../store/hooks';
 import type { Store } from '../../store/makeStore';
+import { afterPaint } from './afterPaint';
 
 /** Longer than it takes to answer a tap, and shorter than it takes to start the next gesture. */
 const LAG_MS = 200;
@@ -44,13 +45,18 @@ function withLag(store: Store) {
 
 /**
  * For what a screen or a sheet can cover. While covered it follows the store a moment late, so that
- * a tap in front never waits for it. It is up to date again before it is shown.
+ * a tap in front never waits for it. It catches up one frame after it is uncovered, while a phone
+ * is still sliding the cover away.
  */
 export function Coverable({ covered, children }: { covered: boolean; children: ReactNode }) {
   const source = useAppStore();
   const liveStore = useLiveStore();
   const [lagging] = useState(() => ({ ...withLag(source), liveStore }));
-  useLayoutEffect(() => (covered ? lagging.lag() : undefined), [covered, lagging]);
+  useLayoutEffect(() => {
+    if (!covered) return;
+    const catchUp = lagging.lag();
+    return () => afterPaint(catchUp);
+  }, [covered, lagging]);
   return (
     <Provider store={lagging.store}>
       <LaggingContext value={lagging}>{children}</LaggingContext>
@@ -64,13 +70,25 @@ export function useLiveStore(): Store {
   return use(LaggingContext)?.liveStore ?? store;
 }
 
-/** Runs work that changes both the store and a screen's own state, and draws the two together. */
+/** For the part of a covered screen that answers a tap on its cover, and so must not be late. */
+export function Live({ children }: { children: ReactNode }) {
+  return <Provider store={useLiveStore()}>{children}</Provider>;
+}
+
+/**
+ * Runs work that changes both the store and a screen's own state, and draws the two together. A
+ * quick reply from the platform does not hold up that frame.
+ */
 export function useDrawnOnce() {
   const lagging = use(LaggingContext);
   return useCallback(
     <Result,>(work: () => Promise<Result>) => {
-      const catchUp = lagging?.lag();
-      return work().finally(catchUp);
+      if (!lagging) return work();
+      const catchUp = lagging.lag();
+      return work().finally(() => {
+        catchUp();
+        afterPaint(lagging.lag());
+      });
     },
     [lagging],
   );

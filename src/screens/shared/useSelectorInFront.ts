@@ -1,6 +1,7 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { useAppStore } from '../../store/hooks';
 import type { State } from '../../store/makeStore';
+import { afterPaint } from './afterPaint';
 import { useAppNavigation } from './navigation';
 
 /**
@@ -14,7 +15,7 @@ export function useSelectorInFront<T>(selector: (state: State) => T): T {
     (onChange: () => void) => {
       const stops = [
         store.subscribe(() => navigation.isFocused() && onChange()),
-        navigation.addListener('focus', onChange),
+        navigation.addListener('focus', () => afterPaint(onChange)),
       ];
       return () => stops.forEach((stop) => stop());
     },

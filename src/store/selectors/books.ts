@@ -10,7 +10,13 @@ import { selectUser } from './session';
 
 export const selectHistory = createSelector([(state: State) => state.books.days], indexHistory);
 
-export const selectJournal = createSelector([selectActions, selectHistory], readJournal);
+const NO_ACTIONS: never[] = [];
+
+/** An operator's thousands of scans belong to no work day. */
+const selectCourierActions = (state: State) =>
+  selectUser(state)?.role === 'operator' ? NO_ACTIONS : selectActions(state);
+
+export const selectJournal = createSelector([selectCourierActions, selectHistory], readJournal);
 
 export const selectNeededPhotos = createSelector(
   [

@@ -16,9 +16,11 @@ import { selectDoors } from './doors';
 import { selectListed } from './routeList';
 import { selectOutcomesByStop } from './stopStory';
 
-const selectDayId = (state: State) => selectDay(state).workDay?.id ?? null;
+const selectDayId = (state: State) => selectJournal(state).opening?.payload.id ?? null;
 
 const selectStoredPlan = createSelector([(state: State) => state.plan, selectDayId], planOn);
+
+export const selectStoredMarks = (state: State) => selectStoredPlan(state).marks;
 
 const selectAreas = createSelector([selectListed], areasOf);
 
@@ -59,7 +61,7 @@ export const selectOutcomeCount = (state: State, id: string) =>
 const selectStandingMarks = createSelector(
   [(state: State) => state],
   (state) =>
-    selectStoredPlan(state).marks.filter(
+    selectStoredMarks(state).filter(
       ({ shipmentId, outcomeCount }) =>
         isOpenIn(selectDay(state), shipmentId) &&
         selectOutcomeCount(state, shipmentId) <= outcomeCount,

@@ -1,5 +1,5 @@
 import { memo, useCallback } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { SaveError } from '../../../components/form/SaveError';
 import type { IconName } from '../../../components/Icon';
@@ -13,6 +13,7 @@ import { selectOrderRows, type Move, type OrderRow } from '../../../store/select
 import { selectPlan } from '../../../store/selectors/plan';
 import { useMessages } from '../../../utils/i18n';
 import { DeferredRow } from '../../shared/DeferredRow';
+import { SlowButton } from '../../shared/SlowButton';
 import { useSave } from '../../shared/useSave';
 import { areaNames } from './areaNames';
 
@@ -21,9 +22,6 @@ const MOVES: Record<Move, { icon: IconName; side: 'before' | 'after' }> = {
   up: { icon: 'arrow-up', side: 'before' },
   first: { icon: 'arrow-collapse-up', side: 'before' },
 };
-const LEAST_ROW_HEIGHT = TOUCH_TARGET + 2 * space.xs;
-/** The sheet's title and its OK button. */
-const FRAME_HEIGHT = 3 * TOUCH_TARGET;
 
 /** Only plain values, so that a move draws no row again but those that it changes. */
 interface RowProps extends Pick<OrderRow, 'area' | 'isCity'> {
@@ -77,7 +75,6 @@ export function OrderSheet({ onClose }: { onClose: () => void }) {
   const { save, saveError } = useSave();
   const rows = useAppSelector(selectOrderRows);
   const hasOwnOrder = useAppSelector((state) => selectPlan(state).areaOrder.length > 0);
-  const rowsInView = (useWindowDimensions().height - FRAME_HEIGHT) / LEAST_ROW_HEIGHT;
 
   const move = useCallback(
     (rowKey: string, to: Move) => {
@@ -101,7 +98,7 @@ export function OrderSheet({ onClose }: { onClose: () => void }) {
     >
       <View style={styles.list}>
         {rows.map(({ key, area, isCity, stops, past }, index) => (
-          <DeferredRow key={key} canWait={index >= rowsInView}>
+          <DeferredRow key={key} index={index}>
             <GroupRow
               rowKey={key}
               area={area}
@@ -118,7 +115,7 @@ export function OrderSheet({ onClose }: { onClose: () => void }) {
         {t.order.hint}
       </Text>
       {hasOwnOrder && (
-        <Button
+        <SlowButton
           kind="secondary"
           label={t.order.reset}
           onPress={() => save(restoreSuggestedOrder())}

@@ -3,7 +3,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { useKeyboardShown } from '../../../components/layout/useKeyboardShown';
 import type { StatusFilter } from '../../../store/selectors/routeList';
 import { useMessages } from '../../../utils/i18n';
-import { Coverable } from '../../shared/Coverable';
+import { Coverable, Live } from '../../shared/Coverable';
 import { HomeTools } from '../../shared/HomeTools';
 import { VanCheckTool } from '../van/VanCheckTool';
 import { OrderSheet } from './OrderSheet';
@@ -64,7 +64,9 @@ export function Route() {
           onArrange={arrange}
         />
       </Coverable>
-      <SavedBar />
+      <Live>
+        <SavedBar />
+      </Live>
     </Screen>
   );
 }

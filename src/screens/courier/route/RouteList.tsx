@@ -9,7 +9,6 @@ import { useMessages } from '../../../utils/i18n';
 import { DeferredRow } from '../../shared/DeferredRow';
 import { LIST_PROPS } from '../../shared/lists';
 import { usePullToRefresh } from '../../shared/usePullToRefresh';
-import { useScreenEnd } from '../../shared/useScreenEnd';
 import { StopRow } from '../StopRow';
 import { GroupHeading } from './GroupHeading';
 import { ListTools } from './ListTools';
@@ -17,8 +16,6 @@ import { NextStop } from './NextStop';
 import { RouteNotices } from './RouteNotices';
 import { SAVED_BAR_ROOM } from './SavedBar';
 import { useNextInView } from './useNextInView';
-
-const ROWS_IN_VIEW = 9;
 
 interface Props {
   query: string;
@@ -35,7 +32,6 @@ export const RouteList = memo(function RouteList(props: Props) {
   const t = useMessages();
   const list = useRef<FlatList<RouteRow>>(null);
   const rows = useAppSelector((state) => selectRouteRows(state, query, filter));
-  const { isBelow, onViewableItemsChanged } = useScreenEnd(ROWS_IN_VIEW);
   const refreshControl = usePullToRefresh();
   const { frame, nextStop } = useNextInView(list, movedOn);
 
@@ -49,7 +45,7 @@ export const RouteList = memo(function RouteList(props: Props) {
       const [id, ...sameDoor] = item.ids;
       if (item.kind === 'stop') {
         return (
-          <DeferredRow canWait={isBelow(index)}>
+          <DeferredRow index={index}>
             <StopRow id={id} sameDoor={sameDoor} />
           </DeferredRow>
         );
@@ -60,19 +56,17 @@ export const RouteList = memo(function RouteList(props: Props) {
         </View>
       );
     },
-    [nextStop, isBelow],
+    [nextStop],
   );
 
   return (
     <View ref={frame} collapsable={false} style={styles.frame}>
       <FlatList
         {...LIST_PROPS}
-        initialNumToRender={ROWS_IN_VIEW}
         ref={list}
         data={rows}
         refreshControl={refreshControl}
         renderItem={renderItem}
-        onViewableItemsChanged={onViewableItemsChanged}
         ListHeaderComponent={
           <>
             {!query && <RouteNotices />}

@@ -1,24 +1,27 @@
-import { useEffect, useEffectEvent } from 'react';
-import { useAppStore } from '../../../store/hooks';
+import { startTransition, useEffect, useEffectEvent } from 'react';
 import type { State } from '../../../store/makeStore';
 import { selectLastSave } from '../../../store/selectors/mending';
-import { selectPlan } from '../../../store/selectors/plan';
+import { selectStoredMarks } from '../../../store/selectors/plan';
+import { useLiveStore } from '../../shared/Coverable';
 
 const cuesIn = (state: State) => ({
   saveSeq: selectLastSave(state)?.outcomes[0]?.seq ?? 0,
-  marks: selectPlan(state).marks,
+  marks: selectStoredMarks(state),
 });
 
-/** Calls back whenever the courier has saved an outcome or marked a stop, and so is ready to go on. */
+/**
+ * Calls back whenever the courier has saved an outcome or marked a stop, and so is ready to go on.
+ * What it changes is drawn after the tap has been answered.
+ */
 export function useMovedOn(onMovedOn: () => void) {
-  const store = useAppStore();
+  const store = useLiveStore();
   const moveOn = useEffectEvent(onMovedOn);
 
   useEffect(() => {
     let seen = cuesIn(store.getState());
     return store.subscribe(() => {
       const now = cuesIn(store.getState());
-      if (now.saveSeq > seen.saveSeq || now.marks !== seen.marks) moveOn();
+      if (now.saveSeq > seen.saveSeq || now.marks !== seen.marks) startTransition(() => moveOn());
       seen = now;
     });
   }, [store]);

@@ -6,35 +6,30 @@ import { Screen } from '../../../components/layout/Screen';
 import { useKeyboardShown } from '../../../components/layout/useKeyboardShown';
 import { Text } from '../../../components/Text';
 import { color } from '../../../components/theme';
-import { removeFromVan, restartVanCheck } from '../../../store/commands/van';
+import { restartVanCheck } from '../../../store/commands/van';
 import { useAppSelector, useAppStore } from '../../../store/hooks';
 import { selectStopByCode, selectStopsHolding } from '../../../store/selectors/scan';
-import { selectVanTally } from '../../../store/selectors/van';
+import { selectScannedInVan } from '../../../store/selectors/van';
 import type { Shipment } from '../../../utils/domain/model';
 import { useMessages } from '../../../utils/i18n';
 import { ConfirmCommand } from '../../shared/ConfirmCommand';
 import { useToday } from '../../shared/device';
 import type { ScreenProps } from '../../shared/navigation';
 import { Scanner } from '../../shared/scanner/Scanner';
-import { TallyList } from '../../shared/scanner/TallyList';
 import { AddNumber, useTypedNumber } from '../../shared/scanner/TypedScan';
-import { useRemoveScan } from '../../shared/scanner/useRemoveScan';
 import { Matches } from '../scan/Matches';
 import { answerText, useLookup } from '../scan/useLookup';
 import { useVanScanner } from './useVanScanner';
-import { VanRow } from './VanRow';
-
-const TABS = ['found', 'missing', 'extra'] as const;
+import { VanList } from './VanList';
 
 export function VanCheck({ navigation }: ScreenProps<'VanCheck'>) {
   const t = useMessages();
   const store = useAppStore();
   const isTyping = useKeyboardShown();
   const today = useToday();
-  const tally = useAppSelector((state) => selectVanTally(state, today));
+  const scannedCount = useAppSelector((state) => selectScannedInVan(state, today).size);
   const scanning = useVanScanner(today);
   const { verdict, take, dismiss } = scanning;
-  const remove = useRemoveScan(removeFromVan, dismiss);
   const typed = useTypedNumber(take);
   const matches = useAppSelector((state) => selectStopsHolding(state, typed.text));
   const [isRestarting, setIsRestarting] = useState(false);
@@ -55,7 +50,7 @@ export function VanCheck({ navigation }: ScreenProps<'VanCheck'>) {
       title={t.van.title}
       onBack={navigation.goBack}
       tools={
-        tally.scanned.length > 0 && (
+        scannedCount > 0 && (
           <IconButton
             icon="restart"
             label={t.van.restart}
@@ -74,7 +69,7 @@ export function VanCheck({ navigation }: ScreenProps<'VanCheck'>) {
             onDone={dismiss}
             onClose={() => setIsRestarting(false)}
           >
-            <Text>{t.van.restartBody(tally.scanned.length)}</Text>
+            <Text>{t.van.restartBody(scannedCount)}</Text>
           </ConfirmCommand>
         )
       }
@@ -85,13 +80,11 @@ export function VanCheck({ navigation }: ScreenProps<'VanCheck'>) {
       {matches.length > 0 ? (
         <Matches stops={matches} onPick={pick} />
       ) : (
-        <TallyList
-          tally={tally}
-          tabs={TABS}
-          words={t.van}
+        <VanList
+          today={today}
           trouble={scanning.trouble}
           onTrouble={scanning.onTrouble}
-          renderRow={(number) => <VanRow number={number} today={today} onRemove={remove} />}
+          onRemoved={dismiss}
         />
       )}
     </Screen>

@@ -1,15 +1,15 @@
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, type ReactNode } from 'react';
 import {
   FlatList,
   ScrollView,
   StyleSheet,
+  View,
   type FlatListProps,
   type ListRenderItem,
 } from 'react-native';
 import { DenseNotices } from '../../../components/Notice';
 import { DeferredRow } from '../DeferredRow';
 import { LIST_PROPS } from '../lists';
-import { useScreenEnd } from '../useScreenEnd';
 import { CameraNotice, type CameraState } from './CameraNotice';
 
 const ROWS_UNDER_CAMERA = 7;
@@ -17,18 +17,33 @@ const ROWS_UNDER_CAMERA = 7;
 interface Props<Row> extends FlatListProps<Row> {
   renderItem: ListRenderItem<Row>;
   tabs: ReactNode;
+  /** The name of the chosen one. */
+  tab: string;
   notices: ReactNode;
   camera: CameraState;
 }
 
+interface Drawn {
+  tab: string;
+  list: ReactNode;
+}
+
 /** The list under a scanner. Where room is short the camera gives way first, then the notices. */
-export function ScanList<Row>({ tabs, notices, camera, renderItem, ...list }: Props<Row>) {
-  const { isBelow, onViewableItemsChanged } = useScreenEnd(ROWS_UNDER_CAMERA);
-  // Another tab replaces every row that is drawn.
+export function ScanList<Row>({ tabs, tab, notices, camera, renderItem, ...props }: Props<Row>) {
   const renderRow = useCallback<ListRenderItem<Row>>(
-    (row) => <DeferredRow canWait={isBelow(row.index)}>{renderItem(row)}</DeferredRow>,
-    [isBelow, renderItem],
+    (row) => <DeferredRow index={row.index}>{renderItem(row)}</DeferredRow>,
+    [renderItem],
   );
+  const list = (
+    <FlatList
+      {...LIST_PROPS}
+      {...props}
+      initialNumToRender={ROWS_UNDER_CAMERA}
+      renderItem={renderRow}
+    />
+  );
+  // The camera, a verdict and the counts never wait for the rows. Only another tab does.
+  const earlier = useDeferredValue<Drawn>({ tab, list }, { tab, list: null });
 
   return (
     <>
@@ -39,14 +54,7 @@ export function ScanList<Row>({ tabs, notices, camera, renderItem, ...list }: Pr
           <CameraNotice {...camera} />
         </DenseNotices>
       </ScrollView>
-      <FlatList
-        {...LIST_PROPS}
-        {...list}
-        initialNumToRender={ROWS_UNDER_CAMERA}
-        renderItem={renderRow}
-        onViewableItemsChanged={onViewableItemsChanged}
-        style={styles.rows}
-      />
+      <View style={styles.rows}>{earlier.tab === tab ? earlier.list : list}</View>
     </>
   );
 }

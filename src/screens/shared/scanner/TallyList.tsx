@@ -28,6 +28,7 @@ export function TallyList<Name extends Count>(props: Props<Name>) {
       data={tally[shown]}
       keyExtractor={(number) => number}
       renderItem={({ item }) => renderRow(item)}
+      tab={shown}
       tabs={
         <CountTabs
           label={t.intake.numbers}

@@ -27,6 +27,7 @@ export const RunningList = memo(function RunningList({ opensOn = 'all', ...camer
       data={groups[shown]}
       renderItem={renderParcel}
       refreshControl={refreshControl}
+      tab={shown}
       tabs={
         <CountTabs
           label={t.receive.list}

@@ -8,7 +8,7 @@ import { selectRow } from '../../../store/selectors/runningList';
 import { batchIdOf, type Action } from '../../../utils/domain/queue/action';
 import { isFlaggedRow, stateOf } from '../../../utils/domain/warehouse/runningList';
 import { useMessages, type Messages } from '../../../utils/i18n';
-import { useIsInFront } from '../../shared/navigation';
+import { useAppNavigation } from '../../shared/navigation';
 import { useScanner, type Scanning, type Verdict } from '../../shared/scanner/useScanner';
 import { scanRefusal } from '../../shared/scanRefusal';
 import { useTrouble } from '../../shared/useTrouble';
@@ -73,7 +73,7 @@ function needsLookup(state: State, number: string) {
 export function useReceiveScanner(): Scanning {
   const t = useMessages();
   const store = useAppStore();
-  const isInFront = useIsInFront();
+  const navigation = useAppNavigation();
   const scanning = useScanner({
     save: receive,
     isKnown: (number) => selectIsKnownNumber(store.getState(), number),
@@ -83,7 +83,7 @@ export function useReceiveScanner(): Scanning {
   // Only the platform can tell that a code is unknown, and its answer may come parcels later.
   useTrouble((action) => {
     const news = laterVerdict(t, store.getState(), action);
-    if (news && isInFront) scanning.announce(news);
+    if (news && navigation.isFocused()) scanning.announce(news);
   });
 
   const verdict = useAppSelector((state) => upToDate(t, state, scanning.verdict), shallowEqual);

@@ -1,5 +1,11 @@
 import type { Shipment, ShipmentDetails } from '../model.ts';
-import { isParcelAction, needsCorrection, stands, type Action } from '../queue/action.ts';
+import {
+  isParcelAction,
+  needsCorrection,
+  stands,
+  type Action,
+  type ParcelAction,
+} from '../queue/action.ts';
 import { numberOf } from './runningList.ts';
 
 /** A shipment as the warehouse shows it. One created here has only what its form held. */
@@ -15,7 +21,9 @@ export interface KnownShipment {
 
 /** The latest that this phone's own work says about a normalised number. */
 export function knownShipment(actions: readonly Action[], number: string): KnownShipment | null {
-  const own = actions.filter(isParcelAction).filter((action) => numberOf(action) === number);
+  const own = actions.filter(
+    (action): action is ParcelAction => isParcelAction(action) && numberOf(action) === number,
+  );
   let isScannedSince = false;
   for (const action of own.reverse()) {
     const { state, createdAt: asOf } = action;
