@@ -95,7 +95,10 @@ test('an emptied bundle that cannot be deleted fails no clearing, and goes later
 });
 
 test.each([
-  ['one value garbled', (text: string) => text.replace('"seq":7,', '"seq":?,'), 204, 1],
+  ['one value garbled', (text: string) => text.replace('",7,"', '",?,"'), 204, 1],
+  ['one field missing', (text: string) => text.replace('",7,"', '","'), 204, 1],
+  ['one field of a wrong type', (text: string) => text.replace('",7,"', '","7","'), 204, 1],
+  ['a shared field garbled', (text: string) => text.replace(/waiting/g, 'wa?ting'), 105, 100],
   ['its end cut off', (text: string) => text.split('\n').slice(0, -3).join('\n'), 202, 3],
   ['its list of keys garbled', (text: string) => text.slice(1), 105, 1],
 ])('a bundle with %s is reported, and what is damaged is kept', async (_, damage, left, told) => {

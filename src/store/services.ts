@@ -1,7 +1,7 @@
 import type { Api } from '../utils/api/client';
 import type { Device, Unsubscribe } from '../utils/device/types';
 import type { Stamp } from '../utils/domain/warehouse/scanAge';
-import { withBundles, type BundledStorage } from './persist/bundledStorage';
+import { withBundles, type BundledDevice } from './persist/bundledStorage';
 
 /** The line to the platform for one sign-in. */
 export interface Link {
@@ -27,7 +27,7 @@ export interface SyncLoop extends Link {
 
 /** What thunks share that is not state. */
 export interface Services {
-  device: Device & { storage: BundledStorage };
+  device: BundledDevice;
   /** The present moment, for telling later how long ago it was. */
   stamp(): Stamp;
   /** Runs jobs one at a time, so that each sees the disk and the state as the last one left them. */

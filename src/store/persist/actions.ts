@@ -1,29 +1,25 @@
-import type { Device } from '../../utils/device/types';
 import type { Action } from '../../utils/domain/queue/action';
+import type { BundledDevice } from './bundledStorage';
 import { storedAction, storedScanAction } from './format';
 import { keys } from './keys';
-import { keysUnder, pack, unpack, type Entries } from './values';
+import { fieldOf } from './pattern';
+import { pack, type Entries } from './values';
+
+function checkAction(json: unknown): Action {
+  const isScan = fieldOf(fieldOf(json, 'data'), 'kind') === 'receive';
+  const action = (isScan ? storedScanAction : storedAction).parse(json).data;
+  if (action.kind !== 'recordOutcome') return action;
+  return { ...action, payload: { ...action.payload, id: action.id } };
+}
 
 /** A damaged action stays under its key until the user has been told, and so keeps its place. */
-export async function loadActions({ storage }: Device, owner: string, allKeys: string[]) {
+export async function loadActions({ storage }: BundledDevice, owner: string, allKeys: string[]) {
   const prefix = keys.actions(owner);
-  const own = keysUnder(prefix, allKeys);
-  const values = await storage.getMany(own);
-  const actions: Action[] = [];
-  const damagedKeys: string[] = [];
-  for (const key of own) {
-    const text = values[key];
-    // Quotes in a user's text are escaped, so only a scan holds these characters.
-    const isScan = text?.includes('"kind":"receive"');
-    const action = isScan ? unpack(storedScanAction, text) : unpack(storedAction, text);
-    if (!action) damagedKeys.push(key);
-    else if (action.kind !== 'recordOutcome') actions.push(action);
-    else actions.push({ ...action, payload: { ...action.payload, id: action.id } });
-  }
+  const { keys: own, values, damaged } = await storage.readUnder(prefix, allKeys, checkAction);
   return {
-    actions: actions.sort((a, b) => a.seq - b.seq),
+    actions: values.sort((a, b) => a.seq - b.seq),
     lastSeq: own.reduce((last, key) => Math.max(last, Number(key.slice(prefix.length)) || 0), 0),
-    damagedKeys,
+    damagedKeys: Object.keys(damaged),
   };
 }
 

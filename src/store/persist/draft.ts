@@ -1,12 +1,12 @@
-import type { Device } from '../../utils/device/types';
 import { isExpired } from '../../utils/domain/courier/history';
 import type { Action } from '../../utils/domain/queue/action';
 import { isSavedSince } from '../../utils/domain/queue/saveMark';
 import { localDate } from '../../utils/domain/time';
 import { reportAs } from '../../utils/report';
+import type { BundledDevice } from './bundledStorage';
 import { storedDraft, type StoredDraft } from './format/draft';
 import { keys } from './keys';
-import { loadEach } from './values';
+import { loadEach } from './loadEach';
 
 export interface Drafts {
   /** What a launch should come back to. */
@@ -29,14 +29,14 @@ const isOver = ({ form, keptAt }: StoredDraft, actions: Action[], now: number) =
 
 /** Never rejects, so that a draft that cannot be read does not fail the launch. */
 export async function loadDraft(
-  device: Device,
+  device: BundledDevice,
   owner: string,
   allKeys: string[],
   actions: Action[],
 ): Promise<{ drafts: Drafts; unreadable: number }> {
-  const own = allKeys.filter((key) => key === keys.draft(owner));
-  const { values, unreadable } = await loadEach(device, storedDraft, own).catch(
-    reportAs('draft.read', { values: [], unreadable: own.length }),
+  const key = keys.draft(owner);
+  const { values, unreadable } = await loadEach(device, storedDraft, key, allKeys).catch(
+    reportAs('draft.read', { values: [], unreadable: Number(allKeys.includes(key)) }),
   );
   const stored = values[0] ?? null;
   const current = stored && !isOver(stored, actions, device.clock.now()) ? stored : null;

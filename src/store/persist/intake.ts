@@ -1,12 +1,16 @@
 import type { Device } from '../../utils/device/types';
 import type { IntakeWork } from '../../utils/domain/warehouse/intake';
+import type { BundledDevice } from './bundledStorage';
 import { storedBatch, storedBatchScan } from './format';
 import { keys } from './keys';
-import { keysUnder, loadEach, pack } from './values';
+import { loadEach } from './loadEach';
+import { pack } from './values';
 
-export async function loadIntake(device: Device, owner: string, allKeys: string[]) {
-  const begun = await loadEach(device, storedBatch, keysUnder(keys.begunBatches(owner), allKeys));
-  const scans = await loadEach(device, storedBatchScan, keysUnder(keys.batchScans(owner), allKeys));
+export async function loadIntake(device: BundledDevice, owner: string, allKeys: string[]) {
+  const [begun, scans] = await Promise.all([
+    loadEach(device, storedBatch, keys.begunBatches(owner), allKeys),
+    loadEach(device, storedBatchScan, keys.batchScans(owner), allKeys),
+  ]);
   const work: IntakeWork = {
     begun: begun.values,
     scans: scans.values.sort((a, b) => a.order - b.order),

@@ -1,17 +1,18 @@
-import type { Device } from '../../utils/device/types';
 import { NO_PLAN, type Plan } from '../../utils/domain/courier/plan/plan';
+import type { BundledDevice } from './bundledStorage';
 import { placedEntry, storedAreaOrder, storedDayPlan } from './format';
 import { keys } from './keys';
+import { loadEach } from './loadEach';
 import { pagedList } from './pages';
-import { keysUnder, loadEach, pack, setAside, unpack, type Entries } from './values';
+import { keysUnder, pack, setAside, unpack, type Entries } from './values';
 
 const orderList = pagedList(placedEntry);
 
 const dayKey = (owner: string) => `${keys.plan(owner)}day`;
 const orderKey = (owner: string) => `${keys.plan(owner)}order`;
 
-export async function loadPlan(device: Device, owner: string, allKeys: string[]) {
-  const areas = await loadEach(device, storedAreaOrder, keysUnder(keys.areaOrder(owner), allKeys));
+export async function loadPlan(device: BundledDevice, owner: string, allKeys: string[]) {
+  const areas = await loadEach(device, storedAreaOrder, keys.areaOrder(owner), allKeys);
   const blank: Plan = { ...NO_PLAN, areaOrder: areas.values[0] ?? [] };
 
   const own = keysUnder(keys.plan(owner), allKeys);

@@ -3,7 +3,7 @@ import { decodeJson, encodeJson } from '../../utils/api/json';
 import type { Device } from '../../utils/device/types';
 import { FORMAT } from './format';
 
-type Envelope<T> = z.ZodType<{ format: 1 | typeof FORMAT; data: T }>;
+export type Envelope<T> = z.ZodType<{ format: 1 | typeof FORMAT; data: T }>;
 
 export type Entries = Record<string, string>;
 export type Values = Record<string, string | null>;
@@ -27,19 +27,4 @@ export async function setAside(device: Device, values: Values) {
     Object.fromEntries(found.map(({ key, text }) => [shelf + key, text])),
   );
   await device.storage.removeMany(found.map(({ key }) => key));
-}
-
-/** Reads values of one kind, and sets aside those that are damaged. */
-export async function loadEach<T>(device: Device, schema: Envelope<T>, keys: string[]) {
-  const values: T[] = [];
-  const damaged: Values = {};
-  const texts = await device.storage.getMany(keys);
-  for (const key of keys) {
-    const text = texts[key] ?? null;
-    const value = unpack(schema, text);
-    if (value) values.push(value);
-    else damaged[key] = text;
-  }
-  await setAside(device, damaged);
-  return { values, unreadable: keys.length - values.length };
 }

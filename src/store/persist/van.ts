@@ -1,12 +1,14 @@
 import type { Device } from '../../utils/device/types';
 import type { VanScan } from '../../utils/domain/courier/vanCheck';
+import type { BundledDevice } from './bundledStorage';
 import { storedVanScan } from './format';
 import { keys } from './keys';
-import { keysUnder, loadEach, pack } from './values';
+import { loadEach } from './loadEach';
+import { pack } from './values';
 
-export async function loadVanScans(device: Device, owner: string, allKeys: string[]) {
-  const own = keysUnder(keys.vanScans(owner), allKeys);
-  const { values, unreadable } = await loadEach(device, storedVanScan, own);
+export async function loadVanScans(device: BundledDevice, owner: string, allKeys: string[]) {
+  const prefix = keys.vanScans(owner);
+  const { values, unreadable } = await loadEach(device, storedVanScan, prefix, allKeys);
   return { scans: values.sort((a, b) => a.order - b.order), unreadable };
 }
 

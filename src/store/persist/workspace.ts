@@ -9,6 +9,7 @@ import type { Records } from '../../utils/domain/model';
 import type { Action } from '../../utils/domain/queue/action';
 import type { IntakeWork } from '../../utils/domain/warehouse/intake';
 import { reportAs } from '../../utils/report';
+import type { BundledDevice } from './bundledStorage';
 import { loadActions } from './actions';
 import { loadDraft, photoOf, type Drafts } from './draft';
 import { migrateFromFormat1 } from './format/fromFormat1';
@@ -38,27 +39,24 @@ export interface Workspace {
 }
 
 /** Rejects if storage does not answer: starting empty would let new work overwrite old. */
-export async function loadWorkspace(device: Device, owner: string): Promise<Workspace> {
+export async function loadWorkspace(device: BundledDevice, owner: string): Promise<Workspace> {
   let allKeys = await device.storage.getAllKeys();
   let unmigrated = 0;
   if (keysUnder(keys.format1Records(owner), allKeys).length > 0) {
     unmigrated = await migrateFromFormat1(device, owner, allKeys);
     allKeys = await device.storage.getAllKeys();
   }
-  // Nearly all keys are of these two kinds, which the other readers need not search through.
-  const [actions, scans] = [keys.actions(owner), keys.batchScans(owner)];
-  const fewKeys = allKeys.filter((key) => !key.startsWith(actions) && !key.startsWith(scans));
   const [outbox, cache, history, news, planning, intake, van] = await Promise.all([
     loadActions(device, owner, allKeys),
-    loadRecords(device, owner, fewKeys),
-    loadHistory(device, owner, fewKeys),
-    loadChanges(device, owner, fewKeys),
-    loadPlan(device, owner, fewKeys),
+    loadRecords(device, owner, allKeys),
+    loadHistory(device, owner, allKeys),
+    loadChanges(device, owner, allKeys),
+    loadPlan(device, owner, allKeys),
     loadIntake(device, owner, allKeys),
-    loadVanScans(device, owner, fewKeys),
+    loadVanScans(device, owner, allKeys),
   ]);
   const { days } = history;
-  const draft = await loadDraft(device, owner, fewKeys, outbox.actions);
+  const draft = await loadDraft(device, owner, allKeys, outbox.actions);
   // A damaged action may be the only one that names a photo.
   if (outbox.damagedKeys.length === 0) {
     const journal = readJournal(outbox.actions, indexHistory(days));

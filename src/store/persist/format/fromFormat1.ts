@@ -11,6 +11,7 @@ import { NO_PLAN } from '../../../utils/domain/courier/plan/plan';
 import { DAY_STATES, SETTLEMENT_STATES, type Records } from '../../../utils/domain/model';
 import { isExpenseAction, isQueued, type Action } from '../../../utils/domain/queue/action';
 import { dayNameOf } from '../../../utils/domain/queue/kinds';
+import type { BundledDevice } from '../bundledStorage';
 import { actionKeys, loadActions } from '../actions';
 import { entriesOf, type Write } from '../entries';
 import { keys } from '../keys';
@@ -152,7 +153,7 @@ function convert(old: OldRecords, actions: Action[], lastSeq: number, device: De
 }
 
 /** Resolves to the number of values that could not be read. A kill at any point loses nothing. */
-export async function migrateFromFormat1(device: Device, owner: string, allKeys: string[]) {
+export async function migrateFromFormat1(device: BundledDevice, owner: string, allKeys: string[]) {
   const { storage } = device;
   const key = keys.format1Records(owner);
   const oldKeys = keysUnder(key, allKeys);
