@@ -2,6 +2,7 @@ import { inboundNumber } from '../../server/demo/generate';
 import { acknowledgeDamage } from '../../src/store/commands/books';
 import { countScan, removeScan } from '../../src/store/commands/intake';
 import { clearList, receive } from '../../src/store/commands/parcels';
+import { selectActions } from '../../src/store/selectors/outbox';
 import { selectClearable } from '../../src/store/selectors/runningList';
 import type { App } from './harness/app';
 import { linkedApp, type Linked } from './harness/linkedApp';
@@ -32,6 +33,16 @@ test('scans are gathered into a few keys, and straight after a launch each is st
   expect([rows(app), scanned(app, 'BULK')]).toEqual(before);
   expect(await app.run(receive(inboundNumber(1)))).toBe('alreadyScanned');
   expect(await app.run(countScan('BULK', inboundNumber(1)))).toBe('alreadyScanned');
+});
+
+test('each bundled scan keeps its own shipment and time', async () => {
+  await app.goOnline();
+  app.goOffline();
+  const before = [selectActions(app.state), app.state.intake.scans];
+  await app.wait(300);
+  await app.relaunch();
+  expect(keysLike(/actions/)).toHaveLength(7);
+  expect([selectActions(app.state), app.state.intake.scans]).toEqual(before);
 });
 
 test('an answer outranks the bundled scan, and a cleared row stays away', async () => {
