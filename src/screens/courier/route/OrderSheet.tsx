@@ -12,7 +12,7 @@ import { useAppSelector, useAppStore } from '../../../store/hooks';
 import { selectOrderRows, type Move, type OrderRow } from '../../../store/selectors/orderRows';
 import { selectPlan } from '../../../store/selectors/plan';
 import { useMessages } from '../../../utils/i18n';
-import { DeferredRow } from '../../shared/DeferredRow';
+import { DeferredRow } from '../../shared/Deferred';
 import { SlowButton } from '../../shared/SlowButton';
 import { useSave } from '../../shared/useSave';
 import { areaNames } from './areaNames';

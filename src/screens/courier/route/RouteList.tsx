@@ -6,7 +6,7 @@ import { useAppSelector } from '../../../store/hooks';
 import type { StatusFilter } from '../../../store/selectors/routeList';
 import { selectRouteRows, type RouteRow } from '../../../store/selectors/routeRows';
 import { useMessages } from '../../../utils/i18n';
-import { DeferredRow } from '../../shared/DeferredRow';
+import { DeferredRow } from '../../shared/Deferred';
 import { LIST_PROPS } from '../../shared/lists';
 import { usePullToRefresh } from '../../shared/usePullToRefresh';
 import { StopRow } from '../StopRow';

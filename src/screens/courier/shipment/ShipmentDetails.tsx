@@ -8,6 +8,7 @@ import type { ParcelChange } from '../../../utils/domain/courier/changes';
 import type { Shipment } from '../../../utils/domain/model';
 import { useMessages } from '../../../utils/i18n';
 import { joined } from '../../../utils/i18n/joined';
+import { Deferred } from '../../shared/Deferred';
 import { stopMarks } from '../stopMarks';
 import { Contact } from './Contact';
 import { ContentsNote } from '../../shared/shipment/ContentsNote';
@@ -47,14 +48,16 @@ export function ShipmentDetails({ shipment, changes = [], children }: Props) {
       <Instructions shipment={shipment} />
       <ContentsNote note={shipment.contentsNote} />
       <Contact shipment={shipment} />
-      {children}
-      {isOpen && <Recorded id={id} isOpen />}
-      <Facts
-        facts={[
-          [t.shipment.trackingNumber, shipment.trackingNumber],
-          [t.shipment.sender, shipment.senderName],
-        ]}
-      />
+      <Deferred key={String(isOpen)}>
+        {children}
+        {isOpen && <Recorded id={id} isOpen />}
+        <Facts
+          facts={[
+            [t.shipment.trackingNumber, shipment.trackingNumber],
+            [t.shipment.sender, shipment.senderName],
+          ]}
+        />
+      </Deferred>
     </>
   );
 }
