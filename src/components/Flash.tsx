@@ -1,6 +1,7 @@
 import { AccessibilityInfo, StyleSheet, View, type Animated } from 'react-native';
 import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { afterPaint } from '../utils/afterPaint';
 import { color, space, TOUCH_TARGET, type } from './theme';
 
 const KINDS = {
@@ -19,8 +20,11 @@ let takeDownShown: (() => void) | undefined;
  */
 export function flash(kind: keyof typeof KINDS, message: string) {
   const { backgroundColor, duration } = KINDS[kind];
-  // The library's own timer would go on to hide the toast that replaces this one.
-  showMessage({ message, backgroundColor, autoHide: false });
+  // It slides in from off the screen, so the tap's own answer can go first.
+  afterPaint(() => {
+    // The library's own timer would go on to hide the toast that replaces this one.
+    if (takeDownShown === takeDown) showMessage({ message, backgroundColor, autoHide: false });
+  });
   AccessibilityInfo.announceForAccessibility(message);
 
   function takeDown() {

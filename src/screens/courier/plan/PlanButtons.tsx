@@ -22,7 +22,7 @@ export function PlanButtons({ id, onMadeNext, onLater }: Props) {
   const isOpen = useAppSelector(
     (state) => selectIsDayOpen(state) && isOpenIn(selectDay(state), id),
   );
-  const isNext = useAppSelector((state) => selectNextStop(state)?.ids.includes(id));
+  const isNext = useAppSelector((state) => isOpen && selectNextStop(state)?.ids.includes(id));
   if (!isOpen) return null;
 
   return (

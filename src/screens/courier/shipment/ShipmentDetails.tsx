@@ -48,6 +48,7 @@ export function ShipmentDetails({ shipment, changes = [], children }: Props) {
       <Instructions shipment={shipment} />
       <ContentsNote note={shipment.contentsNote} />
       <Contact shipment={shipment} />
+      {/* Reopening a stop replaces all of this, so it waits then too. */}
       <Deferred key={String(isOpen)}>
         {children}
         {isOpen && <Recorded id={id} isOpen />}
