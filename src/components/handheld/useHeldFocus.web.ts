@@ -1,4 +1,5 @@
 import { useEffect, type RefObject } from 'react';
+import { afterPaint } from '../../utils/afterPaint';
 import type { useHeldFocus as onPhone } from './useHeldFocus';
 
 const isTextField = (element: Element | null) => element?.matches('input, textarea');
@@ -24,7 +25,7 @@ export const useHeldFocus: typeof onPhone = (field: RefObject<unknown>) => {
       },
       options,
     );
-    document.addEventListener('click', ({ detail }) => detail > 0 && hold(), options);
+    document.addEventListener('click', ({ detail }) => detail > 0 && afterPaint(hold), options);
     // As on a phone, a tap in the middle of a code does not take the focus.
     document.addEventListener(
       'mousedown',

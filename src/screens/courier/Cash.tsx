@@ -10,6 +10,7 @@ import { selectCodAccount } from '../../store/selectors/codAccount';
 import { COD_PARTS } from '../../utils/domain/courier/codAccount';
 import { sumOf } from '../../utils/domain/money';
 import { useMessages } from '../../utils/i18n';
+import { DeferredRow } from '../shared/Deferred';
 import { LIST_PROPS } from '../shared/lists';
 import type { ScreenProps } from '../shared/navigation';
 import { RecordNotices } from '../shared/notices';
@@ -37,8 +38,10 @@ export function Cash({ navigation }: ScreenProps<'Cash'>) {
         renderSectionHeader={({ section }) => (
           <SectionHeading>{t.cash[section.key]}</SectionHeading>
         )}
-        renderItem={({ item, section }) => (
-          <CashLine {...item} marksUnaccepted={section.key === 'collected'} />
+        renderItem={({ item, index, section }) => (
+          <DeferredRow index={index}>
+            <CashLine {...item} marksUnaccepted={section.key === 'collected'} />
+          </DeferredRow>
         )}
         ListHeaderComponent={
           <>

@@ -75,6 +75,15 @@ export function Live({ children }: { children: ReactNode }) {
   return <Provider store={useLiveStore()}>{children}</Provider>;
 }
 
+/** Runs work that a `Live` part answers. The rest of the screen follows once that is drawn. */
+export function useLiveFirst() {
+  const lagging = use(LaggingContext);
+  return (work: () => Promise<void>) => {
+    const catchUp = lagging?.lag();
+    return work().finally(() => catchUp && afterPaint(catchUp));
+  };
+}
+
 /**
  * Runs work that changes both the store and a screen's own state, and draws the two together. A
  * quick reply from the platform does not hold up that frame.

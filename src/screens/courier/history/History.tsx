@@ -11,7 +11,7 @@ import { LIST_PROPS } from '../../shared/lists';
 import { useAppNavigation } from '../../shared/navigation';
 import { RecordNotices } from '../../shared/notices';
 import { usePullToRefresh } from '../../shared/usePullToRefresh';
-import { useSyncOnOpen } from '../useSyncOnOpen';
+import { useSyncOnOpen } from '../../shared/useSyncOnOpen';
 import { leadingFigure, STATE_LOOKS } from './describeDay';
 
 export function History() {

@@ -8,6 +8,7 @@ import { color, space, TOUCH_TARGET } from '../../../components/theme';
 import { useAppSelector } from '../../../store/hooks';
 import { selectLastSave } from '../../../store/selectors/mending';
 import { useMessages } from '../../../utils/i18n';
+import { useLiveFirst } from '../../shared/Coverable';
 import { saveText, useUndo } from '../mend/useUndo';
 
 /** How much of the list's lower end the bar covers. */
@@ -17,6 +18,7 @@ export const SAVED_BAR_ROOM = TOUCH_TARGET + 2 * space.sm;
 export const SavedBar = memo(function SavedBar() {
   const t = useMessages();
   const undo = useUndo();
+  const liveFirst = useLiveFirst();
   const save = useAppSelector(selectLastSave);
   const saved = save && saveText(t, save);
   useEffect(() => {
@@ -30,7 +32,11 @@ export const SavedBar = memo(function SavedBar() {
       <Text role="status" variant="bar" color="onBrand" numberOfLines={3} style={styles.words}>
         {saved}
       </Text>
-      <Tappable label={t.route.undo} onPress={() => undo(save)} style={styles.undo}>
+      <Tappable
+        label={t.route.undo}
+        onPress={() => liveFirst(() => undo(save))}
+        style={styles.undo}
+      >
         <Text variant="button" color="signal">
           {t.route.undo}
         </Text>

@@ -19,6 +19,7 @@ import type { Shipment, ShipmentCash } from '../../../utils/domain/model';
 import type { Action } from '../../../utils/domain/queue/action';
 import { useMessages } from '../../../utils/i18n';
 import { ChangeList } from '../../shared/ChangeList';
+import { DeferredRow } from '../../shared/Deferred';
 import { LIST_PROPS, ROWS_UNDER_FIGURES } from '../../shared/lists';
 import { useAppNavigation } from '../../shared/navigation';
 import { RecordNotices } from '../../shared/notices';
@@ -37,10 +38,14 @@ import { WhatChanged } from './WhatChanged';
 
 type Line = ShipmentCash | GoodBack | Shipment;
 
-function renderLine({ item }: { item: Line }) {
+function rowOf(item: Line) {
   if ('id' in item) return <StopRow id={item.id} />;
   return 'why' in item ? <GoodRow good={item} /> : <CashLine {...item} />;
 }
+
+const renderLine = ({ item, index }: { item: Line; index: number }) => (
+  <DeferredRow index={index}>{rowOf(item)}</DeferredRow>
+);
 
 export function Review() {
   const t = useMessages();

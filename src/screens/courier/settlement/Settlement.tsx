@@ -5,10 +5,10 @@ import { selectDay } from '../../../store/selectors/day';
 import { selectPastDays } from '../../../store/selectors/pastDays';
 import { endUndoWait } from '../../../store/sync/undoWait';
 import { useMessages } from '../../../utils/i18n';
+import { useSyncOnOpen } from '../../shared/useSyncOnOpen';
 import { ClosedDay } from '../history/ClosedDay';
 import { HistoryTool } from '../history/HistoryTool';
 import { UnacceptedCash } from '../UnacceptedCash';
-import { useSyncOnOpen } from '../useSyncOnOpen';
 import { Review } from './Review';
 import { Submitted } from './Submitted';
 

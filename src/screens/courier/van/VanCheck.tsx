@@ -30,19 +30,26 @@ export function VanCheck({ navigation }: ScreenProps<'VanCheck'>) {
   const scannedCount = useAppSelector((state) => selectScannedInVan(state, today).size);
   const scanning = useVanScanner(today);
   const { verdict, take, dismiss } = scanning;
-  const typed = useTypedNumber(take);
-  const matches = useAppSelector((state) => selectStopsHolding(state, typed.text));
+  const typed = useTypedNumber(count);
+  // The matches stay until the verdict, which would otherwise wait for the list to be drawn again.
+  const [counting, setCounting] = useState('');
+  const matches = useAppSelector((state) => selectStopsHolding(state, typed.text || counting));
   const [isRestarting, setIsRestarting] = useState(false);
+
+  function count(number: string) {
+    setCounting(typed.text);
+    return take(number).finally(() => setCounting(''));
+  }
 
   /** A part of a number waits for its stop to be picked. */
   function enter() {
-    if (matches.length === 0 || selectStopByCode(store.getState(), typed.text))
-      void typed.onEnter();
+    const isPart = matches.length > 0 && !selectStopByCode(store.getState(), typed.text);
+    if (!isPart) void typed.onEnter();
   }
 
   function pick({ trackingNumber }: Shipment) {
     typed.onChangeText('');
-    void take(trackingNumber);
+    void count(trackingNumber);
   }
 
   return (

@@ -5,6 +5,7 @@ import { HandheldScanner } from '../../../components/handheld/HandheldScanner';
 import { useKeyboardShown } from '../../../components/layout/useKeyboardShown';
 import { color, space, TOUCH_TARGET } from '../../../components/theme';
 import { useMessages } from '../../../utils/i18n';
+import { Deferred } from '../Deferred';
 import { useIsInFront } from '../navigation';
 import type { CameraFeed } from './useCamera';
 import type { Verdict } from './useScanner';
@@ -34,16 +35,18 @@ export function Scanner({ scanning, isPaused, fills, isQuiet, children }: Props)
     <>
       {/* It keeps the keys behind a sheet too, or a scanner's Enter would press a button. */}
       {isInFront && <HandheldScanner onCode={(code) => isPaused || onCode(code)} />}
-      <View style={[fills ? styles.fill : styles.strip, !isShown && styles.hidden]}>
+      <View style={[styles.dark, fills ? styles.fill : styles.strip, !isShown && styles.hidden]}>
         {/* A broken camera starts afresh on Retry. A denied one stays, to notice a permission. */}
         {trouble !== 'unavailable' && (
-          <Viewfinder
-            active={isShown && isInFront && !isPaused}
-            onCodes={onCodes}
-            onTrouble={onTrouble}
-          >
-            <View style={styles.centreLine} />
-          </Viewfinder>
+          <Deferred>
+            <Viewfinder
+              active={isShown && isInFront && !isPaused}
+              onCodes={onCodes}
+              onTrouble={onTrouble}
+            >
+              <View style={styles.centreLine} />
+            </Viewfinder>
+          </Deferred>
         )}
       </View>
       {!isQuiet && (isShown || verdict) && (
@@ -54,6 +57,7 @@ export function Scanner({ scanning, isPaused, fills, isQuiet, children }: Props)
 }
 
 const styles = StyleSheet.create({
+  dark: { backgroundColor: color.night },
   fill: { flex: 1 },
   // It shrinks long before the list does, down to the torch's button.
   strip: { flexBasis: '32%', flexShrink: 1000, minHeight: TOUCH_TARGET + 2 * space.xs },

@@ -13,6 +13,7 @@ import { selectIntakeCount, selectScans, selectUnreceived } from '../../../store
 import { INTAKE_COUNTS } from '../../../utils/domain/warehouse/intake';
 import { isNoteTooLong } from '../../../utils/domain/note';
 import { useMessages } from '../../../utils/i18n';
+import { Deferred } from '../../shared/Deferred';
 import { useSave } from '../../shared/useSave';
 
 interface Props {
@@ -68,9 +69,11 @@ export function CloseSheet({ batchId, note, onChangeNote, onClosed, onCancel }: 
           );
         })}
       </Row>
-      {count.missing.length > 0 && <Text color="muted">{t.intake.sharedBody}</Text>}
-      <NoteField {...problems.of('note')} value={note} onChangeText={onChangeNote} />
-      <Text color="muted">{t.intake.closeBody}</Text>
+      <Deferred>
+        {count.missing.length > 0 && <Text color="muted">{t.intake.sharedBody}</Text>}
+        <NoteField {...problems.of('note')} value={note} onChangeText={onChangeNote} />
+        <Text color="muted">{t.intake.closeBody}</Text>
+      </Deferred>
     </Sheet>
   );
 }

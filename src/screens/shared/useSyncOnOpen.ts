@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { syncNow } from '../../store/commands/pending';
 import { useAppDispatch } from '../../store/hooks';
 
-/** The office may have added a payout, or confirmed a settlement, since the last refresh. */
+/** The office may have added a payout, confirmed a settlement or announced a batch a minute ago. */
 export function useSyncOnOpen() {
   const dispatch = useAppDispatch();
   useEffect(() => dispatch(syncNow()), [dispatch]);
