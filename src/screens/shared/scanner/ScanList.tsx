@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, type ReactNode } from 'react';
+import { startTransition, useCallback, useEffect, useState, type ReactNode } from 'react';
 import {
   FlatList,
   ScrollView,
@@ -8,6 +8,7 @@ import {
   type ListRenderItem,
 } from 'react-native';
 import { DenseNotices } from '../../../components/Notice';
+import { afterPaint } from '../../../utils/afterPaint';
 import { DeferredRow } from '../Deferred';
 import { LIST_PROPS } from '../lists';
 import { CameraNotice, type CameraState } from './CameraNotice';
@@ -42,8 +43,6 @@ export function ScanList<Row>({ tabs, tab, notices, camera, renderItem, ...props
       renderItem={renderRow}
     />
   );
-  // The camera, a verdict and the counts never wait for the rows. Only another tab does.
-  const earlier = useDeferredValue<Drawn>({ tab, list }, { tab, list: null });
 
   return (
     <>
@@ -54,9 +53,16 @@ export function ScanList<Row>({ tabs, tab, notices, camera, renderItem, ...props
           <CameraNotice {...camera} />
         </DenseNotices>
       </ScrollView>
-      <View style={styles.rows}>{earlier.tab === tab ? earlier.list : list}</View>
+      <View style={styles.rows}><Rows tab={tab} list={list} /></View>
     </>
   );
+}
+
+/** The camera, a verdict and the counts never wait for the rows. Only another tab does. */
+function Rows({ tab, list }: Drawn) {
+  const [earlier, setEarlier] = useState<Drawn>({ tab, list: null });
+  useEffect(() => afterPaint(() => startTransition(() => setEarlier({ tab, list }))), [tab, list]);
+  return earlier.tab === tab ? earlier.list : list;
 }
 
 const styles = StyleSheet.create({
