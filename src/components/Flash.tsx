@@ -11,33 +11,37 @@ const KINDS = {
 };
 const BAR_HEIGHT = TOUCH_TARGET + space.sm;
 
-/** Takes down the toast that is showing, if one is. */
-let takeDownShown: (() => void) | undefined;
+export interface Toast {
+  isShown(): boolean;
+  /** Does nothing once another toast has replaced this one. */
+  takeDown(): void;
+}
 
-/**
- * Shows a toast, and returns a function that takes it down unless another has replaced it.
- * Whatever must not be missed also needs a lasting place.
- */
-export function flash(kind: keyof typeof KINDS, message: string) {
+let shown: Toast | undefined;
+
+/** Shows a toast. Whatever must not be missed also needs a lasting place. */
+export function flash(kind: keyof typeof KINDS, message: string): Toast {
   const { backgroundColor, duration } = KINDS[kind];
+  const toast: Toast = {
+    isShown: () => shown === toast,
+    takeDown() {
+      if (!toast.isShown()) return;
+      shown = undefined;
+      hideMessage();
+    },
+  };
+  shown = toast;
   // It slides in from off the screen, so the tap's own answer can go first.
   afterPaint(() => {
     // The library's own timer would go on to hide the toast that replaces this one.
-    if (takeDownShown === takeDown) showMessage({ message, backgroundColor, autoHide: false });
+    if (toast.isShown()) showMessage({ message, backgroundColor, autoHide: false });
   });
   AccessibilityInfo.announceForAccessibility(message);
-
-  function takeDown() {
-    if (takeDownShown !== takeDown) return;
-    takeDownShown = undefined;
-    hideMessage();
-  }
-  takeDownShown = takeDown;
-  setTimeout(takeDown, duration);
-  return takeDown;
+  setTimeout(toast.takeDown, duration);
+  return toast;
 }
 
-export const clearFlash = () => takeDownShown?.();
+export const clearFlash = () => shown?.takeDown();
 
 /** The default also fades, and half-faded text over the bar's own title cannot be read. */
 const slide = (shown: Animated.Value) => ({

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { flash } from '../../components/Flash';
+import { flash, type Toast } from '../../components/Flash';
 import { useAppStore } from '../../store/hooks';
 import { selectUnseenChanges } from '../../store/selectors/books';
 import type { Change } from '../../utils/domain/courier/changes';
@@ -12,11 +12,11 @@ import { batchAlert, changeAlert, troubleAlert, type Alert } from './alerts';
 export function SyncAlerts({ isReceiving }: { isReceiving: () => boolean }) {
   const t = useMessages();
   const store = useAppStore();
-  const shown = useRef<{ alert: Alert; takeDown: () => void } | null>(null);
+  const shown = useRef<{ alert: Alert; toast: Toast }>(undefined);
 
   function show(alert: Alert | undefined) {
     const message = alert?.message(store.getState());
-    if (alert && message) shown.current = { alert, takeDown: flash(alert.kind, message) };
+    if (alert && message) shown.current = { alert, toast: flash(alert.kind, message) };
   }
 
   useTrouble((action) => {
@@ -31,10 +31,6 @@ export function SyncAlerts({ isReceiving }: { isReceiving: () => boolean }) {
   );
 
   useEffect(() => {
-    function takeDown() {
-      shown.current?.takeDown();
-      shown.current = null;
-    }
     // What was listed at launch has been announced before.
     let listed = selectUnseenChanges(store.getState());
     const unsubscribe = store.subscribe(() => {
@@ -42,11 +38,12 @@ export function SyncAlerts({ isReceiving }: { isReceiving: () => boolean }) {
       const before = listed;
       listed = selectUnseenChanges(state);
       if (listed !== before) announce(before, listed);
-      if (!shown.current?.alert.message(state)) takeDown();
+      const { alert, toast } = shown.current ?? {};
+      if (toast?.isShown() && !alert?.message(state)) toast.takeDown();
     });
     return () => {
       unsubscribe();
-      takeDown();
+      shown.current?.toast.takeDown();
     };
   }, [store]);
   return null;

@@ -53,7 +53,9 @@ export function ScanList<Row>({ tabs, tab, notices, camera, renderItem, ...props
           <CameraNotice {...camera} />
         </DenseNotices>
       </ScrollView>
-      <View style={styles.rows}><Rows tab={tab} list={list} /></View>
+      <View style={styles.rows}>
+        <Rows tab={tab} list={list} />
+      </View>
     </>
   );
 }
