@@ -52,24 +52,24 @@ export function CloseSheet({ batchId, note, onChangeNote, onClosed, onCancel }: 
       }
     >
       <Text variant="heading">{t.intake.receives(toReceive)}</Text>
-      {sentBefore > 0 && <Text color="muted">{t.intake.receivedBefore(sentBefore)}</Text>}
-      <Text variant="label" color="muted">
-        {t.intake.ownCount}
-      </Text>
-      <Row>
-        {INTAKE_COUNTS.map((name) => {
-          const isAmiss = (name === 'missing' || name === 'extra') && count[name].length > 0;
-          return (
-            <Figure
-              key={name}
-              label={t.intake.counts[name]}
-              value={String(count[name].length)}
-              color={isAmiss ? 'danger' : 'ink'}
-            />
-          );
-        })}
-      </Row>
       <Deferred>
+        {sentBefore > 0 && <Text color="muted">{t.intake.receivedBefore(sentBefore)}</Text>}
+        <Text variant="label" color="muted">
+          {t.intake.ownCount}
+        </Text>
+        <Row>
+          {INTAKE_COUNTS.map((name) => {
+            const isAmiss = (name === 'missing' || name === 'extra') && count[name].length > 0;
+            return (
+              <Figure
+                key={name}
+                label={t.intake.counts[name]}
+                value={String(count[name].length)}
+                color={isAmiss ? 'danger' : 'ink'}
+              />
+            );
+          })}
+        </Row>
         {count.missing.length > 0 && <Text color="muted">{t.intake.sharedBody}</Text>}
         <NoteField {...problems.of('note')} value={note} onChangeText={onChangeNote} />
         <Text color="muted">{t.intake.closeBody}</Text>

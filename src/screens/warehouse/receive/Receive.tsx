@@ -7,6 +7,7 @@ import { selectFlaggedCount } from '../../../store/selectors/outbox';
 import { selectRow } from '../../../store/selectors/runningList';
 import { spellingOf, stateOf } from '../../../utils/domain/warehouse/runningList';
 import { useMessages } from '../../../utils/i18n';
+import { Deferred } from '../../shared/Deferred';
 import type { ScreenProps } from '../../shared/navigation';
 import { PendingBanner } from '../../shared/PendingBanner';
 import { Scanner } from '../../shared/scanner/Scanner';
@@ -54,11 +55,13 @@ export function Receive({ navigation, route }: ScreenProps<'Receive'>) {
           />
         )}
       </Scanner>
-      <RunningList
-        opensOn={route.params?.show}
-        trouble={scanning.trouble}
-        onTrouble={scanning.onTrouble}
-      />
+      <Deferred>
+        <RunningList
+          opensOn={route.params?.show}
+          trouble={scanning.trouble}
+          onTrouble={scanning.onTrouble}
+        />
+      </Deferred>
     </Screen>
   );
 }

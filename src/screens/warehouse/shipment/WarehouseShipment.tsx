@@ -12,6 +12,7 @@ import { selectRow } from '../../../store/selectors/runningList';
 import type { Shipment } from '../../../utils/domain/model';
 import { normaliseTrackingNumber } from '../../../utils/domain/tracking';
 import { useMessages } from '../../../utils/i18n';
+import { Deferred } from '../../shared/Deferred';
 import { useToday } from '../../shared/device';
 import type { ScreenProps } from '../../shared/navigation';
 import { problemText } from '../../shared/useProblemText';
@@ -80,7 +81,9 @@ export function WarehouseShipment({ navigation, route }: ScreenProps<'WarehouseS
       >
         {shipment ? <ShipmentFacts shipment={shipment} /> : <NoShipment miss={miss} />}
         {asOf && !finding && (
-          <Text variant="small" color="muted">{`${asOf} ${t.lookup.checking}`}</Text>
+          <Deferred>
+            <Text variant="small" color="muted">{`${asOf} ${t.lookup.checking}`}</Text>
+          </Deferred>
         )}
       </ScrollArea>
     </Screen>

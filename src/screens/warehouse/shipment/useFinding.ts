@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { findShipment, isFound, type Finding } from '../../../store/commands/lookup';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { afterPaint } from '../../../utils/afterPaint';
 import type { ParcelAction } from '../../../utils/domain/queue/action';
 
 /**
@@ -17,8 +18,9 @@ export function useFinding(code: string, row: ParcelAction | undefined) {
 
   useEffect(() => {
     let isWanted = true;
-    void dispatch(findShipment(code)).then((next) => {
-      if (!isWanted) return;
+    afterPaint(async () => {
+      const next = isWanted && (await dispatch(findShipment(code)));
+      if (!next || !isWanted) return;
       // Losing the signal does not take an answer off the screen.
       setAnswer((last) =>
         last?.question === question && isFound(last.finding) && !isFound(next)
