@@ -4,7 +4,6 @@ import { Text } from '../../../components/Text';
 import type { ShipmentView } from '../../../utils/domain/warehouse/knownShipment';
 import { useMessages } from '../../../utils/i18n';
 import { joined } from '../../../utils/i18n/joined';
-import { Deferred } from '../../shared/Deferred';
 import { ContentsNote } from '../../shared/shipment/ContentsNote';
 import { Facts } from '../../shared/shipment/Facts';
 import { Instructions } from '../../shared/shipment/Instructions';
@@ -23,11 +22,9 @@ export function ShipmentFacts({ shipment }: { shipment: ShipmentView }) {
         size={codAmount > 0 ? 'figure' : 'heading'}
         value={codAmount > 0 ? t.money(codAmount) : t.shipment.nothingToCollect}
       />
-      <Deferred>
-        <Instructions shipment={shipment} />
-        <ContentsNote note={shipment.contentsNote} />
-        {!!senderName && <Facts facts={[[t.shipment.sender, senderName]]} />}
-      </Deferred>
+      <Instructions shipment={shipment} />
+      <ContentsNote note={shipment.contentsNote} />
+      {!!senderName && <Facts facts={[[t.shipment.sender, senderName]]} />}
     </>
   );
 }

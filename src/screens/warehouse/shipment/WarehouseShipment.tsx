@@ -79,12 +79,12 @@ export function WarehouseShipment({ navigation, route }: ScreenProps<'WarehouseS
           </>
         }
       >
-        {shipment ? <ShipmentFacts shipment={shipment} /> : <NoShipment miss={miss} />}
-        {asOf && !finding && (
-          <Deferred>
+        <Deferred>
+          {shipment ? <ShipmentFacts shipment={shipment} /> : <NoShipment miss={miss} />}
+          {asOf && !finding && (
             <Text variant="small" color="muted">{`${asOf} ${t.lookup.checking}`}</Text>
-          </Deferred>
-        )}
+          )}
+        </Deferred>
       </ScrollArea>
     </Screen>
   );
