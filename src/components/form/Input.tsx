@@ -1,4 +1,4 @@
-import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
+import { startTransition, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { color, radius, space, TOUCH_TARGET, type, type Variant } from '../theme';
 
@@ -22,7 +22,8 @@ export function Input(props: InputProps) {
   const { fontSize, fontWeight } = type[variant].style;
 
   function changeFocus(isFocused: boolean) {
-    setFocused(isFocused);
+    // The border can follow the tap that moved the focus.
+    startTransition(() => setFocused(isFocused));
     onFocusChange?.(isFocused);
   }
 

@@ -1,11 +1,5 @@
 import type { Shipment, ShipmentDetails } from '../model.ts';
-import {
-  isParcelAction,
-  needsCorrection,
-  stands,
-  type Action,
-  type ParcelAction,
-} from '../queue/action.ts';
+import { isParcelAction, needsCorrection, stands, type Action } from '../queue/action.ts';
 import { numberOf } from './runningList.ts';
 
 /** A shipment as the warehouse shows it. One created here has only what its form held. */
@@ -21,11 +15,9 @@ export interface KnownShipment {
 
 /** The latest that this phone's own work says about a normalised number. */
 export function knownShipment(actions: readonly Action[], number: string): KnownShipment | null {
-  const own = actions.filter(
-    (action): action is ParcelAction => isParcelAction(action) && numberOf(action) === number,
-  );
   let isScannedSince = false;
-  for (const action of own.reverse()) {
+  for (const action of [...actions].reverse()) {
+    if (!isParcelAction(action) || numberOf(action) !== number) continue;
     const { state, createdAt: asOf } = action;
     // A platform may accept a scan without sending the shipment back, so the old status is unsafe.
     const status = (old: Shipment['status']) => (isScannedSince ? undefined : old);
