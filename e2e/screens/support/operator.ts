@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { hardware } from '../../support/native/camera';
 import { back, cameraRuns, control, hears, signIn, tap, type } from './user';
-import { launchApp, phone, requests, standIn } from './world';
+import { launchApp, office, phone, requests, standIn } from './world';
 
 // What an operator does, by the English names of the controls.
 
@@ -179,3 +179,15 @@ export const expectScansSent = (...numbers: string[]) =>
   expect(bodiesSent('POST /warehouse/receive')).toEqual(
     numbers.map((trackingNumber) => ({ trackingNumber })),
   );
+
+/** The shipments that have reached the office. */
+export const created = async () => (await office.arrivals()).shipments;
+
+export async function enterByHand() {
+  await openCreate();
+  await tap('Enter by hand');
+  await typeRecipient();
+}
+
+/** The row of what `enterByHand` types, once the platform has issued its number. */
+export const ISSUED_ROW = 'UR000000001ME, Goran Đurišić, Bar, Created';
