@@ -50,8 +50,9 @@ const creation = (id: string, details: ShipmentDetails): Work => ({
     const trackingNumber = normaliseTrackingNumber(code) || undefined;
     if (trackingNumber && isNumberTaken(state, trackingNumber, id)) return 'numberTaken';
     // In a correction the number is sent as typed, since the platform refused the earlier spelling.
-    const sent = correcting || !code ? asScanned(code) : selectSpelling(state, code);
-    const spelling = trackingNumber && storedSpelling(sent, trackingNumber);
+    const spelling =
+      trackingNumber &&
+      storedSpelling(correcting ? asScanned(code) : selectSpelling(state, code), trackingNumber);
     return { kind: 'createShipment', payload: { ...details, id, trackingNumber }, spelling };
   },
 });
