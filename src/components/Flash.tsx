@@ -1,7 +1,7 @@
 import { AccessibilityInfo, StyleSheet, View, type Animated } from 'react-native';
 import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { afterPaint } from '../utils/afterPaint';
+import { afterPaint } from '../utils/device/afterPaint';
 import { color, space, TOUCH_TARGET, type } from './theme';
 
 const KINDS = {

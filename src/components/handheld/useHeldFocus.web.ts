@@ -1,5 +1,5 @@
 import { useEffect, type RefObject } from 'react';
-import { afterPaint } from '../../utils/afterPaint';
+import { afterPaint } from '../../utils/device/afterPaint';
 import type { useHeldFocus as onPhone } from './useHeldFocus';
 
 const isTextField = (element: Element | null) => element?.matches('input, textarea');

@@ -3,7 +3,7 @@ import { createContext, use, useCallback, useLayoutEffect, useState, type ReactN
 import { Provider } from 'react-redux';
 import { useAppStore } from '../../store/hooks';
 import type { Store } from '../../store/makeStore';
-import { afterPaint } from '../../utils/afterPaint';
+import { afterPaint } from '../../utils/device/afterPaint';
 
 /** Longer than it takes to answer a tap, and shorter than it takes to start the next gesture. */
 const LAG_MS = 200;

@@ -1,6 +1,6 @@
 import { useState, type ComponentProps } from 'react';
 import { Button } from '../../components/Button';
-import { afterPaint } from '../../utils/afterPaint';
+import { afterPaint } from '../../utils/device/afterPaint';
 
 interface Props extends Omit<ComponentProps<typeof Button>, 'busy' | 'onPress'> {
   onPress: () => Promise<unknown>;

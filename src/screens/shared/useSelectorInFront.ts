@@ -1,7 +1,7 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { useAppStore } from '../../store/hooks';
 import type { State } from '../../store/makeStore';
-import { afterPaint } from '../../utils/afterPaint';
+import { afterPaint } from '../../utils/device/afterPaint';
 import { useAppNavigation } from './navigation';
 
 /**

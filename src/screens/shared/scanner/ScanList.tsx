@@ -8,7 +8,7 @@ import {
   type ListRenderItem,
 } from 'react-native';
 import { DenseNotices } from '../../../components/Notice';
-import { afterPaint } from '../../../utils/afterPaint';
+import { afterPaint } from '../../../utils/device/afterPaint';
 import { DeferredRow } from '../Deferred';
 import { LIST_PROPS } from '../lists';
 import { CameraNotice, type CameraState } from './CameraNotice';

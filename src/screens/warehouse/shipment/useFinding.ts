@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { findShipment, isFound, type Finding } from '../../../store/commands/lookup';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { afterPaint } from '../../../utils/afterPaint';
+import { afterPaint } from '../../../utils/device/afterPaint';
 import type { ParcelAction } from '../../../utils/domain/queue/action';
 
 /**
