@@ -1,4 +1,5 @@
 import { expect, type Browser, type BrowserContextOptions, type Page } from '@playwright/test';
+import { afterPaint } from '../../../src/utils/device/afterPaint';
 import { cnr } from '../../../src/utils/i18n/cnr';
 import { en, type Messages } from '../../../src/utils/i18n/en';
 import { openRelay, type Relay } from './relay';
@@ -91,8 +92,11 @@ export class Person {
     await this.tap(this.t.signIn.title);
   }
 
-  waitUntilSent() {
-    return expect(this.banner()).toBeHidden({ timeout: 20_000 });
+  /** The banner is also absent behind a sheet, and for a frame after its screen is uncovered. */
+  async waitUntilSent() {
+    await expect(this.page.getByRole('dialog')).toHaveCount(0);
+    await this.page.evaluate(`new Promise(${afterPaint})`);
+    await expect(this.banner()).toBeHidden({ timeout: 20_000 });
   }
 
   banner() {
