@@ -58,6 +58,16 @@ describe('a refused delivery of 35.50 that is recorded again as 30.00', () => {
     expect([app.toHandOver, app.unaccepted]).toEqual([0, []]);
   });
 
+  test('stays at 25.00 if the 30.00 is discarded and the 25.00 is refused', async () => {
+    await refuse('/delivery-events', 422);
+    await app.deliver(2, LOWER);
+    await app.discardFirst();
+    await deliverTooLate({ ...LOWER, codCollected: 2500 });
+    expect(app.unaccepted).toEqual([{ shipmentId: 'shipment-2', amount: 2500 }]);
+    await settleAndStartAgain();
+    expect([app.toHandOver, app.unaccepted]).toEqual([0, []]);
+  });
+
   test('is lowered on a second phone that had heard of the 35.50', async () => {
     const second = await App.onShift();
     expect(second.collected).toBe(3550);

@@ -31,7 +31,8 @@ function isUndisputed(view: View, reopening: EntryOf<'reopening'>) {
     (one.kind === 'reopening' || ledger.reopeningsOf(one).length > 0);
   return (
     !view.mayCountOutcomeOf(reopening) &&
-    !mishaps.mayHaveLeftRoute(shipmentId, day) &&
+    // The other phone may know the outcome's day by a name that this one's never had.
+    ![day, ledger.find(eventId)?.day].some((one) => mishaps.mayHaveLeftRoute(shipmentId, one)) &&
     ledger.storyOf(shipmentId).every((one) => one.id === eventId || isMended(one))
   );
 }

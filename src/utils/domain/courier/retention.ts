@@ -31,13 +31,6 @@ export function obsoleteIn(journal: Journal, history: History, day: Day, now: nu
     (isAccepted(action) &&
       !action.officeCopy &&
       (journal.dayIdOf(action) === keptDayId || isOrphan(action)));
-  // A parcel with reopened, held cash keeps all its actions. Without the later ones, which refund
-  // or restate that cash, it would count again.
-  const keptCash = new Set(
-    journal.reopened
-      .filter(({ outcome, reopening }) => reopening.payload.cashHeld && isInUse(outcome))
-      .map(({ outcome }) => subjectOf(outcome)),
-  );
   // The platform goes on listing refused cash if it never heard that it was refunded or lowered.
   const isUntold = (action: Action) =>
     isRecent(action) &&
@@ -45,8 +38,13 @@ export function obsoleteIn(journal: Journal, history: History, day: Day, now: nu
     (action.kind === 'reopen'
       ? !action.syncedAt
       : action.kind === 'recordOutcome' && action.payload.replacesEventIds && isDropped(action));
-  const isNeeded = (action: Action) =>
-    isInUse(action) || keptCash.has(subjectOf(action)) || isUntold(action);
+  const withHeldCash = journal.reopened.flatMap(({ outcome, reopening }) =>
+    reopening.payload.cashHeld && isInUse(outcome) ? outcome : [],
+  );
+  // Such a parcel keeps all its actions. Without the later ones, which refund or restate its cash,
+  // an older amount would count again.
+  const keptWhole = new Set([...withHeldCash, ...journal.actions.filter(isUntold)].map(subjectOf));
+  const isNeeded = (action: Action) => isInUse(action) || keptWhole.has(subjectOf(action));
 
   const neededDays = new Set(journal.actions.filter(isNeeded).map(journal.dayIdOf));
   const unneeded = journal.actions.filter((action) => !isNeeded(action));

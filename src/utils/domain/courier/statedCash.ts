@@ -4,6 +4,7 @@ import {
   isDropped,
   needsCorrection,
   stands,
+  type Action,
   type OutcomeAction,
 } from '../queue/action.ts';
 import { isLater } from '../time.ts';
@@ -48,13 +49,15 @@ interface Trail {
   journal: Journal;
   /** Its deliveries, reopened or not, oldest first. */
   deliveries: OutcomeAction[];
+  /** The reopening of each delivery that has one. */
+  reopeningOf: Map<OutcomeAction, Action<'reopen'>>;
   /** Its reopenings in which the courier gave the cash back. */
-  refunds: Reopened['reopening'][];
+  refunds: Action<'reopen'>[];
 }
 
 /** Whether the amount of a delivery that was not reopened still applies. */
 function applies(delivery: OutcomeAction, { journal, deliveries, refunds }: Trail) {
-  const { id, seq, state, adopted } = delivery;
+  const { id, seq, state, adopted, officeCopy } = delivery;
   // If its reopening failed, the platform still counts the delivery, even in a day left unsettled.
   const failedToReopen = () => journal.reopenings.some(({ payload }) => payload.eventId === id);
   if (isAccepted(delivery) || (state === 'acknowledged' && failedToReopen())) return true;
@@ -63,33 +66,51 @@ function applies(delivery: OutcomeAction, { journal, deliveries, refunds }: Trai
   const isReplaced = adopted
     ? deliveries.some(({ payload }) => payload.replacesEventIds?.includes(id))
     : delivery !== lastOwn(deliveries)[0];
-  // A refund includes refused cash, unless it was made on a phone that may not know of that cash.
-  const isRefunded = refunds.some((refund) => refund.seq > seq && (adopted || !refund.adopted));
+  // A refund includes refused cash, unless it was made on a phone that may not know of that cash,
+  // or the platform still listed that cash once it had the refund.
+  const isListedSince = ({ syncedAt }: Action<'reopen'>) =>
+    syncedAt && officeCopy && !isLater(syncedAt, officeCopy.updatedAt);
+  const isRefunded = refunds.some(
+    (refund) => refund.seq > seq && (adopted ? !isListedSince(refund) : !refund.adopted),
+  );
   return !isReplaced && (stands(delivery) || !isRefunded);
 }
 
 /** Whether a refund, or a new delivery with its own amount, is on record since this reopening. */
-function isFollowed({ outcome, reopening }: Reopened, { deliveries, refunds }: Trail) {
+function isFollowed({ outcome, reopening }: Reopened, { deliveries, reopeningOf, refunds }: Trail) {
   // What another phone did follows the reopening only if that phone could know of it.
   const isShared = reopening.adopted || (reopening.syncedAt && !isDropped(outcome));
-  return [...refunds, ...deliveries.filter((one) => !(one.adopted && isDropped(one)))].some(
-    (next) => next.seq >= reopening.seq && (isShared || !next.adopted),
-  );
+  // Another phone's work is numbered when this phone hears of it, which can be in any order. So
+  // the platform's times decide where there are any.
+  function follows(next: Action, arrivedAt: string | undefined) {
+    if (!next.adopted && !reopening.adopted) return next.seq >= reopening.seq;
+    if (!isShared || isLater(reopening.syncedAt, arrivedAt)) return false;
+    return isLater(arrivedAt, reopening.syncedAt) || next.seq >= reopening.seq;
+  }
+  // A parcel has one accepted delivery at a time, so their reopenings arrived in the same order.
+  const restates = (one: OutcomeAction) =>
+    isDropped(one)
+      ? !one.adopted && follows(one, undefined)
+      : follows(one, reopeningOf.get(one)?.syncedAt);
+  return refunds.some((one) => follows(one, one.syncedAt)) || deliveries.some(restates);
 }
 
 /** Whether the platform shows that it accepted another delivery after this reopened one. */
 function isRedelivered(
   { outcome, reopening }: Reopened,
-  standing: readonly OutcomeAction[],
+  { deliveries, reopeningOf }: Trail,
   officeCopy: Shipment | undefined,
 ) {
   if (isDropped(outcome)) return false;
   if (officeCopy?.codCollected && isLater(officeCopy.updatedAt, reopening.syncedAt)) return true;
-  // Another phone's reopening may be learned late, so its sequence number proves no order. But a
-  // parcel has one accepted delivery at a time, so one that is accepted now is the later one.
+  // A delivery that the platform counts now is later than any that another phone has reopened.
   const paidBefore = ({ payload }: OutcomeAction) => payload.paidBefore ?? 0;
-  const isNext = (one: OutcomeAction) => isAccepted(one) && paidBefore(one) >= paidBefore(outcome);
-  return Boolean(reopening.adopted) && standing.some(isNext);
+  function isNext(one: OutcomeAction) {
+    const its = reopeningOf.get(one);
+    const isCounted = isAccepted(one) && !(its && isAccepted(its));
+    return isCounted && paidBefore(one) >= paidBefore(outcome);
+  }
+  return Boolean(reopening.adopted) && deliveries.some(isNext);
 }
 
 /** The deliveries of one parcel whose amounts still apply. The highest is what was paid. */
@@ -99,18 +120,18 @@ export function stillStated(
   officeCopy: Shipment | undefined,
 ) {
   const takenBack = reopened.filter(({ outcome }) => isDelivery(outcome));
+  const reopeningOf = new Map(takenBack.map(({ outcome, reopening }) => [outcome, reopening]));
   const trail: Trail = {
     journal,
-    deliveries: [...standing, ...takenBack.map(({ outcome }) => outcome)].sort(
-      (a, b) => a.seq - b.seq,
-    ),
+    deliveries: [...standing, ...reopeningOf.keys()].sort((a, b) => a.seq - b.seq),
+    reopeningOf,
     refunds: reopenedWithCash(reopened)
       .map(({ reopening }) => reopening)
       .filter(({ payload }) => !payload.cashHeld),
   };
   // The courier holds a reopened delivery's cash until it is refunded or recorded again.
   const held = takenBack.filter(
-    (one) => !isFollowed(one, trail) && !isRedelivered(one, standing, officeCopy),
+    (one) => !isFollowed(one, trail) && !isRedelivered(one, trail, officeCopy),
   );
   return [...held.map(({ outcome }) => outcome), ...standing.filter((one) => applies(one, trail))];
 }
