@@ -6,7 +6,7 @@ import fixture from './fixtures/format2-warehouse.json';
 import type { App } from './harness/app';
 import { depot } from './harness/depot';
 import { linkedApp, type Linked } from './harness/linkedApp';
-import { count, create, rows, scanned } from './harness/warehouse';
+import { batchesShown, count, create, rows, scanned } from './harness/warehouse';
 
 const HOUR = 3600;
 
@@ -100,6 +100,14 @@ test('a closed batch goes after a day with no signal', async () => {
   app.goOffline();
   await returnAfter(24);
   expect(onDisk('RB100000047ME')).toBe(false);
+});
+
+test('a sent batch whose deletion was cut short is never listed again', async () => {
+  await count(app, 'NK-1002', ['RB100000047ME']);
+  phone.undeletable = /intake\/batches/;
+  await app.run(closeBatch('NK-1002', ''));
+  await returnAfter(24);
+  expect(batchesShown(app)).toEqual(['PG-1001']);
 });
 
 test('the flagged rows of an operator who has signed out go as well', async () => {

@@ -1,6 +1,7 @@
 import { sortBy } from '../../utils/domain/lists';
 import { tallyOf } from '../../utils/domain/tally';
 import {
+  hasScans,
   isLocked,
   listIntakes,
   listResults,
@@ -50,10 +51,17 @@ export function selectSentIntake(state: State): IntakeWork {
   };
 }
 
+/** An interrupted deletion can leave a begun batch with no scans, which is not listed. */
+const selectCounted = createSelector(
+  [selectBegun, selectAllScans],
+  (begun, scans) => begun.filter(({ id }) => hasScans(id, scans)),
+  KEEP_IF_EQUAL,
+);
+
 export const selectIntakes = createSelector(
-  [selectOpen, selectBegun, selectShown, selectClosings, selectSentIds],
-  (open, begun, shown, closings, sentIds) =>
-    listIntakes(open, shown ? [...begun, shown] : begun, closings).filter(
+  [selectOpen, selectCounted, selectShown, selectClosings, selectSentIds],
+  (open, counted, shown, closings, sentIds) =>
+    listIntakes(open, shown ? [...counted, shown] : counted, closings).filter(
       ({ batch }) => !sentIds.includes(batch.id),
     ),
 );
@@ -73,8 +81,7 @@ export function selectIntake(state: State, batchId: string) {
 /** Batches with scans that only this phone has, and that no closing carries yet. */
 export const selectUnclosedCount = (state: State) =>
   selectIntakes(state).filter(
-    ({ batch, closing }) =>
-      !closing && selectAllScans(state).some(({ batchId }) => batchId === batch.id),
+    ({ batch, closing }) => !closing && hasScans(batch.id, selectAllScans(state)),
   ).length;
 
 const selectBatch = (state: State, batchId: string) => selectIntake(state, batchId)?.batch;

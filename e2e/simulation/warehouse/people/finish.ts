@@ -64,10 +64,15 @@ const rowsDueTonight = ({ ledger, stage }: Hands) =>
 /** Nobody clears the lists, and the phones are picked up once a morning. */
 export async function letDaysPass(world: World, everyone: Hands[]) {
   const due = everyone.flatMap(rowsDueTonight);
+  function pickUp() {
+    for (const hands of everyone) void hands.stepAway('foreground');
+    return world.sleep(30 * SECOND);
+  }
+  // The app would notice a changed clock within minutes, which a skipped night does not leave it.
+  await pickUp();
   for (let day = 1; day <= DAYS_UNTIL_EMPTY; day++) {
     world.skipNights(1);
-    for (const hands of everyone) void hands.stepAway('foreground');
-    await world.sleep(30 * SECOND);
+    await pickUp();
     for (const row of due) insist(row.isGone, () => `${describe(row)} stays for over a day`);
   }
   everyone.forEach(checkDisk);

@@ -44,6 +44,9 @@ export function numberSet(numbers: readonly string[]): ReadonlySet<string> {
   return set;
 }
 
+export const hasScans = (id: string, scans: readonly BatchScan[]) =>
+  scans.some(({ batchId }) => batchId === id);
+
 /** This phone's scans, newest first, and then those that the platform already holds. */
 export const scannedNumbers = (own: readonly BatchScan[], elsewhere: ReadonlySet<string>) =>
   new Set([...own.map(({ trackingNumber }) => trackingNumber).reverse(), ...elsewhere]);

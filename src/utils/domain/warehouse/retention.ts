@@ -2,7 +2,7 @@ import type { IntakeBatch } from '../model.ts';
 import { isParcelAction, isQueued, type Action, type Progress } from '../queue/action.ts';
 import { isoTime } from '../time.ts';
 import { isAwaited } from './awaited.ts';
-import type { IntakeWork } from './intake.ts';
+import { hasScans, type IntakeWork } from './intake.ts';
 import { isFlaggedRow, rowKeyOf, runningList } from './runningList.ts';
 
 const DAY_MS = 24 * 3_600_000;
@@ -82,11 +82,11 @@ export function ageActions(actions: readonly Action[], now: number): Ageing {
  */
 export const isClosingNeeded = (action: Action, open: readonly IntakeBatch[], work: IntakeWork) =>
   action.kind === 'closeBatch' &&
-  (work.scans.some(({ batchId }) => batchId === action.payload.id) ||
+  (hasScans(action.payload.id, work.scans) ||
     (action.state === 'acknowledged' && open.some(({ id }) => id === action.payload.id)));
 
 /**
  * Begun batches with no scans. One is left if deleting it failed after its last scan was removed.
  */
 export const abandonedBatches = ({ begun, scans }: IntakeWork) =>
-  begun.filter(({ id }) => !scans.some(({ batchId }) => batchId === id));
+  begun.filter(({ id }) => !hasScans(id, scans));
