@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMessages } from '../../utils/i18n';
@@ -32,7 +32,7 @@ export function Sheet({ title, onClose, children, footer }: Props) {
       // A native modal is a window of its own: it would miss the keyboard's events on Android,
       // and stay above the sign-in that covers the screen when a session expires.
       coverScreen={false}
-      useNativeDriver
+      useNativeDriver={Platform.OS !== 'web'}
       animationInTiming={SLIDE_MS}
       backdropTransitionInTiming={SLIDE_MS}
       backdropOpacity={0.6}

@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
 import { syncNow } from '../../store/commands/pending';
 import { useAppDispatch } from '../../store/hooks';
+import { afterPaint } from '../../utils/device/afterPaint';
 
-/** The office may have added a payout, confirmed a settlement or announced a batch a minute ago. */
+/** The office may have confirmed a settlement or announced a batch a minute ago. */
 export function useSyncOnOpen() {
   const dispatch = useAppDispatch();
-  useEffect(() => dispatch(syncNow()), [dispatch]);
+  useEffect(() => afterPaint(() => dispatch(syncNow())), [dispatch]);
 }

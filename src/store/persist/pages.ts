@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import * as z from 'zod';
 import { encodeJson } from '../../utils/api/json';
 import { FORMAT, stored, storedPageCount } from './format';
@@ -11,13 +12,15 @@ const PAGE_CHARACTERS = 250_000;
 export function pagedList<T>(entry: z.ZodType<T>) {
   const page = stored(z.array(entry));
   const known = new WeakMap<readonly T[], string[]>();
+  // A list is mostly made of the entries of the one before.
+  const textOf = weakMapMemoize((item: T) => encodeJson(entry, item));
 
   function pagesOf(list: readonly T[]): string[] {
     const remembered = known.get(list);
     if (remembered) return remembered;
     const groups: string[][] = [];
     let room = 0;
-    for (const text of list.map((item) => encodeJson(entry, item))) {
+    for (const text of list.map((item) => textOf(item))) {
       if (text.length > room || groups.at(-1)?.length === PAGE_ENTRIES) {
         groups.push([]);
         room = PAGE_CHARACTERS;

@@ -2,6 +2,7 @@ import { isOpenIn } from '../../utils/domain/courier/day';
 import { areasOf } from '../../utils/domain/courier/grouping';
 import {
   fitsRoute,
+  placingsOf,
   planOn,
   reviseOrder,
   type Plan,
@@ -24,8 +25,10 @@ export const selectStoredMarks = (state: State) => selectStoredPlan(state).marks
 
 const selectAreas = createSelector([selectListed], areasOf);
 
+const selectPlacings = createSelector([selectListed, selectAreas], placingsOf);
+
 const selectFitsRoute = createSelector(
-  [(state: State) => selectStoredPlan(state).order, selectListed, selectAreas],
+  [(state: State) => selectStoredPlan(state).order, selectPlacings],
   fitsRoute,
 );
 

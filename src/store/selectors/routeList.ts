@@ -22,15 +22,21 @@ const isListedAlike = (a: Shipment, b: Shipment | undefined) =>
     a.sequence === b.sequence &&
     a.attemptCount === b.attemptCount);
 
-const listedAlike = (a: Shipment[], b: Shipment[]) =>
-  a.length === b.length && a.every((one, index) => isListedAlike(one, b[index]));
+/** Each list is compared with the one just before it, whose objects are nearly all the same. */
+function keptWhileAlike() {
+  let [kept, before]: [Shipment[], Shipment[]] = [[], []];
+  return ({ shipments, withdrawn }: Day) => {
+    const list = [...shipments.values(), ...withdrawn.values()];
+    const isAlike =
+      list.length === before.length && list.every((one, at) => isListedAlike(one, before[at]));
+    if (!isAlike) kept = list;
+    before = list;
+    return kept;
+  };
+}
 
 /** Changes only with what ordering and search read, so an outcome regroups nothing. */
-export const selectListed = createSelector(
-  [selectDay],
-  (day) => [...day.shipments.values(), ...day.withdrawn.values()],
-  { memoizeOptions: { resultEqualityCheck: listedAlike } },
-);
+export const selectListed = createSelector([selectDay], keptWhileAlike());
 
 /** The ids that match a search, or null while there is none. */
 export const selectFound = createSelector(

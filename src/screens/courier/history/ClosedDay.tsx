@@ -15,6 +15,7 @@ import { share } from '../../../utils/device/links';
 import type { GoodBack, PastDay, PastParcel } from '../../../utils/domain/courier/history';
 import { useMessages } from '../../../utils/i18n';
 import { joined } from '../../../utils/i18n/joined';
+import { DeferredRow } from '../../shared/Deferred';
 import { LIST_PROPS, ROWS_UNDER_FIGURES } from '../../shared/lists';
 import { useAppNavigation, type ScreenProps } from '../../shared/navigation';
 import { RecordNotices } from '../../shared/notices';
@@ -95,7 +96,11 @@ export function ClosedDay({ day, title, tools, notices }: Props) {
         refreshControl={refreshControl}
         keyExtractor={(item) => ('id' in item ? item.id : item.shipmentId)}
         renderSectionHeader={({ section }) => <SectionHeading>{section.key ?? ''}</SectionHeading>}
-        renderItem={({ item }) => <Row day={day} line={item} />}
+        renderItem={({ item, index }) => (
+          <DeferredRow index={index}>
+            <Row day={day} line={item} />
+          </DeferredRow>
+        )}
         ListEmptyComponent={<Placeholder title={t.history.noParcels} />}
         ListHeaderComponent={
           <>

@@ -7,6 +7,7 @@ import { selectPastDays } from '../../../store/selectors/pastDays';
 import { HISTORY_DAYS, type PastDay } from '../../../utils/domain/courier/history';
 import { useMessages } from '../../../utils/i18n';
 import { joined } from '../../../utils/i18n/joined';
+import { DeferredRow } from '../../shared/Deferred';
 import { LIST_PROPS } from '../../shared/lists';
 import { useAppNavigation } from '../../shared/navigation';
 import { RecordNotices } from '../../shared/notices';
@@ -29,7 +30,11 @@ export function History() {
         initialNumToRender={8}
         data={days}
         refreshControl={refreshControl}
-        renderItem={({ item }) => <DayRow day={item} />}
+        renderItem={({ item, index }) => (
+          <DeferredRow index={index}>
+            <DayRow day={item} />
+          </DeferredRow>
+        )}
         ListHeaderComponent={<RecordNotices />}
         ListEmptyComponent={
           <Placeholder

@@ -69,10 +69,10 @@ const GroupRow = memo(function GroupRow(props: RowProps) {
   );
 });
 
-export function OrderSheet({ onClose }: { onClose: () => void }) {
+/** Apart from the sheet, which a move then need not draw again. */
+function Groups({ save }: Pick<ReturnType<typeof useSave>, 'save'>) {
   const t = useMessages();
   const store = useAppStore();
-  const { save, saveError } = useSave();
   const rows = useAppSelector(selectOrderRows);
   const hasOwnOrder = useAppSelector((state) => selectPlan(state).areaOrder.length > 0);
 
@@ -86,16 +86,7 @@ export function OrderSheet({ onClose }: { onClose: () => void }) {
   );
 
   return (
-    <Sheet
-      title={t.order.title}
-      onClose={onClose}
-      footer={
-        <>
-          <SaveError message={saveError} />
-          <Button label={t.common.ok} onPress={onClose} />
-        </>
-      }
-    >
+    <>
       <View style={styles.list}>
         {rows.map(({ key, area, isCity, stops, past }, index) => (
           <DeferredRow key={key} index={index}>
@@ -121,6 +112,25 @@ export function OrderSheet({ onClose }: { onClose: () => void }) {
           onPress={() => save(restoreSuggestedOrder())}
         />
       )}
+    </>
+  );
+}
+
+export function OrderSheet({ onClose }: { onClose: () => void }) {
+  const t = useMessages();
+  const { save, saveError } = useSave();
+  return (
+    <Sheet
+      title={t.order.title}
+      onClose={onClose}
+      footer={
+        <>
+          <SaveError message={saveError} />
+          <Button label={t.common.ok} onPress={onClose} />
+        </>
+      }
+    >
+      <Groups save={save} />
     </Sheet>
   );
 }

@@ -7,6 +7,7 @@ import type { Placed } from '../../../utils/domain/courier/plan/plan';
 import { useMessages } from '../../../utils/i18n';
 
 const cuesIn = (state: State) => ({
+  route: state.records?.shipments,
   order: selectPlan(state).order,
   next: selectNextStop(state)?.ids[0],
 });
@@ -26,7 +27,7 @@ export function useResequencedAlert() {
     return store.subscribe(() => {
       const before = seen;
       seen = cuesIn(store.getState());
-      if (seen.next === before.next || seen.order === before.order) return;
+      if (seen.next === before.next || seen.route === before.route) return;
       if (isRenumbered(before.order, seen.order)) flash('news', message);
     });
   }, [store, message]);

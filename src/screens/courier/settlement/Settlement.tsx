@@ -1,11 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
+import { syncNow } from '../../../store/commands/pending';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectDay } from '../../../store/selectors/day';
 import { selectPastDays } from '../../../store/selectors/pastDays';
 import { endUndoWait } from '../../../store/sync/undoWait';
 import { useMessages } from '../../../utils/i18n';
-import { useSyncOnOpen } from '../../shared/useSyncOnOpen';
 import { ClosedDay } from '../history/ClosedDay';
 import { HistoryTool } from '../history/HistoryTool';
 import { UnacceptedCash } from '../UnacceptedCash';
@@ -18,7 +18,8 @@ export function Settlement() {
   const { workDay, settling } = useAppSelector(selectDay);
   const [latest] = useAppSelector(selectPastDays);
   const dispatch = useAppDispatch();
-  useSyncOnOpen();
+  // The office may have added a payout a minute ago, so this does not wait for the first frame.
+  useEffect(() => dispatch(syncNow()), [dispatch]);
   // An outcome that waits for Undo would block the settlement.
   useFocusEffect(useCallback(() => void dispatch(endUndoWait()), [dispatch]));
 

@@ -49,15 +49,16 @@ function deriveParcels(
   courierId: string,
 ) {
   const outcomesOf = outcomesByShipment(journal);
-  const unplaced = new Set(journal.recorded.map(({ payload }) => payload.shipmentId));
   const parcels: Pick<Day, 'shipments' | 'withdrawn' | 'outcomes' | 'reopened' | 'payments'> = {
     shipments: new Map(),
     withdrawn: new Map(),
     outcomes: new Map(),
     reopened: reopenedByShipment(journal),
-    // Cash is listed in the order in which it was taken.
-    payments: new Map([...unplaced].map((id) => [id, NO_PAYMENT])),
+    payments: new Map(),
   };
+  // Cash is listed in the order in which it was taken.
+  for (const { payload } of journal.recorded) parcels.payments.set(payload.shipmentId, NO_PAYMENT);
+
   function enter(id: string, read?: RouteShipment) {
     const [outcomes, reopened] = [outcomesOf.get(id) ?? NONE, parcels.reopened.get(id) ?? NONE];
     const past = history.parcels.get(id);
@@ -65,11 +66,11 @@ function deriveParcels(
     if (view.shipment) parcels[view.isWithdrawn ? 'withdrawn' : 'shipments'].set(id, view.shipment);
     if (view.outcome) parcels.outcomes.set(id, view.outcome);
     if (view.payment) parcels.payments.set(id, view.payment);
-    unplaced.delete(id);
   }
 
   for (const shipment of route) enter(shipment.id, shipment);
-  for (const id of [...unplaced]) enter(id);
+  // Every recorded parcel has a payment by now, unless it is not on the route.
+  parcels.payments.forEach((payment, id) => payment === NO_PAYMENT && enter(id));
   return parcels;
 }
 

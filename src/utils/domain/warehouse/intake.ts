@@ -71,7 +71,7 @@ export function unreceivedScans(scans: readonly BatchScan[], closings: readonly 
       .filter(({ payload, expected }) => expected && payload.id === scans[0]?.batchId)
       .flatMap(({ payload }) => payload.scannedTrackingNumbers),
   );
-  return scans.filter(({ trackingNumber }) => !carried.has(trackingNumber));
+  return carried.size > 0 ? scans.filter((scan) => !carried.has(scan.trackingNumber)) : scans;
 }
 
 /** Of all that the platform holds for a batch, what this closing did not bring. */

@@ -58,25 +58,22 @@ export const NO_PLAN: Plan = {
 export const planOn = (plan: Plan, dayId: string | null): Plan =>
   plan.dayId === null || plan.dayId === dayId ? plan : { ...NO_PLAN, areaOrder: plan.areaOrder };
 
-/** Whether an order holds just these shipments, and each is still as it was when it was placed. */
-export function fitsRoute(
-  order: readonly Placed[],
-  shipments: readonly Shipment[],
-  areas: ReadonlyMap<string, Area>,
-): boolean {
-  const placed = new Map(order.map((entry) => [entry.id, entry]));
-  return (
-    order.length === shipments.length &&
-    shipments.every(({ id, sequence, attemptCount }) => {
-      const entry = placed.get(id);
-      return (
-        entry?.area === areas.get(id)?.key &&
-        entry?.sequence === (sequence ?? undefined) &&
-        (entry?.attempts ?? 0) === attemptCount
-      );
-    })
+/** By id, each shipment with what would place it today. */
+export const placingsOf = (shipments: readonly Shipment[], areas: ReadonlyMap<string, Area>) =>
+  new Map(
+    shipments.map(({ id, sequence, attemptCount }) => [
+      id,
+      { area: areas.get(id)?.key, sequence: sequence ?? undefined, attemptCount },
+    ]),
   );
-}
+
+/** Whether an order holds just these shipments, and each is still as it was when it was placed. */
+export const fitsRoute = (order: readonly Placed[], placings: ReturnType<typeof placingsOf>) =>
+  order.length === placings.size &&
+  order.every(({ id, area, sequence, attempts = 0 }) => {
+    const now = placings.get(id);
+    return now?.area === area && now.sequence === sequence && now.attemptCount === attempts;
+  });
 
 /** The plan's order for the route as it is now. Only a new sequence moves what was placed before. */
 export function reviseOrder(

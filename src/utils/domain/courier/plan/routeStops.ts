@@ -64,16 +64,16 @@ export function moveStops(
   const runs = runsOf(plan.order, ({ area }) => area);
   const holds = (ids: ReadonlySet<string>) => (run: Plan['order']) =>
     run.some(({ id }) => ids.has(id));
-  const staying = runs.filter((run) => !holds(moved)(run));
+  const going = runs.filter(holds(moved));
+  const staying = runs.filter((run) => !going.includes(run));
   const isNeighbor = staying.map(holds(neighbor));
   if (!isNeighbor.includes(true)) return plan;
 
   const index = side === 'before' ? isNeighbor.indexOf(true) : isNeighbor.lastIndexOf(true) + 1;
-  staying.splice(index, 0, ...runs.filter(holds(moved)));
-  const order = staying.flat();
+  staying.splice(index, 0, ...going);
   const areaOrder = rememberAreas(
-    order.map(({ area }) => area),
+    staying.map(([{ area }]) => area),
     plan.areaOrder,
   );
-  return { ...plan, order, areaOrder, isRearranged: true };
+  return { ...plan, order: staying.flat(), areaOrder, isRearranged: true };
 }
