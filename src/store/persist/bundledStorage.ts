@@ -12,7 +12,7 @@ import {
   type Bundle,
   type Table,
 } from './bundle';
-import { isBundleKey, keys as names } from './keys';
+import { isBundleKey, keys as names, prefixOfBundle } from './keys';
 import { fillerOf } from './pattern';
 import { keysUnder, type Values } from './values';
 
@@ -51,8 +51,9 @@ export function withBundles({ storage, newId }: Device): BundledStorage {
   function findBundled(keys: string[]) {
     const wanted = new Set(keys);
     const found: Places = new Map();
-    if (wanted.size === 0) return found;
     for (const [name, bundle] of bundles) {
+      const prefix = prefixOfBundle(name);
+      if (!keys.some((key) => key.startsWith(prefix))) continue;
       for (const table of bundle) {
         for (const key of table.keys) if (wanted.has(key)) found.set(key, { name, table });
       }

@@ -36,3 +36,6 @@ export const keys = {
   batchScan: (owner: string, { batchId, trackingNumber }: BatchScan) =>
     `${keys.batchScans(owner)}${safe(batchId)}/${safe(trackingNumber)}`,
 };
+
+/** What all the keys in this bundle begin with. */
+export const prefixOfBundle = (key: string) => key.slice(0, key.lastIndexOf('~'));
