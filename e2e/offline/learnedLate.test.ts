@@ -1,7 +1,7 @@
 // A phone hears of another's work in any order. The cash must not depend on that order.
 import { startShift } from '../../src/store/commands/day';
 import { App } from './harness/app';
-import { office, parcel, useStandIn } from './harness/platform';
+import { office, parcel, refuse, useStandIn } from './harness/platform';
 
 useStandIn();
 
@@ -65,4 +65,20 @@ test('refused cash outlasts an earlier refund, though the refund is heard of lat
   await b.deliver(2);
   await a.goOnline();
   expect(await collectedOnEach()).toEqual([3550, 3550, 3550]);
+});
+
+test('a delivery that was heard of before the route had loaded is followed up by its number', async () => {
+  await a.deliver(2);
+  await refuse('/shipments', 503);
+  const spare = await App.signedIn();
+  await spare.retry();
+  spare.goOffline();
+  await a.reopen(2, HELD);
+  await a.deliver(2);
+  await a.settle();
+  await a.run(startShift());
+  await spare.goOnline();
+  await spare.retry();
+  await spare.retry();
+  expect(spare.collected).toBe(0);
 });

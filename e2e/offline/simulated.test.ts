@@ -125,6 +125,37 @@ describe('on a plain platform', () => {
 });
 
 describe('on a full platform', () => {
+  test('a discarded delivery that had arrived is in the takings if its reopening is refused', async () => {
+    const app = await onShift();
+    await loseAnswer(app, SEND_EVENT, () => app.deliver(1));
+    app.goOffline();
+    await app.reopen(1, { cashHeld: true });
+    await app.discardFirst();
+    await office('midnight');
+    await refuse('/reopenings', 422);
+    await app.goOnline();
+    await app.retry();
+    expect([app.collected, app.takings]).toEqual([2000, 2000]);
+  });
+
+  test('a correction replaces the delivery that waited behind its refused outcome', async () => {
+    const app = await onShift();
+    await office('backup');
+    await app.deliver(1, { outcome: 'returned_to_warehouse', codCollected: undefined });
+    await office('assign', parcel(1));
+    await app.retry();
+    await office('restore');
+    const release = app.phone.stall(SEND_EVENT);
+    await app.retry();
+    await app.deliver(1);
+    await refuse('/delivery-events', 422);
+    await release();
+    app.goOffline();
+    await app.wait(1);
+    await app.deliver(1, PART);
+    expect([app.collected, app.takings]).toEqual([1500, 1500]);
+  });
+
   test('cash stays when a restored platform refuses the delivery that it lost', async () => {
     const app = await onShift();
     await office('backup');

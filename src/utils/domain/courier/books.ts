@@ -1,4 +1,4 @@
-import type { Records } from '../model.ts';
+import type { Parcel, Records } from '../model.ts';
 import type { Action, Intent, Progress } from '../queue/action.ts';
 import { isoTime } from '../time.ts';
 import { withChanges, type Change } from './changes.ts';
@@ -68,6 +68,11 @@ export class Draft {
     if (action && keys.some((key) => action[key] !== progress[key])) {
       this.put({ ...action, ...progress });
     }
+  }
+
+  /** Gives an adopted action its parcel, if the route had not loaded when it was adopted. */
+  describe(action: Action<'recordOutcome' | 'reopen'>, parcel: Parcel) {
+    this.put({ ...action, parcel });
   }
 
   /**

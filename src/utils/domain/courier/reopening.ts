@@ -22,6 +22,7 @@ function stillShows(shipment: Shipment, { outcome, reopening }: Reopened, journa
     outcome.state === 'acknowledged' || isAccepted(outcome) || isUnanswered(outcome);
   if (!mayHaveArrived || shipment.status !== outcome.payload.outcome) return false;
   if (isQueued(reopening)) return true;
+  if (reopening.state === 'rejected') return false;
   // Both times are the platform's.
   const { syncedAt } = reopening;
   return syncedAt ? isLater(syncedAt, shipment.updatedAt) : journal.isCurrent(reopening);

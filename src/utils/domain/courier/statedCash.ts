@@ -22,12 +22,10 @@ export const reopenedWithCash = (reopened: readonly Reopened[]) =>
 /** This phone's last delivery of the parcel, as a list of one or none. */
 export function lastOwn(deliveries: OutcomeAction[]) {
   // A correction keeps its old sequence number, so the deliveries that it cancelled come after it.
-  const isCancelled = (one: OutcomeAction) =>
-    one.state === 'discarded' && one.resent && !one.lastError;
-  return deliveries
-    .filter(({ adopted }) => !adopted)
-    .filter((one, index) => index === 0 || !isCancelled(one))
-    .slice(-1);
+  const own = deliveries.filter(({ adopted }) => !adopted);
+  const isCancelled = ({ state, lastError, resent, createdAt }: OutcomeAction) =>
+    state === 'discarded' && !lastError && (resent || isLater(own[0]?.createdAt, createdAt));
+  return own.filter((one, index) => index === 0 || !isCancelled(one)).slice(-1);
 }
 
 /**

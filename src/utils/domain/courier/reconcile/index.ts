@@ -73,6 +73,7 @@ export function reconcile(draft: Draft, read: Reading, records: Records | null):
   if (reading.day) outcomes.followDropped(draft, reading);
   const isAwaiting = mergeOpenDay(draft, reading);
   if (reading.day?.work) outcomes.mergeRefused(draft, reading.day.work);
+  outcomes.describeUnknown(draft);
 
   followEnding(draft, reading);
   // If the open day has just ended, the platform may already have the next one.

@@ -42,6 +42,17 @@ export const outcomeOf = (event: DeliveryEvent, shipment: Shipment | undefined) 
     parcel: shipment ? parcelOf(shipment) : UNKNOWN_PARCEL,
   }) as const;
 
+/** Without its number, a parcel's cash has no name on screen and cannot be looked up. */
+export function describeUnknown(draft: Draft) {
+  const { recorded, reopenings } = draft.journal;
+  for (const action of [...recorded, ...reopenings].filter((one) => !one.parcel.trackingNumber)) {
+    const shipment = draft.records?.shipments.find(({ id }) => id === action.payload.shipmentId);
+    // This copy may be older than the action, so it cannot tell what has changed since.
+    const undated = { attemptCount: undefined, updatedAt: undefined };
+    if (shipment) draft.describe(action, { ...parcelOf(shipment), ...undated });
+  }
+}
+
 /** Resends an outcome that the platform lacks, until it counts as lost. True while it is awaited. */
 function chase(draft: Draft, outcome: OutcomeAction, patienceMs: number): boolean {
   if (outcome.missing) return false;
@@ -189,7 +200,8 @@ export function followDropped(draft: Draft, reading: Reading) {
 
     const isNews = counted > Math.max(...recorded.map(({ officeCopy }) => countedIn(officeCopy)));
     // A late copy of a request may be accepted after the first one met a closed day or a conflict.
-    const own = deliveries.find(
+    const notReopened = reopened.filter(({ reopening }) => reopening.state === 'rejected');
+    const own = [...deliveries, ...notReopened.map(({ outcome }) => outcome)].find(
       (one) =>
         cashIn(one.payload) === counted &&
         (isUnanswered(one) || (isNews && !one.adopted && isConflict(one))),
