@@ -125,17 +125,33 @@ describe('on a plain platform', () => {
 });
 
 describe('on a full platform', () => {
-  test('a discarded delivery that had arrived is in the takings if its reopening is refused', async () => {
-    const app = await onShift();
-    await loseAnswer(app, SEND_EVENT, () => app.deliver(1));
-    app.goOffline();
-    await app.reopen(1, { cashHeld: true });
-    await app.discardFirst();
-    await office('midnight');
-    await refuse('/reopenings', 422);
-    await app.goOnline();
-    await app.retry();
-    expect([app.collected, app.takings]).toEqual([2000, 2000]);
+  describe('a discarded delivery that had arrived, and whose reopening never does', () => {
+    let app: App;
+    beforeEach(async () => {
+      app = await onShift();
+      await loseAnswer(app, SEND_EVENT, () => app.deliver(1));
+      app.goOffline();
+      await app.reopen(1, { cashHeld: true });
+      await app.discardFirst();
+      await office('midnight');
+    });
+
+    test('is in the takings if the reopening is refused', async () => {
+      await refuse('/reopenings', 422);
+      await app.goOnline();
+      await app.retry();
+      expect([app.collected, app.takings]).toEqual([2000, 2000]);
+    });
+
+    test('is in the takings if the reopening is discarded, and a new delivery refused', async () => {
+      await app.deliver(1);
+      await refuse('/reopenings', 503, ALWAYS);
+      await app.goOnline();
+      await app.wait(46);
+      expect(await app.discardFirst()).toBe('saved');
+      await app.retry();
+      expect([app.collected, app.takings]).toEqual([2000, 2000]);
+    });
   });
 
   test('a correction replaces the delivery that waited behind its refused outcome', async () => {

@@ -13,11 +13,12 @@ export function dayHolding(platform: Platform, courier: User, expenseId: string)
 
 /** Adding and editing both set the expense by its id, so neither depends on the other's arrival. */
 export function saveExpense(platform: Platform, courier: User, given: Expense): Expense {
-  dayHolding(platform, courier, given.id);
+  const formerDay = dayHolding(platform, courier, given.id);
   const day = stillOpen(ownDay(platform, courier, given.workDayId));
   requireOwnPhoto(platform, courier, 'receiptUrl', given.receiptUrl);
 
   const expense = { ...given, workDayId: day.workDay.id };
+  if (formerDay !== day) formerDay?.expenses.delete(expense.id);
   day.expenses.set(expense.id, expense);
   return expense;
 }

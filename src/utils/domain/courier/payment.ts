@@ -5,7 +5,13 @@ import { cashIn, paidWith } from './cash.ts';
 import type { ParcelPast } from './history.ts';
 import type { Journal, Reopened } from './journal.ts';
 import { asReopened } from './reopening.ts';
-import { isDelivery, lastOwn, reopenedWithCash, stillStated } from './statedCash.ts';
+import {
+  isDelivery,
+  lastOwn,
+  neverWithdrawn,
+  reopenedWithCash,
+  stillStated,
+} from './statedCash.ts';
 
 /** Where one parcel's cash stands. It belongs to the parcel, not to a day or a phone. */
 export interface Payment {
@@ -75,7 +81,8 @@ function settledOf(deliveries: OutcomeAction[], sources: Sources) {
     isUnanswered(one) && accepted.length === 0 && cashIn(one.payload) === onShipment;
   const isOfToday =
     accepted.some(journal.isCurrent) ||
-    deliveries.some((one) => one.missing || mayHaveArrived(one));
+    deliveries.some((one) => one.missing) ||
+    [...deliveries, ...neverWithdrawn(reopened)].some(mayHaveArrived);
   const countedElsewhere = isOfToday ? 0 : Math.max(total(accepted), onShipment);
 
   const { carried = 0, counted = 0 } = past ?? {};

@@ -1,6 +1,6 @@
 import type { Reopening, ReopenReason, Shipment } from '../model.ts';
 import { isNoteTooLong } from '../note.ts';
-import { isAccepted, isQueued, isUnanswered } from '../queue/action.ts';
+import { isAccepted, isDropped, isQueued, isUnanswered } from '../queue/action.ts';
 import { isLater } from '../time.ts';
 import type { Journal, Reopened } from './journal.ts';
 
@@ -22,7 +22,7 @@ function stillShows(shipment: Shipment, { outcome, reopening }: Reopened, journa
     outcome.state === 'acknowledged' || isAccepted(outcome) || isUnanswered(outcome);
   if (!mayHaveArrived || shipment.status !== outcome.payload.outcome) return false;
   if (isQueued(reopening)) return true;
-  if (reopening.state === 'rejected') return false;
+  if (isDropped(reopening)) return false;
   // Both times are the platform's.
   const { syncedAt } = reopening;
   return syncedAt ? isLater(syncedAt, shipment.updatedAt) : journal.isCurrent(reopening);

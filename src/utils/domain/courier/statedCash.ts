@@ -19,6 +19,10 @@ export const isDelivery = ({ payload }: OutcomeAction) => payload.outcome === 'd
 export const reopenedWithCash = (reopened: readonly Reopened[]) =>
   reopened.filter(({ outcome }) => cashIn(outcome.payload) > 0);
 
+/** Outcomes that were given up along with their reopenings. The platform may count them all the same. */
+export const neverWithdrawn = (reopened: readonly Reopened[]) =>
+  reopened.flatMap(({ outcome, reopening }) => (isDropped(reopening) ? outcome : []));
+
 /** This phone's last delivery of the parcel, as a list of one or none. */
 export function lastOwn(deliveries: OutcomeAction[]) {
   // A correction keeps its old sequence number, so the deliveries that it cancelled come after it.

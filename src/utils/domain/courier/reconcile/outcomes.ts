@@ -21,7 +21,7 @@ import { cashIn, paidWith } from '../cash.ts';
 import { outcomesByShipment, reopenedByShipment } from '../journal.ts';
 import { countedOn } from '../payment.ts';
 import { asReopened } from '../reopening.ts';
-import { reopenedWithCash } from '../statedCash.ts';
+import { neverWithdrawn, reopenedWithCash } from '../statedCash.ts';
 import { hasChangedSince, isOutAgain, latestOf } from '../stops.ts';
 import { shipmentsIn, type Reading } from './reading.ts';
 import { BRIEF_PATIENCE_MS, confirm, isLost, LONG_PATIENCE_MS, resend } from './resend.ts';
@@ -200,8 +200,7 @@ export function followDropped(draft: Draft, reading: Reading) {
 
     const isNews = counted > Math.max(...recorded.map(({ officeCopy }) => countedIn(officeCopy)));
     // A late copy of a request may be accepted after the first one met a closed day or a conflict.
-    const notReopened = reopened.filter(({ reopening }) => reopening.state === 'rejected');
-    const own = [...deliveries, ...notReopened.map(({ outcome }) => outcome)].find(
+    const own = [...deliveries, ...neverWithdrawn(reopened)].find(
       (one) =>
         cashIn(one.payload) === counted &&
         (isUnanswered(one) || (isNews && !one.adopted && isConflict(one))),
