@@ -111,6 +111,14 @@ describe('at midnight', () => {
     expect(await current()).toMatchObject({ workDay: { id: 'next', state: 'open' }, expenses: [] });
   });
 
+  test("a hidden day's expense that is saved for the next day moves there", async () => {
+    await must(courier('POST /expenses', expense()));
+    await office('midnight');
+    await must(courier('POST /workdays/open', opening('next')));
+    await must(courier('PUT /expenses/fuel', expense({ workDayId: 'next' })));
+    expect((await arrivals()).expenses).toMatchObject([{ id: 'fuel', workDayId: 'next' }]);
+  });
+
   test('a closed day has no settlement, and refuses one', async () => {
     await office('midnight', { how: 'close' });
     expect(await current()).toMatchObject({ workDay: { state: 'closed' }, settlement: null });
