@@ -154,7 +154,7 @@ describe('on a full platform', () => {
     });
   });
 
-  test('a correction replaces the delivery that waited behind its refused outcome', async () => {
+  test('a correction replaces the work that waited behind its refused outcome', async () => {
     const app = await onShift();
     await office('backup');
     await app.deliver(1, { outcome: 'returned_to_warehouse', codCollected: undefined });
@@ -164,12 +164,19 @@ describe('on a full platform', () => {
     const release = app.phone.stall(SEND_EVENT);
     await app.retry();
     await app.deliver(1);
+    await app.reopen(1);
+    await app.deliver(1);
     await refuse('/delivery-events', 422);
     await release();
     app.goOffline();
     await app.wait(1);
     await app.deliver(1, PART);
     expect([app.collected, app.takings]).toEqual([1500, 1500]);
+
+    await refuse('/delivery-events', 422);
+    await app.goOnline();
+    expect(await app.discardFirst()).toBe('saved');
+    expect([app.collected, app.takings]).toEqual([1500, 0]);
   });
 
   test('cash stays when a restored platform refuses the delivery that it lost', async () => {

@@ -28,9 +28,8 @@ function isUndisputed(view: View, reopening: EntryOf<'reopening'>) {
   const isMended = (one: Entry) =>
     one.phone === phone &&
     !one.givenUp &&
-    (one.kind === 'reopening' || ledger.reopeningsOf(one).length > 0);
+    (one.kind === 'reopening' ? !view.mayCountOutcomeOf(one) : ledger.reopeningsOf(one).length > 0);
   return (
-    !view.mayCountOutcomeOf(reopening) &&
     // The other phone may know the outcome's day by a name that this one's never had.
     ![day, ledger.find(eventId)?.day].some((one) => mishaps.mayHaveLeftRoute(shipmentId, one)) &&
     ledger.storyOf(shipmentId).every((one) => one.id === eventId || isMended(one))

@@ -23,7 +23,10 @@ function receiptsDue(ledger: Ledger, batchId: string): Order[] {
 
 /** The receipts of a large batch do not all fit into the write of its closing. */
 function enterLateReceipts(ledger: Ledger, added: Action[], note: Note) {
+  const deed = ledger.saving?.isEntered ? undefined : ledger.saving?.deed;
   for (const action of added) {
+    const isRetry = action.kind === 'receive' && deed?.kind === 'retry';
+    if (isRetry && deed.number === action.payload.trackingNumber) continue;
     const batchId = action.kind === 'receive' && action.batchId;
     if (!batchId || !ledger.isLocked(batchId)) continue;
     const order = receiptsDue(ledger, batchId).find(

@@ -23,12 +23,16 @@ export const reopenedWithCash = (reopened: readonly Reopened[]) =>
 export const neverWithdrawn = (reopened: readonly Reopened[]) =>
   reopened.flatMap(({ outcome, reopening }) => (isDropped(reopening) ? outcome : []));
 
+/** A correction keeps its old sequence number, so the actions that it cancelled come after it. */
+const wasCancelled = ({ state, lastError, createdAt }: Action, by: Action | undefined) =>
+  state === 'discarded' && !lastError && isLater(by?.createdAt, createdAt);
+
 /** This phone's last delivery of the parcel, as a list of one or none. */
 export function lastOwn(deliveries: OutcomeAction[]) {
-  // A correction keeps its old sequence number, so the deliveries that it cancelled come after it.
   const own = deliveries.filter(({ adopted }) => !adopted);
-  const isCancelled = ({ state, lastError, resent, createdAt }: OutcomeAction) =>
-    state === 'discarded' && !lastError && (resent || isLater(own[0]?.createdAt, createdAt));
+  // Only a correction discards what is being resent, whatever the clock says.
+  const isCancelled = (one: OutcomeAction) =>
+    wasCancelled(one, own[0]) || (one.state === 'discarded' && one.resent && !one.lastError);
   return own.filter((one, index) => index === 0 || !isCancelled(one)).slice(-1);
 }
 
@@ -72,9 +76,9 @@ function applies(delivery: OutcomeAction, { journal, deliveries, refunds }: Trai
   // or the platform still listed that cash once it had the refund.
   const isListedSince = ({ syncedAt }: Action<'reopen'>) =>
     syncedAt && officeCopy && !isLater(syncedAt, officeCopy.updatedAt);
-  const isRefunded = refunds.some(
-    (refund) => refund.seq > seq && (adopted ? !isListedSince(refund) : !refund.adopted),
-  );
+  const isRefunded = refunds
+    .filter((refund) => refund.seq > seq && !wasCancelled(refund, delivery))
+    .some((refund) => (adopted ? !isListedSince(refund) : !refund.adopted));
   return !isReplaced && (stands(delivery) || !isRefunded);
 }
 
