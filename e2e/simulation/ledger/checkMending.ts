@@ -30,7 +30,7 @@ function isUndisputed(view: View, reopening: EntryOf<'reopening'>) {
     !one.givenUp &&
     (one.kind === 'reopening' ? !view.mayCountOutcomeOf(one) : ledger.reopeningsOf(one).length > 0);
   return (
-    // The other phone may know the outcome's day by a name that this one's never had.
+    // After a restore, the two phones may have different ids for the same day.
     ![day, ledger.find(eventId)?.day].some((one) => mishaps.mayHaveLeftRoute(shipmentId, one)) &&
     ledger.storyOf(shipmentId).every((one) => one.id === eventId || isMended(one))
   );

@@ -32,6 +32,7 @@ export function Sheet({ title, onClose, children, footer }: Props) {
       // A native modal is a window of its own: it would miss the keyboard's events on Android,
       // and stay above the sign-in that covers the screen when a session expires.
       coverScreen={false}
+      // A browser has no native driver, and its warning about that slows the first sheet.
       useNativeDriver={Platform.OS !== 'web'}
       animationInTiming={SLIDE_MS}
       backdropTransitionInTiming={SLIDE_MS}

@@ -68,7 +68,7 @@ export async function letDaysPass(world: World, everyone: Hands[]) {
     for (const hands of everyone) void hands.stepAway('foreground');
     return world.sleep(30 * SECOND);
   }
-  // The app would notice a changed clock within minutes, which a skipped night does not leave it.
+  // The app notices a changed clock within minutes, but no timer runs in a skipped night.
   await pickUp();
   for (let day = 1; day <= DAYS_UNTIL_EMPTY; day++) {
     world.skipNights(1);

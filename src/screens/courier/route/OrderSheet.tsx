@@ -69,7 +69,7 @@ const GroupRow = memo(function GroupRow(props: RowProps) {
   );
 });
 
-/** Apart from the sheet, which a move then need not draw again. */
+/** A component of its own, so that a move does not draw the whole sheet again. */
 function Groups({ save }: Pick<ReturnType<typeof useSave>, 'save'>) {
   const t = useMessages();
   const store = useAppStore();

@@ -41,8 +41,8 @@ export function obsoleteIn(journal: Journal, history: History, day: Day, now: nu
   const withHeldCash = journal.reopened.flatMap(({ outcome, reopening }) =>
     reopening.payload.cashHeld && isInUse(outcome) ? outcome : [],
   );
-  // Such a parcel keeps all its actions. Without the later ones, which refund or restate its cash,
-  // an older amount would count again.
+  // A parcel with either of these keeps all its actions. Without the later ones, which refund or
+  // restate its cash, an older amount would count again.
   const keptWhole = new Set([...withHeldCash, ...journal.actions.filter(isUntold)].map(subjectOf));
   const isNeeded = (action: Action) => isInUse(action) || keptWhole.has(subjectOf(action));
 

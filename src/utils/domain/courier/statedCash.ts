@@ -19,7 +19,7 @@ export const isDelivery = ({ payload }: OutcomeAction) => payload.outcome === 'd
 export const reopenedWithCash = (reopened: readonly Reopened[]) =>
   reopened.filter(({ outcome }) => cashIn(outcome.payload) > 0);
 
-/** Outcomes that were given up along with their reopenings. The platform may count them all the same. */
+/** Outcomes whose reopening was refused or discarded. If they did arrive, the platform counts them. */
 export const neverWithdrawn = (reopened: readonly Reopened[]) =>
   reopened.flatMap(({ outcome, reopening }) => (isDropped(reopening) ? outcome : []));
 
