@@ -11,7 +11,7 @@ import { COD_PARTS } from '../../utils/domain/courier/codAccount';
 import { sumOf } from '../../utils/domain/money';
 import { useMessages } from '../../utils/i18n';
 import { DeferredRow } from '../shared/Deferred';
-import { LIST_PROPS } from '../shared/lists';
+import { LIST_PROPS, ROWS_UNDER_FIGURES } from '../shared/lists';
 import type { ScreenProps } from '../shared/navigation';
 import { RecordNotices } from '../shared/notices';
 import { CashLine } from './CashLine';
@@ -32,6 +32,7 @@ export function Cash({ navigation }: ScreenProps<'Cash'>) {
     <Screen title={t.cash.title} onBack={navigation.goBack} tools={<HistoryTool />}>
       <SectionList
         {...LIST_PROPS}
+        initialNumToRender={ROWS_UNDER_FIGURES}
         sections={sections}
         stickySectionHeadersEnabled
         keyExtractor={({ shipmentId }) => shipmentId}

@@ -1,9 +1,10 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FormItem } from '../../../components/form/FormItem';
 import { Text } from '../../../components/Text';
 import { space } from '../../../components/theme';
 import { call, writeSms } from '../../../utils/device/links';
+import type { Located } from '../../../utils/domain/courier/destination';
 import type { Shipment } from '../../../utils/domain/model';
 import { formatPhone, phonesIn } from '../../../utils/domain/phone';
 import { useMessages } from '../../../utils/i18n';
@@ -14,8 +15,11 @@ import { NavigateButton } from './NavigateButton';
 
 type Menu = 'call' | 'sms';
 
+/** Only plain values, so that a new status or amount does not draw the buttons again. */
+type Props = Located & Pick<Shipment, 'id' | 'recipientPhone'>;
+
 /** The ways to reach the recipient, under the phone field as the office wrote it. */
-export function Contact({ shipment }: { shipment: Shipment }) {
+export const Contact = memo(function Contact(shipment: Props) {
   const t = useMessages();
   const openApp = useOpenApp();
   const field = shipment.recipientPhone;
@@ -70,7 +74,7 @@ export function Contact({ shipment }: { shipment: Shipment }) {
       </FormItem>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   contact: { gap: space.sm },

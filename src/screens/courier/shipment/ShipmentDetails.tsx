@@ -28,7 +28,7 @@ interface Props {
 
 export function ShipmentDetails({ shipment, changes = [], children }: Props) {
   const t = useMessages();
-  const { id, address, neighborhood, city } = shipment;
+  const { id, recipientPhone, address, neighborhood, city, lat, lng } = shipment;
   const isOpen = isOpenStop(shipment);
   // The card says the amounts and the office's word in full, so they need no marks.
   const marks = stopMarks(
@@ -47,7 +47,7 @@ export function ShipmentDetails({ shipment, changes = [], children }: Props) {
       {!isOpen && <Recorded id={id} isOpen={false} />}
       <Instructions shipment={shipment} />
       <ContentsNote note={shipment.contentsNote} />
-      <Contact shipment={shipment} />
+      <Contact {...{ id, recipientPhone, address, city, lat, lng }} />
       {/* Reopening a stop replaces all of this, so it waits then too. */}
       <Deferred key={String(isOpen)}>
         {children}

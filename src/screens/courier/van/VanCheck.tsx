@@ -31,14 +31,14 @@ export function VanCheck({ navigation }: ScreenProps<'VanCheck'>) {
   const scanning = useVanScanner(today);
   const { verdict, take, dismiss } = scanning;
   const typed = useTypedNumber(count);
-  // The matches stay until the verdict, which would otherwise wait for the list to be drawn again.
+  // The matches stay until the verdict, so that the list is drawn once and with its new counts.
   const [counting, setCounting] = useState('');
   const matches = useAppSelector((state) => selectStopsHolding(state, typed.text || counting));
   const [isRestarting, setIsRestarting] = useState(false);
 
   function count(number: string) {
     setCounting(typed.text);
-    return take(number).finally(() => setCounting(''));
+    return take(number, () => setCounting(''));
   }
 
   /** A part of a number waits for its stop to be picked. */

@@ -77,8 +77,12 @@ export function useScanner({ save, isKnown, judge, repeatsAlarms, describe }: Jo
     return result === 'saved' || isRepeat;
   }
 
-  /** Resolves to whether the number is on the phone's disk, from now or from before. */
-  const take = (scanned: string) => drawnOnce(() => saveAndAnnounce(scanned));
+  /**
+   * Resolves to whether the number is on the phone's disk, from now or from before. What
+   * `onAnswered` does is drawn together with the verdict.
+   */
+  const take = (scanned: string, onAnswered?: () => void) =>
+    drawnOnce(() => saveAndAnnounce(scanned).finally(onAnswered));
   const camera = useCamera(isKnown, take);
   const dismiss = useCallback(() => setVerdict(null), []);
   return { ...camera, verdict, take, announce, dismiss };
