@@ -129,7 +129,7 @@ test('a 409 with no message is a change by the office, and its cash stays in han
   const { app, db } = await onShift();
   Object.assign(db.shipments[1] ?? {}, { courierId: 3 });
   await app.deliver(2);
-  expect(Object.values(app.state.outbox.bySeq).pop()).toMatchObject({
+  expect(app.state.outbox.actions.at(-1)).toMatchObject({
     state: 'rejected',
     lastError: 'reassigned',
     officeCopy: { courierId: '3' },

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
+import { actionWith } from '../../store/slices/outbox';
 import type { Action } from '../../utils/domain/queue/action';
 import { useLiveStore } from './Coverable';
 
@@ -15,7 +16,7 @@ export function useTrouble(onTrouble: (action: Action) => void) {
       const [was, now] = [before, store.getState().outbox];
       before = now;
       const news = now.latest.find((action) => {
-        const earlier = was.bySeq[action.seq];
+        const earlier = actionWith(was, action.seq);
         return isTrouble(action) && earlier?.id === action.id && earlier.state !== action.state;
       });
       if (news) report(news);

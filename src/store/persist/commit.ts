@@ -13,7 +13,7 @@ import { selectStaleVanScans } from '../selectors/van';
 import { daysDeleted } from '../slices/books';
 import { writeFailed } from '../slices/disk';
 import { intakeDeleted } from '../slices/intake';
-import { actionsDeleted, written } from '../slices/outbox';
+import { actionsDeleted, actionWith, written } from '../slices/outbox';
 import { vanScansDeleted } from '../slices/van';
 import { actionKeys } from './actions';
 import { entriesOf, type Write } from './entries';
@@ -49,7 +49,7 @@ export const commit =
     if (!(await dispatch(tryWrite(() => device.storage.setMany(entries))))) return false;
     dispatch(written(write));
 
-    const replaced = write.actions?.some(({ seq }) => before.outbox.bySeq[seq]?.photoId);
+    const replaced = write.actions?.some(({ seq }) => actionWith(before.outbox, seq)?.photoId);
     if (replaced || write.days?.length) {
       for (const id of selectNeededPhotos(before)) await dispatch(deleteUnusedPhoto(owner, id));
     }

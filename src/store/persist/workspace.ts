@@ -24,6 +24,7 @@ import { loadVanScans } from './van';
 /** All that the phone holds for one user. */
 export interface Workspace {
   records: Records | null;
+  /** In replay order. */
   actions: Action[];
   lastSeq: number;
   days: PastDay[];

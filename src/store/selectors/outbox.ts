@@ -9,10 +9,10 @@ import { subjectOf } from '../../utils/domain/queue/kinds';
 import type { State } from '../makeStore';
 import { createSelector } from './createSelector';
 
-/** In replay order. */
-export const selectActions = createSelector([(state: State) => state.outbox.bySeq], (bySeq) =>
-  Object.values(bySeq).sort((a, b) => a.seq - b.seq),
-);
+/** In replay order. It is a copy, since a frozen list takes three times as long to walk. */
+export const selectActions = createSelector([(state: State) => state.outbox.actions], (actions) => [
+  ...actions,
+]);
 
 export const selectQueue = createSelector([selectActions], (actions) => actions.filter(isQueued));
 

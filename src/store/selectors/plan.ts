@@ -15,13 +15,10 @@ import { createSelector, KEEP_IF_EQUAL } from './createSelector';
 import { selectDay } from './day';
 import { selectDoors } from './doors';
 import { selectListed } from './routeList';
-import { selectOutcomesByStop } from './stopStory';
 
 const selectDayId = (state: State) => selectJournal(state).opening?.payload.id ?? null;
 
 const selectStoredPlan = createSelector([(state: State) => state.plan, selectDayId], planOn);
-
-export const selectStoredMarks = (state: State) => selectStoredPlan(state).marks;
 
 const selectAreas = createSelector([selectListed], areasOf);
 
@@ -58,13 +55,13 @@ export const selectDrivingOrder = createSelector([selectOrder], (order) =>
 );
 
 export const selectOutcomeCount = (state: State, id: string) =>
-  selectOutcomesByStop(state).get(id)?.filter(selectJournal(state).isCurrent).length ?? 0;
+  selectDay(state).recorded.get(id)?.filter(selectJournal(state).isCurrent).length ?? 0;
 
 /** A mark ends with its parcel's next outcome, and is back if that outcome is undone. */
 const selectStandingMarks = createSelector(
   [(state: State) => state],
   (state) =>
-    selectStoredMarks(state).filter(
+    selectStoredPlan(state).marks.filter(
       ({ shipmentId, outcomeCount }) =>
         isOpenIn(selectDay(state), shipmentId) &&
         selectOutcomeCount(state, shipmentId) <= outcomeCount,

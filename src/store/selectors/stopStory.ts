@@ -1,6 +1,5 @@
 import { isParcelChange, type ParcelChange } from '../../utils/domain/courier/changes';
 import { groupBy } from '../../utils/domain/lists';
-import { outcomesByShipment } from '../../utils/domain/courier/journal';
 import type { OutcomeAction } from '../../utils/domain/queue/action';
 import type { State } from '../makeStore';
 import { selectJournal } from './books';
@@ -17,11 +16,9 @@ const selectChangesByStop = createSelector([(state: State) => state.books.change
 export const selectStopChanges = (state: State, id: string) =>
   selectChangesByStop(state).get(id) ?? NO_CHANGES;
 
-export const selectOutcomesByStop = createSelector([selectJournal], outcomesByShipment);
-
 /** This phone's latest outcome, and another phone's if that is the one that stands. Compare it shallowly. */
 export function selectRecorded(state: State, id: string): OutcomeAction[] {
-  const outcomes = selectOutcomesByStop(state).get(id) ?? [];
+  const outcomes = selectDay(state).recorded.get(id) ?? [];
   const standing = selectDay(state).outcomes.get(id);
   const latest = outcomes.filter(({ adopted }) => !adopted).pop() ?? outcomes.at(-1);
   const isOfToday = latest && selectJournal(state).isCurrent(latest);

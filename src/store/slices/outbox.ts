@@ -5,7 +5,8 @@ import { signedOut, workspaceOpened } from './session';
 
 /** A mirror of what is on disk. It never runs ahead of it. */
 interface OutboxState {
-  bySeq: Record<number, Action>;
+  /** In replay order, which is by sequence number. */
+  actions: Action[];
   lastSeq: number;
   /** What the latest write stored, for watchers that should not search thousands for the news. */
   latest: Action[];
@@ -14,35 +15,51 @@ interface OutboxState {
 /** One transaction has reached the disk. */
 export const written = createAction<Write>('written');
 
-const initialState: OutboxState = { bySeq: {}, lastSeq: 0, latest: [] };
+const initialState: OutboxState = { actions: [], lastSeq: 0, latest: [] };
+
+/** Where this sequence number stands, or would stand. */
+function placeOf(actions: readonly Action[], seq: number) {
+  let [from, to] = [0, actions.length];
+  while (from < to) {
+    const middle = Math.floor((from + to) / 2);
+    if ((actions[middle]?.seq ?? seq) < seq) from = middle + 1;
+    else to = middle;
+  }
+  return from;
+}
+
+export function actionWith({ actions }: OutboxState, seq: number) {
+  const action = actions[placeOf(actions, seq)];
+  return action?.seq === seq ? action : undefined;
+}
 
 // Immer leaves what is frozen alone. Through a draft, every write would walk thousands of actions.
-const copyOf = (draft: OutboxState) => ({ ...original(draft)?.bySeq });
+const copyOf = (draft: OutboxState) => [...(original(draft)?.actions ?? [])];
 
 export const outbox = createSlice({
   name: 'outbox',
   initialState,
   reducers: {
     actionsDeleted(state, { payload }: PayloadAction<Action[]>) {
-      const bySeq = copyOf(state);
-      for (const { seq } of payload) Reflect.deleteProperty(bySeq, seq);
-      state.bySeq = freeze(bySeq);
+      const deleted = new Set(payload.map(({ seq }) => seq));
+      state.actions = freeze(copyOf(state).filter(({ seq }) => !deleted.has(seq)));
     },
   },
   extraReducers: (on) =>
     on
       .addCase(written, (state, { payload: { actions = [] } }) => {
         if (actions.length === 0) return;
-        const bySeq = copyOf(state);
+        const all = copyOf(state);
         for (const action of actions) {
-          bySeq[action.seq] = freeze(action, true);
+          const place = placeOf(all, action.seq);
+          all.splice(place, all[place]?.seq === action.seq ? 1 : 0, freeze(action, true));
           state.lastSeq = Math.max(state.lastSeq, action.seq);
         }
-        state.bySeq = freeze(bySeq);
+        state.actions = freeze(all);
         state.latest = actions;
       })
       .addCase(workspaceOpened, (_, { payload: { actions, lastSeq } }) => ({
-        bySeq: freeze(Object.fromEntries(actions.map((action) => [action.seq, action]))),
+        actions: freeze(actions),
         lastSeq,
         latest: [],
       }))

@@ -17,6 +17,7 @@ import { commit, draftBooks } from '../persist/commit';
 import type { Write } from '../persist/entries';
 import { selectJournal } from '../selectors/books';
 import type { Link } from '../services';
+import { actionWith } from '../slices/outbox';
 
 /** The action as it now stands, or null if the session ended or the disk refused the result. */
 export type Sending = Thunk<Promise<Action | null>>;
@@ -55,7 +56,7 @@ export const advance =
   ): Sending =>
   (dispatch, getState, { device, withWriteLock }) =>
     withWriteLock(async () => {
-      const current = getState().outbox.bySeq[seq];
+      const current = actionWith(getState().outbox, seq);
       if (!link.isLive() || current?.id !== id) return null;
       const progress = change(current);
       if (!progress) return current;

@@ -6,6 +6,7 @@ import type { Thunk } from '../makeStore';
 import { selectAwaitsUndo } from '../selectors/mending';
 import { selectFlaggedCount, selectQueue, selectQueuedOpenings } from '../selectors/outbox';
 import type { Link } from '../services';
+import { actionWith } from '../slices/outbox';
 import { createPause, type Pause } from './pause';
 import { createProbes } from './probes';
 import type { Refresher } from './refresher';
@@ -91,7 +92,7 @@ export const createSender =
     async function walk(mayProbe: (flagged: Action) => boolean) {
       const held = new Set<string>();
       for (const { seq } of selectQueue(getState())) {
-        const action = getState().outbox.bySeq[seq];
+        const action = actionWith(getState().outbox, seq);
         if (!maySend() || held.has(DAY)) return;
         if (!action || !isQueued(action) || held.has(subjectOf(action))) continue;
 

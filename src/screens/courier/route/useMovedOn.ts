@@ -1,12 +1,11 @@
 import { startTransition, useEffect, useEffectEvent } from 'react';
 import type { State } from '../../../store/makeStore';
 import { selectLastSave } from '../../../store/selectors/mending';
-import { selectStoredMarks } from '../../../store/selectors/plan';
 import { useLiveStore } from '../../shared/Coverable';
 
 const cuesIn = (state: State) => ({
   saveSeq: selectLastSave(state)?.outcomes[0]?.seq ?? 0,
-  marks: selectStoredMarks(state),
+  marks: state.plan.marks,
 });
 
 /**

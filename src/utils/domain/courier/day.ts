@@ -23,6 +23,8 @@ export interface Day {
   withdrawn: Map<string, Shipment>;
   /** By shipment, the outcome that stands in the open day. */
   outcomes: Map<string, OutcomeAction>;
+  /** By shipment, the outcomes of any day that were not reopened, oldest first. */
+  recorded: Map<string, OutcomeAction[]>;
   /** By shipment, the outcomes that the courier has reopened, oldest first. */
   reopened: Map<string, Reopened[]>;
   /** Null while no day is open on this phone. */
@@ -48,19 +50,19 @@ function deriveParcels(
   history: History,
   courierId: string,
 ) {
-  const outcomesOf = outcomesByShipment(journal);
-  const parcels: Pick<Day, 'shipments' | 'withdrawn' | 'outcomes' | 'reopened' | 'payments'> = {
+  const [recorded, reopenedOf] = [outcomesByShipment(journal), reopenedByShipment(journal)];
+  const parcels: Pick<Day, 'shipments' | 'withdrawn' | 'outcomes' | 'payments'> = {
     shipments: new Map(),
     withdrawn: new Map(),
     outcomes: new Map(),
-    reopened: reopenedByShipment(journal),
     payments: new Map(),
   };
   // Cash is listed in the order in which it was taken.
   for (const { payload } of journal.recorded) parcels.payments.set(payload.shipmentId, NO_PAYMENT);
 
   function enter(id: string, read?: RouteShipment) {
-    const [outcomes, reopened] = [outcomesOf.get(id) ?? NONE, parcels.reopened.get(id) ?? NONE];
+    const outcomes = recorded.get(id) ?? NONE;
+    const reopened = reopenedOf.get(id) ?? NONE;
     const past = history.parcels.get(id);
     const view = viewOf({ read, outcomes, reopened, past, journal, courierId });
     if (view.shipment) parcels[view.isWithdrawn ? 'withdrawn' : 'shipments'].set(id, view.shipment);
@@ -71,7 +73,7 @@ function deriveParcels(
   for (const shipment of route) enter(shipment.id, shipment);
   // Every recorded parcel has a payment by now, unless it is not on the route.
   parcels.payments.forEach((payment, id) => payment === NO_PAYMENT && enter(id));
-  return parcels;
+  return { ...parcels, recorded, reopened: reopenedOf };
 }
 
 export function deriveDay(

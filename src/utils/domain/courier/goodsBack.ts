@@ -3,7 +3,7 @@ import type { OutcomeAction } from '../queue/action.ts';
 import { isInVan, type Change } from './changes.ts';
 import type { Day } from './day.ts';
 import { GOING_BACK, type GoodBack } from './history.ts';
-import { outcomesByShipment, type Journal } from './journal.ts';
+import type { Journal } from './journal.ts';
 import { takesItemBack } from './outcome.ts';
 import { latestOf } from './stops.ts';
 
@@ -43,7 +43,7 @@ export function goodsBack(day: Day, journal: Journal, changes: readonly Change[]
   const takenAway = new Map(changes.filter(isInVan).map((change) => [change.id, change]));
   const todaysOutcomes = new Map<string, OutcomeAction[]>();
   const parcels = new Map<string, Named>(takenAway);
-  for (const [id, outcomes] of outcomesByShipment(journal)) {
+  for (const [id, outcomes] of day.recorded) {
     const today = outcomes.filter(journal.isCurrent);
     todaysOutcomes.set(id, today);
     for (const { parcel } of today) parcels.set(id, parcel);

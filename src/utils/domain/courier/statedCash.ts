@@ -42,8 +42,8 @@ export function lastOwn(deliveries: OutcomeAction[]) {
  */
 export const loweredBy = (delivery: DeliveryEvent, { recorded }: Journal) =>
   recorded
-    .filter(({ payload }) => payload.shipmentId === delivery.shipmentId)
     .filter((one) => !one.adopted && (isDropped(one) || needsCorrection(one)))
+    .filter(({ payload }) => payload.shipmentId === delivery.shipmentId)
     .flatMap(({ id, payload }) => [
       // A correction overwrites its action, so what that one lowered is passed on.
       ...(payload.replacesEventIds ?? []),
