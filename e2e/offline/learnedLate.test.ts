@@ -82,3 +82,17 @@ test('a delivery that was heard of before the route had loaded is followed up by
   await spare.retry();
   expect(spare.collected).toBe(0);
 });
+
+test('a delivery that awaits its correction is not opened again by a failure in the next day', async () => {
+  a.goOffline();
+  await b.settle();
+  await b.run(startShift());
+  await b.fail(2);
+  await office('assign', parcel(2));
+  await a.deliver(2);
+  await a.goOnline();
+  await a.retry();
+  expect(a.queue.map(({ lastError }) => lastError)).toEqual(['dayClosed']);
+  expect([a.day.workDay?.state, a.collected]).toEqual(['open', 3550]);
+  expect(a.stop(2)?.status).toBe('delivered');
+});

@@ -1,4 +1,4 @@
-import type { Screen } from '../screen';
+import { standingOf, type Screen } from '../screen';
 import { describe, euros, total } from './entry';
 import { deductedBy } from './ledger';
 import type { View } from './view';
@@ -95,6 +95,13 @@ export function checkStops(view: View, screen: Screen) {
     day !== screen.day?.id && !ledger.handovers.some(({ settlement }) => settlement.day === day);
   for (const { id, courierId, codAmount, toCollect } of open) {
     insist(courierId === ledger.courier, () => `${ledger.courier} is shown ${courierId}'s ${id}`);
+    const refused = screen.queue.find(
+      (one) =>
+        one.kind === 'recordOutcome' &&
+        one.payload.shipmentId === id &&
+        standingOf(one) === 'refused',
+    );
+    insist(!refused, () => `${id} is open, and its next outcome would overwrite ${refused?.id}`);
     const least = Math.max(0, codAmount - view.mostPaid(id));
     const known = view.mayHaveForgotten(id)
       ? 0

@@ -64,7 +64,11 @@ export interface Placing {
 export function placeStop(facts: ParcelFacts): Placing {
   const { read, outcomes, reopened, past, journal, courierId } = facts;
   const { opening, isCurrent } = journal;
-  const outcome = latestOf(outcomes.filter((one) => isCurrent(one) && stands(one)));
+  const today = latestOf(outcomes.filter((one) => isCurrent(one) && stands(one)));
+  const earlier = latestOf(outcomes.filter((one) => !isCurrent(one) && stands(one)));
+  // An unsent outcome keeps its stop finished. A new one would overwrite it, and with it its cash.
+  const isOutranked = today?.adopted && today.sentOutAgain && earlier && !isAccepted(earlier);
+  const outcome = isOutranked ? undefined : today;
 
   const recorded = [...reopened.map((one) => one.outcome), ...outcomes];
   const copy = recorded.filter(({ officeCopy }) => officeCopy).pop()?.officeCopy;
@@ -76,7 +80,6 @@ export function placeStop(facts: ParcelFacts): Placing {
   if (isGone && !outcome) return { outcome, shipment: known, isWithdrawn: true };
 
   // The stored route may still show a stop as open that was finished on an earlier day.
-  const earlier = latestOf(outcomes.filter((one) => !isCurrent(one) && stands(one)));
   const isStale =
     earlier &&
     (!isAccepted(earlier) ||
