@@ -84,6 +84,26 @@ describe('on a full platform', () => {
     expect([app.queue.length, app.collected]).toEqual([1, 2000]);
   });
 
+  test('cash that a restore took off the platform does not pass for that of an earlier day', async () => {
+    const app = await onShift();
+    app.goOffline();
+    await office('change', { ...parcel(1), status: 'failed' });
+    await office('backup');
+    await office('assign', parcel(1));
+    await app.deliver(1, PART);
+    await app.goOnline();
+    await refuse('/reopenings', 422);
+    app.goOffline();
+    await app.reopen(1, { cashHeld: true });
+    await app.deliver(1);
+    await app.goOnline();
+    expect([app.collected, app.takings]).toEqual([2000, 1500]);
+
+    await office('restore');
+    await app.retry();
+    expect([app.collected, app.takings]).toEqual([2000, 0]);
+  });
+
   test('a settlement that a restore lost does not close the next day', async () => {
     await office('backup');
     const app = await onShift();

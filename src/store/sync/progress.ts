@@ -1,8 +1,10 @@
 import type { Failure } from '../../utils/api/failure';
 import { rejectionOf } from '../../utils/domain/courier/changes';
 import { endDay, endingBy } from '../../utils/domain/courier/endDay';
+import { renewedCopies } from '../../utils/domain/courier/reconcile/resend';
 import type { Shipment } from '../../utils/domain/model';
 import {
+  isAccepted,
   isQueued,
   needsCorrection,
   stands,
@@ -30,15 +32,17 @@ const isMoot = (state: State, { id }: Action) =>
 
 /** An answer and what follows from it are stored together: the end of the day, or a notice. */
 const writeFor =
-  (next: Action): Thunk<Write> =>
+  (current: Action, next: Action): Thunk<Write> =>
   (dispatch, getState) => {
     const endsDay = next.kind === 'settle' && next.state === 'acknowledged';
     const isNews = next.state === 'rejected' && !isMoot(getState(), next);
     const news = isNews ? rejectionOf(next) : [];
-    if (!endsDay && news.length === 0) return { actions: [next] };
+    const wasLost = next.state === 'rejected' && isAccepted(current);
+    const actions = [next, ...(wasLost ? renewedCopies(selectJournal(getState()), next) : [])];
+    if (!endsDay && news.length === 0) return { actions };
 
     const draft = dispatch(draftBooks());
-    draft.update(next, next);
+    for (const action of actions) draft.update(action, action);
     draft.announce(news);
     if (endsDay && selectJournal(getState()).isCurrent(next)) {
       endDay(draft, endingBy(next));
@@ -62,7 +66,7 @@ export const advance =
       if (!progress) return current;
       const ageing = startAgeing(current, progress, device.clock.now());
       const next = { ...current, ...progress, ...ageing };
-      if (!(await dispatch(commit(link.owner, dispatch(writeFor(next)))))) return null;
+      if (!(await dispatch(commit(link.owner, dispatch(writeFor(current, next)))))) return null;
 
       return link.isLive() ? next : null;
     });

@@ -1,6 +1,7 @@
 import type { Action } from '../../queue/action.ts';
 import { ACKNOWLEDGED, REQUEUED } from '../../queue/retry.ts';
 import type { Draft } from '../books.ts';
+import { cashIn } from '../cash.ts';
 import type { Journal } from '../journal.ts';
 
 /** How long reads may lag before work that was sent again counts as lost. */
@@ -25,6 +26,20 @@ export const confirm = (draft: Draft, action: Action) =>
     // A copy of the shipment that came with a refusal no longer applies.
     officeCopy: action.state === 'acknowledged' ? action.officeCopy : undefined,
   });
+
+/**
+ * A restored platform may refuse a delivery that it had accepted. Copies of the shipment from before
+ * the restore still show its cash, which would pass for an earlier day's. This gives their outcomes
+ * the new copy.
+ */
+export function renewedCopies({ recorded }: Journal, refused: Action): Action[] {
+  if (refused.kind !== 'recordOutcome') return [];
+  const { id, payload, officeCopy } = refused;
+  return recorded
+    .filter((one) => one.id !== id && one.payload.shipmentId === payload.shipmentId)
+    .filter((one) => one.officeCopy?.codCollected === cashIn(payload))
+    .map((one) => ({ ...one, officeCopy }));
+}
 
 /** The open day's settlements that the platform refused after this action was sent again. */
 export const refusalsSince = (journal: Journal, { resent }: Action) =>
