@@ -1,7 +1,8 @@
 import { confirmHandedOver } from '../../src/store/commands/books';
 import { startShift } from '../../src/store/commands/day';
 import { App } from './harness/app';
-import { arrivals, office, parcel, stopsReported, useStandIn } from './harness/platform';
+import { PART } from './harness/mishaps';
+import { arrivals, office, parcel, refuse, stopsReported, useStandIn } from './harness/platform';
 
 useStandIn();
 
@@ -189,4 +190,33 @@ test('a plain platform that settles with other figures has both kept', async () 
   expect(app.pastDays).toMatchObject([
     { sums: { payoutsTotal: 1000 }, officeTotals: { payoutsTotal: 1300, cashToHandOver: 4250 } },
   ]);
+});
+
+describe('a delivery of 15.00 that a restore lost, and whose 20.00 replacement was refused', () => {
+  beforeEach(async () => {
+    app = await App.onShift();
+    await office('change', { ...parcel(1), status: 'failed' });
+    await office('backup');
+    await office('assign', parcel(1));
+    await app.deliver(1, PART);
+    await refuse('/reopenings', 422);
+    app.goOffline();
+    await app.reopen(1, { cashHeld: true });
+    await app.deliver(1);
+    await app.goOnline();
+    expect([app.collected, app.takings]).toEqual([2000, 1500]);
+    await office('restore');
+  });
+
+  test('leaves 20.00 held when it is refused too', async () => {
+    await app.retry();
+    expect([app.collected, app.takings]).toEqual([2000, 0]);
+  });
+
+  test('leaves 20.00 held when it is flagged, and then discarded', async () => {
+    await refuse('/delivery-events', 404);
+    await app.retry();
+    expect(await app.discardFirst()).toBe('saved');
+    expect([app.collected, app.takings]).toEqual([2000, 0]);
+  });
 });

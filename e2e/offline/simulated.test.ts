@@ -84,26 +84,6 @@ describe('on a full platform', () => {
     expect([app.queue.length, app.collected]).toEqual([1, 2000]);
   });
 
-  test('cash that a restore took off the platform does not pass for that of an earlier day', async () => {
-    const app = await onShift();
-    app.goOffline();
-    await office('change', { ...parcel(1), status: 'failed' });
-    await office('backup');
-    await office('assign', parcel(1));
-    await app.deliver(1, PART);
-    await app.goOnline();
-    await refuse('/reopenings', 422);
-    app.goOffline();
-    await app.reopen(1, { cashHeld: true });
-    await app.deliver(1);
-    await app.goOnline();
-    expect([app.collected, app.takings]).toEqual([2000, 1500]);
-
-    await office('restore');
-    await app.retry();
-    expect([app.collected, app.takings]).toEqual([2000, 0]);
-  });
-
   test('a settlement that a restore lost does not close the next day', async () => {
     await office('backup');
     const app = await onShift();
@@ -132,6 +112,21 @@ describe('on a full platform', () => {
     await refuse('/settlements', 503, 6);
     await app.wait(300);
     expect(app.collected).toBe(2000);
+  });
+
+  test("a refused change to yesterday's expense does not end today while reads lag", async () => {
+    const app = await onShift();
+    await app.spend('fuel', 2000);
+    await refuse('/expenses', 422);
+    await app.spend('fuel', 2500);
+    await office('midnight', { how: 'close' });
+    await app.retry();
+    await office('lag', { on: true });
+    await app.run(startShift());
+    await app.retry();
+    await app.spend('fuel', 3000);
+    await app.retry();
+    expect([app.day.workDay?.state, app.pastDays.length]).toEqual(['open', 1]);
   });
 
   test('a parcel that went to another courier is no open stop, whatever was recorded before', async () => {

@@ -37,7 +37,7 @@ const writeFor =
     const endsDay = next.kind === 'settle' && next.state === 'acknowledged';
     const isNews = next.state === 'rejected' && !isMoot(getState(), next);
     const news = isNews ? rejectionOf(next) : [];
-    const wasLost = next.state === 'rejected' && isAccepted(current);
+    const wasLost = isAccepted(current) && !isAccepted(next);
     const actions = [next, ...(wasLost ? renewedCopies(selectJournal(getState()), next) : [])];
     if (!endsDay && news.length === 0) return { actions };
 

@@ -1,5 +1,5 @@
 import type { Settlement, WorkDay } from '../../model.ts';
-import { isAccepted, isQueued, isUnanswered } from '../../queue/action.ts';
+import { isAccepted, isExpenseAction, isQueued, isUnanswered } from '../../queue/action.ts';
 import { sendable } from '../../queue/order.ts';
 import { REQUEUED } from '../../queue/retry.ts';
 import { isLater, localDate } from '../../time.ts';
@@ -22,9 +22,10 @@ const closedWithinItsDate = ({ date, closedAt }: WorkDay, now: number) =>
 /** Whether the platform's refusals show that it will never settle this day, and in which way. */
 function refusedForGood(journal: Journal, opening: Opening) {
   if (!opening.resent || isQueued(opening)) return undefined;
-  const isClosed = journal.actions.some(
-    (one) => journal.isCurrent(one) && one.lastError === 'dayClosed' && one.state !== 'discarded',
-  );
+  // An expense is also refused when it was first entered on an earlier day, which is closed.
+  const isClosed = journal.actions
+    .filter((one) => journal.isCurrent(one) && !isExpenseAction(one))
+    .some(({ lastError, state }) => lastError === 'dayClosed' && state !== 'discarded');
   if (isClosed) return 'closed';
   const [latest, before] = refusalsSince(journal, opening).reverse();
   const isRepeated = latest && before && sameTotals(latest.payload, before.payload);

@@ -30,7 +30,7 @@ export const confirm = (draft: Draft, action: Action) =>
 /**
  * A restored platform may refuse a delivery that it had accepted. Copies of the shipment from before
  * the restore still show its cash, which would pass for an earlier day's. This gives their outcomes
- * the new copy.
+ * the copy that came with the refusal, or none.
  */
 export function renewedCopies({ recorded }: Journal, refused: Action): Action[] {
   if (refused.kind !== 'recordOutcome') return [];
