@@ -49,6 +49,24 @@ describe('a refused delivery of 35.50 that is recorded again as 30.00', () => {
     expect([app.toHandOver, app.unaccepted]).toEqual([0, []]);
   });
 
+  test('leaves nothing if it is lowered to 0.00 and refused again', async () => {
+    await deliverTooLate({ ...LOWER, codCollected: 0 });
+    expect(app.unaccepted).toEqual([]);
+    await settleAndStartAgain();
+    expect([app.toHandOver, app.unaccepted]).toEqual([0, []]);
+  });
+
+  test('is carried once as 30.00 if that is refused and was reopened with its cash held', async () => {
+    app.goOffline();
+    await app.deliver(2, LOWER);
+    await app.reopen(2, { cashHeld: true });
+    await office('reassign', parcel(2));
+    await app.goOnline();
+    await settleAndStartAgain();
+    expect([app.toHandOver, app.unaccepted]).toEqual([0, []]);
+    expect((await App.onShift()).unaccepted).toEqual([]);
+  });
+
   test('is carried once as 30.00 if that is discarded before it arrives', async () => {
     await refuse('/delivery-events', 422);
     await app.deliver(2, LOWER);

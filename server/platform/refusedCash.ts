@@ -12,7 +12,9 @@ import type { Platform } from './state';
 // The courier holds a refused delivery's cash all the same, and a second phone has to know.
 
 export function rememberRefused(platform: Platform, event: DeliveryEvent): void {
-  if (event.outcome !== 'delivered' || !event.codCollected) return;
+  // One with no cash is never listed, but may take an earlier one off the list.
+  const isOfCash = event.codCollected || event.replacesEventIds?.length;
+  if (event.outcome !== 'delivered' || !isOfCash) return;
   platform.refusedEvents.set(`${event.courierId}/${event.id}`, event);
 }
 
@@ -44,8 +46,9 @@ function settledCash(platform: Platform, courier: User): ShipmentCash[] {
 /** The courier's refused deliveries whose cash no settlement covers. */
 export function refusedDeliveries(platform: Platform, courier: User): RefusedDelivery[] {
   const settled = settledCash(platform, courier);
+  const reopened = [...platform.reopened.values()].map(({ event }) => event);
   const replaced = new Set(
-    [...platform.events.values(), ...platform.refusedEvents.values()]
+    [...platform.events.values(), ...platform.refusedEvents.values(), ...reopened]
       .filter(({ courierId }) => courierId === courier.id)
       .flatMap((event) => event.replacesEventIds ?? []),
   );
@@ -55,6 +58,6 @@ export function refusedDeliveries(platform: Platform, courier: User): RefusedDel
     if (!shipment || event.courierId !== courier.id || isSuperseded) return [];
 
     const covered = sumOf(settled.filter(({ shipmentId }) => shipmentId === shipment.id));
-    return paidWith(event) > covered ? [{ event, shipment }] : [];
+    return event.codCollected && paidWith(event) > covered ? [{ event, shipment }] : [];
   });
 }
