@@ -1,5 +1,12 @@
 import type { Settlement, WorkDay } from '../../model.ts';
-import { isAccepted, isExpenseAction, isQueued, isUnanswered } from '../../queue/action.ts';
+import {
+  isAccepted,
+  isExpenseAction,
+  isQueued,
+  isUnanswered,
+  type Action,
+} from '../../queue/action.ts';
+import { subjectOf } from '../../queue/kinds.ts';
 import { sendable } from '../../queue/order.ts';
 import { REQUEUED } from '../../queue/retry.ts';
 import { isLater, localDate } from '../../time.ts';
@@ -19,13 +26,17 @@ const MINUTE_MS = 60_000;
 const closedWithinItsDate = ({ date, closedAt }: WorkDay, now: number) =>
   localDate((closedAt ? Date.parse(closedAt) : now) + MINUTE_MS) <= date;
 
+/** Such a change is refused because its expense's day is closed, which says nothing of this day. */
+const changesEarlierExpense = ({ actions, isCurrent }: Journal, action: Action) =>
+  isExpenseAction(action) &&
+  actions.some((one) => subjectOf(one) === subjectOf(action) && !isCurrent(one));
+
 /** Whether the platform's refusals show that it will never settle this day, and in which way. */
 function refusedForGood(journal: Journal, opening: Opening) {
   if (!opening.resent || isQueued(opening)) return undefined;
-  // An expense is also refused when it was first entered on an earlier day, which is closed.
   const isClosed = journal.actions
-    .filter((one) => journal.isCurrent(one) && !isExpenseAction(one))
-    .some(({ lastError, state }) => lastError === 'dayClosed' && state !== 'discarded');
+    .filter((one) => journal.isCurrent(one) && one.lastError === 'dayClosed')
+    .some((one) => one.state !== 'discarded' && !changesEarlierExpense(journal, one));
   if (isClosed) return 'closed';
   const [latest, before] = refusalsSince(journal, opening).reverse();
   const isRepeated = latest && before && sameTotals(latest.payload, before.payload);
