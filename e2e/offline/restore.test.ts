@@ -2,7 +2,15 @@ import { confirmHandedOver } from '../../src/store/commands/books';
 import { startShift } from '../../src/store/commands/day';
 import { App } from './harness/app';
 import { PART } from './harness/mishaps';
-import { arrivals, office, parcel, refuse, stopsReported, useStandIn } from './harness/platform';
+import {
+  ALWAYS,
+  arrivals,
+  office,
+  parcel,
+  refuse,
+  stopsReported,
+  useStandIn,
+} from './harness/platform';
 
 useStandIn();
 
@@ -219,4 +227,24 @@ describe('a delivery of 15.00 that a restore lost, and whose 20.00 replacement w
     expect(await app.discardFirst()).toBe('saved');
     expect([app.collected, app.takings]).toEqual([2000, 0]);
   });
+});
+
+test('a correction counts though a delivery was refunded after what it corrects', async () => {
+  app = await App.onShift();
+  await office('backup');
+  await app.deliver(1, { outcome: 'returned_to_warehouse', codCollected: undefined });
+  await office('assign', parcel(1));
+  await app.retry();
+  await office('restore');
+  await refuse('/workdays/current', 503, ALWAYS);
+  await app.deliver(1);
+  await app.reopen(1);
+  await office('faults/clear');
+  await refuse('/delivery-events', 422);
+  await app.retry();
+
+  app.goOffline();
+  await app.deliver(1, PART);
+  await app.relaunch();
+  expect([app.queue.length, app.collected, app.takings]).toEqual([1, 1500, 1500]);
 });

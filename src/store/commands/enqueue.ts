@@ -67,7 +67,9 @@ interface Moment {
 
 type Decide = (
   moment: Moment,
-) => (Intent & Pick<Progress, 'photoUrl' | 'officeDayId' | 'receivesFrom'>) | SaveResult;
+) =>
+  | (Intent & Pick<Progress, 'photoUrl' | 'officeDayId' | 'receivesFrom' | 'correctedAfter'>)
+  | SaveResult;
 
 /** A subject, and how to make its action. */
 export interface Work {

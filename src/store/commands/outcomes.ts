@@ -43,6 +43,7 @@ const outcomeWork = ({ shipmentId, parcel, report, photoId }: OutcomeInput): Wor
       // overrule this outcome.
       parcel: parcelOf(shipment ? { ...shipment, codAmount: parcel.codAmount } : parcel),
       photoId,
+      correctedAfter: correcting && state.outbox.lastSeq,
     };
   },
 });

@@ -73,6 +73,7 @@ export const storedAction = stored(
       // The event's id is the action's. Storing it once keeps an outcome's three writes under 2 KB.
       payload: model.deliveryEvent.omit({ id: true }),
       parcel: model.parcel,
+      correctedAfter: z.int().optional(),
     }),
     action.extend({ kind: z.literal('reopen'), payload: model.reopening, parcel: model.parcel }),
     action.extend({

@@ -23,18 +23,16 @@ export const reopenedWithCash = (reopened: readonly Reopened[]) =>
 export const neverWithdrawn = (reopened: readonly Reopened[]) =>
   reopened.flatMap(({ outcome, reopening }) => (isDropped(reopening) ? outcome : []));
 
-/** A correction keeps its old sequence number, so the actions that it cancelled come after it. */
-const wasCancelled = ({ state, lastError, createdAt }: Action, by: Action | undefined) =>
-  state === 'discarded' && !lastError && isLater(by?.createdAt, createdAt);
+/** Orders actions as they were made. A correction has the sequence number of what it replaced. */
+const turnOf = ({ seq, correctedAfter }: Action) =>
+  correctedAfter === undefined ? seq : correctedAfter + 0.5;
 
 /** This phone's last delivery of the parcel, as a list of one or none. */
-export function lastOwn(deliveries: OutcomeAction[]) {
-  const own = deliveries.filter(({ adopted }) => !adopted);
-  // Only a correction discards what is being resent, whatever the clock says.
-  const isCancelled = (one: OutcomeAction) =>
-    wasCancelled(one, own[0]) || (one.state === 'discarded' && one.resent && !one.lastError);
-  return own.filter((one, index) => index === 0 || !isCancelled(one)).slice(-1);
-}
+export const lastOwn = (deliveries: OutcomeAction[]) =>
+  deliveries
+    .filter(({ adopted }) => !adopted)
+    .sort((a, b) => turnOf(a) - turnOf(b))
+    .slice(-1);
 
 /**
  * The ids of this phone's refused or discarded deliveries that state more cash than a new one. The
@@ -63,7 +61,7 @@ interface Trail {
 
 /** Whether the amount of a delivery that was not reopened still applies. */
 function applies(delivery: OutcomeAction, { journal, deliveries, refunds }: Trail) {
-  const { id, seq, state, adopted, officeCopy } = delivery;
+  const { id, state, adopted, officeCopy } = delivery;
   // If its reopening failed, the platform still counts the delivery, even in a day left unsettled.
   const failedToReopen = () => journal.reopenings.some(({ payload }) => payload.eventId === id);
   if (isAccepted(delivery) || (state === 'acknowledged' && failedToReopen())) return true;
@@ -77,7 +75,7 @@ function applies(delivery: OutcomeAction, { journal, deliveries, refunds }: Trai
   const isListedSince = ({ syncedAt }: Action<'reopen'>) =>
     syncedAt && officeCopy && !isLater(syncedAt, officeCopy.updatedAt);
   const isRefunded = refunds
-    .filter((refund) => refund.seq > seq && !wasCancelled(refund, delivery))
+    .filter((refund) => refund.seq > turnOf(delivery))
     .some((refund) => (adopted ? !isListedSince(refund) : !refund.adopted));
   return !isReplaced && (stands(delivery) || !isRefunded);
 }
@@ -89,9 +87,9 @@ function isFollowed({ outcome, reopening }: Reopened, { deliveries, reopeningOf,
   // Another phone's work is numbered when this phone hears of it, which can be in any order. So
   // the platform's times decide where there are any.
   function follows(next: Action, arrivedAt: string | undefined) {
-    if (!next.adopted && !reopening.adopted) return next.seq >= reopening.seq;
+    if (!next.adopted && !reopening.adopted) return turnOf(next) >= reopening.seq;
     if (!isShared || isLater(reopening.syncedAt, arrivedAt)) return false;
-    return isLater(arrivedAt, reopening.syncedAt) || next.seq >= reopening.seq;
+    return isLater(arrivedAt, reopening.syncedAt) || turnOf(next) >= reopening.seq;
   }
   // A parcel has one accepted delivery at a time, so their reopenings arrived in the same order.
   const restates = (one: OutcomeAction) =>

@@ -85,6 +85,8 @@ export interface Progress {
   receivesFrom?: number;
   /** What a closed batch holds beyond this closing's scans. Absent unless the platform has told. */
   scannedByOthers?: string[];
+  /** For a corrected outcome: the last sequence number when the correction was saved. */
+  correctedAfter?: number;
   /** Learned from the platform: it was done on another phone, or before a reinstall. */
   adopted?: boolean;
   /** Pieced together from other records. Its id is not the platform's, so it is never sent. */
