@@ -10,12 +10,11 @@ import {
   parcel,
   refuse,
   SEND_EVENT,
+  SETTLE,
   useStandIn,
 } from './harness/platform';
 
 useStandIn();
-
-const SETTLE = 'POST /settlements';
 
 describe('on a full platform', () => {
   describe('a discarded delivery that had arrived, and whose reopening never does', () => {

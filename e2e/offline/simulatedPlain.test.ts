@@ -9,12 +9,11 @@ import {
   parcel,
   refuse,
   SEND_EVENT,
+  SETTLE,
   useStandIn,
 } from './harness/platform';
 
 useStandIn();
-
-const SETTLE = 'POST /settlements';
 
 describe('on a plain platform', () => {
   beforeEach(() => office('reset', { mode: 'plain' }));

@@ -13,8 +13,8 @@ import type { Platform } from './state';
 
 export function rememberRefused(platform: Platform, event: DeliveryEvent): void {
   // One with no cash is never listed, but may take an earlier one off the list.
-  const isOfCash = event.codCollected || event.replacesEventIds?.length;
-  if (event.outcome !== 'delivered' || !isOfCash) return;
+  const affectsCash = event.codCollected || event.replacesEventIds?.length;
+  if (event.outcome !== 'delivered' || !affectsCash) return;
   platform.refusedEvents.set(`${event.courierId}/${event.id}`, event);
 }
 

@@ -4,6 +4,7 @@ export { parcel } from '../../support/office';
 export { arrivals, office, standIn, useStandIn } from '../../support/wire/client';
 
 export const SEND_EVENT = 'POST /delivery-events';
+export const SETTLE = 'POST /settlements';
 export const UPLOAD = 'POST /media';
 export const ALWAYS = 1000;
 

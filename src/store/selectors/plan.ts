@@ -55,7 +55,7 @@ export const selectDrivingOrder = createSelector([selectOrder], (order) =>
 );
 
 export const selectOutcomeCount = (state: State, id: string) =>
-  selectDay(state).recorded.get(id)?.filter(selectJournal(state).isCurrent).length ?? 0;
+  selectDay(state).unreopened.get(id)?.filter(selectJournal(state).isCurrent).length ?? 0;
 
 /** A mark ends with its parcel's next outcome, and is back if that outcome is undone. */
 const selectStandingMarks = createSelector(

@@ -18,7 +18,7 @@ export const selectStopChanges = (state: State, id: string) =>
 
 /** This phone's latest outcome, and another phone's if that is the one that stands. Compare it shallowly. */
 export function selectRecorded(state: State, id: string): OutcomeAction[] {
-  const outcomes = selectDay(state).recorded.get(id) ?? [];
+  const outcomes = selectDay(state).unreopened.get(id) ?? [];
   const standing = selectDay(state).outcomes.get(id);
   const latest = outcomes.filter(({ adopted }) => !adopted).pop() ?? outcomes.at(-1);
   const isOfToday = latest && selectJournal(state).isCurrent(latest);

@@ -5,6 +5,7 @@ import { useLiveStore } from '../../shared/Coverable';
 
 const cuesIn = (state: State) => ({
   saveSeq: selectLastSave(state)?.outcomes[0]?.seq ?? 0,
+  // Only a change matters here, and `selectPlan` would derive the whole day before a tap is drawn.
   marks: state.plan.marks,
 });
 

@@ -24,7 +24,7 @@ export interface Day {
   /** By shipment, the outcome that stands in the open day. */
   outcomes: Map<string, OutcomeAction>;
   /** By shipment, the outcomes of any day that were not reopened, oldest first. */
-  recorded: Map<string, OutcomeAction[]>;
+  unreopened: Map<string, OutcomeAction[]>;
   /** By shipment, the outcomes that the courier has reopened, oldest first. */
   reopened: Map<string, Reopened[]>;
   /** Null while no day is open on this phone. */
@@ -50,7 +50,7 @@ function deriveParcels(
   history: History,
   courierId: string,
 ) {
-  const [recorded, reopenedOf] = [outcomesByShipment(journal), reopenedByShipment(journal)];
+  const [outcomesOf, reopenedOf] = [outcomesByShipment(journal), reopenedByShipment(journal)];
   const parcels: Pick<Day, 'shipments' | 'withdrawn' | 'outcomes' | 'payments'> = {
     shipments: new Map(),
     withdrawn: new Map(),
@@ -61,7 +61,7 @@ function deriveParcels(
   for (const { payload } of journal.recorded) parcels.payments.set(payload.shipmentId, NO_PAYMENT);
 
   function enter(id: string, read?: RouteShipment) {
-    const outcomes = recorded.get(id) ?? NONE;
+    const outcomes = outcomesOf.get(id) ?? NONE;
     const reopened = reopenedOf.get(id) ?? NONE;
     const past = history.parcels.get(id);
     const view = viewOf({ read, outcomes, reopened, past, journal, courierId });
@@ -73,7 +73,7 @@ function deriveParcels(
   for (const shipment of route) enter(shipment.id, shipment);
   // Every recorded parcel has a payment by now, unless it is not on the route.
   parcels.payments.forEach((payment, id) => payment === NO_PAYMENT && enter(id));
-  return { ...parcels, recorded, reopened: reopenedOf };
+  return { ...parcels, unreopened: outcomesOf, reopened: reopenedOf };
 }
 
 export function deriveDay(

@@ -43,7 +43,7 @@ export function goodsBack(day: Day, journal: Journal, changes: readonly Change[]
   const takenAway = new Map(changes.filter(isInVan).map((change) => [change.id, change]));
   const todaysOutcomes = new Map<string, OutcomeAction[]>();
   const parcels = new Map<string, Named>(takenAway);
-  for (const [id, outcomes] of day.recorded) {
+  for (const [id, outcomes] of day.unreopened) {
     const today = outcomes.filter(journal.isCurrent);
     todaysOutcomes.set(id, today);
     for (const { parcel } of today) parcels.set(id, parcel);

@@ -66,7 +66,8 @@ export function placeStop(facts: ParcelFacts): Placing {
   const { opening, isCurrent } = journal;
   const today = latestOf(outcomes.filter((one) => isCurrent(one) && stands(one)));
   const earlier = latestOf(outcomes.filter((one) => !isCurrent(one) && stands(one)));
-  // An unsent outcome keeps its stop finished. A new one would overwrite it, and with it its cash.
+  // While an earlier day's outcome is unsent, another phone's attempt must not open the stop again.
+  // The courier's next outcome could then overwrite the unsent one, and erase its cash.
   const isOutranked = today?.adopted && today.sentOutAgain && earlier && !isAccepted(earlier);
   const outcome = isOutranked ? undefined : today;
 

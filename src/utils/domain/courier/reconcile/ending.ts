@@ -26,7 +26,7 @@ const MINUTE_MS = 60_000;
 const closedWithinItsDate = ({ date, closedAt }: WorkDay, now: number) =>
   localDate((closedAt ? Date.parse(closedAt) : now) + MINUTE_MS) <= date;
 
-/** Such a change is refused because its expense's day is closed, which says nothing of this day. */
+/** A change to an earlier day's expense is refused because that day is closed, not this one. */
 const changesEarlierExpense = ({ actions, isCurrent }: Journal, action: Action) =>
   isExpenseAction(action) &&
   actions.some((one) => subjectOf(one) === subjectOf(action) && !isCurrent(one));

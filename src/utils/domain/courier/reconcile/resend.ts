@@ -28,9 +28,9 @@ export const confirm = (draft: Draft, action: Action) =>
   });
 
 /**
- * A restored platform may refuse a delivery that it had accepted. Copies of the shipment from before
- * the restore still show its cash, which would pass for an earlier day's. This gives their outcomes
- * the copy that came with the refusal, or none.
+ * A restored platform may refuse a delivery that it had accepted. The parcel's other outcomes may hold
+ * an `officeCopy` from before the restore, whose cash would now be taken as already settled. This
+ * returns them with the refused delivery's copy instead, or with none.
  */
 export function renewedCopies({ recorded }: Journal, refused: Action): Action[] {
   if (refused.kind !== 'recordOutcome') return [];
